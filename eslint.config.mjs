@@ -1,0 +1,60 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+// Imports point down: each workspace lists the ones that it may use.
+const layers = {
+  'apps/mobile': ['client', 'contract'],
+  'apps/console': ['client', 'contract'],
+  'apps/server': ['simulator', 'client', 'city', 'contract'],
+  'packages/simulator': ['client', 'contract'],
+  'packages/client': ['contract'],
+  'packages/city': ['contract'],
+  'packages/contract': [],
+};
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/.data', 'apps/mobile/{ios,android}']),
+  {
+    files: ['apps/{mobile,console}/**/*.{ts,tsx,js}'],
+    extends: [expo],
+    // The type checker resolves imports, platform twins included.
+    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx,mjs}'],
+    extends: [typescript.configs.strict],
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{bench,scripts}/**/*.ts'],
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['**/tests/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  Object.entries(layers).map(([folder, allowed]) => ({
+    files: [`${folder}/src/**/*.{ts,tsx}`],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: `^@ride/(?!(${allowed.join('|')})(/|$))|/(apps|packages)/`,
+              message: 'Imports point down the layers, by package name.',
+            },
+          ],
+        },
+      ],
+    },
+  })),
+);

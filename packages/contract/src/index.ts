@@ -1,0 +1,2 @@
+export * from './rules/geo';
+export * from './rules/measured-line';

@@ -1,0 +1,4 @@
+export * from './api';
+export * from './connection';
+export * from './http-api';
+export * from './live-link';

@@ -1,0 +1,46 @@
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+const DAY = 24 * 60 * MINUTE;
+
+/** Every deadline and interval of the service, in milliseconds. */
+export const timing = {
+  quoteMs: 2 * MINUTE,
+  searchMs: 120 * SECOND,
+  offerMs: 20 * SECOND,
+  freeCancelMs: 2 * MINUTE,
+  latePickupMs: 5 * MINUTE,
+  pinLockMs: 60 * SECOND,
+  idlePingMs: 5 * SECOND,
+  tripPingMs: 3 * SECOND,
+  reachableMs: 15 * SECOND,
+  autoOfflineMs: 60 * SECOND,
+  silentDriverMs: 5 * MINUTE,
+  stalePositionMs: 10 * SECOND,
+  tapQueueMs: 2 * MINUTE,
+  requestTimeoutMs: 8 * SECOND,
+  ratingEditMs: DAY,
+  pingRetentionMs: 30 * DAY,
+} as const;
+
+/** Distances in metres, counts, and sizes of what users send. */
+export const limits = {
+  matchRadiiM: [5000, 8000],
+  surgeRadiusM: 3000,
+  farFromPickupM: 200,
+  farFromDropoffM: 500,
+  offersPerSearch: 5,
+  pinAttempts: 3,
+  nameLength: 80,
+  labelLength: 40,
+  addressLength: 300,
+  queryLength: 120,
+  commentLength: 500,
+  reportLength: 2000,
+  savedPlaces: 50,
+  cards: 10,
+  fixesPerPing: 200,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  pageSize: 20,
+  amount: 1_000_000_000,
+} as const;

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { pointSchema } from './basics';
+
+export const cityInfoSchema = z.object({
+  name: z.string(),
+  country: z.string(),
+  currency: z.string(),
+  timeZone: z.string(),
+  emergencyNumber: z.string(),
+  centre: pointSchema,
+  /** West, south, east, north. */
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  credit: z.string(),
+});
+export type CityInfo = z.infer<typeof cityInfoSchema>;
+
+export const serviceInfoSchema = cityInfoSchema.extend({
+  demo: z.boolean(),
+  cardsAccepted: z.boolean(),
+});
+export type ServiceInfo = z.infer<typeof serviceInfoSchema>;

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { accountSchema } from './account';
+import { amountSchema, idSchema, instantSchema } from './basics';
+import { driverProfileSchema, driverStatusSchema } from './driver';
+import { fareTableSchema } from './fare';
+import { receiptSchema, tripListItemSchema } from './ride';
+
+export const driverRecordSchema = driverProfileSchema.extend({
+  userId: idSchema,
+  name: z.string().nullable(),
+  email: z.string(),
+  phone: z.string().nullable(),
+  /** Other drivers with the same plate. */
+  plateClashes: z.array(
+    z.object({ userId: idSchema, name: z.string().nullable(), status: driverStatusSchema }),
+  ),
+  /** The licence number is that of a suspended driver, who may have deleted their account. */
+  licenceWasSuspended: z.boolean(),
+});
+export type DriverRecord = z.infer<typeof driverRecordSchema>;
+
+export const userRecordSchema = accountSchema.extend({ blocked: z.boolean() });
+export type UserRecord = z.infer<typeof userRecordSchema>;
+
+/** `confirmed` is false until an operator has saved the table. */
+export const fareTableRecordSchema = fareTableSchema.extend({ confirmed: z.boolean() });
+export type FareTableRecord = z.infer<typeof fareTableRecordSchema>;
+
+/** Reasons to look at a ride. */
+export const reviewFlags = [
+  'poor_track',
+  'over_new_estimate',
+  'silent_driver',
+  'cancelled_after_start',
+  'rider_no_show',
+  'far_arrival',
+  'far_completion',
+] as const;
+/** Reasons to give a cancel fee back. */
+export const refundFlags = ['cancelled_offline_in_time', 'driver_late', 'driver_mismatch'] as const;
+export const rideFlagSchema = z.enum([...reviewFlags, ...refundFlags]);
+export type RideFlag = z.infer<typeof rideFlagSchema>;
+
+export const rideRowSchema = tripListItemSchema.omit({ viewer: true }).extend({
+  riderName: z.string().nullable(),
+  driverName: z.string().nullable(),
+  /** Those that no operator has cleared. */
+  flags: z.array(rideFlagSchema),
+});
+export type RideRow = z.infer<typeof rideRowSchema>;
+
+/** The receipt with both sides' money, and no PIN. */
+export const rideRecordSchema = receiptSchema.omit({ rating: true }).extend({
+  riderId: idSchema,
+  driverId: idSchema.nullable(),
+  flags: z.array(rideFlagSchema),
+  refundable: amountSchema,
+  /** What the distance of a trip cancelled after its start would add; null when there is none to bill. */
+  billable: amountSchema.nullable(),
+  riderBalanceDue: amountSchema,
+  timeline: z.array(z.object({ at: instantSchema, event: z.string(), detail: z.string().nullable() })),
+  offers: z.array(
+    z.object({
+      driverId: idSchema,
+      driverName: z.string().nullable(),
+      sentAt: instantSchema,
+      response: z.enum(['pending', 'accepted', 'declined', 'expired']),
+    }),
+  ),
+  payments: z.array(
+    z.object({
+      at: instantSchema,
+      kind: z.enum(['authorise', 'capture', 'charge', 'void', 'refund']),
+      amount: amountSchema,
+      state: z.enum(['pending', 'succeeded', 'failed']),
+    }),
+  ),
+});
+export type RideRecord = z.infer<typeof rideRecordSchema>;
+
+/** Positive: the operator owes the driver. */
+export const driverBalanceSchema = z.object({
+  userId: idSchema,
+  name: z.string().nullable(),
+  plate: z.string().nullable(),
+  balance: amountSchema,
+});
+export type DriverBalance = z.infer<typeof driverBalanceSchema>;
+
+export const operatorActionSchema = z.object({
+  id: idSchema,
+  at: instantSchema,
+  operatorId: idSchema,
+  operatorEmail: z.string(),
+  action: z.string(),
+  targetId: z.string().nullable(),
+  detail: z.string().nullable(),
+});
+export type OperatorAction = z.infer<typeof operatorActionSchema>;

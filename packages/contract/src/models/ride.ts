@@ -1,0 +1,175 @@
+import { z } from 'zod';
+import { modeSchema } from './account';
+import { amountSchema, idSchema, instantSchema, pointSchema, vehicleTypeSchema } from './basics';
+import { drawnTripSchema, fareBreakdownSchema, ratesSchema, tripSizeSchema } from './fare';
+import { cardFaceSchema, paymentMethodSchema, paymentSummarySchema } from './payment';
+import { stopSchema } from './place';
+
+export const rideStatusSchema = z.enum([
+  'requested',
+  'matched',
+  'driver_arrived',
+  'in_progress',
+  'completed',
+  'cancelled',
+  'no_driver',
+]);
+export type RideStatus = z.infer<typeof rideStatusSchema>;
+
+export const riderCancelReasons = [
+  'changed_plans',
+  'waiting_too_long',
+  'wrong_pickup',
+  'driver_mismatch',
+  'other',
+] as const;
+export const driverCancelReasons = [
+  'rider_no_show',
+  'rider_asked',
+  'vehicle_problem',
+  'unsafe',
+  'cannot_reach',
+  'other',
+] as const;
+export const cancelReasonSchema = z.enum([...new Set([...riderCancelReasons, ...driverCancelReasons])]);
+export type CancelReason = z.infer<typeof cancelReasonSchema>;
+
+const personSchema = z.object({ name: z.string(), ratingAvg: z.number().nullable() });
+
+export const rideDriverSchema = personSchema.extend({
+  photoId: idSchema.nullable(),
+  make: z.string(),
+  plate: z.string(),
+});
+
+/**
+ * A ride as one side sees it. A driver who cancelled sees it as `cancelled`, even while it is
+ * searching again for its rider.
+ */
+export const rideSchema = z.object({
+  id: idSchema,
+  /** Rises with every change. Clients ignore anything older than what they hold. */
+  version: z.int(),
+  serverTime: instantSchema,
+  viewer: modeSchema,
+  status: rideStatusSchema,
+  vehicleType: vehicleTypeSchema,
+  pickup: stopSchema,
+  dropoff: stopSchema,
+  /** The route that the estimate rests on. */
+  planned: drawnTripSchema,
+  rider: personSchema,
+  driver: rideDriverSchema.nullable(),
+
+  currency: z.string(),
+  rates: ratesSchema,
+  surgeBp: z.int(),
+  estimate: fareBreakdownSchema,
+  /** Null once the rider has changed the drop-off, which lifts the cap. */
+  maxFare: amountSchema.nullable(),
+  finalFare: amountSchema.nullable(),
+  /** The cancel fee, or the distance that an operator billed, on a cancelled ride. */
+  cancelCharge: amountSchema,
+  /** Owed from earlier rides and collected with this one. Cash to collect is `finalFare` plus this. */
+  balanceDue: amountSchema,
+  paymentMethod: paymentMethodSchema,
+
+  /** For the rider only, from the match until the start. */
+  pin: z.string().nullable(),
+  /** For the rider only. */
+  card: cardFaceSchema.nullable(),
+  /** Whether the viewer has a trip link open. */
+  shared: z.boolean(),
+  /** For the driver only: expected until the ride ends, then final. */
+  payout: amountSchema.nullable(),
+  pinAttemptsLeft: z.int(),
+  pinLockedUntil: instantSchema.nullable(),
+
+  /** A driver cancelled, and the ride went back to `requested`. */
+  searchedAgain: z.boolean(),
+  searchEndsAt: instantSchema.nullable(),
+  requestedAt: instantSchema,
+  acceptedAt: instantSchema.nullable(),
+  promisedPickupAt: instantSchema.nullable(),
+  arrivedAt: instantSchema.nullable(),
+  startedAt: instantSchema.nullable(),
+  completedAt: instantSchema.nullable(),
+  cancelledAt: instantSchema.nullable(),
+  cancelledBy: z.enum(['rider', 'driver', 'operator']).nullable(),
+  cancelReason: cancelReasonSchema.nullable(),
+});
+export type Ride = z.infer<typeof rideSchema>;
+
+export const tripListItemSchema = rideSchema.pick({
+  id: true,
+  viewer: true,
+  status: true,
+  vehicleType: true,
+  pickup: true,
+  dropoff: true,
+  currency: true,
+  finalFare: true,
+  cancelCharge: true,
+  paymentMethod: true,
+  requestedAt: true,
+});
+export type TripListItem = z.infer<typeof tripListItemSchema>;
+
+export const offerSchema = z.object({
+  id: idSchema,
+  rideId: idSchema,
+  serverTime: instantSchema,
+  expiresAt: instantSchema,
+  vehicleType: vehicleTypeSchema,
+  pickup: stopSchema,
+  dropoff: stopSchema,
+  toPickup: drawnTripSchema,
+  trip: drawnTripSchema,
+  riderRatingAvg: z.number().nullable(),
+  currency: z.string(),
+  fare: amountSchema,
+  payout: amountSchema,
+  surgeBp: z.int(),
+  paymentMethod: paymentMethodSchema,
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+/** The road ahead of the driver. Sent when a leg begins, and again when the driver leaves it. */
+export const liveRouteSchema = drawnTripSchema.extend({
+  rideId: idSchema,
+  leg: z.enum(['pickup', 'dropoff']),
+});
+export type LiveRoute = z.infer<typeof liveRouteSchema>;
+
+export const driverLocationSchema = pointSchema.extend({
+  rideId: idSchema,
+  heading: z.number(),
+  /** When the fix was taken. */
+  at: instantSchema,
+  /** To the end of the current leg; null while there is no route. */
+  etaS: z.int().nullable(),
+  remainingM: z.int().nullable(),
+});
+export type DriverLocation = z.infer<typeof driverLocationSchema>;
+
+export const ratingSchema = z.object({
+  stars: z.int(),
+  comment: z.string().nullable(),
+  editableUntil: instantSchema,
+});
+export type Rating = z.infer<typeof ratingSchema>;
+
+export const receiptSchema = z.object({
+  ride: rideSchema,
+  /** Null unless the ride was completed. */
+  final: fareBreakdownSchema.nullable(),
+  /** What was driven. `trusted` is false when the GPS was too poor and the routed distance was billed. */
+  actual: tripSizeSchema.extend({ polyline: z.string(), trusted: z.boolean() }).nullable(),
+  /** For the rider only. */
+  payment: paymentSummarySchema.nullable(),
+  /** For the driver only. */
+  commission: amountSchema.nullable(),
+  /** The rating that the viewer gave. */
+  rating: ratingSchema.nullable(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;

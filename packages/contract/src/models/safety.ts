@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import { idSchema, instantSchema, paragraphSchema, pointSchema, vehicleTypeSchema } from './basics';
+import { driverLocationSchema, liveRouteSchema, rideDriverSchema, rideStatusSchema } from './ride';
+import { stopSchema } from './place';
+
+export const reportCategories = [
+  'unsafe_driving',
+  'harassment',
+  'accident',
+  'driver_mismatch',
+  'fare',
+  'lost_item',
+  'other',
+] as const;
+
+export const reportFormSchema = z.object({
+  category: z.enum(reportCategories, 'required'),
+  text: paragraphSchema(limits.reportLength).min(1, 'required'),
+});
+
+export const safetyReportSchema = z.object({
+  id: idSchema,
+  rideId: idSchema.nullable(),
+  reporterId: idSchema,
+  reporterName: z.string().nullable(),
+  reporterPhone: z.string().nullable(),
+  category: z.enum([...reportCategories, 'sos']),
+  text: z.string(),
+  position: pointSchema.nullable(),
+  status: z.enum(['open', 'closed']),
+  createdAt: instantSchema,
+});
+export type SafetyReport = z.infer<typeof safetyReportSchema>;
+
+/** What anyone with the link sees. Positions, the route and the stops go when the ride ends. */
+export const sharedTripSchema = z.object({
+  serverTime: instantSchema,
+  status: rideStatusSchema,
+  vehicleType: vehicleTypeSchema,
+  riderName: z.string(),
+  driver: rideDriverSchema.omit({ photoId: true }).nullable(),
+  pickup: stopSchema.nullable(),
+  dropoff: stopSchema.nullable(),
+  route: liveRouteSchema.omit({ rideId: true }).nullable(),
+  location: driverLocationSchema.omit({ rideId: true }).nullable(),
+});
+export type SharedTrip = z.infer<typeof sharedTripSchema>;

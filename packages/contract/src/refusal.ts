@@ -1,0 +1,116 @@
+import { z } from 'zod';
+
+/** Every way the API says no: the HTTP status and the English sentence. The app translates by code. */
+export const refusals = {
+  invalid_input: [400, 'Some of what you entered needs another look.'],
+  signed_out: [401, 'Please sign in again.'],
+  forbidden: [403, 'You are not allowed to do that.'],
+  account_blocked: [403, 'This account is blocked. Please contact the operator.'],
+  not_found: [404, 'We could not find that.'],
+  too_large: [413, 'That is too large to send.'],
+  too_many_requests: [429, 'Too many requests. Please wait a moment.'],
+  server_error: [500, 'Something went wrong on our side. Please try again.'],
+  unavailable: [503, 'The service is unavailable right now. Please try again shortly.'],
+
+  profile_incomplete: [409, 'Add your name and phone number first.'],
+  too_many_places: [409, 'You have saved as many places as you can. Delete one first.'],
+
+  outside_city: [422, 'That place is outside our service area.'],
+  no_route: [422, 'We could not find a road between those places.'],
+  trip_too_short: [422, 'The pickup and the drop-off are the same place.'],
+  quote_expired: [409, 'That price has expired. Check the new one before you book.'],
+
+  cards_unavailable: [409, 'This service takes cash only.'],
+  card_declined: [402, 'Your card was declined. Pay with cash or another card.'],
+  card_unconfirmed: [402, 'We could not confirm your card. Try again, or pay with cash or another card.'],
+  card_in_use: [409, 'This card is held for a ride. You can delete it once that is settled.'],
+  too_many_cards: [409, 'You have saved as many cards as you can. Delete one first.'],
+  refund_too_large: [409, 'That is more than is left to refund on this ride.'],
+  nothing_due: [409, 'There is nothing to settle here.'],
+
+  ride_active: [409, 'Finish or cancel your current ride first.'],
+  ride_ended: [409, 'This ride has already ended.'],
+  wrong_ride_state: [409, 'That step does not fit where the ride is now.'],
+  offer_gone: [409, 'This request is no longer available.'],
+  wrong_pin: [422, 'That PIN is wrong. Ask the rider again.'],
+  pin_locked: [423, 'Too many wrong PINs. Start is locked for a minute.'],
+  far_from_pickup: [409, 'You are far from the pickup. Confirm that you have arrived.'],
+  far_from_dropoff: [409, 'You are far from the drop-off. Confirm that the trip ends here.'],
+  rating_closed: [409, 'A rating can be changed for 24 hours only.'],
+  call_unavailable: [409, 'Call unavailable'],
+
+  not_a_driver: [403, 'Apply to drive first.'],
+  awaiting_verification: [403, 'Awaiting verification'],
+  application_rejected: [403, 'Your application was not approved. Correct it and apply again.'],
+  driver_suspended: [403, 'Your driver account is suspended. Please contact the operator.'],
+  application_changed: [409, 'This application has changed. Look at it again before you decide.'],
+  plate_taken: [409, 'Another approved driver already has this plate.'],
+  photo_unreadable: [422, 'We could not read that photo. Use a JPEG, PNG or WebP picture.'],
+  photo_heic: [422, 'That photo is in HEIC format. Save it as a JPEG and try again.'],
+  photo_too_large: [413, 'That photo is too large. The most we take is 10 MB and 50 megapixels.'],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type RefusalCode = keyof typeof refusals;
+
+/** What can be wrong with one field. Schemas use these keys as their messages, so forms translate them. */
+export const fieldProblems = {
+  required: 'Fill this in.',
+  too_long: 'That is too long.',
+  invalid: 'That is not a valid value.',
+  phone_invalid: 'Enter a full phone number, such as +49 30 12345678.',
+  plate_invalid: 'Enter the plate with letters and digits only.',
+  pin_invalid: 'Enter the 4 digits of the PIN.',
+} as const;
+
+export type FieldProblem = keyof typeof fieldProblems;
+
+export const refusalBodySchema = z.object({
+  code: z.enum(Object.keys(refusals) as [RefusalCode, ...RefusalCode[]]),
+  message: z.string(),
+  fields: z.array(z.object({ field: z.string(), problem: z.string(), message: z.string() })).optional(),
+});
+
+export type RefusalBody = z.infer<typeof refusalBodySchema>;
+export type FieldRefusal = NonNullable<RefusalBody['fields']>[number];
+
+/** A no that users may read. The server throws it, and the client throws it again on the other side. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly fields?: FieldRefusal[];
+
+  constructor(
+    readonly code: RefusalCode,
+    detail: { message?: string; fields?: FieldRefusal[] } = {},
+  ) {
+    // A newer server may send a code that this client lacks.
+    const [status, sentence] = refusals[code] ?? refusals.invalid_input;
+    super(detail.message ?? sentence);
+    this.name = 'Refusal';
+    this.status = status;
+    this.fields = detail.fields;
+  }
+
+  static ofField(field: string, problem: FieldProblem): Refusal {
+    return Refusal.ofIssues([{ path: [field], message: problem }]);
+  }
+
+  /** From a schema's issues: names each field that is wrong. */
+  static ofIssues(issues: readonly { path: readonly PropertyKey[]; message: string }[]): Refusal {
+    const fields = issues.slice(0, 10).map(({ path, message }) => ({
+      field: path.join('.') || 'body',
+      ...(Object.hasOwn(fieldProblems, message)
+        ? { problem: message, message: fieldProblems[message as FieldProblem] }
+        : { problem: 'invalid', message }),
+    }));
+    const message = fields.map((entry) => `${entry.field}: ${entry.message}`).join(' ');
+    return new Refusal('invalid_input', { message, fields });
+  }
+
+  toBody(): RefusalBody {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
+  return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
+}

@@ -1,0 +1,216 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import {
+  cursorSchema,
+  emptySchema,
+  idempotencyKeySchema,
+  idSchema,
+  instantSchema,
+  lineSchema,
+  pageSchema,
+  paragraphSchema,
+  positiveAmountSchema,
+} from '../models/basics';
+import { driverStatusSchema } from '../models/driver';
+import { fareTableSchema } from '../models/fare';
+import {
+  driverBalanceSchema,
+  driverRecordSchema,
+  fareTableRecordSchema,
+  operatorActionSchema,
+  rideRecordSchema,
+  rideRowSchema,
+  userRecordSchema,
+} from '../models/operator';
+import { safetyReportSchema } from '../models/safety';
+import { route } from './define';
+
+const userId = z.object({ userId: idSchema });
+const rideId = z.object({ rideId: idSchema });
+const reason = lineSchema(limits.commentLength);
+const search = cursorSchema.extend({ query: paragraphSchema(limits.queryLength).optional() });
+const reportStatus = safetyReportSchema.shape.status;
+
+export const operatorRoutes = {
+  getOverview: route(
+    'operator',
+    'GET /operator/overview',
+    'What waits for an operator. Counts stop at 100',
+    emptySchema,
+    z.object({
+      pendingDrivers: z.int(),
+      openReports: z.int(),
+      openSos: z.int(),
+      flaggedRides: z.int(),
+      feesToRefund: z.int(),
+      faresConfirmed: z.boolean(),
+    }),
+  ),
+
+  listDrivers: route(
+    'operator',
+    'GET /operator/drivers',
+    'Drivers by status',
+    cursorSchema.extend({ status: driverStatusSchema }),
+    pageSchema(driverRecordSchema),
+  ),
+  getDriver: route('operator', 'GET /operator/drivers/:userId', 'One driver', userId, driverRecordSchema),
+  approveDriver: route(
+    'operator',
+    'POST /operator/drivers/:userId/approve',
+    'Approve the application that was sent at `appliedAt`',
+    userId.extend({ appliedAt: instantSchema }),
+    driverRecordSchema,
+  ),
+  rejectDriver: route(
+    'operator',
+    'POST /operator/drivers/:userId/reject',
+    'Reject an application',
+    userId.extend({ reason }),
+    driverRecordSchema,
+  ),
+  suspendDriver: route(
+    'operator',
+    'POST /operator/drivers/:userId/suspend',
+    'Suspend a driver',
+    userId.extend({ reason }),
+    driverRecordSchema,
+  ),
+  reinstateDriver: route(
+    'operator',
+    'POST /operator/drivers/:userId/reinstate',
+    'End a suspension',
+    userId,
+    driverRecordSchema,
+  ),
+
+  listUsers: route(
+    'operator',
+    'GET /operator/users',
+    'Find users by name, email, phone or id',
+    search,
+    pageSchema(userRecordSchema),
+  ),
+  setUserBlocked: route(
+    'operator',
+    'PUT /operator/users/:userId/blocked',
+    'Block or unblock a user',
+    userId.extend({ blocked: z.boolean() }),
+    userRecordSchema,
+  ),
+  issueResetLink: route(
+    'operator',
+    'POST /operator/users/:userId/reset-link',
+    'A link that sets a new password',
+    userId,
+    z.object({ url: z.string() }),
+  ),
+
+  listFareTables: route(
+    'operator',
+    'GET /operator/fares',
+    'The fare tables',
+    emptySchema,
+    z.object({ tables: z.array(fareTableRecordSchema) }),
+  ),
+  saveFareTable: route(
+    'operator',
+    'PUT /operator/fares/:vehicleType',
+    'Save and confirm a fare table',
+    fareTableSchema.omit({ currency: true }),
+    fareTableRecordSchema,
+  ),
+
+  listRides: route(
+    'operator',
+    'GET /operator/rides',
+    "A queue of rides, or those found by ride id, or by a user's id, email or phone",
+    search.extend({ queue: z.enum(['all', 'active', 'flagged', 'refunds']).default('all') }),
+    pageSchema(rideRowSchema),
+  ),
+  getRideRecord: route(
+    'operator',
+    'GET /operator/rides/:rideId',
+    'All about one ride',
+    rideId,
+    rideRecordSchema,
+  ),
+  refundRide: route(
+    'operator',
+    'POST /operator/rides/:rideId/refunds',
+    'Give money back',
+    rideId.extend({ amount: positiveAmountSchema, reason, key: idempotencyKeySchema }),
+    rideRecordSchema,
+  ),
+  waiveBalance: route(
+    'operator',
+    'POST /operator/rides/:rideId/waive',
+    "Waive the balance due of this ride's rider",
+    rideId.extend({ reason }),
+    rideRecordSchema,
+  ),
+  billDistance: route(
+    'operator',
+    'POST /operator/rides/:rideId/bill-distance',
+    'Bill what was driven before a cancel',
+    rideId,
+    rideRecordSchema,
+  ),
+  endRide: route(
+    'operator',
+    'POST /operator/rides/:rideId/end',
+    'Complete or cancel a stuck ride',
+    rideId.extend({ outcome: z.enum(['complete', 'cancel']), reason }),
+    rideRecordSchema,
+  ),
+  clearFlags: route(
+    'operator',
+    'POST /operator/rides/:rideId/clear-flags',
+    'Take a ride off the queues',
+    rideId,
+    rideRecordSchema,
+  ),
+
+  listReports: route(
+    'operator',
+    'GET /operator/reports',
+    'Safety reports, SOS first',
+    cursorSchema.extend({ status: reportStatus }),
+    pageSchema(safetyReportSchema),
+  ),
+  setReportStatus: route(
+    'operator',
+    'PUT /operator/reports/:reportId/status',
+    'Close or reopen a report',
+    z.object({ reportId: idSchema, status: reportStatus }),
+    safetyReportSchema,
+  ),
+
+  listBalances: route(
+    'operator',
+    'GET /operator/balances',
+    'What each driver is owed or owes',
+    cursorSchema,
+    pageSchema(driverBalanceSchema),
+  ),
+  recordSettlement: route(
+    'operator',
+    'POST /operator/balances/:userId/settlements',
+    'Record money paid to or received from a driver',
+    userId.extend({
+      direction: z.enum(['paid', 'received']),
+      amount: positiveAmountSchema,
+      note: paragraphSchema(limits.commentLength).optional(),
+      key: idempotencyKeySchema,
+    }),
+    driverBalanceSchema,
+  ),
+
+  listActions: route(
+    'operator',
+    'GET /operator/actions',
+    "The log of operators' actions",
+    cursorSchema,
+    pageSchema(operatorActionSchema),
+  ),
+};

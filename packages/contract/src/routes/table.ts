@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { accountRoutes, cityRoutes, walletRoutes } from './account-routes';
+import { demoRoutes } from './demo-routes';
+import { driverRoutes } from './driver-routes';
+import { operatorRoutes } from './operator-routes';
+import { rideRoutes, safetyRoutes } from './ride-routes';
+
+/** Every JSON route of the API. The server, the client, the fake and the OpenAPI document all read this. */
+export const routes = {
+  ...cityRoutes,
+  ...accountRoutes,
+  ...walletRoutes,
+  ...rideRoutes,
+  ...safetyRoutes,
+  ...driverRoutes,
+  ...operatorRoutes,
+  ...demoRoutes,
+};
+
+export type RouteName = keyof typeof routes;
+/** What a client passes. */
+export type RouteInput<Name extends RouteName> = z.input<(typeof routes)[Name]['input']>;
+/** What a handler gets: checked, cleaned and with defaults. */
+export type RouteArgs<Name extends RouteName> = z.output<(typeof routes)[Name]['input']>;
+export type RouteReply<Name extends RouteName> = z.output<(typeof routes)[Name]['reply']>;
+
+/** The routes that carry files. */
+export const fileRoutes = {
+  /** One multipart field, `photo`. Replies `{ id }`. */
+  uploadPhoto: { access: 'user', method: 'POST', path: '/v1/photos/:kind' },
+  /** A JPEG, for its owner, for operators and, if it is a selfie, for the driver's matched rider. */
+  getPhoto: { access: 'user', method: 'GET', path: '/v1/photos/:photoId' },
+  getTile: { access: 'public', method: 'GET', path: '/v1/tiles/:z/:x/:y.pbf' },
+  getLedgerCsv: { access: 'operator', method: 'GET', path: '/v1/operator/ledger.csv' },
+} as const;

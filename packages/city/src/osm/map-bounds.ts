@@ -44,6 +44,6 @@ export function mapBounds(map: Pick<OsmExtract, 'ways' | 'position'>, stated?: B
   ];
 }
 
-function boundsContain([west, south, east, north]: Bounds, lat: number, lng: number): boolean {
+export function boundsContain([west, south, east, north]: Bounds, lat: number, lng: number): boolean {
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }

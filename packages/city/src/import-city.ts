@@ -1,0 +1,58 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { CityError } from './city-error';
+import type { OsmExtract } from './osm/extract';
+import { boundsContain } from './osm/map-bounds';
+import { readExtract } from './osm/read-extract';
+import { buildGazetteer } from './places';
+import { buildRoads } from './roads';
+import { checkChoices, readSettings, type CitySettings } from './settings/city-settings';
+import { drivesOnLeft } from './settings/country-facts';
+import { inferSettings } from './settings/infer-settings';
+import { SETTINGS_FILE, writeCityFolder } from './store/city-folder';
+import { buildTiles } from './tiles';
+
+export interface ImportReport {
+  settings: CitySettings;
+  /** The settings that were worked out from the map, which the operator should check. */
+  inferred: (keyof CitySettings)[];
+  roadCount: number;
+}
+
+/** A newer map of the same city keeps the operator's settings. */
+async function earlierSettings(dir: string, { bounds }: OsmExtract): Promise<Partial<CitySettings>> {
+  const path = join(dir, SETTINGS_FILE);
+  if (!existsSync(path)) return {};
+  const settings = await readSettings(path);
+  return boundsContain(bounds, settings.centre.lat, settings.centre.lng) ? settings : {};
+}
+
+/** Builds a city folder from an `.osm.pbf` file. After a `CityError`, the folder is as it was. */
+export async function importCity(
+  pbfFile: string,
+  outDir: string,
+  choices: Partial<CitySettings> = {},
+  onProgress: (step: string) => void = () => {},
+): Promise<ImportReport> {
+  const given = checkChoices(choices);
+  onProgress('Reading the map');
+  const extract = await readExtract(pbfFile);
+  if (given.centre && !boundsContain(extract.bounds, given.centre.lat, given.centre.lng)) {
+    throw new CityError('The centre is outside the map. Give it as latitude, then longitude.');
+  }
+  const chosen = { ...(await earlierSettings(outDir, extract)), ...given };
+  const settings = inferSettings(extract, pbfFile, chosen);
+
+  const roads = buildRoads(extract, drivesOnLeft(settings.country), (vehicle) =>
+    onProgress(`Preparing ${vehicle} routes`),
+  );
+  onProgress('Indexing places');
+  const places = buildGazetteer(extract);
+  onProgress('Drawing the map');
+  const tiles = buildTiles(extract);
+  onProgress('Saving');
+  await writeCityFolder(outDir, { bounds: [...extract.bounds], roads, places, tiles }, settings);
+
+  const inferred = (Object.keys(settings) as (keyof CitySettings)[]).filter((key) => !(key in chosen));
+  return { settings, inferred, roadCount: roads.network.firstPoint.length - 1 };
+}

@@ -1,0 +1,60 @@
+import { Refusal, shifted, type VehicleType } from '@ride/contract';
+import type { Roads } from './city';
+import { buildNetwork } from './network/build-network';
+import type { Network } from './network/network';
+import { buildTurnGraph, type TurnGraph } from './network/turn-graph';
+import type { OsmExtract } from './osm/extract';
+import { contractGraph } from './routing/contract-graph';
+import type { Hierarchy } from './routing/hierarchy';
+import { RoadIndex } from './routing/road-index';
+import { Router } from './routing/router';
+import { measureTrack } from './tracks/measure-track';
+
+export type RoadData = { network: Network } & Record<VehicleType, { graph: TurnGraph; hierarchy: Hierarchy }>;
+
+/** The service area is the map's bounds and the connected roads that run on past them, with this margin. */
+const AREA_MARGIN_M = 300;
+
+export function buildRoads(
+  extract: OsmExtract,
+  drivesOnLeft: boolean,
+  onVehicle?: (vehicle: VehicleType) => void,
+): RoadData {
+  const survey = buildNetwork(extract);
+  const prepare = (vehicle: VehicleType): RoadData[VehicleType] => {
+    onVehicle?.(vehicle);
+    const graph = buildTurnGraph(survey, extract.relations, vehicle, drivesOnLeft);
+    return { graph, hierarchy: contractGraph(survey.network, graph) };
+  };
+  return { network: survey.network, car: prepare('car'), bike: prepare('bike') };
+}
+
+export function openRoads(data: RoadData, bounds: OsmExtract['bounds'], trafficFactor: number): Roads {
+  const roadIndex = new RoadIndex(data.network);
+  const routerFor = ({ graph, hierarchy }: RoadData[VehicleType]): Router =>
+    new Router(data.network, roadIndex, graph, hierarchy, trafficFactor);
+  const routers = { car: routerFor(data.car), bike: routerFor(data.bike) };
+
+  const least = shifted({ lng: bounds[0], lat: bounds[1] }, -AREA_MARGIN_M, -AREA_MARGIN_M);
+  const most = shifted({ lng: bounds[2], lat: bounds[3] }, AREA_MARGIN_M, AREA_MARGIN_M);
+  const contains: Roads['contains'] = (point) =>
+    (point.lat >= least.lat && point.lat <= most.lat && point.lng >= least.lng && point.lng <= most.lng) ||
+    (Math.abs(point.lat) < 89 &&
+      roadIndex.snap(point, data.car.graph.linkComponents, AREA_MARGIN_M).length > 0);
+
+  return {
+    contains,
+    route(vehicle, from, to) {
+      if (!contains(from) || !contains(to)) throw new Refusal('outside_city');
+      return routers[vehicle].route(from, to);
+    },
+    table(vehicle, sources, to) {
+      if (!contains(to)) return sources.map(() => null);
+      return routers[vehicle].table(
+        sources.map((source) => (contains(source) ? source : undefined)),
+        to,
+      );
+    },
+    measure: (vehicle, pings) => measureTrack(routers[vehicle], pings.filter(contains)),
+  };
+}

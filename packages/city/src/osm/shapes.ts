@@ -132,7 +132,10 @@ export function* areasOf(extract: OsmExtract, wanted: (tags: Tags) => boolean): 
     const [ring] = ringsOf(extract, [way]);
     if (ring) yield { tags: way.tags, polygons: [[ring]] };
   }
+  yield* multipolygonsOf(extract, wanted);
+}
 
+export function* multipolygonsOf(extract: OsmExtract, wanted: (tags: Tags) => boolean): Generator<Area> {
   const waysById = new Map(extract.ways.map((way) => [way.id, way]));
   for (const relation of extract.relations) {
     if (relation.tags.type !== 'multipolygon') continue;

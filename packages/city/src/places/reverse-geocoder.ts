@@ -54,6 +54,6 @@ export class ReverseGeocoder {
     // Far from any street, the coordinates are all that tells a driver where to go.
     const coordinates = `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
     const area = this.places.near(point, 3000, 200).find(({ kind }) => kind === 'district');
-    return { name: area?.name ?? coordinates, address: coordinates, kind: 'place' };
+    return { name: area?.name ?? coordinates, address: area ? coordinates : '', kind: 'place' };
   }
 }

@@ -1,6 +1,6 @@
 import type { LatLng } from '@ride/contract';
 import type { OsmExtract, Tags } from '../osm/extract';
-import { areasOf, isClosed, knownPoints, meanPoint, middleOf, withinBounds } from '../osm/shapes';
+import { multipolygonsOf, isClosed, knownPoints, meanPoint, middleOf, withinBounds } from '../osm/shapes';
 import { inLatinLetters, wordsOf } from './words';
 
 /** Anything on the map with a name or a house number, reduced to a point. */
@@ -15,10 +15,10 @@ const MOST_NAMES = 24;
 export function sitesOf(extract: OsmExtract): Site[] {
   const wanted = (tags: Tags): boolean => Boolean(tags.name ?? tags['addr:housenumber']);
   const sites: Site[] = extract.nodes.filter((node) => wanted(node.tags));
-  for (const area of areasOf(extract, wanted)) sites.push({ ...middleOf(area), tags: area.tags });
+  for (const area of multipolygonsOf(extract, wanted)) sites.push({ ...middleOf(area), tags: area.tags });
   for (const way of extract.ways) {
-    if (isClosed(way.nodeIds) || way.tags.highway || !wanted(way.tags)) continue;
-    const points = knownPoints(extract, way.nodeIds);
+    if (!wanted(way.tags) || (way.tags.highway && !isClosed(way.nodeIds))) continue;
+    const points = knownPoints(extract, [...new Set(way.nodeIds)]);
     if (points.length > 0) sites.push({ ...meanPoint(points), tags: way.tags });
   }
   return sites.filter((site) => withinBounds(site, extract.bounds));

@@ -1,0 +1,68 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { builtFolder } from './built-folder';
+import { SetupError } from './setup-error';
+
+const origin = z
+  .url({ protocol: /^https?$/, error: 'must be an http or https address', abort: true })
+  .transform((text) => new URL(text))
+  .refine((url) => url.href === `${url.origin}/`, 'must have no path')
+  .transform((url) => url.origin);
+const folder = z.string().transform((text) => path.resolve(text));
+const onOrOff = z.union([z.boolean(), z.stringbool()], 'must be on or off');
+
+/** Each setting is read from the environment variable of the same name: `dataDir` from `DATA_DIR`. */
+const settings = z.object({
+  port: z.coerce.number('must be a number').int().min(0).max(65_535).default(4000),
+  host: z.string().default('127.0.0.1'),
+  publicUrl: origin.optional(),
+  dataDir: folder.prefault('.data/server'),
+  cityDir: folder.prefault(builtFolder('city')),
+  appDir: folder.prefault(builtFolder('app')),
+  consoleDir: folder.prefault(builtFolder('console')),
+  databaseUrl: z.url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' }).optional(),
+  authSecret: z.string().min(32, 'must have at least 32 characters').optional(),
+  smtpUrl: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  mailFrom: z.string().includes('@', 'must be an email address').optional(),
+  trustedProxies: z.string().optional(),
+  metricsToken: z.string().min(16, 'must have at least 16 characters').optional(),
+  logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  rateLimits: onOrOff.default(true),
+  devOrigin: origin
+    .refine((url) => /^http:\/\/(localhost|127\.0\.0\.1)(:|$)/.test(url), 'must be on localhost')
+    .optional(),
+});
+
+const checkedSettings = settings
+  .refine((config) => !config.smtpUrl || config.mailFrom, {
+    path: ['mailFrom'],
+    error: 'is needed with SMTP_URL',
+  })
+  .refine((config) => !config.smtpUrl || config.publicUrl, {
+    path: ['publicUrl'],
+    error: 'is needed with SMTP_URL, for the links in mail',
+  });
+
+export type Config = z.output<typeof settings>;
+export type ConfigInput = z.input<typeof settings>;
+
+const variableName = (key: string): string => key.replace(/[A-Z]/g, '_$&').toUpperCase();
+
+/** `given` wins over `environment`. Reports every wrong setting at once, and never its value. */
+export function loadConfig(given: ConfigInput, environment: NodeJS.ProcessEnv = {}): Config {
+  const values = Object.keys(settings.shape).map((key) => [
+    key,
+    given[key as keyof ConfigInput] ?? (environment[variableName(key)]?.trim() || undefined),
+  ]);
+  const result = checkedSettings.safeParse(Object.fromEntries(values));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(
+    (issue) => `  ${variableName(String(issue.path[0]))}: ${issue.message}`,
+  );
+  throw new SetupError(['The configuration is wrong:', ...problems].join('\n'));
+}
+
+/** The address at which people reach a server that listens on `port`. */
+export function originOf(config: Config, port: number): string {
+  return config.publicUrl ?? `http://localhost:${port}`;
+}

@@ -1,0 +1,71 @@
+import type { City } from '@ride/city';
+import type { DestinationStream } from 'pino';
+import { type Config, originOf } from './config/config';
+import { readOrMakeSecret } from './config/data-folder';
+import type { Context, Foundation } from './context';
+import { connect } from './database/connect';
+import { features } from './features';
+import type { Feature } from './features/feature';
+import { serviceMakers } from './features/services';
+import { Realtime } from './live/realtime';
+import { createLocalBus } from './runtime/bus';
+import { Clock, systemTime, type TimeSource } from './runtime/clock';
+import { createLogger } from './runtime/log';
+import { createMailer, type Mailer } from './runtime/mailer';
+import { Metrics } from './runtime/metrics';
+import { type Random, systemRandom } from './runtime/random';
+
+/** What tests, simulations and the demo put in place of the real thing. */
+export interface Overrides {
+  time?: TimeSource;
+  random?: Random;
+  mailer?: Mailer;
+  logTo?: DestinationStream;
+  services?: Partial<typeof serviceMakers>;
+  extraFeatures?: Feature[];
+}
+
+/** A whole server but for its network: handlers can be called on it directly. */
+export async function createContext(config: Config, city: City, overrides: Overrides = {}): Promise<Context> {
+  const log = createLogger(config.logLevel, overrides.logTo);
+  const metrics = new Metrics();
+  const clock = new Clock(overrides.time ?? systemTime, (err) => {
+    metrics.failures.inc();
+    log.error({ err }, 'A background task failed');
+  });
+  const foundation: Foundation = {
+    config,
+    origin: originOf(config, config.port),
+    secret: config.authSecret ?? readOrMakeSecret(config.dataDir),
+    db: await connect(config, log),
+    clock,
+    random: overrides.random ?? systemRandom,
+    log,
+    city,
+    realtime: new Realtime(),
+    bus: createLocalBus(clock),
+    metrics,
+    mailer: overrides.mailer ?? createMailer(config),
+    features: [...features, ...(overrides.extraFeatures ?? [])],
+  };
+  const ctx = foundation as Context;
+  for (const [name, make] of Object.entries({ ...serviceMakers, ...overrides.services })) {
+    Object.assign(ctx, { [name]: make(ctx) });
+  }
+  return ctx;
+}
+
+export async function startFeatures(ctx: Context): Promise<void> {
+  for (const feature of ctx.features) await feature.start?.(ctx);
+}
+
+/** Lets running work finish and features save what they hold, then closes the database. */
+export async function closeContext(ctx: Context): Promise<void> {
+  try {
+    await ctx.clock.stop();
+    for (const feature of ctx.features.toReversed()) await feature.stop?.(ctx);
+    await ctx.clock.idle();
+  } finally {
+    await ctx.db.destroy();
+  }
+}

@@ -1,0 +1,50 @@
+import type { Context } from '../../context';
+import { ensureSubject, replacePassword } from '../../sign-in/credentials';
+import type { UserRow } from './tables';
+import { searchable } from './users';
+
+type Stores = Pick<Context, 'db' | 'clock' | 'random'>;
+
+/** The user behind a sign-in, made the first time that it is used. */
+export async function ensureUser({ db, clock, random }: Stores, subject: string): Promise<UserRow> {
+  const find = db.selectFrom('users').selectAll().where('authSubject', '=', subject);
+  const known = await find.executeTakeFirst();
+  if (known) return known;
+  const { email } = await db
+    .selectFrom('auth_users')
+    .select('email')
+    .where('id', '=', subject)
+    .executeTakeFirstOrThrow();
+  await db
+    .insertInto('users')
+    .values({ id: random.id(), authSubject: subject, email, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return find.executeTakeFirstOrThrow();
+}
+
+export interface NewAccount {
+  email: string;
+  /** Left out, any password that the account has stays. */
+  password?: string;
+  /** `phone` is in E.164. */
+  profile?: { name: string; phone: string };
+  operator?: boolean;
+}
+
+/** Makes an account with no sign-up, or brings the one with that address in line. */
+export async function createAccount(ctx: Stores, account: NewAccount): Promise<UserRow> {
+  const { email, password, profile, operator } = account;
+  const subject = await ensureSubject(ctx.db, email.trim().toLowerCase());
+  if (password !== undefined) await replacePassword(ctx.db, subject, password);
+  const user = await ensureUser(ctx, subject);
+  return ctx.db
+    .updateTable('users')
+    .set({
+      isOperator: operator ?? user.isOperator,
+      ...(profile && { ...profile, searchName: searchable(profile.name) }),
+    })
+    .where('id', '=', user.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,34 @@
+import type { Mode } from '@ride/contract';
+import type { Generated, Selectable } from 'kysely';
+
+export interface AccountTables {
+  /** A deleted user's row stays, with every personal field null, since rides and the ledger refer to it. */
+  users: {
+    id: string;
+    authSubject: string | null;
+    email: string | null;
+    name: string | null;
+    /** The name as operators search for it. */
+    searchName: string | null;
+    phone: string | null;
+    emergencyContact: string | null;
+    isOperator: Generated<boolean>;
+    activeMode: Generated<Mode>;
+    ratingSum: Generated<number>;
+    ratingCount: Generated<number>;
+    createdAt: number;
+    blockedAt: number | null;
+    deletedAt: number | null;
+  };
+  saved_places: {
+    id: string;
+    userId: string;
+    label: string;
+    address: string;
+    lat: number;
+    lng: number;
+    createdAt: number;
+  };
+}
+
+export type UserRow = Selectable<AccountTables['users']>;

@@ -1,0 +1,40 @@
+import { createHmac } from 'node:crypto';
+import { comparableCode, type DriverApplication } from '@ride/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../database/open-database';
+import type { DriverRow } from './tables';
+
+/** Stores an application, in place of any earlier one. The demo and tests store theirs as approved. */
+export function enrolDriver(
+  ctx: Context,
+  db: Db,
+  userId: string,
+  application: DriverApplication,
+  { status, appliedAt = ctx.clock.now() }: Pick<DriverRow, 'status'> & { appliedAt?: number },
+): Promise<DriverRow> {
+  const { vehicleType, make, plate, licenceNo, photos } = application;
+  const fields = {
+    status,
+    vehicleType,
+    make,
+    plate,
+    plateKey: comparableCode(plate),
+    licenceNo,
+    licenceHash: createHmac('sha256', ctx.secret)
+      .update(`licence:${comparableCode(licenceNo)}`)
+      .digest('base64url'),
+    licencePhotoId: photos.licence,
+    registrationPhotoId: photos.registration,
+    selfiePhotoId: photos.selfie,
+    rejectReason: null,
+    appliedAt,
+    online: false,
+    offlineReason: null,
+  };
+  return db
+    .insertInto('driver_profiles')
+    .values({ userId, ...fields })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(fields))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,32 @@
+import type { DriverProfile, DriverStatus, PhotoKind, VehicleType } from '@ride/contract';
+import type { Generated, Selectable } from 'kysely';
+
+export interface DriverTables {
+  driver_profiles: {
+    userId: string;
+    status: DriverStatus;
+    vehicleType: VehicleType;
+    make: string;
+    plate: string;
+    /** The plate as it is compared. */
+    plateKey: string;
+    licenceNo: string;
+    /** A keyed hash of the licence number as it is compared. */
+    licenceHash: string;
+    licencePhotoId: string;
+    registrationPhotoId: string;
+    selfiePhotoId: string;
+    rejectReason: string | null;
+    appliedAt: number;
+    online: Generated<boolean>;
+    offlineReason: DriverProfile['offlineReason'];
+    lastLat: number | null;
+    lastLng: number | null;
+    lastSeenAt: number | null;
+  };
+  photos: { id: string; userId: string; kind: PhotoKind; jpeg: Buffer; createdAt: number };
+  /** All that stays of a suspended driver who deleted their account. */
+  suspended_licences: { licenceHash: string };
+}
+
+export type DriverRow = Selectable<DriverTables['driver_profiles']>;

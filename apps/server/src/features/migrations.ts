@@ -1,0 +1,21 @@
+import type { Migration } from 'kysely';
+import { signInMigration } from '../sign-in/migration';
+import { accountsMigration } from './accounts/migration';
+import { actionLogMigration } from './action-log/migration';
+import { dispatchMigration } from './dispatch/migration';
+import { faresMigration } from './fares/migration';
+import { ridesMigration } from './rides/migration';
+import { trackingMigration } from './tracking/migration';
+import { driversMigration } from './drivers/migration';
+
+/** Run in the order of their names. One that has been released never changes: add another. */
+export const migrations: Record<string, Migration> = {
+  '010-sign-in': signInMigration,
+  '020-accounts': accountsMigration,
+  '030-drivers': driversMigration,
+  '040-action-log': actionLogMigration,
+  '050-fares': faresMigration,
+  '051-rides': ridesMigration,
+  '052-dispatch': dispatchMigration,
+  '053-tracking': trackingMigration,
+};

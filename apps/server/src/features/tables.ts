@@ -1,0 +1,18 @@
+import type { SignInTables } from '../sign-in/tables';
+import type { AccountTables } from './accounts/tables';
+import type { ActionLogTables } from './action-log/tables';
+import type { DispatchTables } from './dispatch/tables';
+import type { FareTables } from './fares/tables';
+import type { RideTables } from './rides/tables';
+import type { TrackingTables } from './tracking/tables';
+import type { DriverTables } from './drivers/tables';
+
+// prettier-ignore
+export type Tables = SignInTables
+  & AccountTables
+  & DriverTables
+  & FareTables
+  & RideTables
+  & DispatchTables
+  & TrackingTables
+  & ActionLogTables;

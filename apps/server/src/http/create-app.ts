@@ -1,0 +1,44 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import { Refusal } from '@ride/contract';
+import { fastify, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { mountApi } from './api-routes';
+import { addGuard } from './guard';
+import { serverLimits } from './server-limits';
+import { toRefusal } from './to-refusal';
+
+export async function createApp(ctx: Context): Promise<FastifyInstance> {
+  const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
+    // The route's pattern, not its address, which may hold a token or what someone searched for.
+    const refusal = toRefusal(ctx, error, `${request.method} ${request.routeOptions.url}`);
+    reply.code(refusal.status).type('application/json').send(refusal.toBody());
+  };
+  const app = fastify({
+    bodyLimit: serverLimits.bodyBytes,
+    trustProxy: ctx.config.trustedProxies ?? false,
+    requestTimeout: 180_000,
+    return503OnClosing: false,
+    frameworkErrors: refuse,
+  });
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    done();
+  });
+
+  await app.register(rateLimit, { global: false, cache: 50_000 });
+  if (ctx.config.devOrigin) {
+    await app.register(cors, { origin: [ctx.config.devOrigin], methods: 'GET,POST,PUT,PATCH,DELETE' });
+  }
+  addGuard(app, ctx);
+  mountApi(app, ctx);
+  for (const feature of ctx.features) {
+    // Each in a scope of its own, so that the body parsers and hooks it adds stay with its routes.
+    if (feature.http) await app.register(async (scope) => feature.http?.(scope, ctx));
+  }
+  return app;
+}

@@ -1,0 +1,68 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import { Refusal, type RouteAccess } from '@ride/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { assertAccess, type Caller, nobody } from '../sign-in/access';
+import { isCrossOrigin } from './same-origin';
+import { requestRates } from './server-limits';
+
+type RequestCheck = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** An `onRequest` hook that checks access and the rate, and sets `request.user`. */
+    guard(access: RouteAccess, perMinute?: number): RequestCheck;
+  }
+  interface FastifyRequest {
+    user: Caller;
+  }
+}
+
+export function bearerToken({ authorization }: IncomingHttpHeaders): string | undefined {
+  return authorization?.slice(0, 7).toLowerCase() === 'bearer ' ? authorization.slice(7) : undefined;
+}
+
+export async function identifyByCookie(ctx: Context, headers: IncomingHttpHeaders): Promise<Caller> {
+  if (!headers.cookie) throw new Refusal('signed_out');
+  if (isCrossOrigin(headers, ctx.origin)) throw new Refusal('forbidden');
+  return ctx.access.byCookie(headers.cookie);
+}
+
+/** Counts requests by `keyOf`, or else by address. */
+export function rateCheck(
+  app: FastifyInstance,
+  perMinute: number,
+  keyOf?: (request: FastifyRequest) => string,
+): RequestCheck {
+  const count = app.createRateLimit({
+    max: perMinute,
+    timeWindow: 60_000,
+    ...(keyOf && { keyGenerator: keyOf }),
+  });
+  return async (request, reply) => {
+    const state = await count(request);
+    if (state.isAllowed || !state.isExceeded) return;
+    reply.header('retry-after', state.ttlInSeconds);
+    throw new Refusal('too_many_requests');
+  };
+}
+
+export function addGuard(app: FastifyInstance, ctx: Context): void {
+  app.decorateRequest('user');
+  app.decorate('guard', (access: RouteAccess, perMinute?: number): RequestCheck => {
+    const checkRate =
+      access === 'public'
+        ? rateCheck(app, perMinute ?? requestRates.perAddress)
+        : rateCheck(app, perMinute ?? requestRates.perUser, (request) => request.user.id);
+    return async (request, reply) => {
+      if (access === 'public') {
+        request.user = nobody;
+      } else {
+        const token = bearerToken(request.headers);
+        request.user = await (token ? ctx.access.byToken(token) : identifyByCookie(ctx, request.headers));
+        assertAccess(access, request.user);
+      }
+      if (ctx.config.rateLimits) await checkRate(request, reply);
+    };
+  });
+}

@@ -1,0 +1,54 @@
+import type { ServerEventName, ServerEventPayload } from '@ride/contract';
+import type { Caller } from '../sign-in/access';
+
+export type Emit = <Name extends ServerEventName>(event: Name, payload: ServerEventPayload<Name>) => void;
+
+/** One open socket, or a simulation's stand-in for one. */
+export interface Peer {
+  user: Caller;
+  emit: Emit;
+  close(): void;
+}
+
+/** Who is connected to this server, and the way to reach them. */
+export class Realtime {
+  private readonly byUser = new Map<string, Peer[]>();
+  private readonly operators = new Set<Peer>();
+
+  toUser<Name extends ServerEventName>(userId: string, event: Name, payload: ServerEventPayload<Name>): void {
+    for (const peer of this.peersOf(userId)) peer.emit(event, payload);
+  }
+
+  toOperators<Name extends ServerEventName>(event: Name, payload: ServerEventPayload<Name>): void {
+    for (const peer of this.operators) peer.emit(event, payload);
+  }
+
+  isConnected(userId: string): boolean {
+    return this.byUser.has(userId);
+  }
+
+  get connectedUsers(): number {
+    return this.byUser.size;
+  }
+
+  /** Oldest first. */
+  peersOf(userId: string): readonly Peer[] {
+    return this.byUser.get(userId) ?? [];
+  }
+
+  operatorPeers(): Peer[] {
+    return [...this.operators];
+  }
+
+  add(peer: Peer): void {
+    this.byUser.set(peer.user.id, [...this.peersOf(peer.user.id), peer]);
+    if (peer.user.isOperator) this.operators.add(peer);
+  }
+
+  remove(peer: Peer): void {
+    const others = this.peersOf(peer.user.id).filter((other) => other !== peer);
+    if (others.length > 0) this.byUser.set(peer.user.id, others);
+    else this.byUser.delete(peer.user.id);
+    this.operators.delete(peer);
+  }
+}

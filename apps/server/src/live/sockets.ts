@@ -1,0 +1,108 @@
+import type { Server as HttpServer } from 'node:http';
+import { LIVE_PATH, type PingAck, pingSchema, Refusal } from '@ride/contract';
+import { Server, type Socket } from 'socket.io';
+import type { Context } from '../context';
+import { bearerToken, identifyByCookie } from '../http/guard';
+import { serverLimits } from '../http/server-limits';
+import { toRefusal } from '../http/to-refusal';
+import type { Caller } from '../sign-in/access';
+import type { Peer } from './realtime';
+
+const HEARTBEAT_MS = 5000;
+const MINUTE_MS = 60_000;
+
+function identify(ctx: Context, { handshake }: Socket): Promise<Caller> {
+  const sent: unknown = handshake.auth.token;
+  const token = typeof sent === 'string' ? sent : bearerToken(handshake.headers);
+  return token ? ctx.access.byToken(token) : identifyByCookie(ctx, handshake.headers);
+}
+
+/** Counts one socket's pings, and says whether this one is over the limit. */
+function pingMeter(ctx: Context): () => boolean {
+  let minute = 0;
+  let pings = 0;
+  return () => {
+    const now = Math.floor(ctx.clock.now() / MINUTE_MS);
+    pings = now === minute ? pings + 1 : 1;
+    minute = now;
+    return pings > serverLimits.socketPingsPerMinute && ctx.config.rateLimits;
+  };
+}
+
+function listenForPings(ctx: Context, socket: Socket, user: Caller): void {
+  const events = ctx.features.find((feature) => feature.events?.ping)?.events;
+  const isFlooding = pingMeter(ctx);
+  const answer = (payload: unknown): PingAck | Promise<PingAck> => {
+    if (!events?.ping) throw new Refusal('not_found');
+    if (isFlooding()) throw new Refusal('too_many_requests');
+    const parsed = pingSchema.safeParse(payload);
+    if (!parsed.success) throw Refusal.ofIssues(parsed.error.issues);
+    return events.ping(ctx, parsed.data, user);
+  };
+  socket.on('ping', (payload: unknown, callback: unknown) => {
+    const acknowledge = (ack: PingAck): void => void (typeof callback === 'function' && callback(ack));
+    const refuse = (error: unknown): void => acknowledge(toRefusal(ctx, error, 'ping').toBody());
+    try {
+      // Most pings are answered from memory, and then cost no promise.
+      const ack = answer(payload);
+      if (ack instanceof Promise) ctx.clock.spawn(() => ack.then(acknowledge, refuse));
+      else acknowledge(ack);
+    } catch (error) {
+      refuse(error);
+    }
+  });
+}
+
+function welcome(ctx: Context, socket: Socket): void {
+  const { user, accessVersion } = socket.data as { user: Caller; accessVersion: number };
+  const peer: Peer = {
+    user,
+    emit: (event, payload) => void socket.emit(event, payload),
+    close: () => void socket.disconnect(true),
+  };
+  ctx.realtime.add(peer);
+  socket.on('disconnect', () => ctx.realtime.remove(peer));
+  const peers = ctx.realtime.peersOf(user.id);
+  if (peers.length > serverLimits.socketsPerUser) peers[0].close();
+  listenForPings(ctx, socket, user);
+
+  ctx.clock.spawn(async () => {
+    try {
+      // A sign-out during the handshake would have missed this socket.
+      if (accessVersion !== ctx.access.version) await ctx.access.closeIfEnded([peer]);
+      for (const feature of ctx.features) await feature.connected?.(ctx, user, peer.emit);
+    } catch (error) {
+      // Without its snapshot the client would show old state. It reconnects and gets another.
+      peer.close();
+      throw error;
+    }
+  });
+}
+
+export function attachSockets(ctx: Context, http: HttpServer): Server {
+  const io = new Server(http, {
+    path: LIVE_PATH,
+    transports: ['websocket'],
+    serveClient: false,
+    pingInterval: HEARTBEAT_MS,
+    pingTimeout: HEARTBEAT_MS,
+    connectTimeout: 2 * HEARTBEAT_MS,
+    maxHttpBufferSize: serverLimits.frameBytes,
+  });
+  io.use((socket, next) => {
+    const accessVersion = ctx.access.version;
+    identify(ctx, socket).then(
+      (user) => {
+        socket.data = { user, accessVersion };
+        next();
+      },
+      (error: unknown) => {
+        const refusal = toRefusal(ctx, error, 'handshake');
+        next(Object.assign(new Error(refusal.message), { data: refusal.toBody() }));
+      },
+    );
+  });
+  io.on('connection', (socket) => welcome(ctx, socket));
+  ctx.metrics.watch('ride_connected_users', 'Users with an open socket', () => ctx.realtime.connectedUsers);
+  return io;
+}

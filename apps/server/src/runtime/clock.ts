@@ -1,0 +1,87 @@
+export type Task = () => unknown;
+export type Cancel = () => void;
+
+/** Where time comes from: the system, or a `ManualTime` in tests and simulations. */
+export interface TimeSource {
+  now(): number;
+  /** `fire` resolves once the work that it set off has ended. */
+  schedule(delayMs: number, fire: () => Promise<void>): Cancel;
+}
+
+export const systemTime: TimeSource = {
+  now: Date.now,
+  schedule(delayMs, fire) {
+    const timer = setTimeout(fire, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+/** One server's timers and background work. A task that fails is reported and harms nothing else. */
+export class Clock {
+  private readonly timers = new Set<Cancel>();
+  private readonly running = new Set<Promise<unknown>>();
+  private stopped = false;
+
+  constructor(
+    private readonly time: TimeSource,
+    private readonly report: (error: unknown) => void,
+  ) {}
+
+  now(): number {
+    return this.time.now();
+  }
+
+  after(delayMs: number, task: Task): Cancel {
+    if (this.stopped) return () => undefined;
+    const unschedule = this.time.schedule(Math.max(0, delayMs), () => {
+      this.timers.delete(unschedule);
+      this.spawn(task);
+      return this.idle();
+    });
+    this.timers.add(unschedule);
+    return () => {
+      this.timers.delete(unschedule);
+      unschedule();
+    };
+  }
+
+  /** Runs never overlap: a turn is skipped while the last one is still going. */
+  every(intervalMs: number, task: Task): Cancel {
+    let busy = false;
+    const turn = async (): Promise<void> => {
+      cancel = this.after(intervalMs, turn);
+      if (busy) return;
+      busy = true;
+      try {
+        await task();
+      } finally {
+        busy = false;
+      }
+    };
+    let cancel = this.after(intervalMs, turn);
+    return () => cancel();
+  }
+
+  /** Starts work now that nobody awaits. Shutdown and tests wait for it. */
+  spawn(task: Task): void {
+    try {
+      const result = task();
+      if (!(result instanceof Promise)) return;
+      const work: Promise<unknown> = result.catch(this.report).then(() => this.running.delete(work));
+      this.running.add(work);
+    } catch (error) {
+      this.report(error);
+    }
+  }
+
+  async idle(): Promise<void> {
+    while (this.running.size > 0) await Promise.all(this.running);
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    for (const unschedule of this.timers) unschedule();
+    this.timers.clear();
+    await this.idle();
+  }
+}

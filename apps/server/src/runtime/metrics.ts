@@ -1,0 +1,39 @@
+import { Counter, Gauge, Histogram, Registry } from 'prom-client';
+
+/** What `/metrics` reports. A feature adds its own with `count` and `watch`. */
+export class Metrics {
+  readonly registry = new Registry();
+
+  readonly requestSeconds = new Histogram({
+    name: 'ride_request_seconds',
+    help: 'Time taken to answer API requests',
+    labelNames: ['route'],
+    buckets: [0.001, 0.005, 0.025, 0.1, 0.5, 2],
+    registers: [this.registry],
+  });
+
+  readonly refusals = new Counter({
+    name: 'ride_refusals_total',
+    help: 'Requests and events refused, by code',
+    labelNames: ['code'],
+    registers: [this.registry],
+  });
+
+  readonly failures = this.count('ride_failures_total', 'Unexpected errors; each is in the log');
+
+  count(name: string, help: string): Counter {
+    return new Counter({ name, help, registers: [this.registry] });
+  }
+
+  /** `read` is called only when the metrics are asked for. */
+  watch(name: string, help: string, read: () => number | Promise<number>): void {
+    new Gauge({
+      name,
+      help,
+      registers: [this.registry],
+      async collect() {
+        this.set(await read());
+      },
+    });
+  }
+}

@@ -1,0 +1,144 @@
+import { oauthProvider } from '@better-auth/oauth-provider';
+import { oauth } from '@ride/contract';
+import { betterAuth } from 'better-auth';
+import { APIError } from 'better-auth/api';
+import type { BetterAuthOptions } from 'better-auth/types';
+import type { Context } from '../context';
+import { engineOf } from '../database/open-database';
+import { ensureUser } from '../features/accounts/create-account';
+import { appRedirects } from './app-redirects';
+import {
+  ACCESS_TOKEN_LIFETIME_S,
+  REFRESH_TOKEN_LIFETIME_S,
+  endAllSignIns,
+  hashToken,
+  RESET_LINK_LIFETIME_S,
+  resetLink,
+} from './credentials';
+
+const HOUR_S = 60 * 60;
+
+export interface Auth {
+  handler(request: Request): Promise<Response>;
+  /** The console's session, if the cookie names a live one. */
+  findSession(cookie: string): Promise<{ id: string; userId: string } | undefined>;
+}
+
+function mailOptions(ctx: Context): Pick<BetterAuthOptions, 'emailVerification'> & {
+  sendResetPassword?: (request: { user: { email: string }; token: string }) => Promise<void>;
+} {
+  const { mailer } = ctx;
+  if (!mailer) return {};
+  // Not awaited, so that the time of a reply doesn't tell whether an address is known.
+  const send = async (to: string, subject: string, action: string, link: string): Promise<void> => {
+    const text = `${action}\n\n${link}\n\nThe link works for an hour. If you did not ask for it, ignore this mail.`;
+    ctx.clock.spawn(() => mailer.send({ to, subject: `Bike Car Ride: ${subject}`, text }));
+  };
+  return {
+    sendResetPassword: ({ user, token }) =>
+      send(user.email, 'reset your password', 'Choose a new password here:', resetLink(ctx.origin, token)),
+    emailVerification: {
+      sendOnSignIn: true,
+      sendVerificationEmail: ({ user, token }) => {
+        const query = new URLSearchParams({ token, callbackURL: '/sign-in?verified=1' });
+        const link = `${ctx.origin}/auth/verify-email?${query}`;
+        return send(user.email, 'confirm your address', 'Confirm your address here, then sign in:', link);
+      },
+    },
+  };
+}
+
+export function authOptions(ctx: Context): BetterAuthOptions {
+  const { sendResetPassword, emailVerification } = mailOptions(ctx);
+  const redirects = appRedirects(ctx);
+  return {
+    baseURL: ctx.origin,
+    basePath: '/auth',
+    secret: ctx.secret,
+    database: { db: ctx.db, type: engineOf(ctx.db) },
+    user: { modelName: 'auth_users' },
+    account: { modelName: 'auth_accounts' },
+    session: { modelName: 'auth_sessions', expiresIn: 12 * HOUR_S, disableSessionRefresh: true },
+    verification: {
+      modelName: 'auth_verifications',
+      storeIdentifier: { hash: async (identifier) => hashToken(identifier) },
+    },
+    emailVerification,
+    emailAndPassword: {
+      enabled: true,
+      requireEmailVerification: ctx.mailer !== null,
+      resetPasswordTokenExpiresIn: RESET_LINK_LIFETIME_S,
+      sendResetPassword,
+      async onPasswordReset({ user }) {
+        await endAllSignIns(ctx.db, user.id);
+        // Holding the link shows that the address is theirs, or that an operator vouches for them.
+        await ctx.db
+          .updateTable('auth_users')
+          .set({ emailVerified: true })
+          .where('id', '=', user.id)
+          .execute();
+        ctx.bus.publish('access.changed', { userId: (await ensureUser(ctx, user.id)).id });
+      },
+    },
+    databaseHooks: {
+      session: {
+        create: {
+          async before(session, endpoint) {
+            const user = await ensureUser(ctx, session.userId);
+            if (user.blockedAt !== null) {
+              const message = 'This account is blocked. Contact the operator of the service.';
+              throw new APIError('FORBIDDEN', { code: 'ACCOUNT_BLOCKED', message });
+            }
+            if (!endpoint?.body?.oauth_query && !user.isOperator) {
+              const message = 'This account is not an operator’s.';
+              throw new APIError('FORBIDDEN', { code: 'NOT_AN_OPERATOR', message });
+            }
+          },
+        },
+      },
+    },
+    plugins: [
+      oauthProvider({
+        loginPage: '/sign-in',
+        consentPage: '/sign-in',
+        scopes: [...oauth.scopes],
+        grantTypes: ['authorization_code', 'refresh_token'],
+        cachedTrustedClients: new Set([oauth.clientId]),
+        validateRedirectUri: (uri) => redirects.includes(uri),
+        allowInsecureRedirectUri: (url) => redirects.includes(url.href),
+        disableJwtPlugin: true,
+        storeTokens: { hash: hashToken },
+        accessTokenExpiresIn: ACCESS_TOKEN_LIFETIME_S,
+        refreshTokenExpiresIn: REFRESH_TOKEN_LIFETIME_S,
+        // A phone that loses the reply to a refresh asks again with the old token, maybe much later.
+        refreshTokenReuseInterval: HOUR_S,
+        signedQueryExpiresIn: 24 * HOUR_S,
+      }),
+    ],
+    onAPIError: { errorURL: '/sign-in' },
+    // Requests are limited before they get here, by account as well as by address.
+    rateLimit: { enabled: false },
+    telemetry: { enabled: false },
+    logger: {
+      level: 'error',
+      log: (_level, message, ...details) =>
+        ctx.log.warn({ err: details.find((detail) => detail instanceof Error) }, `Sign-in: ${message}`),
+    },
+    advanced: {
+      cookiePrefix: 'ride',
+      defaultCookieAttributes: { sameSite: 'strict' },
+      useSecureCookies: ctx.origin.startsWith('https:'),
+      disableOriginCheck: false,
+      ipAddress: { disableIpTracking: true },
+      database: { validateSchema: false },
+    },
+  };
+}
+
+export function createAuth(ctx: Context): Auth {
+  const auth = betterAuth(authOptions(ctx));
+  return {
+    handler: auth.handler,
+    findSession: async (cookie) => (await auth.api.getSession({ headers: new Headers({ cookie }) }))?.session,
+  };
+}

@@ -1,0 +1,46 @@
+import { metresBetween, pointBetween, type LatLng } from '@ride/contract';
+import type { TrackPing } from '../city';
+import { noiseOf } from './clean-track';
+
+/** One place where the vehicle was, from one ping or from many that are too close to tell apart. */
+export interface Sighting extends LatLng {
+  noiseM: number;
+  arrivedAt: number;
+  leftAt: number;
+}
+
+const P = (k: string, d: number): number => Number(process.env[k] ?? d);
+const LEAST_RADIUS_M = P('LR', 15);
+const RADIUS_PER_NOISE = P('RN', 1.5);
+/** A vehicle that stays this long is standing, and its fixes wander further than those of one passing. */
+const STANDING_S = 20;
+
+const sightingOf = (ping: TrackPing): Sighting => ({
+  lat: ping.lat,
+  lng: ping.lng,
+  noiseM: noiseOf(ping),
+  arrivedAt: ping.t,
+  leftAt: ping.t,
+});
+
+const isStanding = ({ arrivedAt, leftAt }: Sighting): boolean => leftAt - arrivedAt >= STANDING_S;
+
+/** Averages pings that lie within their noise of each other, so that jitter at a stop adds no distance. */
+export function sightingsOf(pings: readonly TrackPing[]): Sighting[] {
+  const sightings: Sighting[] = [];
+  let merged = 0;
+  pings.forEach((ping, i) => {
+    const last = sightings.at(-1);
+    const radiusM =
+      Math.max(LEAST_RADIUS_M, RADIUS_PER_NOISE * noiseOf(ping)) * (last && isStanding(last) ? 2 : 1);
+    // Averaging a moving end would shorten the trip.
+    const keepsEnd = last && (i === 1 || (i === pings.length - 1 && !isStanding(last)));
+    if (last && !keepsEnd && metresBetween(last, ping) <= radiusM) {
+      Object.assign(last, pointBetween(last, ping, 1 / ++merged), { leftAt: ping.t });
+    } else {
+      sightings.push(sightingOf(ping));
+      merged = 1;
+    }
+  });
+  return sightings;
+}

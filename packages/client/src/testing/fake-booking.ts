@@ -1,0 +1,168 @@
+import {
+  fareCap,
+  freshPinGuard,
+  limits,
+  metresBetween,
+  priceTrip,
+  ratesSchema,
+  Refusal,
+  seatsOf,
+  surgeBpFor,
+  timing,
+  vehicleTypes,
+  type Quote,
+  type Ride,
+  type RouteArgs,
+  type VehicleQuote,
+  type VehicleType,
+} from '@ride/contract';
+import { beginSearch, idleDrivers } from './fake-dispatch';
+import { changeRide, viewOf } from './fake-ride-views';
+import { fakeTrip, straightRoad } from './fake-roads';
+import { found, type FakeHandlers, type FakeRide, type FakeState, type FakeUser } from './fake-state';
+
+function quoteVehicle(
+  state: FakeState,
+  { pickup, dropoff }: RouteArgs<'createQuote'>,
+  vehicleType: VehicleType,
+): VehicleQuote {
+  const table = state.fareTables[vehicleType];
+  const trip = fakeTrip(state, pickup, dropoff);
+  const demand = state.demand ?? {
+    idleDrivers: idleDrivers(state, pickup, vehicleType, limits.surgeRadiusM).length,
+    openRequests: [...state.rides.values()].filter(
+      ({ ride }) =>
+        ride.status === 'requested' &&
+        ride.vehicleType === vehicleType &&
+        metresBetween(ride.pickup, pickup) <= limits.surgeRadiusM,
+    ).length,
+  };
+  const surgeBp = surgeBpFor(demand.openRequests, demand.idleDrivers, table.surgeCap);
+  const fare = priceTrip(table, trip, surgeBp);
+  const nearest = idleDrivers(state, pickup, vehicleType)[0]?.position;
+  return {
+    ...trip,
+    ...demand,
+    vehicleType,
+    fare,
+    surgeBp,
+    seats: seatsOf[vehicleType],
+    pickupEtaS: nearest ? straightRoad(nearest, pickup).durationS : null,
+    maxFare: fareCap(fare.total),
+    rates: ratesSchema.parse(table),
+  };
+}
+
+export function newPin(state: FakeState): string {
+  return String(1000 + ((Number(state.newId('').slice(1)) * 7919) % 9000));
+}
+
+function requestedRide(
+  state: FakeState,
+  quote: Quote,
+  option: VehicleQuote,
+  user: FakeUser,
+  card: Ride['card'],
+): Ride {
+  const now = state.clock.now();
+  const { vehicleType, distanceM, durationS, polyline, rates, surgeBp, fare, maxFare } = option;
+  const { pickup, dropoff, currency, balanceDue } = quote;
+  return {
+    ...{
+      vehicleType,
+      pickup,
+      dropoff,
+      currency,
+      rates,
+      surgeBp,
+      maxFare,
+      balanceDue,
+      card,
+      ...freshPinGuard,
+    },
+    ...{
+      driver: null,
+      finalFare: null,
+      payout: null,
+      acceptedAt: null,
+      promisedPickupAt: null,
+      arrivedAt: null,
+    },
+    ...{ startedAt: null, completedAt: null, cancelledAt: null, cancelledBy: null, cancelReason: null },
+    id: state.newId('ride'),
+    version: 0,
+    serverTime: now,
+    viewer: 'rider',
+    status: 'requested',
+    planned: { distanceM, durationS, polyline },
+    rider: { name: user.account.name ?? '', ratingAvg: user.account.ratingAvg },
+    estimate: fare,
+    cancelCharge: 0,
+    paymentMethod: card ? 'card' : 'cash',
+    pin: newPin(state),
+    shared: false,
+    searchedAgain: false,
+    searchEndsAt: now + timing.searchMs,
+    requestedAt: now,
+  };
+}
+
+export const fakeBooking: FakeHandlers<'listNearby' | 'createQuote' | 'bookRide'> = {
+  listNearby: (state, near) => ({
+    vehicles: idleDrivers(state, near).map(({ driver, position }) => {
+      const { lat, lng, heading } = found(position);
+      return { vehicleType: found(driver).vehicleType, lat, lng, heading };
+    }),
+  }),
+
+  createQuote(state, stops, { balanceDue }) {
+    const serverTime = state.clock.now();
+    const quote = {
+      ...stops,
+      serverTime,
+      balanceDue,
+      id: state.newId('quote'),
+      expiresAt: serverTime + timing.quoteMs,
+      currency: state.city.currency,
+      options: vehicleTypes.map((vehicleType) => quoteVehicle(state, stops, vehicleType)),
+    };
+    state.quotes.set(quote.id, quote);
+    return quote;
+  },
+
+  bookRide(state, { quoteId, vehicleType, payment }, user) {
+    const riderId = user.account.id;
+    const quote = state.quotes.get(quoteId);
+    if (!user.account.name) throw new Refusal('profile_incomplete');
+    if (state.activeRideOf(riderId)) throw new Refusal('ride_active');
+    if (!quote || quote.expiresAt < state.clock.now()) throw new Refusal('quote_expired');
+    const card = payment.method === 'card' ? found(user.cards.find(({ id }) => id === payment.cardId)) : null;
+    if (card?.declines) throw new Refusal('card_declined');
+
+    const option = found(quote.options.find((quoted) => quoted.vehicleType === vehicleType));
+    const held: FakeRide = {
+      ...{ driverId: null, offer: null, route: null, location: null, final: null, actual: null },
+      ride: requestedRide(state, quote, option, user, card && { brand: card.brand, last4: card.last4 }),
+      riderId,
+      commissionBp: state.fareTables[vehicleType].commissionBp,
+      offeredTo: [],
+      offersMade: 0,
+      formerViews: new Map(),
+      ratings: new Map(),
+      sharedBy: new Set(),
+      payment: {
+        state: 'settled',
+        held: card ? option.fare.total : 0,
+        charged: 0,
+        released: 0,
+        paidInCash: 0,
+        refunded: 0,
+        due: 0,
+      },
+    };
+    state.rides.set(held.ride.id, held);
+    changeRide(state, held, {});
+    beginSearch(state, held);
+    return viewOf(state, held, riderId);
+  },
+};

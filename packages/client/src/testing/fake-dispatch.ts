@@ -1,0 +1,99 @@
+import {
+  limits,
+  mayOffer,
+  metresBetween,
+  statusAfter,
+  timing,
+  type LatLng,
+  type ServerEventPayload,
+  type VehicleType,
+} from '@ride/contract';
+import { changeRide, fareShares } from './fake-ride-views';
+import { straightRoad } from './fake-roads';
+import { found, type FakeRide, type FakeState, type FakeUser } from './fake-state';
+
+/** Nearest first. */
+export function idleDrivers(
+  state: FakeState,
+  near: LatLng,
+  vehicleType?: VehicleType,
+  withinM: number = limits.matchRadiiM[1],
+): FakeUser[] {
+  const away = (user: FakeUser): number => (user.position ? metresBetween(user.position, near) : Infinity);
+  return [...state.users.values()]
+    .filter(({ driver, account }) => driver?.online && !state.activeRideOf(account.id))
+    .filter((user) => away(user) <= withinM && (!vehicleType || user.driver?.vehicleType === vehicleType))
+    .sort((a, b) => away(a) - away(b));
+}
+
+export function beginSearch(state: FakeState, held: FakeRide): void {
+  const { searchEndsAt } = held.ride;
+  held.offersMade = 0;
+  state.clock.after(timing.searchMs, () => {
+    if (held.ride.status !== 'requested' || held.ride.searchEndsAt !== searchEndsAt) return;
+    withdrawOffer(state, held, 'expired');
+    held.payment.released = held.payment.held;
+    changeRide(state, held, { status: statusAfter(held.ride.status, 'giveUp') });
+  });
+  makeOffers(state);
+}
+
+export function withdrawOffer(
+  state: FakeState,
+  held: FakeRide,
+  reason: ServerEventPayload<'offer.withdrawn'>['reason'],
+): void {
+  if (held.offer) state.emit(held.offer.driverId, 'offer.withdrawn', { offerId: held.offer.card.id, reason });
+  held.offer = null;
+}
+
+export function makeOffers(state: FakeState): void {
+  for (const held of state.rides.values()) {
+    const { status, searchEndsAt, pickup, vehicleType } = held.ride;
+    if (
+      status !== 'requested' ||
+      held.offer ||
+      !mayOffer(held.offersMade, searchEndsAt ?? 0, state.clock.now())
+    )
+      continue;
+    const driver = idleDrivers(state, pickup, vehicleType).find(
+      ({ account }) => !held.offeredTo.includes(account.id) && !state.offerTo(account.id),
+    );
+    if (driver) sendOffer(state, held, driver);
+  }
+}
+
+function sendOffer(state: FakeState, held: FakeRide, { account, position }: FakeUser): void {
+  const {
+    id: rideId,
+    vehicleType,
+    pickup,
+    dropoff,
+    planned,
+    rider,
+    currency,
+    estimate,
+    surgeBp,
+    paymentMethod,
+  } = held.ride;
+  const serverTime = state.clock.now();
+  const card = {
+    ...{ rideId, serverTime, vehicleType, pickup, dropoff, currency, surgeBp, paymentMethod },
+    id: state.newId('offer'),
+    expiresAt: serverTime + timing.offerMs,
+    toPickup: straightRoad(found(position), pickup),
+    trip: planned,
+    riderRatingAvg: rider.ratingAvg,
+    fare: estimate.total,
+    payout: fareShares(held).payout,
+  };
+  held.offer = { driverId: account.id, card };
+  held.offeredTo.push(account.id);
+  held.offersMade++;
+  state.emit(account.id, 'offer', card);
+  state.clock.after(timing.offerMs, () => {
+    if (held.offer?.card !== card) return;
+    withdrawOffer(state, held, 'expired');
+    makeOffers(state);
+  });
+}

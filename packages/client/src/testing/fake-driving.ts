@@ -1,0 +1,106 @@
+import {
+  assertMayGoOnline,
+  Refusal,
+  statusAfter,
+  timing,
+  type DriverProfile,
+  type Fix,
+} from '@ride/contract';
+import { makeOffers, withdrawOffer } from './fake-dispatch';
+import { changeRide, relayPosition, snapshotOf, viewOf } from './fake-ride-views';
+import { found, type FakeHandlers, type FakeState, type FakeUser } from './fake-state';
+
+export function changeDriver(
+  state: FakeState,
+  user: FakeUser,
+  change: Partial<DriverProfile>,
+): DriverProfile {
+  user.driver = { ...found(user.driver), ...change };
+  state.emit(user.account.id, 'driver.profile', user.driver);
+  const offered = state.offerTo(user.account.id);
+  if (offered && !user.driver.online) withdrawOffer(state, offered, 'expired');
+  makeOffers(state);
+  return user.driver;
+}
+
+function hear(state: FakeState, user: FakeUser, fix: Fix | undefined): void {
+  const now = state.clock.now();
+  user.lastPingAt = now;
+  state.clock.after(timing.autoOfflineMs, () => {
+    if (user.lastPingAt === now && user.driver?.online)
+      changeDriver(state, user, { online: false, offlineReason: 'silence' });
+  });
+  if (!fix) return;
+  user.position = {
+    lat: fix.lat,
+    lng: fix.lng,
+    heading: fix.heading ?? user.position?.heading ?? 0,
+    at: now - fix.ageMs,
+  };
+  const held = state.activeRideOf(user.account.id);
+  if (held?.driverId === user.account.id) relayPosition(state, held);
+}
+
+export const fakeDriving: FakeHandlers<
+  'getDriverProfile' | 'applyToDrive' | 'goOnline' | 'goOffline' | 'sendPing' | 'acceptOffer' | 'declineOffer'
+> = {
+  getDriverProfile: (_state, _, { driver }) => ({ profile: driver }),
+
+  applyToDrive(state, application, user) {
+    if (!user.account.name) throw new Refusal('profile_incomplete');
+    if (user.driver?.status === 'suspended') throw new Refusal('driver_suspended');
+    if (state.activeRideOf(user.account.id)) throw new Refusal('ride_active');
+    user.driver = {
+      ...application,
+      status: 'pending',
+      rejectReason: null,
+      online: false,
+      offlineReason: null,
+      appliedAt: state.clock.now(),
+    };
+    return changeDriver(state, user, {});
+  },
+
+  goOnline(state, { fix }, user) {
+    assertMayGoOnline(user.driver?.status);
+    hear(state, user, fix);
+    return changeDriver(state, user, { online: true, offlineReason: null });
+  },
+
+  goOffline(state, _, user) {
+    if (!user.driver) throw new Refusal('not_a_driver');
+    return changeDriver(state, user, { online: false, offlineReason: null });
+  },
+
+  sendPing(state, { fixes }, user) {
+    hear(state, user, fixes.at(-1));
+    makeOffers(state);
+    const { serverTime, offer, ride } = snapshotOf(state, user);
+    return { serverTime, offer, ride, online: user.driver?.online ?? false };
+  },
+
+  acceptOffer(state, { offerId }, { account, driver }) {
+    const held = state.offerTo(account.id);
+    if (held?.offer?.card.id !== offerId) throw new Refusal('offer_gone');
+    const now = state.clock.now();
+    const promisedPickupAt = now + held.offer.card.toPickup.durationS * 1000;
+    const { make, plate, photos } = found(driver);
+    withdrawOffer(state, held, 'answered');
+    held.driverId = account.id;
+    changeRide(state, held, {
+      status: statusAfter(held.ride.status, 'accept'),
+      driver: { name: account.name ?? '', ratingAvg: account.ratingAvg, photoId: photos.selfie, make, plate },
+      acceptedAt: now,
+      promisedPickupAt,
+      searchEndsAt: null,
+    });
+    return viewOf(state, held, account.id);
+  },
+
+  declineOffer(state, { offerId }, { account }) {
+    const held = state.offerTo(account.id);
+    if (held?.offer?.card.id === offerId) withdrawOffer(state, held, 'answered');
+    makeOffers(state);
+    return {};
+  },
+};

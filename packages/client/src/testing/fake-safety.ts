@@ -1,0 +1,41 @@
+import { Refusal } from '@ride/contract';
+import { changeRide } from './fake-ride-views';
+import type { FakeHandlers, FakeState } from './fake-state';
+import { ownRide } from './fake-trip';
+
+function fileReport(
+  state: FakeState,
+  report: Omit<FakeState['reports'][number], 'id'>,
+): { reportId: string } {
+  const id = state.newId('report');
+  state.reports.push({ id, ...report });
+  return { reportId: id };
+}
+
+export const fakeSafety: FakeHandlers<
+  'shareTrip' | 'stopSharing' | 'getCallRoute' | 'raiseSos' | 'sendReport'
+> = {
+  shareTrip(state, { rideId }, user) {
+    const held = ownRide(state, rideId, user);
+    held.sharedBy.add(user.account.id);
+    changeRide(state, held, {});
+    return { url: `https://rides.example/trip/link-${rideId}` };
+  },
+  stopSharing(state, { rideId }, user) {
+    const held = ownRide(state, rideId, user);
+    held.sharedBy.delete(user.account.id);
+    changeRide(state, held, {});
+    return {};
+  },
+  getCallRoute(state, { rideId }, user) {
+    ownRide(state, rideId, user);
+    if (!state.maskedNumber) throw new Refusal('call_unavailable');
+    return { number: state.maskedNumber };
+  },
+  raiseSos: (state, { rideId }, user) => ({
+    tripUrl: fakeSafety.shareTrip(state, { rideId }, user).url,
+    ...fileReport(state, { rideId, reporterId: user.account.id, category: 'sos', text: '' }),
+  }),
+  sendReport: (state, { rideId, category, text }, { account }) =>
+    fileReport(state, { rideId, reporterId: account.id, category, text }),
+};

@@ -1,0 +1,154 @@
+import {
+  isActive,
+  Refusal,
+  startingFareTable,
+  type Account,
+  type DriverLocation,
+  type DriverProfile,
+  type DropoffQuote,
+  type FareTable,
+  type FoundPlace,
+  type LatLng,
+  type LiveRoute,
+  type Offer,
+  type PaymentSummary,
+  type Quote,
+  type Rating,
+  type Receipt,
+  type Ride,
+  type RouteArgs,
+  type RouteName,
+  type RouteReply,
+  type SavedCard,
+  type SavedPlace,
+  type ServerEventName,
+  type ServerEventPayload,
+  type ServiceInfo,
+  type TripSize,
+  type VehicleType,
+} from '@ride/contract';
+
+export interface FakeClock {
+  now(): number;
+  after(ms: number, run: () => void): unknown;
+}
+
+export interface FakeUser {
+  account: Account;
+  places: SavedPlace[];
+  cards: (SavedCard & { declines: boolean })[];
+  balanceDue: number;
+  driver: DriverProfile | null;
+  position: (LatLng & { heading: number; at: number }) | null;
+  lastPingAt: number;
+}
+
+export interface FakeRide {
+  /** The rider's view, with its PIN at every stage. */
+  ride: Ride;
+  riderId: string;
+  driverId: string | null;
+  commissionBp: number;
+  offeredTo: string[];
+  offersMade: number;
+  offer: { driverId: string; card: Offer } | null;
+  /** What each driver who cancelled was left with. */
+  formerViews: Map<string, Ride>;
+  route: LiveRoute | null;
+  location: DriverLocation | null;
+  final: Receipt['final'];
+  actual: Receipt['actual'];
+  payment: PaymentSummary;
+  ratings: Map<string, Rating>;
+  sharedBy: Set<string>;
+}
+
+export type FakeHandlers<Name extends RouteName> = {
+  [Route in Name]: (state: FakeState, input: RouteArgs<Route>, user: FakeUser) => RouteReply<Route>;
+};
+
+export const fakePlaces = {
+  station: { name: 'Hauptbahnhof', address: 'Am Bahnhof 3', kind: 'station', lat: 53.562, lng: 13.2614 },
+  mall: { name: 'Lindetalcenter', address: 'Juri-Gagarin-Ring 1', kind: 'shop', lat: 53.5536, lng: 13.2946 },
+  hospital: { name: 'Klinikum', address: 'Allendestraße 30', kind: 'hospital', lat: 53.5487, lng: 13.3057 },
+  gym: { name: 'Sportpark', address: 'Parkstraße 2', kind: 'leisure', lat: 53.5502, lng: 13.2531 },
+} satisfies Record<string, FoundPlace>;
+
+/** All that the fake knows. Tests may read and change any of it. */
+export class FakeState {
+  city: ServiceInfo = {
+    name: 'Neubrandenburg',
+    country: 'DE',
+    currency: 'EUR',
+    timeZone: 'Europe/Berlin',
+    emergencyNumber: '112',
+    centre: { lat: 53.5574, lng: 13.2603 },
+    bounds: [13.12, 53.46, 13.4, 53.64],
+    credit: '© OpenStreetMap contributors',
+    demo: false,
+    cardsAccepted: true,
+  };
+  fareTables: Record<VehicleType, FareTable> = {
+    bike: startingFareTable('bike', 'EUR'),
+    car: startingFareTable('car', 'EUR'),
+  };
+  places: FoundPlace[] = Object.values(fakePlaces);
+  /** When set, every quoted trip has this size. */
+  tripSize: TripSize | null = null;
+  /** When set, every completed trip has this size instead of its planned one. */
+  drivenSize: TripSize | null = null;
+  /** When set, replaces the counts that surge is worked out from. */
+  demand: { openRequests: number; idleDrivers: number } | null = null;
+  maskedNumber: string | null = null;
+  /** What the gateway's page does with the next card setup; null is a user who closed it. */
+  nextCard: { brand: string; last4: string; declines: boolean } | null = {
+    brand: 'Visa',
+    last4: '4242',
+    declines: false,
+  };
+
+  readonly users = new Map<string, FakeUser>();
+  readonly rides = new Map<string, FakeRide>();
+  readonly quotes = new Map<string, Quote>();
+  readonly dropoffQuotes = new Map<string, DropoffQuote>();
+  readonly reports: { id: string; reporterId: string; category: string; text: string; rideId?: string }[] =
+    [];
+  private lastId = 0;
+
+  constructor(
+    readonly clock: FakeClock,
+    readonly emit: <Name extends ServerEventName>(
+      userId: string,
+      name: Name,
+      payload: ServerEventPayload<Name>,
+    ) => void,
+  ) {}
+
+  newId(kind: string): string {
+    return `${kind}-${++this.lastId}`;
+  }
+
+  user(userId: string): FakeUser {
+    return found(this.users.get(userId));
+  }
+
+  activeRideOf(userId: string): FakeRide | undefined {
+    return this.ridesOf(userId).find(({ ride }) => isActive(ride.status));
+  }
+
+  /** Newest first. */
+  ridesOf(userId: string): FakeRide[] {
+    return [...this.rides.values()]
+      .filter((held) => held.riderId === userId || held.driverId === userId)
+      .reverse();
+  }
+
+  offerTo(driverId: string): FakeRide | undefined {
+    return [...this.rides.values()].find((held) => held.offer?.driverId === driverId);
+  }
+}
+
+export function found<Thing>(thing: Thing | null | undefined): Thing {
+  if (thing === null || thing === undefined) throw new Refusal('not_found');
+  return thing;
+}

@@ -44,15 +44,13 @@ function* piecesOf(extract: OsmExtract, sites: readonly Site[]): Generator<Piece
 
 function housesOf(pieces: readonly Piece[], localities: Localities): House[] {
   const houses = pieces.flatMap(({ points: [{ lat, lng }], tags }) =>
-    (tags['addr:housenumber'] ?? '')
-      .split(/[;,](?=\s*\d)/)
-      .map((number) => ({
-        lat,
-        lng,
-        number: number.trim(),
-        key: wordsOf(number).join(' '),
-        locality: localities.postal({ lat, lng }, tags),
-      })),
+    (tags['addr:housenumber'] ?? '').split(/[;,](?=\s*\d)/).map((number) => ({
+      lat,
+      lng,
+      number: number.trim(),
+      key: wordsOf(number).join(' '),
+      locality: localities.postal({ lat, lng }, tags),
+    })),
   );
   // A building, its entrance and the shops in it all carry the same number.
   return groupBy(houses, ({ key }) => key).flatMap((same) =>

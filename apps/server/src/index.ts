@@ -3,6 +3,7 @@ export type { Context } from './context';
 export { closeContext, createContext, type Overrides, startFeatures } from './create-context';
 export { createAccount } from './features/accounts/create-account';
 export { enrolDriver } from './features/drivers/enrol-driver';
+export { storePhoto } from './features/drivers/photos';
 export { ManualTime } from './runtime/manual-time';
 export { seededRandom } from './runtime/random';
 export { issueTokens } from './sign-in/issue-tokens';

@@ -9,6 +9,7 @@ const origin = z
   .refine((url) => url.href === `${url.origin}/`, 'must have no path')
   .transform((url) => url.origin);
 const folder = z.string().transform((text) => path.resolve(text));
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
 const onOrOff = z.union([z.boolean(), z.stringbool()], 'must be on or off');
 
 /** Each setting is read from the environment variable of the same name: `dataDir` from `DATA_DIR`. */
@@ -24,7 +25,20 @@ const settings = z.object({
   authSecret: z.string().min(32, 'must have at least 32 characters').optional(),
   smtpUrl: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   mailFrom: z.string().includes('@', 'must be an email address').optional(),
-  trustedProxies: z.string().optional(),
+  trustedProxies: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .refine(
+            (entry) => proxyAddress.safeParse(entry).success,
+            'must list addresses or ranges, such as 10.0.0.0/8',
+          ),
+      ),
+    )
+    .optional(),
   metricsToken: z.string().min(16, 'must have at least 16 characters').optional(),
   logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   rateLimits: onOrOff.default(true),

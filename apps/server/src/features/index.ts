@@ -1,10 +1,28 @@
+import { signInFeature } from '../sign-in/feature';
 import type { Feature } from './feature';
 import { accountsFeature } from './accounts';
 import { actionLogFeature } from './action-log';
+import { dispatchFeature } from './dispatch';
+import { faresFeature } from './fares';
+import { ridesFeature } from './rides';
+import { trackingFeature } from './tracking';
+import { cityFeature } from './city';
+import { monitoringFeature } from './monitoring';
+import { pagesFeature } from './pages';
+import { driversFeature } from './drivers';
 
 /** Started in this order. */
 // prettier-ignore
 export const features: Feature[] = [
+  signInFeature,
   accountsFeature,
+  driversFeature,
   actionLogFeature,
+  cityFeature,
+  monitoringFeature,
+  pagesFeature,
+  faresFeature,
+  ridesFeature,
+  trackingFeature,
+  dispatchFeature,
 ];

@@ -12,7 +12,11 @@ export async function createApp(ctx: Context): Promise<FastifyInstance> {
   const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
     // The route's pattern, not its address, which may hold a token or what someone searched for.
     const refusal = toRefusal(ctx, error, `${request.method} ${request.routeOptions.url}`);
-    reply.code(refusal.status).type('application/json').send(refusal.toBody());
+    reply
+      .code(refusal.status)
+      .header('cache-control', 'no-store')
+      .type('application/json')
+      .send(refusal.toBody());
   };
   const app = fastify({
     bodyLimit: serverLimits.bodyBytes,

@@ -27,8 +27,10 @@ export const requestRates = {
     applyToDrive: 10,
   } as Partial<Record<RouteName, number>>,
   photoUploads: 20,
-  /** Passwords tried and mails asked for: for one account from one address, for one account, from one address. */
+  tilesPerAddress: 30_000,
+  /** Passwords tried: for one account from one address, for one account, from one address. */
   signInPerAccountAndAddress: 10,
   signInPerAccount: 60,
   signInPerAddress: 600,
+  resetMailsPerAccount: 2,
 } as const;

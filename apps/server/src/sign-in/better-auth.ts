@@ -12,9 +12,11 @@ import {
   REFRESH_TOKEN_LIFETIME_S,
   endAllSignIns,
   hashToken,
+  PASSWORD_LENGTH,
   RESET_LINK_LIFETIME_S,
   resetLink,
 } from './credentials';
+import { FOR_APP_HEADER } from './relay';
 
 const HOUR_S = 60 * 60;
 
@@ -66,6 +68,8 @@ export function authOptions(ctx: Context): BetterAuthOptions {
     emailVerification,
     emailAndPassword: {
       enabled: true,
+      minPasswordLength: PASSWORD_LENGTH.min,
+      maxPasswordLength: PASSWORD_LENGTH.max,
       requireEmailVerification: ctx.mailer !== null,
       resetPasswordTokenExpiresIn: RESET_LINK_LIFETIME_S,
       sendResetPassword,
@@ -89,7 +93,7 @@ export function authOptions(ctx: Context): BetterAuthOptions {
               const message = 'This account is blocked. Contact the operator of the service.';
               throw new APIError('FORBIDDEN', { code: 'ACCOUNT_BLOCKED', message });
             }
-            if (!endpoint?.body?.oauth_query && !user.isOperator) {
+            if (!endpoint?.headers?.has(FOR_APP_HEADER) && !user.isOperator) {
               const message = 'This account is not an operator’s.';
               throw new APIError('FORBIDDEN', { code: 'NOT_AN_OPERATOR', message });
             }

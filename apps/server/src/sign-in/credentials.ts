@@ -4,6 +4,7 @@ import type { Db } from '../database/open-database';
 
 // better-auth stamps and checks its rows by the system's clock, so this folder does the same.
 
+export const PASSWORD_LENGTH = { min: 8, max: 128 };
 export const RESET_LINK_LIFETIME_S = 60 * 60;
 export const ACCESS_TOKEN_LIFETIME_S = 60 * 60;
 export const REFRESH_TOKEN_LIFETIME_S = 90 * 24 * 60 * 60;

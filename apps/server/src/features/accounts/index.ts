@@ -1,12 +1,9 @@
 import type { Feature } from '../feature';
-import { toAccount } from './users';
+import { deleteAccount } from './delete-account';
+import { operatorHandlers } from './operator-handlers';
+import { placeHandlers } from './place-handlers';
+import { profileHandlers } from './profile-handlers';
 
 export const accountsFeature: Feature = {
-  routes: {
-    getAccount: async (ctx, _input, user) =>
-      toAccount(
-        await ctx.db.selectFrom('users').selectAll().where('id', '=', user.id).executeTakeFirstOrThrow(),
-        false,
-      ),
-  },
+  routes: { ...profileHandlers, ...placeHandlers, ...operatorHandlers, deleteAccount },
 };

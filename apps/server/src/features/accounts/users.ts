@@ -1,6 +1,8 @@
 import { type Account, Refusal } from '@ride/contract';
+import type { SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Db } from '../../database/open-database';
 import { lockRows } from '../../database/portable';
+import type { Tables } from '../tables';
 import type { UserRow } from './tables';
 
 export function ratingAvg({
@@ -15,9 +17,30 @@ export function searchable(name: string): string {
   return name.normalize('NFKD').replace(/\p{M}/gu, '').toUpperCase().toLowerCase();
 }
 
-export function toAccount(user: UserRow, hasApplied: boolean): Account {
+export type AccountRow = UserRow & { hasApplied: SqlBool };
+
+/** Users who have not been deleted. */
+export function selectAccounts(db: Db): SelectQueryBuilder<Tables, 'users', AccountRow> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .select(({ exists, selectFrom }) =>
+      exists(selectFrom('driver_profiles').select('userId').whereRef('userId', '=', 'users.id')).as(
+        'hasApplied',
+      ),
+    )
+    .where('deletedAt', 'is', null);
+}
+
+export function getAccountRow(db: Db, userId: string): Promise<AccountRow> {
+  return selectAccounts(db)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+}
+
+export function toAccount(user: AccountRow): Account {
   const roles: Account['roles'] = ['rider'];
-  if (hasApplied) roles.push('driver');
+  if (user.hasApplied) roles.push('driver');
   if (user.isOperator) roles.push('admin');
   return {
     id: user.id,

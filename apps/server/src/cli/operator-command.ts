@@ -1,0 +1,63 @@
+import { text } from 'node:stream/consumers';
+import { Command } from 'commander';
+import { z } from 'zod';
+import { loadConfig, originOf } from '../config/config';
+import { SetupError } from '../config/setup-error';
+import { connect } from '../database/connect';
+import { createAccount } from '../features/accounts/create-account';
+import { Clock, systemTime } from '../runtime/clock';
+import { createLogger } from '../runtime/log';
+import { systemRandom } from '../runtime/random';
+import {
+  endAllSignIns,
+  ensureSubject,
+  issueResetLink,
+  PASSWORD_LENGTH,
+  replacePassword,
+} from '../sign-in/credentials';
+import { dataOption } from './data-option';
+
+async function readPassword(): Promise<string> {
+  const password = (await text(process.stdin)).replace(/\r?\n$/, '');
+  const { min, max } = PASSWORD_LENGTH;
+  if (password.length >= min && password.length <= max) return password;
+  throw new SetupError(`A password has ${min} to ${max} characters.`);
+}
+
+async function addOperator(
+  typed: string,
+  options: { data?: string; passwordStdin?: boolean },
+): Promise<void> {
+  const email = typed.trim().toLowerCase();
+  if (!z.email().safeParse(email).success) throw new SetupError(`"${typed}" is not an email address.`);
+  const config = loadConfig({ dataDir: options.data }, process.env);
+  const password = options.passwordStdin ? await readPassword() : null;
+  const db = await connect(config, createLogger('silent'));
+  try {
+    // Anyone may have signed up with this address, so what they hold must not become an operator's.
+    const subject = await ensureSubject(db, email);
+    await replacePassword(db, subject, password);
+    await endAllSignIns(db, subject);
+    const stores = { db, clock: new Clock(systemTime, console.error), random: systemRandom };
+    const { id } = await createAccount(stores, { email, operator: true });
+    await db.updateTable('users').set({ blockedAt: null }).where('id', '=', id).execute();
+    console.log(`${email} is an operator.`);
+    if (password !== null) return;
+    const link = await issueResetLink(db, originOf(config, config.port), subject);
+    console.log(`Choose a password within an hour, with the server running:\n${link}`);
+  } finally {
+    await db.destroy();
+  }
+}
+
+export function operatorCommand(): Command {
+  const operator = new Command('operator').description('manage operators');
+  operator
+    .command('add')
+    .description('make an operator, or let one back in, and print a link that sets their password')
+    .argument('<email>')
+    .addOption(dataOption())
+    .option('--password-stdin', 'read the password from standard input instead')
+    .action(addOperator);
+  return operator;
+}

@@ -1,0 +1,30 @@
+import { Command } from 'commander';
+import { loadConfig } from '../config/config';
+import { closeOnSignal } from './close-on-signal';
+import { dataOption } from './data-option';
+
+export function serveCommand(): Command {
+  return new Command('serve')
+    .description('run the service')
+    .option('--port <n>', 'the port (default: PORT, or 4000)')
+    .option('--host <h>', 'the address to listen on (default: HOST, or 127.0.0.1)')
+    .addOption(dataOption())
+    .option('--city <dir>', 'an imported city (default: CITY_DIR, or the bundled one)')
+    .action(async ({ port, host, data, city }: Partial<Record<string, string>>) => {
+      const config = loadConfig({ port, host, dataDir: data, cityDir: city }, process.env);
+      // Loaded here, so that the other commands start quickly.
+      const { startServer } = await import('../start-server');
+      const { ctx, url, close } = await startServer(config);
+      closeOnSignal(close);
+      ctx.log.info({ listening: url }, `Serving ${ctx.city.info.name} at ${ctx.origin}`);
+      const operator = await ctx.db
+        .selectFrom('users')
+        .select('id')
+        .where('isOperator', '=', true)
+        .limit(1)
+        .execute();
+      if (operator.length === 0)
+        ctx.log.warn('There is no operator yet. Run "bike-car-ride operator add EMAIL".');
+      await ctx.access.auth();
+    });
+}

@@ -1,0 +1,30 @@
+import type { Feature } from '../feature';
+import { mountTiles } from './tile-route';
+
+export const cityFeature: Feature = {
+  routes: {
+    getCity(ctx) {
+      const { name, country, currency, timeZone, emergencyNumber, centre, bounds, credit } = ctx.city.info;
+      return {
+        ...{ name, country, currency, timeZone, emergencyNumber, centre, bounds, credit },
+        demo: ctx.features.some((feature) => feature.routes?.getDemo),
+        cardsAccepted: Boolean(ctx.gateway),
+      };
+    },
+
+    searchPlaces(ctx, { query, lat, lng }) {
+      const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
+      return { places: ctx.city.search(query, { near }) };
+    },
+
+    namePoint: (ctx, point) => ({ place: ctx.city.reverse(point), inServiceArea: ctx.city.contains(point) }),
+  },
+
+  http: mountTiles,
+
+  start({ city }) {
+    // The indexes open on first use, which would otherwise hold up a rider and everyone's pings.
+    city.search(city.info.name);
+    city.reverse(city.info.centre);
+  },
+};

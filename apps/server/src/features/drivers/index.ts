@@ -1,0 +1,32 @@
+import type { Feature } from '../feature';
+import { applyToDrive } from './apply-to-drive';
+import { mountPhotoRoutes } from './photo-routes';
+import { findDriverProfile } from './profiles';
+import { reviewHandlers } from './review-handlers';
+
+export const driversFeature: Feature = {
+  routes: {
+    getDriverProfile: async (ctx, _input, user) => ({ profile: await findDriverProfile(ctx.db, user.id) }),
+    applyToDrive,
+    ...reviewHandlers,
+  },
+
+  http: mountPhotoRoutes,
+
+  async erase(ctx, tx, userId) {
+    await tx.db.deleteFrom('photos').where('userId', '=', userId).execute();
+    const driver = await tx.db
+      .deleteFrom('driver_profiles')
+      .where('userId', '=', userId)
+      .returning(['status', 'licenceHash'])
+      .executeTakeFirst();
+    if (!driver) return;
+    tx.afterCommit(() => ctx.bus.publish('driver.barred', { userId }));
+    if (driver.status !== 'suspended') return;
+    await tx.db
+      .insertInto('suspended_licences')
+      .values({ licenceHash: driver.licenceHash })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  },
+};

@@ -1,0 +1,86 @@
+import { type DriverRecord, type DriverStatus, Refusal } from '@ride/contract';
+import type { Context } from '../../context';
+import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
+import { isUniqueViolation } from '../../database/portable';
+import { transact } from '../../database/transact';
+import type { Caller } from '../../sign-in/access';
+import { lockUser } from '../accounts/users';
+import { logAction } from '../action-log/log-action';
+import type { Handlers } from '../feature';
+import { announceDriver } from './bar-driver';
+import { toDriverRecords } from './driver-records';
+import { findDriver } from './profiles';
+
+const DECISIONS = {
+  approved: { from: 'pending', to: 'approved' },
+  rejected: { from: 'pending', to: 'rejected' },
+  suspended: { from: 'approved', to: 'suspended' },
+  reinstated: { from: 'suspended', to: 'approved' },
+} as const satisfies Record<string, { from: DriverStatus; to: DriverStatus }>;
+
+/** The same decision twice has no second effect. One made on an outdated view is refused. */
+async function decide(
+  ctx: Context,
+  decision: keyof typeof DECISIONS,
+  { userId, reason, appliedAt }: { userId: string; reason?: string; appliedAt?: number },
+  operator: Caller,
+): Promise<DriverRecord> {
+  const { from, to } = DECISIONS[decision];
+  const barred = to === 'suspended';
+  const decided = await transact(ctx, async (tx) => {
+    await lockUser(tx.db, userId);
+    const driver = await findDriver(tx.db, userId);
+    if (!driver) throw new Refusal('not_found');
+    if (appliedAt !== undefined && appliedAt !== driver.appliedAt) throw new Refusal('application_changed');
+    if (driver.status === to) return driver;
+    if (driver.status !== from) throw new Refusal('application_changed');
+
+    const changed = await tx.db
+      .updateTable('driver_profiles')
+      .set({
+        status: to,
+        rejectReason: reason ?? null,
+        online: false,
+        offlineReason: barred ? 'suspended' : null,
+      })
+      .where('userId', '=', userId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const action = `driver.${decision}`;
+    await logAction(ctx, tx.db, { operatorId: operator.id, action, targetId: userId, detail: reason });
+    announceDriver(ctx, tx, changed, { barred });
+    return changed;
+  }).catch((error: unknown) => {
+    throw isUniqueViolation(error) ? new Refusal('plate_taken') : error;
+  });
+  return (await toDriverRecords(ctx.db, [decided]))[0];
+}
+
+export const reviewHandlers: Handlers = {
+  async listDrivers(ctx, { status, cursor }) {
+    // Those who have waited longest come first.
+    const order = status === 'pending' ? 'asc' : 'desc';
+    const rows = await ctx.db
+      .selectFrom('driver_profiles')
+      .selectAll()
+      .where('status', '=', status)
+      .where(pastCursor(cursor, ['appliedAt', 'userId'], order))
+      .orderBy('appliedAt', order)
+      .orderBy('userId', order)
+      .limit(ROWS_FOR_PAGE)
+      .execute();
+    const { items, nextCursor } = toPage(rows, (row) => [row.appliedAt, row.userId]);
+    return { items: await toDriverRecords(ctx.db, items), nextCursor };
+  },
+
+  async getDriver(ctx, { userId }) {
+    const driver = await findDriver(ctx.db, userId);
+    if (!driver) throw new Refusal('not_found');
+    return (await toDriverRecords(ctx.db, [driver]))[0];
+  },
+
+  approveDriver: (ctx, input, operator) => decide(ctx, 'approved', input, operator),
+  rejectDriver: (ctx, input, operator) => decide(ctx, 'rejected', input, operator),
+  suspendDriver: (ctx, input, operator) => decide(ctx, 'suspended', input, operator),
+  reinstateDriver: (ctx, input, operator) => decide(ctx, 'reinstated', input, operator),
+};

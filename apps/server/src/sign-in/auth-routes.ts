@@ -1,0 +1,143 @@
+import { isRefusal, oauth, Refusal } from '@ride/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { rateCheck } from '../http/guard';
+import { isCrossOrigin } from '../http/same-origin';
+import { requestRates } from '../http/server-limits';
+import { hashToken } from './credentials';
+import { askAuth, relay } from './relay';
+
+// Of better-auth's many endpoints, only those named in this file can be reached.
+
+const typedEmail = z.string('required').overwrite((text) => text.replace(/[\s\p{Cf}]/gu, '').toLowerCase());
+const emailForm = z.object({ email: typedEmail.max(254, 'too_long') });
+const passwordForm = emailForm.extend({ password: z.string('required'), oauth_query: z.string().optional() });
+const resetForm = z.object({ token: z.string('required'), newPassword: z.string('required') });
+
+function read<Form extends z.ZodType>(form: Form, request: FastifyRequest): z.output<Form> {
+  const parsed = form.safeParse(request.body);
+  if (!parsed.success) throw Refusal.ofIssues(parsed.error.issues);
+  return parsed.data;
+}
+
+/** The calls of our own pages. */
+function mountForms(app: FastifyInstance, ctx: Context): void {
+  const emailOf = (request: FastifyRequest): string => read(emailForm, request).email;
+  const perAddress = rateCheck(app, requestRates.signInPerAddress);
+  const perAccount = [
+    rateCheck(app, requestRates.signInPerAccountAndAddress, (request) => `${emailOf(request)} ${request.ip}`),
+    rateCheck(app, requestRates.signInPerAccount, emailOf),
+  ];
+  const mailsPerAccount = rateCheck(app, requestRates.resetMailsPerAccount, emailOf);
+
+  function form(
+    path: string,
+    checks: typeof perAccount,
+    handle: (request: FastifyRequest, reply: FastifyReply, path: string) => Promise<unknown>,
+  ): void {
+    app.post(path, async (request, reply) => {
+      if (isCrossOrigin(request.headers, ctx.origin)) throw new Refusal('forbidden');
+      try {
+        if (ctx.config.rateLimits) for (const check of [perAddress, ...checks]) await check(request, reply);
+      } catch (error) {
+        if (!isRefusal(error, 'too_many_requests')) throw error;
+        const message = 'Too many attempts. Wait a minute, then try again.';
+        return reply.code(429).send({ code: 'TOO_MANY_ATTEMPTS', message });
+      }
+      return handle(request, reply, path);
+    });
+  }
+
+  const enter = async (request: FastifyRequest, reply: FastifyReply, path: string): Promise<unknown> => {
+    const fields = read(passwordForm, request);
+    const forApp = Boolean(fields.oauth_query);
+    const response = await askAuth(ctx, path, { json: { ...fields, name: '' }, forApp });
+    const answer = (await response.clone().json()) as { url?: string; error?: string };
+    if (answer.error === 'invalid_signature') {
+      const message = 'This sign-in has expired. Go back to the app and start again.';
+      return reply.code(400).send({ code: 'SIGN_IN_EXPIRED', message });
+    }
+    if (!response.ok) return relay(reply, response);
+    // Only the console gets a cookie. Without one, the app's sign-in always asks who is there.
+    if (!forApp) reply.header('set-cookie', response.headers.getSetCookie());
+    return { url: answer.url };
+  };
+  form('/auth/sign-in/email', perAccount, enter);
+  form('/auth/sign-up/email', perAccount, (request, reply, path) => {
+    if (!read(passwordForm, request).oauth_query) throw Refusal.ofField('oauth_query', 'required');
+    return enter(request, reply, path);
+  });
+  form('/auth/request-password-reset', [mailsPerAccount], async (request, reply, path) =>
+    relay(reply, await askAuth(ctx, path, { json: read(emailForm, request) })),
+  );
+  form('/auth/reset-password', [], async (request, reply, path) =>
+    relay(reply, await askAuth(ctx, path, { json: read(resetForm, request) })),
+  );
+  form('/auth/sign-out', [], async (request, reply, path) => {
+    const { cookie } = request.headers;
+    const session = cookie ? await (await ctx.access.auth()).findSession(cookie) : undefined;
+    const response = await askAuth(ctx, path, { json: {}, cookie });
+    await announceChange(ctx, session?.userId);
+    return relay(reply.header('set-cookie', response.headers.getSetCookie()), response);
+  });
+}
+
+async function announceChange(ctx: Context, subject: string | undefined): Promise<void> {
+  if (!subject) return;
+  const user = await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('authSubject', '=', subject)
+    .executeTakeFirst();
+  if (user) ctx.bus.publish('access.changed', { userId: user.id });
+}
+
+/** Whose tokens a request to the token or revocation endpoint could end. */
+async function ownerOf(ctx: Context, form: URLSearchParams): Promise<string | undefined> {
+  const hashes = ['token', 'refresh_token', 'code']
+    .flatMap((name) => form.getAll(name))
+    .slice(0, 3)
+    .map(hashToken);
+  if (hashes.length === 0) return undefined;
+  for (const table of ['oauthRefreshToken', 'oauthAccessToken'] as const) {
+    const row = await ctx.db
+      .selectFrom(table)
+      .select('userId')
+      .where((eb) => eb('token', 'in', hashes).or('authorizationCodeId', 'in', hashes))
+      .limit(1)
+      .executeTakeFirst();
+    if (row) return row.userId;
+  }
+  return undefined;
+}
+
+export function mountAuthRoutes(app: FastifyInstance, ctx: Context): void {
+  const open = { onRequest: app.guard('public') };
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, text, done) => done(null, new URLSearchParams(text as string)),
+  );
+
+  mountForms(app, ctx);
+  app.get('/auth/options', async () => ({ mail: ctx.mailer !== null }));
+  for (const path of [oauth.authorizePath, '/auth/verify-email']) {
+    app.get(path, open, async (request, reply) =>
+      relay(reply, await askAuth(ctx, request.url, { accept: request.headers.accept })),
+    );
+  }
+  for (const path of [oauth.tokenPath, oauth.revokePath]) {
+    app.post(path, open, async ({ body }, reply) => {
+      if (!(body instanceof URLSearchParams)) {
+        return reply.code(400).send({ error: 'invalid_request', error_description: 'Send a form.' });
+      }
+      const owner = await ownerOf(ctx, body);
+      const response = await askAuth(ctx, path, { form: body });
+      // A code or refresh token that is used twice ends the tokens that came from it, as a revocation does.
+      if (path === oauth.revokePath || !response.ok) await announceChange(ctx, owner);
+      return relay(reply, response);
+    });
+  }
+}

@@ -1,0 +1,97 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { prepareBundledCity } from '@ride/city';
+import { createApi, signInWithPassword } from '@ride/client';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { backUp, restore } from '../src/database/backups';
+import { openSqlite } from '../src/database/open-database';
+import { PASSWORD } from './support/sign-in-steps';
+import { postgresUrl } from './support/test-database';
+import { startTestServer } from './support/test-server';
+
+const MAIN = path.join(import.meta.dirname, '../src/cli/main.ts');
+
+function scratchFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'ride-cli-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  return folder;
+}
+
+function launch(...args: string[]) {
+  const child = execFile(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+    env: { PATH: process.env.PATH },
+  });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  const run = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
+  for (const stream of [child.stdout!, child.stderr!]) stream.on('data', (text) => (run.output += text));
+  return run;
+}
+
+test('an operator is added and a backup is made while serving, and SIGTERM ends the server cleanly', async () => {
+  const folder = scratchFolder();
+  const data = ['--data', path.join(folder, 'data')];
+  const serve = launch('serve', '--port', '0', '--city', await prepareBundledCity(), ...data);
+  const baseUrl = await vi.waitFor(() => /"listening":"(.+?)"/.exec(serve.output)![1], { timeout: 90_000 });
+  const email = 'boss@example.org';
+  const squatter = { baseUrl, email, password: 'someone else’s' };
+  const earlier = await signInWithPassword({ ...squatter, signUp: true });
+
+  const add = launch('operator', 'add', 'Boss@example.org', ...data);
+  expect(await add.exitCode).toBe(0);
+  await expect(signInWithPassword(squatter)).rejects.toMatchObject({ code: 'INVALID_EMAIL_OR_PASSWORD' });
+  await expect(createApi({ baseUrl, ...earlier }).listUsers()).rejects.toMatchObject({ code: 'signed_out' });
+  await fetch(`${baseUrl}/auth/reset-password`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ token: /token=(\S+)/.exec(add.output)![1], newPassword: PASSWORD }),
+  });
+  const { credentials } = await signInWithPassword({ baseUrl, email, password: PASSWORD });
+  expect((await createApi({ baseUrl, credentials }).listUsers()).items).toMatchObject([
+    { email, roles: ['rider', 'admin'] },
+  ]);
+
+  const file = path.join(folder, 'backup.sqlite');
+  expect(await launch('backup', file, ...data).exitCode).toBe(0);
+  const tooEarly = launch('restore', file, ...data);
+  expect([await tooEarly.exitCode, tooEarly.output]).toEqual([
+    1,
+    expect.stringMatching(/^error: A server is already running/),
+  ]);
+
+  serve.child.kill('SIGTERM');
+  expect(await serve.exitCode).toBe(0);
+}, 240_000);
+
+test.skipIf(postgresUrl)(
+  'a restore brings back the backup, keeps what it replaced, and refuses other files',
+  async () => {
+    const server = await startTestServer();
+    const [folder, target] = [scratchFolder(), scratchFolder()];
+    const [first, second, junk] = ['first', 'second', 'junk'].map((name) => path.join(folder, name));
+    const usersIn = async (file: string) => {
+      const db = openSqlite(file);
+      return (
+        await db
+          .selectFrom('users')
+          .select('id')
+          .execute()
+          .finally(() => db.destroy())
+      ).length;
+    };
+    await server.rider();
+    backUp(server.dataDir, first);
+    await server.rider();
+    backUp(server.dataDir, second);
+    expect(statSync(first).mode & 0o077).toBe(0);
+    expect(() => backUp(server.dataDir, first)).toThrow('already exists');
+
+    expect(restore(target, second)).toBeUndefined();
+    const kept = restore(target, first)!;
+    writeFileSync(junk, 'not a database');
+    expect(() => restore(target, junk)).toThrow('Nothing was changed');
+    expect([await usersIn(path.join(target, 'service.sqlite')), await usersIn(kept)]).toEqual([1, 2]);
+  },
+);

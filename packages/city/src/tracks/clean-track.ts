@@ -6,7 +6,7 @@ export const TOP_SPEED_MPS = 50;
 const WORST_ACCURACY_M = 150;
 /** Phones claim more accuracy than they have. */
 const LEAST_NOISE_M = 5;
-const LEAST_SPIKE_M = 60;
+const LEAST_SPIKE_M = 30;
 
 export function noiseOf({ accuracyM }: TrackPing): number {
   return accuracyM > LEAST_NOISE_M ? accuracyM : LEAST_NOISE_M;

@@ -2,35 +2,28 @@ import { linkLength, type Network, type Spot } from '../network/network';
 import { linkOfState, type TurnGraph } from '../network/turn-graph';
 import { MinHeap } from '../routing/min-heap';
 
-/** A way from one spot to the next. Its metres are negative where a fix falls behind the one before. */
+export const U_TURN_PENALTY_M = 80;
+/** Maps age and drivers break rules, so a closed road or a banned turn is unlikely, not impossible. */
+const RULE_BREAK_PENALTY_M = 60;
+const DECIMETRES = 10;
+
+/** The shortest way to a link. */
 export interface Hop {
+  link: number;
+  /** From the starting spot to the start of the link, so negative on the starting link itself. */
   metres: number;
   /** How unlikely its manoeuvres are, as further metres. */
   penaltyM: number;
-  links(): number[];
+  previous: Hop | undefined;
 }
 
-const P = (k: string, d: number): number => Number(process.env[k] ?? d);
-export const U_TURN_PENALTY_M = P('UT', 80);
-/** Maps age and drivers break rules, so a closed road or a banned turn is unlikely, not impossible. */
-const RULE_BREAK_PENALTY_M = P('RB', 60);
-const DECIMETRES = 10;
-
-interface Visit {
-  link: number;
-  /** To the start of the link. */
-  metres: number;
-  penaltyM: number;
-  previous: Visit | undefined;
-}
-
-function linksTo(last: Visit): number[] {
+export function linksOfHop(last: Hop): number[] {
   const links: number[] = [];
-  for (let visit: Visit | undefined = last; visit; visit = visit.previous) links.push(visit.link);
+  for (let hop: Hop | undefined = last; hop; hop = hop.previous) links.push(hop.link);
   return links.reverse();
 }
 
-/** Shortest ways between the spots of two sightings that are close together. */
+/** Dijkstra's algorithm over the few links between two sightings. */
 export class HopSearch {
   private readonly heap = new MinHeap();
 
@@ -39,37 +32,24 @@ export class HopSearch {
     private readonly graph: TurnGraph,
   ) {}
 
-  hops(start: Spot, goals: readonly Spot[], limitM: number): (Hop | undefined)[] {
-    const reached = this.explore(start, new Set(goals.map(({ link }) => link)), limitM);
-    return goals.map(({ link, alongM }) => {
-      const visit = reached.get(link);
-      return (
-        visit && { metres: visit.metres + alongM, penaltyM: visit.penaltyM, links: () => linksTo(visit) }
-      );
-    });
-  }
-
-  private explore(start: Spot, wanted: Set<number>, limitM: number): Map<number, Visit> {
+  /** The ways to all links that start within `limitM`, penalties included. */
+  explore(start: Spot, limitM: number): Map<number, Hop> {
     const { heap, network } = this;
-    const reached = new Map<number, Visit>();
-    const visits: Visit[] = [{ link: start.link, metres: -start.alongM, penaltyM: 0, previous: undefined }];
-    heap.size = 0;
+    const reached = new Map<number, Hop>();
+    const hops: Hop[] = [{ link: start.link, metres: -start.alongM, penaltyM: 0, previous: undefined }];
     heap.push(0, 0);
-    while (heap.size > 0 && wanted.size > 0) {
-      const visit = visits[heap.pop()];
-      if (reached.has(visit.link)) continue;
-      reached.set(visit.link, visit);
-      wanted.delete(visit.link);
-      const metres = visit.metres + linkLength(network, visit.link);
-      const junction = network.tails[visit.link ^ 1];
+    while (heap.size > 0) {
+      const hop = hops[heap.pop()];
+      if (reached.has(hop.link)) continue;
+      reached.set(hop.link, hop);
+      const metres = hop.metres + linkLength(network, hop.link);
+      if (metres + hop.penaltyM > limitM) continue;
+      const junction = network.tails[hop.link ^ 1];
       for (let at = network.firstExit[junction]; at < network.firstExit[junction + 1]; at++) {
         const link = network.exits[at];
-        const penaltyM = visit.penaltyM + this.turnPenalty(visit.link, link);
-        if (metres + penaltyM > limitM || reached.has(link)) continue;
-        heap.push(
-          visits.push({ link, metres, penaltyM, previous: visit }) - 1,
-          (metres + penaltyM) * DECIMETRES,
-        );
+        const penaltyM = hop.penaltyM + this.turnPenalty(hop.link, link);
+        if (metres + penaltyM > limitM) continue;
+        heap.push(hops.push({ link, metres, penaltyM, previous: hop }) - 1, (metres + penaltyM) * DECIMETRES);
       }
     }
     return reached;

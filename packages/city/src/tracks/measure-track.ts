@@ -1,8 +1,9 @@
-import { metresBetween, Refusal } from '@ride/contract';
+import { Refusal } from '@ride/contract';
 import type { MeasuredTrack, TrackPing } from '../city';
 import { LineWriter } from '../routing/line-writer';
 import type { Router } from '../routing/router';
 import { inOrder, plausiblePings } from './clean-track';
+import { linksOfHop } from './hop-search';
 import { matchTrack, type Match } from './match-track';
 import { sightingsOf } from './sightings';
 
@@ -14,27 +15,16 @@ const MOST_DISTANCE_UNSEEN = 0.8;
 /** A stretch between two sightings that is longer than this was guessed, not seen. */
 const UNSEEN_STRETCH_M = 500;
 
-function lengths(drive: readonly Match[]): { totalM: number; offRoadM: number; unseenM: number } {
-  let [totalM, offRoadM, unseenM] = [0, 0, 0];
-  for (const { previous, hop, sighting } of drive) {
-    if (!previous) continue;
-    const metres = hop ? hop.metres : metresBetween(previous.sighting, sighting);
-    totalM += metres;
-    if (!hop) offRoadM += metres;
-    if (metres > UNSEEN_STRETCH_M) unseenM += metres;
-  }
-  return { totalM: Math.max(0, totalM), offRoadM, unseenM };
-}
+const metresOf = (matches: readonly Match[]): number => matches.reduce((sum, { metres }) => sum + metres, 0);
 
 /** Draws each unbroken run of links once, so that fixes which fall behind leave no zigzag. */
-function lineOf(router: Router, drive: readonly Match[]): string {
-  const line = new LineWriter(router.network);
+function lineOf({ network, paths }: Router, drive: readonly Match[]): string {
+  const line = new LineWriter(network);
   let links: number[] = [];
   let fromM = 0;
-  for (const { previous, hop, spot } of drive) {
-    const hopLinks = hop?.links() ?? [];
-    if (hopLinks.length > 0) {
-      links.push(...hopLinks.slice(1));
+  for (const { previous, way, spot } of drive) {
+    if (typeof way !== 'string') {
+      links.push(...('link' in way ? linksOfHop(way) : paths.linksOf(way)).slice(1));
       continue;
     }
     if (previous) line.add(links, fromM, previous.spot.alongM);
@@ -51,7 +41,9 @@ export function measureTrack(router: Router, pings: readonly TrackPing[]): Measu
   if (plausible.length >= ordered.length * (1 - MOST_IMPOSSIBLE_PINGS)) {
     const sightings = sightingsOf(plausible);
     const drive = matchTrack(router, sightings);
-    const { totalM, offRoadM, unseenM } = lengths(drive);
+    const totalM = Math.max(0, metresOf(drive));
+    const offRoadM = metresOf(drive.filter(({ way }) => way === 'off-road'));
+    const unseenM = metresOf(drive.filter(({ metres }) => metres > UNSEEN_STRETCH_M));
     if (
       drive.length >= sightings.length * (1 - MOST_SIGHTINGS_OFF_ROAD) &&
       offRoadM <= totalM * MOST_DISTANCE_OFF_ROAD &&

@@ -9,9 +9,8 @@ export interface Sighting extends LatLng {
   leftAt: number;
 }
 
-const P = (k: string, d: number): number => Number(process.env[k] ?? d);
-const LEAST_RADIUS_M = P('LR', 15);
-const RADIUS_PER_NOISE = P('RN', 1.5);
+const LEAST_RADIUS_M = 15;
+const RADIUS_PER_NOISE = 1.5;
 /** A vehicle that stays this long is standing, and its fixes wander further than those of one passing. */
 const STANDING_S = 20;
 

@@ -139,6 +139,5 @@ export const ridesMigration: Migration = {
       .addColumn('createdAt', 'bigint', notNull)
       .addPrimaryKeyConstraint('ratings_key', ['fromUserId', 'rideId'])
       .execute();
-    await db.schema.createIndex('ratings_received').on('ratings').columns(['toUserId', 'stars']).execute();
   },
 };

@@ -1,4 +1,4 @@
-import type { Kysely, Migration } from 'kysely';
+import { type Kysely, type Migration, sql, type SqlBool } from 'kysely';
 import { countingKey, notNull } from '../../database/portable';
 
 export const trackingMigration: Migration = {
@@ -16,5 +16,11 @@ export const trackingMigration: Migration = {
       .addColumn('accuracyM', 'double precision', notNull)
       .execute();
     await db.schema.createIndex('location_pings_of_ride').on('location_pings').column('rideId').execute();
+    await db.schema
+      .createIndex('drivers_online')
+      .on('driver_profiles')
+      .column('userId')
+      .where(sql<SqlBool>`online = true`)
+      .execute();
   },
 };

@@ -1,0 +1,132 @@
+import { metresBetween } from '@ride/contract';
+import type { Context } from '../../context';
+import type { Cancel } from '../../runtime/clock';
+import { type LiveRide, peopleIn } from '../rides/live-rides';
+import { routeIfAny } from '../rides/planned-trip';
+import type { RideRow } from '../rides/tables';
+import type { FleetDriver } from '../tracking/fleet';
+import { meetDeadline, withdrawOfferFrom } from './end-offer';
+import { nearestByRoad, WIDEST_RADIUS_M } from './nearest-by-road';
+import { awaitsOffer, placeOffer } from './place-offer';
+
+const POLL_MS = 1000;
+const DEADLINES_PER_POLL = 200;
+/** How many of the nearest drivers are routed for each offer. */
+const SHORTLIST = 50;
+
+interface Search {
+  /** Drivers known to have had this ride. The database has the full list. */
+  tried: Set<string>;
+  busy: boolean;
+  cancelTimer?: Cancel;
+}
+
+/**
+ * Chooses drivers from memory, and has the database confirm each choice. The server that makes a change
+ * follows it up at once; every server's poll takes over whatever another has left undone.
+ */
+export class Dispatcher {
+  /** Oldest first, so the longest wait gets a driver who comes free. */
+  private readonly searches = new Map<string, Search>();
+  /** Drivers whose offer is being written. */
+  private readonly reserved = new Set<string>();
+
+  constructor(private readonly ctx: Context) {
+    ctx.liveRides.onChange((rideId, ride) => this.mirror(rideId, ride));
+  }
+
+  async start(): Promise<void> {
+    this.ctx.bus.subscribe('driver.barred', ({ userId }) => withdrawOfferFrom(this.ctx, userId));
+    this.ctx.metrics.watch('ride_searches', 'Rides that are looking for a driver', () => this.searches.size);
+    this.ctx.clock.every(POLL_MS, () => this.poll());
+    await this.poll();
+  }
+
+  /** This server has just committed a change to a ride. */
+  follow(ride: RideRow, before: RideRow | null): void {
+    const search = this.searches.get(ride.id);
+    if (search && ride.dueAt !== null) {
+      search.cancelTimer?.();
+      const delayMs = ride.dueAt - this.ctx.clock.now();
+      search.cancelTimer = this.ctx.clock.after(delayMs, () => meetDeadline(this.ctx, ride.id));
+      this.advance(ride.id);
+    }
+    for (const userId of peopleIn(before)) this.findWorkFor(userId);
+  }
+
+  /** A driver may have become free. */
+  findWorkFor(driverId: string): void {
+    const driver = this.ctx.fleet.get(driverId);
+    if (!driver) return;
+    for (const rideId of this.searches.keys()) {
+      if (!this.isFree(driver)) return;
+      const ride = this.ctx.liveRides.get(rideId);
+      const isInReach =
+        ride?.vehicleType === driver.vehicleType && metresBetween(ride, driver) <= WIDEST_RADIUS_M;
+      if (isInReach) this.advance(rideId);
+    }
+  }
+
+  private mirror(rideId: string, ride: LiveRide | undefined): void {
+    const search = this.searches.get(rideId) ?? { tried: new Set(), busy: false };
+    if (ride?.status === 'requested') {
+      if (ride.offeredDriverId) search.tried.add(ride.offeredDriverId);
+      this.searches.set(rideId, search);
+    } else {
+      search.cancelTimer?.();
+      this.searches.delete(rideId);
+    }
+  }
+
+  private isFree(driver: FleetDriver): boolean {
+    return (
+      !this.reserved.has(driver.id) && !this.ctx.liveRides.of(driver.id) && this.ctx.fleet.isIdle(driver)
+    );
+  }
+
+  private advance(rideId: string): void {
+    const search = this.searches.get(rideId);
+    if (search && !search.busy) this.ctx.clock.spawn(() => this.offerToNext(rideId, search));
+  }
+
+  /** Reserves its driver before the first await, so rides that are advanced together choose different ones. */
+  private async offerToNext(rideId: string, search: Search): Promise<void> {
+    const { ctx } = this;
+    const passedOver = new Set<string>();
+    const isEligible = (driver: FleetDriver): boolean =>
+      !search.tried.has(driver.id) && !passedOver.has(driver.id) && this.isFree(driver);
+    for (;;) {
+      const ride = ctx.liveRides.get(rideId);
+      if (!ride || !awaitsOffer(ride, ctx.clock.now())) return;
+      const driver = nearestByRoad(ctx, ride.vehicleType, ride, SHORTLIST, isEligible)?.driver;
+      if (!driver) return;
+      passedOver.add(driver.id);
+      const toPickup = routeIfAny(ctx, ride.vehicleType, driver, ride);
+      if (!toPickup) continue;
+
+      search.busy = true;
+      this.reserved.add(driver.id);
+      const placement = await placeOffer(ctx, rideId, driver.id, toPickup).finally(() => {
+        search.busy = false;
+        this.reserved.delete(driver.id);
+      });
+      if (placement === 'offered_before') search.tried.add(driver.id);
+      if (placement === 'offered_before' || placement === 'ride_not_waiting') this.findWorkFor(driver.id);
+      if (search.busy) return;
+    }
+  }
+
+  private async poll(): Promise<void> {
+    const { ctx } = this;
+    const due = await ctx.db
+      .selectFrom('rides')
+      .select('id')
+      .where('dueAt', '<=', ctx.clock.now())
+      .orderBy('dueAt')
+      .limit(DEADLINES_PER_POLL)
+      .execute();
+    // One ride that fails must not hold up the others.
+    for (const { id } of due) ctx.clock.spawn(() => meetDeadline(ctx, id));
+    for (const rideId of this.searches.keys()) this.advance(rideId);
+  }
+}

@@ -1,0 +1,52 @@
+import { type Offer, splitFare } from '@ride/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../database/open-database';
+import { plannedOf } from '../rides/planned-trip';
+import { dropoffOf, pickupOf } from '../rides/ride-rows';
+import { readPeople } from '../rides/ride-view';
+import type { RideRow } from '../rides/tables';
+import type { OfferRow } from './tables';
+
+export async function viewOffer(ctx: Context, db: Db, offer: OfferRow, ride: RideRow): Promise<Offer> {
+  const people = await readPeople(db, ride);
+  return {
+    id: offer.id,
+    rideId: ride.id,
+    serverTime: ctx.clock.now(),
+    expiresAt: offer.expiresAt,
+    vehicleType: ride.vehicleType,
+    pickup: pickupOf(ride),
+    dropoff: dropoffOf(ride),
+    toPickup: {
+      distanceM: offer.pickupDistanceM,
+      durationS: offer.pickupDurationS,
+      polyline: offer.pickupPolyline,
+    },
+    trip: plannedOf(ride),
+    riderRatingAvg: people.get(ride.riderId)?.ratingAvg ?? null,
+    currency: ride.currency,
+    fare: ride.estFare,
+    payout: splitFare(ride.estFare, ride.commissionBp).payout,
+    surgeBp: ride.surgeBp,
+    paymentMethod: ride.paymentMethod,
+  };
+}
+
+export function findOfferRow(db: Db, rideId: string, driverId: string | null): Promise<OfferRow | undefined> {
+  return db
+    .selectFrom('ride_offers')
+    .selectAll()
+    .where('rideId', '=', rideId)
+    .where('driverId', '=', driverId)
+    .executeTakeFirst();
+}
+
+export function isOpen(offer: OfferRow, now: number): boolean {
+  return offer.response === 'pending' && now < offer.expiresAt;
+}
+
+/** The ride's pending offer, while it can still be taken. */
+export async function findOffer(ctx: Context, ride: RideRow): Promise<Offer | null> {
+  const offer = await findOfferRow(ctx.db, ride.id, ride.offeredDriverId);
+  return offer && isOpen(offer, ctx.clock.now()) ? viewOffer(ctx, ctx.db, offer, ride) : null;
+}

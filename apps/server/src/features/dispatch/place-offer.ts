@@ -1,0 +1,66 @@
+import { type DrawnTrip, mayOffer, timing } from '@ride/contract';
+import type { Context } from '../../context';
+import { lockRows } from '../../database/portable';
+import { transact, type Tx } from '../../database/transact';
+import { findDriver } from '../drivers/profiles';
+import { changeSearch } from '../rides/change-ride';
+import { toLiveRide } from '../rides/live-rides';
+import { findEngagement, lockRide } from '../rides/ride-rows';
+import type { RideRow } from '../rides/tables';
+import { findOfferRow, viewOffer } from './offer-view';
+import type { OfferRow } from './tables';
+
+/** All but `placed` mean that this server's memory was behind the database. */
+export type Placement = 'placed' | 'ride_not_waiting' | 'offered_before' | 'driver_not_free';
+
+export function awaitsOffer(
+  ride: Pick<RideRow, 'searchEndsAt' | 'offeredDriverId' | 'offersMade'>,
+  now: number,
+): boolean {
+  const { searchEndsAt, offeredDriverId, offersMade } = ride;
+  return searchEndsAt !== null && offeredDriverId === null && mayOffer(offersMade, searchEndsAt, now);
+}
+
+/** The lock on the user keeps them from booking, going offline or being offered another ride meanwhile. */
+async function claimDriver({ db }: Tx, driverId: string, ride: RideRow): Promise<boolean> {
+  await db.selectFrom('users').select('id').where('id', '=', driverId).$call(lockRows(db)).execute();
+  const profile = await findDriver(db, driverId);
+  const isWorking = profile?.status === 'approved' && profile.online;
+  return isWorking && profile.vehicleType === ride.vehicleType && !(await findEngagement(db, driverId));
+}
+
+export function placeOffer(
+  ctx: Context,
+  rideId: string,
+  driverId: string,
+  toPickup: DrawnTrip,
+): Promise<Placement> {
+  return transact(ctx, async (tx) => {
+    const ride = await lockRide(tx, rideId);
+    if (!awaitsOffer(ride, ctx.clock.now())) {
+      ctx.liveRides.learn(toLiveRide(ride));
+      return 'ride_not_waiting';
+    }
+    if (await findOfferRow(tx.db, rideId, driverId)) return 'offered_before';
+    if (!(await claimDriver(tx, driverId, ride))) return 'driver_not_free';
+
+    const sentAt = ctx.clock.now();
+    const offer: OfferRow = {
+      id: ctx.random.id(),
+      rideId,
+      driverId,
+      sentAt,
+      expiresAt: sentAt + timing.offerMs,
+      response: 'pending',
+      pickupDistanceM: toPickup.distanceM,
+      pickupDurationS: toPickup.durationS,
+      pickupPolyline: toPickup.polyline,
+    };
+    await tx.db.insertInto('ride_offers').values(offer).execute();
+    const patch = { offeredDriverId: driverId, offersMade: ride.offersMade + 1, dueAt: offer.expiresAt };
+    await changeSearch(ctx, tx, ride, patch);
+    const card = await viewOffer(ctx, tx.db, offer, ride);
+    tx.afterCommit(() => ctx.realtime.toUser(driverId, 'offer', { ...card, serverTime: ctx.clock.now() }));
+    return 'placed';
+  });
+}

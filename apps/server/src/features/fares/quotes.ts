@@ -1,0 +1,117 @@
+import {
+  fareCap,
+  type LatLng,
+  limits,
+  metresBetween,
+  priceTrip,
+  type Rates,
+  Refusal,
+  seatsOf,
+  type Stop,
+  surgeBpFor,
+  timing,
+  type TripSize,
+  type VehicleQuote,
+  type VehicleType,
+  vehicleTypes,
+} from '@ride/contract';
+import type { Context } from '../../context';
+import { nearestByRoad } from '../dispatch/nearest-by-road';
+import type { Handler } from '../feature';
+import type { LiveRide } from '../rides/live-rides';
+import { routeIfAny } from '../rides/planned-trip';
+import { ratesOf } from '../rides/ride-rows';
+import { seal, unseal } from './sealed';
+
+const SHORTEST_TRIP_M = 25;
+/** How many of the nearest drivers are routed for a pickup ETA. */
+const ETA_DRIVERS = 10;
+
+interface LockedPrice extends TripSize {
+  rates: Rates;
+  surgeBp: number;
+  commissionBp: number;
+}
+
+export interface QuoteTerms {
+  expiresAt: number;
+  pickup: Stop;
+  dropoff: Stop;
+  balanceDue: number;
+  prices: Partial<Record<VehicleType, LockedPrice>>;
+}
+
+export function readQuote(ctx: Context, quoteId: string, riderId: string): QuoteTerms {
+  return unseal(ctx, `quote:${riderId}`, quoteId);
+}
+
+export function assertWorthRiding(pickup: LatLng, dropoff: LatLng): void {
+  if (metresBetween(pickup, dropoff) < SHORTEST_TRIP_M) throw new Refusal('trip_too_short');
+}
+
+function quoteVehicle(
+  ctx: Context,
+  askerId: string,
+  vehicleType: VehicleType,
+  { pickup, dropoff }: { pickup: Stop; dropoff: Stop },
+): VehicleQuote | null {
+  const trip = routeIfAny(ctx, vehicleType, pickup, dropoff);
+  if (!trip) return null;
+  const table = ctx.fareBook.tableFor(vehicleType);
+  const { liveRides, fleet } = ctx;
+  const openRequests = liveRides.requests[vehicleType].count(
+    pickup,
+    limits.surgeRadiusM,
+    ownRequest(ctx, askerId),
+  );
+  const idleDrivers = fleet.idle[vehicleType].count(pickup, limits.surgeRadiusM, fleet.get(askerId));
+  const surgeBp = surgeBpFor(openRequests, idleDrivers, table.surgeCap);
+  const fare = priceTrip(table, trip, surgeBp);
+  const nearest = nearestByRoad(ctx, vehicleType, pickup, ETA_DRIVERS, (driver) => driver.id !== askerId);
+  return {
+    ...trip,
+    vehicleType,
+    seats: seatsOf[vehicleType],
+    pickupEtaS: nearest?.durationS ?? null,
+    fare,
+    maxFare: fareCap(fare.total),
+    rates: ratesOf(table),
+    surgeBp,
+    openRequests,
+    idleDrivers,
+  };
+}
+
+function ownRequest(ctx: Context, askerId: string): LiveRide | undefined {
+  const ride = ctx.liveRides.of(askerId);
+  return ride?.riderId === askerId ? ride : undefined;
+}
+
+export const createQuote: Handler<'createQuote'> = async (ctx, stops, user) => {
+  const { pickup, dropoff } = stops;
+  if (!ctx.city.contains(pickup) || !ctx.city.contains(dropoff)) throw new Refusal('outside_city');
+  assertWorthRiding(pickup, dropoff);
+  const balanceDue = await ctx.payments.balanceDue(user.id);
+  const options = vehicleTypes.flatMap((vehicleType) => quoteVehicle(ctx, user.id, vehicleType, stops) ?? []);
+  if (options.length === 0) throw new Refusal('no_route');
+
+  const prices: QuoteTerms['prices'] = {};
+  for (const { vehicleType, distanceM, durationS, rates, surgeBp } of options) {
+    const { commissionBp } = ctx.fareBook.tableFor(vehicleType);
+    prices[vehicleType] = { distanceM, durationS, rates, surgeBp, commissionBp };
+  }
+  const serverTime = ctx.clock.now();
+  const expiresAt = serverTime + timing.quoteMs;
+  const terms: QuoteTerms = { expiresAt, pickup, dropoff, balanceDue, prices };
+  const id = seal(ctx, `quote:${user.id}`, terms);
+  return {
+    id,
+    serverTime,
+    expiresAt,
+    pickup,
+    dropoff,
+    currency: ctx.city.info.currency,
+    balanceDue,
+    options,
+  };
+};

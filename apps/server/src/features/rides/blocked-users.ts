@@ -1,0 +1,27 @@
+import { isActive } from '@ride/contract';
+import type { Context } from '../../context';
+import { transact } from '../../database/transact';
+import { cancel, dropDriver } from './cancel-ride';
+import { lockRide } from './ride-rows';
+
+/**
+ * A blocked account can't go on with its ride, so the other side is let go, free.
+ * A trip that has started is left for its driver or an operator to end.
+ */
+export async function releaseIfBlocked(ctx: Context, userId: string): Promise<void> {
+  const live = ctx.liveRides.of(userId);
+  if (!live) return;
+  const user = await ctx.db
+    .selectFrom('users')
+    .select('blockedAt')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (!user?.blockedAt) return;
+  await transact(ctx, async (tx) => {
+    const ride = await lockRide(tx, live.id);
+    if (!isActive(ride.status) || ride.status === 'in_progress') return;
+    const how = { by: 'operator', reason: null, source: {} } as const;
+    if (ride.riderId === userId) await cancel(ctx, tx, ride, { ...how, fee: 0 });
+    if (ride.driverId === userId) await dropDriver(ctx, tx, ride, how);
+  });
+}

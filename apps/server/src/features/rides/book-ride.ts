@@ -1,0 +1,133 @@
+import {
+  fareCap,
+  freshPinGuard,
+  type PinGuard,
+  priceTrip,
+  Refusal,
+  type RouteArgs,
+  timing,
+} from '@ride/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../database/open-database';
+import { transact, type Tx } from '../../database/transact';
+import { assertProfileComplete, lockUser } from '../accounts/users';
+import { dropOffer } from '../dispatch/end-offer';
+import { readQuote } from '../fares/quotes';
+import type { Handler } from '../feature';
+import { announceRide } from './change-ride';
+import { plannedColumns } from './planned-trip';
+import { dropoffColumns, findActiveRide, findEngagement, lockRide, pickupColumns } from './ride-rows';
+import { viewRide } from './ride-view';
+import type { RideRow } from './tables';
+
+type Booking = RouteArgs<'bookRide'>;
+type NullableColumn = { [Name in keyof RideRow]: null extends RideRow[Name] ? Name : never }[keyof RideRow];
+type Search = Pick<RideRow, 'searchEndsAt' | 'dueAt' | 'offersMade' | 'pin'> & PinGuard;
+type Draft = Omit<RideRow, NullableColumn | keyof Search | 'requestedAt'> & { maxFare: number };
+
+/** The columns that start a search, at booking and again after a driver cancels. */
+export function freshSearch(now: number, pin: string): Search {
+  const searchEndsAt = now + timing.searchMs;
+  return { searchEndsAt, dueAt: searchEndsAt, offersMade: 0, pin, ...freshPinGuard };
+}
+
+function findBooked(db: Db, riderId: string, key: string): Promise<RideRow | undefined> {
+  return db
+    .selectFrom('rides')
+    .selectAll()
+    .where('riderId', '=', riderId)
+    .where('bookingKey', '=', key)
+    .executeTakeFirst();
+}
+
+/** Freezes the quote onto a ride. */
+async function draftRide(
+  ctx: Context,
+  riderId: string,
+  { quoteId, vehicleType, payment, key }: Booking,
+): Promise<Draft> {
+  const { pickup, dropoff, balanceDue, prices } = readQuote(ctx, quoteId, riderId);
+  const price = prices[vehicleType];
+  if (!price) throw new Refusal('no_route');
+  const { rates, surgeBp, commissionBp, distanceM, durationS } = price;
+  const estFare = priceTrip(rates, price, surgeBp).total;
+  const polyline = ctx.city.route(vehicleType, pickup, dropoff).polyline();
+  return {
+    id: ctx.random.id(),
+    version: 1,
+    status: 'requested',
+    vehicleType,
+    riderId,
+    bookingKey: key,
+    ...pickupColumns(pickup),
+    ...dropoffColumns(dropoff),
+    ...plannedColumns({ distanceM, durationS, polyline }),
+    ...rates,
+    currency: ctx.city.info.currency,
+    surgeBp,
+    commissionBp,
+    estFare,
+    maxFare: fareCap(estFare),
+    cancelCharge: 0,
+    formerCharge: 0,
+    balanceDue: balanceDue && Math.min(balanceDue, await ctx.payments.balanceDue(riderId)),
+    paymentMethod: payment.method,
+  };
+}
+
+/** A driver who books a ride gives up the offer that they hold. */
+async function freeForBooking(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  const engagement = await findEngagement(tx.db, userId);
+  if (!engagement) return;
+  if (engagement.offeredDriverId === userId) {
+    await dropOffer(ctx, tx, await lockRide(tx, engagement.id), userId);
+  }
+  if (await findActiveRide(tx.db, userId)) throw new Refusal('ride_active');
+}
+
+/** Spares the card a hold for a booking that would be refused anyway. */
+async function assertMayBook(db: Db, riderId: string, key: string): Promise<void> {
+  const users = db.selectFrom('users').select(['name', 'phone']);
+  assertProfileComplete(await users.where('id', '=', riderId).executeTakeFirstOrThrow());
+  const active = await findActiveRide(db, riderId);
+  if (active && active.bookingKey !== key) throw new Refusal('ride_active');
+}
+
+async function createRide(ctx: Context, riderId: string, booking: Booking): Promise<RideRow> {
+  const { payment, key: bookingKey } = booking;
+  const draft = await draftRide(ctx, riderId, booking);
+  const amount = draft.estFare + draft.balanceDue;
+  if (payment.method === 'card') await assertMayBook(ctx.db, riderId, bookingKey);
+  const hold =
+    payment.method === 'card'
+      ? await ctx.payments.holdCard({ riderId, bookingKey, cardId: payment.cardId, amount })
+      : null;
+
+  return transact(ctx, async (tx) => {
+    assertProfileComplete(await lockUser(tx.db, riderId));
+    const repeated = await findBooked(tx.db, riderId, bookingKey);
+    if (repeated) return repeated;
+    await freeForBooking(ctx, tx, riderId);
+    const now = ctx.clock.now();
+    const ride = await tx.db
+      .insertInto('rides')
+      .values({
+        ...draft,
+        ...freshSearch(now, ctx.random.pin()),
+        requestedAt: now,
+        cardBrand: hold?.card.brand,
+        cardLast4: hold?.card.last4,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    if (hold) await ctx.payments.attachHold(tx, hold.id, ride.id);
+    await announceRide(ctx, tx, ride, null, { event: 'requested', actorId: riderId });
+    return ride;
+  });
+}
+
+/** The same key gives the same ride, even after its quote has expired. */
+export const bookRide: Handler<'bookRide'> = async (ctx, booking, user) => {
+  const ride = (await findBooked(ctx.db, user.id, booking.key)) ?? (await createRide(ctx, user.id, booking));
+  return viewRide(ctx, ride, 'rider');
+};

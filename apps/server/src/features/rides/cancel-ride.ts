@@ -1,0 +1,147 @@
+import {
+  cancelCost,
+  type CancelReason,
+  driverCancelReasons,
+  priceTrip,
+  Refusal,
+  type RideFlag,
+  riderCancelReasons,
+  statusAfter,
+  stepForDriverCancel,
+  timing,
+} from '@ride/contract';
+import type { Context } from '../../context';
+import { transact, type Tx } from '../../database/transact';
+import { closeOffer } from '../dispatch/end-offer';
+import type { Handler } from '../feature';
+import { endRide, type RideEvent } from './change-ride';
+import { raiseFlag } from './flags';
+import { actualColumns, type DrivenTrip, measureTrip } from './measure-trip';
+import { assertSide, lockRide } from './ride-rows';
+import { searchAgain } from './search-again';
+import type { RideRow } from './tables';
+import { applyTap, type TapScope } from './taps';
+
+export interface Cancellation {
+  by: NonNullable<RideRow['cancelledBy']>;
+  reason: CancelReason | null;
+  fee: number;
+  source: Pick<RideEvent, 'actorId' | 'tapKey'>;
+}
+
+/** Flags a trip that is cut short, and measures what was driven. Null before Start. */
+async function cutShort(ctx: Context, tx: Tx, ride: RideRow): Promise<DrivenTrip | null> {
+  if (ride.status !== 'in_progress') return null;
+  await raiseFlag(ctx, tx, ride.id, 'cancelled_after_start');
+  return measureTrip(ctx, tx.db, ride, ctx.clock.now());
+}
+
+function fareOf(ride: RideRow, driven: DrivenTrip): number {
+  return priceTrip(ride, driven, ride.surgeBp, ride.maxFare).total;
+}
+
+export async function cancel(ctx: Context, tx: Tx, ride: RideRow, how: Cancellation): Promise<RideRow> {
+  const { by, reason, fee, source } = how;
+  const status = statusAfter(ride.status, 'cancel');
+  const at = ctx.clock.now();
+  await closeOffer(ctx, tx, ride, 'cancelled');
+  const driven = await cutShort(ctx, tx, ride);
+  const patch = {
+    status,
+    cancelledAt: at,
+    cancelledBy: by,
+    cancelReason: reason,
+    cancelCharge: fee,
+    ...(driven && { ...actualColumns(driven), unbilledFare: Math.max(0, fareOf(ride, driven) - fee) }),
+  };
+  const detail = reason ? `by the ${by}: ${reason}` : `by the ${by}`;
+  return endRide(ctx, tx, ride, { kind: 'cancelled', fee, at }, patch, { event: status, detail, ...source });
+}
+
+/** The driver leaves. The first time the ride searches again; the second time it ends, free. */
+export async function dropDriver(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+  how: Omit<Cancellation, 'fee'>,
+): Promise<RideRow> {
+  const step = stepForDriverCancel(ride.formerDriverId !== null);
+  if (step === 'cancel') return cancel(ctx, tx, ride, { ...how, fee: 0 });
+  statusAfter(ride.status, step);
+  const driven = await cutShort(ctx, tx, ride);
+  return searchAgain(ctx, tx, ride, how, driven && { ...driven, fare: fareOf(ride, driven) });
+}
+
+function reasonsToRefund(
+  ride: RideRow,
+  now: number,
+  tapAgeMs: number,
+  reason: CancelReason | null,
+): RideFlag[] {
+  const flags: RideFlag[] = [];
+  const lateByMs = (ride.arrivedAt ?? now) - (ride.promisedPickupAt ?? now);
+  if (cancelCost(ride.acceptedAt, ride.cancelFee, now - tapAgeMs) === 0)
+    flags.push('cancelled_offline_in_time');
+  if (lateByMs >= timing.latePickupMs) flags.push('driver_late');
+  if (reason === 'driver_mismatch') flags.push('driver_mismatch');
+  return flags;
+}
+
+async function cancelAsRider(
+  ctx: Context,
+  { tx, ride, by: source }: TapScope,
+  { reason, tapAgeMs, receivedAt }: { reason: CancelReason | null; tapAgeMs: number; receivedAt: number },
+): Promise<RideRow> {
+  if (reason && !riderCancelReasons.some((allowed) => allowed === reason)) {
+    throw Refusal.ofField('reason', 'invalid');
+  }
+  const fee = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt);
+  const cancelled = await cancel(ctx, tx, ride, { by: 'rider', reason, fee, source });
+  if (fee > 0) {
+    for (const flag of reasonsToRefund(ride, receivedAt, tapAgeMs, reason))
+      await raiseFlag(ctx, tx, ride.id, flag);
+  }
+  if (reason === 'driver_mismatch' && ride.driverId)
+    await ctx.safety.reportMismatch(tx, ride.id, ride.riderId);
+  return cancelled;
+}
+
+async function cancelAsDriver(
+  ctx: Context,
+  { tx, ride, side, by: source }: TapScope,
+  reason: CancelReason | null,
+): Promise<RideRow> {
+  assertSide(side, 'driver');
+  if (!driverCancelReasons.some((allowed) => allowed === reason)) {
+    throw Refusal.ofField('reason', reason ? 'invalid' : 'required');
+  }
+  if (reason === 'rider_no_show') await raiseFlag(ctx, tx, ride.id, 'rider_no_show');
+  return dropDriver(ctx, tx, ride, { by: 'driver', reason, source });
+}
+
+export const cancelRide: Handler<'cancelRide'> = async (ctx, tap, user) => {
+  const receivedAt = ctx.clock.now();
+  const reason = tap.reason ?? null;
+  await ctx.pingLog.gather(ctx.liveRides.of(user.id)?.driverId);
+  return applyTap(ctx, tap, user.id, (scope) =>
+    scope.side === 'rider'
+      ? cancelAsRider(ctx, scope, { reason, tapAgeMs: tap.tapAgeMs, receivedAt })
+      : cancelAsDriver(ctx, scope, reason),
+  );
+};
+
+/** Free for the rider. `alsoDo` runs in the same transaction. */
+export async function cancelAsOperator(
+  ctx: Context,
+  rideId: string,
+  operatorId: string,
+  alsoDo: (tx: Tx) => Promise<unknown>,
+): Promise<RideRow> {
+  await ctx.pingLog.gather(ctx.liveRides.get(rideId)?.driverId);
+  return transact(ctx, async (tx) => {
+    const how = { by: 'operator', reason: null, fee: 0, source: { actorId: operatorId } } as const;
+    const ride = await cancel(ctx, tx, await lockRide(tx, rideId), how);
+    await alsoDo(tx);
+    return ride;
+  });
+}

@@ -1,0 +1,82 @@
+import {
+  decodeLine,
+  type DrawnTrip,
+  encodeLine,
+  hasDriver,
+  isActive,
+  priceTrip,
+  Refusal,
+  type Stop,
+  timing,
+  type TripSize,
+} from '@ride/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../database/open-database';
+import { transact } from '../../database/transact';
+import { assertWorthRiding } from '../fares/quotes';
+import { seal, unseal } from '../fares/sealed';
+import type { Handler } from '../feature';
+import { changeRide } from './change-ride';
+import { measureTrip } from './measure-trip';
+import { drawn, plannedColumns } from './planned-trip';
+import { assertSide, dropoffColumns, findRide, lockRide, pickupOf, sideOf } from './ride-rows';
+import { viewRide } from './ride-view';
+import type { RideRow } from './tables';
+
+interface DropoffTerms extends TripSize {
+  expiresAt: number;
+  dropoff: Stop;
+}
+
+/** Ties a quote to the ride and to its pickup, which moves when a driver cancels mid-trip. */
+const purposeFor = (ride: RideRow): string => `dropoff:${ride.id}:${ride.pickupLat},${ride.pickupLng}`;
+
+function assertMayChange(ride: RideRow, userId: string): void {
+  assertSide(sideOf(ride, userId), 'rider');
+  if (!hasDriver(ride.status)) throw new Refusal(isActive(ride.status) ? 'wrong_ride_state' : 'ride_ended');
+}
+
+/** What has been driven so far, and the route on from there. */
+async function wholeTrip(ctx: Context, db: Db, ride: RideRow, dropoff: Stop): Promise<DrawnTrip> {
+  if (ride.status !== 'in_progress') {
+    assertWorthRiding(pickupOf(ride), dropoff);
+    return drawn(ctx.city.route(ride.vehicleType, pickupOf(ride), dropoff));
+  }
+  const driven = await measureTrip(ctx, db, ride, ctx.clock.now());
+  const ahead = ctx.city.route(ride.vehicleType, driven.end, dropoff);
+  return {
+    distanceM: driven.distanceM + ahead.distanceM,
+    durationS: driven.durationS + ahead.durationS,
+    polyline: encodeLine([...decodeLine(driven.polyline), ...decodeLine(ahead.polyline())]),
+  };
+}
+
+export const quoteDropoff: Handler<'quoteDropoff'> = async (ctx, { rideId, dropoff }, user) => {
+  const ride = await findRide(ctx.db, rideId);
+  assertMayChange(ride, user.id);
+  await ctx.pingLog.gather(ride.driverId);
+  const { polyline, ...size } = await wholeTrip(ctx, ctx.db, ride, dropoff);
+  const terms: DropoffTerms = { ...size, dropoff, expiresAt: ctx.clock.now() + timing.quoteMs };
+  const id = seal(ctx, purposeFor(ride), terms);
+  return { ...terms, id, polyline, fare: priceTrip(ride, size, ride.surgeBp) };
+};
+
+export const changeDropoff: Handler<'changeDropoff'> = async (ctx, { rideId, quoteId }, user) => {
+  const changed = await transact(ctx, async (tx) => {
+    const ride = await lockRide(tx, rideId);
+    assertMayChange(ride, user.id);
+    const { dropoff, distanceM, durationS } = unseal<DropoffTerms>(ctx, purposeFor(ride), quoteId);
+    const estFare = priceTrip(ride, { distanceM, durationS }, ride.surgeBp).total;
+    const isRepeat = ride.dropoffLat === dropoff.lat && ride.dropoffLng === dropoff.lng;
+    if (isRepeat) return ride;
+    const { polyline } = await wholeTrip(ctx, tx.db, ride, dropoff);
+    const patch = {
+      ...dropoffColumns(dropoff),
+      ...plannedColumns({ distanceM, durationS, polyline }),
+      estFare,
+      maxFare: null,
+    };
+    return changeRide(ctx, tx, ride, patch, { event: 'dropoff_changed', actorId: user.id });
+  });
+  return viewRide(ctx, changed, 'rider');
+};

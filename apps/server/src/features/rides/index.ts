@@ -1,0 +1,45 @@
+import type { Feature } from '../feature';
+import { releaseIfBlocked } from './blocked-users';
+import { bookRide } from './book-ride';
+import { cancelRide } from './cancel-ride';
+import { changeDropoff, quoteDropoff } from './change-dropoff';
+import { completeTrip } from './complete-trip';
+import { eraseRides } from './erase';
+import { listTrips } from './history';
+import { rateRide } from './ratings';
+import { getReceipt } from './receipt';
+import { findRide, sideOf } from './ride-rows';
+import { viewRide } from './ride-view';
+import { takeSnapshot } from './snapshot';
+import { markArrived, startTrip } from './start-trip';
+
+export const ridesFeature: Feature = {
+  routes: {
+    getSnapshot: (ctx, _input, user) => takeSnapshot(ctx, user.id),
+    async getRide(ctx, { rideId }, user) {
+      const ride = await findRide(ctx.db, rideId);
+      return viewRide(ctx, ride, sideOf(ride, user.id));
+    },
+    bookRide,
+    listTrips,
+    getReceipt,
+    quoteDropoff,
+    changeDropoff,
+    markArrived,
+    startTrip,
+    completeTrip,
+    cancelRide,
+    rateRide,
+  },
+
+  async connected(ctx, user, emit) {
+    emit('snapshot', await takeSnapshot(ctx, user.id));
+  },
+
+  async start(ctx) {
+    await ctx.liveRides.start();
+    ctx.bus.subscribe('access.changed', ({ userId }) => releaseIfBlocked(ctx, userId));
+  },
+
+  erase: eraseRides,
+};

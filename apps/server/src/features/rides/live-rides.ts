@@ -1,0 +1,113 @@
+import { isActive, type LatLng, type VehicleType } from '@ride/contract';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../../context';
+import { PointGrid } from '../tracking/point-grid';
+import { rideIsActive } from './ride-rows';
+import type { RideRow } from './tables';
+
+const RECHECK_MS = 15_000;
+
+const liveColumns = [
+  'id',
+  'version',
+  'status',
+  'vehicleType',
+  'riderId',
+  'driverId',
+  'offeredDriverId',
+  'offersMade',
+  'searchEndsAt',
+  'acceptedAt',
+  'pickupLat',
+  'pickupLng',
+  'dropoffLat',
+  'dropoffLng',
+] as const;
+
+type LiveColumns = Pick<RideRow, (typeof liveColumns)[number]>;
+
+/** What servers keep in memory of a ride. Its own position is the pickup. Never changed, only replaced. */
+export type LiveRide = LiveColumns & LatLng;
+
+export function toLiveRide(row: LiveColumns): LiveRide {
+  const columns = Object.fromEntries(liveColumns.map((name) => [name, row[name]])) as LiveColumns;
+  return { ...columns, lat: row.pickupLat, lng: row.pickupLng };
+}
+
+export function peopleIn(ride: LiveColumns | null | undefined): string[] {
+  return ride ? [ride.riderId, ride.driverId, ride.offeredDriverId].filter((id) => id !== null) : [];
+}
+
+/** `ride` is undefined once it has ended. */
+type Listener = (rideId: string, ride: LiveRide | undefined, before: LiveRide | undefined) => void;
+
+/** This server's copy of the active rides. The bus keeps it current, and the database corrects it. */
+export class LiveRides {
+  readonly requests: Record<VehicleType, PointGrid<LiveRide>>;
+  private readonly byId = new Map<string, LiveRide>();
+  private readonly byUser = new Map<string, LiveRide>();
+  /** So that a late message does not bring one back. */
+  private readonly ended = new LRUCache<string, true>({ max: 10_000 });
+  private readonly listeners: Listener[] = [];
+
+  constructor(private readonly ctx: Context) {
+    this.requests = { bike: new PointGrid(ctx.city.info.centre), car: new PointGrid(ctx.city.info.centre) };
+  }
+
+  async start(): Promise<void> {
+    this.ctx.bus.subscribe('ride.changed', (ride) => this.learn(ride));
+    await this.recheck();
+    this.ctx.clock.every(RECHECK_MS, () => this.recheck());
+    this.ctx.metrics.watch('ride_active_rides', 'Rides searching or under way', () => this.byId.size);
+  }
+
+  get(rideId: string): LiveRide | undefined {
+    return this.byId.get(rideId);
+  }
+
+  /** The ride that a user is taking, driving or being offered. */
+  of(userId: string): LiveRide | undefined {
+    return this.byUser.get(userId);
+  }
+
+  onChange(listener: Listener): void {
+    this.listeners.push(listener);
+  }
+
+  learn(ride: LiveRide): void {
+    if (!isActive(ride.status)) return this.replace(ride.id, undefined);
+    const isNews = ride.version > (this.byId.get(ride.id)?.version ?? 0) && !this.ended.has(ride.id);
+    if (isNews) this.replace(ride.id, ride);
+  }
+
+  private replace(rideId: string, ride: LiveRide | undefined): void {
+    const before = this.byId.get(rideId);
+    if (before) {
+      this.requests[before.vehicleType].remove(before);
+      for (const id of peopleIn(before)) if (this.byUser.get(id) === before) this.byUser.delete(id);
+    }
+    if (ride) {
+      this.byId.set(rideId, ride);
+      for (const id of peopleIn(ride)) this.byUser.set(id, ride);
+      if (ride.status === 'requested') this.requests[ride.vehicleType].place(ride);
+    } else {
+      this.byId.delete(rideId);
+      this.ended.set(rideId, true);
+    }
+    for (const listener of this.listeners) listener(rideId, ride, before);
+  }
+
+  /** Makes up for messages that were lost. */
+  private async recheck(): Promise<void> {
+    const gone = new Set(this.byId.keys());
+    const rows = await this.ctx.db.selectFrom('rides').select(liveColumns).where(rideIsActive).execute();
+    for (const row of rows) gone.delete(row.id);
+    for (const rideId of gone) this.replace(rideId, undefined);
+    for (const row of rows) {
+      const held = this.byId.get(row.id);
+      if (held?.version !== row.version) this.learn(toLiveRide(row));
+      // Messages that crossed may have pointed one of its people at another ride.
+      else if (held.driverId && this.byUser.get(held.driverId) !== held) this.replace(row.id, held);
+    }
+  }
+}

@@ -1,0 +1,83 @@
+import { type DrawnTrip, encodeLine, isRefusal, type LatLng, metresBetween } from '@ride/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../database/open-database';
+import type { StoredFix } from '../tracking/ping-log';
+import { routeIfAny } from './planned-trip';
+import { dropoffOf, pickupOf } from './ride-rows';
+import type { RideRow } from './tables';
+
+/** A position this old still says where the driver is. */
+const RECENT_MS = 30_000;
+/** A fix's time is worked out on arrival, so it may seem a little later than the tap that followed it. */
+const TRANSIT_MS = 1000;
+const START_ACCURACY_M = 10;
+
+export type Position = LatLng & { at: number };
+
+export interface DrivenTrip extends DrawnTrip {
+  trusted: boolean;
+  end: Position;
+}
+
+export function isRecent(position: Position, at: number): boolean {
+  return at - position.at <= RECENT_MS;
+}
+
+/** Where the ride's driver was last seen, up to a moment. */
+export async function positionAt(ctx: Context, db: Db, ride: RideRow, at: number): Promise<Position | null> {
+  const latest = (ride.driverId && ctx.fleet.get(ride.driverId)) || null;
+  if (latest && latest.at <= at + TRANSIT_MS) return { lat: latest.lat, lng: latest.lng, at: latest.at };
+  const track = await ctx.pingLog.track(db, ride, ride.acceptedAt ?? at, at + TRANSIT_MS);
+  return track.findLast((fix) => ctx.city.contains(fix)) ?? latest;
+}
+
+function nearestTo(stop: LatLng, fixes: StoredFix[]): StoredFix {
+  return fixes.reduce((best, fix) => (metresBetween(fix, stop) < metresBetween(best, stop) ? fix : best));
+}
+
+/** A faked track has false fixes at its ends too, so each end is the fix there that best fits the booking. */
+function routeBetweenEnds(ctx: Context, ride: RideRow, track: StoredFix[]): DrawnTrip & { end: Position } {
+  const [first, last] = [track[0], track[track.length - 1]];
+  const early = track.filter((fix) => fix.at - first.at <= RECENT_MS / 3);
+  const late = track.filter((fix) => last.at - fix.at <= RECENT_MS / 3);
+  const [start, end] = [nearestTo(pickupOf(ride), early), nearestTo(dropoffOf(ride), late)];
+  const route = routeIfAny(ctx, ride.vehicleType, start, end);
+  return { ...(route ?? { distanceM: 0, durationS: 0, polyline: encodeLine([start]) }), end };
+}
+
+function matchToRoads(ctx: Context, ride: RideRow, track: StoredFix[]): Omit<DrivenTrip, 'durationS'> {
+  try {
+    const pings = track.map(({ at, lat, lng, accuracyM }) => ({ t: at / 1000, lat, lng, accuracyM }));
+    const measured = ctx.city.measure(ride.vehicleType, pings);
+    if (measured.trusted) return { ...measured, end: track[track.length - 1] };
+  } catch (error) {
+    if (!isRefusal(error, 'no_route')) throw error;
+  }
+  return { ...routeBetweenEnds(ctx, ride, track), trusted: false };
+}
+
+export function startOf(ride: RideRow): LatLng {
+  return { lat: ride.startLat ?? ride.pickupLat, lng: ride.startLng ?? ride.pickupLng };
+}
+
+/** What was driven from Start until `endAt`. Call `pingLog.gather` first, outside any transaction. */
+export async function measureTrip(ctx: Context, db: Db, ride: RideRow, endAt: number): Promise<DrivenTrip> {
+  const startedAt = ride.startedAt ?? endAt;
+  const fixes = await ctx.pingLog.track(db, ride, startedAt, endAt + TRANSIT_MS);
+  const start = { ...startOf(ride), at: startedAt, accuracyM: START_ACCURACY_M };
+  const track = [start, ...fixes.filter((fix) => ctx.city.contains(fix))];
+  const { distanceM, polyline, trusted, end } = matchToRoads(ctx, ride, track);
+  const durationS = Math.round((endAt - startedAt) / 1000);
+  return { distanceM: Math.round(distanceM), durationS, polyline, trusted, end };
+}
+
+export function actualColumns(
+  trip: Omit<DrivenTrip, 'end'>,
+): Pick<RideRow, 'actualDistanceM' | 'actualDurationS' | 'actualPolyline' | 'actualTrusted'> {
+  return {
+    actualDistanceM: trip.distanceM,
+    actualDurationS: trip.durationS,
+    actualPolyline: trip.polyline,
+    actualTrusted: trip.trusted,
+  };
+}

@@ -1,0 +1,70 @@
+import { type LatLng, metresBetween, Refusal, type Ride, type RideFlag } from '@ride/contract';
+import type { Context } from '../../context';
+import { transact, type Tx } from '../../database/transact';
+import { raiseFlag } from './flags';
+import { lockRide, type Side, sideOf } from './ride-rows';
+import { viewRide } from './ride-view';
+import type { RideRow } from './tables';
+
+export interface Tap {
+  rideId: string;
+  key: string;
+}
+
+export interface TapScope {
+  tx: Tx;
+  ride: RideRow;
+  side: Side;
+  /** Goes into the event that the tap causes, which is how a repeat is known. */
+  by: { actorId: string; tapKey: string };
+}
+
+/** A wrong PIN is both stored and refused. */
+type PinRefusal = 'wrong_pin' | 'pin_locked';
+export type TapResult = RideRow | PinRefusal;
+
+async function earlierResult({ tx, ride, by }: TapScope): Promise<TapResult | undefined> {
+  const earlier = await tx.db
+    .selectFrom('ride_events')
+    .select('event')
+    .where('rideId', '=', ride.id)
+    .where('actorId', '=', by.actorId)
+    .where('tapKey', '=', by.tapKey)
+    .executeTakeFirst();
+  if (!earlier) return undefined;
+  return earlier.event === 'wrong_pin' || earlier.event === 'pin_locked' ? earlier.event : ride;
+}
+
+/** Applies a tap once, with the ride locked. The same key again gets the ride as it is now. */
+export async function applyTap(
+  ctx: Context,
+  { rideId, key }: Tap,
+  userId: string,
+  apply: (scope: TapScope) => Promise<TapResult>,
+): Promise<Ride> {
+  const result = await transact(ctx, async (tx) => {
+    const ride = await lockRide(tx, rideId);
+    const scope = { tx, ride, side: sideOf(ride, userId), by: { actorId: userId, tapKey: key } };
+    return (await earlierResult(scope)) ?? apply(scope);
+  });
+  if (typeof result === 'string') throw new Refusal(result);
+  return viewRide(ctx, result, sideOf(result, userId));
+}
+
+export interface StopCheck {
+  withinM: number;
+  refusal: 'far_from_pickup' | 'far_from_dropoff';
+  flag: RideFlag;
+}
+
+/** Far from the stop, the driver must confirm, and the ride is flagged. */
+export async function checkAtStop(
+  ctx: Context,
+  { tx, ride }: TapScope,
+  check: StopCheck,
+  { position, stop, confirmed }: { position: LatLng | null; stop: LatLng; confirmed: boolean },
+): Promise<void> {
+  if (position && metresBetween(position, stop) <= check.withinM) return;
+  if (!confirmed) throw new Refusal(check.refusal);
+  await raiseFlag(ctx, tx, ride.id, check.flag);
+}

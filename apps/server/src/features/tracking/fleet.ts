@@ -1,0 +1,123 @@
+import { bearing, type Fix, type LatLng, metresBetween, timing, type VehicleType } from '@ride/contract';
+import type { Context } from '../../context';
+import { peopleIn } from '../rides/live-rides';
+import { PointGrid } from './point-grid';
+
+/** A fix rougher than this does not replace a position from the last half minute. */
+const ROUGH_FIX_M = 150;
+const GOOD_FIX_LASTS_MS = 30_000;
+/** A shorter move is jitter, and says nothing about the heading. */
+const HEADING_MOVE_M = 8;
+
+export interface Sighting extends LatLng {
+  id: string;
+  heading: number;
+  /** When the position was taken. */
+  at: number;
+  /** When the driver was last heard from, with or without a position. */
+  seenAt: number;
+}
+
+export interface Presence extends Sighting {
+  vehicleType: VehicleType;
+  online: boolean;
+}
+
+export interface FleetDriver extends Presence {
+  /** Counts changes of `online`, so that a slow read of the database can't undo one. */
+  toggles: number;
+  /** The `seenAt` that the database has. */
+  savedAt: number;
+  /** The other server that had this driver's latest ping. */
+  heardBy: string | null;
+}
+
+/** Phones without a position report latitude 0, longitude 0. */
+export const isNowhere = ({ lat, lng }: LatLng): boolean => Math.abs(lat) < 0.001 && Math.abs(lng) < 0.001;
+
+/** Where every working driver is: those online, and those who went offline during a ride. */
+export class Fleet {
+  /** Online, reachable, in the city and on no ride. A driver with an offer still counts. */
+  readonly idle: Record<VehicleType, PointGrid<FleetDriver>>;
+  private readonly drivers = new Map<string, FleetDriver>();
+
+  constructor(private readonly ctx: Context) {
+    this.idle = { bike: new PointGrid(ctx.city.info.centre), car: new PointGrid(ctx.city.info.centre) };
+    ctx.liveRides.onChange((_rideId, ride, before) => {
+      for (const id of [...peopleIn(before), ...peopleIn(ride)]) {
+        const driver = this.drivers.get(id);
+        if (driver) this.refresh(driver);
+      }
+    });
+  }
+
+  get(id: string): FleetDriver | undefined {
+    return this.drivers.get(id);
+  }
+
+  all(): Iterable<FleetDriver> {
+    return this.drivers.values();
+  }
+
+  isIdle(driver: FleetDriver): boolean {
+    const { liveRides, realtime, clock, city } = this.ctx;
+    const ride = liveRides.of(driver.id);
+    if (!driver.online || (ride && ride.offeredDriverId !== driver.id)) return false;
+    const isReachable = clock.now() - driver.seenAt <= timing.reachableMs || realtime.isConnected(driver.id);
+    return isReachable && city.contains(driver);
+  }
+
+  /** Call it after anything that `isIdle` reads has changed. True if the driver has just become idle. */
+  refresh(driver: FleetDriver): boolean {
+    const grid = this.idle[driver.vehicleType];
+    const wasIdle = grid.has(driver);
+    const isIdle = this.isIdle(driver);
+    if (isIdle) grid.place(driver);
+    else if (wasIdle) grid.remove(driver);
+    return isIdle && !wasIdle;
+  }
+
+  /** Takes in a driver as the database has them. */
+  admit(presence: Presence): FleetDriver {
+    const driver = this.drivers.get(presence.id) ?? { ...presence, toggles: 0, savedAt: 0, heardBy: null };
+    this.drivers.set(driver.id, driver);
+    if (driver.vehicleType !== presence.vehicleType) this.idle[driver.vehicleType].remove(driver);
+    driver.vehicleType = presence.vehicleType;
+    driver.online = presence.online;
+    driver.toggles++;
+    driver.savedAt = Math.max(driver.savedAt, presence.seenAt);
+    this.sight(driver, presence);
+    return driver;
+  }
+
+  setOffline(id: string): void {
+    const driver = this.drivers.get(id);
+    if (driver) this.admit({ ...driver, online: false, seenAt: driver.savedAt });
+  }
+
+  forget(driver: FleetDriver): void {
+    this.idle[driver.vehicleType].remove(driver);
+    this.drivers.delete(driver.id);
+  }
+
+  /** Takes in what another server, or the database, knows. True if the position is newer. */
+  sight(driver: FleetDriver, { lat, lng, heading, at, seenAt }: Sighting): boolean {
+    const isNewer = at >= driver.at;
+    if (isNewer) Object.assign(driver, { lat, lng, heading, at });
+    driver.seenAt = Math.max(driver.seenAt, seenAt);
+    this.refresh(driver);
+    return isNewer;
+  }
+
+  /** Moves a driver to a fix, unless it is older or worse than what is known. */
+  move(driver: FleetDriver, fix: Fix, at: number): boolean {
+    const isWorse = fix.accuracyM > ROUGH_FIX_M && at - driver.at < GOOD_FIX_LASTS_MS;
+    if (at < driver.at || isWorse || isNowhere(fix)) return false;
+    if (fix.heading !== null) driver.heading = fix.heading % 360;
+    else if (metresBetween(driver, fix) >= HEADING_MOVE_M) driver.heading = bearing(driver, fix);
+    driver.lat = fix.lat;
+    driver.lng = fix.lng;
+    driver.at = at;
+    return true;
+  }
+}

@@ -1,0 +1,138 @@
+import {
+  type DriverLocation,
+  type LatLng,
+  type LiveRoute,
+  MeasuredLine,
+  metresBetween,
+  type Snapshot,
+} from '@ride/contract';
+import type { Context } from '../../context';
+import type { LiveRide } from '../rides/live-rides';
+import { routeIfAny } from '../rides/planned-trip';
+import type { FleetDriver } from './fleet';
+
+const OFF_ROUTE_M = 40;
+/** The stretch of the route around the last position that is searched first. */
+const BEHIND_M = 30;
+const AHEAD_M = 200;
+
+interface Leg {
+  name: LiveRoute['leg'];
+  target: LatLng;
+  /** Where the driver was when a route was last sought. */
+  plannedFrom: LatLng | null;
+  route: LiveRoute | null;
+  line: MeasuredLine | null;
+  alongM: number;
+}
+
+export interface PlannedLeg {
+  route: LiveRoute;
+  from: LatLng;
+  target: LatLng;
+}
+
+function legOf(ride: LiveRide): Leg {
+  const blank = { plannedFrom: null, route: null, line: null, alongM: 0 };
+  return ride.status === 'in_progress'
+    ? { name: 'dropoff', target: { lat: ride.dropoffLat, lng: ride.dropoffLng }, ...blank }
+    : { name: 'pickup', target: { lat: ride.pickupLat, lng: ride.pickupLng }, ...blank };
+}
+
+function leadsTo(leg: Leg | undefined, name: Leg['name'], target: LatLng): leg is Leg {
+  return leg?.name === name && leg.target.lat === target.lat && leg.target.lng === target.lng;
+}
+
+/** Moves the driver's mark along the line. False if they have left it. */
+function keepsTo(leg: Leg, position: LatLng): boolean {
+  if (!leg.line) return false;
+  let spot = leg.line.locate(position, leg.alongM - BEHIND_M, leg.alongM + AHEAD_M);
+  if (spot.offM > OFF_ROUTE_M / 4) {
+    // After a gap in the pings, the driver is further on.
+    const further = leg.line.locate(position, leg.alongM + AHEAD_M);
+    if (further.offM < spot.offM / 2) spot = further;
+  }
+  if (spot.offM > OFF_ROUTE_M) return false;
+  leg.alongM = spot.alongM;
+  return true;
+}
+
+function locationOn({ route, line, alongM }: Leg, rideId: string, driver: FleetDriver): DriverLocation {
+  const shareLeft = line?.lengthM ? 1 - alongM / line.lengthM : 0;
+  return {
+    rideId,
+    lat: driver.lat,
+    lng: driver.lng,
+    heading: driver.heading,
+    at: driver.at,
+    etaS: route && Math.round(route.durationS * shareLeft),
+    remainingM: route && Math.round(route.distanceM * shareLeft),
+  };
+}
+
+/** The road ahead of each driver on a ride, and the ETA along it. A restart plans each again. */
+export class Tracker {
+  private readonly legs = new Map<string, Leg>();
+
+  constructor(private readonly ctx: Context) {
+    ctx.liveRides.onChange((rideId, ride) => {
+      if (!ride?.driverId) return void this.legs.delete(rideId);
+      const leg = legOf(ride);
+      if (!leadsTo(this.legs.get(rideId), leg.name, leg.target)) this.legs.set(rideId, leg);
+    });
+  }
+
+  start(): void {
+    this.ctx.bus.subscribe('leg.planned', ({ route, from, target }) => {
+      const leg = this.legs.get(route.rideId);
+      if (!leadsTo(leg, route.leg, target)) return;
+      Object.assign(leg, {
+        route,
+        plannedFrom: from,
+        line: MeasuredLine.fromPolyline(route.polyline),
+        alongM: 0,
+      });
+    });
+  }
+
+  whereIs(rideId: string): Pick<Snapshot, 'route' | 'location'> {
+    const [ride, driver, leg] = this.partsOf(rideId);
+    if (!ride || !driver || !leg) return { route: null, location: null };
+    if (!leg.plannedFrom) this.plan(ride, driver, leg);
+    else keepsTo(leg, driver);
+    return { route: leg.route, location: locationOn(leg, rideId, driver) };
+  }
+
+  /** Sends the route and the position if the ride has just begun a leg. */
+  announceLeg(rideId: string): void {
+    const [ride, driver, leg] = this.partsOf(rideId);
+    if (ride && driver && leg?.plannedFrom === null) this.relay(ride, driver);
+  }
+
+  /** Tells the rider where the driver is, after a new route if the driver has left the old one. */
+  relay(ride: LiveRide, driver: FleetDriver): void {
+    const leg = this.legs.get(ride.id);
+    if (!leg) return;
+    if (!keepsTo(leg, driver)) {
+      // A driver who waits away from any road would otherwise get the same route on every ping.
+      const hasMoved = !leg.plannedFrom || metresBetween(leg.plannedFrom, driver) > OFF_ROUTE_M;
+      if (hasMoved) this.plan(ride, driver, leg);
+    }
+    this.ctx.realtime.toUser(ride.riderId, 'driver.location', locationOn(leg, ride.id, driver));
+  }
+
+  private partsOf(rideId: string): [LiveRide?, FleetDriver?, Leg?] {
+    const ride = this.ctx.liveRides.get(rideId);
+    return ride?.driverId ? [ride, this.ctx.fleet.get(ride.driverId), this.legs.get(rideId)] : [];
+  }
+
+  private plan(ride: LiveRide, driver: FleetDriver, leg: Leg): void {
+    const from = { lat: driver.lat, lng: driver.lng };
+    leg.plannedFrom = from;
+    const trip = routeIfAny(this.ctx, ride.vehicleType, from, leg.target);
+    if (!trip) return;
+    const route = { ...trip, rideId: ride.id, leg: leg.name };
+    this.ctx.bus.publish('leg.planned', { route, from, target: leg.target });
+    for (const userId of [ride.riderId, driver.id]) this.ctx.realtime.toUser(userId, 'ride.route', route);
+  }
+}

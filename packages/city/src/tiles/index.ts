@@ -3,6 +3,7 @@ import { fromGeojsonVt, type Feature as TileFeature } from '@maplibre/vt-pbf';
 import geojsonvt from 'geojson-vt';
 import type { OsmExtract } from '../osm/extract';
 import { mapFeatures, type FeatureTags } from './map-features';
+import { SURROUND_DEGREES } from './sea';
 import { packTiles, type PackedTile } from './tile-archive';
 
 export { openTiles } from './tile-archive';
@@ -36,8 +37,8 @@ export function buildTiles(extract: OsmExtract): Uint8Array {
   const [west, south, east, north] = extract.bounds;
   const tiles: PackedTile[] = [];
   const descend = (z: number, x: number, y: number): void => {
-    const [left, top] = tileAt(west, north, z);
-    const [right, bottom] = tileAt(east, south, z);
+    const [left, top] = tileAt(west - SURROUND_DEGREES, north + SURROUND_DEGREES, z);
+    const [right, bottom] = tileAt(east + SURROUND_DEGREES, south - SURROUND_DEGREES, z);
     if (z > MAX_ZOOM || x < left || x > right || y < top || y > bottom) return;
     const tile = index.getTile(z, x, y);
     if (!tile) return;

@@ -1,9 +1,11 @@
 import type { LatLng } from '@ride/contract';
 import type { OsmExtract } from '../osm/extract';
-import { isClosed, joinWays, knownPoints, withHoles, type Ring } from '../osm/shapes';
+import { isClosed, joinWays, knownPoints, withHoles, withinBounds, type Ring } from '../osm/shapes';
 
 /** A loose end further than this from the map's edge, as a share of the map's size, is a hole in the data. */
 const EDGE_REACH = 0.2;
+/** How far past its roads the map goes on, so that an island has sea around it. */
+export const SURROUND_DEGREES = 0.15;
 
 /**
  * The map has no sea, only coastlines with the water on their right. Coasts that leave the map are
@@ -35,12 +37,13 @@ export function seaPolygons(extract: OsmExtract): Ring[][] {
   };
 
   const chains = joinWays(extract.ways.filter((way) => way.tags.natural === 'coastline'))
-    .map((ids) => ({ closed: isClosed(ids), points: knownPoints(extract, ids).map(clamp) }))
-    .filter(({ points }) => points.length > 1 && points.some((point) => toEdge(point).gap > 0));
+    .map((ids) => ({ closed: isClosed(ids), points: knownPoints(extract, ids) }))
+    .filter(({ points }) => points.length > 1 && points.some((point) => withinBounds(point, extract.bounds)));
   const islands = chains.filter(({ closed }) => closed).map(({ points }) => [...points, points[0]]);
   const coasts = chains
     .filter(({ closed }) => !closed)
-    .map(({ points }) => ({ points, start: toEdge(points[0]), end: toEdge(points[points.length - 1]) }));
+    .map(({ points }) => points.map(clamp))
+    .map((points) => ({ points, start: toEdge(points[0]), end: toEdge(points[points.length - 1]) }));
 
   if (coasts.some(({ start, end }) => Math.max(start.gap, end.gap) > EDGE_REACH)) return [];
   if (coasts.length === 0) {
@@ -54,7 +57,11 @@ export function seaPolygons(extract: OsmExtract): Ring[][] {
     };
     const fillsMap =
       span(({ lng }) => lng) > (east - west) / 2 || span(({ lat }) => lat) > (north - south) / 2;
-    return fillsMap ? [[[...corners, corners[0]], ...islands]] : [];
+    const ocean = corners.map(({ lat, lng }) => ({
+      lat: lat + (lat === north ? SURROUND_DEGREES : -SURROUND_DEGREES),
+      lng: lng + (lng === east ? SURROUND_DEGREES : -SURROUND_DEGREES),
+    }));
+    return fillsMap ? [[[...ocean, ocean[0]], ...islands]] : [];
   }
 
   const outers: Ring[] = [];

@@ -9,11 +9,12 @@ import { MapMarker } from './map-marker';
 import type { CityMapProps } from './map-props';
 import { MapStandIn } from './map-stand-in';
 import { canDrawMap, MapSurface } from './map-surface';
+import { NearbyMarkers } from './nearby-markers';
 import { markerLayers, OwnDot, PIN_SIZE, StopPin } from './pins';
 import { StillLine } from './route-strokes';
 import type { MapSize } from './surface-props';
+import { TrackedMarker } from './tracked-marker';
 import { useCamera } from './use-camera';
-import { NearbyMarker, TrackedMarker } from './vehicles';
 
 const NO_PADDING = { top: 0, bottom: 0 };
 
@@ -45,12 +46,7 @@ function DrawnMap(props: CityMapProps & { onFail(): void }): ReactElement {
         {lines?.map((line, index) => (
           <StillLine key={index} {...line} />
         ))}
-        {nearby?.map((vehicle) => (
-          <NearbyMarker
-            key={vehicle.id ?? `${vehicle.lat},${vehicle.lng},${vehicle.vehicleType}`}
-            {...vehicle}
-          />
-        ))}
+        {nearby && <NearbyMarkers vehicles={nearby} />}
         {ownPosition && (
           <MapMarker at={ownPosition} layer={markerLayers.own} testID="own-position">
             <OwnDot />

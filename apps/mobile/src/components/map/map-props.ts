@@ -1,4 +1,4 @@
-import type { LatLng, VehicleType } from '@ride/contract';
+import type { LatLng, NearbyVehicle, VehicleType } from '@ride/contract';
 
 export type MapCamera = {
   /** A new key applies the camera again, also after the user has panned away. */
@@ -22,12 +22,6 @@ export interface MapLine {
 
 export interface VehicleFix extends LatLng {
   heading: number;
-}
-
-export interface NearbyVehicle extends VehicleFix {
-  /** Lets the same marker move when the list is refreshed. */
-  id?: string;
-  vehicleType: VehicleType;
 }
 
 /** Read outside React's props, so that a location event re-renders no screen. */

@@ -6,9 +6,5 @@ export const map: typeof english = {
   unavailable: 'Keine Karte auf diesem Gerät',
   stillWorks: 'Alles andere funktioniert wie gewohnt.',
   you: 'Du',
-  pickup: 'Abholung',
-  dropoff: 'Ziel',
-  bike: 'Motorrad',
-  car: 'Auto',
   nearby: { one: '1 Fahrer in der Nähe', other: '%{count} Fahrer in der Nähe' },
 };

@@ -4,9 +4,5 @@ export const map = {
   unavailable: 'No map on this device',
   stillWorks: 'Everything else works as usual.',
   you: 'You',
-  pickup: 'Pickup',
-  dropoff: 'Drop-off',
-  bike: 'Bike',
-  car: 'Car',
   nearby: { one: '1 driver nearby', other: '%{count} drivers nearby' },
 };

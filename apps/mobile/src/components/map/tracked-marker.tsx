@@ -1,11 +1,10 @@
 import type { LatLng } from '@ride/contract';
-import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
-import { createStore } from 'zustand';
+import { memo, type ReactElement } from 'react';
 
 import { VehicleTopView } from '@/components/svg/vehicle-top-view';
 
 import { MapMarker } from './map-marker';
-import type { NearbyVehicle, TrackedVehicle } from './map-props';
+import type { TrackedVehicle } from './map-props';
 import { markerLayers } from './pins';
 import { RouteStroke, StillLine } from './route-strokes';
 import { useGlide } from './use-glide';
@@ -38,29 +37,5 @@ export const TrackedMarker = memo(function TrackedMarker({
         <VehicleTopView vehicleType={vehicleType} size={48} />
       </MapMarker>
     </>
-  );
-});
-
-export const NearbyMarker = memo(function NearbyMarker({
-  vehicleType,
-  lat,
-  lng,
-  heading,
-}: NearbyVehicle): ReactElement | null {
-  const [store] = useState(() => createStore(() => ({ fix: { lat, lng, heading }, polyline: null })));
-  useEffect(() => store.setState({ fix: { lat, lng, heading } }), [store, lat, lng, heading]);
-  const frame = useGlide(useMemo(() => ({ subscribe: store.subscribe, read: store.getState }), [store]));
-  return (
-    frame && (
-      <MapMarker
-        key={vehicleType}
-        at={frame.pose}
-        heading={frame.pose.heading}
-        layer={markerLayers.nearby}
-        testID="nearby-vehicle"
-      >
-        <VehicleTopView vehicleType={vehicleType} size={36} />
-      </MapMarker>
-    )
   );
 });

@@ -8,3 +8,5 @@ export { ManualTime } from './runtime/manual-time';
 export { seededRandom } from './runtime/random';
 export { issueTokens } from './sign-in/issue-tokens';
 export { type RunningServer, startServer } from './start-server';
+export type { GatewayAnswer, GatewayCard, PaymentGateway } from './features/payments/gateway';
+export { createLocalGateway, testCards, withLocalGateway } from './features/payments/local-gateway';

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { toE164 } from '@ride/contract';
 import { z } from 'zod';
 import { builtFolder } from './built-folder';
 import { SetupError } from './setup-error';
@@ -40,6 +41,13 @@ const settings = z.object({
     )
     .optional(),
   metricsToken: z.string().min(16, 'must have at least 16 characters').optional(),
+  paymentGateway: z.string().optional(),
+  callNumbers: z
+    .string()
+    .transform((text) => text.split(',').map((number) => toE164(number, '') ?? ''))
+    .refine((numbers) => numbers.every(Boolean), 'must list phone numbers, each with its country code')
+    .optional(),
+  callHookToken: z.string().min(32, 'must have at least 32 characters').optional(),
   logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   rateLimits: onOrOff.default(true),
   devOrigin: origin
@@ -48,6 +56,10 @@ const settings = z.object({
 });
 
 const checkedSettings = settings
+  .refine((config) => !config.callNumbers || config.callHookToken, {
+    path: ['callHookToken'],
+    error: 'is needed with CALL_NUMBERS',
+  })
   .refine((config) => !config.smtpUrl || config.mailFrom, {
     path: ['mailFrom'],
     error: 'is needed with SMTP_URL',

@@ -10,6 +10,9 @@ import { cityFeature } from './city';
 import { monitoringFeature } from './monitoring';
 import { pagesFeature } from './pages';
 import { driversFeature } from './drivers';
+import { backOfficeFeature } from './back-office';
+import { paymentsFeature } from './payments';
+import { safetyFeature } from './safety';
 
 /** Started in this order. */
 // prettier-ignore
@@ -25,4 +28,7 @@ export const features: Feature[] = [
   ridesFeature,
   trackingFeature,
   dispatchFeature,
+  paymentsFeature,
+  safetyFeature,
+  backOfficeFeature,
 ];

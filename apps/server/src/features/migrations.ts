@@ -7,6 +7,9 @@ import { faresMigration } from './fares/migration';
 import { ridesMigration } from './rides/migration';
 import { trackingMigration } from './tracking/migration';
 import { driversMigration } from './drivers/migration';
+import { localGatewayMigration } from './payments/local-gateway/migration';
+import { paymentsMigration } from './payments/migration';
+import { safetyMigration } from './safety/migration';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +21,7 @@ export const migrations: Record<string, Migration> = {
   '051-rides': ridesMigration,
   '052-dispatch': dispatchMigration,
   '053-tracking': trackingMigration,
+  '070-payments': paymentsMigration,
+  '071-local-gateway': localGatewayMigration,
+  '080-safety': safetyMigration,
 };

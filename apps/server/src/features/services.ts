@@ -6,10 +6,20 @@ import { LiveRides } from './rides/live-rides';
 import { Fleet } from './tracking/fleet';
 import { PingLog } from './tracking/ping-log';
 import { Tracker } from './tracking/tracker';
+import { createPayments } from './payments/create-payments';
+import type { PaymentGateway } from './payments/gateway';
+import { GatewayCalls } from './payments/gateway-calls';
+import type { RidePayments } from './payments/ride-payments';
+import { createSafety, type RideSafety } from './safety/create-safety';
 
 /** The features' long-lived parts, reached as `ctx.<name>`. Tests and the demo may replace any. */
 export interface Services {
   access: Access;
+  /** Null means cash only. The module that the operator names is loaded when payments start. */
+  gateway: PaymentGateway | null;
+  gatewayCalls: GatewayCalls;
+  payments: RidePayments;
+  safety: RideSafety;
   fareBook: FareBook;
   liveRides: LiveRides;
   fleet: Fleet;
@@ -27,4 +37,8 @@ export const serviceMakers: { [Name in keyof Services]: (ctx: Context) => Servic
   pingLog: (ctx) => new PingLog(ctx),
   tracker: (ctx) => new Tracker(ctx),
   dispatcher: (ctx) => new Dispatcher(ctx),
+  gateway: () => null,
+  gatewayCalls: (ctx) => new GatewayCalls(ctx),
+  payments: createPayments,
+  safety: createSafety,
 };

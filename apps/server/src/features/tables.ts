@@ -6,6 +6,8 @@ import type { FareTables } from './fares/tables';
 import type { RideTables } from './rides/tables';
 import type { TrackingTables } from './tracking/tables';
 import type { DriverTables } from './drivers/tables';
+import type { PaymentTables } from './payments/tables';
+import type { SafetyTables } from './safety/tables';
 
 // prettier-ignore
 export type Tables = SignInTables
@@ -15,4 +17,6 @@ export type Tables = SignInTables
   & RideTables
   & DispatchTables
   & TrackingTables
+  & PaymentTables
+  & SafetyTables
   & ActionLogTables;

@@ -1,0 +1,25 @@
+import { type RouteReply, vehicleTypes } from '@ride/contract';
+import type { Db } from '../../database/open-database';
+import { SOS_RANK } from '../safety/reports';
+import { queuedRides } from './ride-list';
+
+const COUNT_LIMIT = 100;
+
+async function countOf(query: { limit(rows: number): { execute(): Promise<unknown[]> } }): Promise<number> {
+  return (await query.limit(COUNT_LIMIT).execute()).length;
+}
+
+export async function readOverview(db: Db): Promise<RouteReply<'getOverview'>> {
+  const openReports = db.selectFrom('safety_reports').select('id').where('status', '=', 'open');
+  return {
+    pendingDrivers: await countOf(
+      db.selectFrom('driver_profiles').select('userId').where('status', '=', 'pending'),
+    ),
+    openReports: await countOf(openReports),
+    openSos: await countOf(openReports.where('rank', '>=', SOS_RANK)),
+    flaggedRides: await countOf(queuedRides(db, 'flagged')),
+    feesToRefund: await countOf(queuedRides(db, 'refunds')),
+    faresConfirmed:
+      (await countOf(db.selectFrom('fare_tables').select('vehicleType'))) === vehicleTypes.length,
+  };
+}

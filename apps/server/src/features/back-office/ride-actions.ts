@@ -1,0 +1,86 @@
+import { isActive, plainMoney, rideFlagSchema, type RouteArgs } from '@ride/contract';
+import type { Context } from '../../context';
+import { transact, type Tx } from '../../database/transact';
+import { logAction } from '../action-log/log-action';
+import { refund, waive } from '../payments/adjustments';
+import { billAfterwards } from '../payments/collect';
+import { markBilled } from '../rides/billable';
+import { cancelAsOperator } from '../rides/cancel-ride';
+import { changeRide } from '../rides/change-ride';
+import { completeAsOperator } from '../rides/complete-trip';
+import { findActiveRide, findRide, lockRide } from '../rides/ride-rows';
+import { clearFlags, leaveRefundQueue } from './flags';
+
+export function describeAmount({ city }: Context, amount: number, note?: string): string {
+  const money = `${plainMoney(amount, city.info.currency)} ${city.info.currency}`;
+  return note ? `${money}: ${note}` : money;
+}
+
+export function refundRide(ctx: Context, input: RouteArgs<'refundRide'>, operatorId: string): Promise<void> {
+  const { rideId, amount, reason, key } = input;
+  return transact(ctx, async (tx) => {
+    const { riderId } = await lockRide(tx, rideId);
+    if (!(await refund(ctx, tx, { rideId, riderId, amount, key, operatorId, note: reason }))) return;
+    await leaveRefundQueue(ctx, tx, [rideId]);
+    const detail = describeAmount(ctx, amount, reason);
+    await logAction(ctx, tx.db, { operatorId, action: 'ride.refunded', targetId: rideId, detail });
+  });
+}
+
+export function waiveBalance(
+  ctx: Context,
+  { rideId, reason }: RouteArgs<'waiveBalance'>,
+  operatorId: string,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const { riderId } = await findRide(tx.db, rideId);
+    const active = await findActiveRide(tx.db, riderId);
+    const carrier = active?.riderId === riderId ? await lockRide(tx, active.id) : null;
+    const { amount, rideIds } = await waive(ctx, tx, { riderId, operatorId, note: reason });
+    // Or the driver of the ride under way would still ask for it in cash.
+    if (carrier && isActive(carrier.status) && carrier.balanceDue > 0) {
+      await changeRide(ctx, tx, carrier, { balanceDue: 0 }, { event: 'balance_waived', actorId: operatorId });
+    }
+    await leaveRefundQueue(ctx, tx, rideIds);
+    const detail = describeAmount(ctx, amount, reason);
+    await logAction(ctx, tx.db, { operatorId, action: 'balance.waived', targetId: rideId, detail });
+  });
+}
+
+export function billDistance(
+  ctx: Context,
+  { rideId }: RouteArgs<'billDistance'>,
+  operatorId: string,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const { ride, driverId, amount } = await markBilled(ctx, tx, await lockRide(tx, rideId), operatorId);
+    await billAfterwards(ctx, tx, { ...ride, driverId }, amount);
+    const detail = describeAmount(ctx, amount);
+    await logAction(ctx, tx.db, { operatorId, action: 'ride.distance_billed', targetId: rideId, detail });
+  });
+}
+
+export async function endRide(
+  ctx: Context,
+  { rideId, outcome, reason }: RouteArgs<'endRide'>,
+  operatorId: string,
+): Promise<void> {
+  const [end, action] =
+    outcome === 'complete' ? [completeAsOperator, 'ride.completed'] : [cancelAsOperator, 'ride.cancelled'];
+  await end(ctx, rideId, operatorId, async (tx: Tx) => {
+    await clearFlags(ctx, tx, [rideId], ['silent_driver']);
+    await logAction(ctx, tx.db, { operatorId, action, targetId: rideId, detail: reason });
+  });
+}
+
+export function clearAllFlags(
+  ctx: Context,
+  { rideId }: RouteArgs<'clearFlags'>,
+  operatorId: string,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    await lockRide(tx, rideId);
+    await clearFlags(ctx, tx, [rideId], rideFlagSchema.options);
+    await logAction(ctx, tx.db, { operatorId, action: 'ride.flags_cleared', targetId: rideId });
+  });
+}

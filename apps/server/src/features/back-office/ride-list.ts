@@ -1,0 +1,113 @@
+import { type RideRow as ListedRide, type RouteArgs, type RouteReply, toE164 } from '@ride/contract';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { Context } from '../../context';
+import type { Db } from '../../database/open-database';
+import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
+import { rideIsActive } from '../rides/ride-rows';
+import { tripListItem } from '../rides/ride-view';
+import type { RideFlagRow } from '../rides/tables';
+import type { Tables } from '../tables';
+import { openFlags } from './flags';
+
+type Queue = RouteArgs<'listRides'>['queue'];
+
+/** A ride's place in a list: when it was requested, or when it joined the queue. */
+interface Place {
+  id: string;
+  rank: number;
+}
+
+const USERS_PER_SEARCH = 10;
+
+/** Each ride once, by the first of its open flags. */
+export function queuedRides(
+  db: Db,
+  queue: RideFlagRow['queue'],
+): SelectQueryBuilder<Tables, 'ride_flags', Place> {
+  return db
+    .selectFrom('ride_flags')
+    .select(['rideId as id', 'raisedAt as rank'])
+    .where('queue', '=', queue)
+    .where('clearedAt', 'is', null)
+    .where(
+      // The concatenation keeps the planner on the ride's few flags instead of the whole queue's index.
+      sql<SqlBool>`not exists (select 1 from ride_flags earlier
+        where earlier."rideId" = ride_flags."rideId" and earlier.queue || '' = ride_flags.queue
+        and earlier."clearedAt" is null and (earlier."raisedAt", earlier.flag) < (ride_flags."raisedAt", ride_flags.flag))`,
+    );
+}
+
+function newestRides(db: Db, queue: Queue, cursor?: string): SelectQueryBuilder<Tables, 'rides', Place> {
+  const rides = db
+    .selectFrom('rides')
+    .select(['id', 'requestedAt as rank'])
+    .where(pastCursor(cursor, ['requestedAt', 'id']))
+    .orderBy('requestedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(ROWS_FOR_PAGE);
+  if (queue === 'all') return rides;
+  if (queue === 'active') return rides.where(rideIsActive);
+  return rides.where('id', 'in', queuedRides(db, queue).clearSelect().select('rideId'));
+}
+
+/** One short read along each index that could hold a match, merged. */
+async function search(ctx: Context, text: string, queue: Queue, cursor?: string): Promise<Place[]> {
+  const phone = toE164(text, ctx.city.info.country);
+  const lowerCase = text.toLowerCase();
+  const users = await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.or([eb('id', '=', lowerCase), eb('email', '=', lowerCase), eb('phone', '=', phone)]))
+    .limit(USERS_PER_SEARCH)
+    .execute();
+  const rides = newestRides(ctx.db, queue, cursor);
+  const roles = ['riderId', 'driverId', 'formerDriverId'] as const;
+  const reads = [
+    rides.where('id', 'in', [text, lowerCase]),
+    ...users.flatMap((user) => roles.map((role) => rides.where(role, '=', user.id))),
+  ];
+  const found = (await Promise.all(reads.map((read) => read.execute()))).flat();
+  return [...new Map(found.map((place) => [place.id, place])).values()].sort(
+    (a, b) => b.rank - a.rank || (a.id < b.id ? 1 : -1),
+  );
+}
+
+function findPlaces(ctx: Context, { query, queue, cursor }: RouteArgs<'listRides'>): Promise<Place[]> {
+  if (query) return search(ctx, query, queue, cursor);
+  if (queue === 'all' || queue === 'active') return newestRides(ctx.db, queue, cursor).execute();
+  return queuedRides(ctx.db, queue)
+    .where(pastCursor(cursor, ['raisedAt', 'rideId']))
+    .orderBy('raisedAt', 'desc')
+    .orderBy('rideId', 'desc')
+    .limit(ROWS_FOR_PAGE)
+    .execute();
+}
+
+async function describe(db: Db, ids: string[]): Promise<ListedRide[]> {
+  if (ids.length === 0) return [];
+  const rides = await db
+    .selectFrom('rides')
+    .innerJoin('users as rider', 'rider.id', 'riderId')
+    .leftJoin('users as driver', 'driver.id', 'driverId')
+    .selectAll('rides')
+    .select(['rider.name as riderName', 'driver.name as driverName'])
+    .where('rides.id', 'in', ids)
+    .execute();
+  const flags = await openFlags(db, ids);
+  return rides
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map(({ riderName, driverName, ...ride }) => {
+      const { viewer, ...item } = tripListItem(ride, 'rider');
+      const own = flags.filter(({ rideId }) => rideId === ride.id).map(({ flag }) => flag);
+      return { ...item, riderName, driverName, flags: own };
+    });
+}
+
+export async function listRides(
+  ctx: Context,
+  input: RouteArgs<'listRides'>,
+): Promise<RouteReply<'listRides'>> {
+  const { items, nextCursor } = toPage(await findPlaces(ctx, input), ({ rank, id }) => [rank, id]);
+  const ids = items.map(({ id }) => id);
+  return { items: await describe(ctx.db, ids), nextCursor };
+}

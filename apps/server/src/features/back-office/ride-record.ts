@@ -1,0 +1,39 @@
+import type { RideRecord } from '@ride/contract';
+import type { Context } from '../../context';
+import { readRideMoney } from '../payments/ride-money';
+import { billableOf } from '../rides/billable';
+import { fareFacts } from '../rides/receipt';
+import { findRide } from '../rides/ride-rows';
+import { viewRide } from '../rides/ride-view';
+import { openFlags } from './flags';
+
+export async function readRideRecord(ctx: Context, rideId: string): Promise<RideRecord> {
+  const { db } = ctx;
+  const ride = await findRide(db, rideId);
+  const { summary, refundable, payments } = await readRideMoney(db, rideId);
+  return {
+    ride: await viewRide(ctx, ride, 'operator'),
+    ...fareFacts(ride),
+    riderId: ride.riderId,
+    driverId: ride.driverId,
+    flags: (await openFlags(db, [rideId])).map(({ flag }) => flag),
+    payment: summary,
+    payments,
+    refundable,
+    billable: billableOf(ride)?.amount ?? null,
+    riderBalanceDue: await ctx.payments.balanceDue(ride.riderId),
+    timeline: await db
+      .selectFrom('ride_events')
+      .select(['at', 'event', 'detail'])
+      .where('rideId', '=', rideId)
+      .orderBy('id')
+      .execute(),
+    offers: await db
+      .selectFrom('ride_offers')
+      .innerJoin('users', 'users.id', 'driverId')
+      .select(['driverId', 'name as driverName', 'sentAt', 'response'])
+      .where('rideId', '=', rideId)
+      .orderBy('sentAt')
+      .execute(),
+  };
+}

@@ -1,0 +1,102 @@
+import { Refusal } from '@ride/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/transact';
+import { addClaims, takeDue } from './claims';
+import { lockPayer, post, sumOf } from './ledger';
+import { callAfterCommit } from './operations';
+import { refundableOf } from './ride-money';
+
+interface ByOperator {
+  operatorId: string;
+  note: string | null;
+}
+
+/** False when the same request has been carried out before. */
+async function openAdjustment(
+  tx: Tx,
+  id: string,
+  userId: string,
+  { operatorId, note }: ByOperator,
+): Promise<boolean> {
+  await lockPayer(tx, userId);
+  const opened = await tx.db
+    .insertInto('adjustments')
+    .values({ id, userId, operatorId, note })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return opened !== undefined;
+}
+
+/**
+ * Gives money back the way it came, even if that was with a later ride: to the card, or by the
+ * operator's own hand if it was cash. The driver keeps their payout. False for a repeated key.
+ */
+export async function refund(
+  ctx: Context,
+  tx: Tx,
+  request: ByOperator & { rideId: string; riderId: string; amount: number; key: string },
+): Promise<boolean> {
+  const { rideId, riderId } = request;
+  const adjustmentId = `refund:${rideId}:${request.key}`;
+  if (!(await openAdjustment(tx, adjustmentId, riderId, request))) return false;
+  const claims = await tx.db
+    .selectFrom('claims')
+    .leftJoin('payment_operations as payment', 'payment.id', 'claims.operationId')
+    .selectAll('claims')
+    .select('payment.resultRef as paymentRef')
+    .where('claims.rideId', '=', rideId)
+    .orderBy('claims.id', 'desc')
+    .execute();
+
+  let left = request.amount;
+  for (const claim of claims) {
+    const amount = Math.min(left, refundableOf(claim));
+    if (amount === 0) continue;
+    left -= amount;
+    await tx.db
+      .updateTable('claims')
+      .set({ refunded: claim.refunded + amount })
+      .where('id', '=', claim.id)
+      .execute();
+    const facts = { rideId, riderId, adjustmentId };
+    const targetRef = claim.paymentRef;
+    if (targetRef)
+      await callAfterCommit(ctx, tx, { ...facts, kind: 'refund', targetRef, amount, claimId: claim.id });
+    else await post(tx, { ...facts, at: ctx.clock.now() }, { cash_refund: amount });
+  }
+  if (left > 0) throw new Refusal('refund_too_large');
+  return true;
+}
+
+/** Writes off all that the rider owes. Returns how much, and the rides that it was owed for. */
+export async function waive(
+  ctx: Context,
+  tx: Tx,
+  request: ByOperator & { riderId: string },
+): Promise<{ amount: number; rideIds: string[] }> {
+  const { riderId } = request;
+  const adjustmentId = `waiver:${ctx.random.id()}`;
+  await openAdjustment(tx, adjustmentId, riderId, request);
+  const shares = await takeDue(tx, riderId, Infinity);
+  if (shares.length === 0) throw new Refusal('nothing_due');
+  await addClaims(tx, shares, { riderId, state: 'waived' });
+  for (const { rideId, amount } of shares) {
+    await post(tx, { at: ctx.clock.now(), rideId, riderId, adjustmentId }, { waiver: amount });
+  }
+  return { amount: sumOf(shares), rideIds: [...new Set(shares.map(({ rideId }) => rideId))] };
+}
+
+/** Records money that changed hands outside the service. False for a repeated key. */
+export async function settleWithDriver(
+  ctx: Context,
+  tx: Tx,
+  request: ByOperator & { driverId: string; direction: 'paid' | 'received'; amount: number; key: string },
+): Promise<boolean> {
+  const { driverId, direction, amount } = request;
+  const adjustmentId = `settlement:${driverId}:${request.key}`;
+  if (!(await openAdjustment(tx, adjustmentId, driverId, request))) return false;
+  const amounts = direction === 'paid' ? { paid_to_driver: amount } : { received_from_driver: amount };
+  await post(tx, { at: ctx.clock.now(), driverId, adjustmentId }, amounts);
+  return true;
+}

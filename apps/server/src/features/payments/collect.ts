@@ -1,0 +1,122 @@
+import { type Earning, splitFare } from '@ride/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/transact';
+import { dayIn } from './city-days';
+import { addClaims, type Share, splitShares, takeDue } from './claims';
+import { lockPayer, post, sumOf } from './ledger';
+import { callAfterCommit, type Intent, intentOnHold } from './operations';
+import type { PayableRide, RideOutcome } from './ride-payments';
+import { release } from './settle-operation';
+
+interface Price {
+  kind: Earning['kind'];
+  amount: number;
+  at: number;
+}
+
+function priceOf(outcome: RideOutcome): Price | null {
+  if (outcome.kind === 'completed') return { kind: 'fare', amount: outcome.fare, at: outcome.at };
+  if (outcome.kind === 'no_driver' || outcome.fee === 0) return null;
+  return { kind: 'cancel_fee', amount: outcome.fee, at: outcome.at };
+}
+
+export async function recordOutcome(
+  ctx: Context,
+  tx: Tx,
+  ride: PayableRide,
+  outcome: RideOutcome,
+): Promise<{ balanceCollected: number }> {
+  const { id: rideId, riderId } = ride;
+  const price = priceOf(outcome);
+  const completed = outcome.kind === 'completed';
+  await lockPayer(tx, riderId);
+  const hold = await tx.db
+    .updateTable('holds')
+    .set({ closedAt: ctx.clock.now() })
+    .where('rideId', '=', rideId)
+    .returningAll()
+    .executeTakeFirst();
+
+  const earlier = completed ? await takeDue(tx, riderId, ride.balanceDue) : [];
+  const balanceCollected = sumOf(earlier);
+  if (price) await bookEarning(ctx, tx, ride, price, balanceCollected);
+  const owed = [{ rideId, amount: price?.amount ?? 0 }, ...earlier];
+
+  if (hold?.holdRef) {
+    const [covered, extra] = splitShares(owed, hold.amount);
+    if (covered.length === 0) await release(ctx, tx, hold);
+    else await collectByCard(ctx, tx, covered, intentOnHold(hold, hold.holdRef, 'capture', sumOf(covered)));
+    await chargeCard(ctx, tx, ride, extra);
+  } else {
+    const [shares] = splitShares(owed, Infinity);
+    await (completed ? collectCash : leaveDue)(ctx, tx, ride, shares);
+  }
+  return { balanceCollected };
+}
+
+/** Bills more for a ride that has ended: to its card if it had one, and otherwise to the rider's balance. */
+export async function billAfterwards(ctx: Context, tx: Tx, ride: PayableRide, amount: number): Promise<void> {
+  await lockPayer(tx, ride.riderId);
+  await bookEarning(ctx, tx, ride, { kind: 'fare', amount, at: ctx.clock.now() }, 0);
+  await chargeCard(ctx, tx, ride, [{ rideId: ride.id, amount }]);
+}
+
+/** The driver earns their share at once. Whether the rider pays is the operator's risk. */
+async function bookEarning(
+  ctx: Context,
+  tx: Tx,
+  { id: rideId, riderId, driverId, commissionBp }: PayableRide,
+  { kind, amount: fare, at }: Price,
+  earlierBalance: number,
+): Promise<void> {
+  if (!driverId) throw new Error(`Ride ${rideId} has a price and no driver to earn it.`);
+  const { commission, payout } = splitFare(fare, commissionBp);
+  const facts = { at: ctx.clock.now(), rideId, riderId, driverId };
+  await post(tx, facts, { payout, commission, earlier_balance: earlierBalance });
+  await tx.db
+    .insertInto('earnings')
+    .values({ rideId, driverId, kind, at, day: dayIn(ctx.city.info.timeZone, at), fare, commission, payout })
+    .onConflict((conflict) =>
+      conflict.columns(['rideId', 'driverId']).doUpdateSet((eb) => ({
+        kind,
+        fare: eb('earnings.fare', '+', fare),
+        commission: eb('earnings.commission', '+', commission),
+        payout: eb('earnings.payout', '+', payout),
+      })),
+    )
+    .execute();
+}
+
+async function collectByCard(ctx: Context, tx: Tx, shares: Share[], intent: Intent): Promise<void> {
+  const operation = await callAfterCommit(ctx, tx, intent);
+  await addClaims(tx, shares, { riderId: intent.riderId, state: 'collecting', operationId: operation.id });
+}
+
+async function chargeCard(ctx: Context, tx: Tx, ride: PayableRide, shares: Share[]): Promise<void> {
+  if (shares.length === 0) return;
+  const card = await tx.db
+    .selectFrom('holds')
+    .innerJoin('cards', 'cards.id', 'holds.cardId')
+    .select(['cards.id as cardId', 'cards.providerRef as targetRef'])
+    .where('holds.rideId', '=', ride.id)
+    .executeTakeFirst();
+  if (!card) return leaveDue(ctx, tx, ride, shares);
+  const { id: rideId, riderId } = ride;
+  await collectByCard(ctx, tx, shares, { kind: 'charge', ...card, amount: sumOf(shares), riderId, rideId });
+}
+
+async function collectCash(ctx: Context, tx: Tx, ride: PayableRide, shares: Share[]): Promise<void> {
+  const { id: rideId, riderId, driverId } = ride;
+  await addClaims(tx, shares, { riderId, state: 'paid_in_cash', cashRideId: rideId });
+  await post(tx, { at: ctx.clock.now(), rideId, riderId, driverId }, { cash_payment: sumOf(shares) });
+}
+
+async function leaveDue(
+  ctx: Context,
+  tx: Tx,
+  { id: rideId, riderId }: PayableRide,
+  shares: Share[],
+): Promise<void> {
+  await addClaims(tx, shares, { riderId, state: 'due' });
+  await post(tx, { at: ctx.clock.now(), rideId, riderId }, { unpaid: sumOf(shares) });
+}

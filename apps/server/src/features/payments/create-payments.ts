@@ -1,0 +1,16 @@
+import type { Context } from '../../context';
+import { recordOutcome } from './collect';
+import { attachHold, holdCard } from './holds';
+import { balanceOf } from './ledger';
+import { readRideMoney } from './ride-money';
+import type { RidePayments } from './ride-payments';
+
+export function createPayments(ctx: Context): RidePayments {
+  return {
+    balanceDue: (riderId) => balanceOf(ctx.db, 'rider', riderId),
+    holdCard: (request) => holdCard(ctx, request),
+    attachHold,
+    recordOutcome: (tx, ride, outcome) => recordOutcome(ctx, tx, ride, outcome),
+    summary: async (rideId) => (await readRideMoney(ctx.db, rideId)).summary,
+  };
+}

@@ -1,0 +1,61 @@
+import type { Earnings, RouteReply } from '@ride/contract';
+import type { Context } from '../../context';
+import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
+import { dayIn, weekOf } from './city-days';
+import { balanceOf } from './ledger';
+
+type Total = Earnings['today'];
+
+/** A cancel fee adds to the payout, and is not counted as a ride. */
+export async function readEarnings(ctx: Context, driverId: string, date?: string): Promise<Earnings> {
+  const { timeZone, currency } = ctx.city.info;
+  const today = dayIn(timeZone, ctx.clock.now());
+  const dates = weekOf(date ?? today);
+  const rows = await ctx.db
+    .selectFrom('earnings')
+    .select(({ fn }) => [
+      'day',
+      'kind',
+      fn.sum<number>('payout').as('payout'),
+      fn.countAll<number>().as('count'),
+    ])
+    .where('driverId', '=', driverId)
+    .where('day', 'in', [...dates, today])
+    .groupBy(['day', 'kind'])
+    .execute();
+  const totalOf = (days: string[]): Total =>
+    rows
+      .filter(({ day }) => days.includes(day))
+      .reduce(
+        (total, { kind, payout, count }) => ({
+          payout: total.payout + payout,
+          rides: total.rides + (kind === 'fare' ? count : 0),
+        }),
+        { payout: 0, rides: 0 },
+      );
+  return {
+    currency,
+    today: totalOf([today]),
+    week: { ...totalOf(dates), days: dates.map((day) => ({ date: day, ...totalOf([day]) })) },
+    balance: await balanceOf(ctx.db, 'driver', driverId),
+  };
+}
+
+export async function listEarnings(
+  ctx: Context,
+  driverId: string,
+  cursor?: string,
+): Promise<RouteReply<'listEarnings'>> {
+  const rows = await ctx.db
+    .selectFrom('earnings')
+    .innerJoin('rides', 'rides.id', 'earnings.rideId')
+    .select(['rideId', 'kind', 'at', 'fare', 'commission', 'payout'])
+    .select(['vehicleType', 'pickupAddress', 'dropoffAddress', 'paymentMethod'])
+    .where('earnings.driverId', '=', driverId)
+    .where(pastCursor(cursor, ['at', 'rideId']))
+    .orderBy('at', 'desc')
+    .orderBy('rideId', 'desc')
+    .limit(ROWS_FOR_PAGE)
+    .execute();
+  return toPage(rows, ({ at, rideId }) => [at, rideId]);
+}

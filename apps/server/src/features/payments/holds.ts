@@ -1,0 +1,96 @@
+import { Refusal } from '@ride/contract';
+import type { Context } from '../../context';
+import { transact, type Tx } from '../../database/transact';
+import { RIDER_WAIT_MS } from './gateway-calls';
+import { lockPayer } from './ledger';
+import { recordIntent } from './operations';
+import type { CardHold, HoldRequest } from './ride-payments';
+import { release } from './settle-operation';
+import type { Operation } from './tables';
+
+/** Long enough for a rider to tap Book again after a lost reply. */
+const ABANDON_MS = 60_000;
+const ABANDONED_AT_ONCE = 100;
+
+export async function holdCard(ctx: Context, request: HoldRequest): Promise<CardHold> {
+  if (!ctx.gateway) throw new Refusal('cards_unavailable');
+  const { hold, authorisation } = await transact(ctx, (tx) => findOrOpenHold(ctx, tx, request));
+  if (authorisation.state === 'succeeded') return hold;
+  const status = await ctx.gatewayCalls.attempt(authorisation, RIDER_WAIT_MS);
+  if (status === 'approved') return hold;
+  throw new Refusal(status === 'declined' ? 'card_declined' : 'card_unconfirmed');
+}
+
+async function findOrOpenHold(
+  ctx: Context,
+  tx: Tx,
+  { riderId, bookingKey, cardId, amount: asked }: HoldRequest,
+): Promise<{ hold: CardHold; authorisation: Operation }> {
+  // Gateways hold no zero amounts, and a fare table may be free.
+  const amount = Math.max(asked, 1);
+  await lockPayer(tx, riderId);
+  const saved = await tx.db
+    .selectFrom('cards')
+    .select(['providerRef', 'brand', 'last4'])
+    .where('id', '=', cardId)
+    .where('userId', '=', riderId)
+    .executeTakeFirst();
+  if (!saved) throw new Refusal('not_found', { message: 'That card is no longer in your wallet.' });
+  const { providerRef, ...card } = saved;
+  const abandonAt = ctx.clock.now() + ABANDON_MS;
+
+  const earlier = await tx.db
+    .selectFrom('holds')
+    .select(['id', 'rideId'])
+    .where('cardId', '=', cardId)
+    .where('closedAt', 'is', null)
+    .where('bookingKey', '=', bookingKey)
+    .where('amount', '=', amount)
+    .executeTakeFirst();
+  if (earlier) {
+    const { id, rideId } = earlier;
+    if (!rideId) await tx.db.updateTable('holds').set({ abandonAt }).where('id', '=', id).execute();
+    const recorded = tx.db.selectFrom('payment_operations').selectAll().where('holdId', '=', id);
+    return { hold: { id, card }, authorisation: await recorded.executeTakeFirstOrThrow() };
+  }
+
+  const id = ctx.random.id();
+  await tx.db.insertInto('holds').values({ id, riderId, bookingKey, cardId, amount, abandonAt }).execute();
+  const intent = { kind: 'authorise', targetRef: providerRef, amount, riderId, cardId, holdId: id } as const;
+  return { hold: { id, card }, authorisation: await recordIntent(ctx, tx, intent) };
+}
+
+export async function attachHold({ db }: Tx, holdId: string, rideId: string): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('holds')
+    .set({ rideId, abandonAt: null })
+    .where('id', '=', holdId)
+    .where('abandonAt', 'is not', null)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) throw new Refusal('card_unconfirmed');
+  await db.updateTable('payment_operations').set({ rideId }).where('holdId', '=', holdId).execute();
+}
+
+/** Voids holds whose ride never appeared. One still unanswered is voided when its answer comes. */
+export async function abandonHolds(ctx: Context): Promise<void> {
+  const now = ctx.clock.now();
+  const overdue = await ctx.db
+    .selectFrom('holds')
+    .select(['id', 'riderId'])
+    .where('abandonAt', '<=', now)
+    .limit(ABANDONED_AT_ONCE)
+    .execute();
+  for (const { id, riderId } of overdue) {
+    await transact(ctx, async (tx) => {
+      await lockPayer(tx, riderId);
+      const hold = await tx.db
+        .updateTable('holds')
+        .set({ abandonAt: null, closedAt: now })
+        .where('id', '=', id)
+        .where('abandonAt', '<=', now)
+        .returningAll()
+        .executeTakeFirst();
+      if (hold) await release(ctx, tx, hold);
+    });
+  }
+}

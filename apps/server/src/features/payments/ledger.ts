@@ -1,0 +1,88 @@
+import type { Db } from '../../database/open-database';
+import { lockRows } from '../../database/portable';
+import type { Tx } from '../../database/transact';
+import type { LedgerAccount } from './tables';
+
+/** Every kind of entry, with the account that it debits and the one that it credits. */
+const entryKinds = {
+  payout: ['collecting', 'driver'],
+  commission: ['collecting', 'commission'],
+  earlier_balance: ['collecting', 'rider'],
+  card_payment: ['gateway', 'collecting'],
+  cash_payment: ['driver', 'collecting'],
+  unpaid: ['rider', 'collecting'],
+  waiver: ['waived', 'rider'],
+  card_refund: ['refunds', 'gateway'],
+  cash_refund: ['refunds', 'bank'],
+  paid_to_driver: ['driver', 'bank'],
+  received_from_driver: ['bank', 'driver'],
+} as const satisfies Record<string, readonly [LedgerAccount, LedgerAccount]>;
+
+export type Amounts = Partial<Record<keyof typeof entryKinds, number>>;
+
+export interface EntryFacts {
+  at: number;
+  rideId?: string | null;
+  riderId?: string;
+  driverId?: string | null;
+  adjustmentId?: string | null;
+}
+
+/**
+ * Appends an entry for each amount that is not zero, and moves the rider's and driver's running balances.
+ * The operator's own accounts keep none: every ride would wait for the same row.
+ */
+export async function post({ db }: Tx, facts: EntryFacts, amounts: Amounts): Promise<void> {
+  const entries = Object.entries(amounts)
+    .filter(([, amount]) => amount !== 0)
+    .map(([kind, amount]) => {
+      const [debit, credit] = entryKinds[kind as keyof Amounts];
+      return { ...facts, kind, debit, credit, amount };
+    });
+  if (entries.length === 0) return;
+  await db.insertInto('ledger').values(entries).execute();
+
+  const total = (side: 'debit' | 'credit', account: LedgerAccount): number =>
+    entries.reduce((sum, entry) => (entry[side] === account ? sum + entry.amount : sum), 0);
+  await moveBalance(db, 'rider', facts.riderId, total('debit', 'rider') - total('credit', 'rider'));
+  await moveBalance(db, 'driver', facts.driverId, total('credit', 'driver') - total('debit', 'driver'));
+}
+
+async function moveBalance(
+  db: Db,
+  account: 'rider' | 'driver',
+  userId: string | null | undefined,
+  amount: number,
+): Promise<void> {
+  if (amount === 0) return;
+  if (!userId) throw new Error(`A ledger entry on a ${account}'s account names no ${account}.`);
+  await db
+    .insertInto('balances')
+    .values({ account, userId, amount })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['account', 'userId'])
+        .doUpdateSet((eb) => ({ amount: eb('balances.amount', '+', amount) })),
+    )
+    .execute();
+}
+
+/** What a rider owes, or what a driver is owed. */
+export async function balanceOf(db: Db, account: 'rider' | 'driver', userId: string): Promise<number> {
+  const row = await db
+    .selectFrom('balances')
+    .select('amount')
+    .where('account', '=', account)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row?.amount ?? 0;
+}
+
+/** Changes to one user's cards, holds and claims take turns. Lock the ride first, if there is one. */
+export async function lockPayer({ db }: Tx, userId: string): Promise<void> {
+  await db.selectFrom('users').select('id').where('id', '=', userId).$call(lockRows(db)).execute();
+}
+
+export function sumOf(items: readonly { amount: number }[]): number {
+  return items.reduce((sum, item) => sum + item.amount, 0);
+}

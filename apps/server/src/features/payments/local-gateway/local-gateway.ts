@@ -1,0 +1,95 @@
+import type { Foundation } from '../../../context';
+import type { Db } from '../../../database/open-database';
+import { lockRows } from '../../../database/portable';
+import { transact } from '../../../database/transact';
+import type { GatewayAnswer, PaymentGateway } from '../gateway';
+import { type LocalRequest, reasonToDecline } from './decide';
+import type { LocalCall } from './tables';
+import type { TestCard } from './test-cards';
+
+export const CARD_PAGE_PATH = '/test-gateway/cards';
+
+type Host = Pick<Foundation, 'db' | 'clock' | 'random' | 'origin'>;
+
+/** A card processor for the demo and tests. It has a real one's limits, and moves no money. */
+export function createLocalGateway(host: Host): PaymentGateway {
+  return {
+    async startCardSetup({ key, returnUrl }) {
+      const { ref } = await host.db
+        .insertInto('local_gateway_cards')
+        .values({ ref: host.random.token(), setupKey: key, returnUrl, forgotten: false })
+        .onConflict((conflict) => conflict.column('setupKey').doUpdateSet({ setupKey: key }))
+        .returning('ref')
+        .executeTakeFirstOrThrow();
+      return { setupRef: ref, url: `${host.origin}${CARD_PAGE_PATH}/${ref}` };
+    },
+
+    async readCardSetup(ref) {
+      const card = await host.db
+        .selectFrom('local_gateway_cards')
+        .selectAll()
+        .where('ref', '=', ref)
+        .executeTakeFirst();
+      return card?.brand && card.last4 ? { ref, brand: card.brand, last4: card.last4 } : null;
+    },
+
+    async forgetCard({ cardRef }) {
+      await host.db
+        .updateTable('local_gateway_cards')
+        .set({ forgotten: true, brand: null, last4: null })
+        .where('ref', '=', cardRef)
+        .execute();
+      return { status: 'approved', ref: cardRef };
+    },
+
+    authorise: ({ cardRef, ...rest }) => answer(host, { kind: 'authorise', targetRef: cardRef, ...rest }),
+    charge: ({ cardRef, ...rest }) => answer(host, { kind: 'charge', targetRef: cardRef, ...rest }),
+    capture: ({ holdRef, ...rest }) => answer(host, { kind: 'capture', targetRef: holdRef, ...rest }),
+    refund: ({ paymentRef, ...rest }) => answer(host, { kind: 'refund', targetRef: paymentRef, ...rest }),
+    void: ({ holdRef, key }) =>
+      answer(host, { kind: 'void', targetRef: holdRef, key, amount: 0, currency: null }),
+  };
+}
+
+/** What the card page does. The first card entered on a page stays. */
+export async function enterTestCard(db: Db, ref: string, { kind, brand, number }: TestCard): Promise<void> {
+  await db
+    .updateTable('local_gateway_cards')
+    .set({ kind, brand, last4: number.slice(-4) })
+    .where('ref', '=', ref)
+    .where('kind', 'is', null)
+    .execute();
+}
+
+async function answer(host: Host, request: LocalRequest): Promise<GatewayAnswer> {
+  const { call, answerIsLost } = await transact(host, ({ db }) => carryOut(db, request));
+  if (answerIsLost) throw new Error('The gateway timed out.');
+  if (call.kind !== request.kind || call.targetRef !== request.targetRef || call.amount !== request.amount) {
+    throw new Error('This key was used for a different request.');
+  }
+  return call.declinedFor
+    ? { status: 'declined', reason: call.declinedFor }
+    : { status: 'approved', ref: call.key };
+}
+
+async function carryOut(db: Db, request: LocalRequest): Promise<{ call: LocalCall; answerIsLost: boolean }> {
+  const { key, kind, targetRef } = request;
+  const calls = db.selectFrom('local_gateway_calls').selectAll();
+  const approved = calls.where('declinedFor', 'is', null);
+  const target = await approved.where('key', '=', targetRef).executeTakeFirst();
+  // Calls on one card take turns.
+  const card = await db
+    .selectFrom('local_gateway_cards')
+    .selectAll()
+    .where('ref', '=', target?.cardRef ?? targetRef)
+    .$call(lockRows(db))
+    .executeTakeFirst();
+  const repeated = await calls.where('key', '=', key).executeTakeFirst();
+  if (repeated) return { call: repeated, answerIsLost: false };
+
+  const earlier = target ? await approved.where('targetRef', '=', targetRef).execute() : [];
+  const declinedFor = reasonToDecline(request, { card, target, earlier });
+  const call = { ...request, cardRef: card?.ref ?? null, declinedFor };
+  await db.insertInto('local_gateway_calls').values(call).execute();
+  return { call, answerIsLost: card?.kind === 'timeout' && kind !== 'authorise' };
+}

@@ -1,0 +1,58 @@
+import type { Context } from '../../context';
+import type { Tx } from '../../database/transact';
+import type { Hold, Operation } from './tables';
+
+/** How long the server that is making a call has it to itself. */
+export const LEASE_MS = 30_000;
+
+export type Intent = Pick<Operation, 'kind' | 'targetRef' | 'amount' | 'riderId'> &
+  Partial<Pick<Operation, 'rideId' | 'cardId' | 'holdId' | 'claimId' | 'adjustmentId'>>;
+
+/** Records a call that the caller will make. Should this server die first, another makes it. */
+export function recordIntent(ctx: Context, { db }: Tx, intent: Intent): Promise<Operation> {
+  const now = ctx.clock.now();
+  return db
+    .insertInto('payment_operations')
+    .values({
+      ...intent,
+      key: ctx.random.id(),
+      state: 'pending',
+      attempts: 1,
+      retryAt: now + LEASE_MS,
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Records a call, and makes it once the transaction has committed. */
+export async function callAfterCommit(ctx: Context, tx: Tx, intent: Intent): Promise<Operation> {
+  const operation = await recordIntent(ctx, tx, intent);
+  tx.afterCommit(() => ctx.gatewayCalls.attempt(operation));
+  return operation;
+}
+
+export function intentOnHold(hold: Hold, holdRef: string, kind: 'capture' | 'void', amount: number): Intent {
+  const { id, riderId, rideId, cardId } = hold;
+  return { kind, targetRef: holdRef, amount, riderId, rideId, cardId, holdId: id };
+}
+
+/** Whether the card has an open hold, or money on its way. */
+export async function isCardBusy(db: Tx['db'], cardId: string): Promise<boolean> {
+  const busy = await db
+    .selectFrom('holds')
+    .select('cardId')
+    .where('cardId', '=', cardId)
+    .where('closedAt', 'is', null)
+    .unionAll(
+      db
+        .selectFrom('payment_operations')
+        .select('cardId')
+        .where('cardId', '=', cardId)
+        .where('retryAt', 'is not', null)
+        .where('kind', '!=', 'forget')
+        .$narrowType<{ cardId: string }>(),
+    )
+    .execute();
+  return busy.length > 0;
+}

@@ -1,0 +1,38 @@
+import { createHash } from 'node:crypto';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { stylesheet } from './stylesheet';
+
+export type Language = 'en' | 'de';
+
+const styleHash = createHash('sha256').update(stylesheet).digest('base64');
+const policy = `default-src 'none'; style-src 'sha256-${styleHash}'; script-src 'self'; base-uri 'none'; frame-ancestors 'none'`;
+
+/** The first of the browser's languages that we have. */
+export function languageOf(request: FastifyRequest): Language {
+  const wanted = /(?:^|,)\s*(en|de)\b/i.exec(request.headers['accept-language'] ?? '');
+  return wanted?.[1].toLowerCase() === 'de' ? 'de' : 'en';
+}
+
+/** `title` and `body` are HTML. */
+export function sendPage(reply: FastifyReply, language: Language, title: string, body: string): FastifyReply {
+  return reply
+    .headers({
+      'content-security-policy': policy,
+      'cache-control': 'no-store',
+      'referrer-policy': 'no-referrer',
+    })
+    .type('text/html; charset=utf-8').send(`<!doctype html>
+<html lang="${language}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${title}</title>
+<style>${stylesheet}</style>
+</head>
+<body><main>${body}</main></body>
+</html>`);
+}
+
+export function messageHtml(title: string, text: string): string {
+  return `<header class="alone"><h1>${title}</h1><p>${text}</p></header>`;
+}

@@ -1,0 +1,86 @@
+import type { Context } from '../../context';
+import { transact, type Tx } from '../../database/transact';
+import type { GatewayAnswer } from './gateway';
+import { type EntryFacts, lockPayer, post } from './ledger';
+import { callAfterCommit, intentOnHold } from './operations';
+import type { Hold, Operation } from './tables';
+
+/** Books the gateway's answer. Only the first of several servers that got it has any effect. */
+export function settleOperation(ctx: Context, pending: Operation, answer: GatewayAnswer): Promise<void> {
+  const resultRef = answer.status === 'approved' ? answer.ref : null;
+  return transact(ctx, async (tx) => {
+    await lockPayer(tx, pending.riderId);
+    const operation = await tx.db
+      .updateTable('payment_operations')
+      .set({ state: resultRef === null ? 'failed' : 'succeeded', resultRef, retryAt: null })
+      .where('id', '=', pending.id)
+      .where('state', '=', 'pending')
+      .returningAll()
+      .executeTakeFirst();
+    if (operation) await consequences[operation.kind]?.(ctx, tx, operation);
+  });
+}
+
+type Consequence = (ctx: Context, tx: Tx, operation: Operation) => Promise<void>;
+
+const consequences: Partial<Record<Operation['kind'], Consequence>> = {
+  async authorise(ctx, tx, { holdId, resultRef }) {
+    const hold = await tx.db
+      .updateTable('holds')
+      .set(resultRef === null ? { abandonAt: null, closedAt: ctx.clock.now() } : { holdRef: resultRef })
+      .where('id', '=', holdId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    // The booking gave up on this hold before the gateway confirmed it.
+    if (hold.closedAt !== null) await release(ctx, tx, hold);
+  },
+
+  async capture(ctx, tx, operation) {
+    await bookPayment(ctx, tx, operation);
+    if (operation.state === 'succeeded') return;
+    const hold = tx.db.selectFrom('holds').selectAll().where('id', '=', operation.holdId);
+    await release(ctx, tx, await hold.executeTakeFirstOrThrow());
+  },
+
+  charge: bookPayment,
+
+  async refund(ctx, tx, operation) {
+    const { state, amount, claimId } = operation;
+    if (state === 'succeeded') return post(tx, factsOf(ctx, operation), { card_refund: amount });
+    await tx.db
+      .updateTable('claims')
+      .set((eb) => ({ refunded: eb('refunded', '-', amount) }))
+      .where('id', '=', claimId)
+      .execute();
+    // The rider still waits for this money, so a ride that was in the refund queue goes back there.
+    await tx.db
+      .updateTable('ride_flags')
+      .set({ clearedAt: null })
+      .where('rideId', '=', operation.rideId)
+      .where('queue', '=', 'refunds')
+      .execute();
+  },
+};
+
+/** Voids a hold, if the gateway has granted it. */
+export async function release(ctx: Context, tx: Tx, hold: Hold): Promise<void> {
+  if (hold.holdRef !== null)
+    await callAfterCommit(ctx, tx, intentOnHold(hold, hold.holdRef, 'void', hold.amount));
+}
+
+async function bookPayment(ctx: Context, tx: Tx, operation: Operation): Promise<void> {
+  const { id, state, amount, riderId } = operation;
+  const paid = state === 'succeeded';
+  await tx.db
+    .updateTable('claims')
+    .set({ state: paid ? 'paid_by_card' : 'due' })
+    .where('riderId', '=', riderId)
+    .where('state', '=', 'collecting')
+    .where('operationId', '=', id)
+    .execute();
+  await post(tx, factsOf(ctx, operation), paid ? { card_payment: amount } : { unpaid: amount });
+}
+
+function factsOf(ctx: Context, { rideId, riderId, adjustmentId }: Operation): EntryFacts {
+  return { at: ctx.clock.now(), rideId, riderId, adjustmentId };
+}

@@ -1,0 +1,55 @@
+import { Refusal } from '@ride/contract';
+import { transact } from '../../database/transact';
+import type { Feature } from '../feature';
+import { findRide, lockRide, sideOf } from '../rides/ride-rows';
+import { findCallRoute, serveCallHook } from './masked-calls';
+import { blankClosedReports, listReports, openReport, setReportStatus } from './reports';
+import { openLink, readSharedTrip, revokeLink } from './trip-links';
+
+export const safetyFeature: Feature = {
+  routes: {
+    async shareTrip(ctx, { rideId }, user) {
+      const url = await transact(ctx, async (tx) => openLink(ctx, tx, await lockRide(tx, rideId), user.id));
+      if (!url) throw new Refusal('ride_ended');
+      return { url };
+    },
+    async stopSharing(ctx, { rideId }, user) {
+      await revokeLink(ctx, rideId, user.id);
+      return {};
+    },
+    getSharedTrip: (ctx, { token }) => readSharedTrip(ctx, token),
+    getCallRoute: async (ctx, { rideId }, user) => ({ number: await findCallRoute(ctx, rideId, user.id) }),
+
+    // Taken after the ride's end too: an SOS may have waited for the network.
+    raiseSos: (ctx, { rideId, key, position }, user) =>
+      transact(ctx, async (tx) => {
+        const ride = await lockRide(tx, rideId);
+        const tripUrl = await openLink(ctx, tx, ride, user.id);
+        const isInVehicle =
+          ride.driverId === user.id || (ride.riderId === user.id && ride.status === 'in_progress');
+        const reportId = await openReport(ctx, tx, {
+          reporterId: user.id,
+          rideId,
+          key: `sos:${key}`,
+          category: 'sos',
+          text: '',
+          position: position ?? (isInVehicle ? ctx.tracker.whereIs(rideId).location : null),
+        });
+        return { reportId, tripUrl };
+      }),
+    async sendReport(ctx, { rideId = null, ...report }, user) {
+      if (rideId) sideOf(await findRide(ctx.db, rideId), user.id);
+      return {
+        reportId: await transact(ctx, (tx) =>
+          openReport(ctx, tx, { ...report, rideId, reporterId: user.id }),
+        ),
+      };
+    },
+
+    listReports: (ctx, { status, cursor }) => listReports(ctx.db, status, cursor),
+    setReportStatus: (ctx, { reportId, status }, user) => setReportStatus(ctx, user.id, reportId, status),
+  },
+
+  http: serveCallHook,
+  erase: (_ctx, tx, userId) => blankClosedReports(tx, userId),
+};

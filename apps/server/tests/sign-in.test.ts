@@ -217,3 +217,17 @@ test('malformed sign-in requests get a 4xx', async () => {
   ]);
   expect(responses.map(({ status }) => Math.floor(status / 100))).toEqual(responses.map(() => 4));
 });
+
+test('people who sign up at the same moment each get their own account', async () => {
+  const emails = [1, 2, 3, 4].map((number) => `together${number}@example.org`);
+  const accounts = emails.map(async (email) => {
+    const { credentials } = await signInWithPassword({
+      baseUrl: server.url,
+      email,
+      password: PASSWORD,
+      signUp: true,
+    });
+    return (await createApi({ baseUrl: server.url, credentials }).getAccount()).email;
+  });
+  expect(await Promise.all(accounts)).toEqual(emails);
+});

@@ -10,7 +10,10 @@ const origin = z
   .refine((url) => url.href === `${url.origin}/`, 'must have no path')
   .transform((url) => url.origin);
 const folder = z.string().transform((text) => path.resolve(text));
-const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+const proxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+  'must list addresses or ranges, such as 10.0.0.0/8',
+);
 const onOrOff = z.union([z.boolean(), z.stringbool()], 'must be on or off');
 
 /** Each setting is read from the environment variable of the same name: `dataDir` from `DATA_DIR`. */
@@ -29,16 +32,7 @@ const settings = z.object({
   trustedProxies: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-    .pipe(
-      z.array(
-        z
-          .string()
-          .refine(
-            (entry) => proxyAddress.safeParse(entry).success,
-            'must list addresses or ranges, such as 10.0.0.0/8',
-          ),
-      ),
-    )
+    .pipe(z.array(proxyAddress))
     .optional(),
   metricsToken: z.string().min(16, 'must have at least 16 characters').optional(),
   paymentGateway: z.string().optional(),

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { engineOf } from '../database/open-database';
 import { ensureUser } from '../features/accounts/create-account';
 import { appRedirects } from './app-redirects';
+import { withAsyncTracking } from './async-tracking';
 import {
   ACCESS_TOKEN_LIFETIME_S,
   REFRESH_TOKEN_LIFETIME_S,
@@ -14,8 +15,8 @@ import {
   hashToken,
   PASSWORD_LENGTH,
   RESET_LINK_LIFETIME_S,
-  resetLink,
 } from './credentials';
+import { signInMails } from './mails';
 import { FOR_APP_HEADER } from './relay';
 
 const HOUR_S = 60 * 60;
@@ -26,32 +27,8 @@ export interface Auth {
   findSession(cookie: string): Promise<{ id: string; userId: string } | undefined>;
 }
 
-function mailOptions(ctx: Context): Pick<BetterAuthOptions, 'emailVerification'> & {
-  sendResetPassword?: (request: { user: { email: string }; token: string }) => Promise<void>;
-} {
-  const { mailer } = ctx;
-  if (!mailer) return {};
-  // Not awaited, so that the time of a reply doesn't tell whether an address is known.
-  const send = async (to: string, subject: string, action: string, link: string): Promise<void> => {
-    const text = `${action}\n\n${link}\n\nThe link works for an hour. If you did not ask for it, ignore this mail.`;
-    ctx.clock.spawn(() => mailer.send({ to, subject: `Bike Car Ride: ${subject}`, text }));
-  };
-  return {
-    sendResetPassword: ({ user, token }) =>
-      send(user.email, 'reset your password', 'Choose a new password here:', resetLink(ctx.origin, token)),
-    emailVerification: {
-      sendOnSignIn: true,
-      sendVerificationEmail: ({ user, token }) => {
-        const query = new URLSearchParams({ token, callbackURL: '/sign-in?verified=1' });
-        const link = `${ctx.origin}/auth/verify-email?${query}`;
-        return send(user.email, 'confirm your address', 'Confirm your address here, then sign in:', link);
-      },
-    },
-  };
-}
-
 export function authOptions(ctx: Context): BetterAuthOptions {
-  const { sendResetPassword, emailVerification } = mailOptions(ctx);
+  const mails = ctx.mailer ? signInMails(ctx, ctx.mailer) : undefined;
   const redirects = appRedirects(ctx);
   return {
     baseURL: ctx.origin,
@@ -65,14 +42,15 @@ export function authOptions(ctx: Context): BetterAuthOptions {
       modelName: 'auth_verifications',
       storeIdentifier: { hash: async (identifier) => hashToken(identifier) },
     },
-    emailVerification,
+    emailVerification: mails && { sendOnSignIn: true, sendVerificationEmail: mails.confirmAddress },
     emailAndPassword: {
       enabled: true,
       minPasswordLength: PASSWORD_LENGTH.min,
       maxPasswordLength: PASSWORD_LENGTH.max,
-      requireEmailVerification: ctx.mailer !== null,
+      requireEmailVerification: mails !== undefined,
       resetPasswordTokenExpiresIn: RESET_LINK_LIFETIME_S,
-      sendResetPassword,
+      sendResetPassword: mails?.resetPassword,
+      onExistingUserSignUp: mails?.alreadyRegistered,
       async onPasswordReset({ user }) {
         await endAllSignIns(ctx.db, user.id);
         // Holding the link shows that the address is theirs, or that an operator vouches for them.
@@ -119,7 +97,8 @@ export function authOptions(ctx: Context): BetterAuthOptions {
         signedQueryExpiresIn: 24 * HOUR_S,
       }),
     ],
-    onAPIError: { errorURL: '/sign-in' },
+    // Otherwise it prints unexpected errors whole, with the row that a query failed on.
+    onAPIError: { errorURL: '/sign-in', throw: true },
     // Requests are limited before they get here, by account as well as by address.
     rateLimit: { enabled: false },
     telemetry: { enabled: false },
@@ -142,7 +121,10 @@ export function authOptions(ctx: Context): BetterAuthOptions {
 export function createAuth(ctx: Context): Auth {
   const auth = betterAuth(authOptions(ctx));
   return {
-    handler: auth.handler,
-    findSession: async (cookie) => (await auth.api.getSession({ headers: new Headers({ cookie }) }))?.session,
+    handler: (request) => withAsyncTracking(() => auth.handler(request)),
+    async findSession(cookie) {
+      const found = await withAsyncTracking(() => auth.api.getSession({ headers: new Headers({ cookie }) }));
+      return found?.session;
+    },
   };
 }

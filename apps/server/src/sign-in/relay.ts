@@ -21,10 +21,13 @@ export async function askAuth(ctx: Context, path: string, call: AuthCall): Promi
   if (cookie) headers.set('cookie', cookie);
   if (forApp) headers.set(FOR_APP_HEADER, 'yes');
   const body = json ? JSON.stringify(json) : form;
+  const url = new URL(path, ctx.origin);
+  for (const [name, value] of [...url.searchParams, ...(form ?? []), ...Object.entries(json ?? {})]) {
+    // PostgreSQL can't hold a NUL, and nobody types one.
+    if (`${name}${value}`.includes('\0')) throw Refusal.ofField(name, 'invalid');
+  }
   const auth = await ctx.access.auth();
-  const response = await auth.handler(
-    new Request(new URL(path, ctx.origin), { method: body ? 'POST' : 'GET', headers, body }),
-  );
+  const response = await auth.handler(new Request(url, { method: body ? 'POST' : 'GET', headers, body }));
   // It has logged the cause, which in practice is the database.
   if (response.status >= 500) throw new Refusal('unavailable');
   return response;

@@ -1,0 +1,64 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type DriverProfile, photoKinds } from '@ride/contract';
+import type { ReactElement } from 'react';
+
+import { Page } from '@/components/common/page';
+import { Notice } from '@/components/common/states';
+import { PillButton } from '@/components/common/pill-button';
+import { useWords } from '@/hooks/use-words';
+import { applicationSteps, useApplicationDraft } from '@/stores/application-draft';
+import { explain } from '@/utils/explain';
+
+import { ApplicationSummary } from './application-summary';
+import { LicenceStep, VehicleStep } from './detail-steps';
+import { PhotoCard } from './photo-card';
+import { StepProgress } from './step-progress';
+import { goToStep, useApplicationForm } from './use-application-form';
+
+interface Props {
+  /** The application that is being corrected, if one was sent before. */
+  sent: DriverProfile | null;
+  onSent: () => void;
+}
+
+export function ApplicationWizard({ sent, onSent }: Props): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const { step, details, photos } = useApplicationDraft();
+  const { control, photosChecked, sending, failure, advance } = useApplicationForm(onSent);
+  const position = applicationSteps.indexOf(step);
+
+  // Back goes one step back. Anything else that takes the screen away may, since the draft is kept.
+  usePreventRemove(position > 0, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') goToStep(applicationSteps[position - 1]);
+    else navigation.dispatch(action);
+  });
+
+  return (
+    <Page
+      key={step}
+      title={t(sent ? 'driver.standing.title' : 'driver.apply.title')}
+      footer={
+        <>
+          {step === 'review' && failure !== null && <Notice kind="danger" text={explain(failure, t)} />}
+          <PillButton
+            label={t(step === 'review' ? 'driver.apply.submit' : 'driver.apply.next')}
+            busy={sending}
+            onPress={advance}
+          />
+        </>
+      }
+    >
+      <StepProgress step={step} />
+      {sent?.status === 'rejected' && sent.rejectReason !== null && (
+        <Notice kind="danger" text={t('driver.standing.reason', { reason: sent.rejectReason })} />
+      )}
+      {step === 'vehicle' && <VehicleStep control={control} onDone={advance} />}
+      {step === 'licence' && <LicenceStep control={control} onDone={advance} />}
+      {step === 'photos' &&
+        photoKinds.map((kind) => <PhotoCard key={kind} kind={kind} checked={photosChecked} />)}
+      {step === 'review' && <ApplicationSummary details={details} photos={photos} onEdit={goToStep} />}
+      {step === 'review' && sent?.status === 'approved' && <Notice text={t('driver.apply.needsApproval')} />}
+    </Page>
+  );
+}

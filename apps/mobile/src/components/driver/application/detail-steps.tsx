@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { FormField } from '@/components/common/form-field';
+import { Notice } from '@/components/common/states';
+import { DocumentDrawing } from '@/components/svg/document-drawing';
+import { space } from '@/constants/look';
+import { useWords } from '@/hooks/use-words';
+
+import type { DetailsControl } from './use-application-form';
+import { VehiclePicker } from './vehicle-picker';
+
+interface Props {
+  control: DetailsControl;
+  onDone: () => void;
+}
+
+const codeInput = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  autoComplete: 'off',
+  returnKeyType: 'next',
+} as const;
+
+export function VehicleStep({ control, onDone }: Props): ReactElement {
+  const t = useWords();
+  const vehicleType = useWatch({ control, name: 'vehicleType' });
+  return (
+    <>
+      <VehiclePicker control={control} />
+      <FormField
+        control={control}
+        name="make"
+        label={t('driver.apply.make')}
+        hint={t(`driver.apply.makeHint.${vehicleType ?? 'car'}`)}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="plate"
+        label={t('driver.apply.plate')}
+        hint={t('driver.apply.plateHint')}
+        onSubmitEditing={onDone}
+        {...codeInput}
+      />
+    </>
+  );
+}
+
+export function LicenceStep({ control, onDone }: Props): ReactElement {
+  const t = useWords();
+  return (
+    <>
+      <FormField
+        control={control}
+        name="licenceNo"
+        label={t('driver.apply.licenceNo')}
+        hint={t('driver.apply.licenceHint')}
+        onSubmitEditing={onDone}
+        {...codeInput}
+      />
+      <View style={styles.drawing}>
+        <DocumentDrawing kind="licence" width={220} />
+      </View>
+      <Notice icon="content-save-outline" text={t('driver.apply.draftKept')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { alignItems: 'center', paddingVertical: space.sm },
+});

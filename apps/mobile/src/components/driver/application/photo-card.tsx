@@ -1,0 +1,128 @@
+import type { PhotoKind } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/card';
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { radius, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+import { pickPhoto, uploadDraftPhoto, usePhotoWork } from '@/services/driver/application-photos';
+import { openLocationSettings } from '@/services/open-settings';
+import { useApplicationDraft } from '@/stores/application-draft';
+import { explain } from '@/utils/explain';
+
+import { PhotoPreview } from './photo-preview';
+
+export function PhotoCard({ kind, checked }: { kind: PhotoKind; checked: boolean }): ReactElement {
+  const t = useWords();
+  const photo = useApplicationDraft((draft) => draft.photos[kind]);
+  const work = usePhotoWork((all) => all[kind]);
+  const name = t(`driver.photo.${kind}.name`);
+  const uploading = work?.state === 'uploading';
+  const unsent = photo !== undefined && photo.id === undefined && !uploading;
+  const named = (action: string): { label: string; 'aria-label': string } => ({
+    label: action,
+    'aria-label': t('driver.photo.action', { action, photo: name }),
+  });
+
+  let problem: string | undefined;
+  if (work?.state === 'failed') problem = explain(work.error, t);
+  else if (work?.state === 'camera-denied') problem = t('driver.photo.cameraDenied');
+  else if (unsent) problem = t('driver.photo.unsent');
+  else if (checked && !photo && !uploading) problem = t('driver.photo.missing');
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <PhotoPreview kind={kind} photo={photo} width={96} />
+        <View style={styles.words}>
+          <Copy weight="medium">{name}</Copy>
+          {uploading && <UploadBar share={work.share} />}
+          {!uploading && photo?.id !== undefined && (
+            <View style={styles.done}>
+              <Icon name="check-circle" size={16} tone="success" />
+              <Copy kind="small" weight="medium" tone="success">
+                {t('driver.photo.uploaded')}
+              </Copy>
+            </View>
+          )}
+          {!uploading && photo?.id === undefined && (
+            <Copy kind="small" tone="quiet">
+              {t(`driver.photo.${kind}.tip`)}
+            </Copy>
+          )}
+        </View>
+      </View>
+      {problem !== undefined && (
+        <Notice kind="danger" text={problem}>
+          {unsent && (
+            <PillButton size="small" {...named(t('common.retry'))} onPress={() => uploadDraftPhoto(kind)} />
+          )}
+          {work?.state === 'camera-denied' && (
+            <PillButton
+              kind="outline"
+              size="small"
+              label={t('common.openSettings')}
+              onPress={() => openLocationSettings()}
+            />
+          )}
+        </Notice>
+      )}
+      <View style={styles.actions}>
+        <PillButton
+          kind="tinted"
+          size="small"
+          icon="camera-outline"
+          {...named(t(photo ? 'driver.photo.retake' : 'driver.photo.take'))}
+          disabled={uploading}
+          onPress={() => pickPhoto(kind, 'camera')}
+          style={styles.action}
+        />
+        <PillButton
+          kind="tinted"
+          size="small"
+          icon="image-outline"
+          {...named(t('driver.photo.choose'))}
+          disabled={uploading}
+          onPress={() => pickPhoto(kind, 'library')}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function UploadBar({ share }: { share: number }): ReactElement {
+  const t = useWords();
+  const palette = usePalette();
+  const percent = Math.round(share * 100);
+  const label = t('driver.photo.uploading', { percent });
+  return (
+    <>
+      <Copy kind="small" tone="quiet">
+        {label}
+      </Copy>
+      <View
+        role="progressbar"
+        aria-label={label}
+        aria-valuenow={percent}
+        style={[styles.track, { backgroundColor: palette.hairline }]}
+      >
+        <View style={[styles.track, { width: `${percent}%`, backgroundColor: palette.gold }]} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: space.xs },
+  done: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1, paddingHorizontal: space.md },
+  track: { height: 4, borderRadius: radius.pill },
+});

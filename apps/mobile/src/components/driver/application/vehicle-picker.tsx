@@ -1,0 +1,67 @@
+import { seatsOf, vehicleTypes } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { VehicleSideView } from '@/components/svg/vehicle-side-view';
+import { pressedLook, radius, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+
+import type { DetailsControl } from './use-application-form';
+
+export function VehiclePicker({ control }: { control: DetailsControl }): ReactElement {
+  const t = useWords();
+  const palette = usePalette();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'vehicleType' });
+  const resting = { backgroundColor: palette.card, borderColor: error ? palette.danger : palette.hairline };
+  return (
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label={t('driver.apply.vehicleType')} style={styles.row}>
+        {vehicleTypes.map((type) => (
+          <Pressable
+            key={type}
+            role="radio"
+            aria-label={t(`common.vehicle.${type}`)}
+            aria-checked={type === value}
+            onPress={() => onChange(type)}
+            style={({ pressed }) => [
+              styles.option,
+              type === value ? { backgroundColor: palette.goldTint, borderColor: palette.gold } : resting,
+              pressed && pressedLook,
+            ]}
+          >
+            <VehicleSideView vehicleType={type} width={100} />
+            <Copy kind="heading">{t(`common.vehicle.${type}`)}</Copy>
+            <Copy kind="small" tone="quiet" centered>
+              {t('driver.apply.seats', { count: seatsOf[type] })}
+            </Copy>
+            {type === value && (
+              <View style={styles.tick}>
+                <Icon name="check-circle" size={20} tone="goldText" />
+              </View>
+            )}
+          </Pressable>
+        ))}
+      </View>
+      {error && (
+        <Copy kind="small" tone="danger" role="alert" style={styles.error}>
+          {t('driver.apply.chooseVehicle')}
+        </Copy>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: space.xs },
+  row: { flexDirection: 'row', gap: space.md },
+  option: { flex: 1, alignItems: 'center', padding: space.md, borderWidth: 2, borderRadius: radius.option },
+  tick: { position: 'absolute', top: space.sm, right: space.sm },
+  error: { paddingHorizontal: space.xs },
+});

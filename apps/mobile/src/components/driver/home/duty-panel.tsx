@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DriverProfile } from '@ride/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { MapPanel } from '@/components/common/map-panel';
+import { MenuRow } from '@/components/common/menu-row';
+import { Notice } from '@/components/common/states';
+import { VehicleSideView } from '@/components/svg/vehicle-side-view';
+import { space } from '@/constants/look';
+import { useWords } from '@/hooks/use-words';
+import { useOnline } from '@/stores/connectivity';
+import { drivenRide } from '@/stores/duty';
+import { useLive } from '@/stores/live';
+
+import { LocationNotice, useLocationTrouble } from '../location-notice';
+import { standingLook } from '../standing-look';
+import { CancelledNotice, useJustCancelled } from './cancelled-notice';
+import { OnlineSwitch } from './online-switch';
+import { ScanningBar } from './scanning-bar';
+import { useOnlineToggle } from './use-online-toggle';
+
+interface Props {
+  profile: DriverProfile;
+  floating: ReactNode;
+  onHeightChange: (height: number) => void;
+}
+
+function situationOf(
+  online: boolean,
+  connected: boolean,
+  onTrip: boolean,
+): 'offline' | 'online' | 'reconnecting' | 'onTrip' | 'lastTrip' {
+  if (onTrip) return online ? 'onTrip' : 'lastTrip';
+  if (!online) return 'offline';
+  return connected ? 'online' : 'reconnecting';
+}
+
+/** Driver Home's panel between requests: the state, whatever stands in the way, and the switch. */
+export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const { status, online, offlineReason, rejectReason } = profile;
+  const onTrip = useLive((live) => drivenRide(live) !== null);
+  const situation = situationOf(online, useOnline(), onTrip);
+  const trouble = useLocationTrouble();
+  const cancelled = useJustCancelled();
+  const { onToggle, busy, problem } = useOnlineToggle(profile);
+  const approved = status === 'approved';
+
+  const notes = [
+    !approved && (
+      <MenuRow
+        key="standing"
+        icon={standingLook[status].icon}
+        label={t('driver.standing.view')}
+        detail={
+          status === 'pending' || rejectReason === null
+            ? t(`driver.standing.${status}.tag`)
+            : t('driver.standing.reason', { reason: rejectReason })
+        }
+        danger={status !== 'pending'}
+        onPress={() => navigation.navigate('DriverApplication')}
+      />
+    ),
+    approved && trouble && <LocationNotice key="location" trouble={trouble} />,
+    approved && offlineReason === 'silence' && (
+      <Notice key="silence" icon="signal-off" text={t('driver.home.silenced')} />
+    ),
+    cancelled && <CancelledNotice key="cancelled" ride={cancelled} />,
+  ].filter(Boolean);
+
+  return (
+    <MapPanel
+      maxShare={0.8}
+      floating={floating}
+      onHeightChange={onHeightChange}
+      header={
+        <>
+          <View style={styles.state}>
+            <View aria-live="polite" style={styles.words}>
+              <Copy kind={approved ? 'title' : 'heading'} role="heading">
+                {t(approved ? `driver.home.${situation}.title` : `driver.standing.${status}.title`)}
+              </Copy>
+              <Copy kind="small" tone="quiet">
+                {t(approved ? `driver.home.${situation}.body` : `driver.standing.${status}.body`)}
+              </Copy>
+            </View>
+            {approved && <VehicleSideView vehicleType={profile.vehicleType} width={72} />}
+          </View>
+          {situation === 'online' && <ScanningBar />}
+        </>
+      }
+      footer={
+        <>
+          {problem !== null && <Notice kind="danger" text={problem} />}
+          <OnlineSwitch
+            online={online}
+            ready={approved && trouble !== 'denied'}
+            busy={busy}
+            onToggle={onToggle}
+          />
+        </>
+      }
+    >
+      {notes.length > 0 && notes}
+    </MapPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { pressedLook, radius, softShadow, space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+import { queries } from '@/services/queries';
+
+/** Rides refresh the total by themselves. This is for midnight, when no ride does. */
+const refreshMs = 5 * 60_000;
+
+export function EarningsPill({ top }: { top: number }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const { data } = useQuery({ ...queries.earnings(), refetchInterval: refreshMs });
+  const today = data && {
+    amount: format.money(data.today.payout, data.currency),
+    rides: t('driver.home.rides', { count: data.today.rides }),
+  };
+  return (
+    <Pressable
+      role="button"
+      aria-label={today ? t('driver.home.earnings', today) : t('driver.home.earningsUnknown')}
+      onPress={() => navigation.navigate('Earnings')}
+      style={({ pressed }) => [styles.pill, { top, backgroundColor: palette.card }, pressed && pressedLook]}
+    >
+      <Copy kind="heading" weight="semibold" maxFontSizeMultiplier={1.4}>
+        {today?.amount ?? t('driver.home.earningsUnknown')}
+      </Copy>
+      {today && (
+        <Copy kind="small" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.detail}>
+          {`${t('driver.home.today')} · ${today.rides}`}
+        </Copy>
+      )}
+      <Icon name="chevron-right" size={20} tone="goldText" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    ...softShadow,
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 48,
+    maxWidth: '92%',
+    paddingLeft: space.xl,
+    paddingRight: space.md,
+    borderRadius: radius.pill,
+  },
+  detail: { flexShrink: 1 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { pressedLook, radius, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+
+interface Props {
+  online: boolean;
+  /** False while something stands in the way. The switch still answers a tap, with the reason. */
+  ready: boolean;
+  busy: boolean;
+  onToggle: () => void;
+}
+
+const knobSize = 52;
+
+/** One large switch: the knob sits left while offline and right while online. */
+export function OnlineSwitch({ online, ready, busy, onToggle }: Props): ReactElement {
+  const t = useWords();
+  const palette = usePalette();
+  const inviting = !online && ready;
+  const track = inviting
+    ? { backgroundColor: palette.gold, borderColor: palette.gold }
+    : { backgroundColor: palette.page, borderColor: palette.outline };
+  const restingKnob = inviting ? palette.onGold : palette.quiet;
+  const knobInk = inviting ? 'gold' : 'inverse';
+  return (
+    <Pressable
+      role="switch"
+      aria-label={t('driver.home.toggle')}
+      aria-checked={online}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={onToggle}
+      style={({ pressed }) => [styles.track, track, online && styles.flipped, pressed && pressedLook]}
+    >
+      <View style={[styles.knob, { backgroundColor: online ? palette.success : restingKnob }]}>
+        {busy ? (
+          <ActivityIndicator aria-hidden color={palette[knobInk]} />
+        ) : (
+          <Icon name="power" size={28} tone={knobInk} />
+        )}
+      </View>
+      <Copy
+        kind="heading"
+        weight="semibold"
+        tone={inviting ? 'onGold' : 'text'}
+        centered
+        style={styles.label}
+      >
+        {t(online ? 'driver.home.goOffline' : 'driver.home.goOnline')}
+      </Copy>
+      <View style={styles.balance} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 64,
+    padding: 5,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  flipped: { flexDirection: 'row-reverse' },
+  knob: {
+    width: knobSize,
+    height: knobSize,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  label: { flex: 1 },
+  balance: { width: knobSize },
+});

@@ -1,0 +1,60 @@
+import { type CancelReason, driverCancelReasons, type RideStatus } from '@ride/contract';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { MenuRow } from '@/components/common/menu-row';
+import { ModalSheet } from '@/components/common/modal-sheet';
+import { PillButton } from '@/components/common/pill-button';
+import { space } from '@/constants/look';
+import { useWords } from '@/hooks/use-words';
+
+interface Props {
+  status: RideStatus;
+  onConfirm: (reason: CancelReason) => void;
+  onClose: () => void;
+}
+
+export function DriverCancelSheet({ status, onConfirm, onClose }: Props): ReactElement {
+  const t = useWords();
+  const [reason, setReason] = useState<CancelReason>();
+  const reasons = driverCancelReasons.filter(
+    (candidate) => candidate !== 'rider_no_show' || status === 'driver_arrived',
+  );
+  return (
+    <ModalSheet
+      visible
+      title={t('driver.cancel.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <PillButton
+            kind="destructive"
+            label={t('driver.cancel.confirm')}
+            disabled={!reason}
+            onPress={() => reason && onConfirm(reason)}
+          />
+          <PillButton kind="outline" label={t('driver.cancel.keep')} onPress={onClose} />
+        </>
+      }
+    >
+      <Copy tone="quiet">
+        {t(status === 'in_progress' ? 'driver.cancel.bodyStarted' : 'driver.cancel.body')}
+      </Copy>
+      <View role="radiogroup" aria-label={t('driver.cancel.title')} style={styles.reasons}>
+        {reasons.map((candidate) => (
+          <MenuRow
+            key={candidate}
+            label={t(`driver.cancel.reasons.${candidate}`)}
+            selected={candidate === reason}
+            onPress={() => setReason(candidate)}
+          />
+        ))}
+      </View>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: { gap: space.sm },
+});

@@ -1,0 +1,51 @@
+import { MeasuredLine } from '@ride/contract';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { useFormat } from '@/hooks/use-format';
+import { useServerNow } from '@/hooks/use-server-now';
+import { useWords } from '@/hooks/use-words';
+import { useLive } from '@/stores/live';
+import { usePosition } from '@/stores/position';
+
+const thereM = 30;
+
+function Headline({ text }: { text: string }): ReactElement {
+  return (
+    <Copy kind="title" weight="semibold" role="heading" maxFontSizeMultiplier={1.4} style={styles.digits}>
+      {text}
+    </Copy>
+  );
+}
+
+/** What is left of the leg, worked out on the phone so that it goes on without a connection. */
+export function LegProgress({ end }: { end: 'pickup' | 'dropoff' }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const route = useLive((live) => (live.route?.leg === end ? live.route : null));
+  const fix = usePosition((state) => state.fix);
+  const line = useMemo(() => route && MeasuredLine.fromPolyline(route.polyline), [route]);
+  if (!route || !line) return <Headline text={t(`common.${end}`)} />;
+
+  const { alongM, offM } = fix ? line.locate(fix) : { alongM: 0, offM: 0 };
+  const leftM = line.lengthM - alongM + offM;
+  if (leftM < thereM) return <Headline text={t(`driver.trip.there.${end}`)} />;
+  const seconds = (route.durationS * leftM) / Math.max(line.lengthM, leftM);
+  return (
+    <Headline
+      text={t('driver.trip.left', { duration: format.duration(seconds), distance: format.distance(leftM) })}
+    />
+  );
+}
+
+export function WaitingTime({ since }: { since: number }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const wholeSeconds = Math.floor((useServerNow() - since) / 1000);
+  return <Headline text={t('driver.trip.waited', { time: format.stopwatch(wholeSeconds * 1000) })} />;
+}
+
+const styles = StyleSheet.create({
+  digits: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,81 @@
+import type { Stop } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { toast } from '@/components/common/toasts';
+import { pressedLook, radius, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+import { openDirections } from '@/services/driver/directions';
+
+import { LegProgress, WaitingTime } from './leg-progress';
+
+interface Props {
+  end: 'pickup' | 'dropoff';
+  stop: Stop;
+  /** Set while the driver waits at the pickup, when there is nowhere to navigate to. */
+  waitingSince: number | null;
+}
+
+/** Where to go next, how far that is, and the hand-off to a navigation app. */
+export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
+  const t = useWords();
+  const palette = usePalette();
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        {waitingSince === null ? <LegProgress end={end} /> : <WaitingTime since={waitingSince} />}
+        <View style={styles.address}>
+          <View
+            role="img"
+            aria-label={t(`common.${end}`)}
+            style={[
+              styles.mark,
+              end === 'pickup'
+                ? { backgroundColor: palette.success, borderRadius: radius.pill }
+                : { backgroundColor: palette.danger },
+            ]}
+          />
+          <Copy numberOfLines={waitingSince === null ? 2 : 1} style={styles.words}>
+            {stop.address}
+          </Copy>
+        </View>
+      </View>
+      {waitingSince === null && (
+        <Pressable
+          role="button"
+          aria-label={t('driver.trip.navigate')}
+          onPress={() => openDirections(stop).catch(() => toast(t('driver.trip.navigateFailed'), 'error'))}
+          style={({ pressed }) => [
+            styles.navigate,
+            { backgroundColor: palette.text },
+            pressed && pressedLook,
+          ]}
+        >
+          <Icon name="navigation-variant" size={24} tone="inverse" />
+          <Copy kind="caption" weight="semibold" tone="inverse" maxFontSizeMultiplier={1.3}>
+            {t('driver.trip.navigate')}
+          </Copy>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  address: { flexDirection: 'row', gap: space.sm },
+  mark: { width: 10, height: 10, marginTop: 6, borderRadius: 2 },
+  navigate: {
+    minWidth: 76,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.option,
+  },
+});

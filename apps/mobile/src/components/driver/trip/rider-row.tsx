@@ -1,0 +1,57 @@
+import type { Ride } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { RoundButton } from '@/components/common/round-button';
+import { StarAverage } from '@/components/common/stars';
+import { space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+
+interface Props {
+  ride: Ride;
+  mayCancel: boolean;
+  onCancel: () => void;
+}
+
+export function RiderRow({ ride, mayCancel, onCancel }: Props): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  return (
+    <View style={styles.row}>
+      <View style={styles.person}>
+        <Copy kind="heading" numberOfLines={2}>
+          {ride.rider.name}
+        </Copy>
+        <View style={styles.facts}>
+          <StarAverage rating={ride.rider.ratingAvg} />
+          <Copy kind="small" tone="quiet">
+            {t(`common.${ride.paymentMethod}`)}
+          </Copy>
+        </View>
+        {ride.payout !== null && (
+          <Copy kind="small" tone="quiet">
+            {t('driver.trip.payout', { amount: format.money(ride.payout, ride.currency) })}
+          </Copy>
+        )}
+      </View>
+      <View style={styles.actions}>
+        <RoundButton
+          captioned
+          icon="close"
+          label={t('driver.cancel.action')}
+          disabled={!mayCancel}
+          onPress={onCancel}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  person: { flexGrow: 1, flexBasis: 96 },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  actions: { flexDirection: 'row', gap: space.sm },
+});

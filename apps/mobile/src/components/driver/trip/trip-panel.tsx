@@ -1,0 +1,84 @@
+import type { Ride } from '@ride/contract';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { Hairline } from '@/components/common/card';
+import { MapPanel } from '@/components/common/map-panel';
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { useWords } from '@/hooks/use-words';
+
+import { LocationNotice, useLocationTrouble } from '../location-notice';
+import { DriverCancelSheet } from './cancel-sheet';
+import { NextStop } from './next-stop';
+import { RiderRow } from './rider-row';
+import { StartStep } from './start-step';
+import { PaymentNotice, QueuedNotice } from './trip-notices';
+import type { TripSteps } from './use-trip-steps';
+
+interface Props {
+  ride: Ride;
+  steps: TripSteps;
+  floating: ReactNode;
+  onHeightChange: (height: number) => void;
+}
+
+export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props): ReactElement {
+  const t = useWords();
+  const trouble = useLocationTrouble();
+  const [cancelling, setCancelling] = useState(false);
+  const { step, busy, queued, ending, dropped } = steps;
+  const end = step === 'complete' ? 'dropoff' : 'pickup';
+  const waitingSince = step === 'start' ? (ride.arrivedAt ?? queued[0].at) : null;
+
+  function mainAction(): ReactElement {
+    if (ending)
+      return <PillButton size="large" icon="clock-outline" label={t('driver.trip.unsent')} disabled />;
+    if (step === 'start') return <StartStep ride={ride} busy={busy} onStart={steps.start} />;
+    return (
+      <PillButton
+        size="large"
+        label={t(`driver.trip.${step}`)}
+        busy={busy}
+        onPress={() => steps.reachStop(step)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <MapPanel
+        maxShare={0.85}
+        floating={floating}
+        onHeightChange={onHeightChange}
+        header={<NextStop end={end} stop={ride[end]} waitingSince={waitingSince} />}
+        footer={
+          <>
+            {queued.length > 0 && <QueuedNotice taps={queued} />}
+            {dropped && (
+              <Notice kind="danger" text={t('driver.trip.dropped', { tap: t(`common.taps.${dropped}`) })} />
+            )}
+            {mainAction()}
+          </>
+        }
+      >
+        {trouble && <LocationNotice trouble={trouble} />}
+        {step === 'complete' && ride.maxFare === null && (
+          <Notice icon="map-marker-alert-outline" text={t('driver.trip.dropoffChanged')} />
+        )}
+        <Hairline />
+        <RiderRow ride={ride} mayCancel={!ending && !busy} onCancel={() => setCancelling(true)} />
+        {step === 'complete' && <PaymentNotice ride={ride} />}
+      </MapPanel>
+      {cancelling && (
+        <DriverCancelSheet
+          status={ride.status}
+          onClose={() => setCancelling(false)}
+          onConfirm={(reason) => {
+            setCancelling(false);
+            void steps.cancel(reason);
+          }}
+        />
+      )}
+    </>
+  );
+}

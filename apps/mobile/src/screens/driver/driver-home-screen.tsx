@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapPanel } from '@/components/common/map-panel';
+import { RoundButton } from '@/components/common/round-button';
+import { WaitingState } from '@/components/common/states';
+import { DutyMap } from '@/components/driver/home/duty-map';
+import { DutyPanel } from '@/components/driver/home/duty-panel';
+import { EarningsPill } from '@/components/driver/home/earnings-pill';
+import { Invitation } from '@/components/driver/home/invitation';
+import { RequestCard } from '@/components/driver/home/request-card';
+import { useMapAvailable } from '@/components/map/city-map';
+import { space } from '@/constants/look';
+import { useWords } from '@/hooks/use-words';
+import { useApplicationDraft } from '@/stores/application-draft';
+import { useLive } from '@/stores/live';
+
+const pillRoom = 64;
+
+export function DriverHomeScreen(): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const hasMap = useMapAvailable();
+  const profile = useLive((live) => live.driverProfile);
+  const offer = useLive((live) => live.offer);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const [cameraKey, setCameraKey] = useState(0);
+  const showsEarnings = !offer && (profile?.status === 'approved' || profile?.status === 'suspended');
+
+  // Android ended the app while the camera was open: back to where the driver was.
+  useEffect(() => {
+    if (useApplicationDraft.getState().picking) navigation.navigate('DriverApplication');
+  }, [navigation]);
+
+  function panel(): ReactElement {
+    if (offer) return <RequestCard key={offer.id} offer={offer} onHeightChange={setPanelHeight} />;
+    if (profile === undefined) return <MapPanel header={<WaitingState />} onHeightChange={setPanelHeight} />;
+    if (profile === null) return <Invitation onHeightChange={setPanelHeight} />;
+    const recentre = hasMap && (
+      <RoundButton
+        kind="floating"
+        icon="crosshairs-gps"
+        label={t('driver.home.recentre')}
+        onPress={() => setCameraKey(cameraKey + 1)}
+      />
+    );
+    return <DutyPanel profile={profile} floating={recentre} onHeightChange={setPanelHeight} />;
+  }
+
+  return (
+    <View style={styles.fill}>
+      <DutyMap
+        vehicleType={profile?.vehicleType}
+        offer={offer}
+        padding={{ top: top + (showsEarnings ? pillRoom : 0), bottom: panelHeight }}
+        cameraKey={cameraKey}
+      />
+      {showsEarnings && <EarningsPill top={top + space.md} />}
+      {panel()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+});

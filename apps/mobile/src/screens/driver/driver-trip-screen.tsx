@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Ride } from '@ride/contract';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RoundButton } from '@/components/common/round-button';
+import { ownVehicle } from '@/components/driver/own-vehicle';
+import { DriverTripPanel } from '@/components/driver/trip/trip-panel';
+import { useTripSteps } from '@/components/driver/trip/use-trip-steps';
+import { CityMap } from '@/components/map/city-map';
+import { space } from '@/constants/look';
+import { useWords } from '@/hooks/use-words';
+import { drivenRide } from '@/stores/duty';
+import { useLive } from '@/stores/live';
+
+export function DriverTripScreen(): ReactElement | null {
+  const ride = useLive(drivenRide);
+  return ride && <Driving key={ride.id} ride={ride} />;
+}
+
+function Driving({ ride }: { ride: Ride }): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const steps = useTripSteps(ride);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const [recentred, setRecentred] = useState(0);
+  const [panned, setPanned] = useState<string>();
+  const cameraKey = `${steps.step} ${recentred}`;
+  const carrying = steps.step === 'complete';
+  // Until the server has heard of Start, it has sent no route to the drop-off.
+  const planned =
+    carrying && ride.status !== 'in_progress' ? [{ polyline: ride.planned.polyline }] : undefined;
+
+  return (
+    <View style={styles.fill}>
+      <CityMap
+        camera={{ key: cameraKey, frame: [carrying ? ride.dropoff : ride.pickup] }}
+        padding={{ top: top + space.xxl, bottom: panelHeight }}
+        pickup={carrying ? null : ride.pickup}
+        dropoff={carrying ? ride.dropoff : null}
+        lines={planned}
+        tracked={{ vehicleType: ride.vehicleType, source: ownVehicle }}
+        onUserPan={() => setPanned(cameraKey)}
+      />
+      <RoundButton
+        kind="floating"
+        icon="chevron-down"
+        label={t('driver.trip.minimise')}
+        onPress={() => navigation.goBack()}
+        style={[styles.leave, { top: top + space.md }]}
+      />
+      <DriverTripPanel
+        ride={ride}
+        steps={steps}
+        onHeightChange={setPanelHeight}
+        floating={
+          panned === cameraKey && (
+            <RoundButton
+              kind="floating"
+              icon="crosshairs-gps"
+              label={t('driver.home.recentre')}
+              onPress={() => setRecentred(recentred + 1)}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  leave: { position: 'absolute', left: space.lg },
+});

@@ -1,0 +1,56 @@
+import { isActive } from '@ride/contract';
+import type { StoreApi } from 'zustand';
+
+import { useApplicationDraft } from '@/stores/application-draft';
+import { useLive } from '@/stores/live';
+
+import { setCrashReportUser } from './crash-reports';
+import { deviceStorage } from './device-storage';
+import { startDuty } from './driver/duty';
+import { startLiveSync } from './live-sync';
+import { queryClient } from './queries';
+import { startRideNews } from './ride-news';
+import { startTapQueue, useTaps } from './tap-queue';
+
+/** Restores part of a store and keeps it on the device. Returns a function that empties both. */
+async function keepOnDevice<State>(
+  store: StoreApi<State>,
+  key: string,
+  pick: (state: State) => Partial<State>,
+): Promise<() => void> {
+  // The server has the truth, so a copy that can't be read or written costs only the offline start.
+  const ignore = (): void => undefined;
+  await deviceStorage
+    .getItem(key)
+    .then((stored) => stored && store.setState(JSON.parse(stored) as Partial<State>))
+    .catch(ignore);
+  const stop = store.subscribe(
+    (state) => void deviceStorage.setItem(key, JSON.stringify(pick(state))).catch(ignore),
+  );
+  return () => {
+    stop();
+    store.setState(store.getInitialState());
+    deviceStorage.removeItem(key).catch(ignore);
+  };
+}
+
+/** Starts everything that belongs to one signed-in user. Returns a function that stops it and forgets them. */
+export async function enterUserScope(userId: string): Promise<() => void> {
+  setCrashReportUser(userId);
+  const stops = [
+    await keepOnDevice(useLive, `live.${userId}`, ({ ride, route, location, driverProfile }) =>
+      ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },
+    ),
+    await keepOnDevice(useTaps, `taps.${userId}`, (state) => state),
+    await keepOnDevice(useApplicationDraft, `application.${userId}`, (state) => state),
+    startRideNews(),
+    startDuty(),
+    startLiveSync(),
+    startTapQueue(),
+  ];
+  return () => {
+    for (const stop of stops.reverse()) stop();
+    queryClient.clear();
+    setCrashReportUser(null);
+  };
+}

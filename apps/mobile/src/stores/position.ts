@@ -1,0 +1,95 @@
+import { create } from 'zustand';
+
+import { type LocationAccess, locationSource, type Reading } from '@/services/location-source';
+import { serverNow } from '@/services/server-time';
+
+export interface OwnFix {
+  lat: number;
+  lng: number;
+  /** Degrees from north, or null while standing still. */
+  heading: number | null;
+  accuracyM: number | null;
+  /** When it was measured, on the server's clock. */
+  at: number;
+}
+
+export interface PositionState {
+  access: LocationAccess;
+  fix: OwnFix | null;
+  /** The source reported an error, as when location is switched off, and has sent no fix since. */
+  failed: boolean;
+  /** The demo sets the position, and the device's own is ignored. */
+  overridden: boolean;
+}
+
+export const usePosition = create<PositionState>(() => ({
+  access: 'unasked',
+  fix: null,
+  failed: false,
+  overridden: false,
+}));
+
+let stopWatching: (() => void) | undefined;
+
+export function toOwnFix({ coords, timestamp }: Reading): OwnFix {
+  const { latitude, longitude, heading, accuracy } = coords;
+  return {
+    lat: latitude,
+    lng: longitude,
+    // For "unknown", iOS gives -1 and browsers NaN.
+    heading: heading !== null && heading >= 0 ? heading : null,
+    accuracyM: accuracy !== null && accuracy >= 0 ? accuracy : null,
+    at: Math.round(serverNow() - Math.max(0, Date.now() - timestamp)),
+  };
+}
+
+function fromDevice(change: Partial<PositionState>): void {
+  if (!usePosition.getState().overridden) usePosition.setState(change);
+}
+
+/** Takes in a reading from the background task, unless the watcher has delivered it already. */
+export function takeBackgroundReading(reading: Reading): void {
+  const fix = toOwnFix(reading);
+  if (fix.at > (usePosition.getState().fix?.at ?? 0) + 100) fromDevice({ fix, failed: false });
+}
+
+export function stopPosition(): void {
+  stopWatching?.();
+  stopWatching = undefined;
+}
+
+/** Starts the source afresh, as a watchdog does when it has gone silent. */
+export function restartPosition(): void {
+  stopPosition();
+  stopWatching = locationSource.watch(
+    (reading) => fromDevice({ fix: toOwnFix(reading), failed: false }),
+    () => fromDevice({ failed: true }),
+  );
+}
+
+/** Follows the device if that is allowed, with the system's prompt unless `prompt` is false. Safe to call again. */
+export async function startPosition(prompt = true): Promise<LocationAccess> {
+  if (usePosition.getState().overridden) return 'granted';
+  const access = await locationSource.access(prompt).catch((): LocationAccess => 'denied');
+  // A grant for one time only reads as unasked afterwards in some browsers, while its watch goes on.
+  if (access === 'unasked' && stopWatching) return 'granted';
+  fromDevice(access === 'granted' ? { access } : { access, fix: null });
+  if (access !== 'granted') stopPosition();
+  else if (!stopWatching) restartPosition();
+  return usePosition.getState().access;
+}
+
+/** Puts the user at a place of the demo's choosing, from now on. */
+export function overridePosition({
+  lat,
+  lng,
+  heading = null,
+}: Pick<OwnFix, 'lat' | 'lng'> & { heading?: number | null }): void {
+  stopPosition();
+  usePosition.setState({
+    overridden: true,
+    access: 'granted',
+    failed: false,
+    fix: { lat, lng, heading, accuracyM: 5, at: serverNow() },
+  });
+}

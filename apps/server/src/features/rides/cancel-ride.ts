@@ -72,17 +72,23 @@ export async function dropDriver(
   return searchAgain(ctx, tx, ride, how, driven && { ...driven, fare: fareOf(ride, driven) });
 }
 
+interface RiderCancel {
+  reason: CancelReason | null;
+  tapAgeMs: number;
+  receivedAt: number;
+}
+
 function reasonsToRefund(
+  ctx: Context,
   ride: RideRow,
-  now: number,
-  tapAgeMs: number,
-  reason: CancelReason | null,
+  { reason, tapAgeMs, receivedAt }: RiderCancel,
 ): RideFlag[] {
   const flags: RideFlag[] = [];
-  const lateByMs = (ride.arrivedAt ?? now) - (ride.promisedPickupAt ?? now);
-  if (cancelCost(ride.acceptedAt, ride.cancelFee, now - tapAgeMs) === 0)
-    flags.push('cancelled_offline_in_time');
-  if (lateByMs >= timing.latePickupMs) flags.push('driver_late');
+  // A driver who is still on the way is late by what they have yet to drive, too.
+  const arrivesAt = ride.arrivedAt ?? receivedAt + (ctx.tracker.whereIs(ride.id).location?.etaS ?? 0) * 1000;
+  const wasFreeWhenTapped = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt - tapAgeMs) === 0;
+  if (wasFreeWhenTapped) flags.push('cancelled_offline_in_time');
+  if (arrivesAt - (ride.promisedPickupAt ?? arrivesAt) >= timing.latePickupMs) flags.push('driver_late');
   if (reason === 'driver_mismatch') flags.push('driver_mismatch');
   return flags;
 }
@@ -90,16 +96,16 @@ function reasonsToRefund(
 async function cancelAsRider(
   ctx: Context,
   { tx, ride, by: source }: TapScope,
-  { reason, tapAgeMs, receivedAt }: { reason: CancelReason | null; tapAgeMs: number; receivedAt: number },
+  tap: RiderCancel,
 ): Promise<RideRow> {
+  const { reason, receivedAt } = tap;
   if (reason && !riderCancelReasons.some((allowed) => allowed === reason)) {
     throw Refusal.ofField('reason', 'invalid');
   }
   const fee = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt);
   const cancelled = await cancel(ctx, tx, ride, { by: 'rider', reason, fee, source });
   if (fee > 0) {
-    for (const flag of reasonsToRefund(ride, receivedAt, tapAgeMs, reason))
-      await raiseFlag(ctx, tx, ride.id, flag);
+    for (const flag of reasonsToRefund(ctx, ride, tap)) await raiseFlag(ctx, tx, ride.id, flag);
   }
   if (reason === 'driver_mismatch' && ride.driverId)
     await ctx.safety.reportMismatch(tx, ride.id, ride.riderId);

@@ -2,7 +2,6 @@ import {
   decodeLine,
   type DrawnTrip,
   encodeLine,
-  hasDriver,
   isActive,
   priceTrip,
   Refusal,
@@ -33,7 +32,7 @@ const purposeFor = (ride: RideRow): string => `dropoff:${ride.id}:${ride.pickupL
 
 function assertMayChange(ride: RideRow, userId: string): void {
   assertSide(sideOf(ride, userId), 'rider');
-  if (!hasDriver(ride.status)) throw new Refusal(isActive(ride.status) ? 'wrong_ride_state' : 'ride_ended');
+  if (!isActive(ride.status)) throw new Refusal('ride_ended');
 }
 
 /** What has been driven so far, and the route on from there. */

@@ -1,4 +1,4 @@
-import { type Ping, Refusal } from '@ride/contract';
+import type { Ping } from '@ride/contract';
 import type { Context } from '../../context';
 import { findDriver } from '../drivers/profiles';
 import type { Handler } from '../feature';
@@ -39,7 +39,7 @@ function record(ctx: Context, driver: FleetDriver, { fixes }: Ping): Ack {
 /** A driver who is not working is not tracked. This server may only have missed that they are. */
 async function recordIfWorking(ctx: Context, userId: string, ping: Ping): Promise<Ack> {
   const row = await findDriver(ctx.db, userId);
-  if (!row) throw new Refusal('not_a_driver');
+  if (!row) return { online: false };
   const isWorking = row.online || (await findActiveRide(ctx.db, userId))?.driverId === userId;
   return isWorking ? record(ctx, ctx.fleet.admit(toPresence(row)), ping) : { online: false };
 }

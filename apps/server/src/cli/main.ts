@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { SetupError } from '../config/setup-error';
 import { backupCommand, restoreCommand } from './backup-commands';
 import { cityCommand } from './city-commands';
+import { gatewayCommand } from './gateway-command';
 import { operatorCommand } from './operator-command';
 import { serveCommand } from './serve-command';
 
@@ -11,6 +12,7 @@ const program = new Command('bike-car-ride')
   .description('A ride service for one city')
   .addCommand(serveCommand())
   .addCommand(operatorCommand())
+  .addCommand(gatewayCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
   .addCommand(cityCommand());

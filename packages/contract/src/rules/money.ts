@@ -18,7 +18,8 @@ export function formatMoney(minorUnits: number, currency: string, locale: string
     format = new Intl.NumberFormat(locale, { style: 'currency', currency, ...digits });
     formats.set(key, format);
   }
-  return format.format(minorUnits / 10 ** decimals);
+  // A negated zero would show its sign.
+  return format.format(minorUnits / 10 ** decimals || 0);
 }
 
 /** Digits and a decimal point only, for a form field or a spreadsheet. */
@@ -32,27 +33,27 @@ export type TypedMoney = { amount: number } | { problem: string };
 /** Reads an amount as people type it: `1,50`, `1.50`, `€ 1.234,50`. It never guesses between two readings. */
 export function readMoney(typed: string, currency: string): TypedMoney {
   const decimals = decimalsOf(currency);
+  // Only at either end, since `1€50` is not 150; and not the cent sign, since `50¢` is not 50.
+  const unit = `(?:${currency}|(?!¢)\\p{Sc})`;
   const text = typed
+    .replace(/\p{No}/gu, '?')
     .normalize('NFKC')
     .toUpperCase()
-    .replace(currency, '')
-    .replace(/[\p{Sc}\p{Cf}]/gu, '')
-    .replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, '$1')
-    .trim();
+    .replace(/\p{Cf}/gu, '')
+    .replace(new RegExp(`^(?:\\s|${unit})+|(?:\\s|${unit})+$`, 'gu'), '')
+    .replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, '$1');
   const plain = /^(\d*)(?:[.,](\d*))?$/.exec(text);
-  const grouped = /^([1-9]\d{0,2}(?:([.,])\d{2,3})*?([.,])\d{3})(?:([.,])(\d*))?$/.exec(text);
-  const isGrouped =
-    grouped !== null && grouped[3] !== grouped[4] && (grouped[2] ?? grouped[3]) === grouped[3];
+  const grouped = /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/.exec(text);
 
-  if (!/\d/.test(text) || !(plain || isGrouped)) {
+  if (!/\d/.test(text) || !(plain || grouped)) {
     return { problem: `Enter an amount, such as ${plainMoney(150, currency)}.` };
   }
-  if (plain && isGrouped && decimals === 2) {
+  if (plain && grouped && decimals === 2) {
     return { problem: `“${text}” could be thousands or decimals. Leave out the thousands separator.` };
   }
   const [whole, fraction = ''] =
-    isGrouped && !(plain && decimals === 3)
-      ? [grouped[1].replace(/\D/g, ''), grouped[5]]
+    grouped && !(plain && decimals === 3)
+      ? [grouped[1].replace(/\D/g, ''), grouped[3]]
       : [plain?.[1], plain?.[2]];
   if (/[1-9]/.test(fraction.slice(decimals))) {
     return { problem: `${currency} has ${decimals === 0 ? 'no' : decimals} decimals.` };

@@ -50,9 +50,15 @@ export const faults = {
 
 /** The local gateway, with whatever `broken` holds at the time in the way of each kind of call. */
 function breakable(gateway: PaymentGateway, broken: Partial<Record<MoneyCall, Fault>>): PaymentGateway {
+  const answered = new Set<string>();
   const calls = (['authorise', 'capture', 'void', 'charge', 'refund'] as const).map((kind) => [
     kind,
-    (request: never) => broken[kind]?.(() => gateway[kind](request)) ?? gateway[kind](request),
+    (request: { key: string }) => {
+      const call = () => (answered.add(request.key), gateway[kind](request as never));
+      // No gateway may decline what it has already carried out.
+      const fault = broken[kind] === faults.declines && answered.has(request.key) ? undefined : broken[kind];
+      return fault ? fault(call) : call();
+    },
   ]);
   return { ...gateway, ...Object.fromEntries(calls) };
 }

@@ -10,3 +10,5 @@ export { issueTokens } from './sign-in/issue-tokens';
 export { type RunningServer, startServer } from './start-server';
 export type { GatewayAnswer, GatewayCard, PaymentGateway } from './features/payments/gateway';
 export { createLocalGateway, testCards, withLocalGateway } from './features/payments/local-gateway';
+export { callRoute } from './features/call-route';
+export { collectHandlers } from './features/feature';

@@ -69,7 +69,9 @@ function quoteVehicle(
   const fare = priceTrip(table, trip, surgeBp);
   const nearest = nearestByRoad(ctx, vehicleType, pickup, ETA_DRIVERS, (driver) => driver.id !== askerId);
   return {
-    ...trip,
+    distanceM: trip.distanceM,
+    durationS: trip.durationS,
+    polyline: trip.polyline,
     vehicleType,
     seats: seatsOf[vehicleType],
     pickupEtaS: nearest?.durationS ?? null,

@@ -30,8 +30,8 @@ type LiveColumns = Pick<RideRow, (typeof liveColumns)[number]>;
 export type LiveRide = LiveColumns & LatLng;
 
 export function toLiveRide(row: LiveColumns): LiveRide {
-  const columns = Object.fromEntries(liveColumns.map((name) => [name, row[name]])) as LiveColumns;
-  return { ...columns, lat: row.pickupLat, lng: row.pickupLng };
+  const columns = liveColumns.map((name) => [name, row[name]]);
+  return Object.fromEntries([['lat', row.pickupLat], ['lng', row.pickupLng], ...columns]) as LiveRide;
 }
 
 export function peopleIn(ride: LiveColumns | null | undefined): string[] {

@@ -32,6 +32,11 @@ export interface FleetDriver extends Presence {
   heardBy: string | null;
 }
 
+/** Field by field, so that every driver has one shape and the grid's loops stay fast. */
+function toFleetDriver({ id, vehicleType, online, lat, lng, heading, at, seenAt }: Presence): FleetDriver {
+  return { id, vehicleType, online, lat, lng, heading, at, seenAt, toggles: 0, savedAt: 0, heardBy: null };
+}
+
 /** Phones without a position report latitude 0, longitude 0. */
 export const isNowhere = ({ lat, lng }: LatLng): boolean => Math.abs(lat) < 0.001 && Math.abs(lng) < 0.001;
 
@@ -79,7 +84,7 @@ export class Fleet {
 
   /** Takes in a driver as the database has them. */
   admit(presence: Presence): FleetDriver {
-    const driver = this.drivers.get(presence.id) ?? { ...presence, toggles: 0, savedAt: 0, heardBy: null };
+    const driver = this.drivers.get(presence.id) ?? toFleetDriver(presence);
     this.drivers.set(driver.id, driver);
     if (driver.vehicleType !== presence.vehicleType) this.idle[driver.vehicleType].remove(driver);
     driver.vehicleType = presence.vehicleType;

@@ -2,17 +2,41 @@ import { type LatLng, METRES_PER_DEGREE } from '@ride/contract';
 
 const CELL_M = 400;
 const CELL_LAT = CELL_M / METRES_PER_DEGREE;
-/** Up to this many items, looking at each is quicker than looking through cells. */
+/** Up to this many, looking at each is quicker than looking them up. */
 const FEW = 64;
 
 const eastScaleAt = ({ lat }: LatLng): number => Math.cos((lat * Math.PI) / 180);
-// A small integer. Far outside a city keys repeat, which is harmless: what a cell holds is measured.
+// A small integer. Keys repeat only thousands of kilometres apart.
 const keyOf = (row: number, column: number): number => ((row & 0x7fff) << 15) | (column & 0x7fff);
 
-/** Squared metres from one point to many. */
-function rulerFrom(origin: LatLng): (point: LatLng) => number {
-  const eastM = METRES_PER_DEGREE * eastScaleAt(origin);
-  return ({ lat, lng }) => ((lat - origin.lat) * METRES_PER_DEGREE) ** 2 + ((lng - origin.lng) * eastM) ** 2;
+/** Measures in degrees of latitude, on a flat projection around its centre. */
+class Circle {
+  readonly lat: number;
+  readonly lng: number;
+  readonly radiusLat: number;
+  private readonly eastScale: number;
+
+  constructor(centre: LatLng, radiusM: number) {
+    this.lat = centre.lat;
+    this.lng = centre.lng;
+    this.radiusLat = radiusM / METRES_PER_DEGREE;
+    this.eastScale = eastScaleAt(centre);
+  }
+
+  squaredTo(point: LatLng): number {
+    const north = point.lat - this.lat;
+    const east = (point.lng - this.lng) * this.eastScale;
+    return north * north + east * east;
+  }
+
+  holds(point: LatLng): boolean {
+    return this.squaredTo(point) <= this.radiusLat * this.radiusLat;
+  }
+
+  /** In degrees of longitude, that far north or south of the centre. */
+  halfWidthAt(offsetLat: number): number {
+    return Math.sqrt(Math.max(0, this.radiusLat * this.radiusLat - offsetLat * offsetLat)) / this.eastScale;
+  }
 }
 
 /** Finds moving things near a point. Call `place` again after an item has moved. */
@@ -54,26 +78,26 @@ export class PointGrid<Item extends LatLng> {
 
   /** How many items but `except` are within a straight line of a point. */
   count(origin: LatLng, radiusM: number, except?: Item): number {
-    const squaredTo = rulerFrom(origin);
-    const limit = radiusM ** 2;
-    let count = except && this.has(except) && squaredTo(except) <= limit ? -1 : 0;
-    this.visitAround(origin, radiusM, (item) => {
-      if (squaredTo(item) <= limit) count++;
-    });
+    const circle = new Circle(origin, radiusM);
+    const { inside, onEdge } = this.cellsOf(circle);
+    let count = except && this.has(except) && circle.holds(except) ? -1 : 0;
+    for (const cell of inside) count += cell.length;
+    for (const cell of onEdge) for (const item of cell) if (circle.holds(item)) count++;
     return count;
   }
 
   /** Up to `wanted` items that `accepts`, nearest first. */
   nearest(origin: LatLng, wanted: number, radiusM: number, accepts: (item: Item) => boolean): Item[] {
-    const squaredTo = rulerFrom(origin);
-    for (let reachM = this.size <= FEW ? radiusM : CELL_M; ; reachM *= 2) {
-      const limit = Math.min(reachM, radiusM);
+    for (let reachM = this.size <= FEW ? radiusM : CELL_M / 2; ; reachM *= 2) {
+      const circle = new Circle(origin, Math.min(reachM, radiusM));
+      const { inside, onEdge } = this.cellsOf(circle);
       const found: { item: Item; squared: number }[] = [];
-      this.visitAround(origin, limit, (item) => {
-        const squared = squaredTo(item);
-        if (squared <= limit ** 2 && accepts(item)) found.push({ item, squared });
-      });
-      if (found.length < wanted && limit < radiusM) continue;
+      for (const cell of inside.concat(onEdge)) {
+        for (const item of cell) {
+          if (circle.holds(item) && accepts(item)) found.push({ item, squared: circle.squaredTo(item) });
+        }
+      }
+      if (found.length < wanted && reachM < radiusM) continue;
       return found
         .sort((a, b) => a.squared - b.squared)
         .slice(0, wanted)
@@ -81,23 +105,27 @@ export class PointGrid<Item extends LatLng> {
     }
   }
 
-  /** Visits every item within the radius, and some beyond it. */
-  private visitAround(origin: LatLng, radiusM: number, visit: (item: Item) => void): void {
-    const north = radiusM / METRES_PER_DEGREE;
-    const east = north / eastScaleAt(origin);
-    const [firstRow, lastRow] = [origin.lat - north, origin.lat + north].map((lat) =>
-      Math.floor(lat / CELL_LAT),
-    );
-    const [first, last] = [origin.lng - east, origin.lng + east].map((lng) => Math.floor(lng / this.cellLng));
-    if (this.size <= Math.max(FEW, (lastRow - firstRow + 1) * (last - first + 1))) {
-      for (const item of this.keys.keys()) visit(item);
-      return;
-    }
-    for (let row = firstRow; row <= lastRow; row++) {
-      for (let column = first; column <= last; column++) {
+  /** The cells that lie wholly in a circle, and those whose items must be measured. */
+  private cellsOf(circle: Circle): { inside: Item[][]; onEdge: Item[][] } {
+    if (this.cells.size <= FEW) return { inside: [], onEdge: [...this.cells.values()] };
+    const { lat, lng, radiusLat } = circle;
+    const inside: Item[][] = [];
+    const onEdge: Item[][] = [];
+    for (let row = Math.floor((lat - radiusLat) / CELL_LAT); row * CELL_LAT <= lat + radiusLat; row++) {
+      const toMiddle = Math.abs((row + 0.5) * CELL_LAT - lat);
+      // No wider than a city, however near a pole the point is.
+      const widest = Math.min(1, circle.halfWidthAt(Math.max(0, toMiddle - CELL_LAT / 2)));
+      const narrowest = circle.halfWidthAt(toMiddle + CELL_LAT / 2);
+      for (
+        let column = Math.floor((lng - widest) / this.cellLng);
+        column * this.cellLng <= lng + widest;
+        column++
+      ) {
         const cell = this.cells.get(keyOf(row, column));
-        if (cell) for (const item of cell) visit(item);
+        const farSide = Math.abs((column + 0.5) * this.cellLng - lng) + this.cellLng / 2;
+        if (cell) (farSide <= narrowest ? inside : onEdge).push(cell);
       }
     }
+    return { inside, onEdge };
   }
 }

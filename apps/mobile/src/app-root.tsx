@@ -1,0 +1,96 @@
+import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
+import { Outfit_500Medium } from '@expo-google-fonts/outfit/500Medium';
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
+import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashGuard } from '@/components/common/crash-guard';
+import { QuestionHost } from '@/components/common/question';
+import { ToastHost } from '@/components/common/toasts';
+import { buildSettings } from '@/constants/build-settings';
+import { columnWidth, softShadow } from '@/constants/look';
+import { usePalette, useScheme } from '@/hooks/use-palette';
+import { useSystemLook } from '@/hooks/use-system-look';
+import { AppNavigation } from '@/navigation/app-navigation';
+import { startCrashReports } from '@/services/crash-reports';
+import { queryClient } from '@/services/queries';
+import { restoreSession } from '@/services/session-flow';
+import { watchSurroundings } from '@/services/surroundings';
+import { useSession } from '@/stores/session';
+
+startCrashReports(buildSettings.sentryDsn);
+void SplashScreen.preventAutoHideAsync();
+
+const fonts = {
+  Outfit_400Regular,
+  Outfit_500Medium,
+  Outfit_600SemiBold,
+  Outfit_700Bold,
+  ...MaterialCommunityIcons.font,
+};
+const widestPhone = 600;
+
+export function AppRoot(): ReactElement {
+  const palette = usePalette();
+  const scheme = useScheme();
+  const wide = useWindowDimensions().width > widestPhone;
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  const restored = useSession((state) => state.status !== 'starting');
+  const ready = restored && (fontsLoaded || fontError !== null);
+
+  useSystemLook();
+  useEffect(() => {
+    void restoreSession();
+    return watchSurroundings();
+  }, []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: wide ? palette.card : palette.page }]}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
+          <KeyboardAvoidingView
+            role="main"
+            behavior="padding"
+            style={[
+              styles.fill,
+              wide && styles.column,
+              { backgroundColor: palette.page, borderColor: palette.hairline },
+            ]}
+          >
+            {ready && (
+              <CrashGuard>
+                <AppNavigation />
+              </CrashGuard>
+            )}
+            <QuestionHost />
+            <ToastHost />
+          </KeyboardAvoidingView>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    ...softShadow,
+    alignSelf: 'center',
+    width: columnWidth,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,35 @@
+import type { SavedCard } from '@ride/contract';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { MenuRow } from '@/components/common/menu-row';
+import { PillButton } from '@/components/common/pill-button';
+import { useAddCard } from '@/hooks/use-add-card';
+import { useCity } from '@/hooks/use-me';
+import { useWords } from '@/hooks/use-words';
+import type { Words } from '@/locales/words';
+
+type RowProps = Pick<
+  ComponentProps<typeof MenuRow>,
+  'onPress' | 'selected' | 'detail' | 'trailing' | 'disabled'
+>;
+
+export function cardName({ brand, last4 }: Pick<SavedCard, 'brand' | 'last4'>, t: Words): string {
+  return t('account.wallet.cardName', { brand: brand.charAt(0).toUpperCase() + brand.slice(1), last4 });
+}
+
+export function CardRow({ card, ...row }: RowProps & { card: SavedCard }): ReactElement {
+  return <MenuRow icon="credit-card-outline" label={cardName(card, useWords())} {...row} />;
+}
+
+export function CashRow(row: RowProps): ReactElement {
+  const t = useWords();
+  return <MenuRow icon="cash" label={t('common.cash')} detail={t('account.wallet.cashDetail')} {...row} />;
+}
+
+/** Draws nothing where the service takes cash only. */
+export function AddCardButton({ onAdded }: { onAdded?: (cardId: string) => void }): ReactElement | null {
+  const t = useWords();
+  const { start, busy } = useAddCard(onAdded);
+  if (!useCity().cardsAccepted) return null;
+  return <PillButton kind="tinted" icon="plus" label={t('account.wallet.add')} busy={busy} onPress={start} />;
+}

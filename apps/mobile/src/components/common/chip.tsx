@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { pressedLook, radius, space, touchSize } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Copy } from './copy';
+import { Icon, type IconName } from './icon';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  /** Given for one choice among several, which makes it a radio button. */
+  selected?: boolean;
+}
+
+export function Chip({ label, onPress, icon, selected }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={selected}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.chip,
+        selected
+          ? { backgroundColor: palette.gold, borderColor: palette.gold }
+          : { backgroundColor: palette.card, borderColor: palette.hairline },
+        pressed && pressedLook,
+      ]}
+    >
+      {icon && <Icon name={icon} size={18} tone={selected ? 'onGold' : 'goldText'} />}
+      <Copy
+        kind="small"
+        weight="medium"
+        tone={selected ? 'onGold' : 'text'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Copy>
+    </Pressable>
+  );
+}
+
+const tagFills = {
+  goldText: 'goldTint',
+  success: 'successTint',
+  danger: 'dangerTint',
+  quiet: 'page',
+} as const;
+
+/** A small label that can't be tapped. */
+export function Tag({
+  label,
+  tone = 'goldText',
+}: {
+  label: string;
+  tone?: keyof typeof tagFills;
+}): ReactElement {
+  return (
+    <View style={[styles.tag, { backgroundColor: usePalette()[tagFills[tone]] }]}>
+      <Copy kind="caption" weight="medium" tone={tone}>
+        {label}
+      </Copy>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: touchSize,
+    maxWidth: 280,
+    paddingHorizontal: space.lg,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+  tag: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.pill },
+});

@@ -1,0 +1,103 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { radius, space, typefaces } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Copy } from './copy';
+import { Icon, type IconName } from './icon';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  hint?: string;
+  error?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hint,
+  error,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...rest
+}: FieldProps): ReactElement {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const calmEdge = focused ? palette.goldText : palette.outline;
+  const edge = error ? palette.danger : calmEdge;
+  return (
+    <View style={styles.field}>
+      <Copy kind="small" weight="medium" style={styles.note}>
+        {label}
+      </Copy>
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: palette.card, borderColor: edge },
+          focused && { boxShadow: `0 0 0 1px ${edge}` },
+        ]}
+      >
+        {icon && <Icon name={icon} size={20} tone="quiet" />}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={palette.quiet}
+          selectionColor={palette.gold}
+          style={[styles.input, { color: palette.text }, rest.multiline && styles.lines]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...rest}
+        />
+        {trailing}
+      </View>
+      {Boolean(error ?? hint) && (
+        <Copy
+          key={error}
+          kind="small"
+          tone={error ? 'danger' : 'quiet'}
+          role={error ? 'alert' : undefined}
+          style={styles.note}
+        >
+          {error ?? hint}
+        </Copy>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  note: { paddingHorizontal: space.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    borderWidth: 1,
+    borderRadius: radius.panel,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingVertical: space.md,
+    fontSize: 16,
+    fontFamily: typefaces.regular,
+    // The box around it shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  lines: { minHeight: 120, textAlignVertical: 'top' },
+});

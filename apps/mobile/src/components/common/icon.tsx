@@ -1,0 +1,34 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, type Tone } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+}
+
+/** An icon on a tinted disc, as at the start of a row. */
+export function IconDisc({ name, size = 40, tone = 'goldText' }: Props): ReactElement {
+  const palette = usePalette();
+  const backgroundColor = tone === 'danger' ? palette.dangerTint : palette.goldTint;
+  return (
+    <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      <Icon name={name} size={Math.round(size * 0.52)} tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,127 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { radius, softShadow, space } from '@/constants/look';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+
+interface Props {
+  /** Always shown; dragging it folds the body away. */
+  header?: ReactNode;
+  /** The body, which scrolls when there is too little room. */
+  children?: ReactNode;
+  /** Always shown: the main action. */
+  footer?: ReactNode;
+  /** Round buttons that float above the panel's right corner. */
+  floating?: ReactNode;
+  /** The most of the screen's height that the panel takes. */
+  maxShare?: number;
+  /** Told once the height has settled, so that the map can keep its subject clear of the panel. */
+  onHeightChange?: (height: number) => void;
+}
+
+const unfolded = 1000;
+const settleMs = 120;
+
+/** The rounded panel at the foot of a full-screen map. */
+export function MapPanel({
+  header,
+  children,
+  footer,
+  floating,
+  maxShare = 0.62,
+  onHeightChange,
+}: Props): ReactElement {
+  const t = useWords();
+  const palette = usePalette();
+  const bottom = useBottomInset();
+  const [folded, setFolded] = useState(false);
+  const [height, setHeight] = useState(0);
+  const bodyLimit = useSharedValue(unfolded);
+  const bodyHeight = useSharedValue(0);
+  const dragStart = useSharedValue(0);
+
+  useEffect(() => {
+    const timer = setTimeout(() => onHeightChange?.(height), settleMs);
+    return () => clearTimeout(timer);
+  }, [height, onHeightChange]);
+
+  function settle(fold: boolean): void {
+    setFolded(fold);
+    bodyLimit.set(bodyHeight.get());
+    bodyLimit.set(withTiming(fold ? 0 : unfolded, { duration: fold ? 200 : 400 }));
+  }
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-8, 8])
+    .onStart(() => dragStart.set(bodyHeight.get()))
+    .onUpdate(({ translationY }) => bodyLimit.set(Math.max(0, dragStart.get() - translationY)))
+    .onEnd(({ translationY, velocityY }) => settle(translationY + velocityY * 0.1 > (folded ? -40 : 40)));
+  const bodyStyle = useAnimatedStyle(() => ({ maxHeight: bodyLimit.get() }));
+
+  return (
+    <View style={styles.layer}>
+      <View style={styles.floating}>{floating}</View>
+      <View
+        onLayout={({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))}
+        style={[
+          styles.panel,
+          {
+            backgroundColor: palette.card,
+            maxHeight: `${maxShare * 100}%`,
+            paddingBottom: bottom + space.xs,
+          },
+        ]}
+      >
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>
+            {children ? (
+              <Pressable
+                role="button"
+                aria-label={t(folded ? 'common.panel.expand' : 'common.panel.collapse')}
+                hitSlop={10}
+                onPress={() => settle(!folded)}
+                style={styles.handle}
+              >
+                <View style={[styles.grip, { backgroundColor: palette.outline }]} />
+              </Pressable>
+            ) : (
+              <View style={styles.handle} />
+            )}
+            {Boolean(header) && <View style={styles.part}>{header}</View>}
+          </View>
+        </GestureDetector>
+        {Boolean(children) && (
+          <Animated.View
+            aria-hidden={folded}
+            onLayout={({ nativeEvent }) => bodyHeight.set(nativeEvent.layout.height)}
+            style={[styles.body, bodyStyle]}
+          >
+            <ScrollView
+              tabIndex={folded ? -1 : 0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.part}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        )}
+        {Boolean(footer) && <View style={styles.part}>{footer}</View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  floating: { alignItems: 'flex-end', gap: space.md, padding: space.lg, pointerEvents: 'box-none' },
+  panel: { ...softShadow, borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
+  handle: { height: space.xxl, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 40, height: 4, borderRadius: radius.pill, opacity: 0.5 },
+  body: { flexShrink: 1, overflow: 'hidden' },
+  part: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { pressedLook, radius, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Copy } from './copy';
+import { Icon, IconDisc, type IconName } from './icon';
+
+interface Props {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  onPress?: () => void;
+  /** Given for one choice among several, which makes it a radio button. */
+  selected?: boolean;
+  danger?: boolean;
+  disabled?: boolean;
+  /** Stands beside the tappable part, so it may hold buttons of its own. */
+  trailing?: ReactNode;
+}
+
+export function MenuRow({
+  label,
+  detail,
+  icon,
+  onPress,
+  selected,
+  danger,
+  disabled,
+  trailing,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const isChoice = selected !== undefined;
+  const content = (
+    <>
+      {icon && <IconDisc name={icon} tone={danger ? 'danger' : 'goldText'} />}
+      <View style={[styles.words, !icon && styles.indented]}>
+        <Copy weight="medium" tone={danger ? 'danger' : 'text'}>
+          {label}
+        </Copy>
+        {Boolean(detail) && (
+          <Copy kind="small" tone="quiet">
+            {detail}
+          </Copy>
+        )}
+      </View>
+      {isChoice && (
+        <Icon name={selected ? 'check-circle' : 'circle-outline'} tone={selected ? 'goldText' : 'outline'} />
+      )}
+      {onPress && !isChoice && !trailing && <Icon name="chevron-right" tone="quiet" />}
+    </>
+  );
+  return (
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: palette.card, borderColor: selected ? palette.gold : palette.card },
+      ]}
+    >
+      {onPress ? (
+        <Pressable
+          role={isChoice ? 'radio' : 'button'}
+          aria-checked={selected}
+          disabled={disabled}
+          onPress={onPress}
+          style={({ pressed }) => [styles.main, (pressed || disabled) && pressedLook]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.sm,
+    borderRadius: radius.panel + 2,
+    borderWidth: 1,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    padding: space.sm,
+  },
+  words: { flex: 1 },
+  indented: { paddingLeft: space.md },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { columnWidth, radius, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+
+import { Copy } from './copy';
+import { RoundButton } from './round-button';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  footer?: ReactNode;
+}
+
+export function ModalSheet({ visible, title, onClose, children, footer }: Props): ReactElement | null {
+  const t = useWords();
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.scrim }]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { backgroundColor: palette.page, paddingBottom: bottom + space.lg }]}
+          >
+            <View style={styles.header}>
+              <Copy kind="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+                {title}
+              </Copy>
+              <RoundButton kind="bare" icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  outside: { flexGrow: 1, minHeight: 64 },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: columnWidth,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    padding: space.sm,
+    paddingTop: space.lg,
+    paddingLeft: space.lg,
+  },
+  title: { flex: 1, paddingTop: 6 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: 2 },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },
+});

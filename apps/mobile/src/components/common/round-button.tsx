@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { pressedLook, radius, softShadow, space, type Tone, touchSize } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Copy } from './copy';
+import { Icon, type IconName } from './icon';
+
+const kinds: Record<'floating' | 'tinted' | 'danger' | 'bare', { fill?: Tone; ink: Tone }> = {
+  floating: { fill: 'card', ink: 'text' },
+  tinted: { fill: 'goldTint', ink: 'goldText' },
+  danger: { fill: 'dangerTint', ink: 'danger' },
+  bare: { ink: 'text' },
+};
+
+interface Props extends Omit<PressableProps, 'children' | 'style'> {
+  icon: IconName;
+  label: string;
+  kind?: keyof typeof kinds;
+  /** Prints the label under the disc. */
+  captioned?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function RoundButton({
+  icon,
+  label,
+  kind = 'tinted',
+  captioned,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const palette = usePalette();
+  const { fill, ink } = kinds[kind];
+  const size = kind === 'bare' ? touchSize : 48;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [styles.button, (pressed || rest.disabled) && pressedLook, style]}
+      {...rest}
+    >
+      <View
+        style={[
+          styles.disc,
+          { width: size, height: size },
+          fill && { backgroundColor: palette[fill] },
+          kind === 'floating' && softShadow,
+        ]}
+      >
+        <Icon name={icon} size={24} tone={ink} />
+      </View>
+      {captioned && (
+        <Copy kind="caption" weight="medium" centered>
+          {label}
+        </Copy>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', gap: space.xs },
+  disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+});

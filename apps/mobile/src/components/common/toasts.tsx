@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { radius, softShadow, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { say } from '@/locales/words';
+import { explain } from '@/utils/explain';
+
+import { Copy } from './copy';
+import { Icon } from './icon';
+
+const icons = { success: 'check-circle', info: 'information', error: 'alert-circle' } as const;
+type Kind = keyof typeof icons;
+
+export function toast(text: string, kind: Kind = 'success'): void {
+  Toast.show({ type: kind, text1: text, visibilityTime: kind === 'error' ? 7000 : 3500 });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function toastFailure(error: unknown): void {
+  toast(explain(error, say), 'error');
+}
+
+function Bubble({ kind, text }: { kind: Kind; text?: string }): ReactElement {
+  const backgroundColor = usePalette()[kind === 'error' ? 'danger' : 'text'];
+  return (
+    <View role="alert" style={[styles.bubble, { backgroundColor }]}>
+      <Icon name={icons[kind]} size={20} tone="inverse" />
+      <Copy kind="small" weight="medium" tone="inverse" style={styles.text}>
+        {text}
+      </Copy>
+    </View>
+  );
+}
+
+const draw: ToastConfig[string] = ({ type, text1, isVisible }) =>
+  isVisible && <Bubble kind={type as Kind} text={text1} />;
+const config: ToastConfig = { success: draw, info: draw, error: draw };
+
+export function ToastHost(): ReactElement {
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.xxxl} />;
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    ...softShadow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    maxWidth: '92%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,15 @@
+import { useColorScheme } from 'react-native';
+
+import { type Palette, palettes } from '@/constants/look';
+import { usePreferences } from '@/stores/preferences';
+
+export function useScheme(): 'light' | 'dark' {
+  const system = useColorScheme();
+  const chosen = usePreferences((state) => state.appearance);
+  if (chosen !== 'system') return chosen;
+  return system === 'dark' ? 'dark' : 'light';
+}
+
+export function usePalette(): Palette {
+  return palettes[useScheme()];
+}

@@ -1,0 +1,32 @@
+import { getLocales } from 'expo-localization';
+import { I18n } from 'i18n-js';
+
+import { type Preferences, usePreferences } from '@/stores/preferences';
+
+import { de } from './de';
+import { en } from './en';
+
+type Leaves<T> = {
+  [K in keyof T & string]: T[K] extends string | { one: string; other: string } ? K : `${K}.${Leaves<T[K]>}`;
+}[keyof T & string];
+
+export type WordKey = Leaves<typeof en>;
+export type Words = (key: WordKey, values?: Record<string, string | number>) => string;
+export type Tongue = 'en' | 'de';
+
+const i18n = new I18n({ en, de });
+
+export const wordsIn: Record<Tongue, Words> = {
+  en: (key, values) => i18n.t(key, { ...values, locale: 'en' }),
+  de: (key, values) => i18n.t(key, { ...values, locale: 'de' }),
+};
+
+export function tongueFor(choice: Preferences['language']): Tongue {
+  if (choice !== 'system') return choice;
+  const known = getLocales().find(({ languageCode }) => languageCode === 'en' || languageCode === 'de');
+  return known?.languageCode === 'de' ? 'de' : 'en';
+}
+
+/** Translates outside a component, in the language of the moment. */
+export const say: Words = (key, values) =>
+  wordsIn[tongueFor(usePreferences.getState().language)](key, values);

@@ -1,0 +1,40 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { isActive, type Ride } from '@ride/contract';
+
+import { useLive } from '@/stores/live';
+
+import type { StackParams } from './screen-params';
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+type RideRoute =
+  { name: 'Searching' | 'LiveTrip' | 'DriverTrip' } | { name: 'Receipt'; params: StackParams['Receipt'] };
+
+/** The screen that shows a ride in its present state. Null when there is nothing to show but Home. */
+export function routeOfRide(ride: Ride | null): RideRoute | null {
+  if (!ride) return null;
+  const receipt = { name: 'Receipt', params: { rideId: ride.id } } as const;
+  if (ride.status === 'completed') return receipt;
+  if (ride.viewer === 'driver') return isActive(ride.status) ? { name: 'DriverTrip' } : null;
+  if (ride.status === 'cancelled')
+    return ride.cancelledBy === 'rider' && ride.acceptedAt === null ? null : receipt;
+  return { name: ride.status === 'requested' || ride.status === 'no_driver' ? 'Searching' : 'LiveTrip' };
+}
+
+/** Leaves the held ride's screen alone on top of the tabs. */
+export function showRide(): void {
+  const tabs = navigationRef.getRootState()?.routes[0];
+  if (tabs?.name !== 'Tabs') return;
+  const route = routeOfRide(useLive.getState().ride);
+  // The same key keeps the tabs mounted as they are.
+  const routes = [{ key: tabs.key, name: tabs.name }, ...(route ? [route] : [])];
+  navigationRef.resetRoot({ index: routes.length - 1, routes });
+}
+
+/** Moves on whenever the ride needs another screen. Returns a function that stops. */
+export function followRide(): () => void {
+  return useLive.subscribe(({ ride }, before) => {
+    if (ride?.id !== before.ride?.id || routeOfRide(ride)?.name !== routeOfRide(before.ride)?.name)
+      showRide();
+  });
+}

@@ -1,0 +1,42 @@
+import * as Sentry from '@sentry/react-native';
+
+/** Builds the report from a list of what may leave the phone, so that whatever else the SDK gathers stays. */
+function errorAndUserOnly(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+  const { type, event_id, timestamp, platform, level, release, dist, exception, debug_meta, user } = event;
+  return {
+    type,
+    event_id,
+    timestamp,
+    platform,
+    level,
+    release,
+    dist,
+    exception,
+    debug_meta,
+    user: user?.id ? { id: user.id } : undefined,
+  };
+}
+
+/** Without a DSN nothing is started, and the calls below do nothing. */
+export function startCrashReports(dsn: string | undefined): void {
+  if (!dsn) return;
+  Sentry.init({
+    dsn,
+    // The native SDKs add device details that `beforeSend` never sees, and keep unsent reports on disk.
+    enableNative: false,
+    sendDefaultPii: false,
+    sendClientReports: false,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    maxBreadcrumbs: 0,
+    beforeSend: errorAndUserOnly,
+  });
+}
+
+export function setCrashReportUser(id: string | null): void {
+  Sentry.setUser(id === null ? null : { id });
+}
+
+export function reportCrash(error: unknown): void {
+  Sentry.captureException(error);
+}

@@ -1,0 +1,29 @@
+import type { LocationAccess, LocationSource } from './location-source';
+
+// Not expo-location: its web watcher files fixes under the browser's watch id, so a restarted watch goes silent.
+
+const accessByState = { granted: 'granted', denied: 'denied', prompt: 'unasked' } as const;
+
+function askBrowser(): Promise<LocationAccess> {
+  return new Promise((resolve) =>
+    navigator.geolocation.getCurrentPosition(
+      () => resolve('granted'),
+      (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+      { maximumAge: 5000, timeout: 5000 },
+    ),
+  );
+}
+
+export const locationSource: LocationSource = {
+  async access(prompt) {
+    const access = accessByState[(await navigator.permissions.query({ name: 'geolocation' })).state];
+    return access === 'unasked' && prompt ? askBrowser() : access;
+  },
+  watch(onReading, onFailure) {
+    const id = navigator.geolocation.watchPosition(onReading, onFailure, {
+      enableHighAccuracy: true,
+      maximumAge: 5000,
+    });
+    return () => navigator.geolocation.clearWatch(id);
+  },
+};

@@ -1,0 +1,62 @@
+import type { Ride } from '@ride/contract';
+import * as Haptics from 'expo-haptics';
+
+import { toast } from '@/components/common/toasts';
+import { say, type WordKey } from '@/locales/words';
+import { useLive } from '@/stores/live';
+
+import { announce } from './announce';
+import { type PushMessage, pushService } from './push-service';
+import { queryClient, rideDataKey } from './queries';
+
+const forDriver: Partial<Record<Ride['status'], WordKey>> = {
+  matched: 'common.news.driverMatched',
+  driver_arrived: 'common.news.driverWaiting',
+  completed: 'common.news.driverCompleted',
+};
+
+function headline({ viewer, status, searchedAgain, cancelledBy }: Ride): WordKey {
+  if (status === 'requested') return searchedAgain ? 'common.news.searchingAgain' : 'common.status.requested';
+  if (viewer === 'rider') return `common.news.${status}`;
+  if (cancelledBy === 'rider') return 'common.news.riderCancelled';
+  return forDriver[status] ?? `common.news.${status}`;
+}
+
+function signal(message: PushMessage, feel: Haptics.NotificationFeedbackType): void {
+  pushService.fire(message);
+  announce([message.title, message.body].filter(Boolean).join('. '));
+  Haptics.notificationAsync(feel).catch(() => undefined);
+}
+
+function tellOfRide(ride: Ride): void {
+  const { Success, Warning } = Haptics.NotificationFeedbackType;
+  const { status, driver, viewer, searchedAgain } = ride;
+  const title = say(headline(ride));
+  const coming = viewer === 'rider' && (status === 'matched' || status === 'driver_arrived');
+  const setback =
+    status === 'cancelled' || status === 'no_driver' || (status === 'requested' && searchedAgain);
+  signal(
+    { kind: 'ride', title, body: coming && driver ? `${driver.make} · ${driver.plate}` : undefined },
+    setback ? Warning : Success,
+  );
+  if (status === 'cancelled') toast(title, 'info');
+}
+
+/** A haptic, a notification and an announcement for each offer and each change of state. Returns a function that stops. */
+export function startRideNews(): () => void {
+  return useLive.subscribe(({ ride, offer, driverProfile }, before) => {
+    if (offer && offer.id !== before.offer?.id) {
+      signal(
+        { kind: 'offer', title: say('common.news.offer'), body: offer.pickup.address },
+        Haptics.NotificationFeedbackType.Warning,
+      );
+    }
+    if (ride && (ride.id !== before.ride?.id || ride.status !== before.ride.status)) {
+      tellOfRide(ride);
+      void queryClient.invalidateQueries({ queryKey: [rideDataKey] });
+    }
+    // Leave to notify is asked for when there is first something to wait for.
+    const booked = ride?.status === 'requested' && ride.id !== before.ride?.id;
+    if (booked || (driverProfile?.online && !before.driverProfile?.online)) void pushService.register();
+  });
+}

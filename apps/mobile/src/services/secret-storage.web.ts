@@ -1,0 +1,1 @@
+export { deviceStorage as secretStorage } from './device-storage';

@@ -1,0 +1,39 @@
+import { deviceStorage } from './device-storage';
+
+const skewKey = 'clock-skew';
+
+// The server's time is carried forward on the monotonic clock, which setting the phone's clock can't move.
+let offset = Date.now() - performance.now();
+let storedSkew = 0;
+
+/** The server's time in epoch milliseconds. Every deadline and age is measured against this. */
+export function serverNow(): number {
+  return Math.round(offset + performance.now());
+}
+
+/** Takes in the time at which the server sent a message that has just arrived. */
+export function learnServerTime(sentAt: number): void {
+  // A message is always late, so one that seems a little behind says nothing new, and would make countdowns stutter.
+  const behindMs = serverNow() - sentAt;
+  if (behindMs >= 0 && behindMs < 3000) return;
+  offset = sentAt - performance.now();
+
+  const skew = sentAt - Date.now();
+  if (Math.abs(skew - storedSkew) < 1000) return;
+  storedSkew = skew;
+  deviceStorage.setItem(skewKey, String(skew)).catch(() => undefined);
+}
+
+/** Until the server answers after a cold start, assumes that the phone's clock is as wrong as it was. */
+export async function restoreServerTime(): Promise<void> {
+  storedSkew = Number(await deviceStorage.getItem(skewKey)) || 0;
+  offset = Date.now() + storedSkew - performance.now();
+}
+
+/** The monotonic clock stands still while the phone sleeps. Returns what to call on waking. */
+export function holdServerTime(): () => void {
+  const skew = serverNow() - Date.now();
+  return () => {
+    offset = Math.max(offset, Date.now() + skew - performance.now());
+  };
+}

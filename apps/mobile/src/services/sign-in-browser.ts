@@ -1,0 +1,28 @@
+import { type Mode, oauth } from '@ride/contract';
+import type { AuthRequest } from 'expo-auth-session';
+import * as Linking from 'expo-linking';
+
+import { signInEndpoints } from './tokens';
+
+export interface SignInBrowser {
+  redirectUri: string;
+  /** Shows the server's sign-in page. Resolves to the address that it came back with, if it did. */
+  open(request: AuthRequest, url: string): Promise<string | null>;
+  /** The link that started the app, and the demo account that it names. */
+  takeLaunch(): Promise<{ url: string | null; demoRole?: Mode }>;
+  /** Returns a function that stops listening. */
+  onLink(listener: (url: string) => void): () => void;
+}
+
+export const signInBrowser: SignInBrowser = {
+  redirectUri: oauth.phoneRedirect,
+  async open(request, url) {
+    const result = await request.promptAsync(signInEndpoints, { url, preferEphemeralSession: true });
+    return 'url' in result ? result.url : null;
+  },
+  takeLaunch: async () => ({ url: await Linking.getInitialURL() }),
+  onLink(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,18 @@
+import { modeSchema, oauth } from '@ride/contract';
+
+import type { SignInBrowser } from './sign-in-browser';
+
+/** In the same tab, where no pop-up blocker interferes and the session stays the tab's own. */
+export const signInBrowser: SignInBrowser = {
+  redirectUri: window.location.origin + oauth.webRedirectPath,
+  async open(_request, url) {
+    window.location.assign(url);
+    return null;
+  },
+  async takeLaunch() {
+    const { href, searchParams } = new URL(window.location.href);
+    window.history.replaceState(null, '', oauth.webRedirectPath);
+    return { url: href, demoRole: modeSchema.safeParse(searchParams.get('demo')).data };
+  },
+  onLink: () => () => undefined,
+};

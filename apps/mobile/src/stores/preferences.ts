@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { deviceStorage } from '@/services/device-storage';
+
+export interface Preferences {
+  appearance: 'system' | 'light' | 'dark';
+  language: 'system' | 'en' | 'de';
+}
+
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ appearance: 'system', language: 'system' }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => deviceStorage),
+    skipHydration: true,
+  }),
+);

@@ -1,0 +1,39 @@
+import type { Account, ServiceInfo } from '@ride/contract';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { deviceStorage } from '@/services/device-storage';
+
+export interface SessionState {
+  status: 'starting' | 'signed-out' | 'signed-in';
+  /** Both are kept on the device, so that the app opens without a network. */
+  account: Account | null;
+  city: ServiceInfo | null;
+  /** Why the account or the city could not be fetched. */
+  failure: unknown;
+  /** What Welcome has to say. */
+  notice: 'expired' | 'failed' | null;
+}
+
+export const useSession = create<SessionState>()(
+  persist(
+    (): SessionState => ({ status: 'starting', account: null, city: null, failure: null, notice: null }),
+    {
+      name: 'session',
+      storage: createJSONStorage(() => deviceStorage),
+      partialize: ({ account, city }) => ({ account, city }),
+      skipHydration: true,
+    },
+  ),
+);
+
+/** Takes in a reply that carries the account, unless the user has signed out meanwhile. */
+export function applyAccount(account: Account): void {
+  if (useSession.getState().status === 'signed-in') useSession.setState({ account });
+}
+
+/** Does nothing unless someone is signed in, so that a late 401 leaves no stray notice. */
+export function endSession(notice: SessionState['notice'] = null): void {
+  if (useSession.getState().status !== 'signed-in') return;
+  useSession.setState({ status: 'signed-out', account: null, failure: null, notice });
+}

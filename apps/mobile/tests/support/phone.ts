@@ -1,0 +1,55 @@
+import { FakeServer, fakePlaces } from '@ride/client/testing';
+
+type Listener = (value: never) => void;
+
+function freshPhone() {
+  // The server's clock runs on the monotonic one, so `jest.setSystemTime` moves only the phone's.
+  const epoch = Date.now() - performance.now();
+  return {
+    server: new FakeServer({
+      now: () => Math.round(epoch + performance.now()),
+      after: (ms, run) => setTimeout(run, ms),
+    }),
+    storage: new Map<string, string>(),
+    keychain: new Map<string, string>(),
+    keychainLocked: false,
+    language: 'en',
+    locationAccess: 'granted' as 'granted' | 'denied' | 'undetermined',
+    /** Null for a source that starts and then sends nothing. */
+    position: fakePlaces.station as { lat: number; lng: number; heading?: number } | null,
+    launchUrl: null as string | null,
+    listeners: {
+      position: new Set<Listener>(),
+      network: new Set<Listener>(),
+      link: new Set<Listener>(),
+      appState: new Set<Listener>(),
+    },
+  };
+}
+
+/** The state of the pretended phone, and the server that it talks to. Both are new for each test. */
+export const phone = freshPhone();
+
+export function resetPhone() {
+  Object.assign(phone, freshPhone());
+}
+
+export function listen(kind: keyof typeof phone.listeners, listener: Listener) {
+  const listeners = phone.listeners[kind];
+  listeners.add(listener);
+  return { remove: () => void listeners.delete(listener) };
+}
+
+export function emit(kind: keyof typeof phone.listeners, value: unknown) {
+  for (const listener of [...phone.listeners[kind]]) listener(value as never);
+}
+
+export function reading({ lat, lng, heading = 0 }: NonNullable<typeof phone.position>) {
+  return { coords: { latitude: lat, longitude: lng, heading, accuracy: 5, speed: 0 }, timestamp: Date.now() };
+}
+
+/** Every zustand store, so that a restart can empty them as the end of a process would. */
+export const stores = new Set<{
+  setState(state: unknown, replace: true): void;
+  getInitialState(): unknown;
+}>();

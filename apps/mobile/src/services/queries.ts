@@ -37,3 +37,7 @@ export const queries = {
   receipt: (rideId: string) =>
     queryOptions({ queryKey: [rideDataKey, 'receipt', rideId], queryFn: () => api.getReceipt({ rideId }) }),
 };
+
+export function refreshPlaces(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: queries.places.queryKey });
+}

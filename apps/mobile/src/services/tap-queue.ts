@@ -121,5 +121,8 @@ export function sendTap(rideId: string, tap: Tap): Promise<TapOutcome> {
 export function startTapQueue(): () => void {
   void flush();
   const timer = setInterval(() => void flush(), retryMs);
-  return () => clearInterval(timer);
+  return () => {
+    clearInterval(timer);
+    sending = false;
+  };
 }

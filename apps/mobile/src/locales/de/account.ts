@@ -29,7 +29,6 @@ export const account: typeof english = {
     goHome: 'Zur Karte',
     more: 'Ältere Fahrten zeigen',
     drove: 'Selbst gefahren',
-    cancelledBy: { rider: 'Vom Fahrgast storniert', driver: 'Vom Fahrer storniert' },
   },
   wallet: {
     methods: 'Zahlungsarten',
@@ -45,7 +44,6 @@ export const account: typeof english = {
     remove: '%{card} löschen',
     removeTitle: '%{card} löschen?',
     removeBody: 'Du kannst sie jederzeit wieder hinzufügen.',
-    removed: 'Karte gelöscht',
     due: 'Aus einer früheren Fahrt sind %{amount} offen. Vor der Buchung siehst du den Betrag noch einmal.',
   },
   menu: {
@@ -129,10 +127,20 @@ export const account: typeof english = {
     balanceNote: 'Auszahlungen aus Kartenfahrten, abzüglich der Provision auf Barfahrten.',
     fare: 'Fahrpreis %{amount}',
     cancelFee: 'Stornogebühr',
-    emptyTitle: 'Keine Fahrten in dieser Woche',
+    emptyTitle: 'Noch keine Fahrten',
     emptyBody: 'Geh auf der Startseite online. Jede abgeschlossene Fahrt steht hier mit ihrer Auszahlung.',
   },
   safety: {
+    categories: {
+      unsafe_driving: 'Unsicheres Fahren',
+      harassment: 'Belästigung',
+      accident: 'Unfall',
+      driver_mismatch: 'Falscher Fahrer oder Wagen',
+      fare: 'Fahrpreis',
+      lost_item: 'Etwas verloren',
+      other: 'Etwas anderes',
+    },
+    chooseCategory: 'Bitte wähle etwas aus.',
     title: 'Sicherheitsmeldung',
     emergency: 'Gerade in Gefahr? Ruf %{number} an. Meldungen liest das Team des Dienstes erst später.',
     category: 'Worum geht es?',

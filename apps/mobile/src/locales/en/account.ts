@@ -27,7 +27,6 @@ export const account = {
     goHome: 'Go to the map',
     more: 'Show older trips',
     drove: 'You drove',
-    cancelledBy: { rider: 'Cancelled by the rider', driver: 'Cancelled by the driver' },
   },
   wallet: {
     methods: 'Ways to pay',
@@ -42,7 +41,6 @@ export const account = {
     remove: 'Delete %{card}',
     removeTitle: 'Delete %{card}?',
     removeBody: 'You can add it again at any time.',
-    removed: 'Card deleted',
     due: 'You owe %{amount} from an earlier ride. It is shown again before you book.',
   },
   menu: {
@@ -126,10 +124,20 @@ export const account = {
     balanceNote: 'Payouts from card rides, less the commission on cash rides.',
     fare: 'Fare %{amount}',
     cancelFee: 'Cancellation fee',
-    emptyTitle: 'No rides this week',
+    emptyTitle: 'No rides yet',
     emptyBody: 'Go online from Home. Each completed ride shows here with its payout.',
   },
   safety: {
+    categories: {
+      unsafe_driving: 'Unsafe driving',
+      harassment: 'Harassment',
+      accident: 'Accident',
+      driver_mismatch: 'Wrong driver or vehicle',
+      fare: 'Fare',
+      lost_item: 'Lost item',
+      other: 'Something else',
+    },
+    chooseCategory: 'Choose one.',
     title: 'Safety report',
     emergency: 'In danger right now? Call %{number}. Reports are read later by the service’s staff.',
     category: 'What is it about?',

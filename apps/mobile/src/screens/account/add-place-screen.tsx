@@ -1,7 +1,94 @@
-import type { ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { limits, placeLabelSchema, stopAt, stopSchema } from '@ride/contract';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
 
+import { Field } from '@/components/common/field';
+import { FormField } from '@/components/common/form-field';
+import { Icon } from '@/components/common/icon';
+import { MenuRow } from '@/components/common/menu-row';
 import { Page } from '@/components/common/page';
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { toast } from '@/components/common/toasts';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { usePlaceSearch } from '@/hooks/use-place-search';
+import { useWords } from '@/hooks/use-words';
+import { say } from '@/locales/words';
+import type { ScreenProps } from '@/navigation/screen-params';
+import { api } from '@/services/api';
+import { refreshPlaces } from '@/services/queries';
+import { explain } from '@/utils/explain';
 
-export function AddPlaceScreen(): ReactElement {
-  return <Page title="AddPlace">{null}</Page>;
+const formSchema = z.object({ label: placeLabelSchema, stop: stopSchema.nullable().pipe(stopSchema) });
+
+export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): ReactElement {
+  const t = useWords();
+  const [typed, setTyped] = useState('');
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { label: route.params?.label ?? '', stop: null },
+  });
+  const { field: stop, fieldState } = useController({ control, name: 'stop' });
+  const search = usePlaceSearch(stop.value ? '' : typed);
+  const found = stop.value ? undefined : search.data;
+  const save = useMutation({
+    mutationFn: (form: z.output<typeof formSchema>) => api.addPlace({ label: form.label, ...form.stop }),
+    onSuccess: refreshPlaces,
+  });
+  const failure = save.error ?? search.error;
+
+  useLeaveGuard((formState.isDirty || typed !== '') && !save.isSuccess);
+  useEffect(() => {
+    if (!save.isSuccess) return;
+    toast(say('account.places.saved'));
+    navigation.goBack();
+  }, [save.isSuccess, navigation]);
+
+  return (
+    <Page
+      title={t('account.places.add')}
+      footer={
+        <PillButton
+          label={t('account.places.save')}
+          busy={save.isPending}
+          onPress={handleSubmit((form) => save.mutate(form))}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="label"
+        label={t('account.places.name')}
+        placeholder={t('account.places.nameExample')}
+        maxLength={limits.labelLength}
+      />
+      <Field
+        label={t('account.places.address')}
+        placeholder={t('account.places.addressExample')}
+        icon="magnify"
+        autoCorrect={false}
+        value={stop.value?.address ?? typed}
+        error={fieldState.error && t('account.places.chooseAddress')}
+        trailing={stop.value && <Icon name="check-circle" tone="success" />}
+        onChangeText={(text) => {
+          setTyped(text);
+          stop.onChange(null);
+        }}
+      />
+      {failure && <Notice kind="danger" text={explain(failure, t)} />}
+      {found?.length === 0 && <Notice text={t('account.places.noResults')} />}
+      {found?.map((place) => (
+        <MenuRow
+          key={`${place.name} ${place.lat} ${place.lng}`}
+          icon="map-marker-outline"
+          label={place.name}
+          detail={place.address}
+          onPress={() => stop.onChange(stopAt(place))}
+        />
+      ))}
+    </Page>
+  );
 }

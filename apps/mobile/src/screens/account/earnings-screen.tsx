@@ -1,7 +1,54 @@
+import type { Earning } from '@ride/contract';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { EarningsSummary } from '@/components/account/earnings-summary';
+import { PagedList } from '@/components/account/paged-list';
+import { TripCard } from '@/components/account/trip-card';
 import { Page } from '@/components/common/page';
+import { BlankState } from '@/components/common/states';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+import { queries } from '@/services/queries';
+
+function PaidRide({ earning }: { earning: Earning }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const source =
+    earning.kind === 'fare'
+      ? t('account.earnings.fare', { amount: format.money(earning.fare) })
+      : t('account.earnings.cancelFee');
+  return (
+    <TripCard
+      rideId={earning.rideId}
+      vehicleType={earning.vehicleType}
+      at={earning.at}
+      detail={`${source} · ${t(`common.${earning.paymentMethod}`)}`}
+      amount={format.money(earning.payout)}
+      pickup={earning.pickupAddress}
+      dropoff={earning.dropoffAddress}
+    />
+  );
+}
 
 export function EarningsScreen(): ReactElement {
-  return <Page title="Earnings">{null}</Page>;
+  const t = useWords();
+  const rides = useInfiniteQuery(queries.earningRides);
+  return (
+    <Page title={t('account.earnings.title')} scroll={false}>
+      <PagedList
+        query={rides}
+        keyOf={({ rideId, kind, at }) => `${rideId} ${kind} ${at}`}
+        draw={(earning) => <PaidRide earning={earning} />}
+        header={<EarningsSummary />}
+        empty={
+          <BlankState
+            icon="steering"
+            title={t('account.earnings.emptyTitle')}
+            body={t('account.earnings.emptyBody')}
+          />
+        }
+      />
+    </Page>
+  );
 }

@@ -1,7 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
-import { Page } from '@/components/common/page';
+import { ProfileForm } from '@/components/account/profile-form';
+import { toast } from '@/components/common/toasts';
+import { say } from '@/locales/words';
+import type { ScreenProps } from '@/navigation/screen-params';
 
-export function EditProfileScreen(): ReactElement {
-  return <Page title="EditProfile">{null}</Page>;
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const leave = useCallback(() => {
+    toast(say('account.profile.saved'));
+    navigation.goBack();
+  }, [navigation]);
+  return <ProfileForm purpose="edit" onSaved={leave} />;
 }

@@ -1,7 +1,101 @@
-import type { ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { limits, reportCategories, reportFormSchema } from '@ride/contract';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
 
+import { Chip } from '@/components/common/chip';
+import { Copy } from '@/components/common/copy';
+import { FormField } from '@/components/common/form-field';
 import { Page } from '@/components/common/page';
+import { PillButton } from '@/components/common/pill-button';
+import { BlankState, Notice } from '@/components/common/states';
+import { space } from '@/constants/look';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useCity } from '@/hooks/use-me';
+import { useWords } from '@/hooks/use-words';
+import type { ScreenProps } from '@/navigation/screen-params';
+import { api } from '@/services/api';
+import { explain } from '@/utils/explain';
 
-export function SafetyReportScreen(): ReactElement {
-  return <Page title="SafetyReport">{null}</Page>;
+export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyReport'>): ReactElement {
+  const t = useWords();
+  const { emergencyNumber } = useCity();
+  // One key for the form, so that sending again after a lost reply files one report.
+  const [key] = useState(randomUUID);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { text: '' },
+  });
+  const { field: category, fieldState } = useController({ control, name: 'category' });
+  const send = useMutation({
+    mutationFn: (form: z.output<typeof reportFormSchema>) =>
+      api.sendReport({ ...form, key, rideId: route.params?.rideId }),
+  });
+  useLeaveGuard(Boolean(formState.dirtyFields.text) && !send.isSuccess);
+
+  if (send.isSuccess) {
+    return (
+      <Page
+        title={t('account.safety.title')}
+        footer={<PillButton label={t('common.done')} onPress={() => navigation.goBack()} />}
+      >
+        <BlankState
+          icon="shield-check-outline"
+          title={t('account.safety.sentTitle')}
+          body={t('account.safety.sentBody')}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={t('account.safety.title')}
+      footer={
+        <>
+          {send.isError && <Notice kind="danger" text={explain(send.error, t)} />}
+          <PillButton
+            label={t('account.safety.send')}
+            busy={send.isPending}
+            onPress={handleSubmit((form) => send.mutate(form))}
+          />
+        </>
+      }
+    >
+      <Notice icon="phone-alert-outline" text={t('account.safety.emergency', { number: emergencyNumber })} />
+      <Copy kind="small" weight="medium" style={styles.label}>
+        {t('account.safety.category')}
+      </Copy>
+      <View role="radiogroup" aria-label={t('account.safety.category')} style={styles.chips}>
+        {reportCategories.map((value) => (
+          <Chip
+            key={value}
+            label={t(`account.safety.categories.${value}`)}
+            selected={category.value === value}
+            onPress={() => category.onChange(value)}
+          />
+        ))}
+      </View>
+      {fieldState.error && (
+        <Copy kind="small" tone="danger" role="alert" style={styles.label}>
+          {t('account.safety.chooseCategory')}
+        </Copy>
+      )}
+      <FormField
+        control={control}
+        name="text"
+        label={t('account.safety.text')}
+        multiline
+        maxLength={limits.reportLength}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

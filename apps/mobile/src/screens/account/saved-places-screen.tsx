@@ -1,7 +1,90 @@
-import type { ReactElement } from 'react';
+import type { SavedPlace } from '@ride/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
 
+import { RenamePlaceSheet } from '@/components/account/rename-place-sheet';
+import { MenuRow } from '@/components/common/menu-row';
 import { Page } from '@/components/common/page';
+import { PillButton } from '@/components/common/pill-button';
+import { ask } from '@/components/common/question';
+import { RoundButton } from '@/components/common/round-button';
+import { BlankState, FailedState, WaitingState } from '@/components/common/states';
+import { toastFailure } from '@/components/common/toasts';
+import { useWords } from '@/hooks/use-words';
+import type { ScreenProps } from '@/navigation/screen-params';
+import { api } from '@/services/api';
+import { queries, refreshPlaces } from '@/services/queries';
 
-export function SavedPlacesScreen(): ReactElement {
-  return <Page title="SavedPlaces">{null}</Page>;
+function SavedPlaceRow({ place, onRename }: { place: SavedPlace; onRename: () => void }): ReactElement {
+  const t = useWords();
+  const named = { name: place.label };
+  const removal = useMutation({
+    mutationFn: () => api.deletePlace({ placeId: place.id }),
+    onSuccess: refreshPlaces,
+    onError: toastFailure,
+  });
+
+  async function remove(): Promise<void> {
+    const question = { title: t('account.places.removeTitle', named), body: place.address };
+    if (await ask({ ...question, confirm: t('common.delete'), destructive: true })) removal.mutate();
+  }
+
+  return (
+    <MenuRow
+      label={place.label}
+      detail={place.address}
+      trailing={
+        <>
+          <RoundButton
+            kind="bare"
+            icon="pencil-outline"
+            label={t('account.places.rename', named)}
+            onPress={onRename}
+          />
+          <RoundButton
+            kind="bare"
+            icon="trash-can-outline"
+            label={t('account.places.remove', named)}
+            disabled={removal.isPending}
+            onPress={remove}
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>): ReactElement {
+  const t = useWords();
+  const places = useQuery(queries.places);
+  const [renaming, setRenaming] = useState<SavedPlace>();
+  const unloaded = places.isError ? (
+    <FailedState error={places.error} onRetry={places.refetch} />
+  ) : (
+    <WaitingState />
+  );
+  return (
+    <Page
+      title={t('account.places.title')}
+      footer={
+        <PillButton
+          icon="plus"
+          label={t('account.places.add')}
+          onPress={() => navigation.navigate('AddPlace')}
+        />
+      }
+    >
+      {places.data?.saved.map((place) => (
+        <SavedPlaceRow key={place.id} place={place} onRename={() => setRenaming(place)} />
+      )) ?? unloaded}
+      {places.data?.saved.length === 0 && (
+        <BlankState
+          icon="map-marker-star-outline"
+          title={t('account.places.emptyTitle')}
+          body={t('account.places.emptyBody')}
+        />
+      )}
+      {renaming && <RenamePlaceSheet place={renaming} onClose={() => setRenaming(undefined)} />}
+    </Page>
+  );
 }

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Page } from '@/components/common/page';
+import { ProfileForm } from '@/components/account/profile-form';
+import { PillButton } from '@/components/common/pill-button';
+import { useWords } from '@/hooks/use-words';
+import { signOut } from '@/services/session-flow';
 
 export function ProfileSetupScreen(): ReactElement {
-  return <Page title="ProfileSetup">{null}</Page>;
+  const t = useWords();
+  return (
+    <ProfileForm purpose="setup">
+      <PillButton kind="link" size="small" label={t('account.menu.signOut')} onPress={signOut} />
+    </ProfileForm>
+  );
 }

@@ -1,7 +1,167 @@
+import { useNavigation } from '@react-navigation/native';
+import { Refusal } from '@ride/contract';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { EarningsRow } from '@/components/account/earnings-row';
+import { Avatar } from '@/components/common/avatar';
+import { Card } from '@/components/common/card';
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { MenuRow } from '@/components/common/menu-row';
 import { Page } from '@/components/common/page';
+import { ask } from '@/components/common/question';
+import { StarAverage } from '@/components/common/stars';
+import { toast, toastFailure } from '@/components/common/toasts';
+import { space } from '@/constants/look';
+import { useMe } from '@/hooks/use-me';
+import { useWords } from '@/hooks/use-words';
+import { api } from '@/services/api';
+import { resync } from '@/services/live-sync';
+import { closeSession, signOut } from '@/services/session-flow';
+import { useActiveRide, useLive } from '@/stores/live';
+import { applyAccount } from '@/stores/session';
+
+function ProfileCard(): ReactElement {
+  const t = useWords();
+  const me = useMe();
+  const navigation = useNavigation();
+  const selfie = useLive((state) => state.driverProfile?.photos.selfie);
+  return (
+    <Card
+      aria-label={`${t('account.profile.editTitle')}: ${me.name}`}
+      onPress={() => navigation.navigate('EditProfile')}
+      style={styles.profile}
+    >
+      <Avatar name={me.name ?? ''} photoId={selfie} size={60} />
+      <View style={styles.who}>
+        <Copy kind="heading" numberOfLines={2}>
+          {me.name}
+        </Copy>
+        <Copy kind="small" tone="quiet" numberOfLines={1}>
+          {me.email}
+        </Copy>
+        <StarAverage rating={me.ratingAvg} />
+      </View>
+      <Icon name="pencil-outline" tone="quiet" />
+    </Card>
+  );
+}
+
+function ModeRow(): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const driving = useMe().activeMode === 'driver';
+  const change = useMutation({
+    mutationFn: () => api.setMode({ mode: driving ? 'rider' : 'driver' }),
+    onError: toastFailure,
+    onSuccess(account) {
+      applyAccount(account);
+      void resync();
+      navigation.navigate('Tabs', { screen: 'Home' });
+    },
+  });
+  const key = driving ? 'toRider' : 'toDriver';
+  return (
+    <MenuRow
+      icon={driving ? 'hail' : 'steering'}
+      label={t(`account.menu.${key}`)}
+      detail={t(`account.menu.${key}Detail`)}
+      disabled={change.isPending}
+      onPress={() => change.mutate()}
+    />
+  );
+}
+
+function LeavingRows(): ReactElement {
+  const t = useWords();
+  const inRide = useActiveRide() !== null;
+  const leaving = useMutation({ mutationFn: signOut });
+  const deletion = useMutation({
+    mutationFn: () => api.deleteAccount(),
+    onError: toastFailure,
+    onSuccess() {
+      closeSession();
+      toast(t('account.menu.deleted'));
+    },
+  });
+
+  async function confirmSignOut(): Promise<void> {
+    const body = inRide ? t('account.menu.signOutInRide') : undefined;
+    if (await ask({ title: t('account.menu.signOutTitle'), body, confirm: t('account.menu.signOut') }))
+      leaving.mutate();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    if (inRide) return toastFailure(new Refusal('ride_active'));
+    const question = { title: t('account.menu.deleteTitle'), body: t('account.menu.deleteBody') };
+    if (await ask({ ...question, confirm: t('account.menu.deleteConfirm'), destructive: true }))
+      deletion.mutate();
+  }
+
+  return (
+    <View style={styles.leaving}>
+      <MenuRow
+        icon="logout"
+        label={t('account.menu.signOut')}
+        disabled={leaving.isPending}
+        onPress={confirmSignOut}
+      />
+      <MenuRow
+        danger
+        icon="trash-can-outline"
+        label={t('account.menu.delete')}
+        disabled={deletion.isPending}
+        onPress={confirmDeletion}
+      />
+    </View>
+  );
+}
 
 export function AccountScreen(): ReactElement {
-  return <Page title="Account">{null}</Page>;
+  const t = useWords();
+  const { navigate } = useNavigation();
+  const hasApplied = useLive((state) => Boolean(state.driverProfile));
+  return (
+    <Page title={t('common.tabs.Account')} leave="none">
+      <ProfileCard />
+      <ModeRow />
+      <EarningsRow />
+      {hasApplied && (
+        <MenuRow
+          icon="card-account-details-outline"
+          label={t('account.menu.vehicle')}
+          onPress={() => navigate('DriverApplication')}
+        />
+      )}
+      <MenuRow
+        icon="map-marker-star-outline"
+        label={t('account.places.title')}
+        onPress={() => navigate('SavedPlaces')}
+      />
+      <MenuRow
+        icon="shield-alert-outline"
+        label={t('account.safety.title')}
+        onPress={() => navigate('SafetyReport')}
+      />
+      <MenuRow
+        icon="theme-light-dark"
+        label={t('account.display.title')}
+        onPress={() => navigate('Display')}
+      />
+      <MenuRow
+        icon="lock-outline"
+        label={t('account.data.title')}
+        onPress={() => navigate('DataCollected')}
+      />
+      <LeavingRows />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: 'row', alignItems: 'center' },
+  who: { flex: 1, gap: 2 },
+  leaving: { gap: space.md, paddingTop: space.md },
+});

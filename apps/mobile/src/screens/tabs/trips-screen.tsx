@@ -1,7 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { isActive, type TripListItem } from '@ride/contract';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { PagedList } from '@/components/account/paged-list';
+import { TripCard } from '@/components/account/trip-card';
 import { Page } from '@/components/common/page';
+import { PillButton } from '@/components/common/pill-button';
+import { BlankState } from '@/components/common/states';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+import { showRide } from '@/navigation/follow-ride';
+import { queries } from '@/services/queries';
+
+function Trip({ trip }: { trip: TripListItem }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const amount = trip.finalFare ?? trip.cancelCharge;
+  const how = t(trip.viewer === 'driver' ? 'account.trips.drove' : `common.vehicle.${trip.vehicleType}`);
+  return (
+    <TripCard
+      rideId={trip.id}
+      vehicleType={trip.vehicleType}
+      at={trip.requestedAt}
+      detail={`${how} · ${t(`common.status.${trip.status}`)}`}
+      amount={amount > 0 ? format.money(amount, trip.currency) : undefined}
+      pickup={trip.pickup.address}
+      dropoff={trip.dropoff.address}
+      onPress={isActive(trip.status) ? showRide : undefined}
+    />
+  );
+}
 
 export function TripsScreen(): ReactElement {
-  return <Page title="Trips">{null}</Page>;
+  const t = useWords();
+  const navigation = useNavigation();
+  const trips = useInfiniteQuery(queries.trips);
+  return (
+    <Page title={t('common.tabs.Trips')} leave="none" scroll={false}>
+      <PagedList
+        query={trips}
+        keyOf={(trip) => trip.id}
+        draw={(trip) => <Trip trip={trip} />}
+        empty={
+          <BlankState
+            icon="map-marker-path"
+            title={t('account.trips.emptyTitle')}
+            body={t('account.trips.emptyBody')}
+          >
+            <PillButton
+              kind="tinted"
+              label={t('account.trips.goHome')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
+            />
+          </BlankState>
+        }
+      />
+    </Page>
+  );
 }

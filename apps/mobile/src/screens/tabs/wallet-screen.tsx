@@ -1,7 +1,92 @@
+import type { SavedCard, Wallet } from '@ride/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { EarningsRow } from '@/components/account/earnings-row';
+import { AddCardButton, cardName, CardRow, CashRow } from '@/components/account/payment-rows';
+import { Copy } from '@/components/common/copy';
 import { Page } from '@/components/common/page';
+import { ask } from '@/components/common/question';
+import { RoundButton } from '@/components/common/round-button';
+import { SectionTitle } from '@/components/common/section-title';
+import { FailedState, Notice, WaitingState } from '@/components/common/states';
+import { toastFailure } from '@/components/common/toasts';
+import { useFormat } from '@/hooks/use-format';
+import { useCity } from '@/hooks/use-me';
+import { useWords } from '@/hooks/use-words';
+import { api } from '@/services/api';
+import { queries, queryClient } from '@/services/queries';
+
+function WalletCard({ card }: { card: SavedCard }): ReactElement {
+  const t = useWords();
+  const named = { card: cardName(card, t) };
+  const change = useMutation({
+    mutationFn: (route: 'setDefaultCard' | 'deleteCard') => api[route]({ cardId: card.id }),
+    onSuccess: (wallet) => queryClient.setQueryData(queries.wallet.queryKey, wallet),
+    onError: toastFailure,
+  });
+
+  async function remove(): Promise<void> {
+    const question = { title: t('account.wallet.removeTitle', named), body: t('account.wallet.removeBody') };
+    if (await ask({ ...question, confirm: t('common.delete'), destructive: true }))
+      change.mutate('deleteCard');
+  }
+
+  return (
+    <CardRow
+      card={card}
+      detail={t(card.isDefault ? 'account.wallet.isDefault' : 'account.wallet.makeDefault')}
+      disabled={change.isPending}
+      onPress={card.isDefault ? undefined : () => change.mutate('setDefaultCard')}
+      trailing={
+        <RoundButton
+          kind="bare"
+          icon="trash-can-outline"
+          label={t('account.wallet.remove', named)}
+          disabled={change.isPending}
+          onPress={remove}
+        />
+      }
+    />
+  );
+}
+
+function WaysToPay({ wallet }: { wallet: Wallet }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const { cardsAccepted } = useCity();
+  return (
+    <>
+      {wallet.balanceDue > 0 && (
+        <Notice text={t('account.wallet.due', { amount: format.money(wallet.balanceDue) })} />
+      )}
+      <SectionTitle text={t('account.wallet.methods')} />
+      {wallet.cards.map((card) => (
+        <WalletCard key={card.id} card={card} />
+      ))}
+      <CashRow />
+      <AddCardButton />
+      {wallet.cards.length === 0 && (
+        <Copy kind="small" tone="quiet" centered>
+          {t(cardsAccepted ? 'account.wallet.noCards' : 'account.wallet.cashOnly')}
+        </Copy>
+      )}
+    </>
+  );
+}
 
 export function WalletScreen(): ReactElement {
-  return <Page title="Wallet">{null}</Page>;
+  const t = useWords();
+  const wallet = useQuery(queries.wallet);
+  const unloaded = wallet.isError ? (
+    <FailedState error={wallet.error} onRetry={wallet.refetch} />
+  ) : (
+    <WaitingState />
+  );
+  return (
+    <Page title={t('common.tabs.Wallet')} leave="none">
+      <EarningsRow />
+      {wallet.data ? <WaysToPay wallet={wallet.data} /> : unloaded}
+    </Page>
+  );
 }

@@ -1,0 +1,54 @@
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { pageContent } from '@/components/common/page';
+import { PillButton } from '@/components/common/pill-button';
+import { FailedState, WaitingState } from '@/components/common/states';
+import { useWords } from '@/hooks/use-words';
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  keyOf: (item: Item) => string;
+  draw: (item: Item) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement;
+}
+
+export function PagedList<Item>({ query, keyOf, draw, empty, header }: Props<Item>): ReactElement {
+  const t = useWords();
+  const [pulled, setPulled] = useState(false);
+  const unloaded = query.isError ? (
+    <FailedState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <WaitingState />
+  );
+  const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  return (
+    <FlatList
+      tabIndex={0}
+      data={query.data?.pages.flatMap((page) => page.items)}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => draw(item)}
+      contentContainerStyle={pageContent}
+      refreshing={pulled}
+      onRefresh={() => {
+        setPulled(true);
+        void query.refetch().then(() => setPulled(false));
+      }}
+      onEndReached={() => query.hasNextPage && !query.isError && loadMore()}
+      ListHeaderComponent={header}
+      ListEmptyComponent={query.data ? empty : unloaded}
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <PillButton
+            kind="link"
+            label={t('account.trips.more')}
+            busy={query.isFetchingNextPage}
+            onPress={loadMore}
+          />
+        ) : null
+      }
+    />
+  );
+}

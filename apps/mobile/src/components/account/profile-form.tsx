@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type CleanProfile, limits, profileSchemaFor } from '@ride/contract';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Copy } from '@/components/common/copy';
+import { FormField } from '@/components/common/form-field';
+import { Page } from '@/components/common/page';
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useCity, useMe } from '@/hooks/use-me';
+import { useWords } from '@/hooks/use-words';
+import { api } from '@/services/api';
+import { applyAccount } from '@/stores/session';
+import { explain } from '@/utils/explain';
+
+interface Props {
+  purpose: 'setup' | 'edit';
+  onSaved?: () => void;
+  children?: ReactNode;
+}
+
+export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement {
+  const t = useWords();
+  const me = useMe();
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(profileSchemaFor(useCity().country)),
+    defaultValues: {
+      name: me.name ?? '',
+      phone: me.phone ?? '',
+      emergencyContact: me.emergencyContact ?? '',
+    },
+  });
+  const save = useMutation({
+    mutationFn: (profile: CleanProfile) => api.saveProfile(profile),
+    onSuccess: applyAccount,
+  });
+  const submit = handleSubmit((profile) => save.mutate(profile));
+  const setup = purpose === 'setup';
+
+  useLeaveGuard(formState.isDirty && !save.isSuccess);
+  // In an effect, so that the guard is down before the screen is left.
+  useEffect(() => {
+    if (save.isSuccess) onSaved?.();
+  }, [save.isSuccess, onSaved]);
+
+  return (
+    <Page
+      title={t(`account.profile.${purpose}Title`)}
+      leave={setup ? 'none' : 'back'}
+      footer={
+        <>
+          {save.isError && <Notice kind="danger" text={explain(save.error, t)} />}
+          <PillButton
+            label={t(setup ? 'account.profile.continue' : 'common.save')}
+            busy={save.isPending}
+            onPress={() => submit()}
+          />
+        </>
+      }
+    >
+      <Copy tone="quiet">{t('account.profile.setupBody')}</Copy>
+      <FormField
+        control={control}
+        name="name"
+        label={t('account.profile.name')}
+        icon="account-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        maxLength={limits.nameLength}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('account.profile.phone')}
+        hint={t('account.profile.phoneHint')}
+        icon="phone-outline"
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={() => submit()}
+      />
+      <FormField
+        control={control}
+        name="emergencyContact"
+        label={t('account.profile.emergency')}
+        hint={t('account.profile.emergencyHint')}
+        icon="shield-account-outline"
+        inputMode="tel"
+        autoComplete="off"
+        onSubmitEditing={() => submit()}
+      />
+      {children}
+    </Page>
+  );
+}

@@ -1,7 +1,7 @@
 import { limits } from '@ride/contract';
 import { describe, expect, test } from 'vitest';
 import { loadConfig } from '../src';
-import { cash, fixAt, MINUTE, pickup, refusal, startMoneyScene } from './support/money';
+import { cash, fixAt, MINUTE, pickup, refusal, startMoneyScene, tapOn } from './support/money';
 
 const tokenOf = (url: string | null) => ({ token: url!.split('/trip/')[1] });
 
@@ -32,12 +32,12 @@ describe('a trip link', () => {
       pickup,
       location: { lat: pickup.lat },
     });
-    await driver.api.cancelRide({ ...scene.tap(ride), reason: 'other' });
+    await driver.api.cancelRide({ ...tapOn(ride), reason: 'other' });
     expect(await look()).toMatchObject({ status: 'requested', driver: null, location: null, route: null });
     await scene.accept(second);
     expect(await look()).toMatchObject({ status: 'matched', driver: { name: second.details.name } });
 
-    await rider.api.cancelRide(scene.tap(ride));
+    await rider.api.cancelRide(tapOn(ride));
     await second.api.sendPing({ fixes: [fixAt(pickup)] });
     expect(await look()).toMatchObject({
       status: 'cancelled',
@@ -70,14 +70,27 @@ describe('a trip link', () => {
     await expect(server.stranger.getSharedTrip(tokenOf(url))).rejects.toEqual(refusal('not_found'));
   });
 
+  test('can be revoked after the ride, without troubling the driver', async () => {
+    const scene = await startMoneyScene();
+    const ride = await scene.start(cash);
+    const { url } = await scene.rider.api.shareTrip({ rideId: ride.id });
+    await scene.complete(ride);
+    await scene.driver.connect();
+    await scene.rider.api.stopSharing({ rideId: ride.id });
+    await scene.server.settle();
+
+    await expect(scene.server.stranger.getSharedTrip(tokenOf(url))).rejects.toEqual(refusal('not_found'));
+    expect(scene.driver.received('ride.status')).toEqual([]);
+  });
+
   test("of a driver's ends when they leave the ride", async () => {
     const scene = await startMoneyScene();
     const ride = await scene.match(cash);
     const { url } = await scene.driver.api.shareTrip({ rideId: ride.id });
-    await scene.driver.api.cancelRide({ ...scene.tap(ride), reason: 'unsafe' });
+    await scene.driver.api.cancelRide({ ...tapOn(ride), reason: 'unsafe' });
 
     await expect(scene.server.stranger.getSharedTrip(tokenOf(url))).rejects.toEqual(refusal('not_found'));
-    expect((await scene.driver.api.raiseSos({ ...scene.tap(ride), position: null })).tripUrl).toBeNull();
+    expect((await scene.driver.api.raiseSos({ ...tapOn(ride), position: null })).tripUrl).toBeNull();
   });
 });
 
@@ -88,7 +101,7 @@ describe('reports', () => {
     const ride = await scene.start(cash);
     await driver.api.sendPing({ fixes: [fixAt(pickup)] });
     await Promise.all([operator.connect(), driver.connect()]);
-    const sos = { ...scene.tap(ride), position: null };
+    const sos = { ...tapOn(ride), position: null };
     const [first, repeat] = await Promise.all([rider.api.raiseSos(sos), rider.api.raiseSos(sos)]);
     await server.settle();
 
@@ -110,7 +123,7 @@ describe('reports', () => {
     const scene = await startMoneyScene();
     const { rider, operator } = scene;
     const { reportId } = await scene.driver.api.raiseSos({
-      ...scene.tap(await scene.ride(cash)),
+      ...tapOn(await scene.ride(cash)),
       position: { lat: 1, lng: 2 },
     });
     const newer = [];
@@ -141,13 +154,13 @@ describe('reports', () => {
   test("a wrong driver opens one, and a stranger can't report on the ride", async () => {
     const scene = await startMoneyScene();
     const ride = await scene.match(cash);
-    await scene.rider.api.cancelRide({ ...scene.tap(ride), reason: 'driver_mismatch' });
+    await scene.rider.api.cancelRide({ ...tapOn(ride), reason: 'driver_mismatch' });
     const { api } = await scene.server.rider();
 
-    await expect(api.sendReport({ ...scene.tap(ride), category: 'other', text: 'x' })).rejects.toEqual(
+    await expect(api.sendReport({ ...tapOn(ride), category: 'other', text: 'x' })).rejects.toEqual(
       refusal('not_found'),
     );
-    await expect(api.raiseSos({ ...scene.tap(ride), position: null })).rejects.toEqual(refusal('not_found'));
+    await expect(api.raiseSos({ ...tapOn(ride), position: null })).rejects.toEqual(refusal('not_found'));
     expect((await scene.operator.api.listReports({ status: 'open' })).items).toMatchObject([
       { category: 'driver_mismatch', rideId: ride.id },
     ]);
@@ -203,7 +216,7 @@ describe('a masked call', () => {
     for (const from of [operator.details.phone, 'anonymous'])
       expect(await ask(from)).toEqual(refusal('call_unavailable'));
 
-    await driver.api.cancelRide({ ...scene.tap(ride), reason: 'other' });
+    await driver.api.cancelRide({ ...tapOn(ride), reason: 'other' });
     for (const { api, details } of [rider, driver]) {
       expect(await ask(details.phone)).toEqual(refusal('call_unavailable'));
       await expect(api.getCallRoute({ rideId: ride.id })).rejects.toEqual(refusal('call_unavailable'));

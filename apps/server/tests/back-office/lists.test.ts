@@ -1,6 +1,6 @@
 import { limits, type RouteInput } from '@ride/contract';
 import { expect, test } from 'vitest';
-import { cash, MINUTE, type MoneyScene, refusal, startMoneyScene } from '../support/money';
+import { cash, MINUTE, type MoneyScene, refusal, startMoneyScene, tapOn } from '../support/money';
 
 async function allRides({ operator }: MoneyScene, input: RouteInput<'listRides'>) {
   const ids = [];
@@ -21,7 +21,7 @@ test('rides are paged newest first, in queues, and by what an operator types', a
     // Ten minutes of silence and a cancel after Start put two flags on each.
     const ride = await scene.start(cash);
     await scene.skip(10 * MINUTE);
-    ended.unshift((await rider.api.cancelRide(scene.tap(ride))).id);
+    ended.unshift((await rider.api.cancelRide(tapOn(ride))).id);
   }
   const active = await scene.book(cash);
   const all = [active.id, ...ended];

@@ -1,7 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Ride } from '@ride/contract';
 import { describe, expect, test } from 'vitest';
-import { addCard, cash, faults, MINUTE, type MoneyScene, refusal, startMoneyScene } from '../support/money';
+import {
+  addCard,
+  cash,
+  faults,
+  MINUTE,
+  type MoneyScene,
+  refusal,
+  startMoneyScene,
+  tapOn,
+  fixAt,
+  pickup,
+} from '../support/money';
 
 async function refund(
   { operator, server }: MoneyScene,
@@ -146,7 +157,7 @@ describe('billing the distance of a trip that was cut short', () => {
     const scene = await startMoneyScene();
     const ride = await scene.start(method === 'card' ? await addCard(scene.rider) : cash);
     await scene.skip(3 * MINUTE);
-    await scene.rider.api.cancelRide(scene.tap(ride));
+    await scene.rider.api.cancelRide(tapOn(ride));
     expect((await scene.recordOf(ride)).billable).toBe(700);
     const bills = await Promise.allSettled(
       [1, 2].map(() => scene.operator.api.billDistance({ rideId: ride.id })),
@@ -166,10 +177,25 @@ describe('billing the distance of a trip that was cut short', () => {
     await scene.expectSoundBooks();
   });
 
+  test('leaves the next ride of the same two people undisturbed', async () => {
+    const scene = await startMoneyScene();
+    const cut = await scene.rider.api.cancelRide(tapOn(await scene.start(cash)));
+    const next = await scene.start(cash);
+    await scene.operator.api.billDistance({ rideId: cut.id });
+    await scene.driver.api.sendPing({ fixes: [fixAt(pickup)] });
+
+    expect(await scene.rider.api.getSnapshot()).toMatchObject({
+      ride: { id: next.id },
+      location: { rideId: next.id },
+    });
+    expect((await scene.complete(next)).balanceDue).toBe(0);
+    expect(await scene.balanceDue()).toBe(1000);
+  });
+
   test('pays the driver who drove it and then cancelled', async () => {
     const scene = await startMoneyScene();
     const ride = await scene.start(await addCard(scene.rider));
-    await scene.driver.api.cancelRide({ ...scene.tap(ride), reason: 'vehicle_problem' });
+    await scene.driver.api.cancelRide({ ...tapOn(ride), reason: 'vehicle_problem' });
     await scene.skip(2 * MINUTE);
     await scene.operator.api.billDistance({ rideId: ride.id });
 

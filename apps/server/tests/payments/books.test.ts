@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { splitShares } from '../../src/features/payments/claims';
 import { sumOf } from '../../src/features/payments/ledger';
 import { findMoneyFaults } from '../support/money-audit';
-import { addCard, cash, faults, MINUTE, type MoneyCall, startMoneyScene } from '../support/money';
+import { addCard, cash, faults, MINUTE, type MoneyCall, startMoneyScene, tapOn } from '../support/money';
 
 const calls: MoneyCall[] = ['authorise', 'capture', 'void', 'charge', 'refund'];
 
@@ -58,7 +58,7 @@ test.each([1, 2, 3])(
         if (act === 'long ride') rides.push(await scene.ride(payers[payer], { takesMs: 40 * MINUTE }));
         if (act === 'late cancel') rides.push(await scene.cancelLate(payers[payer]));
         if (act === 'cut short') {
-          const ride = await rider.api.cancelRide(scene.tap(await scene.start(payers[payer])));
+          const ride = await rider.api.cancelRide(tapOn(await scene.start(payers[payer])));
           rides.push((await operator.api.billDistance({ rideId: ride.id })).ride);
         }
         if (act === 'no driver') await scene.book(payers[payer]).then(() => scene.skip(2 * MINUTE));
@@ -70,10 +70,10 @@ test.each([1, 2, 3])(
           throw error;
       }
       await scene.expectSoundBooks({ settled: false });
-      if (pick % 2 === 0) for (const call of calls) delete broken[call];
+      if (pick % 2 === 0) for (const call of calls) broken[call] = undefined;
     }
 
-    for (const call of calls) delete broken[call];
+    for (const call of calls) broken[call] = undefined;
     for (let round = 0; round < 6; round++) await scene.skip(6 * MINUTE);
     expect(rides.length).toBeGreaterThan(5);
     await scene.expectSoundBooks();

@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { FareTable, PaymentChoice, Ride } from '@ride/contract';
 import { expect } from 'vitest';
-import {
-  createLocalGateway,
-  type GatewayAnswer,
-  type PaymentGateway,
-  testCards,
-  withLocalGateway,
-} from '../../src';
-import type { TestCardKind } from '../../src/features/payments/local-gateway';
+import { createLocalGateway, type GatewayAnswer, type PaymentGateway, withLocalGateway } from '../../src';
 import { findMoneyFaults } from './money-audit';
-import { startTestServer, type TestOptions, type TestPerson } from './test-server';
+import { fixAt, tapOn } from './ride-steps';
+import { startTestServer, type TestOptions } from './test-server';
+
+export { addCard, submitCard } from './cards';
+export { fixAt, tapOn };
 
 export const MINUTE = 60_000;
 export const pickup = { address: 'Marktplatz', lat: 53.5572, lng: 13.2612 };
@@ -18,25 +15,6 @@ export const dropoff = { address: 'Juri-Gagarin-Ring', lat: 53.5587, lng: 13.299
 export const cash: PaymentChoice = { method: 'cash' };
 
 export const refusal = (code: string) => expect.objectContaining({ code });
-export const fixAt = ({ lat, lng }: { lat: number; lng: number }) => ({
-  lat,
-  lng,
-  heading: 90,
-  accuracyM: 5,
-  ageMs: 0,
-});
-
-export function submitCard(url: string, number: string) {
-  return fetch(url, { method: 'POST', body: new URLSearchParams({ number }), redirect: 'manual' });
-}
-
-/** Goes through the gateway's page, as a rider would. */
-export async function addCard(person: TestPerson, kind: TestCardKind = 'approve') {
-  const { setupId, url } = await person.api.startCardSetup({ returnTo: 'web' });
-  await submitCard(url, testCards.find((card) => card.kind === kind)!.number);
-  const { addedCardId } = await person.api.finishCardSetup({ setupId });
-  return { method: 'card', cardId: addedCardId! } as const;
-}
 
 type Fault = (call: () => Promise<GatewayAnswer>) => Promise<unknown>;
 export type MoneyCall = 'authorise' | 'capture' | 'void' | 'charge' | 'refund';
@@ -73,7 +51,6 @@ export async function startMoneyScene(options: TestOptions = {}) {
     }),
   );
   const [rider, driver, operator] = [await server.rider(), await server.driver(), await server.operator()];
-  const tap = (ride: Ride) => ({ rideId: ride.id, key: randomUUID() });
 
   const scene = {
     server,
@@ -81,7 +58,6 @@ export async function startMoneyScene(options: TestOptions = {}) {
     driver,
     operator,
     broken,
-    tap,
 
     async setFares(change: Partial<FareTable> = {}) {
       const table = {
@@ -119,14 +95,14 @@ export async function startMoneyScene(options: TestOptions = {}) {
 
     async start(payment: PaymentChoice) {
       const ride = await scene.match(payment);
-      await driver.api.markArrived(tap(ride));
+      await driver.api.markArrived(tapOn(ride));
       const { pin } = await rider.api.getRide({ rideId: ride.id });
-      return driver.api.startTrip({ ...tap(ride), pin: pin! });
+      return driver.api.startTrip({ ...tapOn(ride), pin: pin! });
     },
 
     async complete(ride: Ride) {
       await driver.api.sendPing({ fixes: [fixAt(dropoff)] });
-      const completed = await driver.api.completeTrip({ ...tap(ride), confirmed: true });
+      const completed = await driver.api.completeTrip({ ...tapOn(ride), confirmed: true });
       await server.settle();
       return completed;
     },
@@ -140,7 +116,7 @@ export async function startMoneyScene(options: TestOptions = {}) {
     async cancelLate(payment: PaymentChoice, { afterMs = 3 * MINUTE } = {}) {
       const ride = await scene.match(payment);
       await scene.skip(afterMs);
-      const cancelled = await rider.api.cancelRide(tap(ride));
+      const cancelled = await rider.api.cancelRide(tapOn(ride));
       await server.settle();
       return cancelled;
     },

@@ -11,6 +11,7 @@ import {
   type VehicleType,
 } from '@ride/contract';
 import { withLocalGateway } from '../../src/features/payments/local-gateway';
+import { addCard } from './cards';
 import { startTestServer, type TestOptions, type TestPerson, type TestServer } from './test-server';
 
 export const station: Stop = { address: 'Am Bahnhof 1', lat: 53.5615, lng: 13.2614 };
@@ -34,16 +35,7 @@ export async function driverAt(server: TestServer, point: LatLng, vehicleType: V
   return driver;
 }
 
-export async function payByCard(rider: TestPerson): Promise<PaymentChoice> {
-  const { setupId, url } = await rider.api.startCardSetup({ returnTo: 'web' });
-  await fetch(url, {
-    method: 'POST',
-    body: new URLSearchParams({ number: '4242424242424242' }),
-    redirect: 'manual',
-  });
-  const { addedCardId } = await rider.api.finishCardSetup({ setupId });
-  return { method: 'card', cardId: addedCardId! };
-}
+export const payByCard = (rider: TestPerson): Promise<PaymentChoice> => addCard(rider);
 
 interface BookingOptions {
   payment?: PaymentChoice;

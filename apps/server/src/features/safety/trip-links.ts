@@ -27,13 +27,11 @@ export function revokeLink(ctx: Context, rideId: string, userId: string): Promis
     const ride = await lockRide(tx, rideId);
     const side = sideOf(ride, userId);
     if (side === 'former_driver' || !ride[tokenColumns[side]]) return;
-    await changeRide(
-      ctx,
-      tx,
-      ride,
-      { [tokenColumns[side]]: null },
-      { event: 'unshared', detail: side, actorId: userId },
-    );
+    const patch = { [tokenColumns[side]]: null };
+    // News of a ride that is over would only disturb both sides.
+    if (!isActive(ride.status))
+      await tx.db.updateTable('rides').set(patch).where('id', '=', rideId).execute();
+    else await changeRide(ctx, tx, ride, patch, { event: 'unshared', detail: side, actorId: userId });
   });
 }
 

@@ -1,17 +1,24 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { serverNow } from '@/services/server-time';
 
-function everyTick(notify: () => void): () => void {
-  const timer = setInterval(notify, 100);
-  return () => clearInterval(timer);
-}
+const tickMs = 100;
 
-const never = (): (() => void) => () => undefined;
+function secondsUntil(deadline: number | null): number {
+  return deadline === null ? 0 : Math.max(0, Math.ceil((deadline - serverNow()) / 1000));
+}
 
 /** Whole seconds until a deadline on the server's clock. It re-renders only when the number changes. */
 export function useSecondsLeft(deadline: number | null): number {
-  return useSyncExternalStore(deadline === null ? never : everyTick, () =>
-    Math.max(0, Math.ceil(((deadline ?? 0) - serverNow()) / 1000)),
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const timer = setInterval(() => {
+        if (secondsUntil(deadline) === 0) clearInterval(timer);
+        notify();
+      }, tickMs);
+      return () => clearInterval(timer);
+    },
+    [deadline],
   );
+  return useSyncExternalStore(subscribe, () => secondsUntil(deadline));
 }

@@ -51,6 +51,7 @@ export const driver: typeof english = {
     action: '%{action}: %{photo}',
     uploading: 'Wird hochgeladen… %{percent} %',
     uploaded: 'Hochgeladen',
+    lacking: { one: 'Es fehlt noch 1 Foto.', other: 'Es fehlen noch %{count} Fotos.' },
     missing: 'Füge dieses Foto hinzu.',
     unsent: 'Dieses Foto ist noch nicht hochgeladen.',
     cameraDenied:
@@ -81,7 +82,7 @@ export const driver: typeof english = {
     },
   },
   invite: {
-    title: 'Verdiene, wann es dir passt',
+    title: 'Fahre, wann du willst',
     hours: 'Geh online und offline, wann du willst',
     payout: 'Sieh deinen Verdienst, bevor du annimmst',
     documents: 'Du brauchst Führerschein, Fahrzeugschein und ein Selfie',
@@ -96,8 +97,8 @@ export const driver: typeof english = {
     toggle: 'Online',
     goOnline: 'Online gehen',
     goOffline: 'Offline gehen',
-    offline: { title: 'Du bist offline', body: 'Geh online, um Anfragen zu bekommen.' },
-    online: { title: 'Du bist online', body: 'Wir suchen Anfragen in deiner Nähe…' },
+    offline: { title: 'Du bist offline', body: 'Geh online für Anfragen.' },
+    online: { title: 'Du bist online', body: 'Wir suchen Anfragen…' },
     reconnecting: { title: 'Keine Verbindung', body: 'Solange erreichen dich keine Anfragen.' },
     onTrip: { title: 'Du bist auf einer Fahrt', body: 'Geh jetzt offline, dann ist es deine letzte.' },
     lastTrip: { title: 'Du bist auf einer Fahrt', body: 'Danach bekommst du keine Anfragen mehr.' },
@@ -117,7 +118,7 @@ export const driver: typeof english = {
   },
   request: {
     title: 'Fahrtanfrage',
-    payout: 'Dein Anteil am Fahrpreis von %{fare}',
+    payout: 'Für dich · Fahrpreis %{fare}',
     surge: 'Zuschlag ×%{factor}',
     away: '%{duration} · %{distance} entfernt',
     trip: '%{duration} · %{distance} Fahrt',

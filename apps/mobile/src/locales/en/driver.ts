@@ -49,6 +49,7 @@ export const driver = {
     action: '%{action}: %{photo}',
     uploading: 'Uploading… %{percent}%',
     uploaded: 'Uploaded',
+    lacking: { one: '1 photo is still needed.', other: '%{count} photos are still needed.' },
     missing: 'Add this photo.',
     unsent: 'This photo has not been uploaded yet.',
     cameraDenied: 'The camera is not allowed. Allow it in settings, or choose a photo that you have.',
@@ -63,7 +64,7 @@ export const driver = {
     pending: {
       tag: 'In review',
       title: 'We are checking your documents',
-      body: 'You see our decision here as soon as we have made it.',
+      body: 'Our decision will appear right here.',
     },
     approved: { tag: 'Approved', title: 'You are ready to drive', body: 'Go online whenever it suits you.' },
     rejected: {
@@ -112,7 +113,7 @@ export const driver = {
   },
   request: {
     title: 'Ride request',
-    payout: 'Your payout from a fare of %{fare}',
+    payout: 'Your payout · Fare %{fare}',
     surge: 'Surge ×%{factor}',
     away: '%{duration} · %{distance} away',
     trip: '%{duration} · %{distance} trip',

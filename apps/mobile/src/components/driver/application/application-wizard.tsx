@@ -26,6 +26,7 @@ export function ApplicationWizard({ sent, onSent }: Props): ReactElement {
   const navigation = useNavigation();
   const { step, details, photos } = useApplicationDraft();
   const { control, photosChecked, sending, failure, advance } = useApplicationForm(onSent);
+  const lacking = photoKinds.filter((kind) => photos[kind]?.id === undefined).length;
   const position = applicationSteps.indexOf(step);
 
   // Back goes one step back. Anything else that takes the screen away may, since the draft is kept.
@@ -41,6 +42,9 @@ export function ApplicationWizard({ sent, onSent }: Props): ReactElement {
       footer={
         <>
           {step === 'review' && failure !== null && <Notice kind="danger" text={explain(failure, t)} />}
+          {step === 'photos' && photosChecked && lacking > 0 && (
+            <Notice kind="danger" text={t('driver.photo.lacking', { count: lacking })} />
+          )}
           <PillButton
             label={t(step === 'review' ? 'driver.apply.submit' : 'driver.apply.next')}
             busy={sending}

@@ -23,13 +23,14 @@ export function PhotoPreview({ kind, photo, width }: Props): ReactElement {
   const uploaded = usePrivatePhoto(photo?.id);
   const source = photo && photo.id === undefined ? { uri: photo.uri } : uploaded;
   return (
-    <View style={[styles.frame, { backgroundColor: palette.goldTint }]}>
-      <DocumentDrawing kind={kind} width={width} />
+    <View style={[styles.frame, { width, height: width * 0.75, backgroundColor: palette.goldTint }]}>
+      {!photo && <DocumentDrawing kind={kind} width={width} />}
       {source && (
         <Image
           source={source}
           accessibilityLabel={t(`driver.photo.${kind}.name`)}
           cachePolicy="memory"
+          contentFit="contain"
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,4 +1,4 @@
-import { MeasuredLine } from '@ride/contract';
+import { type LatLng, MeasuredLine, metresBetween } from '@ride/contract';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +20,7 @@ function Headline({ text }: { text: string }): ReactElement {
 }
 
 /** What is left of the leg, worked out on the phone so that it goes on without a connection. */
-export function LegProgress({ end }: { end: 'pickup' | 'dropoff' }): ReactElement {
+export function LegProgress({ end, stop }: { end: 'pickup' | 'dropoff'; stop: LatLng }): ReactElement {
   const t = useWords();
   const format = useFormat();
   const route = useLive((live) => (live.route?.leg === end ? live.route : null));
@@ -30,7 +30,9 @@ export function LegProgress({ end }: { end: 'pickup' | 'dropoff' }): ReactElemen
 
   const { alongM, offM } = fix ? line.locate(fix) : { alongM: 0, offM: 0 };
   const leftM = line.lengthM - alongM + offM;
-  if (leftM < thereM) return <Headline text={t(`driver.trip.there.${end}`)} />;
+  // A stop can lie off the road, where its route doesn't reach.
+  if (leftM < thereM || (fix && metresBetween(fix, stop) < thereM))
+    return <Headline text={t(`driver.trip.there.${end}`)} />;
   const seconds = (route.durationS * leftM) / Math.max(line.lengthM, leftM);
   return (
     <Headline

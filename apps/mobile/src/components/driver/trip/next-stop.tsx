@@ -26,7 +26,7 @@ export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        {waitingSince === null ? <LegProgress end={end} /> : <WaitingTime since={waitingSince} />}
+        {waitingSince === null ? <LegProgress end={end} stop={stop} /> : <WaitingTime since={waitingSince} />}
         <View style={styles.address}>
           <View
             role="img"

@@ -71,7 +71,7 @@ export function useTripSteps(ride: Ride): TripSteps {
     return refusal;
   }
 
-  // The phone decides while it knows where it is: a queued tap reaches the server when the driver has moved on.
+  // The phone decides while it knows where it is, because the server's question can't reach a driver who is offline.
   async function reachStop(kind: keyof typeof stops): Promise<void> {
     const fix = recentFix();
     const { stop, farM } = stops[kind];

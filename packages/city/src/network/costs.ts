@@ -1,6 +1,7 @@
 import type { VehicleType } from '@ride/contract';
 import type { Tags } from '../osm/extract';
 import { metresIn, onewayDirection, type Direction } from './access';
+import { bikeEffortPerMetre, bikeTurnEffort } from './bike-effort';
 import { drivingSpeed } from './speeds';
 
 /** `seconds` is what a ride takes. `effort`, in seconds too, adds what drivers avoid, and picks the route. */
@@ -14,8 +15,8 @@ export interface Turn {
   to: Tags;
   /** Degrees from straight on. Positive turns cross the oncoming traffic. */
   angle: number;
-  /** How many roads meet here. */
-  roads: number;
+  /** All that meet here. */
+  roads: readonly Tags[];
   isUTurn: boolean;
 }
 
@@ -34,13 +35,20 @@ function carReluctance(tags: Tags): number {
 
 export function costPerMetre(tags: Tags, vehicle: VehicleType, direction: Direction): Cost {
   const seconds = 3.6 / drivingSpeed(tags, direction);
-  return { seconds, effort: seconds * (vehicle === 'car' ? carReluctance(tags) : 1) };
+  return {
+    seconds,
+    effort: vehicle === 'car' ? seconds * carReluctance(tags) : bikeEffortPerMetre(tags, direction),
+  };
 }
 
-export function turnCost({ angle, roads, isUTurn }: Turn, _vehicle: VehicleType): Cost {
-  if (roads <= 2 && !isUTurn) return { seconds: 0, effort: 0 };
+function turnSeconds({ angle, roads, isUTurn }: Turn): number {
+  if (roads.length <= 2 && !isUTurn) return 0;
   const bias = angle > 0 ? ONCOMING_BIAS : 1 / ONCOMING_BIAS;
   const sharpness = 1 / (1 + Math.exp(6.5 / bias - (13 * bias * Math.abs(angle)) / 180));
-  const seconds = SHARPEST_TURN_S * sharpness + (isUTurn ? U_TURN_S : 0);
-  return { seconds, effort: seconds };
+  return SHARPEST_TURN_S * sharpness + (isUTurn ? U_TURN_S : 0);
+}
+
+export function turnCost(turn: Turn, vehicle: VehicleType): Cost {
+  const seconds = turnSeconds(turn);
+  return { seconds, effort: vehicle === 'car' ? seconds : bikeTurnEffort(turn) };
 }

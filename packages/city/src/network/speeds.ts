@@ -1,9 +1,10 @@
 import type { Tags } from '../osm/extract';
 
-// Speeds are in km/h, and follow those of OSRM's car profile.
-const table = (entries: Record<string, number>): ReadonlyMap<string | undefined, number> =>
+/** A look-up by a tag's value, which may be anything or absent. */
+export const table = (entries: Record<string, number>): ReadonlyMap<string | undefined, number> =>
   new Map(Object.entries(entries));
 
+// Speeds are in km/h, and follow those of OSRM's car profile.
 const CLASS_SPEEDS = table({
   motorway: 90,
   motorway_link: 45,

@@ -77,6 +77,7 @@ export function buildTurnGraph(
     const tags = junctionTags[network.tails[link ^ 1]];
     const blocked = tags !== undefined && nodeBlocks(tags, vehicle);
     const exits = linksAfter(network, link);
+    const roads = Array.from(exits, (exit) => ways[exit >> 1].tags);
     // Turning round is for where nothing else leads on, or nothing else leads back.
     const mayTurnRound =
       blocked || !exits.some((exit) => exit !== (link ^ 1) && isOpen(exit) && isOpen(exit ^ 1));
@@ -91,7 +92,7 @@ export function buildTurnGraph(
         from: ways[link >> 1].tags,
         to: ways[exit >> 1].tags,
         angle,
-        roads: exits.length,
+        roads,
         isUTurn,
       };
       const { seconds, effort } = turnCost(turn, vehicle);

@@ -5,11 +5,13 @@ import type { Hierarchy } from './hierarchy';
 import { MinHeap } from './min-heap';
 import { WitnessSearch } from './witness-search';
 
-const ESTIMATE_SETTLE_LIMIT = Number(process.env.E ?? 20);
-const CONTRACT_SETTLE_LIMIT = Number(process.env.C ?? 300);
-const LEVEL_WEIGHT = Number(process.env.L ?? 1000);
-const ARC_WEIGHT = Number(process.env.A ?? 2000);
-const TURN_WEIGHT = Number(process.env.T ?? 1000);
+// How far to look for a way round a vertex: when ranking it, and when removing it.
+const ESTIMATE_SETTLE_LIMIT = 20;
+const CONTRACT_SETTLE_LIMIT = 300;
+// What makes a vertex important.
+const LEVEL_WEIGHT = 1000;
+const ARC_WEIGHT = 2000;
+const TURN_WEIGHT = 1000;
 
 /** Removes vertices from the least important up, adding a shortcut wherever a best path ran through one. */
 class Contraction {

@@ -18,6 +18,9 @@ const FIRST_REACH_M = 20;
 /** Roads that pass this near to the nearest spot meet there, so a ride may leave by any of them. */
 const SAME_SPOT_M = 1;
 
+const fits = (component: number, wanted: number): boolean =>
+  wanted === 0 ? component !== 0 : component === wanted;
+
 export function spotOn(network: Network, link: number, { markM }: RoadContact): Spot {
   return { link, alongM: link & 1 ? Math.max(0, linkLength(network, link) - markM) : markM };
 }
@@ -62,14 +65,16 @@ export class RoadIndex {
    * Empty if there is none within `limitM`.
    */
   snap(point: LatLng, linkComponents: Int32Array, limitM: number, component = 0): Spot[] {
-    const fits = (link: number): boolean =>
-      component === 0 ? linkComponents[link] !== 0 : linkComponents[link] === component;
     for (let reachM = FIRST_REACH_M; ; reachM *= 3) {
       const contacts = this.within(point, Math.min(reachM, limitM));
       let nearest: RoadContact | undefined;
       for (const contact of contacts) {
         if (nearest && contact.offM >= nearest.offM) continue;
-        if (fits(2 * contact.road) || fits(2 * contact.road + 1)) nearest = contact;
+        if (
+          fits(linkComponents[2 * contact.road], component) ||
+          fits(linkComponents[2 * contact.road + 1], component)
+        )
+          nearest = contact;
       }
       if (!nearest && reachM < limitM) continue;
       const spots: Spot[] = [];
@@ -78,7 +83,7 @@ export class RoadIndex {
         if (Math.abs(contact.northM - nearest.northM) > SAME_SPOT_M) continue;
         if (contact !== nearest && contact.road === nearest.road) continue;
         for (let link = 2 * contact.road; link < 2 * contact.road + 2; link++) {
-          if (fits(link)) spots.push(spotOn(this.network, link, contact));
+          if (fits(linkComponents[link], component)) spots.push(spotOn(this.network, link, contact));
         }
       }
       return spots;

@@ -27,6 +27,9 @@ const DETOUR_SCALE_M = 12;
 const COST_PER_SECOND = 0.1;
 /** Caps that for roads that the vehicle shuns. */
 const SLOWEST_MPS = 4;
+/** Nobody crosses a gap more than this many times as fast as the route's estimate. */
+const MOST_HASTE = 3;
+const SLACK_S = 20;
 const OFF_ROAD_COST = 30;
 /** Matches this much worse than the best are not followed. */
 const BEAM = 12;
@@ -112,7 +115,10 @@ class TrackMatcher {
       paths.aimAt([match.spot]);
       return starts.flatMap((start) => {
         const path = paths.pathFrom([start.spot]);
-        return path ? [{ start, match, path }] : [];
+        const seconds = match.sighting.arrivedAt - start.sighting.leftAt;
+        return path && path.milliseconds / 1000 <= MOST_HASTE * seconds + SLACK_S
+          ? [{ start, match, path }]
+          : [];
       });
     });
     const quickest = Math.min(...routes.map(({ path }) => path.milliseconds));

@@ -7,6 +7,8 @@ const WORST_ACCURACY_M = 150;
 /** Phones claim more accuracy than they have. */
 const LEAST_NOISE_M = 5;
 const LEAST_SPIKE_M = 30;
+/** How many pings in a row may be skipped. It keeps a track of pure nonsense from taking quadratic time. */
+const LONGEST_BAD_RUN = 200;
 
 export function noiseOf({ accuracyM }: TrackPing): number {
   return accuracyM > LEAST_NOISE_M ? accuracyM : LEAST_NOISE_M;
@@ -32,7 +34,7 @@ function longestChain(pings: readonly TrackPing[]): TrackPing[] {
   const longestSoFar = new Int32Array(pings.length);
   let end = -1;
   for (let i = 0; i < pings.length; i++) {
-    for (let j = i - 1; j >= 0 && longestSoFar[j] >= lengths[i]; j--) {
+    for (let j = i - 1; j >= Math.max(0, i - LONGEST_BAD_RUN) && longestSoFar[j] >= lengths[i]; j--) {
       if (lengths[j] < lengths[i] || !canFollow(pings[j], pings[i])) continue;
       lengths[i] = lengths[j] + 1;
       previous[i] = j;

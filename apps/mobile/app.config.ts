@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const id = 'org.bikecarride.app';
 const navy = '#09111C';
-const { SERVER_URL, GOOGLE_MAPS_API_KEY, SENTRY_DSN } = process.env;
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const linkedData = [
   'PreciseLocation',
@@ -90,12 +90,13 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
   ],
-  extra: { serverUrl: SERVER_URL, hasMapsKey: Boolean(GOOGLE_MAPS_API_KEY), sentryDsn: SENTRY_DSN },
+  extra: {
+    serverUrl: process.env.SERVER_URL,
+    hasMapsKey: Boolean(mapsKey),
+    sentryDsn: process.env.SENTRY_DSN,
+  },
 };
 
 export default config;

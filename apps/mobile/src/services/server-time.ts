@@ -24,6 +24,11 @@ export function learnServerTime(sentAt: number): void {
   deviceStorage.setItem(skewKey, String(skew)).catch(() => undefined);
 }
 
+/** For a message that may be an old reply sent again, and so can only move the clock forward. */
+export function catchUpToServerTime(sentAt: number): void {
+  if (sentAt > serverNow()) learnServerTime(sentAt);
+}
+
 /** Until the server answers after a cold start, assumes that the phone's clock is as wrong as it was. */
 export async function restoreServerTime(): Promise<void> {
   storedSkew = Number(await deviceStorage.getItem(skewKey)) || 0;

@@ -10,7 +10,7 @@ import {
 } from '@ride/contract';
 import { create } from 'zustand';
 
-import { learnServerTime } from '@/services/server-time';
+import { catchUpToServerTime } from '@/services/server-time';
 
 export interface LiveState {
   /** The active ride, as rider or driver, or the one that has just ended. */
@@ -42,7 +42,7 @@ export function applyRide(incoming: Ride): void {
   const held = useLive.getState();
   const ride = newerRide(held.ride, incoming);
   if (ride !== incoming) return;
-  learnServerTime(ride.serverTime);
+  catchUpToServerTime(ride.serverTime);
   const tracked = hasDriver(ride.status);
   const leg = ride.status === 'in_progress' ? 'dropoff' : 'pickup';
   useLive.setState({
@@ -64,7 +64,7 @@ export function applyLocation(location: DriverLocation): void {
 
 export function applyOffer(offer: Offer): void {
   const held = useLive.getState();
-  learnServerTime(offer.serverTime);
+  catchUpToServerTime(offer.serverTime);
   if (offer.id !== held.goneOffer?.id && offer.id !== held.offer?.id) useLive.setState({ offer });
 }
 

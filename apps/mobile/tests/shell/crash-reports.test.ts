@@ -37,6 +37,7 @@ test('a report holds the error and the user id only, and an unreachable Sentry t
   expect(event.exception.values).toMatchObject([{ value: 'It broke' }]);
   expect(event.user).toEqual({ id: 'user-7' });
   expect(Object.keys(event).sort()).toEqual([
+    'debug_meta',
     'event_id',
     'exception',
     'level',

@@ -37,7 +37,14 @@ export function ModalSheet({ visible, title, onClose, children, footer }: Props)
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
           <View
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, { backgroundColor: palette.page, paddingBottom: bottom + space.lg }]}
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: palette.page,
+                borderColor: palette.hairline,
+                paddingBottom: bottom + space.lg,
+              },
+            ]}
           >
             <View style={styles.header}>
               <Copy kind="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
@@ -68,6 +75,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: columnWidth,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.panel,
     borderTopRightRadius: radius.panel,
   },

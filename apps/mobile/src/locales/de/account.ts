@@ -2,7 +2,7 @@ import type { account as english } from '../en/account';
 
 export const account: typeof english = {
   welcome: {
-    title: 'Durch die Stadt, mit Motorrad oder Auto',
+    title: 'Durch die Stadt,\nmit Motorrad oder Auto',
     body: 'Sieh den Preis vor der Buchung und verfolge deinen Fahrer bis zur Tür.',
     consent:
       'Mit der Anmeldung stimmst du zu, dass die App deinen Standort nutzt, um den Abholort zu setzen, Fahrer in der Nähe zu finden und deine Fahrt zu verfolgen.',

@@ -1,11 +1,11 @@
 export const account = {
   welcome: {
-    title: 'Across town, by bike or car',
+    title: 'Across town,\nby bike or car',
     body: 'See the fare before you book, then follow your driver to the door.',
     consent:
       'By signing in you agree that the app uses your location to set your pickup, find nearby drivers and track your trip.',
     signIn: 'Sign in',
-    newHere: 'New here? You can create an account on the next page.',
+    newHere: 'New here? You can create an account next.',
     expired: 'Your session has ended. Please sign in again.',
     failed: 'Signing in did not work. Check your connection and try again.',
   },

@@ -1,6 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { isActive, type Ride } from '@ride/contract';
 
+import { withdrawQuestion } from '@/components/common/question';
 import { useLive } from '@/stores/live';
 
 import type { StackParams } from './screen-params';
@@ -26,6 +27,8 @@ export function showRide(): void {
   const tabs = navigationRef.getRootState()?.routes[0];
   if (tabs?.name !== 'Tabs') return;
   const route = routeOfRide(useLive.getState().ride);
+  // It was asked by a screen that is about to go.
+  withdrawQuestion();
   // The same key keeps the tabs mounted as they are.
   const routes = [{ key: tabs.key, name: tabs.name }, ...(route ? [route] : [])];
   navigationRef.resetRoot({ index: routes.length - 1, routes });

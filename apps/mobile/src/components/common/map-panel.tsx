@@ -43,6 +43,8 @@ export function MapPanel({
   const bodyLimit = useSharedValue(unfolded);
   const bodyHeight = useSharedValue(0);
   const dragStart = useSharedValue(0);
+  // In a browser, a drag that ends on the handle also counts as a click on it.
+  const dragged = useSharedValue(false);
 
   useEffect(() => {
     const timer = setTimeout(() => onHeightChange?.(height), settleMs);
@@ -58,7 +60,10 @@ export function MapPanel({
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-8, 8])
-    .onStart(() => dragStart.set(bodyHeight.get()))
+    .onStart(() => {
+      dragged.set(true);
+      dragStart.set(bodyHeight.get());
+    })
     .onUpdate(({ translationY }) => bodyLimit.set(Math.max(0, dragStart.get() - translationY)))
     .onEnd(({ translationY, velocityY }) => settle(translationY + velocityY * 0.1 > (folded ? -40 : 40)));
   const bodyStyle = useAnimatedStyle(() => ({ maxHeight: bodyLimit.get() }));
@@ -84,7 +89,8 @@ export function MapPanel({
                 role="button"
                 aria-label={t(folded ? 'common.panel.expand' : 'common.panel.collapse')}
                 hitSlop={10}
-                onPress={() => settle(!folded)}
+                onPressIn={() => dragged.set(false)}
+                onPress={() => dragged.get() || settle(!folded)}
                 style={styles.handle}
               >
                 <View style={[styles.grip, { backgroundColor: palette.outline }]} />

@@ -60,6 +60,7 @@ export function MapPanel({
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-8, 8])
+    .onBegin(() => dragged.set(false))
     .onStart(() => {
       dragged.set(true);
       dragStart.set(bodyHeight.get());
@@ -89,8 +90,7 @@ export function MapPanel({
                 role="button"
                 aria-label={t(folded ? 'common.panel.expand' : 'common.panel.collapse')}
                 hitSlop={10}
-                onPressIn={() => dragged.set(false)}
-                onPress={() => dragged.get() || settle(!folded)}
+                onPress={() => (dragged.get() ? dragged.set(false) : settle(!folded))}
                 style={styles.handle}
               >
                 <View style={[styles.grip, { backgroundColor: palette.outline }]} />

@@ -64,7 +64,7 @@ test('a code that arrives twice by deep link after a dismissed prompt is exchang
   await meanwhile(() => emit('link', { url: linkBack() }));
 
   expect(exchanges()).toHaveLength(1);
-  expect(screen.getByText('Where to?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Home')).toBeOnTheScreen();
 });
 
 test('signing in finishes when the system ended the app behind the browser', async () => {
@@ -73,14 +73,14 @@ test('signing in finishes when the system ended the app behind the browser', asy
   await tap('Sign in');
   phone.launchUrl = linkBack();
   await restartApp();
-  expect(screen.getByText('Where to?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Home')).toBeOnTheScreen();
 });
 
 test('an expired token is renewed once, silently', async () => {
   const person = phone.server.addUser();
   grants(person);
   await launchApp({ ...person, accessToken: 'expired' });
-  expect(screen.getByText('Where to?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Home')).toBeOnTheScreen();
   expect(exchanges().map((sent) => sent.get('refresh_token'))).toEqual(['refresh-1']);
   expect(phone.keychain.get('tokens')).toContain('refresh-2');
 });
@@ -104,7 +104,7 @@ test('a locked keychain signs nobody out, and calls go through once it opens', a
   phone.keychainLocked = true;
   await launchApp();
   await pass(5000);
-  expect(screen.getByText('Where to?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Home')).toBeOnTheScreen();
 
   phone.keychainLocked = false;
   await pass(6000);

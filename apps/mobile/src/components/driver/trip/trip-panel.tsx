@@ -47,7 +47,8 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
   return (
     <>
       <MapPanel
-        maxShare={0.85}
+        // The PIN's boxes must stay in view above a keypad.
+        maxShare={step === 'start' ? 0.9 : 0.72}
         floating={floating}
         onHeightChange={onHeightChange}
         header={<NextStop end={end} stop={ride[end]} waitingSince={waitingSince} />}

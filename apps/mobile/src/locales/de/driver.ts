@@ -140,9 +140,8 @@ export const driver: typeof english = {
     arrive: 'Angekommen',
     start: 'Fahrt starten',
     complete: 'Fahrt abschließen',
-    cash: 'Etwa %{amount} bar kassieren. Der genaue Betrag folgt.',
-    cashWithBalance:
-      'Etwa %{amount} bar kassieren, davon %{owed} aus früheren Fahrten. Der genaue Betrag folgt.',
+    cash: 'Am Ziel etwa %{amount} bar kassieren.',
+    cashWithBalance: 'Etwa %{amount} bar kassieren, davon %{owed} aus früheren Fahrten.',
     card: 'Mit Karte bezahlt. Nichts kassieren.',
     dropoffChanged: 'Der Fahrgast hat das Ziel geändert',
     pending: 'Ausstehend: %{taps}. Wir versuchen es noch %{time}.',

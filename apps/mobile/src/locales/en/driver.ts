@@ -135,9 +135,8 @@ export const driver = {
     arrive: 'Arrived',
     start: 'Start trip',
     complete: 'Complete trip',
-    cash: 'Collect about %{amount} in cash. The exact amount comes next.',
-    cashWithBalance:
-      'Collect about %{amount} in cash, with %{owed} owed from earlier rides. The exact amount comes next.',
+    cash: 'Collect about %{amount} in cash at the end.',
+    cashWithBalance: 'Collect about %{amount} in cash, with %{owed} owed from earlier rides.',
     card: 'Paid by card. Collect no cash.',
     dropoffChanged: 'The rider changed the drop-off',
     pending: 'Pending: %{taps}. We keep trying for %{time}.',

@@ -1,0 +1,39 @@
+import type { Stop } from '@ride/contract';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Field } from '@/components/common/field';
+import { Page } from '@/components/common/page';
+import { PlaceList } from '@/components/search/place-list';
+import { RerouteSheet } from '@/components/trip/reroute-sheet';
+import { space } from '@/constants/look';
+import { useWords } from '@/hooks/use-words';
+import type { ScreenProps } from '@/navigation/screen-params';
+import { useActiveRide, useLive } from '@/stores/live';
+
+export function ChangeDropoffScreen({ navigation }: ScreenProps<'ChangeDropoff'>): ReactElement | null {
+  const t = useWords();
+  const ride = useActiveRide();
+  const [typed, setTyped] = useState('');
+  const [picked, setPicked] = useState<Stop | null>(null);
+  const [from] = useState(() => useLive.getState().location);
+  if (!ride) return null;
+  return (
+    <Page title={t('trip.reroute.action')} scroll={false}>
+      <View style={styles.field}>
+        <Field label={t('trip.reroute.field')} placeholder={t('booking.search.dropoffHint')} icon="magnify" autoFocus autoCorrect={false} value={typed} onChangeText={setTyped} />
+      </View>
+      <PlaceList
+        typed={typed}
+        from={from ?? ride.pickup}
+        onPick={(stop) => {
+          Keyboard.dismiss();
+          setPicked(stop);
+        }}
+      />
+      {picked && <RerouteSheet ride={ride} dropoff={picked} onDone={navigation.goBack} onClose={() => setPicked(null)} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ field: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

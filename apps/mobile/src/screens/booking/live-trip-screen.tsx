@@ -1,0 +1,65 @@
+import { hasDriver } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MapTopBar } from '@/components/booking/map-top-bar';
+import { StopPill } from '@/components/booking/stop-pill';
+import { Hairline } from '@/components/common/card';
+import { MapPanel } from '@/components/common/map-panel';
+import { RoundButton } from '@/components/common/round-button';
+import { CityMap } from '@/components/map/city-map';
+import type { TrackingSource } from '@/components/map/map-props';
+import { CancelControl } from '@/components/trip/cancel-control';
+import { DriverIdentity } from '@/components/trip/driver-identity';
+import { FareSummary } from '@/components/trip/fare-summary';
+import { PinBoxes } from '@/components/trip/pin-boxes';
+import { SafetyRow } from '@/components/trip/safety-row';
+import { TripHeadline } from '@/components/trip/trip-headline';
+import { useMapFrame } from '@/hooks/use-map-frame';
+import { useWords } from '@/hooks/use-words';
+import type { ScreenProps } from '@/navigation/screen-params';
+import { useLive } from '@/stores/live';
+
+const driverSource: TrackingSource = {
+  subscribe: useLive.subscribe,
+  read() {
+    const { location, route } = useLive.getState();
+    return { fix: location, polyline: route?.polyline ?? null };
+  },
+};
+
+export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactElement | null {
+  const t = useWords();
+  const ride = useLive((state) => state.ride);
+  const frame = useMapFrame();
+  if (!ride?.driver || !hasDriver(ride.status)) return null;
+  const riding = ride.status === 'in_progress';
+  return (
+    <View style={styles.screen}>
+      <CityMap
+        camera={{ frame: [riding ? ride.dropoff : ride.pickup], key: `${frame.cameraKey} ${riding}` }}
+        padding={frame.padding}
+        pickup={riding ? null : ride.pickup}
+        dropoff={riding ? ride.dropoff : null}
+        tracked={{ vehicleType: ride.vehicleType, source: driverSource }}
+        onUserPan={frame.onUserPan}
+      />
+      <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight}>
+        <StopPill end="dropoff" address={ride.dropoff.address} label={`${t('trip.reroute.action')}: ${ride.dropoff.address}`} onPress={() => navigation.navigate('ChangeDropoff')} />
+      </MapTopBar>
+      <MapPanel
+        onHeightChange={frame.onPanelHeight}
+        floating={frame.panned && <RoundButton kind="floating" icon="crosshairs-gps" label={t('trip.live.follow')} onPress={frame.recentre} />}
+        header={<TripHeadline ride={ride} />}
+        footer={<CancelControl ride={ride} />}
+      >
+        <Hairline />
+        <DriverIdentity driver={ride.driver} />
+        {ride.pin ? <PinBoxes pin={ride.pin} /> : <FareSummary ride={ride} />}
+        <SafetyRow ride={ride} />
+      </MapPanel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Stop } from '@ride/contract';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MapTopBar } from '@/components/booking/map-top-bar';
+import { PickupNotice } from '@/components/booking/pickup-notice';
+import { StopPill } from '@/components/booking/stop-pill';
+import { Copy } from '@/components/common/copy';
+import { MapPanel } from '@/components/common/map-panel';
+import { RoundButton } from '@/components/common/round-button';
+import { PlaceChips } from '@/components/home/place-chips';
+import { SearchPill } from '@/components/home/search-pill';
+import { CityMap } from '@/components/map/city-map';
+import { useHere, useSteadyPosition } from '@/hooks/use-here';
+import { useMapFrame } from '@/hooks/use-map-frame';
+import { useCity, useMe } from '@/hooks/use-me';
+import { useNearby } from '@/hooks/use-nearby';
+import { useWords } from '@/hooks/use-words';
+import { useActiveRide } from '@/stores/live';
+import { setTripEnd, type TripEnd, useTripDraft } from '@/stores/trip-draft';
+
+export function RiderHomeScreen(): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const city = useCity();
+  const [firstName] = (useMe().name ?? '').split(' ');
+  const frame = useMapFrame();
+  const position = useSteadyPosition();
+  const here = useHere();
+  const chosenPickup = useTripDraft((draft) => draft.pickup);
+  const pickup = chosenPickup ?? here.stop;
+  const centre = chosenPickup ?? (here.state === 'outside' ? null : position) ?? city.centre;
+  const nearby = useNearby(centre);
+  const needsPickup = !pickup && here.state !== 'locating';
+
+  // The pickup of a booked trip must not become the pickup of the next.
+  const rideId = useActiveRide()?.id;
+  useEffect(() => {
+    if (rideId) useTripDraft.setState({ pickup: null, dropoff: null });
+  }, [rideId]);
+
+  function search(editing: TripEnd): void {
+    setTripEnd('dropoff', null);
+    navigation.navigate('Search', { editing });
+  }
+
+  function goTo(stop: Stop): void {
+    setTripEnd('dropoff', stop);
+    if (needsPickup) navigation.navigate('Search', { editing: 'pickup' });
+    else navigation.navigate('RideOptions');
+  }
+
+  function returnToMe(): void {
+    setTripEnd('pickup', null);
+    frame.recentre();
+  }
+
+  const pickupText = pickup?.address ?? t(needsPickup ? 'booking.home.searchPickup' : 'booking.here.locating');
+  return (
+    <View style={styles.screen}>
+      <CityMap camera={{ centre, zoom: 14, key: `${frame.cameraKey} ${chosenPickup?.address}` }} padding={frame.padding} ownPosition={position} pickup={chosenPickup} nearby={nearby} />
+      <MapTopBar onHeightChange={frame.onTopHeight}>
+        <StopPill end="pickup" address={pickupText} label={t('booking.home.changePickup', { address: pickupText })} onPress={() => search('pickup')} />
+      </MapTopBar>
+      <MapPanel
+        maxShare={0.8}
+        onHeightChange={frame.onPanelHeight}
+        floating={here.stop && <RoundButton kind="floating" icon="crosshairs-gps" label={t('booking.home.recentre')} onPress={returnToMe} />}
+        header={
+          <View>
+            <Copy kind="title" role="heading" numberOfLines={1}>{t('booking.home.greeting', { name: firstName })}</Copy>
+            {!needsPickup && (
+              <Copy kind="small" tone="quiet">
+                {nearby ? t(nearby.length > 0 ? 'booking.home.driversNear' : 'booking.home.noDriversNear') : city.name}
+              </Copy>
+            )}
+          </View>
+        }
+        footer={
+          <>
+            <SearchPill label={t('booking.home.whereTo')} onPress={() => search(needsPickup ? 'pickup' : 'dropoff')} />
+            <PlaceChips onPick={goTo} />
+          </>
+        }
+      >
+        {needsPickup && <PickupNotice here={here} />}
+      </MapPanel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,70 @@
+import type { Stop } from '@ride/contract';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { PickupNotice } from '@/components/booking/pickup-notice';
+import { Page } from '@/components/common/page';
+import { PillButton } from '@/components/common/pill-button';
+import { useMapAvailable } from '@/components/map/city-map';
+import { PlaceList } from '@/components/search/place-list';
+import { PlaceRow } from '@/components/search/place-row';
+import { StopFields } from '@/components/search/stop-fields';
+import { useHere } from '@/hooks/use-here';
+import { useWords } from '@/hooks/use-words';
+import type { ScreenProps } from '@/navigation/screen-params';
+import { setTripEnd, type TripEnd, useTripDraft } from '@/stores/trip-draft';
+
+export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
+  const t = useWords();
+  const here = useHere();
+  const mapAvailable = useMapAvailable();
+  const chosenPickup = useTripDraft((draft) => draft.pickup);
+  const dropoff = useTripDraft((draft) => draft.dropoff);
+  const pickup = chosenPickup ?? here.stop;
+  const [editing, setEditing] = useState(route.params?.editing ?? 'dropoff');
+  const [typed, setTyped] = useState<string | null>(null);
+
+  function edit(end: TripEnd): void {
+    if (end !== editing) setTyped(null);
+    setEditing(end);
+  }
+
+  function pick(stop: Stop | null): void {
+    setTripEnd(editing, stop);
+    setTyped(null);
+    const other = editing === 'pickup' ? 'dropoff' : 'pickup';
+    if (!{ pickup, dropoff }[other]) return setEditing(other);
+    Keyboard.dismiss();
+    navigation.navigate('RideOptions');
+  }
+
+  function swap(): void {
+    useTripDraft.setState({ pickup: dropoff, dropoff: pickup });
+    setTyped(null);
+  }
+
+  // Set on map comes back with the end that is still missing.
+  const [arrivedWith, setArrivedWith] = useState(route.params);
+  if (route.params !== arrivedWith) {
+    setArrivedWith(route.params);
+    edit(route.params?.editing ?? editing);
+  }
+
+  const isComplete = pickup !== null && dropoff !== null;
+  return (
+    <Page
+      title={t('booking.search.title')}
+      scroll={false}
+      footer={isComplete && !typed && <PillButton label={t('booking.search.seeFares')} onPress={() => navigation.navigate('RideOptions')} />}
+    >
+      <StopFields addresses={{ pickup: pickup?.address, dropoff: dropoff?.address }} editing={editing} typed={typed} onEdit={edit} onType={setTyped} onSwap={isComplete ? swap : undefined} />
+      <PlaceList key={editing} typed={typed ?? ''} from={editing === 'pickup' ? here.stop : pickup} suggest={editing === 'dropoff'} onPick={pick}>
+        {!pickup && <PickupNotice here={here} />}
+        <View>
+          {editing === 'pickup' && here.stop && <PlaceRow icon="crosshairs-gps" name={t('booking.search.useHere')} detail={here.stop.address} onPress={() => pick(null)} />}
+          {mapAvailable && <PlaceRow icon="map-marker-radius-outline" name={t('booking.search.onMap')} onPress={() => navigation.navigate('SetOnMap', { editing })} />}
+        </View>
+      </PlaceList>
+    </Page>
+  );
+}

@@ -1,0 +1,87 @@
+import type { LatLng, Stop } from '@ride/contract';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MapTopBar } from '@/components/booking/map-top-bar';
+import { StopMark } from '@/components/booking/stop-pill';
+import { Copy } from '@/components/common/copy';
+import { MapPanel } from '@/components/common/map-panel';
+import { PillButton } from '@/components/common/pill-button';
+import { RoundButton } from '@/components/common/round-button';
+import { CityMap } from '@/components/map/city-map';
+import { space } from '@/constants/look';
+import { useHere, useNamedPoint } from '@/hooks/use-here';
+import { useMapFrame } from '@/hooks/use-map-frame';
+import { useCity } from '@/hooks/use-me';
+import { useWords } from '@/hooks/use-words';
+import type { ScreenProps } from '@/navigation/screen-params';
+import { setTripEnd, useTripDraft } from '@/stores/trip-draft';
+import { splitAddress } from '@/utils/addresses';
+import { explain } from '@/utils/explain';
+
+export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): ReactElement {
+  const { editing } = route.params;
+  const other = editing === 'pickup' ? 'dropoff' : 'pickup';
+  const t = useWords();
+  const city = useCity();
+  const frame = useMapFrame();
+  const here = useHere();
+  const draft = useTripDraft();
+  const ends = { pickup: draft.pickup ?? here.stop, dropoff: draft.dropoff };
+  const [start] = useState<LatLng>(() => {
+    const { lat, lng } = ends[editing] ?? ends[other] ?? city.centre;
+    return { lat, lng };
+  });
+  const [centre, setCentre] = useState(start);
+  const naming = useNamedPoint(centre);
+  const named = naming.isPlaceholderData ? undefined : naming.data;
+  const { name, rest } = splitAddress(named?.stop.address ?? t('booking.pin.naming'));
+
+  function confirm(stop: Stop): void {
+    setTripEnd(editing, stop);
+    if (ends[other]) navigation.replace('RideOptions');
+    else navigation.popTo('Search', { editing: other });
+  }
+
+  function problem(): string | undefined {
+    if (naming.isError) return explain(naming.error, t);
+    return named && !named.inServiceArea ? t('problems.refusal.outside_city') : undefined;
+  }
+
+  return (
+    <View style={styles.screen}>
+      <CityMap camera={{ centre: start, zoom: 16, key: frame.cameraKey }} padding={frame.padding} ownPosition={here.stop} centrePin={editing} onUserPan={frame.onUserPan} onCentreChange={({ lat, lng }) => setCentre({ lat, lng })} />
+      <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight} />
+      <MapPanel
+        onHeightChange={frame.onPanelHeight}
+        floating={frame.panned && <RoundButton kind="floating" icon="crosshairs-gps" label={t('booking.pin.reset')} onPress={frame.recentre} />}
+        header={
+          <>
+            <Copy kind="title" role="heading">{t(`booking.pin.${editing}`)}</Copy>
+            {/* Its height never changes, since that would shift the map under the pin. */}
+            <View aria-live="polite" style={styles.address}>
+              <StopMark end={editing} />
+              <View style={styles.words}>
+                {problem() ? (
+                  <Copy tone="danger" numberOfLines={2}>{problem()}</Copy>
+                ) : (
+                  <>
+                    <Copy weight="medium" numberOfLines={1}>{name}</Copy>
+                    <Copy kind="small" tone="quiet" numberOfLines={1}>{rest || t('booking.pin.help')}</Copy>
+                  </>
+                )}
+              </View>
+            </View>
+          </>
+        }
+        footer={<PillButton label={t(`booking.pin.confirm.${editing}`)} disabled={!named?.inServiceArea} onPress={() => named && confirm(named.stop)} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  address: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

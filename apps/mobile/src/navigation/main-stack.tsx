@@ -10,6 +10,7 @@ import { SafetyReportScreen } from '@/screens/account/safety-report-screen';
 import { SavedPlacesScreen } from '@/screens/account/saved-places-screen';
 import { ProfileSetupScreen } from '@/screens/auth/profile-setup-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
+import { ChangeDropoffScreen } from '@/screens/booking/change-dropoff-screen';
 import { LiveTripScreen } from '@/screens/booking/live-trip-screen';
 import { ReceiptScreen } from '@/screens/booking/receipt-screen';
 import { RideOptionsScreen } from '@/screens/booking/ride-options-screen';
@@ -39,6 +40,7 @@ export function MainStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="RideOptions" component={RideOptionsScreen} />
           <Stack.Screen name="Searching" component={SearchingScreen} />
           <Stack.Screen name="LiveTrip" component={LiveTripScreen} />
+          <Stack.Screen name="ChangeDropoff" component={ChangeDropoffScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="DriverApplication" component={DriverApplicationScreen} />
           <Stack.Screen name="DriverTrip" component={DriverTripScreen} />

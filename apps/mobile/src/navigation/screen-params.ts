@@ -13,6 +13,7 @@ export type StackParams = {
   RideOptions: undefined;
   Searching: undefined;
   LiveTrip: undefined;
+  ChangeDropoff: undefined;
   Receipt: { rideId: string };
 
   DriverApplication: undefined;

@@ -1,4 +1,4 @@
-import { type CancelReason, isRefusal, type Refusal, type Ride, timing } from '@ride/contract';
+import { type CancelReason, type Refusal, type Ride, timing } from '@ride/contract';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,6 +8,7 @@ import { say } from '@/locales/words';
 import { useConnectivity } from '@/stores/connectivity';
 import { applyRide } from '@/stores/live';
 import { explain } from '@/utils/explain';
+import { isFinalRefusal } from '@/utils/final-refusal';
 
 import { api } from './api';
 import { deliverTrack } from './driver/pinger';
@@ -79,8 +80,7 @@ async function settle(tap: PendingTap): Promise<boolean> {
     tell(tap.key, { state: 'done' });
     return true;
   } catch (error) {
-    if (!isRefusal(error) || isRefusal(error, 'server_error', 'unavailable', 'too_many_requests'))
-      return false;
+    if (!isFinalRefusal(error)) return false;
     // A refusal can change the ride, as a wrong PIN does, or show that the app is behind.
     await resync();
     dropWithThoseBehind();

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import { useApplicationDraft } from '@/stores/application-draft';
 import { useLive } from '@/stores/live';
+import { useTripDraft } from '@/stores/trip-draft';
 
 import { setCrashReportUser } from './crash-reports';
 import { deviceStorage } from './device-storage';
@@ -43,6 +44,10 @@ export async function enterUserScope(userId: string): Promise<() => void> {
     ),
     await keepOnDevice(useTaps, `taps.${userId}`, (state) => state),
     await keepOnDevice(useApplicationDraft, `application.${userId}`, (state) => state),
+    await keepOnDevice(useTripDraft, `trip.${userId}`, ({ vehicleType, bookingKey }) => ({
+      vehicleType,
+      bookingKey,
+    })),
     startRideNews(),
     startDuty(),
     startLiveSync(),

@@ -57,13 +57,15 @@ export const booking: typeof english = {
     cheaper: 'Günstiger',
     quicker: 'Schneller',
     surgeShort: 'Hohe Nachfrage: Preis ×%{factor}.',
-    noDriverHelp: 'Kein Fahrer ist in der Nähe. Du kannst trotzdem buchen: Wir suchen 2 Minuten, und ohne Fahrer zahlst du nichts.',
+    noDriverHelp:
+      'Kein Fahrer ist in der Nähe. Du kannst trotzdem buchen: Wir suchen 2 Minuten, und ohne Fahrer zahlst du nichts.',
     cap: 'Höchstens %{amount}',
     details: 'Preisdetails',
     balanceDue: '%{amount} aus einer früheren Fahrt werden mit dieser fällig.',
     priceChanged: 'Der Preis hat sich von %{before} auf %{now} geändert.',
     renewed: 'Der Preis war abgelaufen. Prüfe den neuen und buche dann.',
-    unconfirmed: 'Wir konnten deine Buchung nicht bestätigen. Versuche es erneut, sobald du online bist: Du buchst nicht doppelt.',
+    unconfirmed:
+      'Wir konnten deine Buchung nicht bestätigen. Versuche es erneut, sobald du online bist: Du buchst nicht doppelt.',
     book: 'Buchen',
     bookFor: { bike: 'Motorrad buchen · %{amount}', car: 'Auto buchen · %{amount}' },
     changePlaces: 'Orte ändern',
@@ -98,6 +100,7 @@ export const booking: typeof english = {
     noSurgeTitle: 'Kein Zuschlag',
     noSurgeHelp: 'Es gelten die normalen Preise.',
     cancelTitle: 'Anfangs kostenlos stornieren',
-    cancelHelp: 'Bis 2 Minuten nach der Zusage eines Fahrers stornierst du kostenlos. Danach kostet es %{amount}.',
+    cancelHelp:
+      'Bis 2 Minuten nach der Zusage eines Fahrers stornierst du kostenlos. Danach kostet es %{amount}.',
   },
 };

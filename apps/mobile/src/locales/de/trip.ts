@@ -42,7 +42,8 @@ export const trip: typeof english = {
     before: 'Bisherige Schätzung',
     after: 'Neue Schätzung',
     whole: 'Ganze Fahrt: %{distance}, %{time}',
-    liftsCap: 'Damit entfällt dein Höchstpreis von %{amount}. Du zahlst dann die tatsächlich gefahrene Strecke und Zeit.',
+    liftsCap:
+      'Damit entfällt dein Höchstpreis von %{amount}. Du zahlst dann die tatsächlich gefahrene Strecke und Zeit.',
     noCap: 'Du zahlst die tatsächlich gefahrene Strecke und Zeit, ohne Höchstpreis.',
     confirm: 'Bestätigen · etwa %{amount}',
     done: 'Ziel geändert',
@@ -54,12 +55,16 @@ export const trip: typeof english = {
     title: 'Fahrt stornieren?',
     freeHelp: 'Du stornierst noch %{time} lang kostenlos. Danach kostet es %{amount}.',
     alwaysFree: 'Das Stornieren ist kostenlos.',
-    feeByCard: 'Das kostet %{amount}, da dein Fahrer vor über 2 Minuten zugesagt hat. Wir belasten deine Karte.',
-    feeByCash: 'Das kostet %{amount}, da dein Fahrer vor über 2 Minuten zugesagt hat. Du zahlst es mit der nächsten Fahrt.',
+    feeByCard:
+      'Das kostet %{amount}, da dein Fahrer vor über 2 Minuten zugesagt hat. Wir belasten deine Karte.',
+    feeByCash:
+      'Das kostet %{amount}, da dein Fahrer vor über 2 Minuten zugesagt hat. Du zahlst es mit der nächsten Fahrt.',
     started: 'Die Fahrt hat begonnen. Der Betreiber kann deshalb auch die gefahrene Strecke berechnen.',
     late: 'Dein Fahrer ist verspätet. Der Betreiber prüft deshalb eine Erstattung der Gebühr.',
-    mismatch: 'Steig nicht ein. Es geht eine Sicherheitsmeldung an den Betreiber, der auch eine Erstattung prüft.',
-    offline: 'Du bist offline. Wir versuchen es 2 Minuten lang. Für die Gebühr zählt, wann die Stornierung ankommt.',
+    mismatch:
+      'Steig nicht ein. Es geht eine Sicherheitsmeldung an den Betreiber, der auch eine Erstattung prüft.',
+    offline:
+      'Du bist offline. Wir versuchen es 2 Minuten lang. Für die Gebühr zählt, wann die Stornierung ankommt.',
     why: 'Warum? (freiwillig)',
     confirmFree: 'Kostenlos stornieren',
     confirmFee: 'Für %{amount} stornieren',

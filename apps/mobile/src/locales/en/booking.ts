@@ -55,13 +55,15 @@ export const booking = {
     cheaper: 'Cheaper',
     quicker: 'Quicker',
     surgeShort: 'Busy right now: this fare is ×%{factor}.',
-    noDriverHelp: 'No driver is near. You can still book: we search for 2 minutes, and you pay nothing if nobody comes.',
+    noDriverHelp:
+      'No driver is near. You can still book: we search for 2 minutes, and you pay nothing if nobody comes.',
     cap: 'Never more than %{amount}',
     details: 'Fare details',
     balanceDue: '%{amount} from an earlier ride is collected with this one.',
     priceChanged: 'The price has changed from %{before} to %{now}.',
     renewed: 'That price had expired. Check the new one, then book.',
-    unconfirmed: 'We could not confirm your booking. Try again once you are online: you will not be booked twice.',
+    unconfirmed:
+      'We could not confirm your booking. Try again once you are online: you will not be booked twice.',
     book: 'Book',
     bookFor: { bike: 'Book bike · %{amount}', car: 'Book car · %{amount}' },
     changePlaces: 'Change places',
@@ -92,7 +94,8 @@ export const booking = {
     capHelp:
       'You pay for the distance and time actually driven, and at most 20% over the estimate, unless you change the drop-off.',
     surgeTitle: 'Why there is a surge',
-    surgeHelp: 'Within 3 km of your pickup, more people are waiting (%{requests}) than drivers are free (%{drivers}).',
+    surgeHelp:
+      'Within 3 km of your pickup, more people are waiting (%{requests}) than drivers are free (%{drivers}).',
     noSurgeTitle: 'No surge',
     noSurgeHelp: 'These are the normal rates.',
     cancelTitle: 'Free to cancel at first',

@@ -52,8 +52,10 @@ export const trip = {
     title: 'Cancel this ride?',
     freeHelp: 'Cancelling is free for another %{time}. After that it costs %{amount}.',
     alwaysFree: 'Cancelling is free.',
-    feeByCard: 'Cancelling costs %{amount}, as your driver accepted more than 2 minutes ago. It is charged to your card.',
-    feeByCash: 'Cancelling costs %{amount}, as your driver accepted more than 2 minutes ago. It is added to your next ride.',
+    feeByCard:
+      'Cancelling costs %{amount}, as your driver accepted more than 2 minutes ago. It is charged to your card.',
+    feeByCash:
+      'Cancelling costs %{amount}, as your driver accepted more than 2 minutes ago. It is added to your next ride.',
     started: 'The trip has started, so the operator may also bill the distance driven.',
     late: 'Your driver is late, so the operator will review the fee for a refund.',
     mismatch: 'Do not get in. This opens a safety report, and the operator reviews any fee for a refund.',

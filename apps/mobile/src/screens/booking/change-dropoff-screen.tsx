@@ -21,7 +21,15 @@ export function ChangeDropoffScreen({ navigation }: ScreenProps<'ChangeDropoff'>
   return (
     <Page title={t('trip.reroute.action')} scroll={false}>
       <View style={styles.field}>
-        <Field label={t('trip.reroute.field')} placeholder={t('booking.search.dropoffHint')} icon="magnify" autoFocus autoCorrect={false} value={typed} onChangeText={setTyped} />
+        <Field
+          label={t('trip.reroute.field')}
+          placeholder={t('booking.search.dropoffHint')}
+          icon="magnify"
+          autoFocus
+          autoCorrect={false}
+          value={typed}
+          onChangeText={setTyped}
+        />
       </View>
       <PlaceList
         typed={typed}
@@ -31,7 +39,14 @@ export function ChangeDropoffScreen({ navigation }: ScreenProps<'ChangeDropoff'>
           setPicked(stop);
         }}
       />
-      {picked && <RerouteSheet ride={ride} dropoff={picked} onDone={navigation.goBack} onClose={() => setPicked(null)} />}
+      {picked && (
+        <RerouteSheet
+          ride={ride}
+          dropoff={picked}
+          onDone={navigation.goBack}
+          onClose={() => setPicked(null)}
+        />
+      )}
     </Page>
   );
 }

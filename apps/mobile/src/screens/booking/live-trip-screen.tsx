@@ -45,11 +45,25 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         onUserPan={frame.onUserPan}
       />
       <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight}>
-        <StopPill end="dropoff" address={ride.dropoff.address} label={`${t('trip.reroute.action')}: ${ride.dropoff.address}`} onPress={() => navigation.navigate('ChangeDropoff')} />
+        <StopPill
+          end="dropoff"
+          address={ride.dropoff.address}
+          label={`${t('trip.reroute.action')}: ${ride.dropoff.address}`}
+          onPress={() => navigation.navigate('ChangeDropoff')}
+        />
       </MapTopBar>
       <MapPanel
         onHeightChange={frame.onPanelHeight}
-        floating={frame.panned && <RoundButton kind="floating" icon="crosshairs-gps" label={t('trip.live.follow')} onPress={frame.recentre} />}
+        floating={
+          frame.panned && (
+            <RoundButton
+              kind="floating"
+              icon="crosshairs-gps"
+              label={t('trip.live.follow')}
+              onPress={frame.recentre}
+            />
+          )
+        }
         header={<TripHeadline ride={ride} />}
         footer={<CancelControl ride={ride} />}
       >

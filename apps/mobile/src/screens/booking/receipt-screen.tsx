@@ -34,8 +34,17 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
   }
 
   return (
-    <Page title={t('trip.receipt.title')} leave="close" footer={<PillButton kind="tinted" label={t('common.done')} onPress={() => navigation.goBack()} />}>
-      {!receipt && (loading.isError ? <FailedState error={loading.error} onRetry={loading.refetch} /> : <WaitingState />)}
+    <Page
+      title={t('trip.receipt.title')}
+      leave="close"
+      footer={<PillButton kind="tinted" label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
+      {!receipt &&
+        (loading.isError ? (
+          <FailedState error={loading.error} onRetry={loading.refetch} />
+        ) : (
+          <WaitingState />
+        ))}
       {receipt && (
         <>
           <ReceiptSummary receipt={receipt} />
@@ -43,8 +52,14 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
           <PayoutSection receipt={receipt} />
           <FareSections receipt={receipt} />
           <PaymentSection receipt={receipt} />
-          {mayBook && receipt.ride.viewer === 'rider' && !isActive(receipt.ride.status) && <MenuRow icon="repeat" label={t('trip.receipt.again')} onPress={() => bookAgain(receipt.ride)} />}
-          <MenuRow icon="flag-outline" label={t('trip.receipt.report')} onPress={() => navigation.navigate('SafetyReport', { rideId })} />
+          {mayBook && receipt.ride.viewer === 'rider' && !isActive(receipt.ride.status) && (
+            <MenuRow icon="repeat" label={t('trip.receipt.again')} onPress={() => bookAgain(receipt.ride)} />
+          )}
+          <MenuRow
+            icon="flag-outline"
+            label={t('trip.receipt.report')}
+            onPress={() => navigation.navigate('SafetyReport', { rideId })}
+          />
         </>
       )}
     </Page>

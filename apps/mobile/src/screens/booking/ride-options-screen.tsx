@@ -42,18 +42,29 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   const quoting = useQuote(pickup && dropoff && { pickup, dropoff });
   const quote = quoting.data;
   const option = quote?.options.find((offered) => offered.vehicleType === vehicleType) ?? quote?.options[0];
-  const nearby = useNearby(pickup ?? city.centre)?.filter((vehicle) => vehicle.vehicleType === option?.vehicleType);
-  const addresses = { pickup: pickup?.address ?? t('booking.search.useHere'), dropoff: dropoff?.address ?? '' };
+  const nearby = useNearby(pickup ?? city.centre)?.filter(
+    (vehicle) => vehicle.vehicleType === option?.vehicleType,
+  );
+  const addresses = {
+    pickup: pickup?.address ?? t('booking.search.useHere'),
+    dropoff: dropoff?.address ?? '',
+  };
   const changePlaces = (): void => navigation.popTo('Search', { editing: pickup ? 'dropoff' : 'pickup' });
 
   function fares(): ReactElement {
     if (quote && option) return <VehicleChoice quote={quote} chosen={option} />;
-    if (quoting.isError) return <QuoteProblem error={quoting.error} onRetry={quoting.refetch} onChangePlaces={changePlaces} />;
+    if (quoting.isError)
+      return <QuoteProblem error={quoting.error} onRetry={quoting.refetch} onChangePlaces={changePlaces} />;
     if (pickup || here.state === 'locating') return <VehicleChoiceWaiting />;
     return (
       <>
         <PickupNotice here={here} />
-        <PillButton kind="tinted" size="small" label={t('booking.home.searchPickup')} onPress={changePlaces} />
+        <PillButton
+          kind="tinted"
+          size="small"
+          label={t('booking.home.searchPickup')}
+          onPress={changePlaces}
+        />
       </>
     );
   }
@@ -70,12 +81,24 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
         onUserPan={frame.onUserPan}
       />
       <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight}>
-        <Card aria-label={t('booking.options.changeTrip', addresses)} onPress={changePlaces} style={styles.trip}>
+        <Card
+          aria-label={t('booking.options.changeTrip', addresses)}
+          onPress={changePlaces}
+          style={styles.trip}
+        >
           <View style={styles.stops}>
             {(['pickup', 'dropoff'] as const).map((end) => (
               <View key={end} style={styles.stop}>
                 <StopMark end={end} />
-                <Copy kind="small" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.address}>{addresses[end]}</Copy>
+                <Copy
+                  kind="small"
+                  weight="medium"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.address}
+                >
+                  {addresses[end]}
+                </Copy>
               </View>
             ))}
           </View>
@@ -85,12 +108,40 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
       <MapPanel
         maxShare={0.8}
         onHeightChange={frame.onPanelHeight}
-        floating={frame.panned && <RoundButton kind="floating" icon="fit-to-screen-outline" label={t('booking.options.showRoute')} onPress={frame.recentre} />}
-        footer={<Checkout quoting={quoting} option={option} label={(amount) => (option && amount ? t(`booking.options.bookFor.${option.vehicleType}`, { amount }) : t('booking.options.book'))} />}
+        floating={
+          frame.panned && (
+            <RoundButton
+              kind="floating"
+              icon="fit-to-screen-outline"
+              label={t('booking.options.showRoute')}
+              onPress={frame.recentre}
+            />
+          )
+        }
+        footer={
+          <Checkout
+            quoting={quoting}
+            option={option}
+            label={(amount) =>
+              option && amount
+                ? t(`booking.options.bookFor.${option.vehicleType}`, { amount })
+                : t('booking.options.book')
+            }
+          />
+        }
       >
         {fares()}
-        {option && option.surgeBp > NO_SURGE_BP && <Notice icon="trending-up" text={t('booking.options.surgeShort', { factor: format.decimal(option.surgeBp / NO_SURGE_BP) })} />}
-        {option?.pickupEtaS === null && <Copy kind="small" tone="quiet">{t('booking.options.noDriverHelp')}</Copy>}
+        {option && option.surgeBp > NO_SURGE_BP && (
+          <Notice
+            icon="trending-up"
+            text={t('booking.options.surgeShort', { factor: format.decimal(option.surgeBp / NO_SURGE_BP) })}
+          />
+        )}
+        {option?.pickupEtaS === null && (
+          <Copy kind="small" tone="quiet">
+            {t('booking.options.noDriverHelp')}
+          </Copy>
+        )}
       </MapPanel>
     </View>
   );
@@ -98,7 +149,16 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  trip: { ...softShadow, flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md, borderRadius: radius.option },
+  trip: {
+    ...softShadow,
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.option,
+  },
   stops: { flex: 1, gap: space.xs },
   stop: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   address: { flex: 1 },

@@ -56,30 +56,58 @@ export function RiderHomeScreen(): ReactElement {
     frame.recentre();
   }
 
-  const pickupText = pickup?.address ?? t(needsPickup ? 'booking.home.searchPickup' : 'booking.here.locating');
+  const pickupText =
+    pickup?.address ?? t(needsPickup ? 'booking.home.searchPickup' : 'booking.here.locating');
   return (
     <View style={styles.screen}>
-      <CityMap camera={{ centre, zoom: 14, key: `${frame.cameraKey} ${chosenPickup?.address}` }} padding={frame.padding} ownPosition={position} pickup={chosenPickup} nearby={nearby} />
+      <CityMap
+        camera={{ centre, zoom: 14, key: `${frame.cameraKey} ${chosenPickup?.address}` }}
+        padding={frame.padding}
+        ownPosition={position}
+        pickup={chosenPickup}
+        nearby={nearby}
+      />
       <MapTopBar onHeightChange={frame.onTopHeight}>
-        <StopPill end="pickup" address={pickupText} label={t('booking.home.changePickup', { address: pickupText })} onPress={() => search('pickup')} />
+        <StopPill
+          end="pickup"
+          address={pickupText}
+          label={t('booking.home.changePickup', { address: pickupText })}
+          onPress={() => search('pickup')}
+        />
       </MapTopBar>
       <MapPanel
         maxShare={0.8}
         onHeightChange={frame.onPanelHeight}
-        floating={here.stop && <RoundButton kind="floating" icon="crosshairs-gps" label={t('booking.home.recentre')} onPress={returnToMe} />}
+        floating={
+          here.stop && (
+            <RoundButton
+              kind="floating"
+              icon="crosshairs-gps"
+              label={t('booking.home.recentre')}
+              onPress={returnToMe}
+            />
+          )
+        }
         header={
           <View>
-            <Copy kind="title" role="heading" numberOfLines={1}>{t('booking.home.greeting', { name: firstName })}</Copy>
+            <Copy kind="title" role="heading" numberOfLines={1}>
+              {t('booking.home.greeting', { name: firstName })}
+            </Copy>
             {!needsPickup && (
               <Copy kind="small" tone="quiet">
-                {nearby ? t(nearby.length > 0 ? 'booking.home.driversNear' : 'booking.home.noDriversNear') : city.name}
+                {nearby
+                  ? t(nearby.length > 0 ? 'booking.home.driversNear' : 'booking.home.noDriversNear')
+                  : city.name}
               </Copy>
             )}
           </View>
         }
         footer={
           <>
-            <SearchPill label={t('booking.home.whereTo')} onPress={() => search(needsPickup ? 'pickup' : 'dropoff')} />
+            <SearchPill
+              label={t('booking.home.whereTo')}
+              onPress={() => search(needsPickup ? 'pickup' : 'dropoff')}
+            />
             <PlaceChips onPick={goTo} />
           </>
         }

@@ -55,14 +55,48 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
     <Page
       title={t('booking.search.title')}
       scroll={false}
-      footer={isComplete && !typed && <PillButton label={t('booking.search.seeFares')} onPress={() => navigation.navigate('RideOptions')} />}
+      footer={
+        isComplete &&
+        !typed && (
+          <PillButton
+            label={t('booking.search.seeFares')}
+            onPress={() => navigation.navigate('RideOptions')}
+          />
+        )
+      }
     >
-      <StopFields addresses={{ pickup: pickup?.address, dropoff: dropoff?.address }} editing={editing} typed={typed} onEdit={edit} onType={setTyped} onSwap={isComplete ? swap : undefined} />
-      <PlaceList key={editing} typed={typed ?? ''} from={editing === 'pickup' ? here.stop : pickup} suggest={editing === 'dropoff'} onPick={pick}>
+      <StopFields
+        addresses={{ pickup: pickup?.address, dropoff: dropoff?.address }}
+        editing={editing}
+        typed={typed}
+        onEdit={edit}
+        onType={setTyped}
+        onSwap={isComplete ? swap : undefined}
+      />
+      <PlaceList
+        key={editing}
+        typed={typed ?? ''}
+        from={editing === 'pickup' ? here.stop : pickup}
+        suggest={editing === 'dropoff'}
+        onPick={pick}
+      >
         {!pickup && <PickupNotice here={here} />}
         <View>
-          {editing === 'pickup' && here.stop && <PlaceRow icon="crosshairs-gps" name={t('booking.search.useHere')} detail={here.stop.address} onPress={() => pick(null)} />}
-          {mapAvailable && <PlaceRow icon="map-marker-radius-outline" name={t('booking.search.onMap')} onPress={() => navigation.navigate('SetOnMap', { editing })} />}
+          {editing === 'pickup' && here.stop && (
+            <PlaceRow
+              icon="crosshairs-gps"
+              name={t('booking.search.useHere')}
+              detail={here.stop.address}
+              onPress={() => pick(null)}
+            />
+          )}
+          {mapAvailable && (
+            <PlaceRow
+              icon="map-marker-radius-outline"
+              name={t('booking.search.onMap')}
+              onPress={() => navigation.navigate('SetOnMap', { editing })}
+            />
+          )}
         </View>
       </PlaceList>
     </Page>

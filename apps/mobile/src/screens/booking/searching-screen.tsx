@@ -18,14 +18,26 @@ import { useWords } from '@/hooks/use-words';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useLive } from '@/stores/live';
 
-function SearchingPanel({ ride, onHeightChange }: { ride: Ride; onHeightChange: (height: number) => void }): ReactElement {
+function SearchingPanel({
+  ride,
+  onHeightChange,
+}: {
+  ride: Ride;
+  onHeightChange: (height: number) => void;
+}): ReactElement {
   const t = useWords();
   const { cancel, pending } = useCancelRide(ride.id);
   return (
     <MapPanel
       onHeightChange={onHeightChange}
       header={<SearchProgress ride={ride} />}
-      footer={pending ? <PendingCancel /> : <PillButton kind="danger" size="small" label={t('trip.cancel.free')} onPress={() => cancel()} />}
+      footer={
+        pending ? (
+          <PendingCancel />
+        ) : (
+          <PillButton kind="danger" size="small" label={t('trip.cancel.free')} onPress={() => cancel()} />
+        )
+      }
     >
       <RouteLine pickup={ride.pickup.address} dropoff={ride.dropoff.address} lines={1} />
       <Hairline />
@@ -42,7 +54,12 @@ export function SearchingScreen({ navigation }: ScreenProps<'Searching'>): React
   const Panel = searching ? SearchingPanel : NoDriverPanel;
   return (
     <View style={styles.screen}>
-      <CityMap camera={{ centre: ride.pickup, zoom: 14.5, key: ride.id }} padding={frame.padding} pickup={ride.pickup} pulseAt={searching ? ride.pickup : null} />
+      <CityMap
+        camera={{ centre: ride.pickup, zoom: 14.5, key: ride.id }}
+        padding={frame.padding}
+        pickup={ride.pickup}
+        pulseAt={searching ? ride.pickup : null}
+      />
       <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight} />
       <Panel key={ride.id} ride={ride} onHeightChange={frame.onPanelHeight} />
     </View>

@@ -50,31 +50,61 @@ export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): 
 
   return (
     <View style={styles.screen}>
-      <CityMap camera={{ centre: start, zoom: 16, key: frame.cameraKey }} padding={frame.padding} ownPosition={here.stop} centrePin={editing} onUserPan={frame.onUserPan} onCentreChange={({ lat, lng }) => setCentre({ lat, lng })} />
+      <CityMap
+        camera={{ centre: start, zoom: 16, key: frame.cameraKey }}
+        padding={frame.padding}
+        ownPosition={here.stop}
+        centrePin={editing}
+        onUserPan={frame.onUserPan}
+        onCentreChange={({ lat, lng }) => setCentre({ lat, lng })}
+      />
       <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight} />
       <MapPanel
         onHeightChange={frame.onPanelHeight}
-        floating={frame.panned && <RoundButton kind="floating" icon="crosshairs-gps" label={t('booking.pin.reset')} onPress={frame.recentre} />}
+        floating={
+          frame.panned && (
+            <RoundButton
+              kind="floating"
+              icon="crosshairs-gps"
+              label={t('booking.pin.reset')}
+              onPress={frame.recentre}
+            />
+          )
+        }
         header={
           <>
-            <Copy kind="title" role="heading">{t(`booking.pin.${editing}`)}</Copy>
+            <Copy kind="title" role="heading">
+              {t(`booking.pin.${editing}`)}
+            </Copy>
             {/* Its height never changes, since that would shift the map under the pin. */}
             <View aria-live="polite" style={styles.address}>
               <StopMark end={editing} />
               <View style={styles.words}>
                 {problem() ? (
-                  <Copy tone="danger" numberOfLines={2}>{problem()}</Copy>
+                  <Copy tone="danger" numberOfLines={2}>
+                    {problem()}
+                  </Copy>
                 ) : (
                   <>
-                    <Copy weight="medium" numberOfLines={1}>{name}</Copy>
-                    <Copy kind="small" tone="quiet" numberOfLines={1}>{rest || t('booking.pin.help')}</Copy>
+                    <Copy weight="medium" numberOfLines={1}>
+                      {name}
+                    </Copy>
+                    <Copy kind="small" tone="quiet" numberOfLines={1}>
+                      {rest || t('booking.pin.help')}
+                    </Copy>
                   </>
                 )}
               </View>
             </View>
           </>
         }
-        footer={<PillButton label={t(`booking.pin.confirm.${editing}`)} disabled={!named?.inServiceArea} onPress={() => named && confirm(named.stop)} />}
+        footer={
+          <PillButton
+            label={t(`booking.pin.confirm.${editing}`)}
+            disabled={!named?.inServiceArea}
+            onPress={() => named && confirm(named.stop)}
+          />
+        }
       />
     </View>
   );

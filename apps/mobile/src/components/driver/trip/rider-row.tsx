@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/common/copy';
 import { RoundButton } from '@/components/common/round-button';
 import { StarAverage } from '@/components/common/stars';
+import { CallButton } from '@/components/safety/call-button';
+import { SosButton } from '@/components/safety/sos-button';
 import { space } from '@/constants/look';
 import { useFormat } from '@/hooks/use-format';
 import { useWords } from '@/hooks/use-words';
@@ -37,6 +39,8 @@ export function RiderRow({ ride, mayCancel, onCancel }: Props): ReactElement {
         )}
       </View>
       <View style={styles.actions}>
+        <CallButton rideId={ride.id} />
+        <SosButton rideId={ride.id} />
         <RoundButton
           captioned
           icon="close"

@@ -1,0 +1,52 @@
+import { Unreachable } from '@ride/client';
+import { isRefusal } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { space } from '@/constants/look';
+import { useWords } from '@/hooks/use-words';
+import { useTripDraft } from '@/stores/trip-draft';
+import { explain } from '@/utils/explain';
+
+/** Why a booking failed, with the ways on from a declined card. */
+export function BookingProblem({
+  error,
+  onOtherCard,
+}: {
+  error: unknown;
+  onOtherCard: () => void;
+}): ReactElement {
+  const t = useWords();
+  if (isRefusal(error, 'quote_expired')) return <Notice text={t('booking.options.renewed')} />;
+  if (error instanceof Unreachable) return <Notice kind="danger" text={t('booking.options.unconfirmed')} />;
+  return (
+    <>
+      <Notice kind="danger" text={explain(error, t)} />
+      {isRefusal(error, 'card_declined', 'card_unconfirmed') && (
+        <View style={styles.ways}>
+          <PillButton
+            kind="tinted"
+            size="small"
+            label={t('booking.payment.useCash')}
+            onPress={() => useTripDraft.setState({ payment: { method: 'cash' } })}
+            style={styles.way}
+          />
+          <PillButton
+            kind="tinted"
+            size="small"
+            label={t('booking.payment.otherCard')}
+            onPress={onOtherCard}
+            style={styles.way}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  way: { flexGrow: 1, paddingHorizontal: space.md },
+});

@@ -1,0 +1,141 @@
+import { isRefusal, type Quote, type VehicleQuote } from '@ride/contract';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { cardName } from '@/components/account/payment-rows';
+import { Copy } from '@/components/common/copy';
+import { Icon, type IconName } from '@/components/common/icon';
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { pressedLook, space, touchSize } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { usePayment } from '@/hooks/use-payment';
+import { usePriceChange } from '@/hooks/use-price-change';
+import { useWords } from '@/hooks/use-words';
+import { placeBooking } from '@/services/booking';
+import { useOnline } from '@/stores/connectivity';
+
+import { BookingProblem } from './booking-problem';
+import { FareSheet } from './fare-sheet';
+import { PaymentSheet } from './payment-sheet';
+
+interface Props {
+  quoting: UseQueryResult<Quote>;
+  option: VehicleQuote | undefined;
+  /** The button's words, given the fare once there is one. */
+  label: (fare: string | undefined) => string;
+}
+
+function LinkRow({
+  icon,
+  text,
+  action,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  text: string;
+  action: string;
+  label?: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.link, pressed && pressedLook]}
+    >
+      <Icon name={icon} size={20} tone="goldText" />
+      <Copy kind="small" weight="medium" style={styles.linkText}>
+        {text}
+      </Copy>
+      <Copy kind="small" weight="medium" tone="goldText">
+        {action}
+      </Copy>
+    </Pressable>
+  );
+}
+
+/** The cap, the payment and the button that books the quote on screen. */
+export function Checkout({ quoting, option, label }: Props): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const online = useOnline();
+  const payment = usePayment();
+  const [sheet, setSheet] = useState<'fare' | 'payment' | null>(null);
+  const quote = quoting.data;
+  const money = (amount: number): string => format.money(amount, quote?.currency);
+  const toPay = quote && option && option.fare.total + quote.balanceDue;
+  const change = usePriceChange(JSON.stringify([quote?.pickup, quote?.dropoff, option?.vehicleType]), toPay);
+  const booking = useMutation({
+    mutationFn: placeBooking,
+    onError(error) {
+      if (isRefusal(error, 'quote_expired')) void quoting.refetch();
+    },
+  });
+  // A failure is about one way to pay, and goes when the rider picks another.
+  const failure =
+    JSON.stringify(booking.variables?.payment) === JSON.stringify(payment.choice) ? booking.error : null;
+  const order = quote &&
+    option && { quoteId: quote.id, vehicleType: option.vehicleType, payment: payment.choice };
+  const method = payment.card ? cardName(payment.card, t) : t('common.cash');
+
+  return (
+    <>
+      {failure && <BookingProblem error={failure} onOtherCard={() => setSheet('payment')} />}
+      {change.before !== undefined && toPay !== undefined && (
+        <Notice
+          icon="swap-vertical"
+          text={t('booking.options.priceChanged', { before: money(change.before), now: money(toPay) })}
+        />
+      )}
+      {quote && quote.balanceDue > 0 && (
+        <Notice
+          icon="receipt-text-outline"
+          text={t('booking.options.balanceDue', { amount: money(quote.balanceDue) })}
+        />
+      )}
+      <View style={styles.links}>
+        {option && (
+          <LinkRow
+            icon="shield-check-outline"
+            text={t('booking.options.cap', { amount: money(option.maxFare) })}
+            action={t('booking.options.details')}
+            onPress={() => setSheet('fare')}
+          />
+        )}
+        <LinkRow
+          icon={payment.card ? 'credit-card-outline' : 'cash'}
+          text={method}
+          action={t('booking.payment.changeShort')}
+          label={t('booking.payment.change', { method })}
+          onPress={() => setSheet('payment')}
+        />
+      </View>
+      <PillButton
+        label={label(option && money(option.fare.total))}
+        busy={booking.isPending}
+        disabled={!order || !online || !payment.known || change.justChanged}
+        onPress={() => order && booking.mutate(order)}
+      />
+      {sheet === 'fare' && quote && option && (
+        <FareSheet quote={quote} option={option} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'payment' && <PaymentSheet onClose={() => setSheet(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { marginVertical: -space.sm },
+  link: {
+    minHeight: touchSize,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+  },
+  linkText: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { type FareBreakdown, NO_SURGE_BP, type Rates, type TripSize } from '@ride/contract';
+import type { ReactElement } from 'react';
+
+import { Hairline } from '@/components/common/card';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+
+import { AmountLine } from './amount-line';
+
+interface Props {
+  fare: FareBreakdown;
+  rates: Rates;
+  size: TripSize;
+  surgeBp: number;
+  currency: string;
+  totalLabel: string;
+}
+
+/** A fare's lines, which add up to its total. Those that are zero by rule are left out. */
+export function FareLines({ fare, rates, size, surgeBp, currency, totalLabel }: Props): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const money = (amount: number): string => format.money(amount, currency);
+  return (
+    <>
+      <AmountLine label={t('booking.fare.base')} amount={money(fare.base)} />
+      <AmountLine
+        label={t('booking.fare.distance')}
+        note={t('booking.fare.distanceRate', {
+          distance: format.distance(size.distanceM),
+          rate: money(rates.perKm),
+        })}
+        amount={money(fare.distance)}
+      />
+      <AmountLine
+        label={t('booking.fare.time')}
+        note={t('booking.fare.timeRate', {
+          time: format.stopwatch(size.durationS * 1000),
+          rate: money(rates.perMin),
+        })}
+        amount={money(fare.time)}
+      />
+      {fare.minimumTopUp > 0 && (
+        <AmountLine
+          label={t('booking.fare.minimumTopUp')}
+          note={t('booking.fare.minimum', { amount: money(rates.minimum) })}
+          amount={money(fare.minimumTopUp)}
+        />
+      )}
+      {fare.surge > 0 && (
+        <AmountLine
+          label={t('booking.fare.surge', { factor: format.decimal(surgeBp / NO_SURGE_BP) })}
+          amount={money(fare.surge)}
+        />
+      )}
+      {fare.capReduction < 0 && (
+        <AmountLine label={t('booking.fare.capReduction')} amount={money(fare.capReduction)} />
+      )}
+      <Hairline />
+      <AmountLine strong label={totalLabel} amount={money(fare.total)} />
+    </>
+  );
+}

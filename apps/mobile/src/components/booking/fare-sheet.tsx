@@ -1,0 +1,89 @@
+import { NO_SURGE_BP, type Quote, type VehicleQuote } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/card';
+import { Copy } from '@/components/common/copy';
+import { IconDisc, type IconName } from '@/components/common/icon';
+import { ModalSheet } from '@/components/common/modal-sheet';
+import { space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+
+import { AmountLine } from './amount-line';
+import { FareLines } from './fare-lines';
+
+function Term({ icon, title, body }: { icon: IconName; title: string; body: string }): ReactElement {
+  return (
+    <View style={styles.term}>
+      <IconDisc name={icon} />
+      <View style={styles.words}>
+        <Copy weight="medium">{title}</Copy>
+        <Copy kind="small" tone="quiet">
+          {body}
+        </Copy>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  quote: Quote;
+  option: VehicleQuote;
+  onClose: () => void;
+}
+
+/** Everything that a ride can cost, before it is booked. */
+export function FareSheet({ quote, option, onClose }: Props): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const money = (amount: number): string => format.money(amount, quote.currency);
+  return (
+    <ModalSheet visible title={t(`booking.fare.title.${option.vehicleType}`)} onClose={onClose}>
+      <Card style={styles.bill}>
+        <FareLines
+          {...option}
+          size={option}
+          currency={quote.currency}
+          totalLabel={t('booking.fare.estimate')}
+        />
+        {quote.balanceDue > 0 && (
+          <AmountLine
+            label={t('booking.fare.balanceDue')}
+            note={t('booking.fare.balanceHelp')}
+            amount={money(quote.balanceDue)}
+          />
+        )}
+      </Card>
+      <Term
+        icon="shield-check-outline"
+        title={t('booking.options.cap', { amount: money(option.maxFare) })}
+        body={t('booking.fare.capHelp')}
+      />
+      {option.surgeBp > NO_SURGE_BP ? (
+        <Term
+          icon="trending-up"
+          title={t('booking.fare.surgeTitle')}
+          body={t('booking.fare.surgeHelp', { requests: option.openRequests, drivers: option.idleDrivers })}
+        />
+      ) : (
+        <Term
+          icon="trending-neutral"
+          title={t('booking.fare.noSurgeTitle')}
+          body={t('booking.fare.noSurgeHelp')}
+        />
+      )}
+      <Term
+        icon="timer-outline"
+        title={t('booking.fare.cancelTitle')}
+        body={t('booking.fare.cancelHelp', { amount: money(option.rates.cancelFee) })}
+      />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  bill: { gap: space.md },
+  term: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1 },
+});

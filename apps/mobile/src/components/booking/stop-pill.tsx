@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/card';
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { radius, softShadow, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+import type { TripEnd } from '@/stores/trip-draft';
+
+/** The pickup's green dot or the drop-off's red square. */
+export function StopMark({ end }: { end: TripEnd }): ReactElement {
+  const palette = usePalette();
+  const look =
+    end === 'pickup'
+      ? { backgroundColor: palette.success, borderRadius: radius.pill }
+      : { backgroundColor: palette.danger };
+  return <View style={[styles.mark, look]} />;
+}
+
+interface Props {
+  end: TripEnd;
+  address: string;
+  /** Says what pressing does. */
+  label: string;
+  onPress: () => void;
+}
+
+/** One end of the trip, floating over the map, to press and change. */
+export function StopPill({ end, address, label, onPress }: Props): ReactElement {
+  const t = useWords();
+  return (
+    <Card aria-label={label} onPress={onPress} style={styles.pill}>
+      <StopMark end={end} />
+      <View style={styles.words}>
+        <Copy kind="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+          {t(`common.${end}`)}
+        </Copy>
+        <Copy kind="small" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {address}
+        </Copy>
+      </View>
+      <Icon name="pencil-outline" size={20} tone="goldText" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { width: 12, height: 12, borderRadius: 3 },
+  pill: {
+    ...softShadow,
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+  },
+  words: { flex: 1 },
+});

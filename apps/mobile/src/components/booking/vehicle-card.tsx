@@ -1,0 +1,106 @@
+import { NO_SURGE_BP, type VehicleQuote } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Tag } from '@/components/common/chip';
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { VehicleSideView } from '@/components/svg/vehicle-side-view';
+import { pressedLook, radius, space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { usePalette } from '@/hooks/use-palette';
+import { useServerNow } from '@/hooks/use-server-now';
+import { useWords } from '@/hooks/use-words';
+
+interface Props {
+  option: VehicleQuote;
+  currency: string;
+  tags: ('cheaper' | 'quicker')[];
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function VehicleCard({ option, currency, tags, selected, onPress }: Props): ReactElement {
+  const { vehicleType, seats, pickupEtaS, durationS, fare, surgeBp } = option;
+  const t = useWords();
+  const format = useFormat();
+  const palette = usePalette();
+  const now = useServerNow(15_000);
+  const tile = useWindowDimensions().width < 360 ? 48 : 64;
+  const name = t(`common.vehicle.${vehicleType}`);
+  const price = format.money(fare.total, currency);
+  const times =
+    pickupEtaS === null
+      ? [t('booking.options.noDriver'), t('booking.options.tripTime', { time: format.duration(durationS) })]
+      : [
+          t('booking.options.pickupIn', { time: format.duration(pickupEtaS) }),
+          t('booking.options.arriveAt', { time: format.clock(now + (pickupEtaS + durationS) * 1000) }),
+        ];
+  const tagWords = tags.map((tag) => t(`booking.options.${tag}`));
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={selected}
+      aria-label={[name, price, t('booking.options.seats', { count: seats }), ...times, ...tagWords].join(
+        ', ',
+      )}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.card,
+        selected
+          ? { borderColor: palette.gold, backgroundColor: palette.goldTint }
+          : { borderColor: palette.hairline },
+        pressed && pressedLook,
+      ]}
+    >
+      <View style={[styles.tile, { width: tile, backgroundColor: selected ? palette.card : palette.page }]}>
+        <VehicleSideView vehicleType={vehicleType} width={tile - space.sm} />
+      </View>
+      <View style={styles.words}>
+        <View style={styles.row}>
+          <Copy kind="heading" weight="semibold">
+            {name}
+          </Copy>
+          <View style={styles.seats}>
+            <Icon name="account" size={16} tone="quiet" />
+            <Copy kind="small" tone="quiet">
+              {seats}
+            </Copy>
+          </View>
+          <View style={styles.price}>
+            {surgeBp > NO_SURGE_BP && <Icon name="trending-up" size={18} tone="goldText" />}
+            <Copy kind="heading" weight="semibold">
+              {price}
+            </Copy>
+          </View>
+        </View>
+        <View style={styles.row}>
+          <Copy kind="small" tone="quiet" style={styles.times}>
+            {times.join(' · ')}
+          </Copy>
+          {tagWords.length > 0 && (
+            <Tag label={tagWords.join(' · ')} tone={tags[0] === 'cheaper' ? 'success' : 'goldText'} />
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingRight: space.md,
+    borderWidth: 1.5,
+    borderRadius: radius.option,
+  },
+  tile: { height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
+  words: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  seats: { flexDirection: 'row', alignItems: 'center' },
+  price: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
+  times: { flexGrow: 1, flexShrink: 1 },
+});

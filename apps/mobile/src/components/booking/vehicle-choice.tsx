@@ -1,0 +1,84 @@
+import { vehicleTypes } from '@ride/contract';
+import type { Quote, VehicleQuote } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from '@/components/common/states';
+import { VehicleSideView } from '@/components/svg/vehicle-side-view';
+import { radius, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+import { useTripDraft } from '@/stores/trip-draft';
+
+import { VehicleCard } from './vehicle-card';
+
+const minutesToArrive = ({ pickupEtaS, durationS }: VehicleQuote): number =>
+  pickupEtaS === null ? Infinity : Math.round((pickupEtaS + durationS) / 60);
+
+/** A tag is earned only by beating the other vehicle. */
+function tagsOf(option: VehicleQuote, options: VehicleQuote[]): ('cheaper' | 'quicker')[] {
+  const rival = options.find((other) => other !== option);
+  if (!rival) return [];
+  return [
+    ...(option.fare.total < rival.fare.total ? (['cheaper'] as const) : []),
+    ...(minutesToArrive(option) < minutesToArrive(rival) ? (['quicker'] as const) : []),
+  ];
+}
+
+export function VehicleChoice({ quote, chosen }: { quote: Quote; chosen: VehicleQuote }): ReactElement {
+  const t = useWords();
+  return (
+    <View role="radiogroup" aria-label={t('booking.options.title')} style={styles.cards}>
+      {vehicleTypes.map((vehicleType) => {
+        const option = quote.options.find((offered) => offered.vehicleType === vehicleType);
+        if (!option)
+          return (
+            <Notice
+              key={vehicleType}
+              text={t('booking.options.noRoute', { vehicle: t(`common.vehicle.${vehicleType}`) })}
+            />
+          );
+        return (
+          <VehicleCard
+            key={vehicleType}
+            option={option}
+            currency={quote.currency}
+            tags={tagsOf(option, quote.options)}
+            selected={option === chosen}
+            onPress={() => useTripDraft.setState({ vehicleType })}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+/** The cards' outlines while the fares are worked out, so that the panel keeps its height. */
+export function VehicleChoiceWaiting(): ReactElement {
+  const t = useWords();
+  const palette = usePalette();
+  return (
+    <View role="progressbar" aria-label={t('booking.options.pricing')} style={styles.cards}>
+      {vehicleTypes.map((vehicleType) => (
+        <View key={vehicleType} style={[styles.ghost, { backgroundColor: palette.page }]}>
+          <VehicleSideView vehicleType={vehicleType} width={56} />
+          <View style={[styles.bar, { backgroundColor: palette.hairline }]} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: space.sm },
+  ghost: {
+    height: 74,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    padding: space.md,
+    borderRadius: radius.option,
+    opacity: 0.7,
+  },
+  bar: { width: '45%', height: space.md, borderRadius: radius.pill },
+});

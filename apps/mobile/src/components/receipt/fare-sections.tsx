@@ -1,0 +1,89 @@
+import type { Receipt, TripSize } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountLine } from '@/components/booking/amount-line';
+import { FareLines } from '@/components/booking/fare-lines';
+import { Copy } from '@/components/common/copy';
+import { radius, space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+import { fareReasons } from '@/utils/fare-difference';
+
+import { ReceiptSection } from './receipt-section';
+
+function Column({ title, amount, size }: { title: string; amount: string; size: TripSize }): ReactElement {
+  const format = useFormat();
+  return (
+    <View accessible style={[styles.column, { backgroundColor: usePalette().page }]}>
+      <Copy kind="small" tone="quiet">
+        {title}
+      </Copy>
+      <Copy kind="heading" weight="semibold">
+        {amount}
+      </Copy>
+      <Copy
+        kind="small"
+        tone="quiet"
+      >{`${format.distance(size.distanceM)} · ${format.duration(size.durationS)}`}</Copy>
+    </View>
+  );
+}
+
+/** The final fare line by line, and beside its estimate. */
+export function FareSections({
+  receipt: { ride, final, actual },
+}: {
+  receipt: Receipt;
+}): ReactElement | null {
+  const t = useWords();
+  const format = useFormat();
+  if (!final || !actual) return null;
+  const money = (amount: number): string => format.money(amount, ride.currency);
+  const owesMore = ride.balanceDue > 0 && (ride.viewer === 'rider' || ride.paymentMethod === 'cash');
+  return (
+    <>
+      <ReceiptSection title={t('trip.receipt.fare')}>
+        <FareLines
+          fare={final}
+          rates={ride.rates}
+          size={actual}
+          surgeBp={ride.surgeBp}
+          currency={ride.currency}
+          totalLabel={t(owesMore ? 'trip.receipt.fare' : 'booking.fare.total')}
+        />
+        {owesMore && (
+          <>
+            <AmountLine label={t('booking.fare.balanceDue')} amount={money(ride.balanceDue)} />
+            <AmountLine
+              strong
+              label={t('booking.fare.total')}
+              amount={money(final.total + ride.balanceDue)}
+            />
+          </>
+        )}
+      </ReceiptSection>
+      <ReceiptSection title={t('trip.receipt.compare')}>
+        <View style={styles.columns}>
+          <Column
+            title={t('trip.receipt.estimated')}
+            amount={money(ride.estimate.total)}
+            size={ride.planned}
+          />
+          <Column title={t('trip.receipt.final')} amount={money(final.total)} size={actual} />
+        </View>
+        <Copy kind="small">
+          {fareReasons(ride, final, actual.trusted)
+            .map(({ reason, amount }) => t(`trip.receipt.why.${reason}`, { amount: money(amount) }))
+            .join(' ')}
+        </Copy>
+      </ReceiptSection>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: space.sm },
+  column: { flex: 1, padding: space.md, borderRadius: radius.option },
+});

@@ -1,0 +1,118 @@
+import { isActive, type Receipt, type Ride } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { cardName } from '@/components/account/payment-rows';
+import { Card, Hairline } from '@/components/common/card';
+import { Tag } from '@/components/common/chip';
+import { Copy } from '@/components/common/copy';
+import { RouteLine } from '@/components/common/route-line';
+import { CityMap, useMapAvailable } from '@/components/map/city-map';
+import { VehicleSideView } from '@/components/svg/vehicle-side-view';
+import { space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+import type { Words } from '@/locales/words';
+
+function outcomeOf({ status, cancelledBy, viewer }: Ride, t: Words): string {
+  if (status !== 'cancelled' || !cancelledBy) return t(`common.status.${status}`);
+  return t(`trip.receipt.cancelledBy.${cancelledBy === viewer ? 'you' : cancelledBy}`);
+}
+
+/** The one amount that matters most to whoever is looking, and what it is. */
+function leadOf(ride: Ride, t: Words): { amount: number; note: string } {
+  const cash =
+    ride.paymentMethod === 'cash' && ride.finalFare !== null ? ride.finalFare + ride.balanceDue : null;
+  if (ride.viewer === 'driver') {
+    if (cash !== null) return { amount: cash, note: t('trip.receipt.cashToCollect') };
+    return {
+      amount: ride.payout ?? 0,
+      note: t(ride.payout ? 'trip.receipt.yourPayout' : 'trip.receipt.nothingEarned'),
+    };
+  }
+  if (cash !== null) return { amount: cash, note: t('trip.receipt.cashToPay') };
+  if (ride.finalFare !== null)
+    return {
+      amount: ride.finalFare + ride.balanceDue,
+      note: ride.card ? cardName(ride.card, t) : t('common.card'),
+    };
+  if (ride.cancelCharge === 0) return { amount: 0, note: t('trip.receipt.nothingCharged') };
+  return {
+    amount: ride.cancelCharge,
+    note: t(
+      ride.cancelCharge === ride.rates.cancelFee ? 'trip.receipt.cancelFee' : 'trip.receipt.cancelCharge',
+    ),
+  };
+}
+
+/** The path, the amount and both addresses. */
+export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const mapAvailable = useMapAvailable();
+  const lead = leadOf(ride, t);
+  const path = actual?.polyline
+    ? { polyline: actual.polyline }
+    : { polyline: ride.planned.polyline, quiet: true };
+  const clockAt = (at: number | null): string | undefined => (at === null ? undefined : format.clock(at));
+  return (
+    <Card style={styles.card}>
+      {mapAvailable && (
+        <View style={styles.map}>
+          <CityMap
+            interactive={false}
+            camera={{ frame: [ride.pickup, ride.dropoff] }}
+            pickup={ride.pickup}
+            dropoff={ride.dropoff}
+            lines={[path]}
+          />
+        </View>
+      )}
+      <View style={styles.body}>
+        <View style={styles.row}>
+          <Tag label={outcomeOf(ride, t)} tone={ride.status === 'completed' ? 'success' : 'quiet'} />
+          <Copy kind="small" tone="quiet">
+            {format.dateTime(ride.requestedAt)}
+          </Copy>
+        </View>
+        {!isActive(ride.status) && (
+          <View style={styles.row}>
+            <View style={styles.lead}>
+              <Copy kind="display" testID="receipt-total">
+                {format.money(lead.amount, ride.currency)}
+              </Copy>
+              <Copy tone="quiet">{lead.note}</Copy>
+            </View>
+            <VehicleSideView vehicleType={ride.vehicleType} width={80} />
+          </View>
+        )}
+        <Hairline />
+        <RouteLine
+          pickup={ride.pickup.address}
+          dropoff={ride.dropoff.address}
+          pickupNote={clockAt(ride.startedAt)}
+          dropoffNote={clockAt(ride.completedAt)}
+        />
+        {ride.viewer === 'rider' && ride.driver && (
+          <Copy kind="small" tone="quiet">
+            {[ride.driver.name, ride.driver.make, ride.driver.plate].join(' · ')}
+          </Copy>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  map: { height: 168, overflow: 'hidden' },
+  body: { gap: space.md, padding: space.lg },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  lead: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import type { LatLng } from '@ride/contract';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { openURL } from 'expo-linking';
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { ModalSheet } from '@/components/common/modal-sheet';
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { useCity, useMe } from '@/hooks/use-me';
+import { useWords } from '@/hooks/use-words';
+import type { Words } from '@/locales/words';
+import { api } from '@/services/api';
+import { usePosition } from '@/stores/position';
+import { explain } from '@/utils/explain';
+import { isFinalRefusal } from '@/utils/final-refusal';
+
+import { HoldButton } from './hold-button';
+
+const retryMs = 3000;
+
+function ownPoint(): LatLng | null {
+  const { fix } = usePosition.getState();
+  return fix && { lat: fix.lat, lng: fix.lng };
+}
+
+function textLink(contact: string, tripUrl: string | null | undefined, t: Words): string {
+  const point = ownPoint();
+  const body = [
+    t('trip.sos.message'),
+    tripUrl && t('trip.sos.messageLink', { url: tripUrl }),
+    point && t('trip.sos.messagePlace', { lat: point.lat.toFixed(5), lng: point.lng.toFixed(5) }),
+  ];
+  // iOS starts a text's body with & where everyone else has ?.
+  return `sms:${contact}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(body.filter(Boolean).join(' '))}`;
+}
+
+export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => void }): ReactElement {
+  const t = useWords();
+  const number = useCity().emergencyNumber;
+  const contact = useMe().emergencyContact;
+  const [byTap, setByTap] = useState(false);
+  const [deviceProblem, setDeviceProblem] = useState<string>();
+  // The retries go on after the sheet is closed.
+  const report = useMutation({
+    mutationFn: (key: string) => api.raiseSos({ rideId, key, position: ownPoint() }),
+    retry: (_, error) => !isFinalRefusal(error),
+    retryDelay: retryMs,
+  });
+
+  function dial(): void {
+    if (report.isIdle) report.mutate(randomUUID());
+    openURL(`tel:${number}`).catch(() => setDeviceProblem(t('trip.sos.noDialler', { number })));
+  }
+
+  function text(to: string): void {
+    openURL(textLink(to, report.data?.tripUrl, t)).catch(() => setDeviceProblem(t('trip.sos.noTexting')));
+  }
+
+  const footer =
+    report.isIdle && !byTap ? (
+      <>
+        <HoldButton label={t('trip.sos.hold', { number })} onHeld={dial} />
+        <PillButton kind="link" label={t('trip.sos.cannotHold')} onPress={() => setByTap(true)} />
+      </>
+    ) : (
+      <>
+        <PillButton
+          kind="destructive"
+          size="large"
+          icon="phone"
+          label={t('trip.sos.confirm', { number })}
+          onPress={dial}
+        />
+        {/* Keeps the call button from landing under the finger that asked for it. */}
+        {report.isIdle && <PillButton kind="link" label={t('common.cancel')} onPress={onClose} />}
+        {!report.isIdle && contact && (
+          <PillButton
+            kind="outline"
+            icon="message-text-outline"
+            label={t('trip.sos.text')}
+            onPress={() => text(contact)}
+          />
+        )}
+      </>
+    );
+
+  return (
+    <ModalSheet visible title={t('trip.sos.title')} onClose={onClose} footer={footer}>
+      <Copy>{t(report.isIdle ? 'trip.sos.help' : 'trip.sos.callYourself', { number })}</Copy>
+      {deviceProblem && <Notice kind="danger" text={deviceProblem} />}
+      {report.isPending && <Notice icon="progress-upload" text={t('trip.sos.sending')} />}
+      {report.isSuccess && <Notice kind="success" text={t('trip.sos.sent')} />}
+      {report.isError && <Notice kind="danger" text={explain(report.error, t)} />}
+      {!report.isIdle && !contact && (
+        <Copy kind="small" tone="quiet">
+          {t('trip.sos.noContact')}
+        </Copy>
+      )}
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,88 @@
+import type { PlaceKind } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Icon, IconDisc, type IconName } from '@/components/common/icon';
+import { pressedLook, space, touchSize } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+
+export const kindIcons: Record<PlaceKind, IconName> = {
+  address: 'map-marker-outline',
+  street: 'road-variant',
+  district: 'home-city-outline',
+  station: 'train',
+  bus_stop: 'bus',
+  airport: 'airplane',
+  hospital: 'hospital-building',
+  pharmacy: 'pill',
+  school: 'school-outline',
+  shop: 'shopping-outline',
+  food: 'silverware-fork-knife',
+  hotel: 'bed-outline',
+  leisure: 'ticket-outline',
+  worship: 'hands-pray',
+  fuel: 'gas-station-outline',
+  place: 'map-marker-outline',
+};
+
+interface Props {
+  icon: IconName;
+  name: string;
+  detail?: string;
+  distanceM?: number;
+  onPress: () => void;
+  onSave?: () => void;
+}
+
+export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Props): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const note = [distanceM !== undefined && format.distance(distanceM), detail].filter(Boolean).join(' · ');
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        onPress={onPress}
+        style={({ pressed }) => [styles.main, pressed && pressedLook]}
+      >
+        <IconDisc name={icon} />
+        <View style={styles.words}>
+          <Copy weight="medium" numberOfLines={2}>
+            {name}
+          </Copy>
+          {note !== '' && (
+            <Copy kind="small" tone="quiet" numberOfLines={1}>
+              {note}
+            </Copy>
+          )}
+        </View>
+      </Pressable>
+      {onSave && (
+        <Pressable
+          role="button"
+          aria-label={t('booking.search.save', { name })}
+          onPress={onSave}
+          style={({ pressed }) => [styles.save, pressed && pressedLook]}
+        >
+          <Icon name="star-plus-outline" tone="quiet" />
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  save: { width: touchSize, height: touchSize, alignItems: 'center', justifyContent: 'center' },
+});

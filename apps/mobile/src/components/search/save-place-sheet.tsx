@@ -1,0 +1,19 @@
+import type { Stop } from '@ride/contract';
+import type { ReactElement } from 'react';
+
+import { PlaceNameSheet } from '@/components/account/place-name-sheet';
+import { useWords } from '@/hooks/use-words';
+import { api } from '@/services/api';
+
+export function SavePlaceSheet({ stop, onClose }: { stop: Stop; onClose: () => void }): ReactElement {
+  const t = useWords();
+  return (
+    <PlaceNameSheet
+      title={t('booking.home.savePlace')}
+      address={stop.address}
+      label=""
+      save={(label) => api.addPlace({ ...stop, label })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { cancelCost, type Ride, timing } from '@ride/contract';
+import { type ReactElement, useState } from 'react';
+
+import { PillButton } from '@/components/common/pill-button';
+import { useCancelRide } from '@/hooks/use-cancel-ride';
+import { useFormat } from '@/hooks/use-format';
+import { useServerNow } from '@/hooks/use-server-now';
+import { useWords } from '@/hooks/use-words';
+
+import { PendingCancel } from './pending-cancel';
+import { RiderCancelSheet } from './rider-cancel-sheet';
+
+/** The fee goes by when the server gets the cancel, so the last moments are not promised as free. */
+const travelMs = 2000;
+
+/** Cancel, with what it costs at this moment. */
+export function CancelControl({ ride }: { ride: Ride }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const now = useServerNow();
+  const [asking, setAsking] = useState(false);
+  const { cancel, pending } = useCancelRide(ride.id);
+  if (pending) return <PendingCancel />;
+
+  const cost = cancelCost(ride.acceptedAt, ride.rates.cancelFee, now + travelMs);
+  const freeFor = format.stopwatch((ride.acceptedAt ?? now) + timing.freeCancelMs - now - travelMs);
+  const freeLabel =
+    ride.rates.cancelFee > 0 ? t('trip.cancel.freeFor', { time: freeFor }) : t('trip.cancel.free');
+  return (
+    <>
+      <PillButton
+        kind="danger"
+        size="small"
+        label={cost > 0 ? t('trip.cancel.costs', { amount: format.money(cost, ride.currency) }) : freeLabel}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <RiderCancelSheet
+          ride={ride}
+          cost={cost}
+          freeFor={freeFor}
+          driverIsLate={
+            ride.promisedPickupAt !== null &&
+            (ride.arrivedAt ?? now) - ride.promisedPickupAt >= timing.latePickupMs
+          }
+          onClose={() => setAsking(false)}
+          onConfirm={(reason) => {
+            setAsking(false);
+            cancel(reason);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Ride } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { cardName } from '@/components/account/payment-rows';
+import { Copy } from '@/components/common/copy';
+import { VehicleSideView } from '@/components/svg/vehicle-side-view';
+import { space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+
+/** The booked vehicle, the estimate, the cap and how it is paid. */
+export function FareSummary({ ride }: { ride: Ride }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const method = ride.card ? cardName(ride.card, t) : t('common.cash');
+  return (
+    <View style={styles.row}>
+      <VehicleSideView vehicleType={ride.vehicleType} width={52} />
+      <View style={styles.words}>
+        <Copy weight="medium">{method}</Copy>
+        <Copy kind="small" tone="quiet">
+          {ride.maxFare === null
+            ? t('trip.live.uncapped')
+            : t('booking.options.cap', { amount: format.money(ride.maxFare, ride.currency) })}
+        </Copy>
+      </View>
+      <Copy kind="heading" weight="semibold">
+        {format.money(ride.estimate.total, ride.currency)}
+      </Copy>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

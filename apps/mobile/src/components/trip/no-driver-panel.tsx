@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Ride } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Checkout } from '@/components/booking/checkout';
+import { QuoteProblem } from '@/components/booking/quote-problem';
+import { Copy } from '@/components/common/copy';
+import { MapPanel } from '@/components/common/map-panel';
+import { PillButton } from '@/components/common/pill-button';
+import { useQuote } from '@/hooks/use-quote';
+import { useWords } from '@/hooks/use-words';
+import { redraft } from '@/stores/trip-draft';
+
+/** Retry is a new booking, so it shows a new quote first. */
+export function NoDriverPanel({
+  ride,
+  onHeightChange,
+}: {
+  ride: Ride;
+  onHeightChange: (height: number) => void;
+}): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const quoting = useQuote({ pickup: ride.pickup, dropoff: ride.dropoff });
+  const option = quoting.data?.options.find(({ vehicleType }) => vehicleType === ride.vehicleType);
+
+  function seeOptions(): void {
+    redraft(ride);
+    navigation.navigate('RideOptions');
+  }
+
+  return (
+    <MapPanel
+      maxShare={0.8}
+      onHeightChange={onHeightChange}
+      header={
+        <View>
+          <Copy kind="title" role="heading">
+            {t('trip.searching.noDriver')}
+          </Copy>
+          <Copy kind="small" tone="quiet">
+            {t('trip.searching.noDriverHelp')}
+          </Copy>
+        </View>
+      }
+      footer={
+        <>
+          <Checkout
+            quoting={quoting}
+            option={option}
+            label={(amount) =>
+              amount ? t('trip.searching.retryFor', { amount }) : t('trip.searching.retry')
+            }
+          />
+          <PillButton kind="link" size="small" label={t('trip.searching.otherRide')} onPress={seeOptions} />
+        </>
+      }
+    >
+      {quoting.isError && !option && (
+        <QuoteProblem error={quoting.error} onRetry={quoting.refetch} onChangePlaces={seeOptions} />
+      )}
+    </MapPanel>
+  );
+}

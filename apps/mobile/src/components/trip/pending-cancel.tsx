@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { useWords } from '@/hooks/use-words';
+import { useOnline } from '@/stores/connectivity';
+
+/** A cancel that the server has not confirmed. It never reads as done. */
+export function PendingCancel(): ReactElement {
+  const t = useWords();
+  return useOnline() ? (
+    <PillButton kind="danger" size="small" busy label={t('trip.cancel.sending')} />
+  ) : (
+    <Notice icon="timer-sand" text={t('trip.cancel.pending')} />
+  );
+}

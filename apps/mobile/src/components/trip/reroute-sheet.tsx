@@ -1,0 +1,99 @@
+import { isRefusal, type Ride, type Stop } from '@ride/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AmountLine } from '@/components/booking/amount-line';
+import { Card, Hairline } from '@/components/common/card';
+import { Copy } from '@/components/common/copy';
+import { ModalSheet } from '@/components/common/modal-sheet';
+import { PillButton } from '@/components/common/pill-button';
+import { Notice, WaitingState } from '@/components/common/states';
+import { toast } from '@/components/common/toasts';
+import { space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/hooks/use-words';
+import { api } from '@/services/api';
+import { useOnline } from '@/stores/connectivity';
+import { applyRide } from '@/stores/live';
+import { explain } from '@/utils/explain';
+
+interface Props {
+  ride: Ride;
+  dropoff: Stop;
+  onDone: () => void;
+  onClose: () => void;
+}
+
+/** The new estimate beside the old, to confirm before the drop-off changes. */
+export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const online = useOnline();
+  const money = (amount: number): string => format.money(amount, ride.currency);
+  const quoting = useQuery({
+    queryKey: ['dropoff-quote', ride.id, dropoff],
+    queryFn: () => api.quoteDropoff({ rideId: ride.id, dropoff }),
+    gcTime: 0,
+    staleTime: Infinity,
+  });
+  const quote = quoting.data;
+  const change = useMutation({
+    mutationFn: (quoteId: string) => api.changeDropoff({ rideId: ride.id, quoteId }),
+    onSuccess(changed) {
+      applyRide(changed);
+      toast(t('trip.reroute.done'));
+    },
+    onError(error) {
+      if (isRefusal(error, 'quote_expired')) void quoting.refetch();
+    },
+  });
+  const failure = quoting.error ?? change.error;
+  return (
+    <ModalSheet
+      visible
+      title={t('trip.reroute.title')}
+      onClose={onClose}
+      footer={
+        quote && (
+          <PillButton
+            label={t('trip.reroute.confirm', { amount: money(quote.fare.total) })}
+            busy={change.isPending}
+            disabled={!online || quoting.isFetching}
+            onPress={() => change.mutate(quote.id, { onSuccess: onDone })}
+          />
+        )
+      }
+    >
+      <Copy weight="medium">{dropoff.address}</Copy>
+      {quoting.isPending && <WaitingState />}
+      {quote && (
+        <>
+          <Card style={styles.bill}>
+            <AmountLine label={t('trip.reroute.before')} amount={money(ride.estimate.total)} />
+            <Hairline />
+            <AmountLine
+              strong
+              label={t('trip.reroute.after')}
+              note={t('trip.reroute.whole', {
+                distance: format.distance(quote.distanceM),
+                time: format.duration(quote.durationS),
+              })}
+              amount={money(quote.fare.total)}
+            />
+          </Card>
+          <Notice
+            text={
+              ride.maxFare === null
+                ? t('trip.reroute.noCap')
+                : t('trip.reroute.liftsCap', { amount: money(ride.maxFare) })
+            }
+          />
+        </>
+      )}
+      {failure && <Notice kind="danger" text={explain(failure, t)} />}
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({ bill: { gap: space.md } });

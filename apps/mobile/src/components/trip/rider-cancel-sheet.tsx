@@ -1,0 +1,87 @@
+import { type CancelReason, type Ride, riderCancelReasons } from '@ride/contract';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/common/chip';
+import { Copy } from '@/components/common/copy';
+import { ModalSheet } from '@/components/common/modal-sheet';
+import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
+import { space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { usePriceChange } from '@/hooks/use-price-change';
+import { useWords } from '@/hooks/use-words';
+import { useOnline } from '@/stores/connectivity';
+
+interface Props {
+  ride: Ride;
+  cost: number;
+  freeFor: string;
+  driverIsLate: boolean;
+  onConfirm: (reason?: CancelReason) => void;
+  onClose: () => void;
+}
+
+export function RiderCancelSheet({
+  ride,
+  cost,
+  freeFor,
+  driverIsLate,
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const online = useOnline();
+  const [reason, setReason] = useState<CancelReason>();
+  const { justChanged } = usePriceChange(ride.id, cost);
+  const amount = format.money(ride.rates.cancelFee, ride.currency);
+
+  function terms(): string {
+    if (cost > 0)
+      return t(ride.paymentMethod === 'card' ? 'trip.cancel.feeByCard' : 'trip.cancel.feeByCash', { amount });
+    return ride.rates.cancelFee > 0
+      ? t('trip.cancel.freeHelp', { time: freeFor, amount })
+      : t('trip.cancel.alwaysFree');
+  }
+
+  return (
+    <ModalSheet
+      visible
+      title={t('trip.cancel.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <PillButton
+            kind="destructive"
+            label={cost > 0 ? t('trip.cancel.confirmFee', { amount }) : t('trip.cancel.confirmFree')}
+            disabled={justChanged}
+            onPress={() => onConfirm(reason)}
+          />
+          <PillButton kind="outline" label={t('trip.cancel.keep')} onPress={onClose} />
+        </>
+      }
+    >
+      <Copy>{terms()}</Copy>
+      {ride.status === 'in_progress' && <Notice text={t('trip.cancel.started')} />}
+      {cost > 0 && driverIsLate && <Notice text={t('trip.cancel.late')} />}
+      {!online && <Notice icon="wifi-off" text={t('trip.cancel.offline')} />}
+      <Copy kind="small" weight="medium" tone="quiet">
+        {t('trip.cancel.why')}
+      </Copy>
+      <View role="radiogroup" aria-label={t('trip.cancel.why')} style={styles.reasons}>
+        {riderCancelReasons.map((choice) => (
+          <Chip
+            key={choice}
+            label={t(`trip.cancel.reasons.${choice}`)}
+            selected={choice === reason}
+            onPress={() => setReason(choice === reason ? undefined : choice)}
+          />
+        ))}
+      </View>
+      {reason === 'driver_mismatch' && <Notice kind="danger" text={t('trip.cancel.mismatch')} />}
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({ reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -1,0 +1,78 @@
+import type { Ride } from '@ride/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { PillButton } from '@/components/common/pill-button';
+import { RoundButton } from '@/components/common/round-button';
+import { Notice } from '@/components/common/states';
+import { toast, toastFailure } from '@/components/common/toasts';
+import { CallButton } from '@/components/safety/call-button';
+import { SosButton } from '@/components/safety/sos-button';
+import { useWords } from '@/hooks/use-words';
+import { api } from '@/services/api';
+import { shareLink } from '@/services/share-link';
+import { applyRide } from '@/stores/live';
+
+/** Call, Share trip and SOS, and the way to revoke an open link. */
+export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
+  const t = useWords();
+  const rideId = ride.id;
+  const refresh = async (): Promise<void> => applyRide(await api.getRide({ rideId }));
+  const share = useMutation({
+    async mutationFn() {
+      const { url } = await api.shareTrip({ rideId });
+      await Promise.all([shareLink(url), refresh()]);
+      return url;
+    },
+    onError: toastFailure,
+  });
+  const revoke = useMutation({
+    mutationFn: () => api.stopSharing({ rideId }).then(refresh),
+    onSuccess: () => toast(t('trip.share.stopped')),
+    onError: toastFailure,
+  });
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.cell}>
+          <CallButton rideId={rideId} />
+        </View>
+        <View style={styles.cell}>
+          <RoundButton
+            captioned
+            icon="share-variant"
+            label={t('trip.share.action')}
+            disabled={share.isPending}
+            onPress={() => share.mutate()}
+          />
+        </View>
+        <View style={styles.cell}>
+          <SosButton rideId={rideId} />
+        </View>
+      </View>
+      {ride.shared && (
+        <Notice icon="link-variant" text={t('trip.share.on')}>
+          {share.data && (
+            <Copy kind="caption" tone="quiet" selectable testID="trip-link">
+              {share.data}
+            </Copy>
+          )}
+          <PillButton
+            kind="outline"
+            size="small"
+            label={t('trip.share.stop')}
+            busy={revoke.isPending}
+            onPress={() => revoke.mutate()}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center' },
+});

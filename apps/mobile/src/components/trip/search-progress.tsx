@@ -1,0 +1,63 @@
+import { type Ride, timing } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { radius, space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
+import { usePalette } from '@/hooks/use-palette';
+import { useServerNow } from '@/hooks/use-server-now';
+import { useWords } from '@/hooks/use-words';
+
+const longWaitMs = 40_000;
+
+/** What the search is doing, and a bar for its 120 s. */
+export function SearchProgress({ ride }: { ride: Ride }): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const palette = usePalette();
+  const now = useServerNow(250);
+  const leftMs = Math.min(timing.searchMs, Math.max(0, (ride.searchEndsAt ?? now) - now));
+  const spentMs = timing.searchMs - leftMs;
+  const asking = spentMs < longWaitMs ? 'asking' : 'stillAsking';
+  return (
+    <>
+      <View>
+        <Copy kind="title" role="heading">
+          {t(`trip.searching.title.${ride.vehicleType}`)}
+        </Copy>
+        <Copy kind="small" tone="quiet">
+          {t(`trip.searching.${ride.searchedAgain ? 'again' : asking}`)}
+        </Copy>
+      </View>
+      <View style={styles.progress}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('trip.searching.progress')}
+          aria-valuemin={0}
+          aria-valuemax={timing.searchMs / 1000}
+          aria-valuenow={Math.floor(spentMs / 1000)}
+          style={[styles.track, { backgroundColor: palette.goldTint }]}
+        >
+          <View
+            style={[
+              styles.done,
+              { width: `${(spentMs / timing.searchMs) * 100}%`, backgroundColor: palette.gold },
+            ]}
+          />
+        </View>
+        <Copy kind="small" tone="quiet" style={styles.left}>
+          {t('trip.searching.left', { time: format.stopwatch(leftMs) })}
+        </Copy>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  track: { flex: 1, height: 6, borderRadius: radius.pill, overflow: 'hidden' },
+  done: { height: 6, minWidth: 6, borderRadius: radius.pill },
+  left: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,60 @@
+import { type LatLng, metresBetween, type Stop, stopAt } from '@ride/contract';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { create } from 'zustand';
+
+import { api } from '@/services/api';
+import { usePosition } from '@/stores/position';
+
+/** GPS wanders by about this much, which must not rename the pickup. */
+const wanderM = 25;
+const patienceMs = 10_000;
+
+export type Here =
+  { state: 'locating' | 'denied' | 'unknown' | 'outside'; stop: null } | { state: 'ready'; stop: Stop };
+
+const useAnchor = create<{ point: LatLng | null }>(() => ({ point: null }));
+
+usePosition.subscribe(({ fix }) => {
+  const { point } = useAnchor.getState();
+  if (fix && point && metresBetween(point, fix) < wanderM) return;
+  useAnchor.setState({ point: fix && { lat: fix.lat, lng: fix.lng } });
+});
+
+/** The rider's position, which holds still while they do. */
+export function useSteadyPosition(): LatLng | null {
+  return useAnchor((state) => state.point);
+}
+
+/** A point as a stop with its address. The stop keeps the point itself, not the address's. */
+export function useNamedPoint(point: LatLng | null): UseQueryResult<{ stop: Stop; inServiceArea: boolean }> {
+  return useQuery({
+    queryKey: ['point-name', point],
+    queryFn: point
+      ? async ({ signal }) => {
+          const { place, inServiceArea } = await api.namePoint(point, { signal });
+          return { stop: stopAt({ ...place, ...point }), inServiceArea };
+        }
+      : skipToken,
+    placeholderData: point ? keepPreviousData : undefined,
+    staleTime: Infinity,
+  });
+}
+
+/** Where the rider is, as a pickup, or why that is not known. */
+export function useHere(wanted = true): Here {
+  const point = useSteadyPosition();
+  const denied = usePosition((state) => state.access === 'denied');
+  const failed = usePosition((state) => state.failed);
+  const { data, isError } = useNamedPoint(wanted ? point : null);
+  const [waitedLong, setWaitedLong] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaitedLong(true), patienceMs);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (data)
+    return data.inServiceArea ? { state: 'ready', stop: data.stop } : { state: 'outside', stop: null };
+  if (denied) return { state: 'denied', stop: null };
+  return { state: isError || (!point && (failed || waitedLong)) ? 'unknown' : 'locating', stop: null };
+}

@@ -1,4 +1,4 @@
-import type { SavedPlace, type LatLng, metresBetween, type Stop } from '@ride/contract';
+import { type LatLng, metresBetween, type SavedPlace, type Stop } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 
 import { queries } from '@/services/queries';

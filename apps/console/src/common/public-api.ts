@@ -1,0 +1,3 @@
+import { createApi } from '@ride/client';
+
+export const publicApi = createApi({ baseUrl: location.origin });

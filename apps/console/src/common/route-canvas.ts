@@ -1,0 +1,83 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { cityMapStyle } from '@ride/client/map-style';
+import { decodeLine } from '@ride/contract';
+import { type GeoJSONSource, LngLatBounds, Map as MapLibreMap, Marker } from 'maplibre-gl';
+
+import { pageWords } from '../words';
+import type { RouteMapProps } from './route-map';
+
+export interface RouteCanvas {
+  show(drawing: RouteMapProps): void;
+  close(): void;
+}
+
+const PINS = ['pickup', 'dropoff', 'position'] as const;
+
+function createPin(name: string): Marker {
+  const element = document.createElement('div');
+  element.className = `route-pin route-pin-${name}`;
+  element.setAttribute('aria-hidden', 'true');
+  return new Marker({ element });
+}
+
+/** Throws in a browser without WebGL. */
+export function openRouteCanvas(container: HTMLElement): RouteCanvas {
+  const scheme = matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
+  const map = new MapLibreMap({
+    container,
+    style: cityMapStyle({ origin: location.origin, scheme, font: 'Outfit' }),
+    maxPitch: 0,
+    dragRotate: false,
+    attributionControl: { compact: false },
+    locale: { 'Map.Title': pageWords.mapLabel },
+  });
+  const pins = PINS.map((name) => ({ name, marker: createPin(name) }));
+  let drawing: RouteMapProps = {};
+  let isFramed = false;
+  let isFollowing = true;
+
+  function draw(): void {
+    const line = decodeLine(drawing.polyline ?? '');
+    const coordinates = line.length > 1 ? [line.map(({ lat, lng }) => [lng, lat])] : [];
+    map.getSource<GeoJSONSource>('route')?.setData({ type: 'MultiLineString', coordinates });
+
+    const bounds = new LngLatBounds();
+    for (const point of line) bounds.extend(point);
+    for (const { name, marker } of pins) {
+      const point = drawing[name];
+      if (point) {
+        marker.setLngLat(point).addTo(map);
+        bounds.extend(point);
+      } else marker.remove();
+    }
+    if (!isFollowing || bounds.isEmpty()) return;
+    map.fitBounds(bounds, { padding: 56, maxZoom: 16, linear: true, animate: isFramed });
+    isFramed = true;
+  }
+
+  map.touchZoomRotate.disableRotation();
+  map.on('movestart', ({ originalEvent }) => {
+    if (originalEvent) isFollowing = false;
+  });
+  map.on('wheel', () => (isFollowing = false));
+  map.once('style.load', () => {
+    map.addSource('route', { type: 'geojson', data: { type: 'MultiLineString', coordinates: [] } });
+    map.addLayer({
+      id: 'route',
+      type: 'line',
+      source: 'route',
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: { 'line-color': getComputedStyle(container).getPropertyValue('--gold'), 'line-width': 5 },
+    });
+    draw();
+  });
+
+  return {
+    show(next) {
+      drawing = next;
+      draw();
+    },
+    close: () => map.remove(),
+  };
+}

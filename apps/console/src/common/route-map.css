@@ -1,0 +1,44 @@
+.route-map {
+  height: 340px;
+  overflow: hidden;
+  border-radius: 16px;
+  background: var(--page);
+}
+
+.route-map-missing {
+  padding: 24px;
+  text-align: center;
+}
+
+.route-pin {
+  width: 20px;
+  height: 20px;
+  border: 4px solid #ffffff;
+  border-radius: 50%;
+  box-shadow: 0 1px 4px rgb(0 0 0 / 40%);
+}
+
+.route-pin-pickup {
+  background: var(--success);
+}
+
+.route-pin-dropoff {
+  border-radius: 5px;
+  background: var(--danger);
+}
+
+.route-pin-position {
+  z-index: 1;
+  width: 26px;
+  height: 26px;
+  border: 5px solid var(--gold);
+  background: var(--navy);
+  box-shadow:
+    0 0 0 2px #ffffff,
+    0 0 0 12px var(--gold-tint);
+}
+
+.route-map .maplibregl-ctrl-attrib {
+  color: var(--on-gold);
+  background: rgb(255 255 255 / 85%);
+}

@@ -1,0 +1,45 @@
+import './route-map.css';
+
+import type { LatLng } from '@ride/contract';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+
+import { pageWords } from '../words';
+import type { RouteCanvas } from './route-canvas';
+
+export interface RouteMapProps {
+  polyline?: string | null;
+  pickup?: LatLng | null;
+  dropoff?: LatLng | null;
+  position?: LatLng | null;
+}
+
+/** A route, its ends and the vehicle, kept in view until the user moves the map. */
+export function RouteMap({ polyline, pickup, dropoff, position }: RouteMapProps): ReactElement {
+  const container = useRef<HTMLDivElement>(null);
+  const [canvas, setCanvas] = useState<RouteCanvas | null>(null);
+  const [failed, setFailed] = useState(false);
+
+  useEffect(() => {
+    let opened: RouteCanvas | undefined;
+    let isGone = false;
+    import('./route-canvas')
+      .then(({ openRouteCanvas }) => {
+        if (isGone || !container.current) return;
+        opened = openRouteCanvas(container.current);
+        setCanvas(opened);
+      })
+      .catch(() => setFailed(true));
+    return () => {
+      isGone = true;
+      opened?.close();
+    };
+  }, []);
+
+  useEffect(
+    () => canvas?.show({ polyline, pickup, dropoff, position }),
+    [canvas, polyline, pickup, dropoff, position],
+  );
+
+  if (failed) return <p className="route-map-missing quiet">{pageWords.noMap}</p>;
+  return <div ref={container} className="route-map" data-testid="route-map" />;
+}

@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+
+import { authCall } from '../common/auth-call';
+import { NarrowPage } from '../common/page-frame';
+import { pageWords } from '../words';
+import { CredentialsForm, type TypedCredentials } from './credentials-form';
+
+const words = pageWords.account;
+
+export function ResetPasswordPage(): ReactElement {
+  const token = new URLSearchParams(location.search).get('token');
+  const [isSaved, setIsSaved] = useState(false);
+
+  async function save({ password }: TypedCredentials): Promise<void> {
+    await authCall('/auth/reset-password', { token, newPassword: password });
+    setIsSaved(true);
+  }
+
+  if (!token) return <NarrowPage title={words.couldNotStart} lead={pageWords.refusals.INVALID_TOKEN} />;
+  if (isSaved) return <NarrowPage title={words.passwordSaved} lead={words.startInApp} />;
+  return (
+    <NarrowPage title={words.resetTitle}>
+      <CredentialsForm
+        password={{ label: words.newPassword, isNew: true }}
+        action={words.savePassword}
+        onSubmit={save}
+      />
+    </NarrowPage>
+  );
+}

@@ -1,0 +1,125 @@
+import { Unreachable } from '@ride/client';
+import { fakePlaces } from '@ride/client/testing';
+import { stopAt } from '@ride/contract';
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, meanwhile, pass, phone, tap, type } from '../support/app';
+import { matchedRide } from '../support/rides';
+
+/** A card ride by car, estimated at €8.75, on the rider's screen and ready for the driver to complete. */
+async function cardTrip() {
+  const { server } = phone;
+  server.state.tripSize = { distanceM: 5000, durationS: 600 };
+  const rider = server.addUser();
+  const driver = server.addDriver({ onlineAt: fakePlaces.station });
+  rider.user.cards.push({ id: 'visa', brand: 'Visa', last4: '4242', isDefault: true, declines: false });
+  const quote = await rider.api.createQuote({
+    pickup: stopAt(fakePlaces.station),
+    dropoff: stopAt(fakePlaces.mall),
+  });
+  const { id: rideId } = await rider.api.bookRide({
+    quoteId: quote.id,
+    vehicleType: 'car',
+    payment: { method: 'card', cardId: 'visa' },
+    key: 'booking-key',
+  });
+  await jest.advanceTimersByTimeAsync(0);
+  await driver.api.acceptOffer({ offerId: (await driver.api.getSnapshot()).offer!.id });
+  await driver.api.markArrived({ rideId, key: 'arrive-key', confirmed: true });
+  await driver.api.startTrip({ rideId, key: 'start-key', pin: (await rider.api.getRide({ rideId })).pin! });
+  await launchApp(rider);
+
+  async function complete(distanceM = 4000) {
+    server.state.drivenSize = { distanceM, durationS: 600 };
+    await meanwhile(() => driver.api.completeTrip({ rideId, key: 'complete-key', confirmed: true }));
+    await pass(100);
+  }
+  return { complete, rideId, stored: () => rider.api.getReceipt({ rideId }) };
+}
+
+function expectLines(...lines: string[]) {
+  for (const line of lines) expect(screen.getByLabelText(line, { exact: false })).toBeOnTheScreen();
+}
+
+test('AC8 a completed card ride shows the receipt, is captured and can be rated', async () => {
+  const { complete, stored } = await cardTrip();
+  await complete();
+
+  expect(screen.getByTestId('receipt-total')).toHaveTextContent('€7.80');
+  expectLines('Base fare: €2.00', 'Distance: €3.80', 'Time: €2.00', 'Total: €7.80');
+  expectLines('Held on the card: €8.75', 'Charged to the card: €7.80', 'Released: €0.95');
+  expect(screen.getByText('€0.95 less, as the route was shorter.')).toBeOnTheScreen();
+  expect((await stored()).payment).toMatchObject({ state: 'settled', charged: 780 });
+
+  await tap('4 stars');
+  await type('Comment (optional)', 'Careful driver');
+  await tap('Send rating');
+  expect((await stored()).rating).toMatchObject({ stars: 4, comment: 'Careful driver' });
+  await tap('Done');
+  expect(screen.queryByTestId('receipt-total')).toBeNull();
+});
+
+test('a long detour is held to the cap, and the receipt says so', async () => {
+  const { complete } = await cardTrip();
+  await complete(10_000);
+  expectLines('Reduction to your cap: -€3.00', 'Total: €10.50');
+  expect(screen.getByText(/€1.75 more, as the route was longer. Your cap took €3.00 off/)).toBeOnTheScreen();
+});
+
+test('a pending payment is shown as such until it settles', async () => {
+  const { complete, rideId } = await cardTrip();
+  const { payment } = phone.server.state.rides.get(rideId)!;
+  payment.state = 'pending';
+  await complete();
+  expect(screen.getByText(/still being confirmed/)).toBeOnTheScreen();
+  payment.state = 'settled';
+  await pass(3000);
+  expect(screen.queryByText(/still being confirmed/)).toBeNull();
+});
+
+test('a rating that fails to send is kept, and can be changed once sent', async () => {
+  const { complete, stored } = await cardTrip();
+  await complete();
+  await tap('2 stars');
+  await type('Comment (optional)', 'Late');
+  phone.server.interceptNext('rateRide', () => {
+    throw new Unreachable();
+  });
+  await tap('Send rating');
+  expect((await stored()).rating).toBeNull();
+
+  await tap('Send rating');
+  await tap('3 stars');
+  await tap('Update rating');
+  expect((await stored()).rating).toMatchObject({ stars: 3, comment: 'Late' });
+});
+
+test('a rating past its time to edit can be read but not changed', async () => {
+  const { complete, rideId } = await cardTrip();
+  const { ratings, riderId } = phone.server.state.rides.get(rideId)!;
+  ratings.set(riderId, { stars: 5, comment: 'Lovely', editableUntil: Date.now() - 60_000 });
+  await complete();
+  expect(screen.getByText('Lovely')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 star')).toBeDisabled();
+});
+
+test('a driver sees the cash to collect, the commission and the payout', async () => {
+  phone.server.state.tripSize = { distanceM: 5000, durationS: 600 };
+  const { driver, driveToTheEnd } = await matchedRide();
+  await launchApp(driver);
+  await meanwhile(driveToTheEnd);
+  await pass(100);
+  expect(screen.getByText('Cash to collect')).toBeOnTheScreen();
+  expect(screen.getByTestId('receipt-total')).toHaveTextContent('€8.75');
+  expectLines('Commission: -€1.31', 'Your payout: €7.44');
+});
+
+test('a ride cancelled in time shows no charge and asks for no rating', async () => {
+  const { rider, rideId } = await matchedRide();
+  await launchApp(rider);
+  await meanwhile(() => rider.api.cancelRide({ rideId, key: 'cancel-key' }));
+  await pass(100);
+  expect(screen.getByText('Cancelled by you')).toBeOnTheScreen();
+  expect(screen.getByText('You were not charged.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('5 stars')).toBeNull();
+});

@@ -2,6 +2,7 @@ import { type FoundPlace, type LatLng, metresBetween, type PlaceKind } from '@ri
 import { useQuery } from '@tanstack/react-query';
 
 import { api } from '@/services/api';
+import { coarsePoint } from '@/utils/coarse-point';
 
 import { useCity } from './use-me';
 
@@ -30,7 +31,7 @@ async function findFirstTrips(from: LatLng): Promise<FoundPlace[]> {
 
 /** In the demo, a drop-off or two for someone who doesn't know the city. */
 export function useFirstTrips(near: LatLng, wanted: boolean): FoundPlace[] {
-  const from = { lat: Number(near.lat.toFixed(3)), lng: Number(near.lng.toFixed(3)) };
+  const from = coarsePoint(near);
   const enabled = useCity().demo && wanted;
   const { data } = useQuery({
     queryKey: ['first-trips', from],

@@ -1,5 +1,5 @@
 import { type LatLng, metresBetween, type Stop, stopAt } from '@ride/contract';
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 
@@ -8,10 +8,14 @@ import { usePosition } from '@/stores/position';
 
 /** GPS wanders by about this much, which must not rename the pickup. */
 const wanderM = 25;
+/** While a walking rider's new address loads, the last one serves up to this far away. */
+const sameBlockM = 75;
 const patienceMs = 10_000;
+const renameAfterMs = 5000;
 
 export type Here =
-  { state: 'locating' | 'denied' | 'unknown' | 'outside'; stop: null } | { state: 'ready'; stop: Stop };
+  | { state: 'locating' | 'denied' | 'unknown' | 'unnamed' | 'outside'; stop: null }
+  | { state: 'ready'; stop: Stop };
 
 const useAnchor = create<{ point: LatLng | null }>(() => ({ point: null }));
 
@@ -36,17 +40,19 @@ export function useNamedPoint(point: LatLng | null): UseQueryResult<{ stop: Stop
           return { stop: stopAt({ ...place, ...point }), inServiceArea };
         }
       : skipToken,
-    placeholderData: point ? keepPreviousData : undefined,
+    placeholderData: (last) =>
+      point && last && metresBetween(last.stop, point) < sameBlockM ? last : undefined,
+    refetchInterval: ({ state }) => state.status === 'error' && renameAfterMs,
     staleTime: Infinity,
   });
 }
 
 /** Where the rider is, as a pickup, or why that is not known. */
-export function useHere(wanted = true): Here {
+export function useHere(): Here {
   const point = useSteadyPosition();
   const denied = usePosition((state) => state.access === 'denied');
   const failed = usePosition((state) => state.failed);
-  const { data, isError } = useNamedPoint(wanted ? point : null);
+  const { data, errorUpdateCount } = useNamedPoint(point);
   const [waitedLong, setWaitedLong] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setWaitedLong(true), patienceMs);
@@ -56,5 +62,6 @@ export function useHere(wanted = true): Here {
   if (data)
     return data.inServiceArea ? { state: 'ready', stop: data.stop } : { state: 'outside', stop: null };
   if (denied) return { state: 'denied', stop: null };
-  return { state: isError || (!point && (failed || waitedLong)) ? 'unknown' : 'locating', stop: null };
+  if (point) return { state: errorUpdateCount > 0 ? 'unnamed' : 'locating', stop: null };
+  return { state: failed || waitedLong ? 'unknown' : 'locating', stop: null };
 }

@@ -1,13 +1,23 @@
 import { type FoundPlace, type LatLng, limits } from '@ride/contract';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { api } from '@/services/api';
+import { mentions } from '@/utils/addresses';
+import { coarsePoint } from '@/utils/coarse-point';
 
 const pauseMs = 150;
 
-/** Searches as the user types. The last results stay until the next arrive. */
-export function usePlaceSearch(typed: string, near?: LatLng | null): UseQueryResult<FoundPlace[]> {
+export interface PlaceSearch {
+  places: FoundPlace[];
+  /** The server has answered for exactly what is typed. */
+  answered: boolean;
+  error: Error | null;
+  retry: () => void;
+}
+
+/** Searches as the user types. Until the answer comes, only those earlier results stay that fit the new text. */
+export function usePlaceSearch(typed: string, near?: LatLng | null): PlaceSearch {
   const wanted = typed.trim().slice(0, limits.queryLength);
   const [query, setQuery] = useState(wanted);
   useEffect(() => {
@@ -15,15 +25,27 @@ export function usePlaceSearch(typed: string, near?: LatLng | null): UseQueryRes
     return () => clearTimeout(timer);
   }, [wanted]);
 
-  // Coarse, so that a wandering GPS fix doesn't repeat the search.
-  const input = {
-    query,
-    ...(near && { lat: Number(near.lat.toFixed(3)), lng: Number(near.lng.toFixed(3)) }),
-  };
-  return useQuery({
+  const input = { query, ...(near && coarsePoint(near)) };
+  const {
+    data = [],
+    isSuccess,
+    isPlaceholderData,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ['place-search', input],
     queryFn: async ({ signal }) => (await api.searchPlaces(input, { signal })).places,
     enabled: query !== '',
     placeholderData: query === '' ? undefined : keepPreviousData,
   });
+
+  const answered = query === wanted && isSuccess && !isPlaceholderData;
+  const stillFits = ({ name, address }: FoundPlace): boolean =>
+    wanted !== '' && mentions(`${name} ${address}`, wanted);
+  return {
+    places: answered ? data : data.filter(stillFits),
+    answered,
+    error: query === wanted ? error : null,
+    retry: () => void refetch(),
+  };
 }

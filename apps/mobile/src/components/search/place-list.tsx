@@ -12,7 +12,7 @@ import { useKnownPlaces } from '@/hooks/use-known-places';
 import { useCity } from '@/hooks/use-me';
 import { usePlaceSearch } from '@/hooks/use-place-search';
 import { useWords } from '@/hooks/use-words';
-import { bareStop, splitAddress } from '@/utils/addresses';
+import { bareStop, mentions, splitAddress } from '@/utils/addresses';
 
 import { kindIcons, PlaceRow } from './place-row';
 import { SavePlaceSheet } from './save-place-sheet';
@@ -50,10 +50,9 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
   const suggested = useFirstTrips(from ?? city.centre, suggest && query === '' && known.recent.length === 0);
   const [saving, setSaving] = useState<Stop | null>(null);
 
-  const fits = (text: string): boolean => text.toLowerCase().includes(query.toLowerCase());
-  const saved = known.saved.filter(({ label, address }) => fits(label) || fits(address));
-  const recent = known.recent.filter(({ address }) => fits(address));
-  const results = (query !== '' && search.data) || [];
+  const saved = known.saved.filter(({ label, address }) => mentions(`${label} ${address}`, query));
+  const recent = known.recent.filter(({ address }) => mentions(address, query));
+  const results = search.places;
   const isEmpty = saved.length + recent.length + results.length + suggested.length === 0;
 
   const row = (
@@ -83,7 +82,7 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
           {t('booking.search.start')}
         </Copy>
       );
-    if (!search.isSuccess || search.isPlaceholderData) return <WaitingState />;
+    if (!search.answered) return <WaitingState />;
     return (
       <BlankState
         icon="map-search-outline"
@@ -93,7 +92,6 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
     );
   }
 
-  const failed = query !== '' && search.isError;
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageContent}>
@@ -111,8 +109,8 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
         />
         <Group title={t('booking.search.suggested')} rows={suggested.map(foundRow)} />
         <Group title={t('booking.search.results')} rows={results.map(foundRow)} />
-        {failed && <FailedState error={search.error} onRetry={search.refetch} />}
-        {isEmpty && !failed && whyEmpty()}
+        {search.error && <FailedState error={search.error} onRetry={search.retry} />}
+        {isEmpty && !search.error && whyEmpty()}
       </ScrollView>
       {saving && <SavePlaceSheet stop={saving} onClose={() => setSaving(null)} />}
     </>

@@ -13,6 +13,7 @@ import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { Notice } from '@/components/common/states';
 import { toast } from '@/components/common/toasts';
+import { kindIcons } from '@/components/search/place-row';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { usePlaceSearch } from '@/hooks/use-place-search';
 import { useWords } from '@/hooks/use-words';
@@ -33,7 +34,6 @@ export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): 
   });
   const { field: stop, fieldState } = useController({ control, name: 'stop' });
   const search = usePlaceSearch(stop.value ? '' : typed);
-  const found = stop.value ? undefined : search.data;
   const save = useMutation({
     mutationFn: (form: z.output<typeof formSchema>) => api.addPlace({ label: form.label, ...form.stop }),
     onSuccess: refreshPlaces,
@@ -79,11 +79,11 @@ export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): 
         }}
       />
       {failure && <Notice kind="danger" text={explain(failure, t)} />}
-      {found?.length === 0 && <Notice text={t('account.places.noResults')} />}
-      {found?.map((place) => (
+      {search.answered && search.places.length === 0 && <Notice text={t('account.places.noResults')} />}
+      {search.places.map((place) => (
         <MenuRow
           key={`${place.name} ${place.lat} ${place.lng}`}
-          icon="map-marker-outline"
+          icon={kindIcons[place.kind]}
           label={place.name}
           detail={place.address}
           onPress={() => stop.onChange(stopAt(place))}

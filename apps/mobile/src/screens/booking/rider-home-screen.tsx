@@ -30,7 +30,8 @@ export function RiderHomeScreen(): ReactElement {
   const here = useHere();
   const chosenPickup = useTripDraft((draft) => draft.pickup);
   const pickup = chosenPickup ?? here.stop;
-  const centre = chosenPickup ?? (here.state === 'outside' ? null : position) ?? city.centre;
+  const ownCentre = here.state === 'outside' ? null : position;
+  const centre = chosenPickup ?? ownCentre ?? city.centre;
   const nearby = useNearby(centre);
   const needsPickup = !pickup && here.state !== 'locating';
 
@@ -79,7 +80,7 @@ export function RiderHomeScreen(): ReactElement {
         maxShare={0.8}
         onHeightChange={frame.onPanelHeight}
         floating={
-          here.stop && (
+          ownCentre && (
             <RoundButton
               kind="floating"
               icon="crosshairs-gps"

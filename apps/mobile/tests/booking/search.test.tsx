@@ -1,0 +1,129 @@
+import { fakePlaces } from '@ride/client/testing';
+import { stopAt } from '@ride/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildSettings } from '@/constants/build-settings';
+
+import { launchApp, pass, phone, setNetwork, tap, type } from '../support/app';
+
+const { station, mall, gym } = fakePlaces;
+const quoted = () => phone.server.calls.findLast(({ name }) => name === 'createQuote')?.input;
+
+async function openSearch(rider = phone.server.addUser()) {
+  await launchApp(rider);
+  await tap('Where to?');
+  return rider;
+}
+
+function delayNextSearch(ms: number) {
+  phone.server.interceptNext(
+    'searchPlaces',
+    (serve) => new Promise((done) => setTimeout(() => done(serve()), ms)),
+  );
+}
+
+test('a result shows its distance from the pickup, and leads to the fares', async () => {
+  await openSearch();
+  await type('Drop-off', ' LINDE ');
+  expect(screen.getByText(/^2\.4\skm · Juri-Gagarin-Ring 1$/)).toBeOnTheScreen();
+
+  await tap('Lindetalcenter');
+  expect(quoted()).toEqual({ pickup: stopAt(station), dropoff: stopAt(mall) });
+});
+
+test('a late answer to an older query never replaces the newer one', async () => {
+  await openSearch();
+  delayNextSearch(3000);
+  await type('Drop-off', 'linde');
+  await type('Drop-off', 'sportp');
+  await pass(4000);
+  expect(screen.getByText('Sportpark')).toBeOnTheScreen();
+  expect(screen.queryByText('Lindetalcenter')).toBeNull();
+});
+
+test('while an answer is awaited, only results that fit the new text stay', async () => {
+  await openSearch();
+  await type('Drop-off', 'linde');
+  delayNextSearch(3000);
+  await type('Drop-off', 'lindetal');
+  expect(screen.getByText('Lindetalcenter')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Drop-off'), 'sportp');
+  expect(screen.queryByText('Lindetalcenter')).toBeNull();
+  expect(screen.queryByText(/Nothing found/)).toBeNull();
+});
+
+test('a search with no results says what to try', async () => {
+  await openSearch();
+  await type('Drop-off', 'xyzzy');
+  expect(screen.getByText('Nothing found for “xyzzy”')).toBeOnTheScreen();
+});
+
+test('offline, saved places are still found, and results come once the network is back', async () => {
+  const rider = phone.server.addUser();
+  await rider.api.addPlace({ label: 'Büro', ...stopAt(gym) });
+  await openSearch(rider);
+  await setNetwork('down');
+  await type('Drop-off', 'parkstrasse buro');
+  expect(screen.getByText('Büro')).toBeOnTheScreen();
+
+  await type('Drop-off', 'linde');
+  expect(screen.getByText('Try again')).toBeOnTheScreen();
+  await setNetwork('up');
+  await pass(5000);
+  expect(screen.getByText('Lindetalcenter')).toBeOnTheScreen();
+});
+
+test('swap exchanges pickup and drop-off', async () => {
+  await openSearch();
+  await type('Drop-off', 'linde');
+  await tap('Lindetalcenter');
+  await tap(/^From .* Change$/);
+  await tap('Swap pickup and drop-off');
+  await tap('See fares');
+  expect(quoted()).toEqual({ pickup: stopAt(mall), dropoff: stopAt(station) });
+});
+
+test('a result is saved under a name without leaving Search', async () => {
+  const rider = await openSearch();
+  await type('Drop-off', 'sportp');
+  await tap('Save Sportpark');
+  await type('Name', 'Gym');
+  await tap('Save');
+  expect(rider.user.places).toMatchObject([{ label: 'Gym', ...stopAt(gym) }]);
+  expect(screen.getByText('Gym')).toBeOnTheScreen();
+});
+
+test('without a map, Set on map is not offered', async () => {
+  await openSearch();
+  expect(screen.getByLabelText('Drop-off')).toBeOnTheScreen();
+  expect(screen.queryByText('Set on map')).toBeNull();
+});
+
+describe('Set on map', () => {
+  beforeEach(() => void (buildSettings.hasMapsKey = true));
+  afterEach(() => void (buildSettings.hasMapsKey = false));
+
+  async function restMapAt({ lat, lng }: { lat: number; lng: number }) {
+    fireEvent(screen.getAllByTestId('google-map').at(-1)!, 'regionChangeComplete', {
+      latitude: lat,
+      longitude: lng,
+      longitudeDelta: 0.005,
+    });
+    await pass(100);
+  }
+
+  test('the pin names the address under it, keeps its own point, and is refused outside the city', async () => {
+    await openSearch();
+    await tap('Set on map');
+    await restMapAt({ lat: 48.137, lng: 11.575 });
+    await tap('Confirm drop-off');
+    expect(quoted()).toBeUndefined();
+
+    const pin = { lat: 53.5504, lng: 13.2533 };
+    await restMapAt(pin);
+    expect(screen.getByText('Sportpark')).toBeOnTheScreen();
+    await tap('Confirm drop-off');
+    expect(quoted()).toEqual({ pickup: stopAt(station), dropoff: { ...stopAt(gym), ...pin } });
+  });
+});

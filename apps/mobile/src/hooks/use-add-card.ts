@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { toast, toastFailure } from '@/components/common/toasts';
+import { toast } from '@/components/common/toasts';
 import { say } from '@/locales/words';
 import { api } from '@/services/api';
 import { cardPage } from '@/services/card-page';
@@ -15,15 +15,18 @@ async function addCard(): Promise<string | null> {
 }
 
 /** Adds a card on the gateway's own page, so its number never passes through the app. */
-export function useAddCard(onAdded?: (cardId: string) => void): { start: () => void; busy: boolean } {
-  const { mutate, isPending } = useMutation({
+export function useAddCard(onAdded?: (cardId: string) => void): {
+  start: () => void;
+  busy: boolean;
+  error: Error | null;
+} {
+  const { mutate, isPending, error } = useMutation({
     mutationFn: addCard,
-    onError: toastFailure,
     onSuccess(cardId) {
       if (cardId === null) return;
       toast(say('account.wallet.added'));
       onAdded?.(cardId);
     },
   });
-  return { start: () => mutate(), busy: isPending };
+  return { start: () => mutate(), busy: isPending, error };
 }

@@ -3,10 +3,12 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { MenuRow } from '@/components/common/menu-row';
 import { PillButton } from '@/components/common/pill-button';
+import { Notice } from '@/components/common/states';
 import { useAddCard } from '@/hooks/use-add-card';
 import { useCity } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';
 import type { Words } from '@/locales/words';
+import { explain } from '@/utils/explain';
 
 type RowProps = Pick<
   ComponentProps<typeof MenuRow>,
@@ -29,7 +31,13 @@ export function CashRow(row: RowProps): ReactElement {
 /** Draws nothing where the service takes cash only. */
 export function AddCardButton({ onAdded }: { onAdded?: (cardId: string) => void }): ReactElement | null {
   const t = useWords();
-  const { start, busy } = useAddCard(onAdded);
+  const { start, busy, error } = useAddCard(onAdded);
   if (!useCity().cardsAccepted) return null;
-  return <PillButton kind="tinted" icon="plus" label={t('account.wallet.add')} busy={busy} onPress={start} />;
+  return (
+    <>
+      {/* Not a toast, which the payment picker would cover. */}
+      {error && <Notice kind="danger" text={explain(error, t)} />}
+      <PillButton kind="tinted" icon="plus" label={t('account.wallet.add')} busy={busy} onPress={start} />
+    </>
+  );
 }

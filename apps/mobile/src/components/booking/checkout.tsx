@@ -75,16 +75,18 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
       if (isRefusal(error, 'quote_expired')) void quoting.refetch();
     },
   });
-  // A failure is about one way to pay, and goes when the rider picks another.
-  const failure =
-    JSON.stringify(booking.variables?.payment) === JSON.stringify(payment.choice) ? booking.error : null;
+  // A failure is about one way to pay, and goes when the rider picks another. Failed fares say more than it does.
+  const samePayment = JSON.stringify(booking.variables?.payment) === JSON.stringify(payment.choice);
+  const failure = samePayment && option ? booking.error : null;
+  const outdated = quoting.isError || (quoting.isFetching && isRefusal(failure, 'quote_expired'));
+  const saidByChange = change.before !== undefined && isRefusal(failure, 'quote_expired');
   const order = quote &&
     option && { quoteId: quote.id, vehicleType: option.vehicleType, payment: payment.choice };
   const method = payment.card ? cardName(payment.card, t) : t('common.cash');
 
   return (
     <>
-      {failure && <BookingProblem error={failure} onOtherCard={() => setSheet('payment')} />}
+      {failure && !saidByChange && <BookingProblem error={failure} onOtherCard={() => setSheet('payment')} />}
       {change.before !== undefined && toPay !== undefined && (
         <Notice
           icon="swap-vertical"
@@ -117,7 +119,7 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
       <PillButton
         label={label(option && money(option.fare.total))}
         busy={booking.isPending}
-        disabled={!order || !online || !payment.known || change.justChanged}
+        disabled={!order || !online || !payment.known || outdated || change.justChanged}
         onPress={() => order && booking.mutate(order)}
       />
       {sheet === 'fare' && quote && option && (

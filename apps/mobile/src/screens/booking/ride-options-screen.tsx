@@ -25,6 +25,7 @@ import { useNearby } from '@/hooks/use-nearby';
 import { useQuote } from '@/hooks/use-quote';
 import { useWords } from '@/hooks/use-words';
 import type { ScreenProps } from '@/navigation/screen-params';
+import { useOnline } from '@/stores/connectivity';
 import { useTripDraft } from '@/stores/trip-draft';
 
 export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): ReactElement {
@@ -40,7 +41,9 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   const pickup = chosenPickup ?? heldPosition;
 
   const quoting = useQuote(pickup && dropoff && { pickup, dropoff });
-  const quote = quoting.data;
+  const online = useOnline();
+  // Offline, the last fares stay under the banner. Otherwise fares that could not be renewed give way to the reason.
+  const quote = quoting.isError && online ? undefined : quoting.data;
   const option = quote?.options.find((offered) => offered.vehicleType === vehicleType) ?? quote?.options[0];
   const nearby = useNearby(pickup ?? city.centre)?.filter(
     (vehicle) => vehicle.vehicleType === option?.vehicleType,

@@ -4,12 +4,14 @@ import { Command } from 'commander';
 import { SetupError } from '../config/setup-error';
 import { backupCommand, restoreCommand } from './backup-commands';
 import { cityCommand } from './city-commands';
+import { demoCommand } from './demo-command';
 import { gatewayCommand } from './gateway-command';
 import { operatorCommand } from './operator-command';
 import { serveCommand } from './serve-command';
 
 const program = new Command('bike-car-ride')
   .description('A ride service for one city')
+  .addCommand(demoCommand())
   .addCommand(serveCommand())
   .addCommand(operatorCommand())
   .addCommand(gatewayCommand())

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { loadConfig } from '../config/config';
+import { assertNotDemoFolder } from '../demo/demo-folder';
 import { closeOnSignal } from './close-on-signal';
 import { dataOption } from './data-option';
 
@@ -12,6 +13,7 @@ export function serveCommand(): Command {
     .option('--city <dir>', 'an imported city (default: CITY_DIR, or the bundled one)')
     .action(async ({ port, host, data, city }: Partial<Record<string, string>>) => {
       const config = loadConfig({ port, host, dataDir: data, cityDir: city }, process.env);
+      assertNotDemoFolder(config.dataDir);
       // Loaded here, so that the other commands start quickly.
       const { startServer } = await import('../start-server');
       const { ctx, url, close } = await startServer(config);

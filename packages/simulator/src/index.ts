@@ -1,0 +1,2 @@
+export * from './simulation';
+export type { Town, WaitingDriver } from './town';

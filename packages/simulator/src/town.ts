@@ -1,0 +1,48 @@
+import type { RideApi } from '@ride/client';
+import {
+  type LatLng,
+  type Quote,
+  Refusal,
+  shifted,
+  type Stop,
+  stopAt,
+  type VehicleType,
+} from '@ride/contract';
+
+/** A person who is online with no ride and no offer. */
+export interface WaitingDriver extends LatLng {
+  id: string;
+  vehicleType: VehicleType;
+}
+
+/** What simulated people learn by standing in the street, which no API tells them. */
+export interface Town {
+  centre: LatLng;
+  now(): number;
+  /** From 0 up to 1. */
+  random(): number;
+  /** The PIN that the rider says aloud at the pickup. */
+  hearPin(rideId: string): Promise<string | null>;
+  waitingDrivers(): WaitingDriver[];
+}
+
+export function pointAround(town: Town, from: LatLng, nearestM: number, farthestM: number): LatLng {
+  const distanceM = nearestM + town.random() * (farthestM - nearestM);
+  const angle = town.random() * 2 * Math.PI;
+  return shifted(from, distanceM * Math.cos(angle), distanceM * Math.sin(angle));
+}
+
+export async function nameStop(api: RideApi, { lat, lng }: LatLng): Promise<Stop> {
+  const { place } = await api.namePoint({ lat, lng });
+  return stopAt({ ...place, lat, lng });
+}
+
+/** Null when the server has no such trip, as for a point in the lake. */
+export async function quoteIfAny(api: RideApi, pickup: Stop, dropoff: Stop): Promise<Quote | null> {
+  try {
+    return await api.createQuote({ pickup, dropoff });
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
+  }
+}

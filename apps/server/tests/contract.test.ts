@@ -114,9 +114,10 @@ describe.each([
   });
 
   test('gives up after 120 s', async () => {
-    const { world, current } = await booked({ withDriver: false });
+    const { world, rider, booking, current } = await booked({ withDriver: false });
     await world.advance(timing.searchMs + 1000);
     expect((await current()).status).toBe('no_driver');
+    expect((await rider.bookRide(booking)).status).toBe('no_driver');
   });
 
   test('charges a late cancel, as a balance due on a cash ride', async () => {

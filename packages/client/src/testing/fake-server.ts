@@ -1,7 +1,9 @@
 import {
   isRefusal,
   Refusal,
+  rideSchema,
   routes,
+  type Ride,
   timing,
   type Account,
   type DriverProfile,
@@ -219,6 +221,9 @@ export class FakeServer {
     const key = input.key ? `${userId} ${name} ${String(input.key)}` : null;
     const earlier = key && this.replies.get(key);
     if (isRefusal(earlier)) throw earlier;
+    // A repeated booking or tap answers with the ride as it is now.
+    if (earlier && routes[name].reply === rideSchema)
+      return this.serve('getRide', { rideId: (earlier as Ride).id }, userId);
     if (earlier) return overTheWire(earlier);
     try {
       const reply = overTheWire(

@@ -1,7 +1,7 @@
 import * as codec from '@googlemaps/polyline-codec';
 
 // Bundlers load this package's named exports; Node loads its UMD build, which has only a default one.
-const { decode, encode } = 'default' in codec ? (codec.default as typeof codec) : codec;
+const { decode, encode }: typeof codec = Reflect.get(codec, 'default') ?? codec;
 
 export interface LatLng {
   lat: number;

@@ -10,6 +10,8 @@ export interface Formats {
   /** With one decimal. */
   decimal(value: number): string;
   distance(metres: number): string;
+  /** In kilometres, fine enough to check a fare against its rate. */
+  billedDistance(metres: number): string;
   /** In whole minutes, never fewer than one. */
   duration(seconds: number): string;
   /** As m:ss. */
@@ -30,6 +32,7 @@ export function formatsFor(tongue: Tongue, city: Pick<ServiceInfo, 'currency' | 
   const t = wordsIn[tongue];
   const { locale, day, dateTime } = patterns[tongue];
   const tenths = new Intl.NumberFormat(tongue, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const hundredths = new Intl.NumberFormat(tongue, { minimumFractionDigits: 1, maximumFractionDigits: 2 });
   return {
     money: (minorUnits, currency = city.currency) => formatMoney(minorUnits, currency, tongue),
     decimal: (value) => tenths.format(value),
@@ -37,6 +40,7 @@ export function formatsFor(tongue: Tongue, city: Pick<ServiceInfo, 'currency' | 
       const rounded = Math.round(metres / 10) * 10;
       return rounded < 1000 ? `${rounded} m` : `${tenths.format(metres / 1000)} km`;
     },
+    billedDistance: (metres) => `${hundredths.format(metres / 1000)} km`,
     duration(seconds) {
       const minutes = Math.max(1, Math.round(seconds / 60));
       if (minutes < 60) return t('common.units.minutes', { minutes });

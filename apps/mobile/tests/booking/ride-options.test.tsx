@@ -93,6 +93,14 @@ describe('fares', () => {
     expect(screen.getByText(/After that it costs €1\.50/)).toBeOnTheScreen();
   });
 
+  test('the breakdown gives the distance finely enough to check it against the rate', async () => {
+    const rider = returningRider();
+    phone.server.state.tripSize = { distanceM: 4843, durationS: 720 };
+    await openOptions(rider);
+    await tap('Fare details');
+    expect(screen.getByLabelText('Distance: €0.97, 4.84 km at €0.20 per km')).toBeOnTheScreen();
+  });
+
   test('Book waits while the fares are worked out', async () => {
     phone.server.interceptNext('createQuote', async (serve) => {
       await new Promise((resolve) => setTimeout(resolve, 2000));

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { cardName } from '@/components/account/payment-rows';
+import { Hairline } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
 import { Icon, type IconName } from '@/components/common/icon';
 import { PillButton } from '@/components/common/pill-button';
@@ -86,6 +87,7 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
 
   return (
     <>
+      <Hairline />
       {failure && !saidByChange && <BookingProblem error={failure} onOtherCard={() => setSheet('payment')} />}
       {change.before !== undefined && toPay !== undefined && (
         <Notice
@@ -94,10 +96,9 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
         />
       )}
       {quote && quote.balanceDue > 0 && (
-        <Notice
-          icon="receipt-text-outline"
-          text={t('booking.options.balanceDue', { amount: money(quote.balanceDue) })}
-        />
+        <Copy kind="small" weight="medium" tone="goldText">
+          {t('booking.options.balanceDue', { amount: money(quote.balanceDue) })}
+        </Copy>
       )}
       <View style={styles.links}>
         {option && (

@@ -27,7 +27,7 @@ export function FareLines({ fare, rates, size, surgeBp, currency, totalLabel }: 
       <AmountLine
         label={t('booking.fare.distance')}
         note={t('booking.fare.distanceRate', {
-          distance: format.distance(size.distanceM),
+          distance: format.billedDistance(size.distanceM),
           rate: money(rates.perKm),
         })}
         amount={money(fare.distance)}

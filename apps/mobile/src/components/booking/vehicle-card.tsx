@@ -74,15 +74,15 @@ export function VehicleCard({ option, currency, tags, selected, onPress }: Props
             </Copy>
           </View>
         </View>
-        <View style={styles.row}>
-          <Copy kind="small" tone="quiet" style={styles.times}>
-            {times.join(' · ')}
-          </Copy>
-          {tagWords.length > 0 && (
-            <Tag label={tagWords.join(' · ')} tone={tags[0] === 'cheaper' ? 'success' : 'goldText'} />
-          )}
-        </View>
+        <Copy kind="small" tone="quiet">
+          {times.join(' · ')}
+        </Copy>
       </View>
+      {tagWords.length > 0 && (
+        <View style={[styles.tag, { backgroundColor: palette.card }]}>
+          <Tag label={tagWords.join(' · ')} tone={tags[0] === 'cheaper' ? 'success' : 'goldText'} />
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -102,5 +102,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   seats: { flexDirection: 'row', alignItems: 'center' },
   price: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
-  times: { flexGrow: 1, flexShrink: 1 },
+  // Astride the card's edge, where it takes no line from a narrow phone. It grows upwards with the text size.
+  tag: {
+    position: 'absolute',
+    bottom: '100%',
+    marginBottom: -10,
+    right: space.md,
+    borderRadius: radius.pill,
+  },
 });

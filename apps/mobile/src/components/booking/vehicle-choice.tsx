@@ -70,7 +70,7 @@ export function VehicleChoiceWaiting(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: space.sm },
+  cards: { gap: space.md + 2, paddingTop: space.md },
   ghost: {
     height: 74,
     flexDirection: 'row',

@@ -52,7 +52,7 @@ export const booking: typeof english = {
     seats: { one: '1 Platz', other: '%{count} Plätze' },
     pickupIn: 'In %{time}',
     arriveAt: 'am Ziel %{time}',
-    noDriver: 'Kein Fahrer in der Nähe',
+    noDriver: 'Kein Fahrer nah',
     tripTime: '%{time} Fahrt',
     noRoute: '%{vehicle}: keine Straße für diese Fahrt.',
     cheaper: 'Günstiger',

@@ -69,7 +69,7 @@ export const de: typeof en = {
     accountsText: 'Mitfahren und Fahren melden dich an. Die Konsole fragt nach dem Betreiberkonto.',
     roles: { rider: 'Fahrgast', driver: 'Fahrer', operator: 'Betreiber' },
     cards: 'Testkarten',
-    cardsText: 'Füge eine im Wallet hinzu. Gib nie eine echte Karte ein.',
+    cardsText: 'Füge eine unter „Zahlung“ hinzu. Gib nie eine echte Karte ein.',
   },
   trip: {
     title: (rider) => `Fahrt von ${rider}`,

@@ -115,6 +115,8 @@ describe('Set on map', () => {
 
   test('the pin names the address under it, keeps its own point, and is refused outside the city', async () => {
     await openSearch();
+    await type('Drop-off', 'x');
+    await tap('Clear');
     await tap('Set on map');
     await restMapAt({ lat: 48.137, lng: 11.575 });
     await tap('Confirm drop-off');
@@ -125,5 +127,8 @@ describe('Set on map', () => {
     expect(screen.getByText('Sportpark')).toBeOnTheScreen();
     await tap('Confirm drop-off');
     expect(quoted()).toEqual({ pickup: stopAt(station), dropoff: { ...stopAt(gym), ...pin } });
+
+    await tap('Back');
+    expect(screen.getByLabelText('Drop-off')).toHaveDisplayValue('Sportpark');
   });
 });

@@ -47,7 +47,10 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
   const known = useKnownPlaces();
   const query = typed.trim();
   const search = usePlaceSearch(query, from);
-  const suggested = useFirstTrips(from ?? city.centre, suggest && query === '' && known.recent.length === 0);
+  const suggested = useFirstTrips(
+    from ?? city.centre,
+    suggest && query === '' && known.recent.length === 0,
+  ).filter((place) => !known.isSaved(place));
   const [saving, setSaving] = useState<Stop | null>(null);
 
   const saved = known.saved.filter(({ label, address }) => mentions(`${label} ${address}`, query));

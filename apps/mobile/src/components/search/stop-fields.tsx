@@ -9,6 +9,7 @@ import { pressedLook, radius, space, touchSize, typefaces, typeScale } from '@/c
 import { usePalette } from '@/hooks/use-palette';
 import { useWords } from '@/hooks/use-words';
 import type { TripEnd } from '@/stores/trip-draft';
+import { splitAddress } from '@/utils/addresses';
 
 interface Props {
   addresses: Record<TripEnd, string | undefined>;
@@ -30,7 +31,7 @@ function StopField({ end, addresses, editing, typed, onEdit, onType }: FieldProp
   const input = useRef<TextInput>(null);
   const active = editing === end;
   const onShow = useIsFocused();
-  const value = (active ? typed : null) ?? addresses[end] ?? '';
+  const value = (active ? typed : null) ?? splitAddress(addresses[end] ?? '').name;
   useEffect(() => {
     if (active && onShow) input.current?.focus();
   }, [active, onShow]);

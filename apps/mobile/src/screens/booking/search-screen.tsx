@@ -38,6 +38,12 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
     navigation.navigate('RideOptions');
   }
 
+  function openMap(): void {
+    setTyped(null);
+    Keyboard.dismiss();
+    navigation.navigate('SetOnMap', { editing });
+  }
+
   function swap(): void {
     useTripDraft.setState({ pickup: dropoff, dropoff: pickup });
     setTyped(null);
@@ -57,7 +63,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
       scroll={false}
       footer={
         isComplete &&
-        !typed && (
+        typed === null && (
           <PillButton
             label={t('booking.search.seeFares')}
             onPress={() => navigation.navigate('RideOptions')}
@@ -91,11 +97,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
             />
           )}
           {mapAvailable && (
-            <PlaceRow
-              icon="map-marker-radius-outline"
-              name={t('booking.search.onMap')}
-              onPress={() => navigation.navigate('SetOnMap', { editing })}
-            />
+            <PlaceRow icon="map-marker-radius-outline" name={t('booking.search.onMap')} onPress={openMap} />
           )}
         </View>
       </PlaceList>

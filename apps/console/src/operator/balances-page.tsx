@@ -1,0 +1,92 @@
+import { fileRoutes, limits, plainMoney, type DriverBalance } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { useCityFormats } from './city-formats';
+import { DataTable } from './parts/data-table';
+import { DialogButton } from './parts/dialog-button';
+import { FormField } from './parts/form-field';
+import { PageHead } from './parts/page-head';
+import { PagedList } from './parts/paged-list';
+import { operatorApi } from './server-data';
+import { typedAmount, typedNote } from './typed-values';
+import { nameOrDeleted } from './wording';
+
+function SettleButton({
+  driver,
+  direction,
+}: {
+  driver: DriverBalance;
+  direction: 'paid' | 'received';
+}): ReactElement {
+  const { currency } = useCityFormats();
+  const paying = direction === 'paid';
+  const owed = paying ? driver.balance : -driver.balance;
+  return (
+    <DialogButton
+      label={paying ? 'Record payout' : 'Record receipt'}
+      title={`Money ${paying ? 'paid to' : 'received from'} ${nameOrDeleted(driver.name)}`}
+      effect="This moves no money. It records a transfer or cash payment that has already been made."
+      confirm="Record settlement"
+      schema={z.object({ amount: typedAmount(currency, 1, limits.amount), note: typedNote })}
+      initial={{ amount: owed > 0 ? plainMoney(owed, currency) : '' }}
+      send={({ amount, note }, key) =>
+        operatorApi.recordSettlement({
+          userId: driver.userId,
+          direction,
+          amount,
+          note: note || undefined,
+          key,
+        })
+      }
+    >
+      <FormField name="amount" label={`Amount (${currency})`} inputMode="decimal" />
+      <FormField name="note" label="Note (optional)" />
+    </DialogButton>
+  );
+}
+
+export function BalancesPage(): ReactElement {
+  const { money } = useCityFormats();
+  const standing = ({ balance }: DriverBalance): string =>
+    balance === 0 ? 'Settled' : `${balance > 0 ? 'You owe' : 'Owes you'} ${money(Math.abs(balance))}`;
+  return (
+    <>
+      <PageHead title="Driver balances">
+        <a className="button outline" href={fileRoutes.getLedgerCsv.path} download>
+          Download the ledger (CSV)
+        </a>
+      </PageHead>
+      <p className="quiet">
+        You owe drivers their share of card rides. They owe you the commission on cash rides.
+      </p>
+      <PagedList
+        source={['balances']}
+        load={(cursor) => operatorApi.listBalances({ cursor })}
+        empty="No balances yet. A driver appears here after their first ride."
+      >
+        {(drivers) => (
+          <DataTable
+            label="Driver balances"
+            rows={drivers}
+            rowKey={(driver) => driver.userId}
+            columns={{
+              Driver: (driver) => (
+                <>
+                  {nameOrDeleted(driver.name)}
+                  <small>{driver.plate}</small>
+                </>
+              ),
+              Balance: standing,
+              Settle: (driver) => (
+                <div className="op-actions">
+                  <SettleButton driver={driver} direction="paid" />
+                  <SettleButton driver={driver} direction="received" />
+                </div>
+              ),
+            }}
+          />
+        )}
+      </PagedList>
+    </>
+  );
+}

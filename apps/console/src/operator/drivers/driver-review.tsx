@@ -1,0 +1,92 @@
+import { photoKinds, type DriverRecord } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { useCityFormats } from '../city-formats';
+import { ChangeButton } from '../parts/change-button';
+import { ReasonButton } from '../parts/dialog-button';
+import { Facts } from '../parts/facts';
+import { Tag } from '../parts/tag';
+import { operatorApi } from '../server-data';
+import { inWords, nameOrDeleted } from '../wording';
+
+function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
+  const { userId, appliedAt, status } = driver;
+  const name = nameOrDeleted(driver.name);
+  return (
+    <div className="op-actions">
+      {status === 'pending' && (
+        <>
+          <ChangeButton
+            primary
+            label="Approve"
+            send={() => operatorApi.approveDriver({ userId, appliedAt })}
+          />
+          <ReasonButton
+            danger
+            label="Reject"
+            title={`Reject ${name}?`}
+            effect="They see your reason in the app, and can apply again."
+            confirm="Reject application"
+            send={(reason) => operatorApi.rejectDriver({ userId, reason })}
+          />
+        </>
+      )}
+      {status === 'approved' && (
+        <ReasonButton
+          danger
+          label="Suspend"
+          title={`Suspend ${name}?`}
+          effect="They go offline at once, see your reason, and get no offers until you reinstate them."
+          confirm="Suspend driver"
+          send={(reason) => operatorApi.suspendDriver({ userId, reason })}
+        />
+      )}
+      {status === 'suspended' && (
+        <ChangeButton primary label="Reinstate" send={() => operatorApi.reinstateDriver({ userId })} />
+      )}
+      {status !== 'pending' && <Link to={`/console/rides?query=${userId}`}>Their rides</Link>}
+    </div>
+  );
+}
+
+export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement {
+  const { dateTime } = useCityFormats();
+  const name = nameOrDeleted(driver.name);
+  return (
+    <article className="card op-driver" aria-label={name}>
+      <div className="op-stack">
+        <h2>
+          {name} {driver.online && <Tag>Online</Tag>}
+        </h2>
+        <Facts
+          of={{
+            Vehicle: `${inWords(driver.vehicleType)} · ${driver.make}`,
+            Plate: <span className="op-plate">{driver.plate}</span>,
+            'Licence number': driver.licenceNo,
+            Email: driver.email,
+            Phone: driver.phone,
+            Applied: dateTime(driver.appliedAt),
+            Reason: driver.rejectReason,
+          }}
+        />
+      </div>
+      <div className="op-photos">
+        {photoKinds.map((kind) => (
+          <a key={kind} href={operatorApi.photoUrl(driver.photos[kind])} target="_blank" rel="noreferrer">
+            <img src={operatorApi.photoUrl(driver.photos[kind])} alt={`Sent by ${name}:`} loading="lazy" />
+            {inWords(kind)}
+          </a>
+        ))}
+      </div>
+      {driver.plateClashes.map((other) => (
+        <p key={other.userId} className="op-problem">
+          {nameOrDeleted(other.name)} ({other.status}) has the same plate.
+        </p>
+      ))}
+      {driver.licenceWasSuspended && (
+        <p className="op-problem">This licence number belongs to a suspended driver.</p>
+      )}
+      <Decisions driver={driver} />
+    </article>
+  );
+}

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { NO_SURGE_BP, priceTrip, splitFare, type FareTableRecord } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useCityFormats } from '../city-formats';
+import { Facts } from '../parts/facts';
+import { FormField } from '../parts/form-field';
+import { Problem } from '../parts/problem';
+import { Tag } from '../parts/tag';
+import { operatorApi, useChange } from '../server-data';
+import { inWords } from '../wording';
+import { asTypedFares, rateLabels, typedFaresSchema, type FareSettings } from './typed-fares';
+
+const SAMPLE_TRIP = { distanceM: 5000, durationS: 900 };
+
+function SampleFare({ settings }: { settings: FareSettings }): ReactElement {
+  const { money } = useCityFormats();
+  const { total } = priceTrip(settings, SAMPLE_TRIP, NO_SURGE_BP);
+  const { payout, commission } = splitFare(total, settings.commissionBp);
+  const surged = priceTrip(settings, SAMPLE_TRIP, Math.round(settings.surgeCap * NO_SURGE_BP));
+  return (
+    <Facts
+      of={{
+        'Rider pays': <strong>{money(total)}</strong>,
+        'Driver gets': money(payout),
+        Commission: money(commission),
+        'At top surge': money(surged.total),
+      }}
+    />
+  );
+}
+
+export function FareTableForm({ table }: { table: FareTableRecord }): ReactElement {
+  const { vehicleType, currency } = table;
+  const schema = typedFaresSchema(currency);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: asTypedFares(table),
+    mode: 'onTouched',
+  });
+  const { isDirty } = form.formState;
+  const typed = schema.safeParse(useWatch({ control: form.control }));
+  const save = useChange((settings: FareSettings) => operatorApi.saveFareTable({ vehicleType, ...settings }));
+  const submit = form.handleSubmit((settings) =>
+    save.mutate(settings, { onSuccess: (saved) => form.reset(asTypedFares(saved)) }),
+  );
+
+  return (
+    <form className="card op-stack" aria-label={`${inWords(vehicleType)} fares`} noValidate onSubmit={submit}>
+      <h2>
+        {inWords(vehicleType)} {!table.confirmed && <Tag>Not confirmed</Tag>}
+      </h2>
+      <div className="op-fields">
+        <FormProvider {...form}>
+          {Object.entries(rateLabels).map(([name, label]) => (
+            <FormField key={name} name={name} label={`${label} (${currency})`} inputMode="decimal" />
+          ))}
+          <FormField name="surgeCap" label="Top surge (×)" inputMode="decimal" />
+          <FormField name="commission" label="Commission (%)" inputMode="decimal" />
+        </FormProvider>
+      </div>
+      <div className="notice op-stack">
+        <h3>
+          Sample fare: {SAMPLE_TRIP.distanceM / 1000} km in {SAMPLE_TRIP.durationS / 60} minutes
+        </h3>
+        {typed.success ? <SampleFare settings={typed.data} /> : <p>Correct the figures above to see it.</p>}
+      </div>
+      <Problem error={save.error} />
+      <div className="op-actions">
+        <button className="button" disabled={save.isPending}>
+          {table.confirmed ? 'Save' : 'Confirm'} {vehicleType} fares
+        </button>
+        <span className="quiet" role="status">
+          {isDirty ? 'Not saved yet' : save.isSuccess && 'Saved'}
+        </span>
+      </div>
+    </form>
+  );
+}

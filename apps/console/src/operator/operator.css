@@ -1,0 +1,112 @@
+@import './frame.css';
+@import './parts/parts.css';
+
+.op :where(dl, dd) {
+  margin: 0;
+}
+.op h1 {
+  font-size: 1.75rem;
+}
+.op h2 {
+  font-size: 1.2rem;
+  overflow-wrap: anywhere;
+}
+.op h3 {
+  font-size: 1rem;
+}
+.op .button {
+  width: auto;
+  min-height: 44px;
+  padding: 0 18px;
+  font-size: 0.95rem;
+  white-space: nowrap;
+}
+.op-stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-width: 0;
+}
+.op-split {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(360px, 100%), 1fr));
+  gap: 16px;
+}
+.op-actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+}
+.op-actions > .op-problem,
+.op-actions > .op-field {
+  flex-basis: 100%;
+}
+.op-whole {
+  white-space: nowrap;
+}
+.op-typed {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+.op-sign-in {
+  display: grid;
+  min-height: 100dvh;
+  padding: 16px;
+  grid-template-columns: minmax(0, 420px);
+  place-content: center;
+}
+.op-driver {
+  display: grid;
+  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+  gap: 16px 24px;
+}
+.op-driver > :nth-child(n + 3) {
+  grid-column: 1 / -1;
+}
+.op-plate {
+  padding: 1px 8px;
+  border: 1.5px solid var(--text);
+  border-radius: 6px;
+  font-weight: 600;
+  letter-spacing: 0.04em;
+}
+.op-photos {
+  display: grid;
+  grid-template-columns: repeat(3, minmax(0, 1fr));
+  gap: 12px;
+  font-size: 0.875rem;
+  text-align: center;
+}
+.op-photos img {
+  display: block;
+  width: 100%;
+  aspect-ratio: 1;
+  margin-bottom: 6px;
+  border: 1px solid var(--hairline);
+  border-radius: 12px;
+  background: var(--page);
+  object-fit: contain;
+}
+.op .op-urgent {
+  border: 2px solid var(--danger);
+}
+.op-urgent h2 {
+  color: var(--danger);
+}
+.op-map {
+  display: grid;
+  min-height: 300px;
+  overflow: hidden;
+  border-radius: 12px;
+}
+.op-fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(160px, 1fr));
+  gap: 12px;
+}
+@media (max-width: 1000px) {
+  .op-driver {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}

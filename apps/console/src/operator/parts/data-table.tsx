@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+
+interface DataTableProps<Row> {
+  label: string;
+  rows: Row[];
+  /** Needed where rows hold state, such as an open dialog. */
+  rowKey?(row: Row): string;
+  /** Each column's heading and cell. */
+  columns: Record<string, (row: Row) => ReactNode>;
+}
+
+export function DataTable<Row>({ label, rows, rowKey, columns }: DataTableProps<Row>): ReactElement {
+  const cells = Object.entries(columns);
+  return (
+    <div className="card op-table" role="region" aria-label={label} tabIndex={0}>
+      <table>
+        <thead>
+          <tr>
+            {cells.map(([heading]) => (
+              <th key={heading} scope="col">
+                {heading}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          {rows.map((row, index) => (
+            <tr key={rowKey?.(row) ?? index}>
+              {cells.map(([heading, cell]) => (
+                <td key={heading}>{cell(row)}</td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+}

@@ -1,0 +1,122 @@
+.op .op-empty {
+  padding: 48px 24px;
+  color: var(--quiet);
+  text-align: center;
+}
+.op .notice a,
+.notice .op-facts dt,
+.op-problem a {
+  color: var(--text);
+}
+.op-problem {
+  padding: 12px 16px;
+  border-radius: 16px;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px 16px;
+  border: 1px solid var(--danger);
+  background: color-mix(in srgb, var(--danger) 10%, var(--card));
+}
+.op-sos {
+  position: sticky;
+  z-index: 5;
+  top: 8px;
+  border-width: 2px;
+}
+.op-tag {
+  display: inline-block;
+  margin: 2px 4px 2px 0;
+  padding: 2px 10px;
+  border-radius: 12px;
+  background: var(--gold-tint);
+  color: var(--text);
+  font-size: 0.8125rem;
+  font-weight: 500;
+  vertical-align: middle;
+}
+.op-tag.alarming {
+  background: color-mix(in srgb, var(--danger) 16%, var(--card));
+}
+.op-facts {
+  display: grid;
+  gap: 6px;
+}
+.op-facts > div {
+  display: grid;
+  grid-template-columns: minmax(0, min(8rem, 40%)) minmax(0, 1fr);
+  gap: 12px;
+}
+.op-facts dt {
+  color: var(--quiet);
+}
+.op-facts dd {
+  overflow-wrap: anywhere;
+}
+.op .op-table {
+  padding: 0;
+  overflow-x: auto;
+}
+.op-table table {
+  width: 100%;
+  min-width: 600px;
+  border-collapse: collapse;
+  font-size: 0.95rem;
+}
+.op-table :is(th, td) {
+  padding: 12px 16px;
+  text-align: left;
+}
+.op-table th {
+  color: var(--quiet);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+.op-table td {
+  border-top: 1px solid var(--hairline);
+}
+.op-table small {
+  display: block;
+  color: var(--quiet);
+  font-size: 0.85rem;
+}
+.op-search {
+  display: flex;
+  max-width: 560px;
+  align-items: end;
+  gap: 8px;
+}
+.op .op-search label,
+.op-field {
+  display: grid;
+  min-width: 0;
+  align-content: start;
+  gap: 6px;
+  margin: 0;
+}
+.op-search label {
+  flex: 1;
+}
+.op-field p {
+  color: var(--danger);
+  font-size: 0.875rem;
+}
+.op-dialog {
+  width: min(460px, 100% - 32px);
+  padding: 24px;
+  border: 1px solid var(--hairline);
+  border-radius: 24px;
+  background: var(--card);
+  color: var(--text);
+}
+.op-dialog::backdrop {
+  background: rgb(0 0 0 / 55%);
+}
+.op-dialog form {
+  display: grid;
+  gap: 16px;
+}
+.op-dialog .op-actions {
+  justify-content: end;
+}

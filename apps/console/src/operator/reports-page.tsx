@@ -1,0 +1,102 @@
+import type { SafetyReport } from '@ride/contract';
+import { useState, type ReactElement } from 'react';
+import { Link } from 'react-router';
+import { RouteMap } from '../common/route-map';
+import { useCityFormats } from './city-formats';
+import { ChangeButton } from './parts/change-button';
+import { Facts } from './parts/facts';
+import { FilterTabs, useShownTab } from './parts/filters';
+import { PageHead } from './parts/page-head';
+import { PagedList } from './parts/paged-list';
+import { operatorApi } from './server-data';
+import { inWords, nameOrDeleted } from './wording';
+
+const tabs = { open: 'Open', closed: 'Closed' };
+
+interface ReportEntryProps {
+  report: SafetyReport;
+  mapShown: boolean;
+  onShowMap(): void;
+}
+
+function ReportEntry({ report, mapShown, onShowMap }: ReportEntryProps): ReactElement {
+  const { dateTime } = useCityFormats();
+  const { position, reporterPhone, rideId } = report;
+  const open = report.status === 'open';
+  const sos = report.category === 'sos';
+  return (
+    <article className={sos && open ? 'card op-split op-urgent' : 'card op-split'}>
+      <div className="op-stack">
+        <h2>{sos ? 'SOS' : inWords(report.category)}</h2>
+        {report.text && <p className="op-typed">{report.text}</p>}
+        <Facts
+          of={{
+            From: (
+              <Link to={`/console/users?query=${report.reporterId}`}>
+                {nameOrDeleted(report.reporterName)}
+              </Link>
+            ),
+            Phone: reporterPhone && <a href={`tel:${reporterPhone}`}>{reporterPhone}</a>,
+            Raised: dateTime(report.createdAt),
+            Position: position && `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`,
+            Ride: rideId && <Link to={`/console/rides/${rideId}`}>Open the ride</Link>,
+          }}
+        />
+        <div className="op-actions">
+          <ChangeButton
+            label={open ? 'Close report' : 'Reopen'}
+            send={() =>
+              operatorApi.setReportStatus({ reportId: report.id, status: open ? 'closed' : 'open' })
+            }
+          />
+          {position && !mapShown && (
+            <button type="button" className="button outline" onClick={onShowMap}>
+              Show on map
+            </button>
+          )}
+        </div>
+      </div>
+      {position && mapShown && (
+        <div className="op-map">
+          <RouteMap position={position} />
+        </div>
+      )}
+    </article>
+  );
+}
+
+/** One map at a time, since a browser allows only a few WebGL canvases. */
+function ReportList({ reports }: { reports: SafetyReport[] }): ReactElement[] {
+  const [chosenId, setChosenId] = useState<string>();
+  const mapped = reports.find(({ id }) => id === chosenId) ?? reports.find(({ position }) => position);
+  return reports.map((report) => (
+    <ReportEntry
+      key={report.id}
+      report={report}
+      mapShown={report === mapped}
+      onShowMap={() => setChosenId(report.id)}
+    />
+  ));
+}
+
+export function ReportsPage(): ReactElement {
+  const status = useShownTab(tabs);
+  return (
+    <>
+      <PageHead title="Safety reports">
+        <FilterTabs tabs={tabs} />
+      </PageHead>
+      <PagedList
+        source={['reports', status]}
+        load={(cursor) => operatorApi.listReports({ status, cursor })}
+        empty={
+          status === 'open'
+            ? 'No open reports. Keep the console open: an SOS appears the moment it is raised.'
+            : 'No closed reports.'
+        }
+      >
+        {(reports) => <ReportList reports={reports} />}
+      </PagedList>
+    </>
+  );
+}

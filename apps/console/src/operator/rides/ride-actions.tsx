@@ -1,0 +1,78 @@
+import { isActive, plainMoney, type RideRecord } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { useCityFormats } from '../city-formats';
+import { ChangeButton } from '../parts/change-button';
+import { ConfirmButton, DialogButton, ReasonButton } from '../parts/dialog-button';
+import { FormField } from '../parts/form-field';
+import { operatorApi } from '../server-data';
+import { typedAmount, typedReason } from '../typed-values';
+
+/** Only what the ride's state allows. */
+export function RideActions({ record }: { record: RideRecord }): ReactElement {
+  const { money, currency } = useCityFormats();
+  const { ride, refundable, billable, riderBalanceDue } = record;
+  const rideId = ride.id;
+  return (
+    <div className="op-actions">
+      {refundable > 0 && (
+        <DialogButton
+          label="Refund"
+          title={`Refund up to ${money(refundable)}`}
+          effect={
+            ride.paymentMethod === 'card'
+              ? 'The money goes back to the rider’s card.'
+              : 'This ride was paid in cash. The refund is only recorded here: you pay the rider back yourself.'
+          }
+          confirm="Refund rider"
+          schema={z.object({ amount: typedAmount(currency, 1, refundable), reason: typedReason })}
+          initial={{ amount: plainMoney(refundable, currency) }}
+          send={(values, key) => operatorApi.refundRide({ rideId, key, ...values })}
+        >
+          <FormField name="amount" label={`Amount (${currency})`} inputMode="decimal" />
+          <FormField name="reason" label="Reason" />
+        </DialogButton>
+      )}
+      {riderBalanceDue > 0 && (
+        <ReasonButton
+          label="Waive balance"
+          title={`Waive ${money(riderBalanceDue)}?`}
+          effect="This is all that the rider owes, from this ride and any other. It will not be collected."
+          confirm="Waive it"
+          send={(reason) => operatorApi.waiveBalance({ rideId, reason })}
+        />
+      )}
+      {billable !== null && (
+        <ConfirmButton
+          label="Bill distance"
+          title={`Bill ${money(billable)}?`}
+          effect="The rider is charged for what was driven before the trip was cancelled."
+          confirm="Bill rider"
+          send={() => operatorApi.billDistance({ rideId })}
+        />
+      )}
+      {ride.status === 'in_progress' && (
+        <ReasonButton
+          label="Complete ride"
+          title="Complete this ride?"
+          effect="It ends now for rider and driver, and the rider is charged the fare."
+          confirm="Complete it"
+          send={(reason) => operatorApi.endRide({ rideId, reason, outcome: 'complete' })}
+        />
+      )}
+      {isActive(ride.status) && (
+        <ReasonButton
+          danger
+          label="Cancel ride"
+          title="Cancel this ride?"
+          effect="It ends now for rider and driver, with no fee."
+          confirm="Cancel it"
+          send={(reason) => operatorApi.endRide({ rideId, reason, outcome: 'cancel' })}
+        />
+      )}
+      {record.flags.length > 0 && (
+        <ChangeButton label="Clear flags" send={() => operatorApi.clearFlags({ rideId })} />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,54 @@
+import { NO_SURGE_BP, type RideRecord } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { useCityFormats } from '../city-formats';
+import { Facts } from '../parts/facts';
+import { inWords } from '../wording';
+
+export function RideMoney({ record }: { record: RideRecord }): ReactElement {
+  const { money } = useCityFormats();
+  const { ride, final, payment } = record;
+  const fare = final ?? ride.estimate;
+  const ifAny = (amount: number | null | undefined): string | null => (amount ? money(amount) : null);
+  return (
+    <div className="op-split">
+      <section className="card op-stack">
+        <h2>{final ? 'Fare' : 'Estimate'}</h2>
+        <Facts
+          of={{
+            Base: money(fare.base),
+            Distance: money(fare.distance),
+            Time: money(fare.time),
+            'Up to minimum': ifAny(fare.minimumTopUp),
+            [`Surge ${ride.surgeBp / NO_SURGE_BP}×`]: ifAny(fare.surge),
+            'Held to the cap': ifAny(fare.capReduction),
+            Total: <strong>{money(fare.total)}</strong>,
+            Quoted: final && money(ride.estimate.total),
+            Cap: ifAny(ride.maxFare),
+          }}
+        />
+      </section>
+      <section className="card op-stack">
+        <h2>Payment</h2>
+        <Facts
+          of={{
+            Method: ride.card
+              ? `${inWords(ride.card.brand)} ending ${ride.card.last4}`
+              : inWords(ride.paymentMethod),
+            State: payment?.state === 'pending' && 'Waiting for the gateway',
+            'Cancel charge': ifAny(ride.cancelCharge),
+            'Earlier balance': ifAny(ride.balanceDue),
+            Held: ifAny(payment?.held),
+            Charged: ifAny(payment?.charged),
+            Released: ifAny(payment?.released),
+            'Paid in cash': ifAny(payment?.paidInCash),
+            Refunded: ifAny(payment?.refunded),
+            'Not collected': ifAny(payment?.due),
+            'Driver’s payout': ifAny(ride.payout),
+            Commission: ifAny(record.commission),
+            'Rider owes in all': ifAny(record.riderBalanceDue),
+          }}
+        />
+      </section>
+    </div>
+  );
+}

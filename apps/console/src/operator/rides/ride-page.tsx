@@ -1,0 +1,89 @@
+import type { RideRecord, TripSize } from '@ride/contract';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Link, useParams } from 'react-router';
+import { RouteMap } from '../../common/route-map';
+import { useCityFormats } from '../city-formats';
+import { Facts } from '../parts/facts';
+import { Loaded } from '../parts/loaded';
+import { PageHead } from '../parts/page-head';
+import { operatorApi, operatorQuery } from '../server-data';
+import { inWords } from '../wording';
+import { FlagTags } from './flag-tags';
+import { RideActions } from './ride-actions';
+import { RideHistory } from './ride-history';
+import { RideMoney } from './ride-money';
+
+const RIDE_POLL_MS = 5000;
+
+function tripLength({ distanceM, durationS }: TripSize): string {
+  return `${(distanceM / 1000).toFixed(1)} km, ${Math.round(durationS / 60)} min`;
+}
+
+function RideSummary({ record }: { record: RideRecord }): ReactElement {
+  const { dateTime } = useCityFormats();
+  const { ride, actual } = record;
+  const { driver } = ride;
+  return (
+    <section className="card op-split">
+      <div className="op-stack">
+        <h2>
+          {inWords(ride.status)} <FlagTags flags={record.flags} />
+        </h2>
+        <Facts
+          of={{
+            Requested: dateTime(ride.requestedAt),
+            From: ride.pickup.address,
+            To: ride.dropoff.address,
+            Rider: (
+              <Link to={`/console/users?query=${record.riderId}`}>
+                {ride.rider.name || 'Deleted account'}
+              </Link>
+            ),
+            Driver: driver && (
+              <Link to={`/console/users?query=${record.driverId}`}>{driver.name || 'Deleted account'}</Link>
+            ),
+            Vehicle: [inWords(ride.vehicleType), driver?.make, driver?.plate].filter(Boolean).join(' · '),
+            Planned: tripLength(ride.planned),
+            Driven:
+              actual && `${tripLength(actual)}${actual.trusted ? '' : ' (routed, as the GPS was too poor)'}`,
+            'Cancelled by': ride.cancelledBy && inWords(ride.cancelledBy),
+            Reason: ride.cancelReason && inWords(ride.cancelReason),
+            'Ride id': ride.id,
+          }}
+        />
+        <RideActions record={record} />
+      </div>
+      <div className="op-map">
+        <RouteMap
+          polyline={actual?.polyline || ride.planned.polyline}
+          pickup={ride.pickup}
+          dropoff={ride.dropoff}
+        />
+      </div>
+    </section>
+  );
+}
+
+export function RidePage(): ReactElement {
+  const { rideId = '' } = useParams();
+  const query = useQuery({
+    ...operatorQuery('ride', rideId),
+    queryFn: () => operatorApi.getRideRecord({ rideId }),
+    refetchInterval: RIDE_POLL_MS,
+  });
+  return (
+    <>
+      <PageHead title="Ride" />
+      <Loaded query={query}>
+        {(record) => (
+          <>
+            <RideSummary record={record} />
+            <RideMoney record={record} />
+            <RideHistory record={record} />
+          </>
+        )}
+      </Loaded>
+    </>
+  );
+}

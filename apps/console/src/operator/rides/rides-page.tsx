@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { useCityFormats } from '../city-formats';
+import { DataTable } from '../parts/data-table';
+import { FilterTabs, SearchForm, useSearchText, useShownTab } from '../parts/filters';
+import { PageHead } from '../parts/page-head';
+import { PagedList } from '../parts/paged-list';
+import { operatorApi, type Overview } from '../server-data';
+import { inWords, nameOrDeleted } from '../wording';
+import { FlagTags } from './flag-tags';
+
+const emptyQueues = {
+  all: 'No rides have been booked yet.',
+  active: 'No ride is under way.',
+  flagged: 'No ride needs a look.',
+  refunds: 'No cancel fee is waiting for a refund.',
+};
+
+export function RidesPage({ overview }: { overview: Overview }): ReactElement {
+  const { money, dateTime } = useCityFormats();
+  const tabs = {
+    all: 'All',
+    active: 'Under way',
+    flagged: `Flagged (${overview.flaggedRides})`,
+    refunds: `Fees to refund (${overview.feesToRefund})`,
+  };
+  const queue = useShownTab(tabs);
+  const query = useSearchText();
+  return (
+    <>
+      <PageHead title="Rides">
+        <FilterTabs tabs={tabs} />
+      </PageHead>
+      <SearchForm label="Ride id, or a person’s email or phone" />
+      <PagedList
+        source={['rides', queue, query]}
+        load={(cursor) => operatorApi.listRides({ queue, cursor, query: query || undefined })}
+        empty={query ? 'No ride matches. Enter the whole id, email or phone number.' : emptyQueues[queue]}
+      >
+        {(rides) => (
+          <DataTable
+            label="Rides"
+            rows={rides}
+            rowKey={(ride) => ride.id}
+            columns={{
+              Requested: (ride) => (
+                <Link className="op-whole" to={`/console/rides/${ride.id}`}>
+                  {dateTime(ride.requestedAt)}
+                </Link>
+              ),
+              Route: (ride) => (
+                <>
+                  {ride.pickup.address}
+                  <small>to {ride.dropoff.address}</small>
+                </>
+              ),
+              People: (ride) => (
+                <>
+                  {nameOrDeleted(ride.riderName)}
+                  <small>
+                    {inWords(ride.vehicleType)}
+                    {ride.driverName && ` · ${ride.driverName}`}
+                  </small>
+                </>
+              ),
+              Status: (ride) => (
+                <>
+                  {inWords(ride.status)} <FlagTags flags={ride.flags} />
+                </>
+              ),
+              Charged: (ride) => {
+                const charged = ride.finalFare ?? ride.cancelCharge;
+                return (
+                  <>
+                    {charged ? money(charged) : '–'}
+                    <small>{inWords(ride.paymentMethod)}</small>
+                  </>
+                );
+              },
+            }}
+          />
+        )}
+      </PagedList>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { createApi } from '@ride/client';
+import { Refusal, type RouteReply } from '@ride/contract';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+const OVERVIEW_POLL_MS = 15_000;
+
+/** The operator's cookie authenticates every call. */
+export const operatorApi = createApi({ baseUrl: location.origin });
+
+export type Overview = RouteReply<'getOverview'>;
+
+export function operatorQuery(...key: string[]): {
+  queryKey: string[];
+  retry: false;
+  staleTime: 0;
+} {
+  return { queryKey: ['operator', ...key], retry: false, staleTime: 0 };
+}
+
+/** What waits for an operator, or null when nobody is signed in. */
+export function useOverview(): UseQueryResult<Overview | null> {
+  return useQuery({
+    ...operatorQuery('overview'),
+    queryFn: () =>
+      operatorApi.getOverview().catch((error: unknown) => {
+        if (error instanceof Refusal && [401, 403].includes(error.status)) return null;
+        throw error;
+      }),
+    refetchInterval: (query) => (query.state.data === null ? false : OVERVIEW_POLL_MS),
+    refetchIntervalInBackground: true,
+  });
+}
+
+export function useReload(): () => Promise<void> {
+  const queries = useQueryClient();
+  return useCallback(() => queries.invalidateQueries({ queryKey: operatorQuery().queryKey }), [queries]);
+}
+
+/** A change on the server. It stays pending until the page shows its result. */
+export function useChange<Input = void, Reply = unknown>(
+  send: (input: Input) => Promise<Reply>,
+): UseMutationResult<Reply, Error, Input> {
+  const reload = useReload();
+  return useMutation({ mutationFn: send, onSuccess: reload });
+}

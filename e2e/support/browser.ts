@@ -1,0 +1,85 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { LatLng } from '@ride/contract';
+import { type Browser, type BrowserContextOptions, chromium, type Locator, type Page } from 'playwright-core';
+import { onTestFinished } from 'vitest';
+
+function findChromium(): string {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
+  const found = process.env.CHROMIUM_PATH || onPath.find((path) => existsSync(path));
+  if (!found) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
+
+let shotsTaken = 0;
+
+/** Saves a numbered picture if SCREENSHOTS names a folder. */
+export async function photograph(page: Page, name: string): Promise<void> {
+  const folder = process.env.SCREENSHOTS;
+  if (!folder) return;
+  // Lets the map's tiles arrive.
+  await page.waitForTimeout(700);
+  await page.screenshot({ path: join(folder, `${String(++shotsTaken).padStart(2, '0')}-${name}.png`) });
+}
+
+export interface Devices {
+  phoneAt: (position: LatLng) => Promise<Page>;
+  desktop: () => Promise<Page>;
+  /** Exceptions that no page caught. */
+  crashes: string[];
+}
+
+/** One browser for the length of one test, in which each device has its own cookies and storage. */
+export async function openDevices(): Promise<Devices> {
+  const browser: Browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-background-networking', '--enable-unsafe-swiftshader'],
+  });
+  const crashes: string[] = [];
+  onTestFinished(async ({ task }) => {
+    const pages = browser.contexts().flatMap((context) => context.pages());
+    if (task.result?.state === 'fail')
+      for (const page of pages) {
+        console.error(`${page.url()} showed:\n${await page.locator('body').innerText()}`);
+        await photograph(page, 'failure');
+      }
+    await browser.close();
+  });
+
+  async function open(options: BrowserContextOptions): Promise<Page> {
+    const context = await browser.newContext({ locale: 'en-GB', reducedMotion: 'reduce', ...options });
+    context.setDefaultTimeout(60_000);
+    context.on('weberror', (failure) => crashes.push(failure.error().message));
+    return context.newPage();
+  }
+
+  return {
+    crashes,
+    desktop: () => open({ viewport: { width: 1280, height: 800 } }),
+    phoneAt: ({ lat, lng }) =>
+      open({
+        viewport: { width: 390, height: 844 },
+        permissions: ['geolocation'],
+        geolocation: { latitude: lat, longitude: lng, accuracy: 5 },
+      }),
+  };
+}
+
+/** Screens lower in the stack stay in the page, so the last match is the one on top. */
+export function onTop(matches: Locator): Locator {
+  return matches.filter({ visible: true }).last();
+}
+
+export function press(page: Page, name: string | RegExp): Promise<void> {
+  return onTop(page.getByRole('button', { name, exact: true })).click();
+}
+
+export function fill(page: Page, label: string | RegExp, text: string): Promise<void> {
+  return onTop(page.getByLabel(label, { exact: true })).fill(text);
+}
+
+export function see(page: Page, text: string | RegExp): Promise<void> {
+  return onTop(page.getByText(text)).waitFor();
+}

@@ -1,0 +1,68 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { Share } from 'react-native';
+
+import { pass, phone, setNetwork, tap, type } from '../support/app';
+import { euros, riderAt } from './scenes';
+
+beforeEach(() => jest.mocked(Linking.openURL).mockClear());
+
+test('Call dials the masked number, or says that it is unavailable', async () => {
+  await riderAt('matched');
+  await tap('Call');
+  expect(screen.getByText(/Call unavailable/)).toBeOnTheScreen();
+  expect(Linking.openURL).not.toHaveBeenCalled();
+
+  phone.server.state.maskedNumber = '+493012345678';
+  await tap('Call');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+493012345678');
+});
+
+test('a shared link goes to the share sheet, and can be revoked', async () => {
+  const sheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const { held } = await riderAt('in_progress');
+  await tap('Share trip');
+  expect(sheet).toHaveBeenCalledWith({ message: expect.stringMatching(/^Follow my ride live: .*\/trip\//) });
+  expect(held().sharedBy.size).toBe(1);
+
+  await tap('Stop sharing');
+  expect(held().sharedBy.size).toBe(0);
+  expect(screen.queryByText('Stop sharing')).toBeNull();
+});
+
+test('SOS needs a hold, dials while offline, and delivers one report later', async () => {
+  const { rideId } = await riderAt('in_progress');
+  await setNetwork('down');
+  await tap('SOS');
+  await tap('Hold to call 112');
+  expect(Linking.openURL).not.toHaveBeenCalled();
+
+  fireEvent(screen.getByLabelText('Hold to call 112'), 'longPress');
+  await pass(4000);
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
+  expect(screen.getByText(/has not reached the operator yet/)).toBeVisible();
+
+  await setNetwork('up');
+  await pass(4000);
+  expect(screen.getByText('The operator has your report.')).toBeVisible();
+  await tap('Call 112 now');
+  expect(phone.server.state.reports).toEqual([expect.objectContaining({ rideId })]);
+});
+
+test('the drop-off changes only once the rider has seen the new estimate and the lifted cap', async () => {
+  const { ride } = await riderAt('in_progress');
+  const { maxFare, dropoff } = ride();
+  await tap(/^Change drop-off/);
+  await type('New drop-off', 'klinik');
+  await pass(500);
+  await tap(/^Klinikum/);
+  await pass(500);
+  expect(screen.getByText(`This lifts your cap of ${euros(maxFare)}.`, { exact: false })).toBeVisible();
+  expect(ride().dropoff).toEqual(dropoff);
+
+  await tap(/^Confirm · about/);
+  await pass(500);
+  expect(ride()).toMatchObject({ maxFare: null, dropoff: { address: expect.stringContaining('Klinikum') } });
+  expect(screen.getByText('By distance and time')).toBeVisible();
+  expect(screen.getByText(euros(ride().estimate.total))).toBeVisible();
+});

@@ -10,9 +10,9 @@ import { inWords } from './wording';
 
 function subjectOf({ action, targetId }: OperatorAction): ReactNode {
   if (!targetId) return null;
-  if (/^(ride|balance)\./.test(action)) return <Link to={`/console/rides/${targetId}`}>Open the ride</Link>;
+  if (/^(ride|balance)\./.test(action)) return <Link to={`/console/rides/${targetId}`}>Ride</Link>;
   if (/^(driver|user|settlement)\./.test(action))
-    return <Link to={`/console/users?query=${targetId}`}>Open the user</Link>;
+    return <Link to={`/console/users?query=${targetId}`}>User</Link>;
   return targetId;
 }
 

@@ -79,7 +79,7 @@ export function ConsoleFrame({ city, overview, children }: ConsoleFrameProps): R
         )}
         {!overview.faresConfirmed && (
           <p className="notice">
-            Riders are quoted the starting fares. <Link to="/console/fares">Check the fare tables</Link>
+            Some fares are not confirmed yet. <Link to="/console/fares">Check the fare tables</Link>
           </p>
         )}
         {children}

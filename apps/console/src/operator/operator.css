@@ -94,12 +94,6 @@
 .op-urgent h2 {
   color: var(--danger);
 }
-.op-map {
-  display: grid;
-  min-height: 300px;
-  overflow: hidden;
-  border-radius: 12px;
-}
 .op-fields {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(160px, 1fr));

@@ -56,11 +56,7 @@ function ReportEntry({ report, mapShown, onShowMap }: ReportEntryProps): ReactEl
           )}
         </div>
       </div>
-      {position && mapShown && (
-        <div className="op-map">
-          <RouteMap position={position} />
-        </div>
-      )}
+      {position && mapShown && <RouteMap position={position} />}
     </article>
   );
 }

@@ -120,3 +120,9 @@
 .op-dialog .op-actions {
   justify-content: end;
 }
+@media (max-width: 400px) {
+  .op-facts > div {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 0;
+  }
+}

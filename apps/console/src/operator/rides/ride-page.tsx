@@ -54,13 +54,12 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
         />
         <RideActions record={record} />
       </div>
-      <div className="op-map">
-        <RouteMap
-          polyline={actual?.polyline || ride.planned.polyline}
-          pickup={ride.pickup}
-          dropoff={ride.dropoff}
-        />
-      </div>
+
+      <RouteMap
+        polyline={actual?.polyline || ride.planned.polyline}
+        pickup={ride.pickup}
+        dropoff={ride.dropoff}
+      />
     </section>
   );
 }

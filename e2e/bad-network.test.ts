@@ -38,6 +38,7 @@ test('a ride survives the loss of each side’s network in every state', async (
   }
 
   await see(rider.page, 'Finding you a car');
+  await expectAccessible(rider.page, 'searching');
   await cutOff(rider, async () => {
     await cutOff(driver, async () => expect(await status()).toBe('requested'));
     await driver.page.getByRole('switch', { name: 'Online' }).click();

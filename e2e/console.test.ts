@@ -24,6 +24,9 @@ test('an operator uses every page of the console', async () => {
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
   }
 
+  await page.goto(server.url);
+  await page.getByRole('heading').first().waitFor();
+  await expectAccessible(page, 'start');
   await page.goto(`${server.url}/console`);
   await fill(page, 'Email', 'olga@example.org');
   await fill(page, 'Password', password);

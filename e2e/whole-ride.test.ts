@@ -2,6 +2,7 @@ import { metresBetween } from '@ride/contract';
 import { createAccount, testCards } from '@ride/server';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
+import { expectAccessible } from './support/accessibility';
 import { fill, onTop, openDevices, photograph, press, see } from './support/browser';
 import { apiOf, drive, password, signUp } from './support/people';
 import { startService } from './support/service';
@@ -30,7 +31,7 @@ async function applyToDrive(driver: Page) {
     await driver.getByText('Uploaded', { exact: true }).nth(done).waitFor();
   }
   await press(driver, 'Next');
-  await photograph(driver, 'application');
+  await expectAccessible(driver, 'application');
   await press(driver, 'Submit application');
   await press(driver, 'Go to Driver Home');
 }
@@ -45,7 +46,7 @@ async function approveDriver(operator: Page, serverUrl: string) {
     .first()
     .click();
   await see(operator, 'B072RRE2I55');
-  await photograph(operator, 'console-application');
+  await expectAccessible(operator, 'console-application');
   await press(operator, 'Approve');
   await see(operator, 'No applications are waiting');
 }
@@ -93,7 +94,7 @@ test('a new driver and a new rider complete a paid and rated ride', async () => 
   await see(driver, 'Go online to get requests near you.');
   await driver.getByRole('switch', { name: 'Online' }).click();
   await see(driver, 'Looking for requests near you');
-  await photograph(driver, 'driver-online');
+  await expectAccessible(driver, 'driver-online');
 
   // The rider searches, compares and books.
   const rider = await devices.phoneAt(riderStart);
@@ -131,7 +132,7 @@ test('a new driver and a new rider complete a paid and rated ride', async () => 
   // The rider's PIN starts the trip.
   const pin = (await rider.getByTestId('ride-pin').innerText()).replace(/\D/g, '');
   await fill(driver, 'Rider’s PIN', pin);
-  await photograph(driver, 'pin');
+  await expectAccessible(driver, 'pin');
   await press(driver, 'Start trip');
   await drive(driver, 'dropoff', async () => {
     await Promise.all([photograph(rider, 'rider-trip'), photograph(driver, 'driver-trip')]);

@@ -1,8 +1,9 @@
-import { type Api, createApi } from '@ride/client';
+import { type RideApi, createApi } from '@ride/client';
 import { MeasuredLine } from '@ride/contract';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
-import { fill, photograph, press } from './browser';
+import { expectAccessible } from './accessibility';
+import { fill, press } from './browser';
 
 export const password = 'a long enough password';
 
@@ -19,7 +20,7 @@ export async function signUp(page: Page, serverUrl: string, { name, email, phone
   await press(page, 'Create an account');
   await fill(page, 'Email', email);
   await fill(page, 'Password', password);
-  await photograph(page, 'sign-up');
+  await expectAccessible(page, 'sign-up');
   await press(page, 'Create account');
   await page.waitForURL(/\/app\//);
   await fill(page, 'Name', name);
@@ -29,7 +30,7 @@ export async function signUp(page: Page, serverUrl: string, { name, email, phone
 }
 
 /** The API as whoever is signed in on this page, to read what the server holds. */
-export async function apiOf(page: Page): Promise<Api> {
+export async function apiOf(page: Page): Promise<RideApi> {
   const { accessToken } = JSON.parse(await page.evaluate(() => sessionStorage.tokens));
   return createApi({
     baseUrl: new URL(page.url()).origin,

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { dumpDatabase } from '../support/applications';
 import {
   book,
   drive,
@@ -60,8 +61,14 @@ test.each(['rider', 'driver'] as const)(
     const scene = await rideIn('completed');
     const { server, ride } = scene;
     await scene[side].api.rateRide({ rideId: ride.id, stars: 2, comment: 'Too chatty' });
+    const own = side === 'rider' ? [station.address, hospital.address] : [ride.driver!.plate];
+    const traces = [...Object.values(scene[side].details), ...own].map((text) => text.toLowerCase());
+    const tracesLeft = () =>
+      dumpDatabase(server).then((dump) => traces.filter((text) => dump.includes(text)));
+    expect(await tracesLeft()).toEqual(traces);
     await scene[side].api.deleteAccount();
     await server.advance(2000);
+    expect(await tracesLeft()).toEqual([]);
 
     const kept = await scene[side === 'rider' ? 'driver' : 'rider'].api.getReceipt({ rideId: ride.id });
     expect(kept.final!.total).toBe(ride.finalFare);

@@ -1,10 +1,9 @@
-import { useColorScheme } from 'react-native';
-
 import { type Palette, palettes } from '@/constants/look';
+import { useSystemScheme } from '@/hooks/use-system-scheme';
 import { usePreferences } from '@/stores/preferences';
 
 export function useScheme(): 'light' | 'dark' {
-  const system = useColorScheme();
+  const system = useSystemScheme();
   const chosen = usePreferences((state) => state.appearance);
   if (chosen !== 'system') return chosen;
   return system === 'dark' ? 'dark' : 'light';

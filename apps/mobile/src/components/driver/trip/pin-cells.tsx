@@ -37,6 +37,7 @@ export function PinCells({ value, onChange, wrong, locked, busy }: Props): React
       inputMode="numeric"
       autoComplete="off"
       rootStyle={styles.cells}
+      textInputStyle={styles.input}
       renderCell={({ index, symbol, isFocused }) => (
         <View
           key={index}
@@ -62,6 +63,8 @@ export function PinCells({ value, onChange, wrong, locked, busy }: Props): React
 
 const styles = StyleSheet.create({
   cells: { gap: space.sm },
+  // The cells draw the digits; the input over them only takes the typing.
+  input: { color: 'transparent' },
   cell: {
     flex: 1,
     height: 60,

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { prepareBundledCity } from '@ride/city';
+import { compressAssets } from './compress-assets';
 import { runCommand } from './run-command';
 
 const NOT_SOURCE = /^(node_modules|dist|tests|ios|android|\..*|.*\.tsbuildinfo|expo-env\.d\.ts)$/;
@@ -25,6 +26,7 @@ function buildIfChanged(title: string, source: string, outDir: string, build: ()
   console.log(`${title}: building`);
   rmSync(stamp, { force: true });
   build();
+  compressAssets(outDir);
   writeFileSync(stamp, digest);
 }
 

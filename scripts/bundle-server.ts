@@ -3,12 +3,12 @@ import { build } from 'esbuild';
 import manifest from '../package.json';
 
 /**
- * Bundles a server program, libraries included, into `outDir/main.js`, and returns the files that went in.
+ * Bundles a server program, libraries included, into `outDir/main.js`.
  * The package's own dependencies hold native code and stay outside, so `outDir` must be able to reach them.
  */
-export async function bundleServer(entry: string, outDir: string): Promise<string[]> {
+export async function bundleServer(entry: string, outDir: string): Promise<void> {
   await rm(outDir, { recursive: true, force: true });
-  const { metafile } = await build({
+  await build({
     entryPoints: { main: entry },
     outdir: outDir,
     bundle: true,
@@ -17,16 +17,10 @@ export async function bundleServer(entry: string, outDir: string): Promise<strin
     platform: 'node',
     target: 'node20.19',
     external: Object.keys(manifest.dependencies),
-    // Libraries written as CommonJS expect these, which an ES module lacks.
+    // Libraries written as CommonJS load Node's own modules with `require`, which an ES module lacks.
     banner: {
-      js: [
-        "import { createRequire as createBundleRequire } from 'node:module';",
-        'const require = createBundleRequire(import.meta.url);',
-        'const __dirname = import.meta.dirname;',
-      ].join('\n'),
+      js: "import { createRequire as requireAt } from 'node:module'; const require = requireAt(import.meta.url);",
     },
-    metafile: true,
     logLevel: 'warning',
   });
-  return Object.keys(metafile.inputs);
 }

@@ -106,6 +106,29 @@ describe.each([
     }
   });
 
+  test('dates a late tap 2 minutes back at most, and never before the step ahead of it', async () => {
+    const { world, driver, ride, current, accept } = await booked();
+    const { acceptedAt } = await accept();
+    await world.advance(30_000);
+    const late = () => ({ ...tapOn(ride), tapAgeMs: 600_000, confirmed: true });
+    expect((await driver.markArrived(late())).arrivedAt).toBe(acceptedAt);
+    expect((await driver.startTrip({ ...late(), pin: (await current()).pin })).startedAt).toBe(acceptedAt);
+    await world.advance(150_000);
+    expect((await driver.completeTrip(late())).completedAt).toBe(acceptedAt + 60_000);
+  });
+
+  test('takes a driver who switches to rider mode offline, and withdraws their offer', async () => {
+    const { world, driver } = await booked();
+    await driver.setMode({ mode: 'driver' });
+    expect(await driver.getSnapshot()).toMatchObject({
+      driverProfile: { online: true },
+      offer: { surgeBp: 10_000 },
+    });
+    await driver.setMode({ mode: 'rider' });
+    await world.advance(0);
+    expect(await driver.getSnapshot()).toMatchObject({ driverProfile: { online: false }, offer: null });
+  });
+
   test('withdraws an offer after 20 s', async () => {
     const { world, driver } = await booked();
     const { offer } = await driver.getSnapshot();

@@ -114,6 +114,37 @@ test('a late Complete stops the meter, and is judged, where it was tapped', asyn
   expectWithin3Percent(actual!.distanceM, ride.planned.distanceM);
 });
 
+test.each([
+  ['a fix at the pickup', [fixAt(station, { ageMs: 90_000 })]],
+  ['no fix until the vehicle moved', []],
+])('a late Arrived and Start run the meter from the tap, with %s', async (_, atPickup) => {
+  const { server, driver, ride, receipt } = await rideIn('matched');
+  const positions = positionsAlong(ride.planned.polyline, 60);
+  await server.time.jump(10_000);
+  const tappedAt = server.now();
+  await server.time.jump(90_000);
+  const offline = positions.slice(0, 30).map((position, i) => fixAt(position, { ageMs: 87_000 - i * 3000 }));
+  await driver.api.sendPing({ fixes: [...atPickup, ...offline] });
+  await driver.api.markArrived({ ...tapOn(ride), tapAgeMs: 90_000, confirmed: true });
+  await driver.api.startTrip({ ...tapOn(ride), pin: ride.pin!, tapAgeMs: 90_000 });
+  await drive(server, driver, positions.slice(30));
+  await driver.api.completeTrip(tapOn(ride));
+  const { ride: completed, actual } = await receipt();
+  expect(completed).toMatchObject({ arrivedAt: tappedAt, startedAt: tappedAt });
+  expect(actual).toMatchObject({ durationS: positions.length * 3, trusted: true });
+  expectWithin3Percent(actual!.distanceM, ride.planned.distanceM);
+});
+
+test('a Start that claims to be old is still locked, and is dated 2 minutes back at most', async () => {
+  const { server, driver, ride } = await rideIn('driver_arrived');
+  await server.time.jump(300_000);
+  const start = (pin: string) => driver.api.startTrip({ ...tapOn(ride), pin, tapAgeMs: 300_000 });
+  for (let tries = 0; tries < 3; tries++) await expect(start(wrongFor(ride.pin))).rejects.toThrow();
+  await expect(start(ride.pin!)).rejects.toMatchObject(refused('pin_locked'));
+  await server.time.jump(60_000);
+  expect((await start(ride.pin!)).startedAt).toBe(server.now() - 120_000);
+});
+
 test('two interleaved tracks 2 km apart are billed as the routed distance, and flagged', async () => {
   const { server, driver, ride, receipt } = await rideIn('in_progress');
   const positions = positionsAlong(ride.planned.polyline, 60).flatMap((real) => [

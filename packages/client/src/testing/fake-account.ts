@@ -1,4 +1,5 @@
 import { metresBetween, profileSchemaFor, Refusal, savedCardSchema, type Wallet } from '@ride/contract';
+import { changeDriver } from './fake-driving';
 import { inFakeCity } from './fake-roads';
 import { found, type FakeHandlers, type FakeUser } from './fake-state';
 
@@ -35,7 +36,11 @@ export const fakeAccount: FakeHandlers<
     if (!profile.success) throw Refusal.ofIssues(profile.error.issues);
     return Object.assign(account, profile.data);
   },
-  setMode: (_state, { mode }, { account }) => Object.assign(account, { activeMode: mode }),
+  setMode(state, { mode }, user) {
+    if (mode === 'rider' && user.driver?.online)
+      changeDriver(state, user, { online: false, offlineReason: null });
+    return Object.assign(user.account, { activeMode: mode });
+  },
   deleteAccount(state, _, { account }) {
     if (state.activeRideOf(account.id)) throw new Refusal('ride_active');
     state.users.delete(account.id);

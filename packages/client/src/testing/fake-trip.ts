@@ -29,6 +29,10 @@ export function ownRide(state: FakeState, rideId: string, { account }: FakeUser,
   return held;
 }
 
+function tappedAt(state: FakeState, tapAgeMs: number, stepBeforeAt: number | null): number {
+  return Math.max(state.clock.now() - tapAgeMs, stepBeforeAt ?? 0);
+}
+
 function collect(state: FakeState, held: FakeRide, amount: number): void {
   const { payment, ride } = held;
   if (ride.paymentMethod === 'card') {
@@ -81,21 +85,21 @@ function searchAgain(state: FakeState, held: FakeRide, driverId: string, reason:
 export const fakeTripSteps: FakeHandlers<
   'markArrived' | 'startTrip' | 'completeTrip' | 'cancelRide' | 'quoteDropoff' | 'changeDropoff'
 > = {
-  markArrived(state, { rideId, confirmed }, user) {
+  markArrived(state, { rideId, confirmed, tapAgeMs }, user) {
     const held = ownRide(state, rideId, user, 'driver');
     const status = statusAfter(held.ride.status, 'arrive');
     const isFar = metresBetween(found(user.position), held.ride.pickup) > limits.farFromPickupM;
     if (isFar && !confirmed) throw new Refusal('far_from_pickup');
-    changeRide(state, held, { status, arrivedAt: state.clock.now() });
+    changeRide(state, held, { status, arrivedAt: tappedAt(state, tapAgeMs, held.ride.acceptedAt) });
     return viewOf(state, held, user.account.id);
   },
 
-  startTrip(state, { rideId, pin }, user) {
+  startTrip(state, { rideId, pin, tapAgeMs }, user) {
     const held = ownRide(state, rideId, user, 'driver');
-    const now = state.clock.now();
+    const startedAt = tappedAt(state, tapAgeMs, held.ride.arrivedAt);
     const status = statusAfter(held.ride.status, 'start');
-    const { guard, refusal } = tryPin(held.ride, pin === held.ride.pin, now);
-    changeRide(state, held, refusal ? guard : { ...guard, status, startedAt: now });
+    const { guard, refusal } = tryPin(held.ride, pin === held.ride.pin, state.clock.now());
+    changeRide(state, held, refusal ? guard : { ...guard, status, startedAt });
     if (refusal) throw new Refusal(refusal);
     return viewOf(state, held, user.account.id);
   },
@@ -113,7 +117,7 @@ export const fakeTripSteps: FakeHandlers<
     changeRide(state, held, {
       status,
       finalFare: held.final.total,
-      completedAt: state.clock.now() - tapAgeMs,
+      completedAt: tappedAt(state, tapAgeMs, ride.startedAt),
     });
     makeOffers(state);
     return viewOf(state, held, user.account.id);

@@ -54,11 +54,7 @@ function ModeRow(): ReactElement {
   const navigation = useNavigation();
   const driving = useMe().activeMode === 'driver';
   const change = useMutation({
-    async mutationFn() {
-      // Rider Home shows neither requests nor the switch.
-      if (driving && useLive.getState().driverProfile?.online) await api.goOffline();
-      return api.setMode({ mode: driving ? 'rider' : 'driver' });
-    },
+    mutationFn: () => api.setMode({ mode: driving ? 'rider' : 'driver' }),
     onError: toastFailure,
     onSuccess(account) {
       applyAccount(account);

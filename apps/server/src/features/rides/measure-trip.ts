@@ -1,7 +1,8 @@
 import { type DrawnTrip, encodeLine, isRefusal, type LatLng, metresBetween } from '@ride/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
-import type { StoredFix } from '../tracking/ping-log';
+import { isWorse } from '../tracking/fleet';
+import { readTrack, type StoredFix } from '../tracking/ping-storage';
 import { routeIfAny } from './planned-trip';
 import { dropoffOf, pickupOf } from './ride-rows';
 import type { RideRow } from './tables';
@@ -20,15 +21,20 @@ export interface DrivenTrip extends DrawnTrip {
 }
 
 export function isRecent(position: Position, at: number): boolean {
-  return at - position.at <= RECENT_MS;
+  return at - position.at <= RECENT_MS && position.at <= at + TRANSIT_MS;
 }
 
-/** Where the ride's driver was last seen, up to a moment. */
+/** Where the ride's driver was last seen, up to a moment. Another server may have stored a later fix. */
 export async function positionAt(ctx: Context, db: Db, ride: RideRow, at: number): Promise<Position | null> {
-  const latest = (ride.driverId && ctx.fleet.get(ride.driverId)) || null;
-  if (latest && latest.at <= at + TRANSIT_MS) return { lat: latest.lat, lng: latest.lng, at: latest.at };
-  const track = await ctx.pingLog.track(db, ride, ride.acceptedAt ?? at, at + TRANSIT_MS);
-  return track.findLast((fix) => ctx.city.contains(fix)) ?? latest;
+  const driver = ride.driverId && ctx.fleet.get(ride.driverId);
+  const latest = driver ? { lat: driver.lat, lng: driver.lng, at: driver.at } : null;
+  const until = at + TRANSIT_MS;
+  const known = latest && latest.at <= until ? latest : null;
+  const since = Math.max(ride.acceptedAt ?? at, known ? known.at + 1 : 0);
+  const track = await readTrack(db, ride, since, until);
+  const isUsable = (fix: StoredFix): boolean =>
+    ctx.city.contains(fix) && !(known && isWorse(fix, fix.at, known));
+  return track.findLast(isUsable) ?? latest;
 }
 
 function nearestTo(stop: LatLng, fixes: StoredFix[]): StoredFix {
@@ -60,10 +66,10 @@ export function startOf(ride: RideRow): LatLng {
   return { lat: ride.startLat ?? ride.pickupLat, lng: ride.startLng ?? ride.pickupLng };
 }
 
-/** What was driven from Start until `endAt`. Call `pingLog.gather` first, outside any transaction. */
+/** What was driven from Start until `endAt`. */
 export async function measureTrip(ctx: Context, db: Db, ride: RideRow, endAt: number): Promise<DrivenTrip> {
   const startedAt = ride.startedAt ?? endAt;
-  const fixes = await ctx.pingLog.track(db, ride, startedAt, endAt + TRANSIT_MS);
+  const fixes = await readTrack(db, ride, startedAt, endAt + TRANSIT_MS);
   const start = { ...startOf(ride), at: startedAt, accuracyM: START_ACCURACY_M };
   const track = [start, ...fixes.filter((fix) => ctx.city.contains(fix))];
   const { distanceM, polyline, trusted, end } = matchToRoads(ctx, ride, track);

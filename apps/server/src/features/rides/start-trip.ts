@@ -12,31 +12,34 @@ const atPickup: StopCheck = {
 };
 
 export const markArrived: Handler<'markArrived'> = async (ctx, tap, user) => {
-  await ctx.pingLog.gather(user.id);
+  const tappedAt = ctx.clock.now() - tap.tapAgeMs;
   return applyTap(ctx, tap, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;
     assertSide(side, 'driver');
     const status = statusAfter(ride.status, 'arrive');
-    const now = ctx.clock.now();
-    const position = await positionAt(ctx, tx.db, ride, now - tap.tapAgeMs);
+    const at = Math.max(tappedAt, ride.acceptedAt ?? tappedAt);
+    const position = await positionAt(ctx, tx.db, ride, at);
     await checkAtStop(ctx, scope, atPickup, { position, stop: pickupOf(ride), confirmed: tap.confirmed });
-    return changeRide(ctx, tx, ride, { status, arrivedAt: now }, { event: status, ...by });
+    return changeRide(ctx, tx, ride, { status, arrivedAt: at }, { event: status, ...by });
   });
 };
 
-export const startTrip: Handler<'startTrip'> = (ctx, tap, user) =>
-  applyTap(ctx, tap, user.id, async ({ tx, ride, side, by }) => {
+export const startTrip: Handler<'startTrip'> = async (ctx, tap, user) => {
+  const tappedAt = ctx.clock.now() - tap.tapAgeMs;
+  return applyTap(ctx, tap, user.id, async ({ tx, ride, side, by }) => {
     assertSide(side, 'driver');
     const status = statusAfter(ride.status, 'start');
-    const now = ctx.clock.now();
-    const { guard, refusal } = tryPin(ride, tap.pin === ride.pin, now);
+    // The lock goes by the present, or a claimed age would get around it.
+    const { guard, refusal } = tryPin(ride, tap.pin === ride.pin, ctx.clock.now());
     if (refusal) {
       const wasLocked = guard.pinLockedUntil !== null && guard.pinLockedUntil === ride.pinLockedUntil;
       if (!wasLocked) await changeRide(ctx, tx, ride, guard, { event: refusal, ...by });
       return refusal;
     }
-    const position = await positionAt(ctx, tx.db, ride, now);
-    const start = position && isRecent(position, now) ? position : pickupOf(ride);
-    const patch = { ...guard, status, startedAt: now, startLat: start.lat, startLng: start.lng };
+    const at = Math.max(tappedAt, ride.arrivedAt ?? tappedAt);
+    const position = await positionAt(ctx, tx.db, ride, at);
+    const start = position && isRecent(position, at) ? position : pickupOf(ride);
+    const patch = { ...guard, status, startedAt: at, startLat: start.lat, startLng: start.lng };
     return changeRide(ctx, tx, ride, patch, { event: status, ...by });
   });
+};

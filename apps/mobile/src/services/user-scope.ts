@@ -2,15 +2,18 @@ import { isActive } from '@ride/contract';
 import type { StoreApi } from 'zustand';
 
 import { useApplicationDraft } from '@/stores/application-draft';
+import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 import { useTripDraft } from '@/stores/trip-draft';
 
 import { setCrashReportUser } from './crash-reports';
 import { deviceStorage } from './device-storage';
 import { startDuty } from './driver/duty';
+import { useUnsentFixes } from './driver/fix-buffer';
 import { startLiveSync } from './live-sync';
 import { queryClient } from './queries';
 import { startRideNews } from './ride-news';
+import { startSosQueue, useUnsentSos } from './sos-queue';
 import { startTapQueue, useTaps } from './tap-queue';
 
 /** Restores part of a store and keeps it on the device. Returns a function that empties both. */
@@ -19,15 +22,18 @@ async function keepOnDevice<State>(
   key: string,
   pick: (state: State) => Partial<State>,
 ): Promise<() => void> {
-  // The server has the truth, so a copy that can't be read or written costs only the offline start.
+  // A copy that can't be read or written costs only what a restart would have brought back.
   const ignore = (): void => undefined;
   await deviceStorage
     .getItem(key)
     .then((stored) => stored && store.setState(JSON.parse(stored) as Partial<State>))
     .catch(ignore);
-  const stop = store.subscribe(
-    (state) => void deviceStorage.setItem(key, JSON.stringify(pick(state))).catch(ignore),
-  );
+  let written: string | undefined;
+  const stop = store.subscribe((state) => {
+    const text = JSON.stringify(pick(state));
+    if (text !== written) deviceStorage.setItem(key, text).catch(ignore);
+    written = text;
+  });
   return () => {
     stop();
     store.setState(store.getInitialState());
@@ -43,11 +49,16 @@ export async function enterUserScope(userId: string): Promise<() => void> {
       ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },
     ),
     await keepOnDevice(useTaps, `taps.${userId}`, (state) => state),
+    await keepOnDevice(useUnsentSos, `sos.${userId}`, (state) => state),
+    await keepOnDevice(useUnsentFixes, `fixes.${userId}`, (state) =>
+      drivenRide(useLive.getState()) ? state : {},
+    ),
     await keepOnDevice(useApplicationDraft, `application.${userId}`, (state) => state),
     await keepOnDevice(useTripDraft, `trip.${userId}`, ({ vehicleType, bookingKey }) => ({
       vehicleType,
       bookingKey,
     })),
+    startSosQueue(),
     startRideNews(),
     startDuty(),
     startLiveSync(),

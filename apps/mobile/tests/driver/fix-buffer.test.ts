@@ -1,13 +1,13 @@
 import { fixSchema, limits } from '@ride/contract';
 
-import { FixBuffer, toWireFix } from '@/services/driver/fix-buffer';
+import { fixBuffer, toWireFix } from '@/services/driver/fix-buffer';
 
 const fixAt = (at) => ({ lat: 53.56, lng: 13.26, heading: 90, accuracyM: 5, at });
 
 function bufferOf(count, everyMs) {
-  const buffer = new FixBuffer();
-  for (let i = 0; i < count; i++) buffer.add(fixAt(i * everyMs));
-  return buffer;
+  fixBuffer.clear();
+  for (let i = 0; i < count; i++) fixBuffer.add(fixAt(i * everyMs));
+  return fixBuffer;
 }
 
 test('a burst is thinned, and its newest fix is kept', () => {
@@ -28,7 +28,7 @@ test('fixes that arrive while a batch is on its way stay in the buffer', () => {
 
 test('a long backlog is bounded, and leaves oldest first in batches that the server takes', () => {
   const buffer = bufferOf(5000, 3000);
-  expect(buffer.batchCount).toBe(6);
+  expect(buffer.batchCount()).toBe(6);
   expect(buffer.nextBatch()).toHaveLength(limits.fixesPerPing);
   expect(buffer.nextBatch()[0].at).toBe(3800 * 3000);
 });

@@ -7,7 +7,17 @@ import { AppState } from 'react-native';
 
 import '@/services/driver/background-task';
 
-import { meanwhile, moveTo, pass, phone, quitApp, setAppState, setNetwork, tap } from '../support/app';
+import {
+  meanwhile,
+  moveTo,
+  pass,
+  phone,
+  quitApp,
+  restartApp,
+  setAppState,
+  setNetwork,
+  tap,
+} from '../support/app';
 import { reading } from '../support/phone';
 import { book, callsOf, driveTo, goOnline, notified, onlineSwitch, pickup, twoKmAway } from './scenes';
 
@@ -126,6 +136,36 @@ test("a trip's fixes wait out a lost connection, and arrive once, in order, with
   expect(ages[0]).toBeGreaterThan(27_000);
   expect(ages).toEqual([...new Set(ages)].sort((a, b) => b - a));
   expect(sentFixes().at(-1)).toMatchObject(north(300));
+});
+
+test("a trip's fixes outlive an app that is ended while offline", async () => {
+  await driveTo('in_progress');
+  await pass(3000);
+  await setNetwork('down');
+  await driveNorth(30);
+  phone.position = null;
+  await restartApp();
+  forgetCalls();
+  await setNetwork('up');
+  await pass(9000);
+  expect(sentFixes().length).toBeGreaterThanOrEqual(10);
+  expect(sentFixes()[0].ageMs).toBeGreaterThan(27_000);
+  expect(sentFixes().at(-1)).toMatchObject(north(300));
+
+  await restartApp();
+  forgetCalls();
+  await pass(9000);
+  expect(sentFixes()).toEqual([]);
+});
+
+test('switching to rider mode ends the shift', async () => {
+  const driver = await goOnline();
+  await tap('Account');
+  await tap(/^Switch to rider mode/);
+  expect(driver.user.driver!.online).toBe(false);
+  forgetCalls();
+  await pass(10_000);
+  expect(pings()).toEqual([]);
 });
 
 describe('behind another app, with timers frozen and a dead socket', () => {

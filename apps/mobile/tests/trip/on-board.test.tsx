@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 
-import { pass, phone, setNetwork, tap, type } from '../support/app';
-import { euros, riderAt } from './scenes';
+import { launchApp, pass, phone, quitApp, restartApp, setNetwork, tap, type } from '../support/app';
+import { euros, northOfPickup, riderAt } from './scenes';
 
 beforeEach(() => jest.mocked(Linking.openURL).mockClear());
 
@@ -47,6 +47,33 @@ test('SOS needs a hold, dials while offline, and delivers one report later', asy
   expect(screen.getByText('The operator has your report.')).toBeVisible();
   await tap('Call 112 now');
   expect(phone.server.state.reports).toEqual([expect.objectContaining({ rideId })]);
+});
+
+test('an SOS raised offline outlives the app, the tap queue’s 2 minutes and the ride, and is sent once', async () => {
+  const { rideId, driver } = await riderAt('in_progress');
+  const { lat, lng } = phone.position!;
+  await setNetwork('down');
+  for (let times = 0; times < 2; times++) {
+    await tap('SOS');
+    fireEvent(screen.getByLabelText('Hold to call 112'), 'longPress');
+    await pass(100);
+    phone.position = northOfPickup(500);
+    await restartApp();
+  }
+  await tap('SOS');
+  expect(screen.getByText(/has not reached the operator yet/)).toBeVisible();
+  await quitApp();
+  await jest.advanceTimersByTimeAsync(180_000);
+  phone.server.setNetwork('up');
+  await driver.api.completeTrip({ rideId, key: 'complete-key', confirmed: true });
+  phone.server.calls.length = 0;
+
+  await launchApp();
+  expect(screen.getByText('The operator has your report.')).toBeOnTheScreen();
+  await restartApp();
+  expect(phone.server.calls.filter(({ name }) => name === 'raiseSos')).toMatchObject([
+    { input: { rideId, position: { lat, lng } } },
+  ]);
 });
 
 test('the drop-off changes only once the rider has seen the new estimate and the lifted cap', async () => {

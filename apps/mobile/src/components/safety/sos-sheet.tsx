@@ -1,8 +1,6 @@
-import type { LatLng } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { openURL } from 'expo-linking';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Copy } from '@/components/common/copy';
@@ -12,19 +10,10 @@ import { Notice } from '@/components/common/states';
 import { useCity, useMe } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';
 import type { Words } from '@/locales/words';
-import { api } from '@/services/api';
-import { usePosition } from '@/stores/position';
+import { ownPoint, reportSos, stopAwaitingSos, useUnsentSos } from '@/services/sos-queue';
 import { explain } from '@/utils/explain';
-import { isFinalRefusal } from '@/utils/final-refusal';
 
 import { HoldButton } from './hold-button';
-
-const retryMs = 3000;
-
-function ownPoint(): LatLng | null {
-  const { fix } = usePosition.getState();
-  return fix && { lat: fix.lat, lng: fix.lng };
-}
 
 function textLink(contact: string, tripUrl: string | null | undefined, t: Words): string {
   const point = ownPoint();
@@ -43,15 +32,12 @@ export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => v
   const contact = useMe().emergencyContact;
   const [byTap, setByTap] = useState(false);
   const [deviceProblem, setDeviceProblem] = useState<string>();
-  // The retries go on after the sheet is closed.
-  const report = useMutation({
-    mutationFn: (key: string) => api.raiseSos({ rideId, key, position: ownPoint() }),
-    retry: (_, error) => !isFinalRefusal(error),
-    retryDelay: retryMs,
-  });
+  const report = useMutation({ mutationFn: () => reportSos(rideId) });
+  const unsent = useUnsentSos(({ reports }) => reports.some((waiting) => waiting.rideId === rideId));
+  useEffect(() => () => stopAwaitingSos(rideId), [rideId]);
 
   function dial(): void {
-    if (report.isIdle) report.mutate(randomUUID());
+    if (report.isIdle) report.mutate();
     openURL(`tel:${number}`).catch(() => setDeviceProblem(t('trip.sos.noDialler', { number })));
   }
 
@@ -91,7 +77,7 @@ export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => v
     <ModalSheet visible title={t('trip.sos.title')} onClose={onClose} footer={footer}>
       <Copy>{t(report.isIdle ? 'trip.sos.help' : 'trip.sos.callYourself', { number })}</Copy>
       {deviceProblem && <Notice kind="danger" text={deviceProblem} />}
-      {report.isPending && <Notice icon="progress-upload" text={t('trip.sos.sending')} />}
+      {unsent && <Notice icon="progress-upload" text={t('trip.sos.sending')} />}
       {report.isSuccess && <Notice kind="success" text={t('trip.sos.sent')} />}
       {report.isError && <Notice kind="danger" text={explain(report.error, t)} />}
       {!report.isIdle && !contact && (

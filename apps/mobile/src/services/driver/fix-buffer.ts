@@ -1,4 +1,5 @@
 import { type Fix, limits, timing } from '@ride/contract';
+import { create } from 'zustand';
 
 import type { OwnFix } from '@/stores/position';
 
@@ -19,34 +20,31 @@ export function toWireFix({ lat, lng, heading, accuracyM, at }: OwnFix, now: num
   };
 }
 
-/** Fixes that the server has not confirmed yet, oldest first. Bursts are thinned, and the newest is always kept. */
-export class FixBuffer {
-  private fixes: OwnFix[] = [];
+/** Fixes that the server has not confirmed yet, oldest first. */
+export const useUnsentFixes = create<{ fixes: OwnFix[] }>(() => ({ fixes: [] }));
 
-  get batchCount(): number {
-    return Math.ceil(this.fixes.length / limits.fixesPerPing);
-  }
+function change(next: (fixes: OwnFix[]) => OwnFix[]): void {
+  useUnsentFixes.setState(({ fixes }) => ({ fixes: next(fixes) }));
+}
 
+export const fixBuffer = {
+  batchCount: (): number => Math.ceil(useUnsentFixes.getState().fixes.length / limits.fixesPerPing),
+
+  /** Bursts are thinned, and the newest is always kept. */
   add(fix: OwnFix): void {
-    const [before, last] = [this.fixes.at(-2), this.fixes.at(-1)];
-    if (before && last && last.at - before.at < closestMs) this.fixes.pop();
-    if (this.fixes.push(fix) > mostFixes) this.fixes.shift();
-  }
+    change((fixes) => {
+      const [before, last] = [fixes.at(-2), fixes.at(-1)];
+      const kept = before && last && last.at - before.at < closestMs ? fixes.slice(0, -1) : fixes;
+      return [...kept, fix].slice(-mostFixes);
+    });
+  },
 
   /** Off a trip, only where the driver is now matters. */
-  keepNewest(): void {
-    this.fixes = this.fixes.slice(-1);
-  }
+  keepNewest: (): void => change((fixes) => fixes.slice(-1)),
 
-  nextBatch(): OwnFix[] {
-    return this.fixes.slice(0, limits.fixesPerPing);
-  }
+  nextBatch: (): OwnFix[] => useUnsentFixes.getState().fixes.slice(0, limits.fixesPerPing),
 
-  confirm(batch: readonly OwnFix[]): void {
-    this.fixes = this.fixes.filter((fix) => !batch.includes(fix));
-  }
+  confirm: (batch: readonly OwnFix[]): void => change((fixes) => fixes.filter((fix) => !batch.includes(fix))),
 
-  clear(): void {
-    this.fixes = [];
-  }
-}
+  clear: (): void => change(() => []),
+};

@@ -8,13 +8,12 @@ import { drivenRide, isOnDuty } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 import { usePosition } from '@/stores/position';
 
-import { FixBuffer, toWireFix } from './fix-buffer';
+import { fixBuffer, toWireFix } from './fix-buffer';
 
 const tickMs = 1000;
 /** Timers and fixes come a little early or late, and a near miss must not cost a whole tick. */
 const slackMs = 300;
 
-const buffer = new FixBuffer();
 // On the wall clock, because the monotonic one stands still while the phone dozes between fixes.
 let sentAt = 0;
 let unanswered = false;
@@ -31,19 +30,19 @@ async function overSocket(ping: Ping): Promise<void> {
 }
 
 async function sendBatch(send: (ping: Ping) => Promise<void>): Promise<void> {
-  const batch = buffer.nextBatch();
+  const batch = fixBuffer.nextBatch();
   const now = serverNow();
   await send({ fixes: batch.map((fix) => toWireFix(fix, now)) }).catch((error: unknown) => {
     // Sending a refused batch again would only block the fixes behind it.
     if (!isRefusal(error, 'invalid_input')) throw error;
   });
-  buffer.confirm(batch);
+  fixBuffer.confirm(batch);
 }
 
 /** Pings if one is due. With no new fix it still does, so that a parked driver stays online. Never throws. */
 export async function pingIfDue(): Promise<void> {
   const onTrip = drivenRide(useLive.getState()) !== null;
-  if (!onTrip) buffer.keepNewest();
+  if (!onTrip) fixBuffer.keepNewest();
   const interval = onTrip ? timing.tripPingMs : timing.idlePingMs;
   // The socket's own timeout never fires while timers are frozen, so the wait for an answer is bounded here.
   if (Math.abs(Date.now() - sentAt) < (unanswered ? timing.requestTimeoutMs : interval - slackMs)) return;
@@ -61,21 +60,21 @@ export async function pingIfDue(): Promise<void> {
 
 /** A tap waits for this, so that the server judges it, and bills the trip, on the whole track. */
 export async function deliverTrack(): Promise<void> {
-  for (let batches = buffer.batchCount; batches > 0; batches--)
+  for (let batches = fixBuffer.batchCount(); batches > 0; batches--)
     await sendBatch(async (ping) => void (await api.sendPing(ping)));
 }
 
 /** Returns a function that stops. */
 export function startPinger(): () => void {
   const { fix } = usePosition.getState();
-  if (fix) buffer.add(fix);
+  if (fix) fixBuffer.add(fix);
   const unsubscribe = usePosition.subscribe((state, before) => {
-    if (state.fix && state.fix !== before.fix) buffer.add(state.fix);
+    if (state.fix && state.fix !== before.fix) fixBuffer.add(state.fix);
   });
   const timer = setInterval(() => void pingIfDue(), tickMs);
   return () => {
     unsubscribe();
     clearInterval(timer);
-    buffer.clear();
+    fixBuffer.clear();
   };
 }

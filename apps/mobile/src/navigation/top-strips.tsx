@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
+import { useStripsHeight } from '@/components/common/toasts';
 import { RequestStrip } from '@/components/driver/request-strip';
 import { pressedLook, radius, space, touchSize } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';
@@ -33,7 +34,10 @@ export function TopStrips({ current, children }: Props): ReactElement {
   const shown = demo || !online || away || missedOffer !== null;
   return (
     <>
-      <View style={shown && { paddingTop: insets.top }}>
+      <View
+        onLayout={({ nativeEvent }) => useStripsHeight.setState(nativeEvent.layout.height)}
+        style={shown && { paddingTop: insets.top }}
+      >
         {demo && (
           <View style={[styles.demo, { backgroundColor: palette.goldTint }]}>
             <Copy kind="caption" tone="goldText" weight="medium" centered maxFontSizeMultiplier={1.2}>

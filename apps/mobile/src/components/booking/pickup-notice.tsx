@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { PillButton } from '@/components/common/pill-button';
+import { OpenSettingsButton } from '@/components/common/open-settings-button';
 import { Notice } from '@/components/common/states';
 import type { Here } from '@/hooks/use-here';
 import { useCity } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';
-import { openLocationSettings } from '@/services/open-settings';
 
 /** Says why the rider's own position can't be the pickup. Draws nothing while it can, or may yet. */
 export function PickupNotice({ here }: { here: Here }): ReactElement | null {
@@ -14,14 +13,7 @@ export function PickupNotice({ here }: { here: Here }): ReactElement | null {
   if (here.state === 'ready' || here.state === 'locating') return null;
   return (
     <Notice icon="map-marker-off-outline" text={t(`booking.here.${here.state}`, { city })}>
-      {here.state === 'denied' && (
-        <PillButton
-          kind="outline"
-          size="small"
-          label={t('common.openSettings')}
-          onPress={() => void openLocationSettings()}
-        />
-      )}
+      {here.state === 'denied' && <OpenSettingsButton />}
     </Notice>
   );
 }

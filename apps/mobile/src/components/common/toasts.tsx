@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { radius, softShadow, space } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';
@@ -39,8 +40,14 @@ const draw: ToastConfig[string] = ({ type, text1, isVisible }) =>
   isVisible && <Bubble kind={type as Kind} text={text1} />;
 const config: ToastConfig = { success: draw, info: draw, error: draw };
 
+/** The height of the strips that push the screen down, the status bar included. */
+export const useStripsHeight = create<number>(() => 0);
+/** A page's title on two lines, or what floats at the top of a map. */
+const headerRoom = 80;
+
 export function ToastHost(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.xxxl} />;
+  const screenTop = Math.max(useSafeAreaInsets().top, useStripsHeight());
+  return <Toast config={config} topOffset={screenTop + headerRoom} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { PillButton } from '@/components/common/pill-button';
+import { OpenSettingsButton } from '@/components/common/open-settings-button';
 import { Notice } from '@/components/common/states';
 import { useWords } from '@/hooks/use-words';
-import { openLocationSettings } from '@/services/open-settings';
 import { useDutyHealth } from '@/stores/duty';
 import { usePosition } from '@/stores/position';
 
@@ -26,14 +25,7 @@ export function LocationNotice({ trouble }: { trouble: LocationTrouble }): React
       icon="crosshairs-off"
       text={t(`driver.location.${trouble}`)}
     >
-      {trouble === 'denied' && (
-        <PillButton
-          kind="outline"
-          size="small"
-          label={t('common.openSettings')}
-          onPress={() => openLocationSettings()}
-        />
-      )}
+      {trouble === 'denied' && <OpenSettingsButton />}
     </Notice>
   );
 }

@@ -6,9 +6,9 @@ import { MapTopBar } from '@/components/booking/map-top-bar';
 import { StopPill } from '@/components/booking/stop-pill';
 import { Hairline } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
-import { RoundButton } from '@/components/common/round-button';
 import { CityMap } from '@/components/map/city-map';
 import type { TrackingSource } from '@/components/map/map-props';
+import { RecentreButton } from '@/components/map/recentre-button';
 import { CancelControl } from '@/components/trip/cancel-control';
 import { DriverIdentity } from '@/components/trip/driver-identity';
 import { FareSummary } from '@/components/trip/fare-summary';
@@ -54,16 +54,7 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
       </MapTopBar>
       <MapPanel
         onHeightChange={frame.onPanelHeight}
-        floating={
-          frame.panned && (
-            <RoundButton
-              kind="floating"
-              icon="crosshairs-gps"
-              label={t('trip.live.follow')}
-              onPress={frame.recentre}
-            />
-          )
-        }
+        floating={frame.panned && <RecentreButton label={t('trip.live.follow')} onPress={frame.recentre} />}
         header={<TripHeadline ride={ride} />}
         footer={<CancelControl ride={ride} />}
       >

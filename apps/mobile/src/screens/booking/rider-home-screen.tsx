@@ -8,10 +8,10 @@ import { PickupNotice } from '@/components/booking/pickup-notice';
 import { StopPill } from '@/components/booking/stop-pill';
 import { Copy } from '@/components/common/copy';
 import { MapPanel } from '@/components/common/map-panel';
-import { RoundButton } from '@/components/common/round-button';
 import { PlaceChips } from '@/components/home/place-chips';
 import { SearchPill } from '@/components/home/search-pill';
 import { CityMap } from '@/components/map/city-map';
+import { RecentreButton } from '@/components/map/recentre-button';
 import { useHere, useSteadyPosition } from '@/hooks/use-here';
 import { useMapFrame } from '@/hooks/use-map-frame';
 import { useCity, useMe } from '@/hooks/use-me';
@@ -79,16 +79,7 @@ export function RiderHomeScreen(): ReactElement {
       <MapPanel
         maxShare={0.8}
         onHeightChange={frame.onPanelHeight}
-        floating={
-          ownCentre && (
-            <RoundButton
-              kind="floating"
-              icon="crosshairs-gps"
-              label={t('booking.home.recentre')}
-              onPress={returnToMe}
-            />
-          )
-        }
+        floating={ownCentre && <RecentreButton label={t('booking.home.recentre')} onPress={returnToMe} />}
         header={
           <View>
             <Copy kind="title" role="heading" numberOfLines={1}>

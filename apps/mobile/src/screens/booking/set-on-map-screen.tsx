@@ -7,8 +7,8 @@ import { StopMark } from '@/components/booking/stop-pill';
 import { Copy } from '@/components/common/copy';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
-import { RoundButton } from '@/components/common/round-button';
 import { CityMap } from '@/components/map/city-map';
+import { RecentreButton } from '@/components/map/recentre-button';
 import { space } from '@/constants/look';
 import { useHere, useNamedPoint } from '@/hooks/use-here';
 import { useMapFrame } from '@/hooks/use-map-frame';
@@ -61,16 +61,7 @@ export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): 
       <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight} />
       <MapPanel
         onHeightChange={frame.onPanelHeight}
-        floating={
-          frame.panned && (
-            <RoundButton
-              kind="floating"
-              icon="crosshairs-gps"
-              label={t('booking.pin.reset')}
-              onPress={frame.recentre}
-            />
-          )
-        }
+        floating={frame.panned && <RecentreButton label={t('booking.pin.reset')} onPress={frame.recentre} />}
         header={
           <>
             <Copy kind="title" role="heading">

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapPanel } from '@/components/common/map-panel';
-import { RoundButton } from '@/components/common/round-button';
 import { WaitingState } from '@/components/common/states';
 import { DutyMap } from '@/components/driver/home/duty-map';
 import { DutyPanel } from '@/components/driver/home/duty-panel';
@@ -12,6 +11,7 @@ import { EarningsPill } from '@/components/driver/home/earnings-pill';
 import { Invitation } from '@/components/driver/home/invitation';
 import { RequestCard } from '@/components/driver/home/request-card';
 import { useMapAvailable } from '@/components/map/city-map';
+import { RecentreButton } from '@/components/map/recentre-button';
 import { space } from '@/constants/look';
 import { useWords } from '@/hooks/use-words';
 import { useApplicationDraft } from '@/stores/application-draft';
@@ -40,12 +40,7 @@ export function DriverHomeScreen(): ReactElement {
     if (profile === undefined) return <MapPanel header={<WaitingState />} onHeightChange={setPanelHeight} />;
     if (profile === null) return <Invitation onHeightChange={setPanelHeight} />;
     const recentre = hasMap && (
-      <RoundButton
-        kind="floating"
-        icon="crosshairs-gps"
-        label={t('driver.home.recentre')}
-        onPress={() => setCameraKey(cameraKey + 1)}
-      />
+      <RecentreButton label={t('driver.home.recentre')} onPress={() => setCameraKey(cameraKey + 1)} />
     );
     return <DutyPanel profile={profile} floating={recentre} onHeightChange={setPanelHeight} />;
   }

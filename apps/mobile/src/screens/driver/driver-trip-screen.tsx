@@ -9,6 +9,7 @@ import { ownVehicle } from '@/components/driver/own-vehicle';
 import { DriverTripPanel } from '@/components/driver/trip/trip-panel';
 import { useTripSteps } from '@/components/driver/trip/use-trip-steps';
 import { CityMap } from '@/components/map/city-map';
+import { RecentreButton } from '@/components/map/recentre-button';
 import { space } from '@/constants/look';
 import { useWords } from '@/hooks/use-words';
 import { drivenRide } from '@/stores/duty';
@@ -57,12 +58,7 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
         onHeightChange={setPanelHeight}
         floating={
           panned === cameraKey && (
-            <RoundButton
-              kind="floating"
-              icon="crosshairs-gps"
-              label={t('driver.home.recentre')}
-              onPress={() => setRecentred(recentred + 1)}
-            />
+            <RecentreButton label={t('driver.home.recentre')} onPress={() => setRecentred(recentred + 1)} />
           )
         }
       />

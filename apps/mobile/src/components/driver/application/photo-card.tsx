@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
+import { OpenSettingsButton } from '@/components/common/open-settings-button';
 import { PillButton } from '@/components/common/pill-button';
 import { Notice } from '@/components/common/states';
 import { radius, space } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';
 import { useWords } from '@/hooks/use-words';
 import { pickPhoto, uploadDraftPhoto, usePhotoWork } from '@/services/driver/application-photos';
-import { openLocationSettings } from '@/services/open-settings';
 import { useApplicationDraft } from '@/stores/application-draft';
 import { explain } from '@/utils/explain';
 
@@ -62,14 +62,7 @@ export function PhotoCard({ kind, checked }: { kind: PhotoKind; checked: boolean
           {unsent && (
             <PillButton size="small" {...named(t('common.retry'))} onPress={() => uploadDraftPhoto(kind)} />
           )}
-          {work?.state === 'camera-denied' && (
-            <PillButton
-              kind="outline"
-              size="small"
-              label={t('common.openSettings')}
-              onPress={() => openLocationSettings()}
-            />
-          )}
+          {work?.state === 'camera-denied' && <OpenSettingsButton />}
         </Notice>
       )}
       <View style={styles.actions}>

@@ -5,6 +5,7 @@ import { FareBook } from './fares/fare-book';
 import { LiveRides } from './rides/live-rides';
 import { Fleet } from './tracking/fleet';
 import { PingLog } from './tracking/ping-log';
+import { SightingLog } from './tracking/sighting-log';
 import { Tracker } from './tracking/tracker';
 import { createPayments } from './payments/create-payments';
 import type { PaymentGateway } from './payments/gateway';
@@ -24,6 +25,7 @@ export interface Services {
   liveRides: LiveRides;
   fleet: Fleet;
   pingLog: PingLog;
+  sightingLog: SightingLog;
   tracker: Tracker;
   dispatcher: Dispatcher;
 }
@@ -35,6 +37,7 @@ export const serviceMakers: { [Name in keyof Services]: (ctx: Context) => Servic
   liveRides: (ctx) => new LiveRides(ctx),
   fleet: (ctx) => new Fleet(ctx),
   pingLog: (ctx) => new PingLog(ctx),
+  sightingLog: (ctx) => new SightingLog(ctx),
   tracker: (ctx) => new Tracker(ctx),
   dispatcher: (ctx) => new Dispatcher(ctx),
   gateway: () => null,

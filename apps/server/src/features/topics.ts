@@ -12,10 +12,15 @@ export interface Topics {
   'driver.offline': { userId: string };
   /** The drivers who pinged one server in the last second. */
   'drivers.heard': { serverId: string; sightings: Sighting[] };
-  /** Asks one server to store the pings that it holds. */
-  'pings.wanted': { serverId: string; requestId: string };
-  'pings.stored': { requestId: string };
   'ride.changed': LiveRide;
   'leg.planned': PlannedLeg;
   'fares.changed': Record<string, never>;
+  /** A server may have committed something that it told nobody of, so every server catches up. */
+  'hints.lost': Record<string, never>;
+  /** Asks every server to introduce itself. */
+  'servers.wanted': Record<string, never>;
+  'server.introduced': { serverId: string; userIds: string[] };
+  'server.user': { serverId: string; userId: string; isConnected: boolean };
+  'server.beat': { serverId: string };
+  'server.left': { serverId: string };
 }

@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import { LIVE_PATH, type PingAck, pingSchema, Refusal } from '@ride/contract';
 import { Server, type Socket } from 'socket.io';
+import { shareSockets } from '../cluster/share-sockets';
 import type { Context } from '../context';
 import { bearerToken, identifyByCookie } from '../http/guard';
 import { serverLimits } from '../http/server-limits';
@@ -11,7 +12,8 @@ import type { Peer } from './realtime';
 const HEARTBEAT_MS = 5000;
 const MINUTE_MS = 60_000;
 
-function identify(ctx: Context, { handshake }: Socket): Promise<Caller> {
+async function identify(ctx: Context, { handshake }: Socket): Promise<Caller> {
+  ctx.recovery.assertInTouch();
   const sent: unknown = handshake.auth.token;
   const token = typeof sent === 'string' ? sent : bearerToken(handshake.headers);
   return token ? ctx.access.byToken(token) : identifyByCookie(ctx, handshake.headers);
@@ -43,7 +45,7 @@ function listenForPings(ctx: Context, socket: Socket, user: Caller): void {
     const acknowledge = (ack: PingAck): void => void (typeof callback === 'function' && callback(ack));
     const refuse = (error: unknown): void => acknowledge(toRefusal(ctx, error, 'ping').toBody());
     try {
-      // Most pings are answered from memory, and then cost no promise.
+      // An idle driver's ping is answered from memory, and then costs no promise.
       const ack = answer(payload);
       if (ack instanceof Promise) ctx.clock.spawn(() => ack.then(acknowledge, refuse));
       else acknowledge(ack);
@@ -89,6 +91,7 @@ export function attachSockets(ctx: Context, http: HttpServer): Server {
     connectTimeout: 2 * HEARTBEAT_MS,
     maxHttpBufferSize: serverLimits.frameBytes,
   });
+  if (ctx.redis) shareSockets(ctx, ctx.redis, io);
   io.use((socket, next) => {
     const accessVersion = ctx.access.version;
     identify(ctx, socket).then(

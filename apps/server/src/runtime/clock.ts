@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+
 export type Task = () => unknown;
 export type Cancel = () => void;
 
@@ -6,6 +8,8 @@ export interface TimeSource {
   now(): number;
   /** `fire` resolves once the work that it set off has ended. */
   schedule(delayMs: number, fire: () => Promise<void>): Cancel;
+  /** A wait that only lets work gather, so simulated time skips it. It lasts one turn of the event loop at least. */
+  pause(ms: number): Promise<void>;
 }
 
 export const systemTime: TimeSource = {
@@ -14,6 +18,7 @@ export const systemTime: TimeSource = {
     const timer = setTimeout(fire, delayMs);
     return () => clearTimeout(timer);
   },
+  pause: (ms) => (ms < 1 ? nextTurn() : sleep(ms)),
 };
 
 /** One server's timers and background work. A task that fails is reported and harms nothing else. */
@@ -29,6 +34,10 @@ export class Clock {
 
   now(): number {
     return this.time.now();
+  }
+
+  pause(ms: number): Promise<void> {
+    return this.time.pause(ms);
   }
 
   after(delayMs: number, task: Task): Cancel {

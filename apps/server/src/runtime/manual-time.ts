@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Cancel, TimeSource } from './clock';
 
 interface Timer {
@@ -19,6 +20,10 @@ export class ManualTime implements TimeSource {
     const timer = { dueAt: this.current + delayMs, fire };
     this.timers.add(timer);
     return () => this.timers.delete(timer);
+  }
+
+  pause(): Promise<void> {
+    return nextTurn();
   }
 
   /** Fires each timer at its own moment, and waits for its work before moving on. */

@@ -128,7 +128,6 @@ async function cancelAsDriver(
 export const cancelRide: Handler<'cancelRide'> = async (ctx, tap, user) => {
   const receivedAt = ctx.clock.now();
   const reason = tap.reason ?? null;
-  await ctx.pingLog.gather(ctx.liveRides.of(user.id)?.driverId);
   return applyTap(ctx, tap, user.id, (scope) =>
     scope.side === 'rider'
       ? cancelAsRider(ctx, scope, { reason, tapAgeMs: tap.tapAgeMs, receivedAt })
@@ -143,7 +142,6 @@ export async function cancelAsOperator(
   operatorId: string,
   alsoDo: (tx: Tx) => Promise<unknown>,
 ): Promise<RideRow> {
-  await ctx.pingLog.gather(ctx.liveRides.get(rideId)?.driverId);
   return transact(ctx, async (tx) => {
     const how = { by: 'operator', reason: null, fee: 0, source: { actorId: operatorId } } as const;
     const ride = await cancel(ctx, tx, await lockRide(tx, rideId), how);

@@ -53,7 +53,6 @@ async function wholeTrip(ctx: Context, db: Db, ride: RideRow, dropoff: Stop): Pr
 export const quoteDropoff: Handler<'quoteDropoff'> = async (ctx, { rideId, dropoff }, user) => {
   const ride = await findRide(ctx.db, rideId);
   assertMayChange(ride, user.id);
-  await ctx.pingLog.gather(ride.driverId);
   const { polyline, ...size } = await wholeTrip(ctx, ctx.db, ride, dropoff);
   const terms: DropoffTerms = { ...size, dropoff, expiresAt: ctx.clock.now() + timing.quoteMs };
   const id = seal(ctx, purposeFor(ride), terms);

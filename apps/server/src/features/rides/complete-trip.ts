@@ -39,7 +39,6 @@ async function complete(
 
 export const completeTrip: Handler<'completeTrip'> = async (ctx, tap, user) => {
   const tappedAt = ctx.clock.now() - tap.tapAgeMs;
-  await ctx.pingLog.gather(user.id);
   return applyTap(ctx, tap, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;
     assertSide(side, 'driver');
@@ -60,7 +59,6 @@ export async function completeAsOperator(
   operatorId: string,
   alsoDo: (tx: Tx) => Promise<unknown>,
 ): Promise<RideRow> {
-  await ctx.pingLog.gather(ctx.liveRides.get(rideId)?.driverId);
   return transact(ctx, async (tx) => {
     const ride = await lockRide(tx, rideId);
     statusAfter(ride.status, 'complete');

@@ -56,9 +56,14 @@ export class LiveRides {
 
   async start(): Promise<void> {
     this.ctx.bus.subscribe('ride.changed', (ride) => this.learn(ride));
+    this.ctx.recovery.onCatchUp(() => this.recheck());
     await this.recheck();
     this.ctx.clock.every(RECHECK_MS, () => this.recheck());
     this.ctx.metrics.watch('ride_active_rides', 'Rides searching or under way', () => this.byId.size);
+  }
+
+  get size(): number {
+    return this.byId.size;
   }
 
   get(rideId: string): LiveRide | undefined {

@@ -28,17 +28,20 @@ export interface FleetDriver extends Presence {
   toggles: number;
   /** The `seenAt` that the database has. */
   savedAt: number;
-  /** The other server that had this driver's latest ping. */
-  heardBy: string | null;
 }
 
 /** Field by field, so that every driver has one shape and the grid's loops stay fast. */
 function toFleetDriver({ id, vehicleType, online, lat, lng, heading, at, seenAt }: Presence): FleetDriver {
-  return { id, vehicleType, online, lat, lng, heading, at, seenAt, toggles: 0, savedAt: 0, heardBy: null };
+  return { id, vehicleType, online, lat, lng, heading, at, seenAt, toggles: 0, savedAt: 0 };
 }
 
 /** Phones without a position report latitude 0, longitude 0. */
 export const isNowhere = ({ lat, lng }: LatLng): boolean => Math.abs(lat) < 0.001 && Math.abs(lng) < 0.001;
+
+/** Whether a fix, taken at a moment, is too rough to replace a position that is known. */
+export function isWorse({ accuracyM }: Pick<Fix, 'accuracyM'>, at: number, known: { at: number }): boolean {
+  return accuracyM > ROUGH_FIX_M && at - known.at < GOOD_FIX_LASTS_MS;
+}
 
 /** Where every working driver is: those online, and those who went offline during a ride. */
 export class Fleet {
@@ -116,8 +119,7 @@ export class Fleet {
 
   /** Moves a driver to a fix, unless it is older or worse than what is known. */
   move(driver: FleetDriver, fix: Fix, at: number): boolean {
-    const isWorse = fix.accuracyM > ROUGH_FIX_M && at - driver.at < GOOD_FIX_LASTS_MS;
-    if (at < driver.at || isWorse || isNowhere(fix)) return false;
+    if (at < driver.at || isWorse(fix, at, driver) || isNowhere(fix)) return false;
     if (fix.heading !== null) driver.heading = fix.heading % 360;
     else if (metresBetween(driver, fix) >= HEADING_MOVE_M) driver.heading = bearing(driver, fix);
     driver.lat = fix.lat;

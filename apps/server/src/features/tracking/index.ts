@@ -17,11 +17,11 @@ export const trackingFeature: Feature = {
 
   async start(ctx) {
     ctx.tracker.start();
-    ctx.pingLog.start();
+    ctx.sightingLog.start();
     await new RollCall(ctx).start();
     keepPurging(ctx);
   },
 
-  stop: (ctx) => ctx.pingLog.flush({ everything: true }),
+  stop: (ctx) => ctx.sightingLog.stop(),
   erase: erasePings,
 };

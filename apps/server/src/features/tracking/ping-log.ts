@@ -1,140 +1,83 @@
+import { Refusal, timing } from '@ride/contract';
 import type { Context } from '../../context';
-import type { Db } from '../../database/open-database';
 import { transact } from '../../database/transact';
-import type { RideRow } from '../rides/tables';
-import type { FleetDriver, Sighting } from './fleet';
-import { insertPings, saveSightings } from './ping-storage';
+import { GroupCommit } from '../../runtime/group-commit';
+import type { FleetDriver } from './fleet';
+import { insertPings, readTrack, type StoredFix } from './ping-storage';
 import type { PingRow } from './tables';
 
-const FLUSH_MS = 1000;
-/** How far the stored position of a driver may fall behind. It is read after a restart. */
-const SAVE_POSITION_MS = 10_000;
-/** What is held while the database is away: two minutes of 5,000 trips. */
-const MAX_WAITING = 200_000;
+/** The more rides there are, the more pings a short wait saves a commit. Riders never wait for it. */
+const WINDOW_MS_PER_RIDE = 0.05;
+const LONGEST_WINDOW_MS = 250;
+/** While the database stalls, more pings than this are refused. Phones keep theirs and send them again. */
+const MOST_WAITING = 20_000;
+/** After a longer silence, the driver may have pinged another server. */
+const IN_STEP_MS = 1.5 * timing.tripPingMs;
+/** A fix's time is worked out on arrival, so two copies differ by as much as one was held up. */
+const REPEAT_MS = timing.requestTimeoutMs;
 
-export type StoredFix = Pick<PingRow, 'at' | 'lat' | 'lng' | 'accuracyM'>;
-
-function toSighting({ id, lat, lng, heading, at, seenAt }: FleetDriver): Sighting {
-  return { id, lat, lng, heading, at, seenAt };
+/** The fixes of one ping, which are all of one ride. */
+interface Delivery {
+  driver: FleetDriver;
+  fixes: PingRow[];
 }
 
-/** Collects what pings say and, once a second, stores it and passes it to the other servers. */
+const isSameFix = (a: StoredFix, b: StoredFix): boolean =>
+  a.lat === b.lat && a.lng === b.lng && a.accuracyM === b.accuracyM && Math.abs(a.at - b.at) <= REPEAT_MS;
+
+/** Stores the fixes that fares are measured from: each once, and before its ping is acknowledged. */
 export class PingLog {
-  private readonly serverId: string;
-  private waiting: PingRow[] = [];
-  private writing: PingRow[] = [];
-  private readonly heard = new Set<FleetDriver>();
-  private readonly unsaved = new Set<FleetDriver>();
-  private readonly asked = new Map<string, () => void>();
-  private lastFlush = Promise.resolve();
+  private readonly commits: GroupCommit<Delivery>;
+  /** Each driver's previous ping as it was stored. A phone that missed its answer sends those fixes again. */
+  private previous = new WeakMap<FleetDriver, { rideId: string; storedAt: number; fixes: StoredFix[] }>();
 
   constructor(private readonly ctx: Context) {
-    this.serverId = ctx.random.id();
+    const windowMs = (): number => Math.min(LONGEST_WINDOW_MS, ctx.liveRides.size * WINDOW_MS_PER_RIDE);
+    this.commits = new GroupCommit(ctx.clock, windowMs, (deliveries) => this.write(deliveries));
+    ctx.metrics.watch('ride_pings_waiting', 'Pings not yet stored', () => this.commits.waiting.length);
   }
 
-  start(): void {
-    const { bus, clock, fleet, metrics } = this.ctx;
-    clock.every(FLUSH_MS, () => this.flush());
-    metrics.watch('ride_pings_waiting', 'Pings not yet stored', () => this.waiting.length);
-    bus.subscribe('drivers.heard', ({ serverId, sightings }) => {
-      if (serverId === this.serverId) return;
-      for (const sighting of sightings) {
-        const driver = fleet.get(sighting.id);
-        if (!driver) continue;
-        fleet.sight(driver, sighting);
-        driver.heardBy = serverId;
-      }
-    });
-    bus.subscribe('pings.wanted', async ({ serverId, requestId }) => {
-      if (serverId !== this.serverId) return;
-      await this.flush();
-      bus.publish('pings.stored', { requestId });
-    });
-    bus.subscribe('pings.stored', ({ requestId }) => this.asked.get(requestId)?.());
+  async store(driver: FleetDriver, fixes: PingRow[]): Promise<void> {
+    if (this.commits.waiting.length >= MOST_WAITING) throw new Refusal('unavailable');
+    await this.commits.add({ driver, fixes });
   }
 
-  hear(driver: FleetDriver): void {
-    this.heard.add(driver);
+  discard(isUnwanted: (fix: PingRow) => boolean): void {
+    for (const delivery of this.commits.waiting) if (delivery.fixes.some(isUnwanted)) delivery.fixes = [];
   }
 
-  add(ping: PingRow): void {
-    if (this.waiting.length < MAX_WAITING) this.waiting.push(ping);
-  }
-
-  discard(isUnwanted: (ping: PingRow) => boolean): void {
-    this.waiting = this.waiting.filter((ping) => !isUnwanted(ping));
-  }
-
-  /** Has the server that hears a driver store their pings, if that is another one. A dead one is not waited for. */
-  async gather(driverId: string | null | undefined): Promise<void> {
-    const driver = driverId ? this.ctx.fleet.get(driverId) : undefined;
-    if (!driver?.heardBy) return;
-    const request = { serverId: driver.heardBy, requestId: this.ctx.random.id() };
-    await new Promise<void>((resolve) => {
-      const giveUp = this.ctx.clock.after(FLUSH_MS, resolve);
-      this.asked.set(request.requestId, () => resolve(giveUp()));
-      this.ctx.bus.publish('pings.wanted', request);
-    });
-    this.asked.delete(request.requestId);
-  }
-
-  /** The fixes of a ride's current driver between two moments, in order, whether stored yet or not. */
-  async track(
-    db: Db,
-    ride: Pick<RideRow, 'id' | 'driverId'>,
-    from: number,
-    to: number,
-  ): Promise<StoredFix[]> {
-    const fits = ({ rideId, driverId, at }: PingRow): boolean =>
-      rideId === ride.id && driverId === ride.driverId && at >= from && at <= to;
-    const unstored = [...this.writing.filter(fits), ...this.waiting.filter(fits)];
-    const stored = await db
-      .selectFrom('location_pings')
-      .select(['at', 'lat', 'lng', 'accuracyM'])
-      .where('rideId', '=', ride.id)
-      .where('driverId', '=', ride.driverId)
-      .where((where) => where.between('at', from, to))
-      .orderBy('id')
-      .execute();
-    const isNew = (fix: StoredFix): boolean =>
-      !stored.some(({ at, lat, lng }) => at === fix.at && lat === fix.lat && lng === fix.lng);
-    return [...stored, ...unstored.filter(isNew)].sort((a, b) => a.at - b.at);
-  }
-
-  /** Resolves once all that was heard before the call is stored. `everything` includes each latest position. */
-  flush({ everything = false } = {}): Promise<void> {
-    this.tellOthers();
-    const write = (): Promise<void> => this.write(everything);
-    this.lastFlush = this.lastFlush.then(write, write);
-    return this.lastFlush;
-  }
-
-  private tellOthers(): void {
-    if (this.heard.size === 0) return;
-    const sightings = Array.from(this.heard, toSighting);
-    for (const driver of this.heard) this.unsaved.add(driver);
-    this.heard.clear();
-    this.ctx.bus.publish('drivers.heard', { serverId: this.serverId, sightings });
-  }
-
-  private async write(everything: boolean): Promise<void> {
-    const savedBefore = this.ctx.clock.now() - SAVE_POSITION_MS;
-    const drivers = [...this.unsaved].filter((driver) => everything || driver.savedAt <= savedBefore);
-    if (drivers.length === 0 && this.waiting.length === 0) return;
-    const sightings = drivers.map(toSighting);
-    for (const driver of drivers) this.unsaved.delete(driver);
-    [this.writing, this.waiting] = [this.waiting, []];
+  private async write(deliveries: Delivery[]): Promise<void> {
+    const now = this.ctx.clock.now();
+    const news: PingRow[] = [];
     try {
-      await transact(this.ctx, async ({ db }) => {
-        await insertPings(db, this.writing);
-        await saveSightings(db, sightings);
-      });
-      for (const driver of drivers) driver.savedAt = this.ctx.clock.now();
+      for (const { driver, fixes } of deliveries) {
+        if (fixes.length === 0) continue;
+        const { rideId } = fixes[0];
+        const last = this.previous.get(driver);
+        const isInStep = last?.rideId === rideId && now - last.storedAt <= IN_STEP_MS;
+        const known = isInStep ? last.fixes : await this.readAround(fixes);
+        const stored = fixes.map((fix) => {
+          const original = known.find((other) => isSameFix(fix, other));
+          if (!original) news.push(fix);
+          return original ?? fix;
+        });
+        this.previous.set(driver, { rideId, storedAt: now, fixes: stored });
+      }
+      await transact(this.ctx, ({ db }) => insertPings(db, news));
     } catch (error) {
-      this.waiting = this.writing.concat(this.waiting).slice(0, MAX_WAITING);
+      this.previous = new WeakMap();
       throw error;
-    } finally {
-      this.writing = [];
     }
+  }
+
+  private readAround(fixes: PingRow[]): Promise<StoredFix[]> {
+    const [{ rideId: id, driverId }] = fixes;
+    const times = fixes.map(({ at }) => at);
+    return readTrack(
+      this.ctx.db,
+      { id, driverId },
+      Math.min(...times) - REPEAT_MS,
+      Math.max(...times) + REPEAT_MS,
+    );
   }
 }

@@ -2,7 +2,9 @@ import { timing } from '@ride/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
+import { precompiled, precompiledForRows, precompiledInsert } from '../../database/precompiled';
 import type { Tx } from '../../database/transact';
+import type { RideRow } from '../rides/tables';
 import type { Sighting } from './fleet';
 import type { PingRow } from './tables';
 
@@ -10,32 +12,52 @@ const PURGE_CHUNK = 1000;
 const PURGE_PAUSE_MS = 100;
 const PURGE_EVERY_MS = 60_000;
 
-/** Batches come in few sizes, so that their statements stay prepared. */
-function* inBatches<Row>(rows: Row[]): Generator<Row[]> {
-  let done = 0;
-  for (const size of [256, 32, 4, 1]) {
-    for (; rows.length - done >= size; done += size) yield rows.slice(done, done + size);
-  }
+export type StoredFix = Pick<PingRow, 'at' | 'lat' | 'lng' | 'accuracyM'>;
+
+export const insertPings = precompiledInsert('location_pings');
+
+const selectTrack = precompiled(
+  (db, span: { rideId: string; driverId: string | null; from: number; to: number }) =>
+    db
+      .selectFrom('location_pings')
+      .select(['at', 'lat', 'lng', 'accuracyM'])
+      .where('rideId', '=', span.rideId)
+      .where('driverId', '=', span.driverId)
+      .where((where) => where.between('at', span.from, span.to))
+      .orderBy('at')
+      .orderBy('id'),
+);
+
+/** The fixes of a ride's current driver between two moments, in order. */
+export function readTrack(
+  db: Db,
+  ride: Pick<RideRow, 'id' | 'driverId'>,
+  from: number,
+  to: number,
+): Promise<StoredFix[]> {
+  return selectTrack(db, { rideId: ride.id, driverId: ride.driverId, from, to });
 }
 
-export async function insertPings(db: Db, pings: PingRow[]): Promise<void> {
-  for (const batch of inBatches(pings)) await db.insertInto('location_pings').values(batch).execute();
-}
+const updateSightings = precompiledForRows((db, sightings: Sighting[]) => {
+  const rows = sightings.map(({ id, lat, lng, seenAt }) => sql`(${id}, ${lat}, ${lng}, ${seenAt})`);
+  const statement = sql`
+    with heard (id, lat, lng, "seenAt") as (values ${sql.join(rows)})
+    update driver_profiles
+    set "lastLat" = cast(heard.lat as double precision),
+      "lastLng" = cast(heard.lng as double precision),
+      "lastSeenAt" = cast(heard."seenAt" as bigint)
+    from heard
+    where "userId" = heard.id and coalesce("lastSeenAt", 0) <= cast(heard."seenAt" as bigint)
+  `;
+  return { compile: () => statement.compile(db) };
+});
 
 /** In the order of their ids, so that two servers' batches can't deadlock. */
-export async function saveSightings(db: Db, sightings: Sighting[]): Promise<void> {
-  for (const batch of inBatches(sightings.toSorted((a, b) => (a.id < b.id ? -1 : 1)))) {
-    const rows = batch.map(({ id, lat, lng, seenAt }) => sql`(${id}, ${lat}, ${lng}, ${seenAt})`);
-    await sql`
-      with heard (id, lat, lng, "seenAt") as (values ${sql.join(rows)})
-      update driver_profiles
-      set "lastLat" = cast(heard.lat as double precision),
-        "lastLng" = cast(heard.lng as double precision),
-        "lastSeenAt" = cast(heard."seenAt" as bigint)
-      from heard
-      where "userId" = heard.id and coalesce("lastSeenAt", 0) <= cast(heard."seenAt" as bigint)
-    `.execute(db);
-  }
+export function saveSightings(db: Db, sightings: Sighting[]): Promise<void> {
+  return updateSightings(
+    db,
+    sightings.toSorted((a, b) => (a.id < b.id ? -1 : 1)),
+  );
 }
 
 /** Ids rise with time, so the oldest pings are found without an index on their time. */

@@ -7,14 +7,16 @@ import { findActiveRide } from '../rides/ride-rows';
 import { type Engagement, readEngagement } from '../rides/snapshot';
 import type { FleetDriver } from './fleet';
 import { toPresence } from './presence';
+import type { PingRow } from './tables';
 
 type Ack = { online: boolean };
 
-/** The hot path: no query, and no promise. */
-function record(ctx: Context, driver: FleetDriver, { fixes }: Ping): Ack {
+/** The hot path. The rider hears at once; the driver is answered once the ride's fixes are stored. */
+function record(ctx: Context, driver: FleetDriver, { fixes }: Ping): Ack | Promise<Ack> {
   const now = ctx.clock.now();
   const engagement = ctx.liveRides.of(driver.id);
   const ride = engagement?.driverId === driver.id ? engagement : undefined;
+  const ofRide: PingRow[] = [];
   let hasMoved = false;
   for (const fix of fixes) {
     const at = now - Math.round(fix.ageMs);
@@ -23,17 +25,17 @@ function record(ctx: Context, driver: FleetDriver, { fixes }: Ping): Ack {
     if (!ride || at < (ride.acceptedAt ?? now)) continue;
     const { lat, lng, accuracyM } = fix;
     const heading = fix.heading ?? driver.heading;
-    ctx.pingLog.add({ rideId: ride.id, driverId: driver.id, at, lat, lng, heading, accuracyM });
+    ofRide.push({ rideId: ride.id, driverId: driver.id, at, lat, lng, heading, accuracyM });
   }
   driver.seenAt = now;
-  driver.heardBy = null;
-  ctx.pingLog.hear(driver);
+  ctx.sightingLog.hear(driver);
   if (ride) {
     if (hasMoved) ctx.tracker.relay(ride, driver);
   } else if (ctx.fleet.refresh(driver)) {
     ctx.dispatcher.findWorkFor(driver.id);
   }
-  return { online: driver.online };
+  if (ofRide.length === 0) return { online: driver.online };
+  return ctx.pingLog.store(driver, ofRide).then(() => ({ online: driver.online }));
 }
 
 /** A driver who is not working is not tracked. This server may only have missed that they are. */

@@ -24,6 +24,7 @@ export class RollCall {
     bus.subscribe('driver.online', (presence) => fleet.admit(presence));
     bus.subscribe('driver.offline', ({ userId }) => fleet.setOffline(userId));
     bus.subscribe('driver.barred', ({ userId }) => fleet.setOffline(userId));
+    this.ctx.recovery.onCatchUp(() => this.recheck());
     await this.recheck();
     // Drivers could not ping while the service was down, so they get time to reconnect.
     this.graceEndsAt = clock.now() + timing.reachableMs;
@@ -56,6 +57,7 @@ export class RollCall {
   private async sweep(): Promise<void> {
     const { clock, fleet, liveRides } = this.ctx;
     const now = clock.now();
+    if (!this.ctx.recovery.isSound) this.graceEndsAt = now + timing.reachableMs;
     const work: Promise<void>[] = [];
     for (const driver of fleet.all()) {
       const silentMs = now - driver.seenAt;

@@ -1,14 +1,12 @@
 import type { City } from '@ride/city';
 import type { DestinationStream } from 'pino';
+import { openBacking } from './cluster/backing';
 import { type Config, originOf } from './config/config';
-import { readOrMakeSecret } from './config/data-folder';
 import type { Context, Foundation } from './context';
-import { connect } from './database/connect';
 import { features } from './features';
 import type { Feature } from './features/feature';
 import { serviceMakers } from './features/services';
 import { Realtime } from './live/realtime';
-import { createLocalBus } from './runtime/bus';
 import { Clock, systemTime, type TimeSource } from './runtime/clock';
 import { createLogger } from './runtime/log';
 import { createMailer, type Mailer } from './runtime/mailer';
@@ -36,14 +34,12 @@ export async function createContext(config: Config, city: City, overrides: Overr
   const foundation: Foundation = {
     config,
     origin: originOf(config, config.port),
-    secret: config.authSecret ?? readOrMakeSecret(config.dataDir),
-    db: await connect(config, log),
+    ...(await openBacking(config, log, clock)),
     clock,
     random: overrides.random ?? systemRandom,
     log,
     city,
     realtime: new Realtime(),
-    bus: createLocalBus(clock),
     metrics,
     mailer: overrides.mailer ?? createMailer(config),
     features: [...features, ...(overrides.extraFeatures ?? [])],
@@ -62,10 +58,10 @@ export async function startFeatures(ctx: Context): Promise<void> {
 /** Lets running work finish and features save what they hold, then closes the database. */
 export async function closeContext(ctx: Context): Promise<void> {
   try {
-    await ctx.clock.stop();
+    await Promise.all([ctx.watch.stop(), ctx.clock.stop()]);
     for (const feature of ctx.features.toReversed()) await feature.stop?.(ctx);
     await ctx.clock.idle();
   } finally {
-    await ctx.db.destroy();
+    await ctx.closeBacking();
   }
 }

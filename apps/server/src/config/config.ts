@@ -4,16 +4,23 @@ import { z } from 'zod';
 import { builtFolder } from './built-folder';
 import { SetupError } from './setup-error';
 
+export const SECRET_LENGTH = 32;
+
 const origin = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address', abort: true })
   .transform((text) => new URL(text))
   .refine((url) => url.href === `${url.origin}/`, 'must have no path')
   .transform((url) => url.origin);
 const folder = z.string().transform((text) => path.resolve(text));
-const proxyAddress = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
-  'must list addresses or ranges, such as 10.0.0.0/8',
-);
+const proxyAddress = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+    'must list addresses or ranges, such as 10.0.0.0/8',
+  )
+  .refine(
+    (range) => !range.endsWith('/0'),
+    'must not trust every address, or clients could name any as theirs',
+  );
 const onOrOff = z.union([z.boolean(), z.stringbool()], 'must be on or off');
 
 /** Each setting is read from the environment variable of the same name: `dataDir` from `DATA_DIR`. */
@@ -26,7 +33,8 @@ const settings = z.object({
   appDir: folder.prefault(builtFolder('app')),
   consoleDir: folder.prefault(builtFolder('console')),
   databaseUrl: z.url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' }).optional(),
-  authSecret: z.string().min(32, 'must have at least 32 characters').optional(),
+  redisUrl: z.url({ protocol: /^rediss?$/, error: 'must start with redis:// or rediss://' }).optional(),
+  authSecret: z.string().min(SECRET_LENGTH, `must have at least ${SECRET_LENGTH} characters`).optional(),
   smtpUrl: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   mailFrom: z.string().includes('@', 'must be an email address').optional(),
   trustedProxies: z
@@ -50,6 +58,10 @@ const settings = z.object({
 });
 
 const checkedSettings = settings
+  .refine((config) => !config.redisUrl || config.databaseUrl, {
+    path: ['databaseUrl'],
+    error: 'is needed with REDIS_URL, since servers can’t share SQLite',
+  })
   .refine((config) => !config.callNumbers || config.callHookToken, {
     path: ['callHookToken'],
     error: 'is needed with CALL_NUMBERS',

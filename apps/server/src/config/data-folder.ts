@@ -12,12 +12,14 @@ import {
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { errorCode } from '../database/portable';
+import { SECRET_LENGTH } from './config';
 import { SetupError } from './setup-error';
 
 export const PRIVATE_FILE = 0o600;
 const PRIVATE_FOLDER = 0o700;
 
 export const databaseFile = (dataDir: string): string => path.join(dataDir, 'service.sqlite');
+const secretFile = (dataDir: string): string => path.join(dataDir, 'secret');
 
 /** Makes the file, empty, if it is missing. SQLite gives its side files the same permissions. */
 export function ensurePrivateFile(file: string): string {
@@ -28,7 +30,7 @@ export function ensurePrivateFile(file: string): string {
 }
 
 export function readOrMakeSecret(dataDir: string): string {
-  const file = path.join(dataDir, 'secret');
+  const file = secretFile(dataDir);
   if (!existsSync(file)) {
     // Linking a finished draft means that nobody reads half a secret, and that the first writer wins.
     const draft = ensurePrivateFile(`${file}.${process.pid}`);
@@ -41,7 +43,22 @@ export function readOrMakeSecret(dataDir: string): string {
       rmSync(draft);
     }
   }
-  return readFileSync(file, 'utf8').trim();
+  return readSecretFile(file);
+}
+
+export function readSecret(dataDir: string): string | undefined {
+  const file = secretFile(dataDir);
+  return existsSync(file) ? readSecretFile(file) : undefined;
+}
+
+function readSecretFile(file: string): string {
+  const secret = readFileSync(file, 'utf8').trim();
+  if (secret.length < SECRET_LENGTH) {
+    throw new SetupError(
+      `The secret in ${file} is cut short. Put back its copy, or delete it to get a new one.`,
+    );
+  }
+  return secret;
 }
 
 /** Returns the function that lets go. The system lets go too if the process dies, so no lock goes stale. */

@@ -1,3 +1,4 @@
+import type pg from 'pg';
 import type { Config } from '../config/config';
 import { databaseFile, ensurePrivateFile } from '../config/data-folder';
 import { SetupError } from '../config/setup-error';
@@ -6,19 +7,32 @@ import { migrate } from './migrate';
 import { type Db, openPostgres, openSqlite } from './open-database';
 import { errorCode } from './portable';
 
+export function explainFailure(config: Config, error: unknown): SetupError {
+  if (error instanceof SetupError) return error;
+  const place = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir}`;
+  const reason = (error instanceof Error && error.message) || errorCode(error);
+  return new SetupError(`The database ${place} can't be used: ${reason}`, { cause: error });
+}
+
 /** Opens the configured database and brings its tables up to date. */
-export async function connect(config: Config, log: Logger): Promise<Db> {
+export async function connect(
+  config: Config,
+  log: Logger,
+  follow?: (client: pg.Client) => void,
+): Promise<Db> {
+  const onConnection = (client: pg.Client): void => {
+    client.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
+    follow?.(client);
+  };
   let db: Db | undefined;
   try {
     db = config.databaseUrl
-      ? openPostgres(config.databaseUrl, (err) => log.warn({ err }, 'Lost a database connection'))
+      ? openPostgres(config.databaseUrl, onConnection)
       : openSqlite(ensurePrivateFile(databaseFile(config.dataDir)));
     await migrate(db);
     return db;
   } catch (error) {
     await db?.destroy();
-    const place = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir}`;
-    const reason = (error instanceof Error && error.message) || errorCode(error);
-    throw new SetupError(`The database ${place} can't be used: ${reason}`, { cause: error });
+    throw explainFailure(config, error);
   }
 }

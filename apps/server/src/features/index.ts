@@ -1,3 +1,4 @@
+import { clusterFeature } from '../cluster';
 import { signInFeature } from '../sign-in/feature';
 import type { Feature } from './feature';
 import { accountsFeature } from './accounts';
@@ -17,10 +18,12 @@ import { safetyFeature } from './safety';
 /** Started in this order. */
 // prettier-ignore
 export const features: Feature[] = [
+  clusterFeature,
   signInFeature,
   accountsFeature,
-  driversFeature,
+  // Before the drivers: its part of a deletion needs the plate that theirs removes.
   actionLogFeature,
+  driversFeature,
   cityFeature,
   monitoringFeature,
   pagesFeature,

@@ -1,4 +1,5 @@
 import type { Migration } from 'kysely';
+import { sharedSecretMigration } from '../cluster/shared-secret';
 import { signInMigration } from '../sign-in/migration';
 import { accountsMigration } from './accounts/migration';
 import { actionLogMigration } from './action-log/migration';
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '070-payments': paymentsMigration,
   '071-local-gateway': localGatewayMigration,
   '080-safety': safetyMigration,
+  '090-shared-secret': sharedSecretMigration,
 };

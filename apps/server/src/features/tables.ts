@@ -1,3 +1,4 @@
+import type { SharedSecretTables } from '../cluster/shared-secret';
 import type { SignInTables } from '../sign-in/tables';
 import type { AccountTables } from './accounts/tables';
 import type { ActionLogTables } from './action-log/tables';
@@ -11,6 +12,7 @@ import type { SafetyTables } from './safety/tables';
 
 // prettier-ignore
 export type Tables = SignInTables
+  & SharedSecretTables
   & AccountTables
   & DriverTables
   & FareTables

@@ -4,14 +4,16 @@ import { Refusal } from '@ride/contract';
 import { fastify, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { mountApi } from './api-routes';
-import { addGuard } from './guard';
+import { addGuard, routeOf } from './guard';
 import { serverLimits } from './server-limits';
 import { toRefusal } from './to-refusal';
 
+/** A server that is cut off still sends its pages, its health and its metrics. */
+const NEEDS_SERVICE = /^\/(v1|auth|hooks)\//;
+
 export async function createApp(ctx: Context): Promise<FastifyInstance> {
   const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
-    // The route's pattern, not its address, which may hold a token or what someone searched for.
-    const refusal = toRefusal(ctx, error, `${request.method} ${request.routeOptions.url}`);
+    const refusal = toRefusal(ctx, error, routeOf(request));
     reply
       .code(refusal.status)
       .header('cache-control', 'no-store')
@@ -34,10 +36,15 @@ export async function createApp(ctx: Context): Promise<FastifyInstance> {
     done();
   });
 
-  await app.register(rateLimit, { global: false, cache: 50_000 });
+  const inRedis = ctx.redis && { redis: ctx.redis.commands, nameSpace: `${ctx.redis.prefix}:rate:` };
+  await app.register(rateLimit, { global: false, cache: 50_000, ...inRedis });
   if (ctx.config.devOrigin) {
     await app.register(cors, { origin: [ctx.config.devOrigin], methods: 'GET,POST,PUT,PATCH,DELETE' });
   }
+  app.addHook('onRequest', (request, _reply, done) => {
+    const isRefused = ctx.recovery.isCutOff && NEEDS_SERVICE.test(request.routeOptions.url ?? '');
+    done(isRefused ? new Refusal('unavailable') : undefined);
+  });
   addGuard(app, ctx);
   mountApi(app, ctx);
   for (const feature of ctx.features) {

@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import { normalizeIP } from '@fastify/rate-limit';
 import { Refusal, type RouteAccess } from '@ride/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
@@ -28,16 +29,22 @@ export async function identifyByCookie(ctx: Context, headers: IncomingHttpHeader
   return ctx.access.byCookie(headers.cookie);
 }
 
-/** Counts requests by `keyOf`, or else by address. */
+/** The route's pattern, not its address, which may hold a token or what someone searched for. */
+export const routeOf = (request: FastifyRequest): string => `${request.method} ${request.routeOptions.url}`;
+
+export const addressOf = (request: FastifyRequest): string => normalizeIP(request.ip);
+
+/** Counts requests by `keyOf`. In Redis all counters share their keys, so each key starts with `name`. */
 export function rateCheck(
   app: FastifyInstance,
+  name: string,
   perMinute: number,
-  keyOf?: (request: FastifyRequest) => string,
+  keyOf: (request: FastifyRequest) => string,
 ): RequestCheck {
   const count = app.createRateLimit({
     max: perMinute,
     timeWindow: 60_000,
-    ...(keyOf && { keyGenerator: keyOf }),
+    keyGenerator: (request) => `${name} ${keyOf(request)}`,
   });
   return async (request, reply) => {
     const state = await count(request);
@@ -52,8 +59,18 @@ export function addGuard(app: FastifyInstance, ctx: Context): void {
   app.decorate('guard', (access: RouteAccess, perMinute?: number): RequestCheck => {
     const checkRate =
       access === 'public'
-        ? rateCheck(app, perMinute ?? requestRates.perAddress)
-        : rateCheck(app, perMinute ?? requestRates.perUser, (request) => request.user.id);
+        ? rateCheck(
+            app,
+            'address',
+            perMinute ?? requestRates.perAddress,
+            (request) => `${routeOf(request)} ${addressOf(request)}`,
+          )
+        : rateCheck(
+            app,
+            'user',
+            perMinute ?? requestRates.perUser,
+            (request) => `${routeOf(request)} ${request.user.id}`,
+          );
     return async (request, reply) => {
       if (access === 'public') {
         request.user = nobody;

@@ -7,6 +7,7 @@ const OUTAGE_CODE =
   /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|E(CONN|PIPE|TIMEDOUT|NOSPC|HOSTUNREACH|NOTFOUND)|(08|53|57P))/;
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
+const REDIS_OUTAGE_MESSAGE = /^(Stream isn't writeable|Reached the max retries|Command timed out)/;
 
 function classify(error: unknown): Refusal {
   if (isRefusal(error)) return error;
@@ -16,7 +17,9 @@ function classify(error: unknown): Refusal {
   if (status === 413) return new Refusal('too_large');
   if (status === 403 || status === 404) return new Refusal('not_found');
   if (status < 500) return Refusal.ofIssues([{ path: [], message: error.message }]);
-  const isOutage = OUTAGE_CODE.test(errorCode(error)) || OUTAGE_MESSAGE.test(error.message);
+  const isOutage =
+    OUTAGE_CODE.test(errorCode(error)) ||
+    [OUTAGE_MESSAGE, REDIS_OUTAGE_MESSAGE].some((known) => known.test(error.message));
   return new Refusal(isOutage ? 'unavailable' : 'server_error');
 }
 

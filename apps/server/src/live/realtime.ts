@@ -10,21 +10,25 @@ export interface Peer {
   close(): void;
 }
 
-/** Who is connected to this server, and the way to reach them. */
+/** Who is connected, and the way to reach them. Peers are the sockets of this server. */
 export class Realtime {
+  /** The sockets of other servers, where there can be any. */
+  elsewhere: Pick<Realtime, 'toUser' | 'toOperators' | 'isConnected'> | null = null;
   private readonly byUser = new Map<string, Peer[]>();
   private readonly operators = new Set<Peer>();
 
   toUser<Name extends ServerEventName>(userId: string, event: Name, payload: ServerEventPayload<Name>): void {
     for (const peer of this.peersOf(userId)) peer.emit(event, payload);
+    this.elsewhere?.toUser(userId, event, payload);
   }
 
   toOperators<Name extends ServerEventName>(event: Name, payload: ServerEventPayload<Name>): void {
     for (const peer of this.operators) peer.emit(event, payload);
+    this.elsewhere?.toOperators(event, payload);
   }
 
   isConnected(userId: string): boolean {
-    return this.byUser.has(userId);
+    return this.byUser.has(userId) || this.elsewhere?.isConnected(userId) === true;
   }
 
   get connectedUsers(): number {
@@ -34,6 +38,10 @@ export class Realtime {
   /** Oldest first. */
   peersOf(userId: string): readonly Peer[] {
     return this.byUser.get(userId) ?? [];
+  }
+
+  allPeers(): Peer[] {
+    return [...this.byUser.values()].flat();
   }
 
   operatorPeers(): Peer[] {

@@ -37,6 +37,7 @@ export class Access {
       this.changedAt.set(userId, ++this.version);
       return this.closeIfEnded(ctx.realtime.peersOf(userId));
     });
+    ctx.recovery.onCatchUp(() => this.known.clear());
   }
 
   /** Made on first use: it needs the server's address, which is known only once it listens. */

@@ -2,7 +2,7 @@ import { isRefusal, oauth, Refusal } from '@ride/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { rateCheck } from '../http/guard';
+import { addressOf, rateCheck } from '../http/guard';
 import { isCrossOrigin } from '../http/same-origin';
 import { requestRates } from '../http/server-limits';
 import { hashToken } from './credentials';
@@ -24,12 +24,17 @@ function read<Form extends z.ZodType>(form: Form, request: FastifyRequest): z.ou
 /** The calls of our own pages. */
 function mountForms(app: FastifyInstance, ctx: Context): void {
   const emailOf = (request: FastifyRequest): string => read(emailForm, request).email;
-  const perAddress = rateCheck(app, requestRates.signInPerAddress);
+  const perAddress = rateCheck(app, 'sign-in-address', requestRates.signInPerAddress, addressOf);
   const perAccount = [
-    rateCheck(app, requestRates.signInPerAccountAndAddress, (request) => `${emailOf(request)} ${request.ip}`),
-    rateCheck(app, requestRates.signInPerAccount, emailOf),
+    rateCheck(
+      app,
+      'sign-in-both',
+      requestRates.signInPerAccountAndAddress,
+      (request) => `${emailOf(request)} ${request.ip}`,
+    ),
+    rateCheck(app, 'sign-in-account', requestRates.signInPerAccount, emailOf),
   ];
-  const mailsPerAccount = rateCheck(app, requestRates.resetMailsPerAccount, emailOf);
+  const mailsPerAccount = rateCheck(app, 'reset-mails', requestRates.resetMailsPerAccount, emailOf);
 
   function form(
     path: string,
@@ -39,7 +44,8 @@ function mountForms(app: FastifyInstance, ctx: Context): void {
     app.post(path, async (request, reply) => {
       if (isCrossOrigin(request.headers, ctx.origin)) throw new Refusal('forbidden');
       try {
-        if (ctx.config.rateLimits) for (const check of [perAddress, ...checks]) await check(request, reply);
+        // The address comes last, so that tries refused for one account don't use up its neighbours' share.
+        if (ctx.config.rateLimits) for (const check of [...checks, perAddress]) await check(request, reply);
       } catch (error) {
         if (!isRefusal(error, 'too_many_requests')) throw error;
         const message = 'Too many attempts. Wait a minute, then try again.';
@@ -122,7 +128,7 @@ export function mountAuthRoutes(app: FastifyInstance, ctx: Context): void {
   );
 
   mountForms(app, ctx);
-  app.get('/auth/options', async () => ({ mail: ctx.mailer !== null }));
+  app.get('/auth/options', open, async () => ({ mail: ctx.mailer !== null }));
   for (const path of [oauth.authorizePath, '/auth/verify-email']) {
     app.get(path, open, async (request, reply) =>
       relay(reply, await askAuth(ctx, request.url, { accept: request.headers.accept })),

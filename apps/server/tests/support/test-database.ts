@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
 export const postgresUrl = process.env.TEST_DATABASE_URL;
+export const redisUrl = process.env.TEST_REDIS_URL;
 
 async function administer(statement: string) {
   const client = new pg.Client(postgresUrl);

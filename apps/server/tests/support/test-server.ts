@@ -16,7 +16,7 @@ import {
   seededRandom,
   startServer,
 } from '../../src';
-import { createTestDatabase } from './test-database';
+import { createTestDatabase, redisUrl } from './test-database';
 import { checkedApi, TestPerson } from './test-person';
 
 export { eventually, TestPerson } from './test-person';
@@ -67,7 +67,7 @@ export class TestServer {
 
   private async boot(port: number) {
     const { config, city, startAt, ...overrides } = this.options;
-    const settings = { dataDir: this.dataDir, databaseUrl: this.database.url, rateLimits: false };
+    const settings = { dataDir: this.dataDir, databaseUrl: this.database.url, redisUrl, rateLimits: false };
     const write = (line: string) => {
       this.logs.push(line);
       if (line.startsWith('{"level":50')) console.error(line);

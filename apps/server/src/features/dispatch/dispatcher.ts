@@ -86,7 +86,9 @@ export class Dispatcher {
 
   private advance(rideId: string): void {
     const search = this.searches.get(rideId);
-    if (search && !search.busy) this.ctx.clock.spawn(() => this.offerToNext(rideId, search));
+    // An offer from a server that is cut off would reach nobody.
+    if (search && !search.busy && !this.ctx.recovery.isCutOff)
+      this.ctx.clock.spawn(() => this.offerToNext(rideId, search));
   }
 
   /** Reserves its driver before the first await, so rides that are advanced together choose different ones. */
@@ -118,6 +120,7 @@ export class Dispatcher {
 
   private async poll(): Promise<void> {
     const { ctx } = this;
+    if (!ctx.recovery.isSound) return;
     const due = await ctx.db
       .selectFrom('rides')
       .select('id')

@@ -13,6 +13,7 @@ export class FareBook {
 
   async start(): Promise<void> {
     this.ctx.bus.subscribe('fares.changed', () => this.load());
+    this.ctx.recovery.onCatchUp(() => this.load());
     await this.load();
     this.ctx.clock.every(RELOAD_MS, () => this.load());
   }

@@ -2,7 +2,7 @@ import { isActive } from '@ride/contract';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
 import { cancel, dropDriver } from './cancel-ride';
-import { lockRide } from './ride-rows';
+import { lockRide, rideIsActive } from './ride-rows';
 
 /**
  * A blocked account can't go on with its ride, so the other side is let go, free.
@@ -24,4 +24,18 @@ export async function releaseIfBlocked(ctx: Context, userId: string): Promise<vo
     if (ride.riderId === userId) await cancel(ctx, tx, ride, { ...how, fee: 0 });
     if (ride.driverId === userId) await dropDriver(ctx, tx, ride, how);
   });
+}
+
+/** For when the message about a block was lost. */
+export async function releaseAllBlocked(ctx: Context): Promise<void> {
+  const blocked = await ctx.db
+    .selectFrom('rides')
+    .innerJoin('users', (join) =>
+      join.on((eb) => eb('users.id', 'in', [eb.ref('riderId'), eb.ref('driverId')])),
+    )
+    .select('users.id')
+    .where(rideIsActive)
+    .where('blockedAt', 'is not', null)
+    .execute();
+  for (const { id } of blocked) await releaseIfBlocked(ctx, id);
 }

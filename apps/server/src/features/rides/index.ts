@@ -1,5 +1,5 @@
 import type { Feature } from '../feature';
-import { releaseIfBlocked } from './blocked-users';
+import { releaseAllBlocked, releaseIfBlocked } from './blocked-users';
 import { bookRide } from './book-ride';
 import { cancelRide } from './cancel-ride';
 import { changeDropoff, quoteDropoff } from './change-dropoff';
@@ -39,6 +39,7 @@ export const ridesFeature: Feature = {
   async start(ctx) {
     await ctx.liveRides.start();
     ctx.bus.subscribe('access.changed', ({ userId }) => releaseIfBlocked(ctx, userId));
+    ctx.recovery.onCatchUp(() => releaseAllBlocked(ctx));
   },
 
   erase: eraseRides,

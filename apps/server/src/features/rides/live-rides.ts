@@ -107,12 +107,15 @@ export class LiveRides {
     const gone = new Set(this.byId.keys());
     const rows = await this.ctx.db.selectFrom('rides').select(liveColumns).where(rideIsActive).execute();
     for (const row of rows) gone.delete(row.id);
+    const uninformed = [...gone].flatMap((rideId) => peopleIn(this.byId.get(rideId)));
     for (const rideId of gone) this.replace(rideId, undefined);
     for (const row of rows) {
       const held = this.byId.get(row.id);
+      if ((held?.version ?? 0) < row.version) uninformed.push(...peopleIn(held), ...peopleIn(row));
       if (held?.version !== row.version) this.learn(toLiveRide(row));
       // Messages that crossed may have pointed one of its people at another ride.
       else if (held.driverId && this.byUser.get(held.driverId) !== held) this.replace(row.id, held);
     }
+    this.ctx.recovery.doubt(uninformed);
   }
 }

@@ -1,0 +1,106 @@
+import { createHash } from 'node:crypto';
+import pg from 'pg';
+import { SetupError } from '../config/setup-error';
+import { errorCode } from '../database/portable';
+import type { Recovery } from './recovery';
+
+const ANSWER_MS = 5000;
+/** Long enough for PostgreSQL to notice that the last holder's process has died. */
+const LOCK_WAIT_MS = 2000;
+const LOCK_NOT_AVAILABLE = '55P03';
+
+/** The first halves of our advisory locks' keys. */
+const SEAT_LOCK = 0x52494401;
+const SECRET_LOCK = 0x52494402;
+
+// Without these, the locks of a machine that lost its power would last for hours.
+const SESSION_SETTINGS = `set lock_timeout = ${LOCK_WAIT_MS};
+  set tcp_keepalives_idle = 5; set tcp_keepalives_interval = 2; set tcp_keepalives_count = 3`;
+
+const OTHER_HOLDERS = `select objid::int as key from pg_locks
+  where locktype = 'advisory' and classid = $1 and granted and pid <> pg_backend_pid()
+  and database = (select oid from pg_database where datname = current_database())`;
+
+export class SeatTaken extends SetupError {}
+
+/**
+ * A server's place at a PostgreSQL database, held as advisory locks on a connection of its own.
+ * Servers that talk through Redis share the database. Anyone else holds it alone.
+ */
+export class DatabaseSeat {
+  private client: pg.Client | null = null;
+  private secretKey: number | null = null;
+
+  constructor(
+    private readonly url: string,
+    private readonly mode: 'shared' | 'alone',
+  ) {}
+
+  async take(): Promise<void> {
+    const timeouts = { connectionTimeoutMillis: ANSWER_MS, query_timeout: ANSWER_MS };
+    // The next query reports a connection that has failed.
+    this.client = new pg.Client({ connectionString: this.url, ...timeouts }).on('error', () => undefined);
+    const lock = this.mode === 'shared' ? 'pg_advisory_lock_shared' : 'pg_advisory_lock';
+    try {
+      await this.client.connect();
+      await this.query(`${SESSION_SETTINGS}; select ${lock}(${SEAT_LOCK}, 0)`);
+      await this.compareSecrets();
+    } catch (error) {
+      await this.leave();
+      if (errorCode(error) !== LOCK_NOT_AVAILABLE) throw error;
+      throw new SeatTaken(
+        'Another server is running on this database. Stop it, or set the same REDIS_URL on every server.',
+      );
+    }
+  }
+
+  /** Refuses a secret other than that of the servers that are running. Once all have stopped, any will do. */
+  async showSecret(secret: string): Promise<void> {
+    this.secretKey = createHash('sha256').update(secret).digest().readUInt32BE() >>> 1;
+    await this.compareSecrets();
+  }
+
+  async countOtherServers(): Promise<number> {
+    return (await this.query(OTHER_HOLDERS, [SECRET_LOCK])).length;
+  }
+
+  /** Tells `recovery` whether the database answers, and takes the seat again after an outage. */
+  async check(recovery: Recovery): Promise<'held' | 'lost'> {
+    const wasHeld = this.client !== null;
+    try {
+      await (wasHeld ? this.query('select') : this.take());
+      recovery.mend('seat');
+      recovery.mend('database');
+      return 'held';
+    } catch (error) {
+      await this.leave();
+      recovery.lose(error instanceof SeatTaken ? 'seat' : 'database', error);
+      if (error instanceof SeatTaken) recovery.mend('database');
+      return 'lost';
+    }
+  }
+
+  async leave(): Promise<void> {
+    const { client } = this;
+    this.client = null;
+    const ended = client?.end();
+    // A database that hangs would never close its side.
+    client?.connection.stream.destroy();
+    await ended;
+  }
+
+  private async compareSecrets(): Promise<void> {
+    if (this.secretKey === null) return;
+    await this.query(`select pg_advisory_lock_shared(${SECRET_LOCK}, ${this.secretKey})`);
+    const others = await this.query(OTHER_HOLDERS, [SECRET_LOCK]);
+    if (others.every(({ key }) => key === this.secretKey)) return;
+    throw new SeatTaken(
+      'Another server on this database has a different secret. Set the same AUTH_SECRET on every server, or on none.',
+    );
+  }
+
+  private async query(text: string, values?: number[]): Promise<{ key: number }[]> {
+    if (!this.client) throw new Error('The seat has been left.');
+    return (await this.client.query<{ key: number }>(text, values)).rows;
+  }
+}

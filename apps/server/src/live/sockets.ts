@@ -1,5 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
-import { LIVE_PATH, type PingAck, pingSchema, Refusal } from '@ride/contract';
+import { type PingAck, pingSchema, Refusal } from '@ride/contract';
 import { Server, type Socket } from 'socket.io';
 import { shareSockets } from '../cluster/share-sockets';
 import type { Context } from '../context';
@@ -8,8 +8,8 @@ import { serverLimits } from '../http/server-limits';
 import { toRefusal } from '../http/to-refusal';
 import type { Caller } from '../sign-in/access';
 import type { Peer } from './realtime';
+import { socketOptions } from './socket-options';
 
-const HEARTBEAT_MS = 5000;
 const MINUTE_MS = 60_000;
 
 async function identify(ctx: Context, { handshake }: Socket): Promise<Caller> {
@@ -82,15 +82,7 @@ function welcome(ctx: Context, socket: Socket): void {
 }
 
 export function attachSockets(ctx: Context, http: HttpServer): Server {
-  const io = new Server(http, {
-    path: LIVE_PATH,
-    transports: ['websocket'],
-    serveClient: false,
-    pingInterval: HEARTBEAT_MS,
-    pingTimeout: HEARTBEAT_MS,
-    connectTimeout: 2 * HEARTBEAT_MS,
-    maxHttpBufferSize: serverLimits.frameBytes,
-  });
+  const io = new Server(http, socketOptions);
   if (ctx.redis) shareSockets(ctx, ctx.redis, io);
   io.use((socket, next) => {
     const accessVersion = ctx.access.version;

@@ -87,13 +87,26 @@ export const driverBalanceSchema = z.object({
 });
 export type DriverBalance = z.infer<typeof driverBalanceSchema>;
 
+/** What an operator sets in a fare table. */
+export const fareFiguresSchema = fareTableSchema.omit({ vehicleType: true, currency: true });
+export type FareFigures = z.infer<typeof fareFiguresSchema>;
+
 export const operatorActionSchema = z.object({
   id: idSchema,
   at: instantSchema,
   operatorId: idSchema,
+  /** Empty once the operator's account is deleted. */
   operatorEmail: z.string(),
+  operatorName: z.string().nullable(),
   action: z.string(),
   targetId: z.string().nullable(),
+  /** The user concerned: the target, a ride's rider, or a report's author. */
+  person: z.object({ id: idSchema, name: z.string().nullable(), email: z.string().nullable() }).nullable(),
+  rideId: idSchema.nullable(),
+  /** As stored. `money`, `fares` and `note` are its parts. */
   detail: z.string().nullable(),
+  money: z.object({ amount: amountSchema, currency: z.string() }).nullable(),
+  fares: fareFiguresSchema.nullable(),
+  note: z.string().nullable(),
 });
 export type OperatorAction = z.infer<typeof operatorActionSchema>;

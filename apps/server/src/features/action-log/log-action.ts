@@ -6,7 +6,7 @@ export interface Action {
   /** Such as `driver.approved`. */
   action: string;
   targetId?: string;
-  /** Erased with the account, when the target is a user. */
+  /** What the operator typed, or a line from `detail.ts`. Never a name: those are looked up when the log is read. */
   detail?: string;
 }
 

@@ -3,9 +3,9 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
 import { readCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import { transact } from '../../database/transact';
+import { describeAmount } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
 import { settleWithDriver } from '../payments/adjustments';
-import { describeAmount } from './ride-actions';
 
 /** Every driver who has ever earned, by id: an order that settling one of them does not disturb. */
 function readBalances(db: Db, comparison: '=' | '>', userId: string): Promise<DriverBalance[]> {

@@ -21,7 +21,7 @@ function thenShowRide<Input extends { rideId: string }>(
 /** The operator's routes that span rides, payments and safety. */
 export const backOfficeFeature: Feature = {
   routes: {
-    getOverview: (ctx) => readOverview(ctx.db),
+    getOverview: (ctx) => readOverview(ctx),
     listRides,
     getRideRecord: (ctx, { rideId }) => readRideRecord(ctx, rideId),
     refundRide: thenShowRide(refundRide),
@@ -34,15 +34,4 @@ export const backOfficeFeature: Feature = {
   },
 
   http: serveLedgerCsv,
-
-  // What an operator wrote about a ride may name either side of it.
-  async erase(_ctx, { db }, userId) {
-    const rides = db
-      .selectFrom('rides')
-      .select('id')
-      .where((eb) =>
-        eb.or([eb('riderId', '=', userId), eb('driverId', '=', userId), eb('formerDriverId', '=', userId)]),
-      );
-    await db.updateTable('operator_actions').set({ detail: null }).where('targetId', 'in', rides).execute();
-  },
 };

@@ -1,5 +1,5 @@
 import { type RouteReply, vehicleTypes } from '@ride/contract';
-import type { Db } from '../../database/open-database';
+import type { Context } from '../../context';
 import { SOS_RANK } from '../safety/reports';
 import { queuedRides } from './ride-list';
 
@@ -9,7 +9,7 @@ async function countOf(query: { limit(rows: number): { execute(): Promise<unknow
   return (await query.limit(COUNT_LIMIT).execute()).length;
 }
 
-export async function readOverview(db: Db): Promise<RouteReply<'getOverview'>> {
+export async function readOverview({ db, fareBook }: Context): Promise<RouteReply<'getOverview'>> {
   const openReports = db.selectFrom('safety_reports').select('id').where('status', '=', 'open');
   return {
     pendingDrivers: await countOf(
@@ -19,7 +19,6 @@ export async function readOverview(db: Db): Promise<RouteReply<'getOverview'>> {
     openSos: await countOf(openReports.where('rank', '>=', SOS_RANK)),
     flaggedRides: await countOf(queuedRides(db, 'flagged')),
     feesToRefund: await countOf(queuedRides(db, 'refunds')),
-    faresConfirmed:
-      (await countOf(db.selectFrom('fare_tables').select('vehicleType'))) === vehicleTypes.length,
+    faresConfirmed: vehicleTypes.every((type) => fareBook.tableFor(type).confirmed),
   };
 }

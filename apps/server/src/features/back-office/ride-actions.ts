@@ -1,6 +1,7 @@
-import { isActive, plainMoney, rideFlagSchema, type RouteArgs } from '@ride/contract';
+import { isActive, rideFlagSchema, type RouteArgs } from '@ride/contract';
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../database/transact';
+import { describeAmount } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
 import { refund, waive } from '../payments/adjustments';
 import { billAfterwards } from '../payments/collect';
@@ -10,11 +11,6 @@ import { changeRide } from '../rides/change-ride';
 import { completeAsOperator } from '../rides/complete-trip';
 import { findActiveRide, findRide, lockRide } from '../rides/ride-rows';
 import { clearFlags, leaveRefundQueue } from './flags';
-
-export function describeAmount({ city }: Context, amount: number, note?: string): string {
-  const money = `${plainMoney(amount, city.info.currency)} ${city.info.currency}`;
-  return note ? `${money}: ${note}` : money;
-}
 
 export function refundRide(ctx: Context, input: RouteArgs<'refundRide'>, operatorId: string): Promise<void> {
   const { rideId, amount, reason, key } = input;

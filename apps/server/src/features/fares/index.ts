@@ -1,5 +1,6 @@
 import { vehicleTypes } from '@ride/contract';
 import { transact } from '../../database/transact';
+import { describeFares } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
 import type { Feature } from '../feature';
 import { createQuote } from './quotes';
@@ -13,9 +14,6 @@ export const faresFeature: Feature = {
     async saveFareTable(ctx, input, user) {
       const { vehicleType, ...figures } = input;
       const table = { ...input, currency: ctx.city.info.currency };
-      const detail = Object.entries(figures)
-        .map((figure) => figure.join(' '))
-        .join(', ');
       await transact(ctx, async ({ db }) => {
         await db
           .insertInto('fare_tables')
@@ -26,7 +24,7 @@ export const faresFeature: Feature = {
           operatorId: user.id,
           action: 'fares.saved',
           targetId: vehicleType,
-          detail,
+          detail: describeFares(figures),
         });
       });
       ctx.bus.publish('fares.changed', {});

@@ -1,14 +1,14 @@
-import '@fontsource/outfit/400.css';
-import '@fontsource/outfit/500.css';
-import '@fontsource/outfit/600.css';
+import './fonts.css';
 import './theme.css';
 
-import { isRefusal } from '@ride/contract';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { lazy, StrictMode, Suspense } from 'react';
 import { createRoot } from 'react-dom/client';
-import { BrowserRouter, Route, Routes } from 'react-router';
+import { createBrowserRouter } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
 
+import { WaitingPage } from './common/page-frame';
+import { queryClient } from './common/query-client';
 import { ResetPasswordPage } from './sign-in/reset-password-page';
 import { SignInPage } from './sign-in/sign-in-page';
 import { StartPage } from './start/start-page';
@@ -18,29 +18,31 @@ const OperatorConsole = lazy(async () => ({
   default: (await import('./operator/operator-console')).OperatorConsole,
 }));
 
-const queryClient = new QueryClient({
-  defaultOptions: {
-    // A refusal is an answer, and asking again gets the same one.
-    queries: { networkMode: 'always', retry: (failures, error) => !isRefusal(error) && failures < 2 },
-    // Without a network a save fails at once, where it would otherwise wait unseen.
-    mutations: { networkMode: 'always' },
+const router = createBrowserRouter([
+  {
+    errorElement: <WaitingPage failed onRetry={() => location.reload()} />,
+    children: [
+      { path: '/sign-in', element: <SignInPage /> },
+      { path: '/reset-password', element: <ResetPasswordPage /> },
+      { path: '/trip/:token', element: <SharedTripPage /> },
+      {
+        path: '/console/*',
+        element: (
+          <Suspense>
+            <OperatorConsole />
+          </Suspense>
+        ),
+      },
+      { index: true, element: <StartPage /> },
+      { path: '*', element: <StartPage /> },
+    ],
   },
-});
+]);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
     <QueryClientProvider client={queryClient}>
-      <BrowserRouter>
-        <Suspense>
-          <Routes>
-            <Route path="/sign-in" element={<SignInPage />} />
-            <Route path="/reset-password" element={<ResetPasswordPage />} />
-            <Route path="/trip/:token" element={<SharedTripPage />} />
-            <Route path="/console/*" element={<OperatorConsole />} />
-            <Route path="*" element={<StartPage />} />
-          </Routes>
-        </Suspense>
-      </BrowserRouter>
+      <RouterProvider router={router} />
     </QueryClientProvider>
   </StrictMode>,
 );

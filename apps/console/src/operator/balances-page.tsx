@@ -28,7 +28,7 @@ function SettleButton({
       effect="This moves no money. It records a transfer or cash payment that has already been made."
       confirm="Record settlement"
       schema={z.object({ amount: typedAmount(currency, 1, limits.amount), note: typedNote })}
-      initial={{ amount: owed > 0 ? plainMoney(owed, currency) : '' }}
+      initial={{ amount: owed > 0 ? plainMoney(owed, currency) : '', note: '' }}
       send={({ amount, note }, key) =>
         operatorApi.recordSettlement({
           userId: driver.userId,

@@ -1,42 +1,26 @@
-import { openLiveLink } from '@ride/client';
 import type { CityInfo } from '@ride/contract';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Link, NavLink } from 'react-router';
-import { authCall } from '../common/auth-call';
-import { ChangeButton } from './parts/change-button';
-import { useReload, type Overview } from './server-data';
+import { TabAlertContext } from './parts/page-head';
+import type { Overview } from './server-data';
+import { SignOutButton } from './sign-out-button';
+import { useSosWatch } from './sos-watch';
 
 const COUNT_CEILING = 100;
 
-/** Reloads when a report is raised, and on each connect for those missed. False while the link is down. */
-function useLiveReports(): boolean {
-  const reload = useReload();
-  const [live, setLive] = useState(true);
-  useEffect(() => {
-    const refresh = (): void => void reload();
-    const link = openLiveLink(
-      { baseUrl: location.origin, onSignedOut: refresh },
-      { 'report.raised': refresh, snapshot: refresh, connection: setLive },
-    );
-    return () => link.close();
-  }, [reload]);
-  return live;
-}
-
-async function signOut(): Promise<void> {
-  await authCall('/auth/sign-out', {});
-  // A fresh page holds nobody's records in memory.
-  location.assign('/console');
+function tabAlerts(openSos: number, isSignedIn: boolean): string[] {
+  return [...(openSos > 0 ? [`🚨 SOS (${openSos})`] : []), ...(isSignedIn ? [] : ['⚠️ Signed out'])];
 }
 
 interface ConsoleFrameProps {
   city: CityInfo;
   overview: Overview;
+  isSignedIn: boolean;
   children: ReactNode;
 }
 
-export function ConsoleFrame({ city, overview, children }: ConsoleFrameProps): ReactElement {
-  const live = useLiveReports();
+export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFrameProps): ReactElement {
+  const { isLive, isMuted } = useSosWatch(overview.openSos, isSignedIn);
   const sections = [
     { path: 'drivers', label: 'Drivers', waiting: overview.pendingDrivers },
     { path: 'reports', label: 'Safety', waiting: overview.openReports },
@@ -60,8 +44,11 @@ export function ConsoleFrame({ city, overview, children }: ConsoleFrameProps): R
             </NavLink>
           ))}
         </nav>
+        <p className={isMuted ? 'op-sound muted' : 'op-sound quiet'}>
+          {isMuted ? 'Click to allow the SOS sound' : 'The SOS sound is on'}
+        </p>
         <p className="quiet op-zone">Times are in {city.timeZone}</p>
-        <ChangeButton label="Sign out" send={signOut} />
+        <SignOutButton />
       </aside>
       <main className="op-stack">
         {overview.openSos > 0 && (
@@ -72,7 +59,7 @@ export function ConsoleFrame({ city, overview, children }: ConsoleFrameProps): R
             <Link to="/console/reports">See who needs help</Link>
           </p>
         )}
-        {!live && (
+        {!isLive && (
           <p className="notice" role="status">
             Reconnecting. New safety reports may arrive late.
           </p>
@@ -82,7 +69,7 @@ export function ConsoleFrame({ city, overview, children }: ConsoleFrameProps): R
             Some fares are not confirmed yet. <Link to="/console/fares">Check the fare tables</Link>
           </p>
         )}
-        {children}
+        <TabAlertContext value={tabAlerts(overview.openSos, isSignedIn)}>{children}</TabAlertContext>
       </main>
     </div>
   );

@@ -69,6 +69,14 @@
   font-size: 0.8125rem;
   text-align: center;
 }
+.op-sound.muted {
+  color: var(--danger);
+  font-weight: 500;
+}
+.op-sound + .op-zone {
+  margin-top: -12px;
+}
+.op-sound,
 .op-zone {
   font-size: 0.8125rem;
   text-align: center;
@@ -110,6 +118,11 @@
     flex: 1 0 100%;
     flex-flow: row wrap;
     order: 1;
+  }
+  .op-sound {
+    flex-basis: 100%;
+    order: 2;
+    text-align: left;
   }
   .op-zone {
     display: none;

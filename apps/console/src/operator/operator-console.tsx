@@ -1,14 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
-import { ActionLogPage } from './action-log-page';
 import { BalancesPage } from './balances-page';
 import { CityContext } from './city-formats';
 import { ConsoleFrame } from './console-frame';
 import { DriversPage } from './drivers/drivers-page';
 import { FaresPage } from './fares/fares-page';
-import { OperatorSignIn } from './operator-sign-in';
+import { ActionLogPage } from './log/action-log-page';
+import { OperatorSignIn, SessionEnded } from './operator-sign-in';
+import { DialogHost } from './parts/dialog-button';
 import { Loaded } from './parts/loaded';
+import { TypedTextGuard } from './parts/typed-text';
 import { ReportsPage } from './reports-page';
 import { RidePage } from './rides/ride-page';
 import { RidesPage } from './rides/rides-page';
@@ -16,37 +18,50 @@ import { operatorApi, useOverview, type Overview } from './server-data';
 import { UsersPage } from './users-page';
 import './operator.css';
 
-function SignedIn({ overview }: { overview: Overview }): ReactElement {
-  const city = useQuery({ queryKey: ['city'], queryFn: () => operatorApi.getCity(), staleTime: Infinity });
+function Sections({ overview }: { overview: Overview }): ReactElement {
   return (
-    <Loaded query={city}>
-      {(info) => (
-        <CityContext value={info}>
-          <ConsoleFrame city={info} overview={overview}>
-            <Routes>
-              <Route path="drivers" element={<DriversPage />} />
-              <Route path="reports" element={<ReportsPage />} />
-              <Route path="rides" element={<RidesPage overview={overview} />} />
-              <Route path="rides/:rideId" element={<RidePage />} />
-              <Route path="users" element={<UsersPage />} />
-              <Route path="fares" element={<FaresPage />} />
-              <Route path="balances" element={<BalancesPage />} />
-              <Route path="log" element={<ActionLogPage />} />
-              <Route path="*" element={<Navigate to="/console/drivers" replace />} />
-            </Routes>
-          </ConsoleFrame>
-        </CityContext>
-      )}
-    </Loaded>
+    <DialogHost>
+      <Routes>
+        <Route path="drivers" element={<DriversPage />} />
+        <Route path="reports" element={<ReportsPage />} />
+        <Route path="rides" element={<RidesPage overview={overview} />} />
+        <Route path="rides/:rideId" element={<RidePage />} />
+        <Route path="users" element={<UsersPage />} />
+        <Route path="fares" element={<FaresPage />} />
+        <Route path="balances" element={<BalancesPage />} />
+        <Route path="log" element={<ActionLogPage />} />
+        <Route path="*" element={<Navigate to="/console/drivers" replace />} />
+      </Routes>
+    </DialogHost>
+  );
+}
+
+/** `overview` is null while nobody is signed in. The pages outlast a session, behind a new sign-in. */
+function Session({ overview }: { overview: Overview | null }): ReactElement {
+  const city = useQuery({ queryKey: ['city'], queryFn: () => operatorApi.getCity(), staleTime: Infinity });
+  const [latest, setLatest] = useState(overview);
+  if (overview && overview !== latest) setLatest(overview);
+  if (!latest) return <OperatorSignIn />;
+  return (
+    <TypedTextGuard>
+      <Loaded query={city}>
+        {(info) => (
+          <CityContext value={info}>
+            <ConsoleFrame city={info} overview={latest} isSignedIn={overview !== null}>
+              <Sections overview={latest} />
+            </ConsoleFrame>
+          </CityContext>
+        )}
+      </Loaded>
+      {!overview && <SessionEnded />}
+    </TypedTextGuard>
   );
 }
 
 export function OperatorConsole(): ReactElement {
   return (
     <div className="op">
-      <Loaded query={useOverview()}>
-        {(overview) => (overview ? <SignedIn overview={overview} /> : <OperatorSignIn />)}
-      </Loaded>
+      <Loaded query={useOverview()}>{(overview) => <Session overview={overview} />}</Loaded>
     </div>
   );
 }

@@ -1,39 +1,40 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { authCall } from '../common/auth-call';
-import { FormField } from './parts/form-field';
-import { PageHead } from './parts/page-head';
-import { Problem } from './parts/problem';
-import { useChange } from './server-data';
+import { NarrowPage } from '../common/page-frame';
+import { CredentialsForm } from '../sign-in/credentials-form';
+import { pageWords } from '../words';
+import { Modal } from './parts/modal';
+import { reloadAll } from './server-data';
 
-const signInSchema = z.object({
-  email: z.string().trim().min(1, 'Enter your email.'),
-  password: z.string().min(1, 'Enter your password.'),
-});
+function SignInForm(): ReactElement {
+  return (
+    <CredentialsForm
+      email=""
+      password={{ label: pageWords.account.password, isNew: false }}
+      action={pageWords.account.signIn}
+      onSubmit={(typed) => authCall('/auth/sign-in/email', typed).then(reloadAll)}
+    />
+  );
+}
 
 export function OperatorSignIn(): ReactElement {
-  const form = useForm({ resolver: zodResolver(signInSchema) });
-  const signIn = useChange((values: z.infer<typeof signInSchema>) => authCall('/auth/sign-in/email', values));
   return (
-    <main className="op-sign-in">
-      <form
-        className="card op-stack"
-        noValidate
-        onSubmit={form.handleSubmit((values) => signIn.mutate(values))}
-      >
-        <PageHead title="Operator console" />
-        <p className="quiet">Approve drivers, answer safety reports and set the fares of your city.</p>
-        <FormProvider {...form}>
-          <FormField name="email" label="Email" type="email" autoComplete="username" />
-          <FormField name="password" label="Password" type="password" autoComplete="current-password" />
-        </FormProvider>
-        <Problem error={signIn.error} />
-        <button className="button" disabled={signIn.isPending}>
-          Sign in
-        </button>
-      </form>
-    </main>
+    <NarrowPage
+      title="Operator console"
+      lead="Approve drivers, answer safety reports and set the fares of your city."
+    >
+      <title>Sign in · Console</title>
+      <SignInForm />
+    </NarrowPage>
+  );
+}
+
+/** Covers the page and leaves it as it is, so that nothing typed there is lost. */
+export function SessionEnded(): ReactElement {
+  return (
+    <Modal opaque title="Your session has ended">
+      <p>Sign in to carry on where you were. No SOS reaches this console until you do.</p>
+      <SignInForm />
+    </Modal>
   );
 }

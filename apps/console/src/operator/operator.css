@@ -14,7 +14,8 @@
 .op h3 {
   font-size: 1rem;
 }
-.op .button {
+.op-frame .button,
+.op-actions .button {
   width: auto;
   min-height: 44px;
   padding: 0 18px;
@@ -48,13 +49,6 @@
 .op-typed {
   white-space: pre-wrap;
   overflow-wrap: anywhere;
-}
-.op-sign-in {
-  display: grid;
-  min-height: 100dvh;
-  padding: 16px;
-  grid-template-columns: minmax(0, 420px);
-  place-content: center;
 }
 .op-driver {
   display: grid;

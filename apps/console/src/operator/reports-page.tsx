@@ -8,8 +8,9 @@ import { Facts } from './parts/facts';
 import { FilterTabs, useShownTab } from './parts/filters';
 import { PageHead } from './parts/page-head';
 import { PagedList } from './parts/paged-list';
+import { UserLink } from './parts/user-link';
 import { operatorApi } from './server-data';
-import { inWords, nameOrDeleted } from './wording';
+import { inWords } from './wording';
 
 const tabs = { open: 'Open', closed: 'Closed' };
 
@@ -31,11 +32,7 @@ function ReportEntry({ report, mapShown, onShowMap }: ReportEntryProps): ReactEl
         {report.text && <p className="op-typed">{report.text}</p>}
         <Facts
           of={{
-            From: (
-              <Link to={`/console/users?query=${report.reporterId}`}>
-                {nameOrDeleted(report.reporterName)}
-              </Link>
-            ),
+            From: <UserLink id={report.reporterId} name={report.reporterName} />,
             Phone: reporterPhone && <a href={`tel:${reporterPhone}`}>{reporterPhone}</a>,
             Raised: dateTime(report.createdAt),
             Position: position && `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`,

@@ -1,18 +1,15 @@
 import { createApi } from '@ride/client';
 import { Refusal, type RouteReply } from '@ride/contract';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from '../common/query-client';
 
 const OVERVIEW_POLL_MS = 15_000;
 
 /** The operator's cookie authenticates every call. */
-export const operatorApi = createApi({ baseUrl: location.origin });
+export const operatorApi = createApi({
+  baseUrl: location.origin,
+  onSignedOut: () => queryClient.setQueryData(operatorQuery('overview').queryKey, null),
+});
 
 export type Overview = RouteReply<'getOverview'>;
 
@@ -38,15 +35,13 @@ export function useOverview(): UseQueryResult<Overview | null> {
   });
 }
 
-export function useReload(): () => Promise<void> {
-  const queries = useQueryClient();
-  return useCallback(() => queries.invalidateQueries({ queryKey: operatorQuery().queryKey }), [queries]);
+export function reloadAll(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: operatorQuery().queryKey });
 }
 
 /** A change on the server. It stays pending until the page shows its result. */
 export function useChange<Input = void, Reply = unknown>(
   send: (input: Input) => Promise<Reply>,
 ): UseMutationResult<Reply, Error, Input> {
-  const reload = useReload();
-  return useMutation({ mutationFn: send, onSuccess: reload });
+  return useMutation({ mutationFn: send, onSuccess: reloadAll });
 }

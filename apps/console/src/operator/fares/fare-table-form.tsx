@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NO_SURGE_BP, priceTrip, splitFare, type FareTableRecord } from '@ride/contract';
+import { NO_SURGE_BP, priceTrip, splitFare, type FareFigures, type FareTableRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useCityFormats } from '../city-formats';
@@ -7,13 +7,14 @@ import { Facts } from '../parts/facts';
 import { FormField } from '../parts/form-field';
 import { Problem } from '../parts/problem';
 import { Tag } from '../parts/tag';
+import { useAskBeforeLosing } from '../parts/typed-text';
 import { operatorApi, useChange } from '../server-data';
 import { inWords } from '../wording';
-import { asTypedFares, rateLabels, typedFaresSchema, type FareSettings } from './typed-fares';
+import { asTypedFares, rateLabels, typedFaresSchema } from './typed-fares';
 
 const SAMPLE_TRIP = { distanceM: 5000, durationS: 900 };
 
-function SampleFare({ settings }: { settings: FareSettings }): ReactElement {
+function SampleFare({ settings }: { settings: FareFigures }): ReactElement {
   const { money } = useCityFormats();
   const { total } = priceTrip(settings, SAMPLE_TRIP, NO_SURGE_BP);
   const { payout, commission } = splitFare(total, settings.commissionBp);
@@ -39,8 +40,11 @@ export function FareTableForm({ table }: { table: FareTableRecord }): ReactEleme
     mode: 'onTouched',
   });
   const { isDirty } = form.formState;
+  useAskBeforeLosing(isDirty);
   const typed = schema.safeParse(useWatch({ control: form.control }));
-  const save = useChange((settings: FareSettings) => operatorApi.saveFareTable({ vehicleType, ...settings }));
+  const save = useChange((settings: FareFigures) => operatorApi.saveFareTable({ vehicleType, ...settings }));
+  // What was typed during a save would be replaced by the reply.
+  const field = { inputMode: 'decimal', readOnly: save.isPending } as const;
   const submit = form.handleSubmit((settings) =>
     save.mutate(settings, { onSuccess: (saved) => form.reset(asTypedFares(saved)) }),
   );
@@ -53,10 +57,10 @@ export function FareTableForm({ table }: { table: FareTableRecord }): ReactEleme
       <div className="op-fields">
         <FormProvider {...form}>
           {Object.entries(rateLabels).map(([name, label]) => (
-            <FormField key={name} name={name} label={`${label} (${currency})`} inputMode="decimal" />
+            <FormField key={name} name={name} label={`${label} (${currency})`} {...field} />
           ))}
-          <FormField name="surgeCap" label="Top surge (×)" inputMode="decimal" />
-          <FormField name="commission" label="Commission (%)" inputMode="decimal" />
+          <FormField name="surgeCap" label="Top surge (×)" {...field} />
+          <FormField name="commission" label="Commission (%)" {...field} />
         </FormProvider>
       </div>
       <div className="notice op-stack">

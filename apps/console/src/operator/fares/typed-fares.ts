@@ -1,4 +1,4 @@
-import { plainMoney, ratesSchema, type FareTable, type Rates } from '@ride/contract';
+import { plainMoney, ratesSchema, type FareFigures, type FareTable, type Rates } from '@ride/contract';
 import { z } from 'zod';
 import { typedAmount, typedDecimal } from '../typed-values';
 
@@ -11,9 +11,8 @@ export const rateLabels: Record<keyof Rates, string> = {
 };
 
 export type TypedFares = Record<keyof Rates | 'surgeCap' | 'commission', string>;
-export type FareSettings = Omit<FareTable, 'vehicleType' | 'currency'>;
 
-export function typedFaresSchema(currency: string): z.ZodType<FareSettings, TypedFares> {
+export function typedFaresSchema(currency: string): z.ZodType<FareFigures, TypedFares> {
   const rate = typedAmount(currency, 0, ratesSchema.shape.base.maxValue ?? Infinity);
   return z
     .object({

@@ -113,8 +113,12 @@
 .op-dialog::backdrop {
   background: rgb(0 0 0 / 55%);
 }
-.op-dialog form {
+.op-dialog.opaque::backdrop {
+  background: var(--page);
+}
+.op-dialog[open] {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 16px;
 }
 .op-dialog .op-actions {

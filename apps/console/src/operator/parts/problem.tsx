@@ -1,3 +1,4 @@
+import { Refusal } from '@ride/contract';
 import type { ReactElement } from 'react';
 
 export function Problem({
@@ -8,9 +9,11 @@ export function Problem({
   onRetry?: () => unknown;
 }): ReactElement | null {
   if (!error) return null;
+  // Nobody can read this until they have signed in again.
+  const wasSignedOut = error instanceof Refusal && error.code === 'signed_out';
   return (
     <p className="op-problem" role="alert">
-      {error.message}
+      {wasSignedOut ? 'Your session had ended, so nothing was changed. Try again.' : error.message}
       {onRetry && (
         <button type="button" className="button outline" onClick={() => void onRetry()}>
           Try again

@@ -26,7 +26,7 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
           }
           confirm="Refund rider"
           schema={z.object({ amount: typedAmount(currency, 1, refundable), reason: typedReason })}
-          initial={{ amount: plainMoney(refundable, currency) }}
+          initial={{ amount: plainMoney(refundable, currency), reason: '' }}
           send={(values, key) => operatorApi.refundRide({ rideId, key, ...values })}
         >
           <FormField name="amount" label={`Amount (${currency})`} inputMode="decimal" />

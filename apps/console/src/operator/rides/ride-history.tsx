@@ -1,9 +1,29 @@
 import type { RideRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
 import { DataTable } from '../parts/data-table';
-import { inWords, nameOrDeleted } from '../wording';
+import { UserLink } from '../parts/user-link';
+import { inWords } from '../wording';
+
+/** Those whose code does not read well. */
+const eventLabels: Partial<Record<string, string>> = {
+  matched: 'Driver accepted',
+  in_progress: 'Trip started',
+  no_driver: 'No driver found',
+  wrong_pin: 'Wrong PIN entered',
+  pin_locked: 'Start locked after three wrong PINs',
+  dropoff_changed: 'Drop-off changed',
+  shared: 'Trip link shared',
+  unshared: 'Trip link revoked',
+};
+
+const paymentLabels: Record<RideRecord['payments'][number]['kind'], string> = {
+  authorise: 'Hold',
+  capture: 'Taken from the hold',
+  charge: 'Separate charge',
+  void: 'Hold released',
+  refund: 'Refund',
+};
 
 export function RideHistory({ record }: { record: RideRecord }): ReactElement {
   const { money, clockTime, dateTime } = useCityFormats();
@@ -15,8 +35,12 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
         rows={record.timeline}
         columns={{
           Time: ({ at }) => <span title={dateTime(at)}>{clockTime(at)}</span>,
-          Event: ({ event }) => inWords(event),
-          Detail: ({ detail }) => detail,
+          Event: ({ event, detail }) => (
+            <>
+              {eventLabels[event] ?? inWords(event)}
+              {detail && <small>{inWords(detail)}</small>}
+            </>
+          ),
         }}
       />
       <h2>Offers</h2>
@@ -26,9 +50,7 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
           rows={record.offers}
           columns={{
             Sent: ({ sentAt }) => clockTime(sentAt),
-            Driver: ({ driverId, driverName }) => (
-              <Link to={`/console/users?query=${driverId}`}>{nameOrDeleted(driverName)}</Link>
-            ),
+            Driver: ({ driverId, driverName }) => <UserLink id={driverId} name={driverName} />,
             Answer: ({ response }) => inWords(response),
           }}
         />
@@ -43,7 +65,7 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
             rows={record.payments}
             columns={{
               Time: ({ at }) => dateTime(at),
-              Kind: ({ kind }) => inWords(kind),
+              Kind: ({ kind }) => paymentLabels[kind],
               Amount: ({ amount }) => money(amount),
               State: ({ state }) => inWords(state),
             }}

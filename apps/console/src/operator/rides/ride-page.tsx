@@ -1,12 +1,13 @@
 import type { RideRecord, TripSize } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Link, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { RouteMap } from '../../common/route-map';
 import { useCityFormats } from '../city-formats';
 import { Facts } from '../parts/facts';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
+import { UserLink } from '../parts/user-link';
 import { operatorApi, operatorQuery } from '../server-data';
 import { inWords } from '../wording';
 import { FlagTags } from './flag-tags';
@@ -35,14 +36,8 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
             Requested: dateTime(ride.requestedAt),
             From: ride.pickup.address,
             To: ride.dropoff.address,
-            Rider: (
-              <Link to={`/console/users?query=${record.riderId}`}>
-                {ride.rider.name || 'Deleted account'}
-              </Link>
-            ),
-            Driver: driver && (
-              <Link to={`/console/users?query=${record.driverId}`}>{driver.name || 'Deleted account'}</Link>
-            ),
+            Rider: <UserLink id={record.riderId} name={ride.rider.name} />,
+            Driver: driver && <UserLink id={record.driverId} name={driver.name} />,
             Vehicle: [inWords(ride.vehicleType), driver?.make, driver?.plate].filter(Boolean).join(' · '),
             Planned: tripLength(ride.planned),
             Driven:

@@ -5,7 +5,7 @@ import { stylesheet } from './stylesheet';
 export type Language = 'en' | 'de';
 
 const styleHash = createHash('sha256').update(stylesheet).digest('base64');
-const policy = `default-src 'none'; style-src 'sha256-${styleHash}'; script-src 'self'; base-uri 'none'; frame-ancestors 'none'`;
+const policy = `default-src 'none'; style-src 'self' 'sha256-${styleHash}'; font-src 'self'; script-src 'self'; base-uri 'none'; frame-ancestors 'none'`;
 
 /** The first of the browser's languages that we have. */
 export function languageOf(request: FastifyRequest): Language {
@@ -27,6 +27,7 @@ export function sendPage(reply: FastifyReply, language: Language, title: string,
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>
+<link rel="stylesheet" href="/fonts.css">
 <style>${stylesheet}</style>
 </head>
 <body><main>${body}</main></body>

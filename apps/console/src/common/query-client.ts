@@ -1,0 +1,11 @@
+import { isRefusal } from '@ride/contract';
+import { QueryClient } from '@tanstack/react-query';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A refusal is an answer, and asking again gets the same one.
+    queries: { networkMode: 'always', retry: (failures, error) => !isRefusal(error) && failures < 2 },
+    // Without a network a save fails at once, where it would otherwise wait unseen.
+    mutations: { networkMode: 'always' },
+  },
+});

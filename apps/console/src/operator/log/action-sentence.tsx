@@ -1,0 +1,64 @@
+import { formatMoney, type FareFigures, type OperatorAction } from '@ride/contract';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useCityFormats } from '../city-formats';
+import { UserLink } from '../parts/user-link';
+import { inWords } from '../wording';
+
+/** What follows the operator's name. */
+const deeds: Partial<Record<string, string>> = {
+  'driver.approved': 'approved {person} as a driver',
+  'driver.rejected': 'rejected the application of {person}',
+  'driver.suspended': 'suspended {person} from driving',
+  'driver.reinstated': 'reinstated {person} as a driver',
+  'user.blocked': 'blocked {person}',
+  'user.unblocked': 'unblocked {person}',
+  'user.reset_link_issued': 'issued a password reset link for {person}',
+  'fares.saved': 'saved the {vehicle} fares',
+  'ride.refunded': 'refunded {amount} to {person} for {ride}',
+  'balance.waived': 'waived {amount} that {person} owed, on {ride}',
+  'ride.distance_billed': 'billed {person} {amount} for the distance driven on {ride}',
+  'ride.completed': 'completed {ride} booked by {person}',
+  'ride.cancelled': 'cancelled {ride} booked by {person}',
+  'ride.flags_cleared': 'cleared the flags of {ride} booked by {person}',
+  'report.closed': 'closed a safety report from {person}',
+  'report.reopened': 'reopened a safety report from {person}',
+  'settlement.paid': 'recorded {amount} paid to {person}',
+  'settlement.received': 'recorded {amount} received from {person}',
+  'ledger.exported': 'downloaded the ledger',
+};
+
+function FaresLine({ fares }: { fares: FareFigures }): ReactElement {
+  const { money } = useCityFormats();
+  return (
+    <small>
+      Base {money(fares.base)}, {money(fares.perKm)} a kilometre, {money(fares.perMin)} a minute, minimum{' '}
+      {money(fares.minimum)}, cancel fee {money(fares.cancelFee)}, top surge {fares.surgeCap}×, commission{' '}
+      {fares.commissionBp / 100}%
+    </small>
+  );
+}
+
+export function ActionSentence({ entry }: { entry: OperatorAction }): ReactElement {
+  const { action, person, money, fares, note } = entry;
+  const personName = person?.name ?? person?.email;
+  const parts: Partial<Record<string, ReactNode>> = {
+    '{person}': personName ? <UserLink id={person?.id ?? null} name={personName} /> : 'a deleted account',
+    '{ride}': <Link to={`/console/rides/${entry.rideId}`}>a ride</Link>,
+    '{amount}': money ? formatMoney(money.amount, money.currency, 'en') : 'an amount',
+    '{vehicle}': entry.targetId,
+  };
+  const words = (deeds[action] ?? inWords(action).toLowerCase()).split(/(\{\w+\})/);
+  return (
+    <>
+      <strong title={entry.operatorEmail}>
+        {entry.operatorName ?? (entry.operatorEmail || 'A former operator')}
+      </strong>{' '}
+      {words.map((word, index) => (
+        <Fragment key={index}>{parts[word] ?? word}</Fragment>
+      ))}
+      .{fares && <FaresLine fares={fares} />}
+      {note && <small className="op-typed">“{note}”</small>}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useForm, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { useChange } from '../server-data';
+import { Modal } from './modal';
+import { Problem } from './problem';
+import { DiscardQuestion, useAskBeforeLosing } from './typed-text';
+
+export interface Question {
+  title: string;
+  /** What will happen. */
+  effect: string;
+  confirm: string;
+  danger?: boolean;
+}
+
+export interface ChangeRequest<Values> extends Question {
+  schema: z.ZodType<Values, FieldValues>;
+  initial?: FieldValues;
+  /** `key` is the same for every try from one dialog, so that a lost reply can't move money twice. */
+  send(values: Values, key: string): Promise<unknown>;
+  children?: ReactNode;
+}
+
+// `crypto.randomUUID` is missing on plain HTTP.
+function newKey(): string {
+  return crypto.getRandomValues(new Uint32Array(4)).join('-');
+}
+
+export function ChangeDialog<Values>({
+  onClose,
+  ...request
+}: ChangeRequest<Values> & { onClose(): void }): ReactElement {
+  const [key] = useState(newKey);
+  const [isAsking, setIsAsking] = useState(false);
+  const form = useForm({ resolver: zodResolver(request.schema), defaultValues: request.initial });
+  const { isDirty } = form.formState;
+  const change = useChange((values: Values) => request.send(values, key));
+  useAskBeforeLosing(isDirty);
+
+  function leave(): void {
+    if (change.isPending) return;
+    if (isDirty) setIsAsking(true);
+    else onClose();
+  }
+
+  return (
+    <>
+      <Modal title={request.title} onDismiss={leave}>
+        <form
+          className="op-stack"
+          noValidate
+          onSubmit={form.handleSubmit((values) => change.mutate(values, { onSuccess: onClose }))}
+        >
+          <p>{request.effect}</p>
+          <FormProvider {...form}>{request.children}</FormProvider>
+          <Problem error={change.error} />
+          <div className="op-actions">
+            <button type="button" className="button outline" disabled={change.isPending} onClick={leave}>
+              Go back
+            </button>
+            <button className={request.danger ? 'button danger' : 'button'} disabled={change.isPending}>
+              {request.confirm}
+            </button>
+          </div>
+        </form>
+      </Modal>
+      {isAsking && <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />}
+    </>
+  );
+}

@@ -1,0 +1,173 @@
+import { readFile } from 'node:fs/promises';
+import { limits } from '@ride/contract';
+import { expect, test } from 'vitest';
+import { addCard, cash, dropoff, MINUTE, pickup, tapOn } from '../apps/server/tests/support/money';
+import { fill, press, see } from './support/browser';
+import { expectUsable, openDesk } from './support/console-desk';
+
+test('an operator finds a ride, reads its record and refunds a part once, though the reply is lost', async () => {
+  const desk = await openDesk();
+  const { page, rider, driver, rowsOf, factOf } = desk;
+  for (let count = 0; count < limits.pageSize; count++)
+    await rider.api.cancelRide(tapOn(await desk.book(cash)));
+  const ride = await desk.ride(await addCard(rider), { takesMs: 4 * MINUTE });
+
+  await desk.open('rides');
+  await expect.poll(rowsOf('Rides')).toHaveLength(limits.pageSize);
+  await press(page, 'Show more');
+  await expect.poll(rowsOf('Rides')).toHaveLength(limits.pageSize + 1);
+  for (const [query, found] of [
+    [driver.details.email.toUpperCase(), 1],
+    ['Mara', 0],
+    [rider.details.phone, limits.pageSize],
+    [ride.id, 1],
+  ]) {
+    await fill(page, /^Ride id/, query);
+    await press(page, 'Search');
+    if (found) await expect.poll(rowsOf('Rides')).toHaveLength(found);
+    else await see(page, /^No ride matches/);
+  }
+  await page.getByRole('region', { name: 'Rides' }).getByRole('link').click();
+
+  await page.getByRole('region', { name: 'Map' }).waitFor();
+  expect(await factOf('Driven')()).toMatch(/^[\d.]+ km, 4 min/);
+  expect([await factOf('Total')(), await factOf('Driver’s payout')()]).toEqual(['€10.00', '€8.00']);
+  expect(await rowsOf('Timeline')()).toEqual([
+    '11:00:00 Requested',
+    '11:00:00 Driver accepted',
+    '11:00:00 Driver arrived',
+    '11:00:00 Trip started',
+    '11:04:00 Completed',
+  ]);
+  expect(await rowsOf('Offers')()).toEqual(['11:00:00 Jonas Weber Accepted']);
+  expect(await rowsOf('Card payments')()).toEqual([
+    '4 Mar 2026, 11:00 Hold €10.00 Succeeded',
+    '4 Mar 2026, 11:04 Taken from the hold €10.00 Succeeded',
+  ]);
+  await expectUsable(page, 'ride');
+
+  await press(page, 'Refund');
+  await fill(page, 'Amount (EUR)', '10,01');
+  await fill(page, 'Reason', 'Goodwill');
+  await press(page, 'Refund rider');
+  await see(page, 'Enter an amount from €0.01 to €10.00.');
+  await fill(page, 'Amount (EUR)', '1,50');
+  await page.route('**/refunds', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(page, 'Refund rider');
+  await desk.dialog.locator('.op-problem').waitFor();
+  await desk.answer({}, 'Refund rider');
+  await desk.expectSoundBooks();
+  expect(await desk.atGateway()).toEqual(['authorise 1000', 'capture 1000', 'refund 150']);
+
+  await desk.expectLogged(['Olga Brandt refunded €1.50 to Mara Keller for a ride. “Goodwill”']);
+  await desk.follow('a ride');
+  await expect.poll(factOf('Refunded')).toBe('€1.50');
+  expect(desk.devices.crashes).toEqual([]);
+});
+
+test('an operator works through the flagged rides and the fees to refund', async () => {
+  const desk = await openDesk();
+  const { page, rider, follow, answer, rowsOf } = desk;
+  async function openFirstOf(queue: RegExp, text: string) {
+    await follow(/^Rides/);
+    await follow(queue);
+    const row = page.getByRole('row').filter({ hasText: text });
+    await expect.poll(rowsOf('Rides')).toEqual([expect.stringContaining(text)]);
+    await row.getByRole('link').click();
+  }
+
+  const late = await desk.cancelLate(await addCard(rider), { afterMs: 10 * MINUTE });
+  await desk.operator.api.endRide({ ...tapOn(await desk.book(cash)), outcome: 'cancel', reason: 'A test' });
+  await desk.open('rides?show=refunds');
+  await see(page, 'Driver was late');
+  await expectUsable(page, 'rides');
+  await openFirstOf(/^Fees to refund/, 'Driver was late');
+  await press(page, 'Refund');
+  await fill(page, 'Reason', 'Our fault');
+  await press(page, 'Refund rider');
+  await expect.poll(() => desk.paymentOf(late)).toMatchObject({ refunded: 300 });
+  expect(await desk.operator.api.getOverview()).toMatchObject({ feesToRefund: 0 });
+  await desk.operator.api.clearFlags({ rideId: late.id });
+
+  const abandoned = await desk.start(cash);
+  await rider.api.cancelRide(tapOn(abandoned));
+  await openFirstOf(/^Flagged/, 'Cancelled after the start');
+  await press(page, 'Bill distance');
+  await answer({}, 'Bill rider');
+  expect(await desk.balanceDue()).toBe(1000);
+  await press(page, 'Waive balance');
+  await answer({ Reason: 'Goodwill' }, 'Waive it');
+  expect(await desk.balanceDue()).toBe(0);
+  await press(page, 'Clear flags');
+  await page.getByRole('link', { name: 'Rides', exact: true }).waitFor();
+
+  const unwanted = await desk.match(cash);
+  await openFirstOf(/^Under way/, 'Matched');
+  await press(page, 'Cancel ride');
+  await answer({ Reason: 'Booked twice' }, 'Cancel it');
+  expect((await desk.recordOf(unwanted)).ride).toMatchObject({ cancelledBy: 'operator', cancelCharge: 0 });
+
+  const stuck = await desk.start(cash);
+  await desk.skip(6 * MINUTE);
+  await openFirstOf(/^Flagged/, 'Driver went silent');
+  await press(page, 'Complete ride');
+  await answer({ Reason: 'The phone died' }, 'Complete it');
+  expect((await desk.recordOf(stuck)).ride).toMatchObject({ status: 'completed', finalFare: 1000 });
+
+  await desk.expectLogged([
+    'Olga Brandt billed Mara Keller €10.00 for the distance driven on a ride.',
+    'Olga Brandt waived €10.00 that Mara Keller owed, on a ride. “Goodwill”',
+    'Olga Brandt cleared the flags of a ride booked by Mara Keller.',
+    'Olga Brandt cancelled a ride booked by Mara Keller. “Booked twice”',
+    'Olga Brandt completed a ride booked by Mara Keller. “The phone died”',
+  ]);
+  await desk.expectSoundBooks();
+  expect(desk.devices.crashes).toEqual([]);
+});
+
+test('an operator sets fares, settles with a driver and downloads the ledger', async () => {
+  const desk = await openDesk();
+  const { page, rider, rowsOf } = desk;
+  const ride = await desk.ride(cash);
+
+  await desk.open('');
+  await desk.follow('Check the fare tables');
+  const bike = page.getByRole('form', { name: 'Bike fares' });
+  await bike.getByLabel(/^Base/).fill('1.500');
+  await press(page, 'Confirm bike fares');
+  await see(page, /could be thousands or decimals/);
+  await expectUsable(page, 'fares');
+  await bike.getByLabel(/^Base/).fill('1,50');
+  await bike.getByLabel(/^Commission/).fill('12,5 %');
+  await bike.getByText('€5.75').waitFor();
+  await press(page, 'Confirm bike fares');
+  await bike.getByText('Saved', { exact: true }).waitFor();
+  expect(await page.getByText('Some fares are not confirmed').count()).toBe(0);
+  const { options } = await rider.api.createQuote({ pickup, dropoff });
+  expect(options[0]).toMatchObject({ vehicleType: 'bike', fare: { base: 150 } });
+
+  await desk.follow('Balances');
+  await expect.poll(rowsOf('Driver balances')).toEqual([expect.stringContaining('Owes you €2.00')]);
+  await expectUsable(page, 'balances');
+  await press(page, 'Record receipt');
+  await desk.answer({ 'Amount (EUR)': '5', 'Note (optional)': '=1+1' }, 'Record settlement');
+  await see(page, 'You owe €3.00');
+  await press(page, 'Record payout');
+  await press(page, 'Record settlement');
+  await see(page, /^Settled$/);
+  expect(await desk.driverBalance()).toBe(0);
+
+  const [download] = await Promise.all([page.waitForEvent('download'), desk.follow(/^Download the ledger/)]);
+  const ledger = await readFile(await download.path(), 'utf8');
+  expect(download.suggestedFilename()).toBe('ledger-2026-03-04.csv');
+  expect(ledger).toContain(ride.id);
+  expect(ledger).toContain(",'=1+1");
+
+  await desk.expectLogged([
+    'Olga Brandt saved the bike fares. Base €1.50, €0.55 a kilometre, €0.10 a minute, minimum €2.50, cancel fee €1.50, top surge 2×, commission 12.5%',
+    'Olga Brandt recorded €5.00 received from Jonas Weber. “=1+1”',
+    'Olga Brandt recorded €3.00 paid to Jonas Weber.',
+    'Olga Brandt downloaded the ledger.',
+  ]);
+  expect(desk.devices.crashes).toEqual([]);
+});

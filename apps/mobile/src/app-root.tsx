@@ -2,7 +2,6 @@ import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_500Medium } from '@expo-google-fonts/outfit/500Medium';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -13,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from '@/components/common/crash-guard';
+import { iconFont } from '@/components/common/icon';
 import { QuestionHost } from '@/components/common/question';
 import { ToastHost } from '@/components/common/toasts';
 import { buildSettings } from '@/constants/build-settings';
@@ -34,7 +34,7 @@ const fonts = {
   Outfit_500Medium,
   Outfit_600SemiBold,
   Outfit_700Bold,
-  ...MaterialCommunityIcons.font,
+  ...iconFont,
 };
 const widestPhone = 600;
 

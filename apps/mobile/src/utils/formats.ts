@@ -1,7 +1,10 @@
 import { formatMoney, type ServiceInfo } from '@ride/contract';
-import { formatInTimeZone } from 'date-fns-tz';
+// Not `formatInTimeZone`, which brings the whole of date-fns into the bundle.
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
 
 import { type Tongue, wordsIn } from '@/locales/words';
 
@@ -50,8 +53,8 @@ export function formatsFor(tongue: Tongue, city: Pick<ServiceInfo, 'currency' | 
       const seconds = Math.max(0, Math.ceil(milliseconds / 1000));
       return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
     },
-    clock: (at) => formatInTimeZone(at, city.timeZone, 'HH:mm'),
-    dateTime: (at) => formatInTimeZone(at, city.timeZone, dateTime, { locale }),
-    day: (date) => formatInTimeZone(`${date}T12:00:00Z`, 'UTC', day, { locale }),
+    clock: (at) => format(toZonedTime(at, city.timeZone), 'HH:mm'),
+    dateTime: (at) => format(toZonedTime(at, city.timeZone), dateTime, { locale }),
+    day: (date) => format(parseISO(date), day, { locale }),
   };
 }

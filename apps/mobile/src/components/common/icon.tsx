@@ -1,11 +1,18 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, type Tone } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import glyphs from '../../../assets/icon-glyphs.json';
+import glyphFont from '../../../assets/icon-glyphs.ttf';
+
+/** `npm run icons -- NAME` adds another of the Material Community Icons. */
+export type IconName = keyof typeof glyphs;
+
+const Glyph = createIconSet(glyphs, 'icon-glyphs', glyphFont);
+export const iconFont = Glyph.font;
 
 interface Props {
   name: IconName;
@@ -15,7 +22,7 @@ interface Props {
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  return <Glyph aria-hidden name={name} size={size} color={usePalette()[tone]} />;
 }
 
 /** An icon on a tinted disc, as at the start of a row. */

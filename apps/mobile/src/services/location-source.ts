@@ -19,17 +19,31 @@ export interface LocationSource {
   watch(onReading: (reading: Reading) => void, onFailure: () => void): () => void;
 }
 
+const options = { accuracy: Location.Accuracy.High, timeInterval: 1000, distanceInterval: 0 };
+
+/** Android offers to switch location services on at each start of a watch. A no is not asked again. */
+let mayShowUserSettingsDialog = true;
+
 export const locationSource: LocationSource = {
   async access(prompt) {
-    const { granted, status } = await (prompt
+    const { granted, status, android, ios } = await (prompt
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync());
-    if (granted) return 'granted';
+    // An approximate position is kilometres off, which is no good for a pickup or a fare.
+    if (granted) return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'denied' : 'granted';
     return status === Location.PermissionStatus.UNDETERMINED ? 'unasked' : 'denied';
   },
   watch(onReading, onFailure) {
-    const options = { accuracy: Location.Accuracy.High, timeInterval: 1000, distanceInterval: 0 };
-    const subscription = Location.watchPositionAsync(options, onReading, onFailure).catch(onFailure);
+    const start = (): Promise<Location.LocationSubscription> =>
+      Location.watchPositionAsync({ ...options, mayShowUserSettingsDialog }, onReading, onFailure);
+    const subscription = start()
+      .catch(() => {
+        // A no rejects the watch, although GPS alone may still answer.
+        mayShowUserSettingsDialog = false;
+        onFailure();
+        return start();
+      })
+      .catch(onFailure);
     return () => void subscription.then((started) => started?.remove());
   },
 };

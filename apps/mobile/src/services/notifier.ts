@@ -11,11 +11,11 @@ export interface Notifier {
 
 const channelId = 'rides';
 
-// With the app open, a banner would cover what it announces.
+// With the app open, a banner would cover what it announces. Android shows one for a list entry too.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: false,
-    shouldShowList: true,
+    shouldShowList: false,
     shouldPlaySound: true,
     shouldSetBadge: false,
   }),

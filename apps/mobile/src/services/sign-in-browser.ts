@@ -20,7 +20,8 @@ export const signInBrowser: SignInBrowser = {
     const result = await request.promptAsync(signInEndpoints, { url, preferEphemeralSession: true });
     return 'url' in result ? result.url : null;
   },
-  takeLaunch: async () => ({ url: await Linking.getInitialURL() }),
+  // Not `getInitialURL`: on Android it waits for a screen, and the location task may run without one.
+  takeLaunch: async () => ({ url: Linking.getLinkingURL() }),
   onLink(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();

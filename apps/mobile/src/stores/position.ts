@@ -32,12 +32,12 @@ export const usePosition = create<PositionState>(() => ({
 let stopWatching: (() => void) | undefined;
 
 export function toOwnFix({ coords, timestamp }: Reading): OwnFix {
-  const { latitude, longitude, heading, accuracy } = coords;
+  const { latitude, longitude, heading, accuracy, speed } = coords;
   return {
     lat: latitude,
     lng: longitude,
-    // For "unknown", iOS gives -1 and browsers NaN.
-    heading: heading !== null && heading >= 0 ? heading : null,
+    // For "unknown", iOS gives -1, browsers NaN, and Android 0 with no speed.
+    heading: heading !== null && (heading > 0 || (heading === 0 && speed)) ? heading : null,
     accuracyM: accuracy !== null && accuracy >= 0 ? accuracy : null,
     at: Math.round(serverNow() - Math.max(0, Date.now() - timestamp)),
   };
@@ -75,7 +75,8 @@ export async function startPosition(prompt = true): Promise<LocationAccess> {
   if (access === 'unasked' && stopWatching) return 'granted';
   fromDevice(access === 'granted' ? { access } : { access, fix: null });
   if (access !== 'granted') stopPosition();
-  else if (!stopWatching) restartPosition();
+  // On iOS an error ends the watch for good.
+  else if (!stopWatching || usePosition.getState().failed) restartPosition();
   return usePosition.getState().access;
 }
 

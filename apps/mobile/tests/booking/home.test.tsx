@@ -56,7 +56,7 @@ test('the drop-off of an earlier ride is a chip that leads straight to the fares
 test('with location denied, the rider searches for a pickup and gets fares', async () => {
   phone.locationAccess = 'denied';
   await launchApp(await riderWithGym());
-  expect(screen.getByText(/Location is off/)).toBeOnTheScreen();
+  expect(screen.getByText(/location is off/)).toBeOnTheScreen();
 
   await tap('Gym');
   expect(screen.queryByText('Current location')).toBeNull();

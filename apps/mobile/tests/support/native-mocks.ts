@@ -75,7 +75,7 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 
 jest.mock('expo-linking', () => ({
-  getInitialURL: async () => mockPhone.phone.launchUrl,
+  getLinkingURL: () => mockPhone.phone.launchUrl,
   addEventListener: (_, listener) => mockPhone.listen('link', listener),
   openURL: jest.fn(async () => true),
   canOpenURL: jest.fn(async () => true),
@@ -96,7 +96,7 @@ jest.mock('expo-crypto', () => {
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { MAX: 7 },
-  setNotificationHandler: () => undefined,
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: async () => null,
   requestPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(async () => 'id'),

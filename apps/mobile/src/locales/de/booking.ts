@@ -13,7 +13,7 @@ export const booking: typeof english = {
   },
   here: {
     locating: 'Standort wird gesucht…',
-    denied: 'Der Standort ist aus. Sag uns, wo wir dich abholen sollen.',
+    denied: 'Der genaue Standort ist aus. Sag uns, wo wir dich abholen sollen.',
     unknown: 'Wir konnten dich nicht orten. Sag uns, wo wir dich abholen sollen.',
     unnamed: 'Wir können deine Adresse gerade nicht abrufen und versuchen es weiter.',
     outside: 'Du bist außerhalb unseres Gebiets. Wähle einen Abholort in %{city}.',

@@ -107,7 +107,8 @@ export const driver: typeof english = {
     setOffline: 'Du wurdest offline gestellt',
   },
   location: {
-    denied: 'Der Standort ist für diese App aus. Erlaube ihn, um online zu gehen und Anfragen zu bekommen.',
+    denied:
+      'Der genaue Standort ist für diese App aus. Erlaube ihn, um online zu gehen und Anfragen zu bekommen.',
     noFix:
       'Wir finden deinen Standort nicht. Prüfe, ob die Ortung an ist, und versuche es unter freiem Himmel erneut.',
     silent: 'Kein GPS-Signal. Fahrgäste sehen deinen letzten Standort, während wir weiter suchen.',

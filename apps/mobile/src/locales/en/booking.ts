@@ -11,7 +11,7 @@ export const booking = {
   },
   here: {
     locating: 'Finding your position…',
-    denied: 'Location is off, so tell us where to pick you up.',
+    denied: 'Precise location is off, so tell us where to pick you up.',
     unknown: 'We could not find your position, so tell us where to pick you up.',
     unnamed: 'We can’t look up your address right now, and will keep trying.',
     outside: 'You are outside our service area. Choose a pickup in %{city}.',

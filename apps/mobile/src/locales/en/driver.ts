@@ -104,7 +104,7 @@ export const driver = {
     setOffline: 'You were set offline',
   },
   location: {
-    denied: 'Location is off for this app. Allow it to go online and get requests near you.',
+    denied: 'Precise location is off for this app. Allow it to go online and get requests near you.',
     noFix: 'We can’t find your position. Check that location is on, move under open sky and try again.',
     silent: 'No GPS signal. Riders see your last known position while we keep trying.',
     foregroundOnly: 'Location could not be started in the background. Keep this app open to get requests.',

@@ -1,8 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 
 const id = 'org.bikecarride.app';
+/** The stores want a higher one with each upload. */
+const buildNumber = 1;
 const navy = '#09111C';
-const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
+const mapsKey = setting('GOOGLE_MAPS_API_KEY');
+
+/** Both systems refuse plain HTTP outside development, so such an app could never reach its server. */
+function serverOrigin(address: string | undefined): string | undefined {
+  if (!address) return undefined;
+  const url = URL.canParse(address) ? new URL(address) : undefined;
+  if (!url || !/^https?:$/.test(url.protocol) || url.href !== `${url.origin}/`)
+    throw new Error('SERVER_URL must be an address with no path, such as https://rides.example.org.');
+  if (url.protocol === 'http:' && !/^(localhost|[\d.]+|.+\.local)$/.test(url.hostname))
+    throw new Error('SERVER_URL must start with https://, unless it names a development machine.');
+  return url.origin;
+}
 
 const linkedData = [
   'PreciseLocation',
@@ -30,6 +44,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: id,
+    buildNumber: String(buildNumber),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleLocalizations: ['en', 'de'] },
     privacyManifests: {
@@ -53,14 +68,16 @@ const config: ExpoConfig = {
   },
   android: {
     package: id,
+    versionCode: buildNumber,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: navy },
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   locales: { de: './assets/permissions-de.json' },
   plugins: [
+    './plugins/drop-unused-permissions',
+    ['expo-dev-client', { addGeneratedScheme: false }],
     'expo-font',
     'expo-image',
     'expo-localization',
@@ -86,16 +103,16 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        // On Android a foreground service does it, which needs no ACCESS_BACKGROUND_LOCATION.
         isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
   ],
   extra: {
-    serverUrl: process.env.SERVER_URL,
+    serverUrl: serverOrigin(setting('SERVER_URL')),
     hasMapsKey: Boolean(mapsKey),
-    sentryDsn: process.env.SENTRY_DSN,
+    sentryDsn: setting('SENTRY_DSN'),
   },
 };
 

@@ -1,0 +1,180 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+import { oauth } from '@ride/contract';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { expoEnvironment } from '../../../../scripts/run-command';
+
+const require = createRequire(import.meta.url);
+const { AndroidConfig } = require('expo/config-plugins');
+const { default: plist } = require('@expo/plist');
+
+const app = path.resolve(import.meta.dirname, '../..');
+const settings = {
+  SERVER_URL: 'https://rides.example.org/',
+  GOOGLE_MAPS_API_KEY: 'the-maps-key',
+  SENTRY_DSN: 'https://key@sentry.example.org/1',
+};
+const scheme = oauth.phoneRedirect.split(':')[0];
+
+let copy;
+const read = (file) => readFileSync(path.resolve(copy, file), 'utf8');
+const iosFile = (name) => plist.parse(read(`ios/BikeCarRide/${name}`));
+const manifestAt = (file) => AndroidConfig.Manifest.readAndroidManifestAsync(path.resolve(copy, file));
+const mainManifest = () => manifestAt('android/app/src/main/AndroidManifest.xml');
+
+function run(program, args, env = {}) {
+  return execFileSync(process.execPath, [require.resolve(program), ...args], {
+    cwd: copy,
+    env: { ...expoEnvironment, ...settings, CI: '1', ...env },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
+beforeAll(() => {
+  // Inside the app's folder, so that the copy finds the same packages.
+  mkdirSync(path.join(app, '.expo'), { recursive: true });
+  copy = mkdtempSync(path.join(app, '.expo/prebuild-'));
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins'])
+    cpSync(path.join(app, name), path.join(copy, name), { recursive: true });
+  run('expo/bin/cli', ['prebuild', '--no-install']);
+});
+afterAll(() => rmSync(copy, { recursive: true, force: true }));
+
+describe('Android', () => {
+  /** Gradle merges these into the app's. Those of Maven packages are out of sight until then. */
+  function libraryManifests() {
+    const linked = (command) =>
+      JSON.parse(run('expo/bin/autolinking', [command, '--platform', 'android', '--json']));
+    const folders = [
+      ...linked('resolve').modules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
+      ...Object.values(linked('react-native-config').dependencies).map(
+        ({ platforms }) => platforms.android.sourceDir,
+      ),
+    ];
+    return folders.map((folder) => path.join(folder, 'src/main/AndroidManifest.xml')).filter(existsSync);
+  }
+
+  test('the app and its libraries ask for exactly the permissions that it uses', async () => {
+    const manifests = await Promise.all([mainManifest(), ...libraryManifests().map(manifestAt)]);
+    const entries = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []).map(({ $ }) => $);
+    const namesOf = (some) => some.map((entry) => entry['android:name'].replace('android.permission.', ''));
+    const removed = namesOf(entries.filter((entry) => entry['tools:node'] === 'remove'));
+
+    expect([...new Set(namesOf(entries))].filter((name) => !removed.includes(name)).sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      // expo-task-manager hands over each fix in a persisted job, which Android refuses without it.
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      // The camera needs it on Android 9 and older.
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test('it has the Maps key and the sign-in scheme, and is not backed up', async () => {
+    const manifest = await mainManifest();
+    const { getMainApplication, getMainApplicationMetaDataValue } = AndroidConfig.Manifest;
+    expect(getMainApplicationMetaDataValue(manifest, 'com.google.android.geo.API_KEY')).toBe('the-maps-key');
+    expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toEqual([scheme]);
+    expect(getMainApplication(manifest).$['android:allowBackup']).toBe('false');
+  });
+
+  test('only a development build may use plain HTTP', () => {
+    expect(read('android/app/src/main/AndroidManifest.xml')).not.toMatch(/Cleartext|networkSecurityConfig/);
+    expect(read('android/app/src/debug/AndroidManifest.xml')).toContain('usesCleartextTraffic="true"');
+  });
+});
+
+describe('iOS', () => {
+  test('each permission has our own words, in English and German', () => {
+    const { NSLocalNetworkUsageDescription, ...info } = iosFile('Info.plist');
+    const keys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
+    expect(keys.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+    for (const key of keys) {
+      expect(info[key]).toMatch(/driver/i);
+      expect(read('ios/BikeCarRide/Supporting/de.lproj/InfoPlist.strings')).toContain(key);
+    }
+    // The development client strips this one from a release, as long as the words are its own.
+    expect(NSLocalNetworkUsageDescription).toContain('Expo Dev Launcher');
+  });
+
+  test('location is the only background mode, and there is no entitlement', () => {
+    expect(iosFile('Info.plist').UIBackgroundModes).toEqual(['location']);
+    expect(Object.keys(iosFile('BikeCarRide.entitlements'))).toEqual([]);
+  });
+
+  test('it has Google’s map with its key, and the sign-in scheme', () => {
+    expect(read('ios/Podfile')).toContain('react-native-maps/Google');
+    expect(read('ios/BikeCarRide/AppDelegate.swift')).toContain('provideAPIKey("the-maps-key")');
+    const schemes = iosFile('Info.plist').CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
+    expect([...new Set(schemes)]).toEqual([scheme]);
+  });
+
+  test('plain HTTP is for the local network alone', () => {
+    expect({ ...iosFile('Info.plist').NSAppTransportSecurity }).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
+  });
+
+  test('the privacy manifest names the six kinds of data, linked to the user and never for tracking', () => {
+    const collected = {
+      location: ['PreciseLocation'],
+      contactInfo: ['Name', 'EmailAddress', 'PhoneNumber', 'PhysicalAddress', 'OtherUserContactInfo'],
+      userContent: ['PhotosorVideos', 'CustomerSupport', 'OtherUserContent'],
+      identifiers: ['UserID'],
+      usageData: ['ProductInteraction', 'PurchaseHistory'],
+      diagnostics: ['CrashData'],
+    };
+    const { NSPrivacyTracking, NSPrivacyCollectedDataTypes: types } = iosFile('PrivacyInfo.xcprivacy');
+    expect(NSPrivacyTracking).toBe(false);
+    expect(types.map((type) => type.NSPrivacyCollectedDataType.replace(/.*DataType/, '')).sort()).toEqual(
+      Object.values(collected).flat().sort(),
+    );
+    for (const type of types)
+      expect(type).toMatchObject({
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+      });
+  });
+});
+
+describe('settings', () => {
+  const extraWith = (env) =>
+    JSON.parse(run('expo/bin/cli', ['config', '--type', 'public', '--json'], env)).extra;
+
+  test('they reach the app from the environment', () => {
+    expect(extraWith({})).toEqual({
+      serverUrl: 'https://rides.example.org',
+      hasMapsKey: true,
+      sentryDsn: settings.SENTRY_DSN,
+    });
+    expect(
+      extraWith({ SERVER_URL: 'http://192.168.1.20:4000', GOOGLE_MAPS_API_KEY: ' ', SENTRY_DSN: '' }),
+    ).toEqual({ serverUrl: 'http://192.168.1.20:4000', hasMapsKey: false });
+  });
+
+  test.each([
+    ['http://rides.example.org', 'must start with https://'],
+    ['rides.example.org', 'such as https://'],
+    ['https://rides.example.org/app', 'no path'],
+  ])('%s is refused as the server', (SERVER_URL, reason) => {
+    expect(() => extraWith({ SERVER_URL })).toThrow(reason);
+  });
+});

@@ -88,7 +88,7 @@ test('the audit notices books that disagree', async () => {
   await db.deleteFrom('local_gateway_calls').where('kind', '=', 'capture').execute();
 
   expect((await findMoneyFaults(db, { settled: true })).join()).toMatch(
-    /Balance of driver.*Holds left open.*At the gateway/,
+    /Balance of driver.*At the gateway.*Holds left open/,
   );
 });
 

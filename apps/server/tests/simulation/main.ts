@@ -12,9 +12,9 @@ const options = new Command('simulate')
   .parse()
   .opts();
 
-const { seed, rides, completed, restarts, broken } = await simulate(options);
+const { seed, rides, completed, restarts, crashes, broken } = await simulate(options);
 console.log(
-  `Seed ${seed}: ${rides} rides, ${completed} completed, ${restarts} restarts, ${broken.length} rules broken`,
+  `Seed ${seed}: ${rides} rides, ${completed} completed, ${restarts} restarts, ${crashes} crashes, ${broken.length} rules broken`,
 );
 for (const rule of broken.slice(0, 20)) console.error(rule);
 process.exitCode = broken.length > 0 ? 1 : 0;

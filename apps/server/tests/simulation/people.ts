@@ -61,12 +61,21 @@ export async function addRider(world, number) {
   await enterTestCard(world.ctx.db, url.split('/').at(-1), testCards[number % testCards.length]);
   const { addedCardId: cardId } = await world.call(rider, 'finishCardSetup', { setupId });
 
+  async function changeDropoff({ id: rideId, pickup }) {
+    const quote = await world.call(rider, 'quoteDropoff', { rideId, dropoff: somewhere(world, pickup) });
+    if (!quote) return;
+    world.changedDropoff.add(rideId);
+    rider.keep(await world.call(rider, 'changeDropoff', { rideId, quoteId: quote.id }));
+  }
+
   rider.act = async () => {
+    if (rider.active && world.fault(1)) return changeDropoff(rider.active);
     if (rider.active) return world.fault(2) && rider.tap('cancelRide');
     if (!world.faulty) return;
     const pickup = somewhere(world);
     const quote = await world.call(rider, 'createQuote', { pickup, dropoff: somewhere(world, pickup) });
     if (!quote) return;
+    rider.earlierRideId = rider.ride?.id;
     const payment = world.chance(70) ? { method: 'card', cardId } : { method: 'cash' };
     const { vehicleType } = world.pick(quote.options);
     rider.keep(
@@ -110,6 +119,7 @@ export async function addDriver(world, number, askPin) {
   driver.act = async () => {
     if (world.fault(1)) silentUntil = world.time.now() + world.below(100_000);
     if (world.time.now() < silentUntil) return;
+    if (world.fault(1)) return world.call(driver, 'goOffline');
     const fix = { lat: position.lat, lng: position.lng, heading: null, accuracyM: 8, ageMs: 0 };
     const reply = await world.call(driver, 'sendPing', { fixes: [fix] });
     driver.keep(reply?.ride);
@@ -126,14 +136,26 @@ export async function addDriver(world, number, askPin) {
 export async function addOperator(world, number, riders) {
   const operator = await addPerson(world, number, 'operator');
   operator.act = async () => {
-    const rideId = world.pick(riders).ride?.id;
+    const rider = world.pick(riders);
+    const rideId = world.chance(50) ? rider.ride?.id : rider.earlierRideId;
     if (!rideId || !world.fault(30)) return;
-    const input = { rideId, reason: 'Simulated', amount: 1 + world.below(600), key: operator.newKey() };
-    await world.call(
-      operator,
-      world.pick(['refundRide', 'refundRide', 'waiveBalance', 'billDistance']),
-      input,
-    );
+    const action = world.pick([
+      'refundRide',
+      'refundRide',
+      'refundRide',
+      'waiveBalance',
+      'billDistance',
+      'endRide',
+    ]);
+    const outcome = world.pick(['complete', 'cancel']);
+    const amount = 1 + world.below(600);
+    await world.call(operator, action, {
+      rideId,
+      reason: 'Simulated',
+      amount,
+      outcome,
+      key: operator.newKey(),
+    });
   };
   return operator;
 }

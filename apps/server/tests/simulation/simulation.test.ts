@@ -1,15 +1,86 @@
+import { Refusal } from '@ride/contract';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { findRide } from '../../src/features/rides/ride-rows';
 import { simulate } from './simulate';
 
-test('no rule breaks under lost messages, gateway faults and restarts', { timeout: 240_000 }, async () => {
-  const { broken, completed } = await simulate({ seed: 1, rides: 80 });
+const slow = { timeout: 240_000 };
+
+test('no rule breaks under lost messages, gateway faults, restarts and crashes', slow, async () => {
+  const { broken, completed, crashes } = await simulate({ seed: 1, rides: 100 });
   expect(broken).toEqual([]);
-  expect(completed).toBeGreaterThan(20);
+  expect(completed).toBeGreaterThan(40);
+  expect(crashes).toBeGreaterThan(0);
 });
 
-test('the simulation notices an illegal change of state', { timeout: 240_000 }, async () => {
-  const sabotage = ({ ctx }) =>
-    ctx.db.updateTable('rides').set({ status: 'no_driver' }).where('status', '=', 'completed').execute();
-  const { broken } = await simulate({ seed: 2, rides: 20, sabotage });
-  expect(broken).toContainEqual(expect.stringContaining('went from completed to no_driver'));
+test('a seed replays the same run', slow, async () => {
+  const sabotage = { database: whenRideIs('completed', 'update rides set finalFare = 0 where id = new.id') };
+  const first = await simulate({ seed: 3, rides: 30, sabotage });
+  expect(first.broken).not.toEqual([]);
+  expect(await simulate({ seed: 3, rides: 30, sabotage })).toEqual(first);
+});
+
+function whenRideIs(status, statement) {
+  const trigger = `create trigger bug after update of status on rides when new.status = '${status}'`;
+  return (db) => sql.raw(`${trigger} begin ${statement}; end`).execute(db);
+}
+
+const bugs = {
+  'holds two rides or offers': {
+    database: whenRideIs(
+      'matched',
+      "update ride_offers set response = 'pending' where rideId = new.id and response = 'accepted'",
+    ),
+  },
+  'went from completed to no_driver': {
+    database: whenRideIs('completed', "update rides set status = 'no_driver' where id = new.id"),
+  },
+  'started without its PIN': {
+    routes: ({ startTrip }) => ({
+      startTrip: async (ctx, tap, user) =>
+        startTrip(ctx, { ...tap, pin: (await findRide(ctx.db, tap.rideId)).pin }, user),
+    }),
+  },
+  'on an estimate of': {
+    database: whenRideIs(
+      'completed',
+      'update rides set finalFare = 2 * estFare where id = new.id and maxFare > 0',
+    ),
+  },
+  'Gateway calls that we never recorded': {
+    gateway: (gateway) => ({
+      async authorise(request) {
+        await gateway.charge({ ...request, key: `${request.key}-again` });
+        return gateway.authorise(request);
+      },
+    }),
+  },
+  'has left the ledger': {
+    database: whenRideIs('matched', "update balances set amount = amount + 1 where account = 'driver'"),
+  },
+  'A PIN reached driver': {
+    routes: ({ acceptOffer }) => ({
+      acceptOffer: async (...args) => ({ ...(await acceptOffer(...args)), pin: '1234' }),
+    }),
+  },
+  'A phone number reached rider': {
+    routes: ({ bookRide }) => ({
+      bookRide: async (ctx, ...args) => ({
+        ...(await bookRide(ctx, ...args)),
+        driver: await ctx.db.selectFrom('users').select('phone').executeTakeFirst(),
+      }),
+    }),
+  },
+  'A ride never ended': {
+    routes: () => ({ completeTrip: () => Promise.reject(new Refusal('wrong_ride_state')) }),
+  },
+};
+
+test.each(Object.keys(bugs))('a bug put in on purpose is reported: %s', slow, async (report) => {
+  const { broken } = await simulate({
+    seed: 2,
+    rides: report === 'A ride never ended' ? 2 : 100,
+    sabotage: bugs[report],
+  });
+  expect(broken).toContainEqual(expect.stringContaining(report));
 });

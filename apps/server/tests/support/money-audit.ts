@@ -2,67 +2,85 @@ import type { Db } from '../../src/database/open-database';
 
 const sum = (rows: { amount: number }[]) => rows.reduce((total, row) => total + row.amount, 0);
 
+/** Adds up amounts under their keys, in one pass. */
+function tally(pairs: [string, number][]) {
+  const totals = new Map<string, number>();
+  for (const [key, amount] of pairs) totals.set(key, (totals.get(key) ?? 0) + amount);
+  return (key: string) => totals.get(key) ?? 0;
+}
+
+async function readBooks(db: Db, riderIds?: string[]) {
+  const narrowed = (query, column, values = riderIds) =>
+    riderIds ? query.where(column, 'in', values) : query;
+  const all = (table, column = 'riderId', values = riderIds) =>
+    narrowed(db.selectFrom(table).selectAll(), column, values).execute();
+  const theirs = (table, column) => narrowed(db.selectFrom(table).select(column), 'riderId');
+  const calls = await all('local_gateway_calls', 'cardRef', theirs('payment_operations', 'targetRef'));
+  return {
+    ledger: await all('ledger'),
+    balances: await all('balances', 'userId'),
+    claims: await all('claims'),
+    earnings: await all('earnings', 'rideId', theirs('rides', 'id')),
+    operations: await all('payment_operations'),
+    calls: calls.filter(({ declinedFor }) => declinedFor === null),
+    rides: await theirs('rides', ['id', 'finalFare', 'cancelCharge', 'formerCharge']).execute(),
+  };
+}
+
 /**
  * Compares the ledger with the running balances, the claims, the rides and the local gateway's own books.
- * `settled` adds what must hold once every ride has ended and faults have stopped. Call it when idle.
+ * `settled` adds what must hold once every ride has ended and faults have stopped. `riderIds` narrows it to
+ * those riders' money. Call it when idle.
  */
-export async function findMoneyFaults(db: Db, { settled }: { settled: boolean }) {
-  const ledger = await db.selectFrom('ledger').selectAll().execute();
-  const balances = await db.selectFrom('balances').selectAll().execute();
-  const claims = await db.selectFrom('claims').selectAll().execute();
-  const earnings = await db.selectFrom('earnings').selectAll().execute();
-  const operations = await db.selectFrom('payment_operations').selectAll().execute();
-  const calls = await db
-    .selectFrom('local_gateway_calls')
-    .selectAll()
-    .where('declinedFor', 'is', null)
-    .execute();
-  const rides = await db
-    .selectFrom('rides')
-    .select(['id', 'finalFare', 'cancelCharge', 'formerCharge'])
-    .execute();
-
+export async function findMoneyFaults(
+  db: Db,
+  { settled, riderIds }: { settled: boolean; riderIds?: string[] },
+) {
+  const { ledger, balances, claims, earnings, operations, calls, rides } = await readBooks(db, riderIds);
   const faults: string[] = [];
   const same = (what: string, actual: unknown, expected: unknown) => {
     if (actual !== expected) faults.push(`${what}: ${actual}, not ${expected}`);
   };
-  const total = (account: string, rows = ledger) =>
-    sum(rows.filter(({ debit }) => debit === account)) - sum(rows.filter(({ credit }) => credit === account));
-  const claimed = (state: string, rows = claims) => sum(rows.filter((claim) => claim.state === state));
+  const atMost = (what: string, actual: number, limit: number) => {
+    if (actual > limit) faults.push(`${what}: ${actual}, more than ${limit}`);
+  };
+  const total = tally(
+    ledger.flatMap((entry) =>
+      [
+        [entry.debit, entry.amount],
+        [entry.credit, -entry.amount],
+      ].flatMap(([account, amount]) => [
+        [account, amount],
+        [`${account} ${entry[`${account}Id`]}`, amount],
+      ]),
+    ),
+  );
+  const claimed = tally(
+    claims.flatMap(({ state, riderId, rideId, amount }) =>
+      [state, `${state} ${riderId}`, rideId].map((key) => [key, amount]),
+    ),
+  );
+  const sharedOut = tally(earnings.map(({ rideId, payout, commission }) => [rideId, payout + commission]));
+  const balancesOf = (kind: string) => balances.filter(({ account }) => account === kind);
 
   same('Entries that are not whole', ledger.filter(({ amount }) => !Number.isSafeInteger(amount)).length, 0);
   same('Being collected', total('collecting'), claimed('collecting'));
   same('Waived', total('waived'), claimed('waived'));
-  same('Owed by riders', sum(balances.filter(({ account }) => account === 'rider')), total('rider'));
-  same('Owed to drivers', sum(balances.filter(({ account }) => account === 'driver')), 0 - total('driver'));
-  for (const { account, userId, amount } of balances) {
-    const entries = ledger.filter((entry) => entry[`${account}Id`] === userId);
-    same(
-      `Balance of ${account} ${userId}`,
-      amount,
-      account === 'rider' ? total(account, entries) : 0 - total(account, entries),
-    );
-    if (account === 'rider')
-      same(
-        `Due from ${userId}`,
-        amount,
-        claimed(
-          'due',
-          claims.filter((c) => c.riderId === userId),
-        ),
-      );
+  same('Owed by riders', sum(balancesOf('rider')), total('rider'));
+  for (const { userId, amount } of balancesOf('rider')) {
+    same(`Balance of rider ${userId}`, amount, total(`rider ${userId}`));
+    same(`Due from ${userId}`, amount, claimed(`due ${userId}`));
   }
+  if (!riderIds) same('Owed to drivers', sum(balancesOf('driver')), 0 - total('driver'));
+  for (const { userId, amount } of riderIds ? [] : balancesOf('driver'))
+    same(`Balance of driver ${userId}`, amount, 0 - total(`driver ${userId}`));
   for (const { id, finalFare, cancelCharge, formerCharge } of rides) {
     const price = (finalFare ?? 0) + cancelCharge + formerCharge;
-    const shares = earnings
-      .filter(({ rideId }) => rideId === id)
-      .map((row) => ({ amount: row.payout + row.commission }));
-    same(`Claimed for ${id}`, sum(claims.filter(({ rideId }) => rideId === id)), price);
-    same(`Shared out for ${id}`, sum(shares), price);
+    same(`Claimed for ${id}`, claimed(id), price);
+    same(`Shared out for ${id}`, sharedOut(id), price);
   }
-  for (const { id, state, refunded } of claims) {
-    if (!state.startsWith('paid')) same(`Refunded of unpaid claim ${id}`, refunded, 0);
-  }
+  for (const { id, state, refunded, amount } of claims)
+    atMost(`Refunded of claim ${id}`, refunded, state.startsWith('paid') ? amount : 0);
 
   const approved = new Set(calls.map(({ key }) => key));
   const recorded = new Set(operations.map(({ key }) => key));
@@ -71,14 +89,21 @@ export async function findMoneyFaults(db: Db, { settled }: { settled: boolean })
       same(`Success of ${kind} ${key}`, state === 'succeeded', approved.has(key));
   }
   same('Gateway calls that we never recorded', calls.filter(({ key }) => !recorded.has(key)).length, 0);
+
+  // While a call's answer is unknown, the gateway may be ahead of the ledger by that call alone.
+  const pending = new Set(operations.filter(({ state }) => state === 'pending').map(({ key }) => key));
+  const known = tally(calls.filter(({ key }) => !pending.has(key)).map(({ kind, amount }) => [kind, amount]));
+  const atGateway = (...kinds: string[]) => calls.filter(({ kind }) => kinds.includes(kind));
+  const refunded = sum(claims.map((claim) => ({ amount: claim.refunded })));
+  same('Paid by card', claimed('paid_by_card'), known('capture') + known('charge'));
+  same('At the gateway', total('gateway'), known('capture') + known('charge') - known('refund'));
+  atMost('Charged', sum(atGateway('capture', 'charge')), claimed('paid_by_card') + claimed('collecting'));
+  atMost('Paid back', sum(atGateway('refund')), refunded);
   if (!settled) return faults;
 
-  const atGateway = (...kinds: string[]) => calls.filter(({ kind }) => kinds.includes(kind));
   const closed = new Set(atGateway('capture', 'void').map(({ targetRef }) => targetRef));
-  same('Pending calls', operations.filter(({ state }) => state === 'pending').length, 0);
+  same('Pending calls', pending.size, 0);
   same('Holds left open', atGateway('authorise').filter(({ key }) => !closed.has(key)).length, 0);
-  same('Paid by card', claimed('paid_by_card'), sum(atGateway('capture', 'charge')));
-  same('At the gateway', total('gateway'), sum(atGateway('capture', 'charge')) - sum(atGateway('refund')));
-  same('Refunded', total('refunds'), sum(claims.map(({ refunded }) => ({ amount: refunded }))));
+  same('Refunded', total('refunds'), refunded);
   return faults;
 }

@@ -6,6 +6,7 @@ import { backupCommand, restoreCommand } from './backup-commands';
 import { cityCommand } from './city-commands';
 import { demoCommand } from './demo-command';
 import { gatewayCommand } from './gateway-command';
+import { moveCommand } from './move-command';
 import { operatorCommand } from './operator-command';
 import { serveCommand } from './serve-command';
 
@@ -17,6 +18,7 @@ const program = new Command('bike-car-ride')
   .addCommand(gatewayCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
+  .addCommand(moveCommand())
   .addCommand(cityCommand());
 
 try {

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Tx } from '../database/transact';
 import type { Emit } from '../live/realtime';
 import type { Caller } from '../sign-in/access';
+import type { Erasure } from './accounts/erasures';
 
 type Awaitable<T> = T | Promise<T>;
 
@@ -31,6 +32,8 @@ export interface Feature {
   stop?(ctx: Context): Awaitable<void>;
   /** Part of an account's deletion, with the user's row locked. A thrown `Refusal` calls it all off. */
   erase?(ctx: Context, tx: Tx, userId: string): Promise<void>;
+  /** The part that grows with history, after the commit. It yields after each small step, and may be run again. */
+  eraseTraces?(ctx: Context, erasure: Erasure): AsyncGenerator<void>;
 }
 
 export function collectHandlers(features: readonly Feature[]): Handlers {

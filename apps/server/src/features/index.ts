@@ -21,8 +21,6 @@ export const features: Feature[] = [
   clusterFeature,
   signInFeature,
   accountsFeature,
-  // Before the drivers: its part of a deletion needs the plate that theirs removes.
-  actionLogFeature,
   driversFeature,
   cityFeature,
   monitoringFeature,
@@ -34,4 +32,6 @@ export const features: Feature[] = [
   paymentsFeature,
   safetyFeature,
   backOfficeFeature,
+  // Last: its part of a deletion is the longest, and finds the least.
+  actionLogFeature,
 ];

@@ -5,6 +5,7 @@ import { accountsMigration } from './accounts/migration';
 import { actionLogMigration } from './action-log/migration';
 import { dispatchMigration } from './dispatch/migration';
 import { faresMigration } from './fares/migration';
+import { historyMigration } from './history-migration';
 import { ridesMigration } from './rides/migration';
 import { trackingMigration } from './tracking/migration';
 import { driversMigration } from './drivers/migration';
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '071-local-gateway': localGatewayMigration,
   '080-safety': safetyMigration,
   '090-shared-secret': sharedSecretMigration,
+  '091-history': historyMigration,
 };

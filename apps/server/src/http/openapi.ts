@@ -53,7 +53,10 @@ function jsonOperation(name: RouteName): Operation {
 }
 
 const photoForm = { type: 'object', properties: { photo: { type: 'string', format: 'binary' } } };
-const FILE_DETAILS: Record<keyof typeof fileRoutes, { summary: string; type: string; body?: object }> = {
+const FILE_DETAILS: Record<
+  keyof typeof fileRoutes,
+  { summary: string; type: string; body?: object; days?: string[] }
+> = {
   uploadPhoto: {
     summary: 'Upload a document photo. Replies with its id',
     type: 'application/json',
@@ -61,21 +64,33 @@ const FILE_DETAILS: Record<keyof typeof fileRoutes, { summary: string; type: str
   },
   getPhoto: { summary: 'A document photo', type: 'image/jpeg' },
   getTile: { summary: 'A vector map tile', type: 'application/x-protobuf' },
-  getLedgerCsv: { summary: 'The ledger', type: 'text/csv' },
+  getLedgerCsv: {
+    summary: 'The ledger, or its entries of some days',
+    type: 'text/csv',
+    days: ['from', 'to'],
+  },
 };
 
 function fileOperation(name: keyof typeof fileRoutes): Operation {
-  const { summary, type, body } = FILE_DETAILS[name];
+  const { summary, type, body, days = [] } = FILE_DETAILS[name];
   return {
     ...fileRoutes[name],
     operationId: name,
     summary,
-    parameters: pathParameters(fileRoutes[name].path).map((key) => ({
-      name: key,
-      in: 'path',
-      required: true,
-      schema: { type: 'string' },
-    })),
+    parameters: [
+      ...pathParameters(fileRoutes[name].path).map((key) => ({
+        name: key,
+        in: 'path',
+        required: true,
+        schema: { type: 'string' },
+      })),
+      ...days.map((key) => ({
+        name: key,
+        in: 'query',
+        required: false,
+        schema: { type: 'string', format: 'date' },
+      })),
+    ],
     requestBody: body,
     responses: { 200: { description: 'Done', content: { [type]: {} } }, default: refused },
   };

@@ -8,6 +8,7 @@ export const PASSWORD_LENGTH = { min: 8, max: 128 };
 export const RESET_LINK_LIFETIME_S = 60 * 60;
 export const ACCESS_TOKEN_LIFETIME_S = 60 * 60;
 export const REFRESH_TOKEN_LIFETIME_S = 90 * 24 * 60 * 60;
+const PURGED_AT_ONCE = 50;
 
 /** Tokens and codes are stored only in this form. */
 export const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
@@ -87,7 +88,13 @@ export async function eraseSubject(db: Db, subject: string): Promise<void> {
   await db.deleteFrom('auth_users').where('id', '=', subject).execute();
 }
 
-export async function purgeExpiredSignIns(db: Db): Promise<void> {
+/** Deletes a few, and says whether more may be left. */
+export async function purgeExpiredSignIns(db: Db): Promise<boolean> {
   const tables = ['oauthAccessToken', 'oauthRefreshToken', 'auth_sessions', 'auth_verifications'] as const;
-  for (const table of tables) await db.deleteFrom(table).where('expiresAt', '<', isoNow()).execute();
+  for (const table of tables) {
+    const expired = db.selectFrom(table).select('id').where('expiresAt', '<', isoNow()).limit(PURGED_AT_ONCE);
+    const { numDeletedRows } = await db.deleteFrom(table).where('id', 'in', expired).executeTakeFirst();
+    if (Number(numDeletedRows) === PURGED_AT_ONCE) return true;
+  }
+  return false;
 }

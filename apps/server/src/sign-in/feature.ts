@@ -1,4 +1,5 @@
 import type { Feature } from '../features/feature';
+import { startChore } from '../runtime/chore';
 import { mountAuthRoutes } from './auth-routes';
 import { endSignIn, purgeExpiredSignIns } from './credentials';
 
@@ -16,7 +17,7 @@ export const signInFeature: Feature = {
   },
 
   start(ctx) {
-    ctx.clock.every(60 * MINUTE_MS, () => purgeExpiredSignIns(ctx.db));
+    startChore(ctx.clock, 60 * MINUTE_MS, () => purgeExpiredSignIns(ctx.db));
     // A console session can simply run out, and nothing announces that.
     ctx.clock.every(5 * MINUTE_MS, () => ctx.access.closeIfEnded(ctx.realtime.operatorPeers()));
   },

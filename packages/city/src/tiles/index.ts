@@ -13,7 +13,7 @@ const MIN_ZOOM = 8;
 const MAX_ZOOM = 14;
 const EXTENT = 8192;
 
-function tileAt(lng: number, lat: number, z: number): [x: number, y: number] {
+export function tileAt(lng: number, lat: number, z: number): [x: number, y: number] {
   const mercator = Math.asinh(Math.tan((lat * Math.PI) / 180));
   return [Math.floor((lng / 360 + 0.5) * 2 ** z), Math.floor((0.5 - mercator / (2 * Math.PI)) * 2 ** z)];
 }

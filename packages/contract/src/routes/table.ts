@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { accountRoutes, cityRoutes, walletRoutes } from './account-routes';
 import { demoRoutes } from './demo-routes';
 import { driverRoutes } from './driver-routes';
@@ -24,6 +24,13 @@ export type RouteInput<Name extends RouteName> = z.input<(typeof routes)[Name]['
 export type RouteArgs<Name extends RouteName> = z.output<(typeof routes)[Name]['input']>;
 export type RouteReply<Name extends RouteName> = z.output<(typeof routes)[Name]['reply']>;
 
+const dayOrBlank = z.union([z.iso.date(), z.literal('')], 'invalid').optional();
+
+/** The first and last day, in the city's time zone. Either may be left out or, as a form sends it, empty. */
+export const ledgerDaysSchema = z
+  .object({ from: dayOrBlank, to: dayOrBlank })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'invalid' });
+
 /** The routes that carry files. */
 export const fileRoutes = {
   /** One multipart field, `photo`. Replies `{ id }`. */
@@ -31,5 +38,6 @@ export const fileRoutes = {
   /** A JPEG, for its owner, for operators and, if it is a selfie, for the driver's matched rider. */
   getPhoto: { access: 'user', method: 'GET', path: '/v1/photos/:photoId' },
   getTile: { access: 'public', method: 'GET', path: '/v1/tiles/:z/:x/:y.pbf' },
+  /** Its query is `ledgerDaysSchema`. */
   getLedgerCsv: { access: 'operator', method: 'GET', path: '/v1/operator/ledger.csv' },
 } as const;

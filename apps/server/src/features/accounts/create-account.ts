@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import { ensureSubject, replacePassword } from '../../sign-in/credentials';
 import type { UserRow } from './tables';
+import { changeDetails, saveSearchably } from './user-words';
 import { searchable } from './users';
 
 type Stores = Pick<Context, 'db' | 'clock' | 'random'>;
@@ -15,11 +16,14 @@ export async function ensureUser({ db, clock, random }: Stores, subject: string)
     .select('email')
     .where('id', '=', subject)
     .executeTakeFirstOrThrow();
-  await db
-    .insertInto('users')
-    .values({ id: random.id(), authSubject: subject, email, createdAt: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await saveSearchably(db, (trx) =>
+    trx
+      .insertInto('users')
+      .values({ id: random.id(), authSubject: subject, email, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirst(),
+  );
   return find.executeTakeFirstOrThrow();
 }
 
@@ -38,13 +42,8 @@ export async function createAccount(ctx: Stores, account: NewAccount): Promise<U
   const subject = await ensureSubject(ctx.db, email.trim().toLowerCase());
   if (password !== undefined) await replacePassword(ctx.db, subject, password);
   const user = await ensureUser(ctx, subject);
-  return ctx.db
-    .updateTable('users')
-    .set({
-      isOperator: operator ?? user.isOperator,
-      ...(profile && { ...profile, searchName: searchable(profile.name) }),
-    })
-    .where('id', '=', user.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return changeDetails(ctx.db, user.id, {
+    isOperator: operator ?? user.isOperator,
+    ...(profile && { ...profile, searchName: searchable(profile.name) }),
+  });
 }

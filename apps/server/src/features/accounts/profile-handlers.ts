@@ -1,30 +1,20 @@
-import { type Account, profileSchemaFor, Refusal } from '@ride/contract';
-import type { Updateable } from 'kysely';
-import type { Db } from '../../database/open-database';
+import { profileSchemaFor, Refusal } from '@ride/contract';
 import { transact } from '../../database/transact';
 import { findDriver } from '../drivers/profiles';
 import type { Handlers } from '../feature';
 import { takeOffline } from '../tracking/presence';
-import type { AccountTables } from './tables';
+import { changeDetails } from './user-words';
 import { getAccountRow, lockUser, searchable, toAccount } from './users';
-
-async function changeUser(
-  db: Db,
-  userId: string,
-  change: Updateable<AccountTables['users']>,
-): Promise<Account> {
-  await db.updateTable('users').set(change).where('id', '=', userId).where('deletedAt', 'is', null).execute();
-  return toAccount(await getAccountRow(db, userId));
-}
 
 export const profileHandlers: Handlers = {
   getAccount: async (ctx, _input, user) => toAccount(await getAccountRow(ctx.db, user.id)),
 
-  saveProfile(ctx, typed, user) {
+  async saveProfile(ctx, typed, user) {
     const parsed = profileSchemaFor(ctx.city.info.country).safeParse(typed);
     if (!parsed.success) throw Refusal.ofIssues(parsed.error.issues);
     const { name, phone, emergencyContact } = parsed.data;
-    return changeUser(ctx.db, user.id, { name, searchName: searchable(name), phone, emergencyContact });
+    await changeDetails(ctx.db, user.id, { name, searchName: searchable(name), phone, emergencyContact });
+    return toAccount(await getAccountRow(ctx.db, user.id));
   },
 
   setMode: (ctx, { mode }, user) =>
@@ -33,6 +23,7 @@ export const profileHandlers: Handlers = {
       // Rider mode shows no requests, so they would only run out.
       const driver = mode === 'rider' ? await findDriver(tx.db, user.id) : undefined;
       if (driver?.online) await takeOffline(ctx, tx, driver, null);
-      return changeUser(tx.db, user.id, { activeMode: mode });
+      await tx.db.updateTable('users').set({ activeMode: mode }).where('id', '=', user.id).execute();
+      return toAccount(await getAccountRow(tx.db, user.id));
     }),
 };

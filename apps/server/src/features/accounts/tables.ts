@@ -20,6 +20,10 @@ export interface AccountTables {
     blockedAt: number | null;
     deletedAt: number | null;
   };
+  /** What operators search: a row for each word of a user. `allWords` has a space before each of the others too. */
+  user_words: { userId: string; word: string; allWords: string };
+  /** Deleted users whose traces are still being removed. `identifiers` is JSON. */
+  erasures: { userId: string; identifiers: string };
   saved_places: {
     id: string;
     userId: string;

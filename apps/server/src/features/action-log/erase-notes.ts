@@ -1,89 +1,104 @@
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { Context } from '../../context';
+import { inBatches } from '../../database/batches';
 import type { Db } from '../../database/open-database';
+import { lockRows } from '../../database/portable';
+import { transact } from '../../database/transact';
+import type { Erasure } from '../accounts/erasures';
+import { allRidesOf } from '../rides/history';
+import type { Tables } from '../tables';
 import { rewriteNote } from './detail';
 
 /** Anything shorter is as likely to be an ordinary word. */
 const SHORTEST_MENTION = 4;
+const RIDES_AT_ONCE = 100;
+const NOTES_AT_ONCE = 500;
 
-async function readIdentifiers(db: Db, userId: string): Promise<string[]> {
-  const person = await db
-    .selectFrom('users')
-    .leftJoin('driver_profiles', 'driver_profiles.userId', 'users.id')
-    .select(['email', 'name', 'phone', 'plate'])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return Object.values(person).flatMap((text) => (text && text.length >= SHORTEST_MENTION ? text : []));
+/** The log, and the two places that copy what an operator typed. `before` precedes every key. */
+const NOTE_PLACES = [
+  { table: 'operator_actions', key: 'id', before: 0, text: 'detail', action: sql.ref('action') },
+  { table: 'adjustments', key: 'id', before: '', text: 'note', action: sql.lit('') },
+  { table: 'driver_profiles', key: 'userId', before: '', text: 'rejectReason', action: sql.lit('') },
+] as const;
+
+interface Note {
+  key: string | number;
+  action: string;
+  text: string | null;
 }
 
-/** Finds every mention, and some near misses: SQLite knows the case of ASCII letters only. */
-function mayMention(column: string, identifiers: string[]): RawBuilder<SqlBool> {
-  const patterns = identifiers.map((text) => `%${text.toLowerCase().replace(/[^a-z\d]/gu, '_')}%`);
-  const tests = patterns.map((pattern) => sql`lower(${sql.ref(column)}) like ${pattern}`);
-  return sql`(${sql.join(tests, sql` or `)})`;
-}
-
-async function rewriteLog(
-  db: Db,
-  where: RawBuilder<SqlBool>,
-  rewrite: (note: string) => string | null,
-): Promise<void> {
+/** Returns the notes that it took out. */
+async function eraseFromLog(db: Db, where: RawBuilder<SqlBool>): Promise<string[]> {
+  const notes: string[] = [];
   const entries = await db.selectFrom('operator_actions').selectAll().where(where).execute();
   for (const { id, action, detail } of entries) {
-    const kept = detail && rewriteNote(action, detail, rewrite);
+    const kept =
+      detail &&
+      rewriteNote(action, detail, (note) => {
+        notes.push(note);
+        return null;
+      });
     if (kept !== detail)
       await db.updateTable('operator_actions').set({ detail: kept }).where('id', '=', id).execute();
   }
+  return notes;
 }
 
-/** A note about someone else may name this person too, in the log and in the two places that copy it. */
-async function blankMentions(db: Db, identifiers: string[]): Promise<void> {
+async function eraseRideNotes(db: Db, rideIds: string[]): Promise<void> {
+  const notes = await eraseFromLog(db, sql`"targetId" in (${sql.join(rideIds)})`);
+  if (notes.length === 0) return;
+  // The books keep a refund's or a waiver's note under the rider, though it may be about the driver.
+  await db
+    .updateTable('adjustments')
+    .set({ note: null })
+    .where('userId', 'in', db.selectFrom('rides').select('riderId').where('id', 'in', rideIds))
+    .where('note', 'in', notes)
+    .execute();
+}
+
+/** A note about someone else may name this person too. No index can find that, so every note is read. */
+async function* blankMentions(ctx: Context, identifiers: string[]): AsyncGenerator<void> {
   const anyOfThem = identifiers.map((text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')).join('|');
   const mention = new RegExp(`(?<![\\p{L}\\p{N}])(?:${anyOfThem})(?![\\p{L}\\p{N}])`, 'giu');
-  const blank = (note: string | null): string | null => note && note.replace(mention, '[deleted]');
+  const blank = (note: string): string => note.replace(mention, '[deleted]');
 
-  await rewriteLog(db, mayMention('detail', identifiers), blank);
-  const adjustments = db.selectFrom('adjustments').selectAll().where(mayMention('note', identifiers));
-  for (const { id, note } of await adjustments.execute())
-    await db
-      .updateTable('adjustments')
-      .set({ note: blank(note) })
-      .where('id', '=', id)
-      .execute();
-  const barred = db
-    .selectFrom('driver_profiles')
-    .select(['userId', 'rejectReason'])
-    .where('status', 'in', ['rejected', 'suspended'])
-    .where(mayMention('rejectReason', identifiers));
-  for (const { userId, rejectReason } of await barred.execute())
-    await db
-      .updateTable('driver_profiles')
-      .set({ rejectReason: blank(rejectReason) })
-      .where('userId', '=', userId)
-      .execute();
+  for (const place of NOTE_PLACES) {
+    const [key, text] = [sql.ref<Note['key']>(place.key), sql.ref<Note['text']>(place.text)];
+    const selectNotes = (db: Db): SelectQueryBuilder<Tables, typeof place.table, Note> =>
+      db
+        .selectFrom(place.table)
+        .select([key.as('key'), text.as('text'), place.action.$castTo<string>().as('action')]);
+    const batches = inBatches(NOTES_AT_ONCE, (last?: Note) =>
+      selectNotes(ctx.db)
+        .where(key, '>', last?.key ?? place.before)
+        .orderBy(key),
+    );
+    for await (const notes of batches) {
+      for (const note of notes) {
+        if (!note.text || note.text.search(mention) < 0) continue;
+        await transact(ctx, async ({ db }) => {
+          // Read again under a lock: another deletion may be blanking another name in the same note.
+          const current = await selectNotes(db)
+            .where(key, '=', note.key)
+            .$call(lockRows(db))
+            .executeTakeFirst();
+          if (!current?.text) return;
+          await sql`update ${sql.table(place.table)} set ${text} = ${rewriteNote(current.action, current.text, blank)}
+            where ${key} = ${note.key}`.execute(db);
+        });
+      }
+      yield;
+    }
+  }
 }
 
 /** What operators typed about a person or their rides goes. Who did what, and the amounts, stay. */
-export async function eraseNotes(db: Db, userId: string): Promise<void> {
-  const theirRides = db
-    .selectFrom('rides')
-    .select('id')
-    .where((eb) =>
-      eb.or([eb('riderId', '=', userId), eb('driverId', '=', userId), eb('formerDriverId', '=', userId)]),
-    );
-  const aboutRides = new Set<string>();
-  await rewriteLog(db, sql`"targetId" = ${userId}`, () => null);
-  await rewriteLog(db, sql`"targetId" in ${theirRides}`, (note) => {
-    aboutRides.add(note);
-    return null;
-  });
-  // The books keep a refund's or a waiver's note under the rider, though it may be about the driver.
-  if (aboutRides.size > 0)
-    await db
-      .updateTable('adjustments')
-      .set({ note: null })
-      .where('userId', 'in', theirRides.clearSelect().select('riderId'))
-      .where('note', 'in', [...aboutRides])
-      .execute();
-  const identifiers = await readIdentifiers(db, userId);
-  if (identifiers.length > 0) await blankMentions(db, identifiers);
+export async function* eraseNotes(ctx: Context, { userId, identifiers }: Erasure): AsyncGenerator<void> {
+  await transact(ctx, ({ db }) => eraseFromLog(db, sql`"targetId" = ${userId}`));
+  for await (const { rideIds } of allRidesOf(ctx.db, userId, RIDES_AT_ONCE)) {
+    await transact(ctx, ({ db }) => eraseRideNotes(db, rideIds));
+    yield;
+  }
+  const telling = identifiers.filter((text) => text.length >= SHORTEST_MENTION);
+  if (telling.length > 0) yield* blankMentions(ctx, telling);
 }

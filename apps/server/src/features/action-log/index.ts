@@ -4,5 +4,5 @@ import { listActions } from './list-actions';
 
 export const actionLogFeature: Feature = {
   routes: { listActions },
-  erase: (_ctx, { db }, userId) => eraseNotes(db, userId),
+  eraseTraces: eraseNotes,
 };

@@ -1,13 +1,16 @@
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { fileRoutes, plainMoney } from '@ride/contract';
+import { fileRoutes, ledgerDaysSchema, plainMoney, Refusal } from '@ride/contract';
 import { type Options, stringify } from 'csv-stringify/sync';
 import type { FastifyInstance } from 'fastify';
+import { sql, type SqlBool } from 'kysely';
+import type { z } from 'zod';
 import type { Context } from '../../context';
+import { inBatches } from '../../database/batches';
 import { logAction } from '../action-log/log-action';
-import { dayIn } from '../payments/city-days';
+import { dayIn, startOfDay } from '../payments/city-days';
 
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 100;
 
 const columns = [
   'entry',
@@ -37,22 +40,26 @@ function defuse(text: string | null): string | undefined {
   return text?.replace(/[;\t\r\n](?=[\s"]*[=+\-@＝＋－＠])/g, "$&'");
 }
 
-async function* ledgerCsv({ db, city }: Context): AsyncGenerator<string> {
+async function* ledgerCsv(
+  { db, city }: Context,
+  { from, to }: z.output<typeof ledgerDaysSchema>,
+): AsyncGenerator<string> {
   const { currency, timeZone } = city.info;
+  const start = { at: from ? startOfDay(timeZone, from) : 0, id: 0 };
+  const entries = db
+    .selectFrom('ledger')
+    .leftJoin('adjustments', 'adjustments.id', 'adjustmentId')
+    .leftJoin('users as driver', 'driver.id', 'driverId')
+    .selectAll('ledger')
+    .select(['driver.name as driverName', 'operatorId', 'note'])
+    .where('at', '<', to ? startOfDay(timeZone, to, 1) : Number.MAX_SAFE_INTEGER)
+    .orderBy('at')
+    .orderBy('ledger.id');
+  const batches = inBatches(ROWS_AT_ONCE, ({ at, id }: typeof start = start) =>
+    entries.where(sql<SqlBool>`(ledger.at, ledger.id) > (${at}, ${id})`),
+  );
   yield stringify([], { ...format, header: true, bom: true });
-  for (let after = 0; ; await yieldToOthers()) {
-    const rows = await db
-      .selectFrom('ledger')
-      .leftJoin('adjustments', 'adjustments.id', 'adjustmentId')
-      .leftJoin('users as driver', 'driver.id', 'driverId')
-      .selectAll('ledger')
-      .select(['driver.name as driverName', 'operatorId', 'note'])
-      .where('ledger.id', '>', after)
-      .orderBy('ledger.id')
-      .limit(ROWS_AT_ONCE)
-      .execute();
-    if (rows.length === 0) return;
-    after = rows[rows.length - 1].id;
+  for await (const rows of batches) {
     const records = rows.map((row) => ({
       ...row,
       entry: row.id,
@@ -64,17 +71,20 @@ async function* ledgerCsv({ db, city }: Context): AsyncGenerator<string> {
       note: defuse(row.note),
     }));
     yield stringify(records, format);
+    await yieldToOthers();
   }
 }
 
 export function serveLedgerCsv(app: FastifyInstance, ctx: Context): void {
   const { path, access } = fileRoutes.getLedgerCsv;
   app.get(path, { onRequest: app.guard(access) }, async (request, reply) => {
+    const days = ledgerDaysSchema.safeParse(request.query);
+    if (!days.success) throw Refusal.ofIssues(days.error.issues);
     await logAction(ctx, ctx.db, { operatorId: request.user.id, action: 'ledger.exported' });
     const name = `ledger-${dayIn(ctx.city.info.timeZone, ctx.clock.now())}.csv`;
     return reply
       .type('text/csv; charset=utf-8')
       .headers({ 'content-disposition': `attachment; filename="${name}"`, 'cache-control': 'no-store' })
-      .send(Readable.from(ledgerCsv(ctx), { objectMode: false }));
+      .send(Readable.from(ledgerCsv(ctx, days.data), { objectMode: false }));
   });
 }

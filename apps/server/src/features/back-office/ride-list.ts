@@ -3,6 +3,7 @@ import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
+import { rideRoles } from '../rides/history';
 import { rideIsActive } from '../rides/ride-rows';
 import { tripListItem } from '../rides/ride-view';
 import type { RideFlagRow } from '../rides/tables';
@@ -46,8 +47,21 @@ function newestRides(db: Db, queue: Queue, cursor?: string): SelectQueryBuilder<
     .orderBy('id', 'desc')
     .limit(ROWS_FOR_PAGE);
   if (queue === 'all') return rides;
-  if (queue === 'active') return rides.where(rideIsActive);
-  return rides.where('id', 'in', queuedRides(db, queue).clearSelect().select('rideId'));
+  if (queue === 'active') {
+    // Or a search would read all of someone's past before it gave up.
+    const oldest = db
+      .selectFrom('rides')
+      .select('requestedAt')
+      .where(rideIsActive)
+      .orderBy('requestedAt')
+      .limit(1);
+    return rides.where(rideIsActive).where('requestedAt', '>=', oldest);
+  }
+  // The concatenation keeps the planner on each ride's few flags instead of the whole queue.
+  return rides.where(
+    sql<SqlBool>`exists (select 1 from ride_flags
+      where "rideId" = rides.id and queue || '' = ${queue} and "clearedAt" is null)`,
+  );
 }
 
 /** One short read along each index that could hold a match, merged. */
@@ -61,10 +75,9 @@ async function search(ctx: Context, text: string, queue: Queue, cursor?: string)
     .limit(USERS_PER_SEARCH)
     .execute();
   const rides = newestRides(ctx.db, queue, cursor);
-  const roles = ['riderId', 'driverId', 'formerDriverId'] as const;
   const reads = [
     rides.where('id', 'in', [text, lowerCase]),
-    ...users.flatMap((user) => roles.map((role) => rides.where(role, '=', user.id))),
+    ...users.flatMap((user) => rideRoles.map((role) => rides.where(role, '=', user.id))),
   ];
   const found = (await Promise.all(reads.map((read) => read.execute()))).flat();
   return [...new Map(found.map((place) => [place.id, place])).values()].sort(

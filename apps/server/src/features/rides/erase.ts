@@ -1,19 +1,25 @@
 import { Refusal } from '@ride/contract';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context';
-import type { Tx } from '../../database/transact';
+import { transact, type Tx } from '../../database/transact';
+import type { Erasure } from '../accounts/erasures';
+import { allRidesOf } from './history';
 import { findActiveRide } from './ride-rows';
+
+const RIDES_AT_ONCE = 50;
 
 /** To two decimals, about a kilometre. */
 const coarse = (column: string): RawBuilder<number> => sql`round(${sql.ref(column)} * 100) / 100`;
 
-/** Amounts stay for accounting. What says where the user went, or what they drove, goes. */
-export async function eraseRides(ctx: Context, { db }: Tx, userId: string): Promise<void> {
+export async function refuseDuringRide(_ctx: Context, { db }: Tx, userId: string): Promise<void> {
   if (await findActiveRide(db, userId)) throw new Refusal('ride_active');
+}
+
+/** Amounts stay for accounting. What says where the user went, or what they drove, goes. */
+export async function* eraseRides(ctx: Context, { userId }: Erasure): AsyncGenerator<void> {
   const area = ctx.city.info.name;
-  await db
-    .updateTable('rides')
-    .set({
+  const erased = {
+    riderId: {
       pickupAddress: area,
       pickupLat: coarse('pickupLat'),
       pickupLng: coarse('pickupLng'),
@@ -28,13 +34,20 @@ export async function eraseRides(ctx: Context, { db }: Tx, userId: string): Prom
       cardLast4: null,
       riderShareToken: null,
       driverShareToken: null,
-    })
-    .where('riderId', '=', userId)
-    .execute();
-  await db
-    .updateTable('rides')
-    .set({ driverMake: null, driverPlate: null, driverPhotoId: null, driverShareToken: null })
-    .where('driverId', '=', userId)
-    .execute();
-  await db.updateTable('ratings').set({ comment: null }).where('fromUserId', '=', userId).execute();
+    },
+    driverId: { driverMake: null, driverPlate: null, driverPhotoId: null, driverShareToken: null },
+  };
+  for await (const { role, rideIds } of allRidesOf(ctx.db, userId, RIDES_AT_ONCE)) {
+    if (role === 'formerDriverId') return;
+    await transact(ctx, async ({ db }) => {
+      await db.updateTable('rides').set(erased[role]).where('id', 'in', rideIds).execute();
+      await db
+        .updateTable('ratings')
+        .set({ comment: null })
+        .where('fromUserId', '=', userId)
+        .where('rideId', 'in', rideIds)
+        .execute();
+    });
+    yield;
+  }
 }

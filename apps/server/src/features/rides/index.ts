@@ -4,7 +4,7 @@ import { bookRide } from './book-ride';
 import { cancelRide } from './cancel-ride';
 import { changeDropoff, quoteDropoff } from './change-dropoff';
 import { completeTrip } from './complete-trip';
-import { eraseRides } from './erase';
+import { eraseRides, refuseDuringRide } from './erase';
 import { listTrips } from './history';
 import { rateRide } from './ratings';
 import { getReceipt } from './receipt';
@@ -42,5 +42,6 @@ export const ridesFeature: Feature = {
     ctx.recovery.onCatchUp(() => releaseAllBlocked(ctx));
   },
 
-  erase: eraseRides,
+  erase: refuseDuringRide,
+  eraseTraces: eraseRides,
 };

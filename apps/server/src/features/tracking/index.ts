@@ -23,5 +23,5 @@ export const trackingFeature: Feature = {
   },
 
   stop: (ctx) => ctx.sightingLog.stop(),
-  erase: erasePings,
+  eraseTraces: erasePings,
 };

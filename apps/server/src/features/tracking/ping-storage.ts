@@ -3,13 +3,16 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
 import { precompiled, precompiledForRows, precompiledInsert } from '../../database/precompiled';
-import type { Tx } from '../../database/transact';
+import { startChore } from '../../runtime/chore';
+import type { Erasure } from '../accounts/erasures';
+import { allRidesOf } from '../rides/history';
 import type { RideRow } from '../rides/tables';
 import type { Sighting } from './fleet';
 import type { PingRow } from './tables';
 
-const PURGE_CHUNK = 1000;
-const PURGE_PAUSE_MS = 100;
+/** Each ping may lie on a page of its own, so a few hundred are already megabytes to write. */
+const DELETED_AT_ONCE = 200;
+const RIDES_AT_ONCE = 100;
 const PURGE_EVERY_MS = 60_000;
 
 export type StoredFix = Pick<PingRow, 'at' | 'lat' | 'lng' | 'accuracyM'>;
@@ -62,7 +65,11 @@ export function saveSightings(db: Db, sightings: Sighting[]): Promise<void> {
 
 /** Ids rise with time, so the oldest pings are found without an index on their time. */
 async function purgeChunk(ctx: Context): Promise<number> {
-  const oldest = ctx.db.selectFrom('location_pings').select(['id', 'at']).orderBy('id').limit(PURGE_CHUNK);
+  const oldest = ctx.db
+    .selectFrom('location_pings')
+    .select(['id', 'at'])
+    .orderBy('id')
+    .limit(DELETED_AT_ONCE);
   const expired = ctx.db
     .selectFrom(oldest.as('oldest'))
     .select('id')
@@ -74,26 +81,19 @@ async function purgeChunk(ctx: Context): Promise<number> {
   return Number(numDeletedRows);
 }
 
-/** Small chunks with pauses between them, so that live pings never wait long. */
-export function keepPurging(ctx: Context, delayMs = PURGE_EVERY_MS): void {
-  ctx.clock.after(delayMs, async () => {
-    let purged = 0;
-    try {
-      purged = await purgeChunk(ctx);
-    } finally {
-      keepPurging(ctx, purged > PURGE_CHUNK / 2 ? PURGE_PAUSE_MS : PURGE_EVERY_MS);
-    }
-  });
+export function keepPurging(ctx: Context): void {
+  startChore(ctx.clock, PURGE_EVERY_MS, async () => (await purgeChunk(ctx)) > DELETED_AT_ONCE / 2);
 }
 
 /** The user's own pings, and those of the rides that they took. */
-export async function erasePings(ctx: Context, { db }: Tx, userId: string): Promise<void> {
-  const [taken, driven, left] = (['riderId', 'driverId', 'formerDriverId'] as const).map((column) =>
-    db.selectFrom('rides').select('id').where(column, '=', userId),
-  );
-  const pings = db.deleteFrom('location_pings');
-  await pings.where('rideId', 'in', taken).execute();
-  await pings.where('rideId', 'in', driven.unionAll(left)).where('driverId', '=', userId).execute();
-  const latest = await taken.orderBy('requestedAt', 'desc').limit(1).executeTakeFirst();
-  ctx.pingLog.discard((ping) => ping.driverId === userId || ping.rideId === latest?.id);
+export async function* erasePings({ db, pingLog }: Context, { userId }: Erasure): AsyncGenerator<void> {
+  for await (const { role, rideIds } of allRidesOf(db, userId, RIDES_AT_ONCE)) {
+    const isRider = role === 'riderId';
+    pingLog.discard((ping) => (isRider ? rideIds.includes(ping.rideId) : ping.driverId === userId));
+    const pings = db.selectFrom('location_pings').select('id').where('rideId', 'in', rideIds);
+    const chunk = (isRider ? pings : pings.where('driverId', '=', userId)).limit(DELETED_AT_ONCE);
+    const deletion = db.deleteFrom('location_pings').where('id', 'in', chunk);
+    while (Number((await deletion.executeTakeFirst()).numDeletedRows) === DELETED_AT_ONCE) yield;
+    yield;
+  }
 }

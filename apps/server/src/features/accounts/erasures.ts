@@ -1,0 +1,57 @@
+import type { Context } from '../../context';
+import type { Db } from '../../database/open-database';
+import { startChore } from '../../runtime/chore';
+
+/** Enough for the usual account, and little enough to wait for. */
+const STEPS_BEFORE_REPLY = 16;
+const RESUME_EVERY_MS = 5000;
+
+/** A deleted user whose traces are still being removed. */
+export interface Erasure {
+  userId: string;
+  /** Their name, address, phone and plate, as a note may mention them. */
+  identifiers: string[];
+}
+
+/** Part of the deletion's transaction, before anything is erased, so that the rest follows even after a crash. */
+export async function openErasure(trx: Db, userId: string): Promise<Erasure> {
+  const person = await trx
+    .selectFrom('users')
+    .leftJoin('driver_profiles', 'driver_profiles.userId', 'users.id')
+    .select(['email', 'name', 'phone', 'plate'])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const identifiers = Object.values(person).filter((text) => text !== null);
+  await trx
+    .insertInto('erasures')
+    .values({ userId, identifiers: JSON.stringify(identifiers) })
+    .execute();
+  return { userId, identifiers };
+}
+
+async function* stepsOf(ctx: Context, erasure: Erasure): AsyncGenerator<void> {
+  for (const feature of ctx.features) yield* feature.eraseTraces?.(ctx, erasure) ?? [];
+  await ctx.db.deleteFrom('erasures').where('userId', '=', erasure.userId).execute();
+}
+
+/** What is not done after a few steps is left to `keepErasing`. */
+export async function beginErasure(ctx: Context, erasure: Erasure): Promise<void> {
+  const steps = stepsOf(ctx, erasure);
+  try {
+    for (let step = 0; step < STEPS_BEFORE_REPLY && !(await steps.next()).done; step++)
+      await ctx.clock.pause(0);
+  } catch (err) {
+    ctx.log.warn({ err }, 'A deleted account’s traces will be erased later');
+  }
+}
+
+/** Takes each unfinished erasure from its start, whichever server began it. */
+export function keepErasing(ctx: Context): void {
+  let steps: AsyncGenerator<void> | undefined;
+  startChore(ctx.clock, RESUME_EVERY_MS, async () => {
+    if (steps && !(await steps.next()).done) return true;
+    const next = await ctx.db.selectFrom('erasures').selectAll().limit(1).executeTakeFirst();
+    steps = next && stepsOf(ctx, { ...next, identifiers: JSON.parse(next.identifiers) as string[] });
+    return steps !== undefined;
+  });
+}

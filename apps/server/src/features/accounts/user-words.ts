@@ -1,0 +1,87 @@
+import { Refusal } from '@ride/contract';
+import type { Updateable } from 'kysely';
+import type { Db } from '../../database/open-database';
+import type { AccountTables, UserRow } from './tables';
+import { searchable } from './users';
+
+type Person = Pick<UserRow, 'id' | 'searchName' | 'email' | 'phone'>;
+
+// These keep a row within what an index takes, and a word within what a cursor holds.
+const WORD_LENGTH = 24;
+const ALL_WORDS_LENGTH = 500;
+const MOST_WORDS = 100;
+const SHORTEST_PHONE_PART = 4;
+const ROWS_AT_ONCE = 1000;
+
+const UNSPACED =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+
+const cut = (text: string, length: number): string => [...text].slice(0, length).join('');
+const tailsOf = (word: string): string[] =>
+  [...word].map((_, start, letters) => letters.slice(start).join(''));
+
+export const indexed = (word: string): string => cut(word, WORD_LENGTH);
+
+/** Scripts that leave no gap between names are searched from every letter. */
+export const isUnspaced = (word: string): boolean => UNSPACED.test(word);
+
+export function wordsIn(text: string): string[] {
+  return searchable(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+function rowsFor({ id: userId, searchName, email, phone }: Person): AccountTables['user_words'][] {
+  const words = [...new Set(wordsIn(`${searchName ?? ''} ${email ?? ''}`))];
+  const digits = wordsIn(phone ?? '').join('');
+  const allWords = cut(['', digits, ...words].join(' '), ALL_WORDS_LENGTH);
+  const starts = words.flatMap((word) => (isUnspaced(word) ? tailsOf(word) : word)).slice(0, MOST_WORDS);
+  const phoneParts = tailsOf(digits).filter((tail) => tail.length >= SHORTEST_PHONE_PART);
+  // A search starts from a number only when nothing else was typed, so nothing is checked beside it.
+  const entries = [
+    ...phoneParts.map((word) => [word, ''] as const),
+    ...starts.map((word) => [indexed(word), allWords] as const),
+  ];
+  return Array.from(new Map(entries), ([word, allWords]) => ({ userId, word, allWords }));
+}
+
+export async function addWords(db: Db, people: Person[]): Promise<void> {
+  const rows = people.flatMap(rowsFor);
+  for (let first = 0; first < rows.length; first += ROWS_AT_ONCE) {
+    await db
+      .insertInto('user_words')
+      .values(rows.slice(first, first + ROWS_AT_ONCE))
+      .execute();
+  }
+}
+
+/** Makes a change and brings the search's words in line with it, both or neither. */
+export function saveSearchably<Saved extends Person | undefined>(
+  db: Db,
+  save: (trx: Db) => Promise<Saved>,
+): Promise<Saved> {
+  const work = async (trx: Db): Promise<Saved> => {
+    const user = await save(trx);
+    if (user) {
+      await trx.deleteFrom('user_words').where('userId', '=', user.id).execute();
+      await addWords(trx, [user]);
+    }
+    return user;
+  };
+  return db.isTransaction ? work(db) : db.transaction().execute(work);
+}
+
+/** Every change of a user's name, address or phone goes through here. */
+export function changeDetails(
+  db: Db,
+  userId: string,
+  change: Updateable<AccountTables['users']>,
+): Promise<UserRow> {
+  return saveSearchably(db, (trx) =>
+    trx
+      .updateTable('users')
+      .set(change)
+      .where('id', '=', userId)
+      .where('deletedAt', 'is', null)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new Refusal('not_found')),
+  );
+}

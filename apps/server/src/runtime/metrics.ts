@@ -25,14 +25,18 @@ export class Metrics {
     return new Counter({ name, help, registers: [this.registry] });
   }
 
-  /** `read` is called only when the metrics are asked for. */
+  /** `read` is called when the metrics are asked for. If it fails, the value is NaN and the others still show. */
   watch(name: string, help: string, read: () => number | Promise<number>): void {
     new Gauge({
       name,
       help,
       registers: [this.registry],
       async collect() {
-        this.set(await read());
+        this.set(
+          await Promise.resolve()
+            .then(read)
+            .catch(() => NaN),
+        );
       },
     });
   }

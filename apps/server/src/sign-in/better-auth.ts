@@ -104,8 +104,8 @@ export function authOptions(ctx: Context): BetterAuthOptions {
     telemetry: { enabled: false },
     logger: {
       level: 'error',
-      log: (_level, message, ...details) =>
-        ctx.log.warn({ err: details.find((detail) => detail instanceof Error) }, `Sign-in: ${message}`),
+      log: (_level, reason, ...details) =>
+        ctx.log.warn({ reason, err: details.find((detail) => detail instanceof Error) }, 'A sign-in failed'),
     },
     advanced: {
       cookiePrefix: 'ride',

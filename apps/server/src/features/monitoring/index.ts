@@ -1,34 +1,37 @@
 import { timingSafeEqual } from 'node:crypto';
-import { statfs } from 'node:fs/promises';
 import { Refusal } from '@ride/contract';
+import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics } from 'prom-client';
 import type { Context } from '../../context';
 import { bearerToken } from '../../http/guard';
 import { hashToken } from '../../sign-in/credentials';
+import { readOverview } from '../back-office/overview';
 import type { Feature } from '../feature';
-
-const LOW_DISK_BYTES = 50 * 1024 * 1024;
-
-async function freeDiskBytes(ctx: Context): Promise<number> {
-  const { bavail, bsize } = await statfs(ctx.config.dataDir);
-  return bavail * bsize;
-}
-
-async function findProblems(ctx: Context): Promise<string[]> {
-  const problems: string[] = [];
-  try {
-    await ctx.db.selectFrom('users').select('id').limit(1).execute();
-  } catch (err) {
-    ctx.log.error({ err }, 'The health check could not read the database');
-    problems.push('The database does not answer.');
-  }
-  if (!ctx.config.databaseUrl && (await freeDiskBytes(ctx)) < LOW_DISK_BYTES) {
-    problems.push('The disk that holds the data folder is almost full.');
-  }
-  return problems;
-}
+import { findProblems, freeDiskBytes } from './health';
 
 const digest = (token = ''): Buffer => Buffer.from(hashToken(token));
+
+function serveMetrics(app: FastifyInstance, ctx: Context, token: string): void {
+  const { metrics } = ctx;
+  collectDefaultMetrics({ register: metrics.registry });
+  metrics.watch(
+    'ride_health_problems',
+    'Problems that /health names',
+    async () => (await findProblems(ctx)).length,
+  );
+  metrics.watch(
+    'ride_open_sos',
+    'SOS reports that no operator has closed',
+    async () => (await readOverview(ctx)).openSos,
+  );
+  if (!ctx.config.databaseUrl)
+    metrics.watch('ride_disk_free_bytes', 'Room left for the data', () => freeDiskBytes(ctx));
+
+  app.get('/metrics', async ({ headers }, reply) => {
+    if (!timingSafeEqual(digest(bearerToken(headers)), digest(token))) throw new Refusal('forbidden');
+    return reply.type(metrics.registry.contentType).send(await metrics.registry.metrics());
+  });
+}
 
 export const monitoringFeature: Feature = {
   http(app, ctx) {
@@ -37,17 +40,6 @@ export const monitoringFeature: Feature = {
       reply.header('cache-control', 'no-store').code(problems.length > 0 ? 503 : 200);
       return { status: problems.length > 0 ? 'failing' : 'ok', problems };
     });
-
-    const { metricsToken, databaseUrl } = ctx.config;
-    if (!metricsToken) return;
-    const { registry } = ctx.metrics;
-    collectDefaultMetrics({ register: registry });
-    if (!databaseUrl)
-      ctx.metrics.watch('ride_disk_free_bytes', 'Room left for the data', () => freeDiskBytes(ctx));
-    app.get('/metrics', async ({ headers }, reply) => {
-      if (!timingSafeEqual(digest(bearerToken(headers)), digest(metricsToken)))
-        throw new Refusal('forbidden');
-      return reply.type(registry.contentType).send(await registry.metrics());
-    });
+    if (ctx.config.metricsToken) serveMetrics(app, ctx, ctx.config.metricsToken);
   },
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { answerWithin } from '../../runtime/answer-within';
 import type { GatewayAnswer, PaymentGateway } from './gateway';
 import { isCardBusy, LEASE_MS } from './operations';
 import { settleOperation } from './settle-operation';
@@ -31,18 +32,6 @@ function send(gateway: PaymentGateway, operation: Operation, currency: string): 
       return gateway.refund({ key, paymentRef: targetRef, amount, currency });
     case 'forget':
       return gateway.forgetCard({ key, cardRef: targetRef });
-  }
-}
-
-export async function answerWithin<T>(ctx: Context, waitMs: number, call: Promise<T>): Promise<T> {
-  let cancel = (): void => undefined;
-  const timeout = new Promise<never>((_, reject) => {
-    cancel = ctx.clock.after(waitMs, () => reject(new Error(`The gateway took more than ${waitMs} ms.`)));
-  });
-  try {
-    return await Promise.race([call, timeout]);
-  } finally {
-    cancel();
   }
 }
 

@@ -1,10 +1,11 @@
 import { limits, Refusal, type RouteReply, type Wallet } from '@ride/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { answerWithin } from '../../runtime/answer-within';
 import type { Db } from '../../database/open-database';
 import { transact, type Tx } from '../../database/transact';
 import type { PaymentGateway } from './gateway';
-import { answerWithin, RIDER_WAIT_MS } from './gateway-calls';
+import { RIDER_WAIT_MS } from './gateway-calls';
 import { balanceOf, lockPayer } from './ledger';
 import { callAfterCommit, isCardBusy } from './operations';
 import { CARD_ADDED_PATH } from './pages/card-added';

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { loadConfig } from '../config/config';
+import { warningsAbout } from '../config/warnings';
 import { assertNotDemoFolder } from '../demo/demo-folder';
 import { closeOnSignal } from './close-on-signal';
 import { dataOption } from './data-option';
@@ -27,6 +28,7 @@ export function serveCommand(): Command {
         .execute();
       if (operator.length === 0)
         ctx.log.warn('There is no operator yet. Run "bike-car-ride operator add EMAIL".');
+      for (const warning of warningsAbout(config)) ctx.log.warn(warning);
       await ctx.access.auth();
     });
 }

@@ -50,7 +50,17 @@ export async function listEarnings(
     .selectFrom('earnings')
     .innerJoin('rides', 'rides.id', 'earnings.rideId')
     .select(['rideId', 'kind', 'at', 'fare', 'commission', 'payout'])
-    .select(['vehicleType', 'pickupAddress', 'dropoffAddress', 'paymentMethod'])
+    .select(['vehicleType', 'pickupAddress', 'paymentMethod'])
+    .select((eb) =>
+      // As in the ride's own view, a driver who left it doesn't learn a changed drop-off.
+      eb
+        .case()
+        .when(eb('formerDriverId', '=', driverId).and('maxFare', 'is', null))
+        .then(eb.ref('pickupAddress'))
+        .else(eb.ref('dropoffAddress'))
+        .end()
+        .as('dropoffAddress'),
+    )
     .where('earnings.driverId', '=', driverId)
     .where(pastCursor(cursor, ['at', 'rideId']))
     .orderBy('at', 'desc')

@@ -1,21 +1,35 @@
 import { freshPinGuard, isActive, priceTrip, type Ride, splitFare, type TripListItem } from '@ride/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
+import { precompiled } from '../../database/precompiled';
 import { ratingAvg } from '../accounts/users';
-import { plannedOf } from './planned-trip';
-import { dropoffOf, pickupOf, ratesOf, type Side } from './ride-rows';
+import { plannedColumns, plannedOf } from './planned-trip';
+import { dropoffColumns, dropoffOf, pickupOf, ratesOf, type Side } from './ride-rows';
 import type { RideRow } from './tables';
 
 export type Viewer = Side | 'operator';
 export type People = Map<string, Ride['rider']>;
 
-export async function readPeople(db: Db, ride: RideRow): Promise<People> {
-  const rows = await db
+const selectPeople = precompiled((db, { riderId, driverId }: Pick<RideRow, 'riderId' | 'driverId'>) =>
+  db
     .selectFrom('users')
     .select(['id', 'name', 'ratingSum', 'ratingCount'])
-    .where('id', 'in', [ride.riderId, ride.driverId ?? ride.riderId])
-    .execute();
+    .where('id', 'in', [riderId, driverId]),
+);
+
+export async function readPeople(db: Db, { riderId, driverId }: RideRow): Promise<People> {
+  const rows = await selectPeople(db, { riderId, driverId });
   return new Map(rows.map((row) => [row.id, { name: row.name ?? '', ratingAvg: ratingAvg(row) }]));
+}
+
+/** A drop-off that the rider changed may be one that the driver who left was never meant to know. */
+function withoutNewDropoff(ride: RideRow): Partial<RideRow> {
+  const wasChanged = ride.maxFare === null;
+  if (!wasChanged) return {};
+  return {
+    ...dropoffColumns(pickupOf(ride)),
+    ...plannedColumns({ distanceM: 0, durationS: 0, polyline: '' }),
+  };
 }
 
 /** For the driver who left it, the ride ended there. Nothing of the next driver's trip shows. */
@@ -24,6 +38,7 @@ export function rowFor(ride: RideRow, viewer: Viewer): RideRow {
   return {
     ...ride,
     ...freshPinGuard,
+    ...withoutNewDropoff(ride),
     status: 'cancelled',
     cancelledBy: 'driver',
     cancelledAt: ride.formerCancelledAt,
@@ -71,7 +86,8 @@ function driverOf(ride: RideRow, people: People): Ride['driver'] {
   const person = ride.driverId && people.get(ride.driverId);
   if (!person) return null;
   return {
-    ...person,
+    name: person.name,
+    ratingAvg: person.ratingAvg,
     photoId: isActive(ride.status) ? ride.driverPhotoId : null,
     make: ride.driverMake ?? '',
     plate: ride.driverPlate ?? '',
@@ -84,7 +100,6 @@ export function toRide(stored: RideRow, viewer: Viewer, people: People, now: num
   const awaitsStart = ride.status === 'matched' || ride.status === 'driver_arrived';
   const { cardBrand: brand, cardLast4: last4 } = ride;
   return {
-    ...tripListItem(stored, viewer),
     version: ride.version,
     serverTime: now,
     planned,
@@ -111,6 +126,8 @@ export function toRide(stored: RideRow, viewer: Viewer, people: People, now: num
     cancelledAt: ride.cancelledAt,
     cancelledBy: ride.cancelledBy,
     cancelReason: ride.cancelReason,
+    // Last, because V8 is very slow to add fields after a spread.
+    ...tripListItem(stored, viewer),
   };
 }
 

@@ -1,35 +1,18 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { brotliCompressSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { requestRates, serverLimits } from '../src/http/server-limits';
+import { builtPages } from './support/built-pages';
 import { eventually, startTestServer, TestServer } from './support/test-server';
 
-const built = mkdtempSync(path.join(tmpdir(), 'ride-pages-'));
+const pages = builtPages();
 let server: TestServer;
 const get = (url: string, headers = {}) => fetch(server.url + url, { headers, redirect: 'manual' });
 
 beforeAll(async () => {
-  const files = {
-    'app/index.html': 'the app',
-    'app/_expo/static/js/entry-1a2b.js': 'plain',
-    'app/_expo/static/js/entry-1a2b.js.br': brotliCompressSync('squeezed'),
-    'console/index.html': 'the console',
-    'console/assets/index-1a2b.css': 'styles',
-    'private.txt': 'private',
-  };
-  for (const [name, contents] of Object.entries(files)) {
-    mkdirSync(path.dirname(path.join(built, name)), { recursive: true });
-    writeFileSync(path.join(built, name), contents);
-  }
-  server = await TestServer.start({
-    config: { appDir: path.join(built, 'app'), consoleDir: path.join(built, 'console') },
-  });
+  server = await TestServer.start({ config: pages.config });
 });
 afterAll(async () => {
   await server.close();
-  rmSync(built, { recursive: true });
+  pages.remove();
 });
 
 describe('API', () => {

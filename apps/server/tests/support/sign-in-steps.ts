@@ -5,6 +5,16 @@ import type { TestServer } from './test-server';
 export const PASSWORD = 'correct horse battery';
 export const VERIFIER = 'v'.repeat(43);
 
+export const authoriseQuery = {
+  response_type: 'code',
+  client_id: oauth.clientId,
+  redirect_uri: oauth.phoneRedirect,
+  scope: oauth.scopes.join(' '),
+  state: 'the-state',
+  code_challenge: createHash('sha256').update(VERIFIER).digest('base64url'),
+  code_challenge_method: 'S256',
+};
+
 /** The requests of the sign-in, one at a time, as the pages and the app make them. */
 export function signInSteps(server: TestServer) {
   const post = (path: string, body: object, headers = {}) =>
@@ -22,16 +32,7 @@ export function signInSteps(server: TestServer) {
 
   /** Where the browser is sent. */
   async function authorise(changes = {}, headers = {}) {
-    const query = new URLSearchParams({
-      response_type: 'code',
-      client_id: oauth.clientId,
-      redirect_uri: oauth.phoneRedirect,
-      scope: oauth.scopes.join(' '),
-      state: 'the-state',
-      code_challenge: createHash('sha256').update(VERIFIER).digest('base64url'),
-      code_challenge_method: 'S256',
-      ...changes,
-    });
+    const query = new URLSearchParams({ ...authoriseQuery, ...changes });
     const response = await fetch(`${server.url}${oauth.authorizePath}?${query}`, {
       redirect: 'manual',
       headers,

@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import type { RouteName } from '@ride/contract';
+import { draftApplication } from '../support/applications';
+import { addCard } from '../support/cards';
+import { bookingFor, fixAt, hospital, market, station } from '../support/ride-steps';
+import { roles, type Row, users } from './rows';
+import type { Scene, Stage } from './scene';
+
+const rowFor =
+  (...allowed: Row['allowed']) =>
+  (input?: Row['input'], stage?: Stage, othersGet?: Row['othersGet']): Row => ({
+    allowed,
+    input,
+    stage,
+    othersGet,
+  });
+
+const anyone = rowFor(...roles);
+/** These act on the caller's own data, and name nobody else's. */
+const anyUser = rowFor(...users);
+const anyDriver = rowFor('driver', 'otherDriver');
+const itsRider = rowFor('rider');
+const itsDriver = rowFor('driver');
+const bothSides = rowFor('rider', 'driver');
+const operators = rowFor('operator');
+
+const key = () => ({ key: randomUUID() });
+const given = (fields: object) => () => fields;
+const onRide =
+  (fields = {}) =>
+  ({ rideId }: Scene) => ({ rideId, ...key(), ...fields });
+const onDriver =
+  (fields = {}) =>
+  ({ driver }: Scene) => ({ userId: driver.id, ...key(), ...fields });
+const reason = { reason: 'other' };
+const point = { lat: station.lat, lng: station.lng };
+const rates = { base: 100, perKm: 55, perMin: 10, minimum: 250, cancelFee: 150 };
+
+const place = async ({ rider }: Scene) => ({
+  placeId: (await rider.api.addPlace({ ...hospital, label: 'Work' })).id,
+  label: 'Gym',
+});
+const card = ({ rider }: Scene) => addCard(rider);
+const offer = ({ driver }: Scene) => ({ offerId: driver.received('offer')[0].id });
+const report = { category: 'other', text: 'Something happened' } as const;
+const driverWho =
+  (status) =>
+  async ({ server }: Scene) => {
+    const { id, api } = await server.driver({ status });
+    return { userId: id, appliedAt: (await api.getDriverProfile()).profile!.appliedAt, ...reason };
+  };
+
+/** Who may call each JSON route. It is written apart from the contract's `access`, so that it checks it. */
+export const apiTable: Record<RouteName, Row> = {
+  getCity: anyone(),
+  searchPlaces: anyUser(given({ query: 'Markt', ...point })),
+  namePoint: anyUser(given(point)),
+
+  getAccount: anyUser(),
+  saveProfile: anyUser((_scene, { details }) => ({ name: 'Mia', phone: details.phone })),
+  setMode: anyUser(given({ mode: 'driver' })),
+  signOut: anyUser(),
+  deleteAccount: anyUser(),
+  listPlaces: anyUser(),
+  addPlace: anyUser(given({ ...market, label: 'Gym' })),
+  renamePlace: itsRider(place),
+  deletePlace: itsRider(place, 'idle', 'nothing'),
+
+  getWallet: anyUser(),
+  startCardSetup: anyUser(given({ returnTo: 'web' })),
+  finishCardSetup: itsRider(({ rider }) => rider.api.startCardSetup({ returnTo: 'web' })),
+  setDefaultCard: itsRider(card),
+  deleteCard: itsRider(card),
+
+  getSnapshot: anyUser(undefined, 'matched'),
+  listNearby: anyUser(given(point), 'offered'),
+  createQuote: anyUser(given({ pickup: station, dropoff: hospital })),
+  bookRide: anyUser((_scene, caller) => bookingFor(caller)),
+  listTrips: anyUser(undefined, 'matched'),
+  getRide: bothSides(onRide(), 'matched'),
+  getReceipt: bothSides(onRide(), 'completed'),
+  quoteDropoff: itsRider(onRide({ dropoff: market }), 'started'),
+  changeDropoff: itsRider(async ({ rider, rideId }) => {
+    return { rideId, quoteId: (await rider.api.quoteDropoff({ rideId, dropoff: market })).id };
+  }, 'started'),
+  markArrived: itsDriver(onRide(), 'matched'),
+  startTrip: itsDriver(
+    async ({ rideId, ride }) => ({ rideId, ...key(), pin: (await ride()).pin }),
+    'arrived',
+  ),
+  completeTrip: itsDriver(onRide({ confirmed: true }), 'started'),
+  cancelRide: bothSides(onRide(reason), 'matched'),
+  rateRide: bothSides(onRide({ stars: 4 }), 'completed'),
+
+  shareTrip: bothSides(onRide(), 'matched'),
+  stopSharing: bothSides(
+    ({ rider, rideId }) => rider.api.shareTrip({ rideId }).then(() => ({ rideId })),
+    'matched',
+  ),
+  getSharedTrip: anyone(async ({ rider, rideId }) => {
+    return { token: (await rider.api.shareTrip({ rideId })).url.split('/').at(-1) };
+  }, 'matched'),
+  getCallRoute: bothSides(onRide(), 'matched'),
+  raiseSos: bothSides(onRide({ position: point }), 'matched'),
+  sendReport: bothSides(onRide(report), 'matched'),
+
+  getDriverProfile: anyUser(),
+  applyToDrive: anyUser((_scene, caller) => draftApplication(caller)),
+  goOnline: anyDriver(given({ fix: fixAt(market) }), 'idle', 'not_a_driver'),
+  goOffline: anyDriver(undefined, 'offered', 'not_a_driver'),
+  sendPing: rowFor('driver', ...users.filter((user) => user !== 'driver'))(
+    given({ fixes: [fixAt(market)] }),
+    'matched',
+  ),
+  acceptOffer: itsDriver(offer, 'offered', 'offer_gone'),
+  declineOffer: itsDriver(offer, 'offered', 'nothing'),
+  getEarnings: anyUser(undefined, 'completed'),
+  listEarnings: anyUser(undefined, 'completed'),
+
+  getOverview: operators(),
+  listDrivers: operators(given({ status: 'approved' })),
+  getDriver: operators(onDriver()),
+  approveDriver: operators(driverWho('pending')),
+  rejectDriver: operators(driverWho('pending')),
+  suspendDriver: operators(driverWho('approved')),
+  reinstateDriver: operators(driverWho('suspended')),
+  listUsers: operators(given({ query: 'Number' })),
+  setUserBlocked: operators(onDriver({ blocked: true })),
+  issueResetLink: operators(onDriver()),
+  listFareTables: operators(),
+  saveFareTable: operators(given({ ...rates, vehicleType: 'bike', surgeCap: 2, commissionBp: 1500 })),
+  listRides: operators(({ rideId }) => ({ query: rideId }), 'matched'),
+  getRideRecord: operators(onRide(), 'matched'),
+  refundRide: operators(onRide({ amount: 1, ...reason }), 'completed'),
+  waiveBalance: operators(onRide(reason), 'cut_short'),
+  billDistance: operators(onRide(), 'cut_short'),
+  endRide: operators(onRide({ outcome: 'complete', ...reason }), 'started'),
+  clearFlags: operators(onRide(), 'cut_short'),
+  listReports: operators(given({ status: 'open' })),
+  setReportStatus: operators(async ({ rider }) => {
+    return { ...(await rider.api.sendReport({ ...report, ...key() })), status: 'closed' };
+  }),
+  listBalances: operators(undefined, 'completed'),
+  recordSettlement: operators(onDriver({ direction: 'paid', amount: 1 }), 'completed'),
+  listActions: operators(),
+
+  getDemo: anyone(),
+  demoSignIn: anyone(given({ role: 'rider' })),
+  getDemoPin: itsDriver(onRide(), 'matched'),
+};

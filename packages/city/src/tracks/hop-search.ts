@@ -26,33 +26,47 @@ export function linksOfHop(last: Hop): number[] {
 /** Dijkstra's algorithm over the few links between two sightings. */
 export class HopSearch {
   private readonly heap = new MinHeap();
+  /** Where each link's shortest hop is in `settled`. What earlier searches left here is known by not fitting. */
+  private readonly places: Int32Array;
+  private settled: Hop[] = [];
 
   constructor(
     private readonly network: Network,
     private readonly graph: TurnGraph,
-  ) {}
+  ) {
+    this.places = new Int32Array(graph.linkEfforts.length);
+  }
 
-  /** The ways to all links that start within `limitM`, penalties included. */
-  explore(start: Spot, limitM: number): Map<number, Hop> {
+  /** What the last search found. */
+  hopTo(link: number): Hop | undefined {
+    const place = this.places[link];
+    return place < this.settled.length && this.settled[place].link === link ? this.settled[place] : undefined;
+  }
+
+  /** Finds the ways to those of the goals' links that start within `limitM`, penalties included. */
+  explore(start: Spot, limitM: number, goals: readonly number[]): void {
     const { heap, network } = this;
-    const reached = new Map<number, Hop>();
+    this.settled = [];
     const hops: Hop[] = [{ link: start.link, metres: -start.alongM, penaltyM: 0, previous: undefined }];
+    let goalsLeft = goals.length;
+    heap.size = 0;
     heap.push(0, 0);
     while (heap.size > 0) {
       const hop = hops[heap.pop()];
-      if (reached.has(hop.link)) continue;
-      reached.set(hop.link, hop);
+      if (this.hopTo(hop.link)) continue;
+      this.places[hop.link] = this.settled.push(hop) - 1;
+      if (goals.includes(hop.link) && --goalsLeft === 0) break;
       const metres = hop.metres + linkLength(network, hop.link);
       if (metres + hop.penaltyM > limitM) continue;
       const junction = network.tails[hop.link ^ 1];
       for (let at = network.firstExit[junction]; at < network.firstExit[junction + 1]; at++) {
         const link = network.exits[at];
+        if (this.hopTo(link)) continue;
         const penaltyM = hop.penaltyM + this.turnPenalty(hop.link, link);
         if (metres + penaltyM > limitM) continue;
         heap.push(hops.push({ link, metres, penaltyM, previous: hop }) - 1, (metres + penaltyM) * DECIMETRES);
       }
     }
-    return reached;
   }
 
   private turnPenalty(from: number, to: number): number {

@@ -55,6 +55,23 @@ function offer(match: Match, previous: Match, way: Hop | Path, metres: number, w
   match.metres = metres;
 }
 
+/** The links whose matches a start could better within the beam, and the most that the way to one may cost. */
+function stillToWin(
+  start: Match,
+  matches: readonly Match[],
+  guesses: readonly Guess[],
+): { links: number[]; spareCost: number } {
+  const best = matches.reduce((least, { cost }, i) => Math.min(least, cost + guesses[i].cost), Infinity);
+  const links: number[] = [];
+  let spareCost = 0;
+  matches.forEach(({ cost, spot }, i) => {
+    const spare = Math.min(cost, best + BEAM - guesses[i].cost) - start.cost;
+    if (spare > 0) links.push(spot.link);
+    spareCost = Math.max(spareCost, spare);
+  });
+  return { links, spareCost };
+}
+
 /** A hidden Markov model after Newson and Krumm, solved by Viterbi's algorithm. */
 class TrackMatcher {
   private readonly hopSearch: HopSearch;
@@ -79,7 +96,7 @@ class TrackMatcher {
     if (previous) {
       const starts = withUTurns(this.latest).filter((start) => start.cost <= previous.cost + BEAM);
       if (metres > GAP_M) this.offerRoutes(starts, matches);
-      else this.offerHops(starts, matches, metres);
+      else this.offerHops(starts, matches, guesses, metres);
     }
     matches.forEach((match, i) => (match.cost += guesses[i].cost));
     this.latest = matches;
@@ -92,13 +109,22 @@ class TrackMatcher {
     return drive.reverse();
   }
 
-  private offerHops(starts: readonly Match[], matches: readonly Match[], straightM: number): void {
+  private offerHops(
+    starts: readonly Match[],
+    matches: readonly Match[],
+    guesses: readonly Guess[],
+    straightM: number,
+  ): void {
     const { network, graph } = this.router;
-    for (const start of starts) {
-      const hops = this.hopSearch.explore(start.spot, 1.5 * straightM + 1.5 * U_TURN_PENALTY_M);
+    const longestM = 1.5 * straightM + 1.5 * U_TURN_PENALTY_M;
+    // The likeliest go first, so that the others need look only for what they could still better.
+    for (const start of starts.toSorted((a, b) => a.cost - b.cost)) {
+      const { links, spareCost } = stillToWin(start, matches, guesses);
+      if (links.length === 0) continue;
+      this.hopSearch.explore(start.spot, Math.min(longestM, straightM + spareCost * DETOUR_SCALE_M), links);
       for (const match of matches) {
         const { link, alongM } = match.spot;
-        const hop = hops.get(link);
+        const hop = this.hopSearch.hopTo(link);
         if (!hop) continue;
         const metres = hop.metres + alongM;
         const secondsPerMetre = graph.linkEfforts[link] / 1000 / (linkLength(network, link) || 1);

@@ -35,7 +35,8 @@ function compiledByShape<Result>(
     const parameters = compiled.parameters.map((value) =>
       value instanceof Blank ? rows[value.row][value.name] : value,
     );
-    return (await db.getExecutor().executeQuery<Result>({ ...compiled, parameters })).rows;
+    const { sql, query, queryId } = compiled;
+    return (await db.getExecutor().executeQuery<Result>({ sql, query, queryId, parameters })).rows;
   };
 }
 

@@ -1,16 +1,34 @@
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { errorCode } from './portable';
+
+const DISK_FAULT = /^SQLITE_(FULL|IOERR|READONLY)/;
 
 interface Prepared {
   statement: Sqlite.Statement;
-  /** SQLite stores booleans as 0 and 1. */
-  booleanColumns: string[];
+  toRow(values: unknown[]): Record<string, unknown>;
+}
+
+/** The library's own rows are slow to make and, with as many columns as a ride has, slow to read and copy. */
+function rowMaker(columns: Sqlite.ColumnDefinition[]): Prepared['toRow'] {
+  const names = columns.map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  // SQLite stores booleans as 0 and 1.
+  const isBoolean = columns.map(({ type }) => type === 'boolean');
+  return (values) => {
+    const row: Record<string, unknown> = { ...blank };
+    for (let i = 0; i < values.length; i++) {
+      if (values[i] !== null) row[names[i]] = isBoolean[i] ? values[i] === 1 : values[i];
+    }
+    return row;
+  };
 }
 
 /** An open database file, with its prepared statements. */
 class Handle {
   readonly database: Sqlite.Database;
+  lastDiskFaultAt = -Infinity;
   private readonly statements = new LRUCache<string, Prepared>({ max: 1000 });
 
   constructor(file: string) {
@@ -26,23 +44,26 @@ class Handle {
     let prepared = this.statements.get(sql);
     if (!prepared) {
       const statement = this.database.prepare(sql);
-      const columns = statement.reader ? statement.columns() : [];
-      const booleanColumns = columns.filter(({ type }) => type === 'boolean').map(({ name }) => name);
-      prepared = { statement, booleanColumns };
+      prepared = { statement, toRow: rowMaker(statement.reader ? statement.raw().columns() : []) };
       this.statements.set(sql, prepared);
     }
     return prepared;
   }
 
-  run<R>({ sql, parameters }: CompiledQuery): QueryResult<R> {
-    const { statement, booleanColumns } = this.prepare(sql);
+  run<R>(query: CompiledQuery): QueryResult<R> {
+    try {
+      return this.execute(query);
+    } catch (error) {
+      if (DISK_FAULT.test(errorCode(error))) this.lastDiskFaultAt = performance.now();
+      throw error;
+    }
+  }
+
+  private execute<R>({ sql, parameters }: CompiledQuery): QueryResult<R> {
+    const { statement, toRow } = this.prepare(sql);
     const values = parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
     if (!statement.reader) return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
-    const rows = statement.all(values) as Record<string, unknown>[];
-    for (const name of booleanColumns) {
-      for (const row of rows) if (row[name] !== null) row[name] = row[name] === 1;
-    }
-    return { rows: rows as R[] };
+    return { rows: (statement.all(values) as unknown[][]).map(toRow) as R[] };
   }
 }
 
@@ -77,6 +98,10 @@ export class SqliteDriver implements Driver {
     this.reader = new Handle(file);
   }
 
+  get msSinceDiskFault(): number {
+    return performance.now() - this.writer.lastDiskFaultAt;
+  }
+
   async init(): Promise<void> {}
 
   async acquireConnection(): Promise<DatabaseConnection> {
@@ -91,6 +116,10 @@ export class SqliteDriver implements Driver {
 
   private async execute<R>(connection: DatabaseConnection, query: CompiledQuery): Promise<QueryResult<R>> {
     const { holder } = this.lock;
+    if (holder === connection && !this.writer.database.inTransaction) {
+      // Whoever caught that failure and went on would commit the rest of their work without its start.
+      throw new Sqlite.SqliteError('The transaction was undone by an earlier failure.', 'SQLITE_IOERR');
+    }
     if (holder === null || holder === connection) return this.writer.run(query);
     if (this.writer.prepare(query.sql).statement.readonly) return this.reader.run(query);
     await this.lock.acquire(connection);

@@ -2,6 +2,7 @@ import { type Account, Refusal } from '@ride/contract';
 import type { SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Db } from '../../database/open-database';
 import { lockRows } from '../../database/portable';
+import { precompiled } from '../../database/precompiled';
 import type { Tables } from '../tables';
 import type { UserRow } from './tables';
 
@@ -55,14 +56,18 @@ export function toAccount(user: AccountRow): Account {
   };
 }
 
+const selectLocked = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).$call(lockRows(db)),
+);
+
+/** The lock of `lockUser`, whether or not the account has been deleted. */
+export async function lockUserRow(trx: Db, userId: string): Promise<UserRow | undefined> {
+  return (await selectLocked(trx, { id: userId })).at(0);
+}
+
 /** Holds off the account's deletion, and every other holder of this lock, until the transaction ends. */
 export async function lockUser(trx: Db, userId: string): Promise<UserRow> {
-  const user = await trx
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .$call(lockRows(trx))
-    .executeTakeFirst();
+  const user = await lockUserRow(trx, userId);
   if (!user || user.deletedAt !== null) throw new Refusal('not_found');
   return user;
 }

@@ -1,4 +1,5 @@
 import { hasDriver, Refusal, statusAfter } from '@ride/contract';
+import { precompiled } from '../../database/precompiled';
 import { transact, type Tx } from '../../database/transact';
 import { lockUser } from '../accounts/users';
 import { findDriver } from '../drivers/profiles';
@@ -10,13 +11,13 @@ import type { RideRow } from '../rides/tables';
 import { closeOffer, dropOffer } from './end-offer';
 import type { OfferRow } from './tables';
 
+const selectOffer = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('ride_offers').selectAll().where('id', '=', id),
+);
+
 /** The offer is read before the lock, so only the ride says whether it is still pending. */
 async function lockOffer(tx: Tx, offerId: string, driverId: string): Promise<[OfferRow, RideRow] | []> {
-  const offer = await tx.db
-    .selectFrom('ride_offers')
-    .selectAll()
-    .where('id', '=', offerId)
-    .executeTakeFirst();
+  const offer = (await selectOffer(tx.db, { id: offerId })).at(0);
   return offer?.driverId === driverId ? [offer, await lockRide(tx, offer.rideId)] : [];
 }
 

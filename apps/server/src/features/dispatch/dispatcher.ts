@@ -1,5 +1,6 @@
 import { metresBetween } from '@ride/contract';
 import type { Context } from '../../context';
+import { precompiled } from '../../database/precompiled';
 import type { Cancel } from '../../runtime/clock';
 import { type LiveRide, peopleIn } from '../rides/live-rides';
 import { routeIfAny } from '../rides/planned-trip';
@@ -13,6 +14,10 @@ const POLL_MS = 1000;
 const DEADLINES_PER_POLL = 200;
 /** How many of the nearest drivers are routed for each offer. */
 const SHORTLIST = 50;
+
+const selectDue = precompiled((db, { now }: { now: number }) =>
+  db.selectFrom('rides').select('id').where('dueAt', '<=', now).orderBy('dueAt').limit(DEADLINES_PER_POLL),
+);
 
 interface Search {
   /** Drivers known to have had this ride. The database has the full list. */
@@ -121,13 +126,7 @@ export class Dispatcher {
   private async poll(): Promise<void> {
     const { ctx } = this;
     if (!ctx.recovery.isSound) return;
-    const due = await ctx.db
-      .selectFrom('rides')
-      .select('id')
-      .where('dueAt', '<=', ctx.clock.now())
-      .orderBy('dueAt')
-      .limit(DEADLINES_PER_POLL)
-      .execute();
+    const due = await selectDue(ctx.db, { now: ctx.clock.now() });
     // One ride that fails must not hold up the others.
     for (const { id } of due) ctx.clock.spawn(() => meetDeadline(ctx, id));
     for (const rideId of this.searches.keys()) this.advance(rideId);

@@ -1,9 +1,11 @@
 import { statusAfter } from '@ride/contract';
 import type { Context } from '../../context';
+import { precompiled } from '../../database/precompiled';
 import { transact, type Tx } from '../../database/transact';
 import { changeSearch, endRide } from '../rides/change-ride';
 import { findEngagement, lockRide } from '../rides/ride-rows';
 import type { RideRow } from '../rides/tables';
+import type { OfferRow } from './tables';
 
 /** How an offer can end: what is recorded, and what its driver is told. */
 const endings = {
@@ -15,18 +17,22 @@ const endings = {
 
 type Ending = keyof typeof endings;
 
+const recordResponse = precompiled(
+  (db, { rideId, driverId, response }: Pick<OfferRow, 'rideId' | 'driverId' | 'response'>) =>
+    db
+      .updateTable('ride_offers')
+      .set({ response, pickupPolyline: '' })
+      .where('rideId', '=', rideId)
+      .where('driverId', '=', driverId)
+      .returning('id'),
+);
+
 /** Ends a locked ride's pending offer, if it has one. The caller changes the ride to match. */
 export async function closeOffer(ctx: Context, tx: Tx, ride: RideRow, ending: Ending): Promise<void> {
   const driverId = ride.offeredDriverId;
   if (!driverId) return;
   const { response, reason } = endings[ending];
-  const { id: offerId } = await tx.db
-    .updateTable('ride_offers')
-    .set({ response, pickupPolyline: '' })
-    .where('rideId', '=', ride.id)
-    .where('driverId', '=', driverId)
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const [{ id: offerId }] = await recordResponse(tx.db, { rideId: ride.id, driverId, response });
   tx.afterCommit(() => ctx.realtime.toUser(driverId, 'offer.withdrawn', { offerId, reason }));
 }
 

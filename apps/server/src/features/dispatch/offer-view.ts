@@ -1,6 +1,7 @@
 import { type Offer, splitFare } from '@ride/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
+import { precompiled } from '../../database/precompiled';
 import { plannedOf } from '../rides/planned-trip';
 import { dropoffOf, pickupOf } from '../rides/ride-rows';
 import { readPeople } from '../rides/ride-view';
@@ -32,13 +33,16 @@ export async function viewOffer(ctx: Context, db: Db, offer: OfferRow, ride: Rid
   };
 }
 
-export function findOfferRow(db: Db, rideId: string, driverId: string | null): Promise<OfferRow | undefined> {
-  return db
-    .selectFrom('ride_offers')
-    .selectAll()
-    .where('rideId', '=', rideId)
-    .where('driverId', '=', driverId)
-    .executeTakeFirst();
+const selectOffer = precompiled((db, { rideId, driverId }: { rideId: string; driverId: string | null }) =>
+  db.selectFrom('ride_offers').selectAll().where('rideId', '=', rideId).where('driverId', '=', driverId),
+);
+
+export async function findOfferRow(
+  db: Db,
+  rideId: string,
+  driverId: string | null,
+): Promise<OfferRow | undefined> {
+  return (await selectOffer(db, { rideId, driverId })).at(0);
 }
 
 export function isOpen(offer: OfferRow, now: number): boolean {

@@ -1,7 +1,8 @@
 import { type DrawnTrip, mayOffer, timing } from '@ride/contract';
 import type { Context } from '../../context';
-import { lockRows } from '../../database/portable';
+import { precompiledInsert } from '../../database/precompiled';
 import { transact, type Tx } from '../../database/transact';
+import { lockUserRow } from '../accounts/users';
 import { findDriver } from '../drivers/profiles';
 import { changeSearch } from '../rides/change-ride';
 import { toLiveRide } from '../rides/live-rides';
@@ -13,6 +14,8 @@ import type { OfferRow } from './tables';
 /** All but `placed` mean that this server's memory was behind the database. */
 export type Placement = 'placed' | 'ride_not_waiting' | 'offered_before' | 'driver_not_free';
 
+const insertOffers = precompiledInsert('ride_offers');
+
 export function awaitsOffer(
   ride: Pick<RideRow, 'searchEndsAt' | 'offeredDriverId' | 'offersMade'>,
   now: number,
@@ -23,7 +26,7 @@ export function awaitsOffer(
 
 /** The lock on the user keeps them from booking, going offline or being offered another ride meanwhile. */
 async function claimDriver({ db }: Tx, driverId: string, ride: RideRow): Promise<boolean> {
-  await db.selectFrom('users').select('id').where('id', '=', driverId).$call(lockRows(db)).execute();
+  await lockUserRow(db, driverId);
   const profile = await findDriver(db, driverId);
   const isWorking = profile?.status === 'approved' && profile.online;
   return isWorking && profile.vehicleType === ride.vehicleType && !(await findEngagement(db, driverId));
@@ -56,7 +59,7 @@ export function placeOffer(
       pickupDurationS: toPickup.durationS,
       pickupPolyline: toPickup.polyline,
     };
-    await tx.db.insertInto('ride_offers').values(offer).execute();
+    await insertOffers(tx.db, [offer]);
     const patch = { offeredDriverId: driverId, offersMade: ride.offersMade + 1, dueAt: offer.expiresAt };
     await changeSearch(ctx, tx, ride, patch);
     const card = await viewOffer(ctx, tx.db, offer, ride);

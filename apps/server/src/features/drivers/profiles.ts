@@ -1,5 +1,6 @@
 import type { DriverProfile } from '@ride/contract';
 import type { Db } from '../../database/open-database';
+import { precompiled } from '../../database/precompiled';
 import type { DriverRow } from './tables';
 
 export function toDriverProfile(row: DriverRow): DriverProfile {
@@ -17,8 +18,12 @@ export function toDriverProfile(row: DriverRow): DriverProfile {
   };
 }
 
-export function findDriver(db: Db, userId: string): Promise<DriverRow | undefined> {
-  return db.selectFrom('driver_profiles').selectAll().where('userId', '=', userId).executeTakeFirst();
+const selectDriver = precompiled((db, { userId }: { userId: string }) =>
+  db.selectFrom('driver_profiles').selectAll().where('userId', '=', userId),
+);
+
+export async function findDriver(db: Db, userId: string): Promise<DriverRow | undefined> {
+  return (await selectDriver(db, { userId })).at(0);
 }
 
 export async function findDriverProfile(db: Db, userId: string): Promise<DriverProfile | null> {

@@ -1,3 +1,4 @@
+import { precompiledInsert } from '../../database/precompiled';
 import type { Tx } from '../../database/transact';
 import type { Claim } from './tables';
 
@@ -23,12 +24,13 @@ export function splitShares(shares: readonly Share[], amount: number): [Share[],
 
 type Terms = Pick<Claim, 'riderId' | 'state'> & Partial<Pick<Claim, 'operationId' | 'cashRideId'>>;
 
+const insertClaims = precompiledInsert('claims');
+
 export async function addClaims({ db }: Tx, shares: readonly Share[], terms: Terms): Promise<void> {
-  if (shares.length === 0) return;
-  await db
-    .insertInto('claims')
-    .values(shares.map((share) => ({ ...share, ...terms })))
-    .execute();
+  await insertClaims(
+    db,
+    shares.map((share) => ({ ...share, ...terms })),
+  );
 }
 
 /** Takes up to `amount` off what the rider owes, oldest first, so that nothing else can collect it. */

@@ -1,5 +1,7 @@
 import { type Earning, splitFare } from '@ride/contract';
+import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
+import { precompiled } from '../../database/precompiled';
 import type { Tx } from '../../database/transact';
 import { dayIn } from './city-days';
 import { addClaims, type Share, splitShares, takeDue } from './claims';
@@ -7,12 +9,31 @@ import { lockPayer, post, sumOf } from './ledger';
 import { callAfterCommit, type Intent, intentOnHold } from './operations';
 import type { PayableRide, RideOutcome } from './ride-payments';
 import { release } from './settle-operation';
+import type { PaymentTables } from './tables';
 
 interface Price {
   kind: Earning['kind'];
   amount: number;
   at: number;
 }
+
+const closeHold = precompiled((db, { rideId, closedAt }: { rideId: string; closedAt: number }) =>
+  db.updateTable('holds').set({ closedAt }).where('rideId', '=', rideId).returningAll(),
+);
+
+const addEarning = precompiled((db, earning: Insertable<PaymentTables['earnings']>) =>
+  db
+    .insertInto('earnings')
+    .values(earning)
+    .onConflict((conflict) =>
+      conflict.columns(['rideId', 'driverId']).doUpdateSet((eb) => ({
+        kind: earning.kind,
+        fare: eb('earnings.fare', '+', earning.fare),
+        commission: eb('earnings.commission', '+', earning.commission),
+        payout: eb('earnings.payout', '+', earning.payout),
+      })),
+    ),
+);
 
 function priceOf(outcome: RideOutcome): Price | null {
   if (outcome.kind === 'completed') return { kind: 'fare', amount: outcome.fare, at: outcome.at };
@@ -30,12 +51,7 @@ export async function recordOutcome(
   const price = priceOf(outcome);
   const completed = outcome.kind === 'completed';
   await lockPayer(tx, riderId);
-  const hold = await tx.db
-    .updateTable('holds')
-    .set({ closedAt: ctx.clock.now() })
-    .where('rideId', '=', rideId)
-    .returningAll()
-    .executeTakeFirst();
+  const hold = (await closeHold(tx.db, { rideId, closedAt: ctx.clock.now() })).at(0);
 
   const earlier = completed ? await takeDue(tx, riderId, ride.balanceDue) : [];
   const balanceCollected = sumOf(earlier);
@@ -73,18 +89,8 @@ async function bookEarning(
   const { commission, payout } = splitFare(fare, commissionBp);
   const facts = { at: ctx.clock.now(), rideId, riderId, driverId };
   await post(tx, facts, { payout, commission, earlier_balance: earlierBalance });
-  await tx.db
-    .insertInto('earnings')
-    .values({ rideId, driverId, kind, at, day: dayIn(ctx.city.info.timeZone, at), fare, commission, payout })
-    .onConflict((conflict) =>
-      conflict.columns(['rideId', 'driverId']).doUpdateSet((eb) => ({
-        kind,
-        fare: eb('earnings.fare', '+', fare),
-        commission: eb('earnings.commission', '+', commission),
-        payout: eb('earnings.payout', '+', payout),
-      })),
-    )
-    .execute();
+  const day = dayIn(ctx.city.info.timeZone, at);
+  await addEarning(tx.db, { rideId, driverId, kind, at, day, fare, commission, payout });
 }
 
 async function collectByCard(ctx: Context, tx: Tx, shares: Share[], intent: Intent): Promise<void> {

@@ -1,5 +1,6 @@
 import { Refusal } from '@ride/contract';
 import type { Context } from '../../context';
+import { precompiled, precompiledInsert } from '../../database/precompiled';
 import { transact, type Tx } from '../../database/transact';
 import { RIDER_WAIT_MS } from './gateway-calls';
 import { lockPayer } from './ledger';
@@ -11,6 +12,39 @@ import type { Operation } from './tables';
 /** Long enough for a rider to tap Book again after a lost reply. */
 const ABANDON_MS = 60_000;
 const ABANDONED_AT_ONCE = 100;
+
+const selectCard = precompiled((db, { cardId, riderId }: Pick<HoldRequest, 'cardId' | 'riderId'>) =>
+  db
+    .selectFrom('cards')
+    .select(['providerRef', 'brand', 'last4'])
+    .where('id', '=', cardId)
+    .where('userId', '=', riderId),
+);
+
+const selectOpenHold = precompiled((db, { cardId, bookingKey, amount }: Omit<HoldRequest, 'riderId'>) =>
+  db
+    .selectFrom('holds')
+    .select(['id', 'rideId'])
+    .where('cardId', '=', cardId)
+    .where('closedAt', 'is', null)
+    .where('bookingKey', '=', bookingKey)
+    .where('amount', '=', amount),
+);
+
+const insertHolds = precompiledInsert('holds');
+
+const giveHoldToRide = precompiled((db, { holdId, rideId }: { holdId: string; rideId: string }) =>
+  db
+    .updateTable('holds')
+    .set({ rideId, abandonAt: null })
+    .where('id', '=', holdId)
+    .where('abandonAt', 'is not', null)
+    .returning('id'),
+);
+
+const giveCallsToRide = precompiled((db, { holdId, rideId }: { holdId: string; rideId: string }) =>
+  db.updateTable('payment_operations').set({ rideId }).where('holdId', '=', holdId),
+);
 
 export async function holdCard(ctx: Context, request: HoldRequest): Promise<CardHold> {
   if (!ctx.gateway) throw new Refusal('cards_unavailable');
@@ -29,24 +63,12 @@ async function findOrOpenHold(
   // Gateways hold no zero amounts, and a fare table may be free.
   const amount = Math.max(asked, 1);
   await lockPayer(tx, riderId);
-  const saved = await tx.db
-    .selectFrom('cards')
-    .select(['providerRef', 'brand', 'last4'])
-    .where('id', '=', cardId)
-    .where('userId', '=', riderId)
-    .executeTakeFirst();
+  const [saved] = await selectCard(tx.db, { cardId, riderId });
   if (!saved) throw new Refusal('not_found', { message: 'That card is no longer in your wallet.' });
   const { providerRef, ...card } = saved;
   const abandonAt = ctx.clock.now() + ABANDON_MS;
 
-  const earlier = await tx.db
-    .selectFrom('holds')
-    .select(['id', 'rideId'])
-    .where('cardId', '=', cardId)
-    .where('closedAt', 'is', null)
-    .where('bookingKey', '=', bookingKey)
-    .where('amount', '=', amount)
-    .executeTakeFirst();
+  const [earlier] = await selectOpenHold(tx.db, { cardId, bookingKey, amount });
   if (earlier) {
     const { id, rideId } = earlier;
     if (!rideId) await tx.db.updateTable('holds').set({ abandonAt }).where('id', '=', id).execute();
@@ -55,20 +77,15 @@ async function findOrOpenHold(
   }
 
   const id = ctx.random.id();
-  await tx.db.insertInto('holds').values({ id, riderId, bookingKey, cardId, amount, abandonAt }).execute();
+  await insertHolds(tx.db, [{ id, riderId, bookingKey, cardId, amount, abandonAt }]);
   const intent = { kind: 'authorise', targetRef: providerRef, amount, riderId, cardId, holdId: id } as const;
   return { hold: { id, card }, authorisation: await recordIntent(ctx, tx, intent) };
 }
 
 export async function attachHold({ db }: Tx, holdId: string, rideId: string): Promise<void> {
-  const { numUpdatedRows } = await db
-    .updateTable('holds')
-    .set({ rideId, abandonAt: null })
-    .where('id', '=', holdId)
-    .where('abandonAt', 'is not', null)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw new Refusal('card_unconfirmed');
-  await db.updateTable('payment_operations').set({ rideId }).where('holdId', '=', holdId).execute();
+  const attached = await giveHoldToRide(db, { holdId, rideId });
+  if (attached.length === 0) throw new Refusal('card_unconfirmed');
+  await giveCallsToRide(db, { holdId, rideId });
 }
 
 /** Voids holds whose ride never appeared. One still unanswered is voided when its answer comes. */

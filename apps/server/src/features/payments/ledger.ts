@@ -1,6 +1,7 @@
 import type { Db } from '../../database/open-database';
-import { lockRows } from '../../database/portable';
+import { precompiled, precompiledInsert } from '../../database/precompiled';
 import type { Tx } from '../../database/transact';
+import { lockUserRow } from '../accounts/users';
 import type { LedgerAccount } from './tables';
 
 /** Every kind of entry, with the account that it debits and the one that it credits. */
@@ -28,6 +29,28 @@ export interface EntryFacts {
   adjustmentId?: string | null;
 }
 
+interface Holder {
+  account: 'rider' | 'driver';
+  userId: string;
+}
+
+const insertEntries = precompiledInsert('ledger');
+
+const addToBalance = precompiled((db, change: Holder & { amount: number }) =>
+  db
+    .insertInto('balances')
+    .values(change)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['account', 'userId'])
+        .doUpdateSet((eb) => ({ amount: eb('balances.amount', '+', change.amount) })),
+    ),
+);
+
+const selectBalance = precompiled((db, { account, userId }: Holder) =>
+  db.selectFrom('balances').select('amount').where('account', '=', account).where('userId', '=', userId),
+);
+
 /**
  * Appends an entry for each amount that is not zero, and moves the rider's and driver's running balances.
  * The operator's own accounts keep none: every ride would wait for the same row.
@@ -40,7 +63,7 @@ export async function post({ db }: Tx, facts: EntryFacts, amounts: Amounts): Pro
       return { ...facts, kind, debit, credit, amount };
     });
   if (entries.length === 0) return;
-  await db.insertInto('ledger').values(entries).execute();
+  await insertEntries(db, entries);
 
   const total = (side: 'debit' | 'credit', account: LedgerAccount): number =>
     entries.reduce((sum, entry) => (entry[side] === account ? sum + entry.amount : sum), 0);
@@ -56,31 +79,18 @@ async function moveBalance(
 ): Promise<void> {
   if (amount === 0) return;
   if (!userId) throw new Error(`A ledger entry on a ${account}'s account names no ${account}.`);
-  await db
-    .insertInto('balances')
-    .values({ account, userId, amount })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['account', 'userId'])
-        .doUpdateSet((eb) => ({ amount: eb('balances.amount', '+', amount) })),
-    )
-    .execute();
+  await addToBalance(db, { account, userId, amount });
 }
 
 /** What a rider owes, or what a driver is owed. */
 export async function balanceOf(db: Db, account: 'rider' | 'driver', userId: string): Promise<number> {
-  const row = await db
-    .selectFrom('balances')
-    .select('amount')
-    .where('account', '=', account)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const row = (await selectBalance(db, { account, userId })).at(0);
   return row?.amount ?? 0;
 }
 
 /** Changes to one user's cards, holds and claims take turns. Lock the ride first, if there is one. */
 export async function lockPayer({ db }: Tx, userId: string): Promise<void> {
-  await db.selectFrom('users').select('id').where('id', '=', userId).$call(lockRows(db)).execute();
+  await lockUserRow(db, userId);
 }
 
 export function sumOf(items: readonly { amount: number }[]): number {

@@ -1,6 +1,8 @@
+import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
+import { precompiled } from '../../database/precompiled';
 import type { Tx } from '../../database/transact';
-import type { Hold, Operation } from './tables';
+import type { Hold, Operation, PaymentTables } from './tables';
 
 /** How long the server that is making a call has it to itself. */
 export const LEASE_MS = 30_000;
@@ -8,21 +10,22 @@ export const LEASE_MS = 30_000;
 export type Intent = Pick<Operation, 'kind' | 'targetRef' | 'amount' | 'riderId'> &
   Partial<Pick<Operation, 'rideId' | 'cardId' | 'holdId' | 'claimId' | 'adjustmentId'>>;
 
+const insertOperation = precompiled((db, operation: Insertable<PaymentTables['payment_operations']>) =>
+  db.insertInto('payment_operations').values(operation).returningAll(),
+);
+
 /** Records a call that the caller will make. Should this server die first, another makes it. */
-export function recordIntent(ctx: Context, { db }: Tx, intent: Intent): Promise<Operation> {
+export async function recordIntent(ctx: Context, { db }: Tx, intent: Intent): Promise<Operation> {
   const now = ctx.clock.now();
-  return db
-    .insertInto('payment_operations')
-    .values({
-      ...intent,
-      key: ctx.random.id(),
-      state: 'pending',
-      attempts: 1,
-      retryAt: now + LEASE_MS,
-      createdAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const [operation] = await insertOperation(db, {
+    ...intent,
+    key: ctx.random.id(),
+    state: 'pending',
+    attempts: 1,
+    retryAt: now + LEASE_MS,
+    createdAt: now,
+  });
+  return operation;
 }
 
 /** Records a call, and makes it once the transaction has committed. */

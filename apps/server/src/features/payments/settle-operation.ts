@@ -1,22 +1,42 @@
 import type { Context } from '../../context';
+import { precompiled } from '../../database/precompiled';
 import { transact, type Tx } from '../../database/transact';
 import type { GatewayAnswer } from './gateway';
 import { type EntryFacts, lockPayer, post } from './ledger';
 import { callAfterCommit, intentOnHold } from './operations';
-import type { Hold, Operation } from './tables';
+import type { Claim, Hold, Operation } from './tables';
+
+const recordAnswer = precompiled(
+  (db, { id, state, resultRef }: Pick<Operation, 'id' | 'state' | 'resultRef'>) =>
+    db
+      .updateTable('payment_operations')
+      .set({ state, resultRef, retryAt: null })
+      .where('id', '=', id)
+      .where('state', '=', 'pending')
+      .returningAll(),
+);
+
+const updateHold = precompiled((db, { holdId, ...patch }: Pick<Operation, 'holdId'> & Partial<Hold>) =>
+  db.updateTable('holds').set(patch).where('id', '=', holdId).returningAll(),
+);
+
+const settleClaims = precompiled(
+  (db, { riderId, operationId, state }: Pick<Claim, 'riderId' | 'operationId' | 'state'>) =>
+    db
+      .updateTable('claims')
+      .set({ state })
+      .where('riderId', '=', riderId)
+      .where('state', '=', 'collecting')
+      .where('operationId', '=', operationId),
+);
 
 /** Books the gateway's answer. Only the first of several servers that got it has any effect. */
 export function settleOperation(ctx: Context, pending: Operation, answer: GatewayAnswer): Promise<void> {
   const resultRef = answer.status === 'approved' ? answer.ref : null;
   return transact(ctx, async (tx) => {
     await lockPayer(tx, pending.riderId);
-    const operation = await tx.db
-      .updateTable('payment_operations')
-      .set({ state: resultRef === null ? 'failed' : 'succeeded', resultRef, retryAt: null })
-      .where('id', '=', pending.id)
-      .where('state', '=', 'pending')
-      .returningAll()
-      .executeTakeFirst();
+    const state = resultRef === null ? 'failed' : 'succeeded';
+    const [operation] = await recordAnswer(tx.db, { id: pending.id, state, resultRef });
     if (operation) await consequences[operation.kind]?.(ctx, tx, operation);
   });
 }
@@ -25,12 +45,9 @@ type Consequence = (ctx: Context, tx: Tx, operation: Operation) => Promise<void>
 
 const consequences: Partial<Record<Operation['kind'], Consequence>> = {
   async authorise(ctx, tx, { holdId, resultRef }) {
-    const hold = await tx.db
-      .updateTable('holds')
-      .set(resultRef === null ? { abandonAt: null, closedAt: ctx.clock.now() } : { holdRef: resultRef })
-      .where('id', '=', holdId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const patch =
+      resultRef === null ? { abandonAt: null, closedAt: ctx.clock.now() } : { holdRef: resultRef };
+    const [hold] = await updateHold(tx.db, { holdId, ...patch });
     // The booking gave up on this hold before the gateway confirmed it.
     if (hold.closedAt !== null) await release(ctx, tx, hold);
   },
@@ -71,13 +88,7 @@ export async function release(ctx: Context, tx: Tx, hold: Hold): Promise<void> {
 async function bookPayment(ctx: Context, tx: Tx, operation: Operation): Promise<void> {
   const { id, state, amount, riderId } = operation;
   const paid = state === 'succeeded';
-  await tx.db
-    .updateTable('claims')
-    .set({ state: paid ? 'paid_by_card' : 'due' })
-    .where('riderId', '=', riderId)
-    .where('state', '=', 'collecting')
-    .where('operationId', '=', id)
-    .execute();
+  await settleClaims(tx.db, { riderId, operationId: id, state: paid ? 'paid_by_card' : 'due' });
   await post(tx, factsOf(ctx, operation), paid ? { card_payment: amount } : { unpaid: amount });
 }
 

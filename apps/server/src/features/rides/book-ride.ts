@@ -7,8 +7,10 @@ import {
   type RouteArgs,
   timing,
 } from '@ride/contract';
+import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
+import { precompiled } from '../../database/precompiled';
 import { transact, type Tx } from '../../database/transact';
 import { assertProfileComplete, lockUser } from '../accounts/users';
 import { dropOffer } from '../dispatch/end-offer';
@@ -31,13 +33,18 @@ export function freshSearch(now: number, pin: string): Search {
   return { searchEndsAt, dueAt: searchEndsAt, offersMade: 0, pin, ...freshPinGuard };
 }
 
-function findBooked(db: Db, riderId: string, key: string): Promise<RideRow | undefined> {
-  return db
-    .selectFrom('rides')
-    .selectAll()
-    .where('riderId', '=', riderId)
-    .where('bookingKey', '=', key)
-    .executeTakeFirst();
+const selectBooked = precompiled((db, { riderId, key }: { riderId: string; key: string }) =>
+  db.selectFrom('rides').selectAll().where('riderId', '=', riderId).where('bookingKey', '=', key),
+);
+const selectProfile = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('users').select(['name', 'phone']).where('id', '=', id),
+);
+const insertRide = precompiled((db, ride: Insertable<RideRow>) =>
+  db.insertInto('rides').values(ride).returningAll(),
+);
+
+async function findBooked(db: Db, riderId: string, key: string): Promise<RideRow | undefined> {
+  return (await selectBooked(db, { riderId, key })).at(0);
 }
 
 /** Freezes the quote onto a ride. */
@@ -87,8 +94,8 @@ async function freeForBooking(ctx: Context, tx: Tx, userId: string): Promise<voi
 
 /** Spares the card a hold for a booking that would be refused anyway. */
 async function assertMayBook(db: Db, riderId: string, key: string): Promise<void> {
-  const users = db.selectFrom('users').select(['name', 'phone']);
-  assertProfileComplete(await users.where('id', '=', riderId).executeTakeFirstOrThrow());
+  const [profile] = await selectProfile(db, { id: riderId });
+  assertProfileComplete(profile);
   const active = await findActiveRide(db, riderId);
   if (active && active.bookingKey !== key) throw new Refusal('ride_active');
 }
@@ -109,17 +116,13 @@ async function createRide(ctx: Context, riderId: string, booking: Booking): Prom
     if (repeated) return repeated;
     await freeForBooking(ctx, tx, riderId);
     const now = ctx.clock.now();
-    const ride = await tx.db
-      .insertInto('rides')
-      .values({
-        ...draft,
-        ...freshSearch(now, ctx.random.pin()),
-        requestedAt: now,
-        cardBrand: hold?.card.brand,
-        cardLast4: hold?.card.last4,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const [ride] = await insertRide(tx.db, {
+      ...draft,
+      ...freshSearch(now, ctx.random.pin()),
+      requestedAt: now,
+      cardBrand: hold?.card.brand,
+      cardLast4: hold?.card.last4,
+    });
     if (hold) await ctx.payments.attachHold(tx, hold.id, ride.id);
     await announceRide(ctx, tx, ride, null, { event: 'requested', actorId: riderId });
     return ride;

@@ -1,5 +1,6 @@
 import { isActive } from '@ride/contract';
 import type { Context } from '../../context';
+import { precompiled, precompiledInsert } from '../../database/precompiled';
 import type { Tx } from '../../database/transact';
 import type { RideOutcome } from '../payments/ride-payments';
 import { toLiveRide } from './live-rides';
@@ -19,9 +20,14 @@ export interface RideEvent {
 /** The columns of a ride that is not searching. */
 export const searchOver = { searchEndsAt: null, dueAt: null, offeredDriverId: null } as const;
 
+const updateRide = precompiled((db, { id, ...change }: RidePatch & Pick<RideRow, 'id' | 'version'>) =>
+  db.updateTable('rides').set(change).where('id', '=', id),
+);
+const insertEvents = precompiledInsert('ride_events');
+
 async function update(tx: Tx, ride: RideRow, patch: RidePatch): Promise<RideRow> {
   const change = { ...patch, version: ride.version + 1 };
-  await tx.db.updateTable('rides').set(change).where('id', '=', ride.id).execute();
+  await updateRide(tx.db, { id: ride.id, ...change });
   return { ...ride, ...change };
 }
 
@@ -42,10 +48,7 @@ export async function announceRide(
   before: RideRow | null,
   event: RideEvent,
 ): Promise<void> {
-  await tx.db
-    .insertInto('ride_events')
-    .values({ rideId: ride.id, at: ctx.clock.now(), ...event })
-    .execute();
+  await insertEvents(tx.db, [{ rideId: ride.id, at: ctx.clock.now(), ...event }]);
   const people = await readPeople(tx.db, ride);
   const justLeft = before?.formerDriverId === null ? ride.formerDriverId : null;
   const audience = [

@@ -1,5 +1,6 @@
 import { type Rating, Refusal, timing } from '@ride/contract';
 import type { Db } from '../../database/open-database';
+import { precompiled } from '../../database/precompiled';
 import { transact } from '../../database/transact';
 import type { Handler } from '../feature';
 import { lockRide, sideOf } from './ride-rows';
@@ -9,13 +10,38 @@ function toRating({ stars, comment, createdAt }: Pick<RatingRow, 'stars' | 'comm
   return { stars, comment, editableUntil: createdAt + timing.ratingEditMs };
 }
 
-export async function findRating(db: Db, rideId: string, fromUserId: string): Promise<Rating | null> {
-  const row = await db
+const selectRating = precompiled((db, { rideId, fromUserId }: Pick<RatingRow, 'rideId' | 'fromUserId'>) =>
+  db
     .selectFrom('ratings')
     .select(['stars', 'comment', 'createdAt'])
     .where('fromUserId', '=', fromUserId)
-    .where('rideId', '=', rideId)
-    .executeTakeFirst();
+    .where('rideId', '=', rideId),
+);
+
+const saveRating = precompiled((db, rating: RatingRow) =>
+  db
+    .insertInto('ratings')
+    .values(rating)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['fromUserId', 'rideId'])
+        .doUpdateSet({ stars: rating.stars, comment: rating.comment }),
+    )
+    .returningAll(),
+);
+
+const addToAverage = precompiled((db, { id, stars, count }: { id: string; stars: number; count: number }) =>
+  db
+    .updateTable('users')
+    .set((column) => ({
+      ratingSum: column('ratingSum', '+', stars),
+      ratingCount: column('ratingCount', '+', count),
+    }))
+    .where('id', '=', id),
+);
+
+export async function findRating(db: Db, rideId: string, fromUserId: string): Promise<Rating | null> {
+  const [row] = await selectRating(db, { rideId, fromUserId });
   return row ? toRating(row) : null;
 }
 
@@ -31,19 +57,13 @@ export const rateRide: Handler<'rateRide'> = (ctx, { rideId, stars, comment }, u
     if (earlier && now > earlier.editableUntil) throw new Refusal('rating_closed');
 
     const opinion = { stars, comment: comment || null };
-    const saved = await tx.db
-      .insertInto('ratings')
-      .values({ rideId, fromUserId: user.id, toUserId, createdAt: now, ...opinion })
-      .onConflict((conflict) => conflict.columns(['fromUserId', 'rideId']).doUpdateSet(opinion))
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await tx.db
-      .updateTable('users')
-      .set((column) => ({
-        ratingSum: column('ratingSum', '+', stars - (earlier?.stars ?? 0)),
-        ratingCount: column('ratingCount', '+', earlier ? 0 : 1),
-      }))
-      .where('id', '=', toUserId)
-      .execute();
+    const [saved] = await saveRating(tx.db, {
+      rideId,
+      fromUserId: user.id,
+      toUserId,
+      createdAt: now,
+      ...opinion,
+    });
+    await addToAverage(tx.db, { id: toUserId, stars: stars - (earlier?.stars ?? 0), count: earlier ? 0 : 1 });
     return toRating(saved);
   });

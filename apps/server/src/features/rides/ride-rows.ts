@@ -2,6 +2,7 @@ import { activeStatuses, type Rates, Refusal, type Stop } from '@ride/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../database/open-database';
 import { lockRows } from '../../database/portable';
+import { precompiled } from '../../database/precompiled';
 import type { Tx } from '../../database/transact';
 import type { RideRow } from './tables';
 
@@ -12,27 +13,38 @@ export const rideIsActive = sql<SqlBool>`rides.status in (${sql.join(activeStatu
 
 const notFound = (): Refusal => new Refusal('not_found');
 
-export function findRide(db: Db, id: string): Promise<RideRow> {
-  return db.selectFrom('rides').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
-}
+const selectRide = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('rides').selectAll().where('id', '=', id),
+);
 
-/** Every change to a ride, its offers or its ratings holds this lock. */
-export function lockRide({ db }: Tx, id: string): Promise<RideRow> {
-  return db
-    .selectFrom('rides')
-    .selectAll()
-    .where('id', '=', id)
-    .$call(lockRows(db))
-    .executeTakeFirstOrThrow(notFound);
-}
+const selectLocked = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('rides').selectAll().where('id', '=', id).$call(lockRows(db)),
+);
 
-/** The active ride that a user is taking, driving or being offered. */
-export function findEngagement(db: Db, userId: string): Promise<RideRow | undefined> {
+const selectEngagement = precompiled((db, { userId }: { userId: string }) => {
   const active = db.selectFrom('rides').selectAll().where(rideIsActive);
   return active
     .where('riderId', '=', userId)
-    .unionAll(active.where(sql`coalesce("driverId", "offeredDriverId")`, '=', userId))
-    .executeTakeFirst();
+    .unionAll(active.where(sql`coalesce("driverId", "offeredDriverId")`, '=', userId));
+});
+
+function onlyRide([ride]: RideRow[]): RideRow {
+  if (!ride) throw notFound();
+  return ride;
+}
+
+export async function findRide(db: Db, id: string): Promise<RideRow> {
+  return onlyRide(await selectRide(db, { id }));
+}
+
+/** Every change to a ride, its offers or its ratings holds this lock. */
+export async function lockRide({ db }: Tx, id: string): Promise<RideRow> {
+  return onlyRide(await selectLocked(db, { id }));
+}
+
+/** The active ride that a user is taking, driving or being offered. */
+export async function findEngagement(db: Db, userId: string): Promise<RideRow | undefined> {
+  return (await selectEngagement(db, { userId })).at(0);
 }
 
 export async function findActiveRide(db: Db, userId: string): Promise<RideRow | undefined> {

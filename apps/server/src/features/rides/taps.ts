@@ -1,5 +1,6 @@
 import { type LatLng, metresBetween, Refusal, type Ride, type RideFlag } from '@ride/contract';
 import type { Context } from '../../context';
+import { precompiled } from '../../database/precompiled';
 import { transact, type Tx } from '../../database/transact';
 import { raiseFlag } from './flags';
 import { lockRide, type Side, sideOf } from './ride-rows';
@@ -23,14 +24,17 @@ export interface TapScope {
 type PinRefusal = 'wrong_pin' | 'pin_locked';
 export type TapResult = RideRow | PinRefusal;
 
-async function earlierResult({ tx, ride, by }: TapScope): Promise<TapResult | undefined> {
-  const earlier = await tx.db
+const selectTapped = precompiled((db, tap: TapScope['by'] & { rideId: string }) =>
+  db
     .selectFrom('ride_events')
     .select('event')
-    .where('rideId', '=', ride.id)
-    .where('actorId', '=', by.actorId)
-    .where('tapKey', '=', by.tapKey)
-    .executeTakeFirst();
+    .where('rideId', '=', tap.rideId)
+    .where('actorId', '=', tap.actorId)
+    .where('tapKey', '=', tap.tapKey),
+);
+
+async function earlierResult({ tx, ride, by }: TapScope): Promise<TapResult | undefined> {
+  const [earlier] = await selectTapped(tx.db, { rideId: ride.id, ...by });
   if (!earlier) return undefined;
   return earlier.event === 'wrong_pin' || earlier.event === 'pin_locked' ? earlier.event : ride;
 }

@@ -1,6 +1,7 @@
 import type { Foundation } from '../../../context';
 import type { Db } from '../../../database/open-database';
 import { lockRows } from '../../../database/portable';
+import { precompiled, precompiledInsert } from '../../../database/precompiled';
 import { transact } from '../../../database/transact';
 import type { GatewayAnswer, PaymentGateway } from '../gateway';
 import { type LocalRequest, reasonToDecline } from './decide';
@@ -72,24 +73,36 @@ async function answer(host: Host, request: LocalRequest): Promise<GatewayAnswer>
     : { status: 'approved', ref: call.key };
 }
 
+const selectCall = precompiled((db, { key }: { key: string }) =>
+  db.selectFrom('local_gateway_calls').selectAll().where('key', '=', key),
+);
+
+const selectApproved = precompiled((db, { targetRef }: { targetRef: string }) =>
+  db
+    .selectFrom('local_gateway_calls')
+    .selectAll()
+    .where('declinedFor', 'is', null)
+    .where('targetRef', '=', targetRef),
+);
+
+/** Calls on one card take turns. */
+const lockCard = precompiled((db, { ref }: { ref: string }) =>
+  db.selectFrom('local_gateway_cards').selectAll().where('ref', '=', ref).$call(lockRows(db)),
+);
+
+const insertCalls = precompiledInsert('local_gateway_calls');
+
 async function carryOut(db: Db, request: LocalRequest): Promise<{ call: LocalCall; answerIsLost: boolean }> {
   const { key, kind, targetRef } = request;
-  const calls = db.selectFrom('local_gateway_calls').selectAll();
-  const approved = calls.where('declinedFor', 'is', null);
-  const target = await approved.where('key', '=', targetRef).executeTakeFirst();
-  // Calls on one card take turns.
-  const card = await db
-    .selectFrom('local_gateway_cards')
-    .selectAll()
-    .where('ref', '=', target?.cardRef ?? targetRef)
-    .$call(lockRows(db))
-    .executeTakeFirst();
-  const repeated = await calls.where('key', '=', key).executeTakeFirst();
+  const targeted = (await selectCall(db, { key: targetRef })).at(0);
+  const target = targeted?.declinedFor === null ? targeted : undefined;
+  const card = (await lockCard(db, { ref: target?.cardRef ?? targetRef })).at(0);
+  const [repeated] = await selectCall(db, { key });
   if (repeated) return { call: repeated, answerIsLost: false };
 
-  const earlier = target ? await approved.where('targetRef', '=', targetRef).execute() : [];
+  const earlier = target ? await selectApproved(db, { targetRef }) : [];
   const declinedFor = reasonToDecline(request, { card, target, earlier });
   const call = { ...request, cardRef: card?.ref ?? null, declinedFor };
-  await db.insertInto('local_gateway_calls').values(call).execute();
+  await insertCalls(db, [call]);
   return { call, answerIsLost: card?.kind === 'timeout' && kind !== 'authorise' };
 }

@@ -94,8 +94,9 @@ test('an operator finds, blocks and unblocks a user, and hands out a reset link 
   expect(await rider.api.getAccount()).toMatchObject({ id: rider.id });
 
   await press(page, 'Reset link');
-  const link = new URL(await page.getByLabel(/^Give this link/).inputValue());
+  const link = new URL(await page.getByLabel('Link to copy').inputValue());
   await expectUsable(page, 'reset-link');
+  await press(page, 'Done');
   await desk.expectLogged([
     'Olga Brandt blocked Mara Keller.',
     'Olga Brandt unblocked Mara Keller.',

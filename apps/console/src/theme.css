@@ -113,8 +113,13 @@ input {
   accent-color: var(--gold);
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 [aria-invalid='true'] {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 
 .card {

@@ -61,6 +61,7 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
     if (originalEvent) isFollowing = false;
   });
   map.on('wheel', () => (isFollowing = false));
+  map.on('resize', draw);
   map.once('style.load', () => {
     map.addSource('route', { type: 'geojson', data: { type: 'MultiLineString', coordinates: [] } });
     map.addLayer({

@@ -1,7 +1,8 @@
-import { fileRoutes, limits, plainMoney, type DriverBalance } from '@ride/contract';
+import { limits, plainMoney, type DriverBalance } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useCityFormats } from './city-formats';
+import { LedgerDownload } from './ledger-download';
 import { DataTable } from './parts/data-table';
 import { DialogButton } from './parts/dialog-button';
 import { FormField } from './parts/form-field';
@@ -51,11 +52,7 @@ export function BalancesPage(): ReactElement {
     balance === 0 ? 'Settled' : `${balance > 0 ? 'You owe' : 'Owes you'} ${money(Math.abs(balance))}`;
   return (
     <>
-      <PageHead title="Driver balances">
-        <a className="button outline" href={fileRoutes.getLedgerCsv.path} download>
-          Download the ledger (CSV)
-        </a>
-      </PageHead>
+      <PageHead title="Driver balances" />
       <p className="quiet">
         You owe drivers their share of card rides. They owe you the commission on cash rides.
       </p>
@@ -87,6 +84,7 @@ export function BalancesPage(): ReactElement {
           />
         )}
       </PagedList>
+      <LedgerDownload />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { CityInfo } from '@ride/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { Link, NavLink } from 'react-router';
+import { Link, NavLink, useMatch } from 'react-router';
 import { TabAlertContext } from './parts/page-head';
 import type { Overview } from './server-data';
 import { SignOutButton } from './sign-out-button';
@@ -21,6 +21,7 @@ interface ConsoleFrameProps {
 
 export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFrameProps): ReactElement {
   const { isLive, isMuted } = useSosWatch(overview.openSos, isSignedIn);
+  const isOnFares = useMatch('/console/fares') !== null;
   const sections = [
     { path: 'drivers', label: 'Drivers', waiting: overview.pendingDrivers },
     { path: 'reports', label: 'Safety', waiting: overview.openReports },
@@ -64,7 +65,7 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
             Reconnecting. New safety reports may arrive late.
           </p>
         )}
-        {!overview.faresConfirmed && (
+        {!overview.faresConfirmed && !isOnFares && (
           <p className="notice">
             Some fares are not confirmed yet. <Link to="/console/fares">Check the fare tables</Link>
           </p>

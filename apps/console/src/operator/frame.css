@@ -94,6 +94,15 @@
   gap: 4px;
 }
 @media (max-width: 760px) {
+  .op-tabs {
+    gap: 0;
+    font-size: 0.875rem;
+  }
+  .op-tabs a {
+    min-width: 44px;
+    justify-content: center;
+    padding: 0 10px;
+  }
   .op-frame {
     display: block;
   }

@@ -1,4 +1,5 @@
 @import './frame.css';
+@import './parts/data-table.css';
 @import './parts/parts.css';
 
 .op :where(dl, dd) {
@@ -90,8 +91,13 @@
 }
 .op-fields {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(160px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
   gap: 12px;
+}
+@media (max-width: 480px) {
+  .op-frame .card:not(.op-table, .op-empty) {
+    padding: 16px;
+  }
 }
 @media (max-width: 1000px) {
   .op-driver {

@@ -8,44 +8,30 @@ import { ConfirmButton } from './parts/dialog-button';
 import { SearchForm, useSearchText } from './parts/filters';
 import { PageHead } from './parts/page-head';
 import { PagedList } from './parts/paged-list';
-import { Problem } from './parts/problem';
 import { Tag } from './parts/tag';
-import { operatorApi, useChange } from './server-data';
+import { ResetLinkButton } from './reset-link-button';
+import { operatorApi } from './server-data';
 
 const roleLabels = { rider: 'Rider', driver: 'Driver', admin: 'Operator' };
 
 function UserActions({ user }: { user: UserRecord }): ReactElement {
   const userId = user.id;
-  const reset = useChange(() => operatorApi.issueResetLink({ userId }));
+  const name = user.name ?? user.email;
   return (
     <div className="op-actions">
       <Link to={`/console/rides?query=${userId}`}>Their rides</Link>
-      <button
-        type="button"
-        className="button outline"
-        disabled={reset.isPending}
-        onClick={() => reset.mutate()}
-      >
-        Reset link
-      </button>
+      <ResetLinkButton userId={userId} name={name} />
       {user.blocked ? (
         <ChangeButton label="Unblock" send={() => operatorApi.setUserBlocked({ userId, blocked: false })} />
       ) : (
         <ConfirmButton
           danger
           label="Block"
-          title={`Block ${user.name ?? user.email}?`}
+          title={`Block ${name}?`}
           effect="They are signed out, and cannot sign in, book or drive until you unblock them."
           confirm="Block user"
           send={() => operatorApi.setUserBlocked({ userId, blocked: true })}
         />
-      )}
-      <Problem error={reset.error} />
-      {reset.data && (
-        <label className="op-field">
-          Give this link only to the account’s owner. It works once.
-          <input readOnly autoFocus value={reset.data.url} onFocus={(event) => event.target.select()} />
-        </label>
       )}
     </div>
   );
@@ -76,6 +62,7 @@ export function UsersPage(): ReactElement {
                     {user.roles.map((role) => roleLabels[role]).join(', ')}
                     {user.ratingAvg !== null && ` · rated ${user.ratingAvg.toFixed(1)}`}
                   </small>
+                  <small>Joined {dateTime(user.createdAt)}</small>
                 </>
               ),
               Contact: (user) => (
@@ -84,7 +71,6 @@ export function UsersPage(): ReactElement {
                   <small>{user.phone}</small>
                 </>
               ),
-              Joined: (user) => dateTime(user.createdAt),
               Actions: (user) => <UserActions user={user} />,
             }}
           />

@@ -21,6 +21,7 @@ function SampleFare({ settings }: { settings: FareFigures }): ReactElement {
   const surged = priceTrip(settings, SAMPLE_TRIP, Math.round(settings.surgeCap * NO_SURGE_BP));
   return (
     <Facts
+      amounts
       of={{
         'Rider pays': <strong>{money(total)}</strong>,
         'Driver gets': money(payout),

@@ -5,14 +5,27 @@ interface DataTableProps<Row> {
   rows: Row[];
   /** Needed where rows hold state, such as an open dialog. */
   rowKey?(row: Row): string;
+  /** So few and short cells that a row fits a phone. Other rows stack their cells there. */
+  slim?: boolean;
   /** Each column's heading and cell. */
   columns: Record<string, (row: Row) => ReactNode>;
 }
 
-export function DataTable<Row>({ label, rows, rowKey, columns }: DataTableProps<Row>): ReactElement {
+export function DataTable<Row>({
+  label,
+  rows,
+  rowKey,
+  slim = false,
+  columns,
+}: DataTableProps<Row>): ReactElement {
   const cells = Object.entries(columns);
   return (
-    <div className="card op-table" role="region" aria-label={label} tabIndex={0}>
+    <div
+      className={slim ? 'card op-table' : 'card op-table stacks'}
+      role="region"
+      aria-label={label}
+      tabIndex={0}
+    >
       <table>
         <thead>
           <tr>

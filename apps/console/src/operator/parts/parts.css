@@ -23,7 +23,13 @@
   position: sticky;
   z-index: 5;
   top: 8px;
-  border-width: 2px;
+  background: var(--danger);
+  color: var(--page);
+}
+.op-sos a {
+  color: inherit;
+  font-weight: 600;
+  outline-color: currentcolor;
 }
 .op-tag {
   display: inline-block;
@@ -51,41 +57,31 @@
 .op-facts dt {
   color: var(--quiet);
 }
+.op-facts.amounts > div {
+  grid-template-columns: minmax(0, 1fr) auto;
+}
+.op-facts.amounts dd {
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+}
 .op-facts dd {
   overflow-wrap: anywhere;
-}
-.op .op-table {
-  padding: 0;
-  overflow-x: auto;
-}
-.op-table table {
-  width: 100%;
-  min-width: 600px;
-  border-collapse: collapse;
-  font-size: 0.95rem;
-}
-.op-table :is(th, td) {
-  padding: 12px 16px;
-  text-align: left;
-}
-.op-table th {
-  color: var(--quiet);
-  font-size: 0.8125rem;
-  font-weight: 500;
-}
-.op-table td {
-  border-top: 1px solid var(--hairline);
-}
-.op-table small {
-  display: block;
-  color: var(--quiet);
-  font-size: 0.85rem;
 }
 .op-search {
   display: flex;
   max-width: 560px;
   align-items: end;
   gap: 8px;
+}
+.op-days {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  gap: 12px;
+}
+.op-search .button,
+.op-days .button {
+  height: 48px;
 }
 .op .op-search label,
 .op-field {
@@ -109,6 +105,7 @@
   border-radius: 24px;
   background: var(--card);
   color: var(--text);
+  font-size: 1rem;
 }
 .op-dialog::backdrop {
   background: rgb(0 0 0 / 55%);
@@ -124,7 +121,7 @@
 .op-dialog .op-actions {
   justify-content: end;
 }
-@media (max-width: 400px) {
+@media (max-width: 340px) {
   .op-facts > div {
     grid-template-columns: minmax(0, 1fr);
     gap: 0;

@@ -2,6 +2,7 @@ import type { RideRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { useCityFormats } from '../city-formats';
 import { DataTable } from '../parts/data-table';
+import { Tag } from '../parts/tag';
 import { UserLink } from '../parts/user-link';
 import { inWords } from '../wording';
 
@@ -31,10 +32,15 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
     <>
       <h2>Timeline</h2>
       <DataTable
+        slim
         label="Timeline"
         rows={record.timeline}
         columns={{
-          Time: ({ at }) => <span title={dateTime(at)}>{clockTime(at)}</span>,
+          Time: ({ at }) => (
+            <span className="op-whole" title={dateTime(at)}>
+              {clockTime(at)}
+            </span>
+          ),
           Event: ({ event, detail }) => (
             <>
               {eventLabels[event] ?? inWords(event)}
@@ -46,10 +52,11 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
       <h2>Offers</h2>
       {record.offers.length ? (
         <DataTable
+          slim
           label="Offers"
           rows={record.offers}
           columns={{
-            Sent: ({ sentAt }) => clockTime(sentAt),
+            Sent: ({ sentAt }) => <span className="op-whole">{clockTime(sentAt)}</span>,
             Driver: ({ driverId, driverName }) => <UserLink id={driverId} name={driverName} />,
             Answer: ({ response }) => inWords(response),
           }}
@@ -61,13 +68,18 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
         <>
           <h2>Card payments</h2>
           <DataTable
+            slim
             label="Card payments"
             rows={record.payments}
             columns={{
-              Time: ({ at }) => dateTime(at),
-              Kind: ({ kind }) => paymentLabels[kind],
+              Step: ({ kind, at }) => (
+                <>
+                  {paymentLabels[kind]}
+                  <small>{dateTime(at)}</small>
+                </>
+              ),
               Amount: ({ amount }) => money(amount),
-              State: ({ state }) => inWords(state),
+              State: ({ state }) => <Tag alarming={state === 'failed'}>{inWords(state)}</Tag>,
             }}
           />
         </>

@@ -14,6 +14,7 @@ export function RideMoney({ record }: { record: RideRecord }): ReactElement {
       <section className="card op-stack">
         <h2>{final ? 'Fare' : 'Estimate'}</h2>
         <Facts
+          amounts
           of={{
             Base: money(fare.base),
             Distance: money(fare.distance),
@@ -30,6 +31,7 @@ export function RideMoney({ record }: { record: RideRecord }): ReactElement {
       <section className="card op-stack">
         <h2>Payment</h2>
         <Facts
+          amounts
           of={{
             Method: ride.card
               ? `${inWords(ride.card.brand)} ending ${ride.card.last4}`

@@ -65,14 +65,15 @@ export function RidesPage({ overview }: { overview: Overview }): ReactElement {
               ),
               Status: (ride) => (
                 <>
-                  {inWords(ride.status)} <FlagTags flags={ride.flags} />
+                  <div>{inWords(ride.status)}</div>
+                  <FlagTags flags={ride.flags} />
                 </>
               ),
               Charged: (ride) => {
                 const charged = ride.finalFare ?? ride.cancelCharge;
                 return (
                   <>
-                    {charged ? money(charged) : '–'}
+                    {charged ? money(charged) : 'No charge'}
                     <small>{inWords(ride.paymentMethod)}</small>
                   </>
                 );

@@ -5,12 +5,11 @@ import type { Db } from '../../database/open-database';
 import { lockRows } from '../../database/portable';
 import { transact } from '../../database/transact';
 import type { Erasure } from '../accounts/erasures';
+import { mentionBlanker } from '../accounts/mentions';
 import { allRidesOf } from '../rides/history';
 import type { Tables } from '../tables';
 import { rewriteNote } from './detail';
 
-/** Anything shorter is as likely to be an ordinary word. */
-const SHORTEST_MENTION = 4;
 const RIDES_AT_ONCE = 100;
 const NOTES_AT_ONCE = 500;
 
@@ -58,10 +57,7 @@ async function eraseRideNotes(db: Db, rideIds: string[]): Promise<void> {
 
 /** A note about someone else may name this person too. No index can find that, so every note is read. */
 async function* blankMentions(ctx: Context, identifiers: string[]): AsyncGenerator<void> {
-  const anyOfThem = identifiers.map((text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')).join('|');
-  const mention = new RegExp(`(?<![\\p{L}\\p{N}])(?:${anyOfThem})(?![\\p{L}\\p{N}])`, 'giu');
-  const blank = (note: string): string => note.replace(mention, '[deleted]');
-
+  const blank = mentionBlanker(identifiers);
   for (const place of NOTE_PLACES) {
     const [key, text] = [sql.ref<Note['key']>(place.key), sql.ref<Note['text']>(place.text)];
     const selectNotes = (db: Db): SelectQueryBuilder<Tables, typeof place.table, Note> =>
@@ -75,7 +71,7 @@ async function* blankMentions(ctx: Context, identifiers: string[]): AsyncGenerat
     );
     for await (const notes of batches) {
       for (const note of notes) {
-        if (!note.text || note.text.search(mention) < 0) continue;
+        if (!note.text || blank(note.text) === note.text) continue;
         await transact(ctx, async ({ db }) => {
           // Read again under a lock: another deletion may be blanking another name in the same note.
           const current = await selectNotes(db)
@@ -99,6 +95,5 @@ export async function* eraseNotes(ctx: Context, { userId, identifiers }: Erasure
     await transact(ctx, ({ db }) => eraseRideNotes(db, rideIds));
     yield;
   }
-  const telling = identifiers.filter((text) => text.length >= SHORTEST_MENTION);
-  if (telling.length > 0) yield* blankMentions(ctx, telling);
+  yield* blankMentions(ctx, identifiers);
 }

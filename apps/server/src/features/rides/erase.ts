@@ -3,6 +3,8 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../database/transact';
 import type { Erasure } from '../accounts/erasures';
+import { mentionBlanker } from '../accounts/mentions';
+import { blankMentionsOnRides } from './blank-mentions';
 import { allRidesOf } from './history';
 import { findActiveRide } from './ride-rows';
 
@@ -16,8 +18,9 @@ export async function refuseDuringRide(_ctx: Context, { db }: Tx, userId: string
 }
 
 /** Amounts stay for accounting. What says where the user went, or what they drove, goes. */
-export async function* eraseRides(ctx: Context, { userId }: Erasure): AsyncGenerator<void> {
+export async function* eraseRides(ctx: Context, { userId, identifiers }: Erasure): AsyncGenerator<void> {
   const area = ctx.city.info.name;
+  const blank = mentionBlanker(identifiers);
   const erased = {
     riderId: {
       pickupAddress: area,
@@ -38,8 +41,9 @@ export async function* eraseRides(ctx: Context, { userId }: Erasure): AsyncGener
     driverId: { driverMake: null, driverPlate: null, driverPhotoId: null, driverShareToken: null },
   };
   for await (const { role, rideIds } of allRidesOf(ctx.db, userId, RIDES_AT_ONCE)) {
-    if (role === 'formerDriverId') return;
     await transact(ctx, async ({ db }) => {
+      await blankMentionsOnRides(db, rideIds, blank);
+      if (role === 'formerDriverId') return;
       await db.updateTable('rides').set(erased[role]).where('id', 'in', rideIds).execute();
       await db
         .updateTable('ratings')

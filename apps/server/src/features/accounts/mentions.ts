@@ -1,0 +1,12 @@
+/** Anything shorter is as likely to be an ordinary word. */
+const SHORTEST_MENTION = 4;
+
+/** Returns the function that replaces each identifier in a text, in any case, where it stands as whole words. */
+export function mentionBlanker(identifiers: string[]): (text: string) => string {
+  const patterns = identifiers
+    .filter((identifier) => identifier.length >= SHORTEST_MENTION)
+    .map((identifier) => identifier.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+  if (patterns.length === 0) return (text) => text;
+  const mention = new RegExp(`(?<![\\p{L}\\p{N}])(?:${patterns.join('|')})(?![\\p{L}\\p{N}])`, 'giu');
+  return (text) => text.replace(mention, '[deleted]');
+}

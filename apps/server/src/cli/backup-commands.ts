@@ -1,23 +1,39 @@
+import path from 'node:path';
 import { Command } from 'commander';
-import { loadConfig } from '../config/config';
+import { type Config, loadConfig } from '../config/config';
 import { SetupError } from '../config/setup-error';
 import { backUp, restore } from '../database/backups';
 import { dataOption } from './data-option';
 
-function sqliteFolder({ data }: { data?: string }): string {
-  const { dataDir, databaseUrl } = loadConfig({ dataDir: data }, process.env);
-  if (databaseUrl) throw new SetupError('DATABASE_URL is set. For PostgreSQL, use pg_dump and pg_restore.');
-  return dataDir;
+const WITHOUT_IT = 'With another, suspended licences are forgotten and the console is signed out.';
+
+function sqliteConfig({ data }: { data?: string }): Config {
+  const config = loadConfig({ dataDir: data }, process.env);
+  if (config.databaseUrl)
+    throw new SetupError('DATABASE_URL is set. For PostgreSQL, use pg_dump and pg_restore.');
+  return config;
+}
+
+function adviceOnSecret({ authSecret, dataDir }: Config, brought?: string): string | undefined {
+  if (brought !== undefined) {
+    if (authSecret === undefined || authSecret === brought) return undefined;
+    return `AUTH_SECRET differs from the secret in the backup. Unset it to use that one. ${WITHOUT_IT}`;
+  }
+  const place = authSecret ? 'AUTH_SECRET' : path.join(dataDir, 'secret');
+  return `The backup holds no secret. Before you start, see that ${place} has the one that it was made under. ${WITHOUT_IT}`;
 }
 
 export function backupCommand(): Command {
   return new Command('backup')
-    .description('copy the SQLite database to a new file, also while the server runs')
+    .description('copy the SQLite database and its secret to a new file, also while the server runs')
     .argument('<file>')
     .addOption(dataOption())
     .action((file: string, options) => {
-      backUp(sqliteFolder(options), file);
-      console.log(`Saved ${file}.`);
+      const { dataDir, authSecret } = sqliteConfig(options);
+      const advice = backUp(dataDir, file, { withSecret: authSecret === undefined })
+        ? "It holds the server's secret and personal data, so keep it private."
+        : 'AUTH_SECRET is not in it, so keep that too.';
+      console.log(`Saved ${file}. ${advice}`);
     });
 }
 
@@ -27,7 +43,10 @@ export function restoreCommand(): Command {
     .argument('<file>')
     .addOption(dataOption())
     .action((file: string, options) => {
-      const kept = restore(sqliteFolder(options), file);
+      const config = sqliteConfig(options);
+      const { kept, secret } = restore(config.dataDir, file);
       console.log(`Restored ${file}.${kept ? ` The database that it replaced is now ${kept}.` : ''}`);
+      const advice = adviceOnSecret(config, secret);
+      if (advice) console.warn(advice);
     });
 }

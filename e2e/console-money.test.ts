@@ -76,6 +76,8 @@ test('an operator works through the flagged rides and the fees to refund', async
     await row.getByRole('link').click();
   }
 
+  // Without its map, which is slow to draw in software, a ride's record must work all the same.
+  await page.route('**/route-canvas-*', (route) => route.abort());
   const late = await desk.cancelLate(await addCard(rider), { afterMs: 10 * MINUTE });
   await rider.api.cancelRide(tapOn(await desk.book(cash)));
   await desk.open('rides?show=refunds');
@@ -92,6 +94,7 @@ test('an operator works through the flagged rides and the fees to refund', async
   const abandoned = await desk.start(cash);
   await rider.api.cancelRide(tapOn(abandoned));
   await openFirstOf(/^Flagged/, 'Cancelled after the start');
+  await see(page, "This browser can't show the map.");
   await press(page, 'Bill distance');
   await answer({}, 'Bill rider');
   expect(await desk.balanceDue()).toBe(1000);

@@ -66,6 +66,7 @@ test('typed text is lost only after a question, and outlasts its row and the ses
   expect((await operator.api.listFareTables()).tables[1]).toMatchObject({ vehicleType: 'car', base: 330 });
 
   await base.fill('9');
+  await see(page, 'Not saved yet');
   await follow('Users');
   await press(page, 'Discard');
   await page.getByRole('heading', { name: 'Users' }).waitFor();

@@ -34,6 +34,8 @@ export interface Roads {
   table(vehicle: VehicleType, sources: readonly LatLng[], to: LatLng): (RouteCost | null)[];
   /** Throws a `Refusal` (`no_route`) when no ping is usable. */
   measure(vehicle: VehicleType, pings: readonly TrackPing[]): MeasuredTrack;
+  /** The same in short steps, between which the city may be used for anything else. */
+  measureInSteps(vehicle: VehicleType, pings: readonly TrackPing[]): Generator<void, MeasuredTrack>;
 }
 
 export interface Gazetteer {

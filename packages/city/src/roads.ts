@@ -41,6 +41,8 @@ export function openRoads(data: RoadData, bounds: OsmExtract['bounds'], trafficF
     (point.lat >= least.lat && point.lat <= most.lat && point.lng >= least.lng && point.lng <= most.lng) ||
     (Math.abs(point.lat) < 89 &&
       roadIndex.snap(point, data.car.graph.linkComponents, AREA_MARGIN_M).length > 0);
+  const measureInSteps: Roads['measureInSteps'] = (vehicle, pings) =>
+    measureTrack(routers[vehicle], pings.filter(contains));
 
   return {
     contains,
@@ -55,6 +57,10 @@ export function openRoads(data: RoadData, bounds: OsmExtract['bounds'], trafficF
         to,
       );
     },
-    measure: (vehicle, pings) => measureTrack(routers[vehicle], pings.filter(contains)),
+    measureInSteps,
+    measure(vehicle, pings) {
+      const steps = measureInSteps(vehicle, pings);
+      for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
+    },
   };
 }

@@ -29,6 +29,18 @@ function expectRouted(pings: TrackPing[], from = STATION, to = MALL) {
   expect(Math.abs(distanceM / city.route('car', from, to).distanceM - 1)).toBeLessThan(0.03);
 }
 
+test('two long tracks that are measured in turns, step by step, come out as each does alone', () => {
+  const tracks = [lineBy(STATION, MALL, SOUTH, STATION), lineBy(SOUTH, MALL, STATION, SOUTH)].map((line) =>
+    drive(line).pings.filter((_, i) => i % 60 < 45),
+  );
+  const runs = tracks.map((pings) => city.measureInSteps('car', pings));
+  const results = [];
+  let turns = 0;
+  for (; !results[0] || !results[1]; turns++) results[turns % 2] ??= runs[turns % 2].next().value;
+  expect(turns).toBeGreaterThan(4);
+  expect(results).toEqual(tracks.map((pings) => city.measure('car', pings)));
+});
+
 test.each([
   ['open sky', { noiseM: 5 }, 0.01],
   ['tall buildings', { noiseM: 15 }, 0.03],

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { errorCode } from './portable';
 
 const DISK_FAULT = /^SQLITE_(FULL|IOERR|READONLY)/;
+const WRITERS_PER_TURN = 8;
 
 interface Prepared {
   statement: Sqlite.Statement;
@@ -71,6 +72,7 @@ class Handle {
 class WriteLock {
   holder: object | null = null;
   private readonly waiting: (() => void)[] = [];
+  private handovers = 0;
 
   async acquire(holder: object): Promise<void> {
     if (this.holder) await new Promise<void>((resolve) => this.waiting.push(resolve));
@@ -79,8 +81,11 @@ class WriteLock {
 
   release(): void {
     const next = this.waiting.shift();
-    if (next) next();
-    else this.holder = null;
+    this.holder = next ? this : null;
+    if (!next) this.handovers = 0;
+    // SQLite never waits for the event loop, so a long queue would keep every socket waiting until its end.
+    else if (++this.handovers % WRITERS_PER_TURN === 0) setImmediate(next);
+    else next();
   }
 }
 

@@ -33,6 +33,8 @@ const SLACK_S = 20;
 const OFF_ROAD_COST = 30;
 /** Matches this much worse than the best are not followed. */
 const BEAM = 12;
+/** A few milliseconds of work. */
+const SIGHTINGS_PER_STEP = 100;
 
 const likeliest = (matches: readonly Match[]): Match => matches.reduce((a, b) => (b.cost < a.cost ? b : a));
 
@@ -155,9 +157,10 @@ class TrackMatcher {
 }
 
 /** The likeliest drive past the sightings, in order. Those far from any road are left out. */
-export function matchTrack(router: Router, sightings: readonly Sighting[]): Match[] {
+export function* matchTrack(router: Router, sightings: readonly Sighting[]): Generator<void, Match[]> {
   const matcher = new TrackMatcher(router);
-  for (const sighting of sightings) {
+  for (const [index, sighting] of sightings.entries()) {
+    if (index > 0 && index % SIGHTINGS_PER_STEP === 0) yield;
     const guesses = guessesFor(router, sighting);
     if (guesses.length > 0) matcher.advance(sighting, guesses);
   }

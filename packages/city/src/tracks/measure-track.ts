@@ -33,14 +33,14 @@ function lineOf({ network, paths }: Router, drive: readonly Match[]): string {
   return line.add(links, fromM, drive[drive.length - 1].spot.alongM).finish();
 }
 
-export function measureTrack(router: Router, pings: readonly TrackPing[]): MeasuredTrack {
+export function* measureTrack(router: Router, pings: readonly TrackPing[]): Generator<void, MeasuredTrack> {
   const ordered = inOrder(pings);
   const plausible = plausiblePings(ordered);
   if (plausible.length === 0) throw new Refusal('no_route');
 
   if (plausible.length >= ordered.length * (1 - MOST_IMPOSSIBLE_PINGS)) {
     const sightings = sightingsOf(plausible);
-    const drive = matchTrack(router, sightings);
+    const drive = yield* matchTrack(router, sightings);
     const totalM = Math.max(0, metresOf(drive));
     const offRoadM = metresOf(drive.filter(({ way }) => way === 'off-road'));
     const unseenM = metresOf(drive.filter(({ metres }) => metres > UNSEEN_STRETCH_M));

@@ -51,11 +51,18 @@ function routeBetweenEnds(ctx: Context, ride: RideRow, track: StoredFix[]): Draw
   return { ...(route ?? { distanceM: 0, durationS: 0, polyline: encodeLine([start]) }), end };
 }
 
-function matchToRoads(ctx: Context, ride: RideRow, track: StoredFix[]): Omit<DrivenTrip, 'durationS'> {
+async function matchToRoads(
+  ctx: Context,
+  ride: RideRow,
+  track: StoredFix[],
+): Promise<Omit<DrivenTrip, 'durationS'>> {
   try {
     const pings = track.map(({ at, lat, lng, accuracyM }) => ({ t: at / 1000, lat, lng, accuracyM }));
-    const measured = ctx.city.measure(ride.vehicleType, pings);
-    if (measured.trusted) return { ...measured, end: track[track.length - 1] };
+    const steps = ctx.city.measureInSteps(ride.vehicleType, pings);
+    let step = steps.next();
+    // Matching a long trip in one go would hold up everyone's pings.
+    for (; !step.done; step = steps.next()) await ctx.clock.pause(0);
+    if (step.value.trusted) return { ...step.value, end: track[track.length - 1] };
   } catch (error) {
     if (!isRefusal(error, 'no_route')) throw error;
   }
@@ -72,7 +79,7 @@ export async function measureTrip(ctx: Context, db: Db, ride: RideRow, endAt: nu
   const fixes = await readTrack(db, ride, startedAt, endAt + TRANSIT_MS);
   const start = { ...startOf(ride), at: startedAt, accuracyM: START_ACCURACY_M };
   const track = [start, ...fixes.filter((fix) => ctx.city.contains(fix))];
-  const { distanceM, polyline, trusted, end } = matchToRoads(ctx, ride, track);
+  const { distanceM, polyline, trusted, end } = await matchToRoads(ctx, ride, track);
   const durationS = Math.round((endAt - startedAt) / 1000);
   return { distanceM: Math.round(distanceM), durationS, polyline, trusted, end };
 }

@@ -1,6 +1,7 @@
 import { Refusal } from '@ride/contract';
 import type { Updateable } from 'kysely';
 import type { Db } from '../../database/open-database';
+import { precompiledInsert } from '../../database/precompiled';
 import type { AccountTables, UserRow } from './tables';
 import { searchable } from './users';
 
@@ -11,7 +12,6 @@ const WORD_LENGTH = 24;
 const ALL_WORDS_LENGTH = 500;
 const MOST_WORDS = 100;
 const SHORTEST_PHONE_PART = 4;
-const ROWS_AT_ONCE = 1000;
 
 const UNSPACED =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
@@ -43,14 +43,10 @@ function rowsFor({ id: userId, searchName, email, phone }: Person): AccountTable
   return Array.from(new Map(entries), ([word, allWords]) => ({ userId, word, allWords }));
 }
 
-export async function addWords(db: Db, people: Person[]): Promise<void> {
-  const rows = people.flatMap(rowsFor);
-  for (let first = 0; first < rows.length; first += ROWS_AT_ONCE) {
-    await db
-      .insertInto('user_words')
-      .values(rows.slice(first, first + ROWS_AT_ONCE))
-      .execute();
-  }
+const insertWords = precompiledInsert('user_words');
+
+export function addWords(db: Db, people: Person[]): Promise<void> {
+  return insertWords(db, people.flatMap(rowsFor));
 }
 
 /** Makes a change and brings the search's words in line with it, both or neither. */

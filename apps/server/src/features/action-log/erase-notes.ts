@@ -11,7 +11,7 @@ import type { Tables } from '../tables';
 import { rewriteNote } from './detail';
 
 const RIDES_AT_ONCE = 100;
-const NOTES_AT_ONCE = 500;
+const NOTES_AT_ONCE = 250;
 
 /** The log, and the two places that copy what an operator typed. `before` precedes every key. */
 const NOTE_PLACES = [

@@ -1,4 +1,6 @@
 const MASK = '[masked]';
+/** A stranger's input can be quoted, and must neither fill the log nor keep the patterns busy. */
+const LONGEST_TEXT = 1000;
 
 const PRIVATE_PARTS = [
   // PostgreSQL and JSON.parse quote the value that they could not read.
@@ -17,8 +19,7 @@ const looksRandom = (word: string): boolean => /[a-z]/.test(word) && /([A-Z][^A-
 
 /** For the words of a database, mail server, gateway or library, which may quote what we sent them. */
 export function maskText(text: string): string {
-  return PRIVATE_PARTS.reduce((masked, part) => masked.replace(part, MASK), text).replace(
-    LONG_WORD,
-    (word) => (looksRandom(word) ? MASK : word),
-  );
+  let masked = text.slice(0, LONGEST_TEXT);
+  for (const part of PRIVATE_PARTS) masked = masked.replace(part, MASK);
+  return masked.replace(LONG_WORD, (word) => (looksRandom(word) ? MASK : word));
 }

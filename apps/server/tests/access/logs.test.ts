@@ -139,3 +139,5 @@ test.each([
   'SQLITE_CONSTRAINT_FOREIGNKEY',
   'Ride 12345678-1234-4321-8765-123456789012 is stuck',
 ])('%s stays readable', (said) => expect(maskText(said)).toBe(said));
+
+test('a very long text is cut short', () => expect(maskText('"'.repeat(16_000))).toHaveLength(1000));

@@ -1,6 +1,6 @@
-import { isActive } from '@ride/contract';
 import { storePhoto, withLocalGateway } from '../../src';
 import { demoFeature } from '../../src/demo/demo-feature';
+import { cancelAsOperator } from '../../src/features/rides/cancel-ride';
 import { picture } from '../support/applications';
 import { addCard } from '../support/cards';
 import { acceptNext, book, driverAt, fixAt, hospital, station, tapOn } from '../support/ride-steps';
@@ -56,16 +56,18 @@ async function playRide({ server }: FullServer, rider, driver, stage: Stage) {
   return ride.id;
 }
 
+export const newBystanders = async ({ server }: FullServer) => ({
+  otherRider: await server.rider(),
+  otherDriver: await server.driver(),
+  operator: await server.operator(),
+});
+
 /** New people on a shared server. The rider and the driver own the ride, and the others have no part in it. */
-export async function setScene(full: FullServer, stage: Stage = 'idle') {
+export async function setScene(full: FullServer, stage: Stage = 'idle', bystanders = newBystanders(full)) {
   const { server } = full;
+  const { otherRider, otherDriver, operator } = await bystanders;
   const rider = await server.rider();
   const driver = stage === 'idle' ? await server.driver() : await driverAt(server, station);
-  const [otherRider, otherDriver, operator] = [
-    await server.rider(),
-    await server.driver(),
-    await server.operator(),
-  ];
   const rideId = stage === 'idle' ? '' : await playRide(full, rider, driver, stage);
   await server.settle();
   return {
@@ -78,10 +80,7 @@ export async function setScene(full: FullServer, stage: Stage = 'idle') {
     async clear() {
       for (const person of [rider, driver, otherRider, otherDriver, operator]) {
         const live = server.ctx.liveRides.of(person.id);
-        if (live && isActive(live.status)) {
-          const { api } = await server.operator();
-          await api.endRide({ rideId: live.id, outcome: 'cancel', reason: 'The scene is over' });
-        }
+        if (live) await cancelAsOperator(server.ctx, live.id, operator.id, async () => undefined);
         if (server.ctx.fleet.get(person.id)?.online) await person.api.goOffline();
         person.disconnect();
       }

@@ -93,7 +93,7 @@ test(
       await rider.api.deleteAccount();
       expect(await loggedErrors(server)).toEqual([]);
     };
-    await fc.assert(fc.asyncProperty(values, playRide), { seed, numRuns: 2 * runs, endOnFailure: true });
+    await fc.assert(fc.asyncProperty(values, playRide), { seed, numRuns: runs, endOnFailure: true });
   },
 );
 

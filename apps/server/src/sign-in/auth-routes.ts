@@ -7,6 +7,7 @@ import { isCrossOrigin } from '../http/same-origin';
 import { requestRates } from '../http/server-limits';
 import { hashToken } from './credentials';
 import { askAuth, relay } from './relay';
+import { undoUnfinishedRefresh } from './unfinished-refresh';
 
 // Of better-auth's many endpoints, only those named in this file can be reached.
 
@@ -140,6 +141,7 @@ export function mountAuthRoutes(app: FastifyInstance, ctx: Context): void {
         return reply.code(400).send({ error: 'invalid_request', error_description: 'Send a form.' });
       }
       const owner = await ownerOf(ctx, body);
+      await undoUnfinishedRefresh(ctx.db, body.get('refresh_token'));
       const response = await askAuth(ctx, path, { form: body });
       // A code or refresh token that is used twice ends the tokens that came from it, as a revocation does.
       if (path === oauth.revokePath || !response.ok) await announceChange(ctx, owner);

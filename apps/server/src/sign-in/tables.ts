@@ -29,5 +29,10 @@ export interface SignInTables {
   };
   auth_verifications: Expiring & { identifier: string; value: string; updatedAt: Moment };
   oauthAccessToken: OAuthToken;
-  oauthRefreshToken: OAuthToken;
+  oauthRefreshToken: OAuthToken & {
+    rotatedAt: Moment | null;
+    /** The answer to the refresh that spent it, which is repeated until the moment below. */
+    rotationReplayResponse: string | null;
+    rotationReplayExpiresAt: Moment | null;
+  };
 }

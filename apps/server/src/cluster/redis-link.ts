@@ -58,7 +58,9 @@ export class RedisLink {
     if (!this.isOpen) return;
     try {
       await Promise.all([this.commands.ping(), this.subscribe()]);
-      if (this.isOpen) recovery.mend('redis');
+      if (!this.isOpen) return;
+      this.lastError = undefined;
+      recovery.mend('redis');
     } catch (error) {
       this.lastError = error;
       for (const client of this.clients) client.stream.destroy();

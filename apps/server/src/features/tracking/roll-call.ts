@@ -10,6 +10,8 @@ import { lockDriver, presenceColumns, takeOffline, toPresence } from './presence
 
 const SWEEP_MS = 1000;
 const RECHECK_MS = 15_000;
+/** When a carrier fails, thousands fall silent at once. They get no offers, so their turn can wait. */
+const WRITES_PER_SWEEP = 100;
 
 /** Keeps the fleet in step with the database, and acts on drivers who have gone silent. */
 export class RollCall {
@@ -63,7 +65,7 @@ export class RollCall {
       const silentMs = now - driver.seenAt;
       if (silentMs <= timing.reachableMs) continue;
       fleet.refresh(driver);
-      if (now < this.graceEndsAt) continue;
+      if (now < this.graceEndsAt || work.length >= WRITES_PER_SWEEP) continue;
       const ride = liveRides.of(driver.id);
       const isDriving = ride?.driverId === driver.id;
       if (!driver.online && !isDriving) fleet.forget(driver);

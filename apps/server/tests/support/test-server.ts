@@ -26,6 +26,8 @@ export interface TestOptions extends Omit<Overrides, 'time'> {
   city?: City;
   /** By default a Wednesday, 11:00 in Berlin. */
   startAt?: number;
+  /** Another server's, for two that keep the same time. */
+  time?: ManualTime;
 }
 
 interface PersonOptions {
@@ -54,7 +56,7 @@ export class TestServer {
     readonly dataDir: string,
     private readonly database: Awaited<ReturnType<typeof createTestDatabase>>,
   ) {
-    this.time = new ManualTime(options.startAt ?? Date.parse('2026-03-04T10:00:00Z'));
+    this.time = options.time ?? new ManualTime(options.startAt ?? Date.parse('2026-03-04T10:00:00Z'));
   }
 
   /** For `beforeAll`; the caller closes it. Inside a test, use `startTestServer`. */
@@ -66,7 +68,7 @@ export class TestServer {
   }
 
   private async boot(port: number) {
-    const { config, city, startAt, ...overrides } = this.options;
+    const { config, city, startAt, time, ...overrides } = this.options;
     const settings = { dataDir: this.dataDir, databaseUrl: this.database.url, redisUrl, rateLimits: false };
     const write = (line: string) => {
       this.logs.push(line);

@@ -8,7 +8,7 @@ import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 
 import { WaitingPage } from './common/page-frame';
-import { queryClient } from './common/query-client';
+import { pageQueries } from './common/page-queries';
 import { ResetPasswordPage } from './sign-in/reset-password-page';
 import { SignInPage } from './sign-in/sign-in-page';
 import { StartPage } from './start/start-page';
@@ -41,7 +41,7 @@ const router = createBrowserRouter([
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
-    <QueryClientProvider client={queryClient}>
+    <QueryClientProvider client={pageQueries}>
       <RouterProvider router={router} />
     </QueryClientProvider>
   </StrictMode>,

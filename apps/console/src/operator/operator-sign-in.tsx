@@ -3,7 +3,7 @@ import { authCall } from '../common/auth-call';
 import { NarrowPage } from '../common/page-frame';
 import { CredentialsForm } from '../sign-in/credentials-form';
 import { pageWords } from '../words';
-import { Modal } from './parts/modal';
+import { HeldDialog } from './parts/held-dialog';
 import { reloadAll } from './server-data';
 
 function SignInForm(): ReactElement {
@@ -32,9 +32,9 @@ export function OperatorSignIn(): ReactElement {
 /** Covers the page and leaves it as it is, so that nothing typed there is lost. */
 export function SessionEnded(): ReactElement {
   return (
-    <Modal opaque title="Your session has ended">
+    <HeldDialog opaque title="Your session has ended">
       <p>Sign in to carry on where you were. No SOS reaches this console until you do.</p>
       <SignInForm />
-    </Modal>
+    </HeldDialog>
   );
 }

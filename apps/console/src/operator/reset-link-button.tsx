@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal } from './parts/modal';
+import { HeldDialog } from './parts/held-dialog';
 import { Problem } from './parts/problem';
 import { operatorApi, useChange } from './server-data';
 
@@ -17,7 +17,7 @@ export function ResetLinkButton({ userId, name }: { userId: string; name: string
       </button>
       <Problem error={issue.error} />
       {issue.data && (
-        <Modal title={`Reset link for ${name}`} onDismiss={issue.reset}>
+        <HeldDialog title={`Reset link for ${name}`} onDismiss={issue.reset}>
           <p>Whoever opens it can set a new password, once. Give it only to the account’s owner.</p>
           <label>
             Link to copy
@@ -28,7 +28,7 @@ export function ResetLinkButton({ userId, name }: { userId: string; name: string
               Done
             </button>
           </div>
-        </Modal>
+        </HeldDialog>
       )}
     </>
   );

@@ -1,14 +1,14 @@
 import { createApi } from '@ride/client';
 import { Refusal, type RouteReply } from '@ride/contract';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { queryClient } from '../common/query-client';
+import { pageQueries } from '../common/page-queries';
 
 const OVERVIEW_POLL_MS = 15_000;
 
 /** The operator's cookie authenticates every call. */
 export const operatorApi = createApi({
   baseUrl: location.origin,
-  onSignedOut: () => queryClient.setQueryData(operatorQuery('overview').queryKey, null),
+  onSignedOut: () => pageQueries.setQueryData(operatorQuery('overview').queryKey, null),
 });
 
 export type Overview = RouteReply<'getOverview'>;
@@ -36,7 +36,7 @@ export function useOverview(): UseQueryResult<Overview | null> {
 }
 
 export function reloadAll(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: operatorQuery().queryKey });
+  return pageQueries.invalidateQueries({ queryKey: operatorQuery().queryKey });
 }
 
 /** A change on the server. It stays pending until the page shows its result. */

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useForm, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useChange } from '../server-data';
-import { Modal } from './modal';
+import { HeldDialog } from './held-dialog';
 import { Problem } from './problem';
 import { DiscardQuestion, useAskBeforeLosing } from './typed-text';
 
@@ -47,7 +47,7 @@ export function ChangeDialog<Values>({
 
   return (
     <>
-      <Modal title={request.title} onDismiss={leave}>
+      <HeldDialog title={request.title} onDismiss={leave}>
         <form
           className="op-stack"
           noValidate
@@ -65,7 +65,7 @@ export function ChangeDialog<Values>({
             </button>
           </div>
         </form>
-      </Modal>
+      </HeldDialog>
       {isAsking && <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />}
     </>
   );

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { Modal } from './modal';
+import { HeldDialog } from './held-dialog';
 
 interface DiscardQuestionProps {
   onKeep(): void;
@@ -9,7 +9,7 @@ interface DiscardQuestionProps {
 
 export function DiscardQuestion({ onKeep, onDiscard }: DiscardQuestionProps): ReactElement {
   return (
-    <Modal title="Discard what you typed?" onDismiss={onKeep}>
+    <HeldDialog title="Discard what you typed?" onDismiss={onKeep}>
       <p>It has not been saved.</p>
       <div className="op-actions">
         <button type="button" className="button outline" onClick={onKeep}>
@@ -19,7 +19,7 @@ export function DiscardQuestion({ onKeep, onDiscard }: DiscardQuestionProps): Re
           Discard
         </button>
       </div>
-    </Modal>
+    </HeldDialog>
   );
 }
 

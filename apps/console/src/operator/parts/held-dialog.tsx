@@ -7,7 +7,7 @@ import {
   type SyntheticEvent,
 } from 'react';
 
-interface ModalProps {
+interface HeldDialogProps {
   title: string;
   /** Hides the page behind it. */
   opaque?: boolean;
@@ -17,7 +17,7 @@ interface ModalProps {
 }
 
 /** Open for as long as it is rendered: only its owner closes it, never the browser. */
-export function Modal({ title, opaque = false, onDismiss, children }: ModalProps): ReactElement {
+export function HeldDialog({ title, opaque = false, onDismiss, children }: HeldDialogProps): ReactElement {
   const ref = useRef<HTMLDialogElement>(null);
   const titleId = useId();
   useLayoutEffect(() => {

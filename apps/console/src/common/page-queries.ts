@@ -1,7 +1,7 @@
 import { isRefusal } from '@ride/contract';
 import { QueryClient } from '@tanstack/react-query';
 
-export const queryClient = new QueryClient({
+export const pageQueries = new QueryClient({
   defaultOptions: {
     // A refusal is an answer, and asking again gets the same one.
     queries: { networkMode: 'always', retry: (failures, error) => !isRefusal(error) && failures < 2 },

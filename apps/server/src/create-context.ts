@@ -34,7 +34,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
   const foundation: Foundation = {
     config,
     origin: originOf(config, config.port),
-    ...(await openBacking(config, log, clock)),
+    ...(await openBacking(config, city.info, log, clock)),
     clock,
     random: overrides.random ?? systemRandom,
     log,

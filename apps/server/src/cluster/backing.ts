@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
+import type { City } from '@ride/city';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Config } from '../config/config';
@@ -7,6 +8,7 @@ import { readOrMakeSecret } from '../config/data-folder';
 import { SetupError } from '../config/setup-error';
 import { connect, explainFailure } from '../database/connect';
 import type { Db } from '../database/open-database';
+import { migrations } from '../features/migrations';
 import { type Bus, createLocalBus } from '../runtime/bus';
 import { Clock, systemTime } from '../runtime/clock';
 import type { Logger } from '../runtime/log';
@@ -48,7 +50,12 @@ async function assertSameRedis(seat: DatabaseSeat, redis: RedisLink): Promise<vo
   );
 }
 
-export async function openBacking(config: Config, log: Logger, clock: Clock): Promise<Backing> {
+export async function openBacking(
+  config: Config,
+  city: City['info'],
+  log: Logger,
+  clock: Clock,
+): Promise<Backing> {
   const recovery = new Recovery(log);
   const watch = new Clock(systemTime, (err) => log.warn({ err }, 'Could not catch up yet'));
   const undo: (() => unknown)[] = [];
@@ -76,10 +83,12 @@ export async function openBacking(config: Config, log: Logger, clock: Clock): Pr
     const seat = new DatabaseSeat(config.databaseUrl, config.redisUrl ? 'shared' : 'alone');
     await seat.take().catch((error: unknown) => Promise.reject(explainFailure(config, error)));
     undo.push(() => seat.leave());
+    await seat.agreeOn('migrations', Object.keys(migrations).sort().join());
+    await seat.agreeOn('city', [city.name, city.currency, city.timeZone].join());
     const db = await connect(config, log, follow);
     undo.push(() => db.destroy());
     const secret = await shareSecret(db, config);
-    await seat.showSecret(secret);
+    await seat.agreeOn('secret', secret);
     watch.every(WATCH_MS, async () => {
       if ((await seat.check(recovery)) === 'held') return;
       // Queries that wait on a database that hangs fail now, and give back their connections.

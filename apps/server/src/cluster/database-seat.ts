@@ -9,9 +9,22 @@ const ANSWER_MS = 5000;
 const LOCK_WAIT_MS = 2000;
 const LOCK_NOT_AVAILABLE = '55P03';
 
-/** The first halves of our advisory locks' keys. */
+/** The first half of an advisory lock's key. */
 const SEAT_LOCK = 0x52494401;
-const SECRET_LOCK = 0x52494402;
+
+/** What servers must agree on. Each holds a lock whose second half stands for its own value. */
+const matters = {
+  secret: {
+    lock: SEAT_LOCK + 1,
+    refusal: 'has a different secret. Set the same AUTH_SECRET on every server, or on none.',
+  },
+  city: { lock: SEAT_LOCK + 2, refusal: 'serves a different city. Set CITY_DIR alike on every server.' },
+  migrations: {
+    lock: SEAT_LOCK + 3,
+    refusal: 'runs a release with different tables. Stop every server before you upgrade.',
+  },
+};
+type Matter = keyof typeof matters;
 
 // Without these, the locks of a machine that lost its power would last for hours.
 const SESSION_SETTINGS = `set lock_timeout = ${LOCK_WAIT_MS};
@@ -29,7 +42,7 @@ export class SeatTaken extends SetupError {}
  */
 export class DatabaseSeat {
   private client: pg.Client | null = null;
-  private secretKey: number | null = null;
+  private readonly agreed = new Map<Matter, number>();
 
   constructor(
     private readonly url: string,
@@ -44,7 +57,7 @@ export class DatabaseSeat {
     try {
       await this.client.connect();
       await this.query(`${SESSION_SETTINGS}; select ${lock}(${SEAT_LOCK}, 0)`);
-      await this.compareSecrets();
+      for (const [matter, key] of this.agreed) await this.compare(matter, key);
     } catch (error) {
       await this.leave();
       if (errorCode(error) !== LOCK_NOT_AVAILABLE) throw error;
@@ -54,14 +67,15 @@ export class DatabaseSeat {
     }
   }
 
-  /** Refuses a secret other than that of the servers that are running. Once all have stopped, any will do. */
-  async showSecret(secret: string): Promise<void> {
-    this.secretKey = createHash('sha256').update(secret).digest().readUInt32BE() >>> 1;
-    await this.compareSecrets();
+  /** Refuses a value other than that of the servers that are running. Once all have stopped, any will do. */
+  async agreeOn(matter: Matter, value: string): Promise<void> {
+    const key = createHash('sha256').update(value).digest().readUInt32BE() >>> 1;
+    this.agreed.set(matter, key);
+    await this.compare(matter, key);
   }
 
   async countOtherServers(): Promise<number> {
-    return (await this.query(OTHER_HOLDERS, [SECRET_LOCK])).length;
+    return (await this.query(OTHER_HOLDERS, [matters.secret.lock])).length;
   }
 
   /** Tells `recovery` whether the database answers, and takes the seat again after an outage. */
@@ -89,14 +103,12 @@ export class DatabaseSeat {
     await ended;
   }
 
-  private async compareSecrets(): Promise<void> {
-    if (this.secretKey === null) return;
-    await this.query(`select pg_advisory_lock_shared(${SECRET_LOCK}, ${this.secretKey})`);
-    const others = await this.query(OTHER_HOLDERS, [SECRET_LOCK]);
-    if (others.every(({ key }) => key === this.secretKey)) return;
-    throw new SeatTaken(
-      'Another server on this database has a different secret. Set the same AUTH_SECRET on every server, or on none.',
-    );
+  private async compare(matter: Matter, key: number): Promise<void> {
+    const { lock, refusal } = matters[matter];
+    await this.query(`select pg_advisory_lock_shared(${lock}, ${key})`);
+    const others = await this.query(OTHER_HOLDERS, [lock]);
+    if (others.some((other) => other.key !== key))
+      throw new SeatTaken(`Another server on this database ${refusal}`);
   }
 
   private async query(text: string, values?: number[]): Promise<{ key: number }[]> {

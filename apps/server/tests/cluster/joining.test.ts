@@ -2,7 +2,9 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { openBundledCity } from '@ride/city';
 import { startRedis } from '../../../../scripts/local-services';
 import { type ConfigInput, loadConfig, startServer } from '../../src';
+import { DatabaseSeat } from '../../src/cluster/database-seat';
 import { readOrMakeSecret } from '../../src/config/data-folder';
+import { openPostgres } from '../../src/database/open-database';
 import { refused } from '../support/ride-steps';
 import { scratchFolder } from '../support/scratch-folder';
 import { postgresUrl, redisUrl } from '../support/test-database';
@@ -75,6 +77,25 @@ describe.runIf(redisUrl)('PostgreSQL with Redis', () => {
     await running.close();
     expect((await start({ databaseUrl, redisUrl, authSecret })).ctx.secret).toBe(authSecret);
   });
+
+  test.each([
+    ['city', 'serves a different city'],
+    ['migrations', 'runs a release with different tables'],
+  ] as const)(
+    'beside a server with other %s, a start is refused before it migrates',
+    async (matter, refusal) => {
+      const databaseUrl = await emptyDatabase();
+      const [other, db] = [
+        new DatabaseSeat(databaseUrl, 'shared'),
+        openPostgres(databaseUrl, () => undefined),
+      ];
+      onTestFinished(() => other.leave().then(() => db.destroy()));
+      await other.take();
+      await other.agreeOn(matter, 'something else');
+      await expect(start({ databaseUrl, redisUrl })).rejects.toThrow(refusal);
+      expect(await db.introspection.getTables()).toEqual([]);
+    },
+  );
 
   test('a Redis that is away stops the start by name, without its password', async () => {
     const [databaseUrl, redis] = [await emptyDatabase(), await startRedis()];

@@ -127,7 +127,10 @@ test('the real service has no demo routes', async () => {
 });
 
 test("the demo and the real service refuse each other's data folder", async () => {
-  const { dataDir } = await startTestServer({ city });
+  const { dataDir } = await startTestServer({
+    city,
+    config: { databaseUrl: undefined, redisUrl: undefined },
+  });
   await expect(startDemo({ port: 0, dataDir, simulation: false })).rejects.toThrow("a real service's data");
 
   const demo = await openDemo({ simulation: false });

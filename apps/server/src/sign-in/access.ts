@@ -1,6 +1,7 @@
 import { Refusal, type RouteAccess } from '@ride/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
+import { precompiled } from '../database/precompiled';
 import type { Peer } from '../live/realtime';
 import type { Auth } from './better-auth';
 import { hashToken, isoNow } from './credentials';
@@ -21,6 +22,19 @@ export function assertAccess(access: RouteAccess, user: Caller): void {
 
 /** The longest that a change goes unseen when no bus message tells of it, as after a command-line change. */
 const REMEMBER_MS = 60_000;
+
+// After a restart, every phone's token is looked up within seconds.
+const selectGrant = precompiled((db, { hash, now }: { hash: string; now: string }) =>
+  db
+    .selectFrom('oauthAccessToken')
+    .select(['userId', 'authorizationCodeId', 'expiresAt'])
+    .where('token', '=', hash)
+    .where('revoked', 'is', null)
+    .where('expiresAt', '>', now),
+);
+const selectCaller = precompiled((db, { subject }: { subject: string }) =>
+  db.selectFrom('users').select(['id', 'isOperator', 'blockedAt']).where('authSubject', '=', subject),
+);
 
 /** Tells who is calling. Tokens are remembered, and forgotten the moment that their owner's access changes. */
 export class Access {
@@ -51,13 +65,7 @@ export class Access {
       return known.user;
     }
     const { version } = this;
-    const grant = await this.ctx.db
-      .selectFrom('oauthAccessToken')
-      .select(['userId', 'authorizationCodeId', 'expiresAt'])
-      .where('token', '=', hashToken(token))
-      .where('revoked', 'is', null)
-      .where('expiresAt', '>', isoNow())
-      .executeTakeFirst();
+    const [grant] = await selectGrant(this.ctx.db, { hash: hashToken(token), now: isoNow() });
     if (!grant) throw new Refusal('signed_out');
     const user = await this.callerFor(grant.userId, grant.authorizationCodeId);
     const until = Math.min(new Date(grant.expiresAt).getTime(), Date.now() + REMEMBER_MS);
@@ -77,11 +85,7 @@ export class Access {
   }
 
   private async callerFor(subject: string, signInId: string): Promise<Caller> {
-    const user = await this.ctx.db
-      .selectFrom('users')
-      .select(['id', 'isOperator', 'blockedAt'])
-      .where('authSubject', '=', subject)
-      .executeTakeFirst();
+    const [user] = await selectCaller(this.ctx.db, { subject });
     if (!user) throw new Refusal('signed_out');
     if (user.blockedAt !== null) throw new Refusal('account_blocked');
     return { id: user.id, isOperator: user.isOperator, signInId };

@@ -17,11 +17,14 @@ export class MeasuredLine {
 
   constructor(points: readonly LatLng[]) {
     const line = points.length === 1 ? [points[0], points[0]] : points;
-    this.lats = Float64Array.from(line, (point) => point.lat);
-    this.lngs = Float64Array.from(line, (point) => point.lng);
+    this.lats = new Float64Array(line.length);
+    this.lngs = new Float64Array(line.length);
     this.marks = new Float64Array(line.length);
-    for (let i = 1; i < line.length; i++)
-      this.marks[i] = this.marks[i - 1] + metresBetween(line[i - 1], line[i]);
+    for (let i = 0; i < line.length; i++) {
+      this.lats[i] = line[i].lat;
+      this.lngs[i] = line[i].lng;
+      if (i > 0) this.marks[i] = this.marks[i - 1] + metresBetween(line[i - 1], line[i]);
+    }
     this.lengthM = this.marks[line.length - 1];
   }
 

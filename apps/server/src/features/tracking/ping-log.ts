@@ -7,8 +7,8 @@ import { insertPings, readTrack, type StoredFix } from './ping-storage';
 import type { PingRow } from './tables';
 
 /** The more rides there are, the more pings a short wait saves a commit. Riders never wait for it. */
-const WINDOW_MS_PER_RIDE = 0.05;
-const LONGEST_WINDOW_MS = 250;
+const WINDOW_MS_PER_RIDE = 0.02;
+const LONGEST_WINDOW_MS = 100;
 /** While the database stalls, more pings than this are refused. Phones keep theirs and send them again. */
 const MOST_WAITING = 20_000;
 /** After a longer silence, the driver may have pinged another server. */
@@ -37,9 +37,9 @@ export class PingLog {
     ctx.metrics.watch('ride_pings_waiting', 'Pings not yet stored', () => this.commits.waiting.length);
   }
 
-  async store(driver: FleetDriver, fixes: PingRow[]): Promise<void> {
-    if (this.commits.waiting.length >= MOST_WAITING) throw new Refusal('unavailable');
-    await this.commits.add({ driver, fixes });
+  store(driver: FleetDriver, fixes: PingRow[]): Promise<void> {
+    if (this.commits.waiting.length >= MOST_WAITING) return Promise.reject(new Refusal('unavailable'));
+    return this.commits.add({ driver, fixes });
   }
 
   discard(isUnwanted: (fix: PingRow) => boolean): void {

@@ -5,7 +5,11 @@ module.exports = {
   preset: `jest-expo/${process.env.JEST_PLATFORM ?? 'ios'}`,
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The smaller build is an ES module only.
+    '^(libphonenumber-js/max)/es6$': '$1',
+  },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(@sentry|make-plural|'),
   ),

@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max/es6';
 
 /** A phone number as people type or paste it, as E.164; null when it is not a real number. */
 export function toE164(typed: string, defaultCountry: string): string | null {

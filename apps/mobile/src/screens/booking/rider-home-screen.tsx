@@ -8,14 +8,15 @@ import { PickupNotice } from '@/components/booking/pickup-notice';
 import { StopPill } from '@/components/booking/stop-pill';
 import { Copy } from '@/components/common/copy';
 import { MapPanel } from '@/components/common/map-panel';
+import { NearbyMap } from '@/components/home/nearby-map';
 import { PlaceChips } from '@/components/home/place-chips';
 import { SearchPill } from '@/components/home/search-pill';
-import { CityMap } from '@/components/map/city-map';
+import { useMapAvailable } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
 import { useHere, useSteadyPosition } from '@/hooks/use-here';
 import { useMapFrame } from '@/hooks/use-map-frame';
 import { useCity, useMe } from '@/hooks/use-me';
-import { useNearby } from '@/hooks/use-nearby';
+import { useAnyNearby } from '@/hooks/use-nearby';
 import { useWords } from '@/hooks/use-words';
 import { useActiveRide } from '@/stores/live';
 import { setTripEnd, type TripEnd, useTripDraft } from '@/stores/trip-draft';
@@ -32,7 +33,9 @@ export function RiderHomeScreen(): ReactElement {
   const pickup = chosenPickup ?? here.stop;
   const ownCentre = here.state === 'outside' ? null : position;
   const centre = chosenPickup ?? ownCentre ?? city.centre;
-  const nearby = useNearby(centre);
+  const anyNearby = useAnyNearby(centre);
+  // Without a map there is nothing to recentre, but a chosen pickup can still be given up.
+  const mayReturn = (useMapAvailable() || chosenPickup !== null) && ownCentre !== null;
   const needsPickup = !pickup && here.state !== 'locating';
 
   // The pickup of a booked trip must not become the pickup of the next.
@@ -61,12 +64,12 @@ export function RiderHomeScreen(): ReactElement {
     pickup?.address ?? t(needsPickup ? 'booking.home.searchPickup' : 'booking.here.locating');
   return (
     <View style={styles.screen}>
-      <CityMap
+      <NearbyMap
+        around={centre}
         camera={{ centre, zoom: 14, key: `${frame.cameraKey} ${chosenPickup?.address}` }}
         padding={frame.padding}
         ownPosition={position}
         pickup={chosenPickup}
-        nearby={nearby}
       />
       <MapTopBar onHeightChange={frame.onTopHeight}>
         <StopPill
@@ -79,7 +82,7 @@ export function RiderHomeScreen(): ReactElement {
       <MapPanel
         maxShare={0.8}
         onHeightChange={frame.onPanelHeight}
-        floating={ownCentre && <RecentreButton label={t('booking.home.recentre')} onPress={returnToMe} />}
+        floating={mayReturn && <RecentreButton label={t('booking.home.recentre')} onPress={returnToMe} />}
         header={
           <View>
             <Copy kind="title" role="heading" numberOfLines={1}>
@@ -87,9 +90,9 @@ export function RiderHomeScreen(): ReactElement {
             </Copy>
             {!needsPickup && (
               <Copy kind="small" tone="quiet">
-                {nearby
-                  ? t(nearby.length > 0 ? 'booking.home.driversNear' : 'booking.home.noDriversNear')
-                  : city.name}
+                {anyNearby === undefined
+                  ? city.name
+                  : t(anyNearby ? 'booking.home.driversNear' : 'booking.home.noDriversNear')}
               </Copy>
             )}
           </View>

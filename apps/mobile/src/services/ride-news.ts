@@ -39,7 +39,8 @@ function tellOfRide(ride: Ride): void {
     { kind: 'ride', title, body: coming && driver ? `${driver.make} · ${driver.plate}` : undefined },
     setback ? Warning : Success,
   );
-  if (status === 'cancelled') toast(title, 'info');
+  // Once matched, a rider is led to the receipt, which says so itself.
+  if (status === 'cancelled' && (viewer === 'driver' || ride.acceptedAt === null)) toast(title, 'info');
 }
 
 /** A haptic, a notification and an announcement for each offer and each change of state. Returns a function that stops. */

@@ -10,6 +10,10 @@ import { useWords } from '@/hooks/use-words';
 import { useTripDraft } from '@/stores/trip-draft';
 import { explain } from '@/utils/explain';
 
+export function isCardFailure(error: unknown): boolean {
+  return isRefusal(error, 'card_declined', 'card_unconfirmed');
+}
+
 /** Why a booking failed, with the ways on from a declined card. */
 export function BookingProblem({
   error,
@@ -24,7 +28,7 @@ export function BookingProblem({
   return (
     <>
       <Notice kind="danger" text={explain(error, t)} />
-      {isRefusal(error, 'card_declined', 'card_unconfirmed') && (
+      {isCardFailure(error) && (
         <View style={styles.ways}>
           <PillButton
             kind="tinted"

@@ -17,7 +17,7 @@ import { useWords } from '@/hooks/use-words';
 import { placeBooking } from '@/services/booking';
 import { useOnline } from '@/stores/connectivity';
 
-import { BookingProblem } from './booking-problem';
+import { BookingProblem, isCardFailure } from './booking-problem';
 import { FareSheet } from './fare-sheet';
 import { PaymentSheet } from './payment-sheet';
 
@@ -109,13 +109,16 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
             onPress={() => setSheet('fare')}
           />
         )}
-        <LinkRow
-          icon={payment.card ? 'credit-card-outline' : 'cash'}
-          text={method}
-          action={t('booking.payment.changeShort')}
-          label={t('booking.payment.change', { method })}
-          onPress={() => setSheet('payment')}
-        />
+        {/* A failed card comes with its own ways to change the payment. */}
+        {!isCardFailure(failure) && (
+          <LinkRow
+            icon={payment.card ? 'credit-card-outline' : 'cash'}
+            text={method}
+            action={t('booking.payment.changeShort')}
+            label={t('booking.payment.change', { method })}
+            onPress={() => setSheet('payment')}
+          />
+        )}
       </View>
       <PillButton
         label={label(option && money(option.fare.total))}

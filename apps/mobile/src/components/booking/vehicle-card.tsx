@@ -17,10 +17,12 @@ interface Props {
   currency: string;
   tags: ('cheaper' | 'quicker')[];
   selected: boolean;
+  /** Half as wide, to stand beside the other vehicle. */
+  compact: boolean;
   onPress: () => void;
 }
 
-export function VehicleCard({ option, currency, tags, selected, onPress }: Props): ReactElement {
+export function VehicleCard({ option, currency, tags, selected, compact, onPress }: Props): ReactElement {
   const { vehicleType, seats, pickupEtaS, durationS, fare, surgeBp } = option;
   const t = useWords();
   const format = useFormat();
@@ -47,15 +49,18 @@ export function VehicleCard({ option, currency, tags, selected, onPress }: Props
       onPress={onPress}
       style={({ pressed }) => [
         styles.card,
+        compact && styles.half,
         selected
           ? { borderColor: palette.gold, backgroundColor: palette.goldTint }
           : { borderColor: palette.hairline },
         pressed && pressedLook,
       ]}
     >
-      <View style={[styles.tile, { width: tile, backgroundColor: selected ? palette.card : palette.page }]}>
-        <VehicleSideView vehicleType={vehicleType} width={tile - space.sm} />
-      </View>
+      {!compact && (
+        <View style={[styles.tile, { width: tile, backgroundColor: selected ? palette.card : palette.page }]}>
+          <VehicleSideView vehicleType={vehicleType} width={tile - space.sm} />
+        </View>
+      )}
       <View style={styles.words}>
         <View style={styles.row}>
           <Copy kind="heading" weight="semibold">
@@ -67,19 +72,24 @@ export function VehicleCard({ option, currency, tags, selected, onPress }: Props
               {seats}
             </Copy>
           </View>
-          <View style={styles.price}>
+          <View style={[styles.price, compact && styles.ownLine]}>
             {surgeBp > NO_SURGE_BP && <Icon name="trending-up" size={18} tone="goldText" />}
             <Copy kind="heading" weight="semibold">
               {price}
             </Copy>
+            {compact && (
+              <View style={styles.drawing}>
+                <VehicleSideView vehicleType={vehicleType} width={36} />
+              </View>
+            )}
           </View>
         </View>
-        <Copy kind="small" tone="quiet">
-          {times.join(' · ')}
+        <Copy kind={compact ? 'caption' : 'small'} tone="quiet">
+          {compact ? times[0] : times.join(' · ')}
         </Copy>
       </View>
       {tagWords.length > 0 && (
-        <View style={[styles.tag, { backgroundColor: palette.card }]}>
+        <View style={[styles.tag, compact && styles.tagOfHalf, { backgroundColor: palette.card }]}>
           <Tag label={tagWords.join(' · ')} tone={tags[0] === 'cheaper' ? 'success' : 'goldText'} />
         </View>
       )}
@@ -97,11 +107,14 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.option,
   },
+  half: { flex: 1, paddingLeft: space.md, paddingRight: space.sm },
   tile: { height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
   words: { flex: 1, gap: 2 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   seats: { flexDirection: 'row', alignItems: 'center' },
   price: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
+  ownLine: { width: '100%' },
+  drawing: { marginLeft: 'auto' },
   // Astride the card's edge, where it takes no line from a narrow phone. It grows upwards with the text size.
   tag: {
     position: 'absolute',
@@ -110,4 +123,5 @@ const styles = StyleSheet.create({
     right: space.md,
     borderRadius: radius.pill,
   },
+  tagOfHalf: { right: space.xs },
 });

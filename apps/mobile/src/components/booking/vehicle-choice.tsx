@@ -1,7 +1,7 @@
 import { vehicleTypes } from '@ride/contract';
 import type { Quote, VehicleQuote } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/common/states';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
@@ -15,6 +15,14 @@ import { VehicleCard } from './vehicle-card';
 const minutesToArrive = ({ pickupEtaS, durationS }: VehicleQuote): number =>
   pickupEtaS === null ? Infinity : Math.round((pickupEtaS + durationS) / 60);
 
+const lowScreenHeight = 660;
+
+/** On a low screen, one card above the other would leave no map once a notice shows. */
+function useSideBySide(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height < lowScreenHeight && fontScale <= 1.2;
+}
+
 /** A tag is earned only by beating the other vehicle. */
 function tagsOf(option: VehicleQuote, options: VehicleQuote[]): ('cheaper' | 'quicker')[] {
   const rival = options.find((other) => other !== option);
@@ -27,8 +35,13 @@ function tagsOf(option: VehicleQuote, options: VehicleQuote[]): ('cheaper' | 'qu
 
 export function VehicleChoice({ quote, chosen }: { quote: Quote; chosen: VehicleQuote }): ReactElement {
   const t = useWords();
+  const sideBySide = useSideBySide() && quote.options.length > 1;
   return (
-    <View role="radiogroup" aria-label={t('booking.options.title')} style={styles.cards}>
+    <View
+      role="radiogroup"
+      aria-label={t('booking.options.title')}
+      style={[styles.cards, sideBySide && styles.row]}
+    >
       {vehicleTypes.map((vehicleType) => {
         const option = quote.options.find((offered) => offered.vehicleType === vehicleType);
         if (!option)
@@ -44,6 +57,7 @@ export function VehicleChoice({ quote, chosen }: { quote: Quote; chosen: Vehicle
             option={option}
             currency={quote.currency}
             tags={tagsOf(option, quote.options)}
+            compact={sideBySide}
             selected={option === chosen}
             onPress={() => useTripDraft.setState({ vehicleType })}
           />
@@ -57,12 +71,20 @@ export function VehicleChoice({ quote, chosen }: { quote: Quote; chosen: Vehicle
 export function VehicleChoiceWaiting(): ReactElement {
   const t = useWords();
   const palette = usePalette();
+  const sideBySide = useSideBySide();
   return (
-    <View role="progressbar" aria-label={t('booking.options.pricing')} style={styles.cards}>
+    <View
+      role="progressbar"
+      aria-label={t('booking.options.pricing')}
+      style={[styles.cards, sideBySide && styles.row]}
+    >
       {vehicleTypes.map((vehicleType) => (
-        <View key={vehicleType} style={[styles.ghost, { backgroundColor: palette.page }]}>
+        <View
+          key={vehicleType}
+          style={[styles.ghost, sideBySide && styles.half, { backgroundColor: palette.page }]}
+        >
           <VehicleSideView vehicleType={vehicleType} width={56} />
-          <View style={[styles.bar, { backgroundColor: palette.hairline }]} />
+          {!sideBySide && <View style={[styles.bar, { backgroundColor: palette.hairline }]} />}
         </View>
       ))}
     </View>
@@ -71,6 +93,8 @@ export function VehicleChoiceWaiting(): ReactElement {
 
 const styles = StyleSheet.create({
   cards: { gap: space.md + 2, paddingTop: space.md },
+  row: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1, height: 84, gap: 0, justifyContent: 'center' },
   ghost: {
     height: 74,
     flexDirection: 'row',

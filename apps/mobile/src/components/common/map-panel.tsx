@@ -32,7 +32,7 @@ export function MapPanel({
   children,
   footer,
   floating,
-  maxShare = 0.62,
+  maxShare = 0.75,
   onHeightChange,
 }: Props): ReactElement {
   const t = useWords();

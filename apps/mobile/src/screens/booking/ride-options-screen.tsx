@@ -1,6 +1,6 @@
 import { NO_SURGE_BP } from '@ride/contract';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Checkout } from '@/components/booking/checkout';
 import { MapTopBar } from '@/components/booking/map-top-bar';
@@ -33,6 +33,8 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   const format = useFormat();
   const city = useCity();
   const frame = useMapFrame();
+  // Large text needs the room more than the map does.
+  const largeText = useWindowDimensions().fontScale > 1;
   const { pickup: chosenPickup, dropoff, vehicleType } = useTripDraft();
   const here = useHere();
   // Held still, since a pickup that followed the GPS would keep changing the price.
@@ -109,7 +111,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
         </Card>
       </MapTopBar>
       <MapPanel
-        maxShare={0.8}
+        maxShare={largeText ? 0.85 : 0.68}
         onHeightChange={frame.onPanelHeight}
         floating={
           frame.panned && (

@@ -15,6 +15,8 @@ import { useWords } from '@/hooks/use-words';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 
+const leaveRoom = 60;
+
 export function DriverTripScreen(): ReactElement | null {
   const ride = useLive(drivenRide);
   return ride && <Driving key={ride.id} ride={ride} />;
@@ -38,7 +40,7 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
     <View style={styles.fill}>
       <CityMap
         camera={{ key: cameraKey, frame: [carrying ? ride.dropoff : ride.pickup] }}
-        padding={{ top: top + space.xxl, bottom: panelHeight }}
+        padding={{ top: top + leaveRoom, bottom: panelHeight }}
         pickup={carrying ? null : ride.pickup}
         dropoff={carrying ? ride.dropoff : null}
         lines={planned}

@@ -23,7 +23,7 @@ export function Invitation({ onHeightChange }: { onHeightChange: (height: number
   const begun = useApplicationDraft((draft) => draft.begun);
   return (
     <MapPanel
-      maxShare={0.75}
+      maxShare={0.8}
       onHeightChange={onHeightChange}
       header={
         <Copy kind="title" role="heading">

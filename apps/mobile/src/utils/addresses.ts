@@ -1,9 +1,10 @@
 import type { Stop } from '@ride/contract';
 
-/** An address as a name and the rest, split at its first comma. */
+/** An address as a name and the rest. A station named after its town keeps its street, to tell it from the town. */
 export function splitAddress(address: string): { name: string; rest: string } {
-  const [name, ...rest] = address.split(', ');
-  return { name, rest: rest.join(', ') };
+  const parts = address.split(', ');
+  const cut = parts.length > 2 && parts[0] === parts.at(-1) ? 2 : 1;
+  return { name: parts.slice(0, cut).join(', '), rest: parts.slice(cut).join(', ') };
 }
 
 /** Just the stop, without whatever else a saved place carries. */

@@ -1,17 +1,8 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import type { LatLng } from '@ride/contract';
-import { type Browser, type BrowserContextOptions, chromium, type Locator, type Page } from 'playwright-core';
+import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { onTestFinished } from 'vitest';
-
-function findChromium(): string {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
-  const found = process.env.CHROMIUM_PATH || onPath.find((path) => existsSync(path));
-  if (!found) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
-  return found;
-}
+import { launchChromium } from './chromium';
 
 let shotsTaken = 0;
 
@@ -24,8 +15,16 @@ export async function photograph(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: join(folder, `${String(++shotsTaken).padStart(2, '0')}-${name}.png`) });
 }
 
+function withoutWebGl(): void {
+  const { getContext } = HTMLCanvasElement.prototype;
+  HTMLCanvasElement.prototype.getContext = function (kind, options) {
+    return kind.startsWith('webgl') ? null : getContext.call(this, kind, options);
+  };
+}
+
 export interface Devices {
-  phoneAt: (position: LatLng) => Promise<Page>;
+  /** A phone without a map is much quicker here, where maps are drawn in software. */
+  phoneAt: (position: LatLng, options?: BrowserContextOptions & { map?: boolean }) => Promise<Page>;
   desktop: () => Promise<Page>;
   /** Exceptions that no page caught. */
   crashes: string[];
@@ -33,10 +32,7 @@ export interface Devices {
 
 /** One browser for the length of one test, in which each device has its own cookies and storage. */
 export async function openDevices(): Promise<Devices> {
-  const browser: Browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-background-networking', '--enable-unsafe-swiftshader'],
-  });
+  const browser = await launchChromium();
   const crashes: string[] = [];
   onTestFinished(async ({ task }) => {
     const pages = browser.contexts().flatMap((context) => context.pages());
@@ -58,12 +54,16 @@ export async function openDevices(): Promise<Devices> {
   return {
     crashes,
     desktop: () => open({ viewport: { width: 1280, height: 800 } }),
-    phoneAt: ({ lat, lng }) =>
-      open({
+    async phoneAt({ lat, lng }, { map = true, ...options } = {}) {
+      const page = await open({
         viewport: { width: 390, height: 844 },
         permissions: ['geolocation'],
         geolocation: { latitude: lat, longitude: lng, accuracy: 5 },
-      }),
+        ...options,
+      });
+      if (!map) await page.addInitScript(withoutWebGl);
+      return page;
+    },
   };
 }
 
@@ -82,4 +82,12 @@ export function fill(page: Page, label: string | RegExp, text: string): Promise<
 
 export function see(page: Page, text: string | RegExp): Promise<void> {
   return onTop(page.getByText(text)).waitFor();
+}
+
+export function choose(page: Page, name: string | RegExp): Promise<void> {
+  return onTop(page.getByRole('radio', { name })).click();
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
 }

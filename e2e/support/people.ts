@@ -1,9 +1,10 @@
 import { type RideApi, createApi } from '@ride/client';
 import { MeasuredLine } from '@ride/contract';
+import { issueTokens } from '@ride/server';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 import { expectAccessible } from './accessibility';
-import { fill, press } from './browser';
+import { fill, onTop, press } from './browser';
 
 export const password = 'a long enough password';
 
@@ -27,6 +28,27 @@ export async function signUp(page: Page, serverUrl: string, { name, email, phone
   await fill(page, 'Phone number', phone);
   await press(page, 'Save and continue');
   await page.getByRole('tab', { name: 'Home' }).waitFor();
+}
+
+export async function launchWith(page: Page, serverUrl: string, tokens: object): Promise<void> {
+  await page.goto(`${serverUrl}/health`);
+  await page.evaluate((text) => sessionStorage.setItem('tokens', text), JSON.stringify(tokens));
+  await page.goto(`${serverUrl}/app/`);
+}
+
+/** Starts the app afresh as someone who has an account, past the sign-in pages. */
+export async function openApp(page: Page, server, { id }): Promise<Page> {
+  await launchWith(page, server.url, await issueTokens(server.ctx, id));
+  await onTop(page.getByRole('button')).waitFor();
+  return page;
+}
+
+export async function addPhotos(page: Page): Promise<void> {
+  for (const [done, photo] of ['Driving licence', 'Vehicle registration', 'Selfie'].entries()) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, `Choose: ${photo}`)]);
+    await chooser.setFiles(`${import.meta.dirname}/../../apps/mobile/assets/icon.png`);
+    await page.getByText('Uploaded', { exact: true }).nth(done).waitFor();
+  }
 }
 
 /** The API as whoever is signed in on this page, to read what the server holds. */

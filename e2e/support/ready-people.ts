@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@ride/client';
 import { createAccount, enrolDriver, issueTokens } from '@ride/server';
+import { fixAt, tapOn } from '../../apps/server/tests/support/ride-steps';
+import { openApp } from './people';
 
 export const pickup = { address: 'Stargarder Straße 2', lat: 53.5596, lng: 13.2611 };
 export const dropoff = { address: 'Marktplatz 1', lat: 53.5572, lng: 13.2608 };
-export const fixAt = ({ lat, lng }) => ({ lat, lng, heading: null, accuracyM: 5, ageMs: 0 });
 
 /** Someone who has signed up already. `open` shows them the app on a page. */
 export async function readyRider(server, name = 'Mara Keller') {
@@ -18,16 +19,7 @@ export async function readyRider(server, name = 'Mara Keller') {
       baseUrl: server.url,
       credentials: { accessToken: () => accessToken, refresh: async () => null },
     }),
-    async open(page) {
-      await page.goto(`${server.url}/health`);
-      await page.evaluate(
-        (tokens) => sessionStorage.setItem('tokens', tokens),
-        JSON.stringify(await issueTokens(server.ctx, id)),
-      );
-      await page.goto(`${server.url}/app/`);
-      await page.getByRole('tab', { name: 'Home' }).waitFor();
-      return page;
-    },
+    open: (page) => openApp(page, server, { id }),
   };
 }
 
@@ -62,12 +54,12 @@ export async function startedRide(server, rider, driver) {
   const { id: rideId } = await bookCar(rider);
   await server.ctx.clock.idle();
   await driver.api.acceptOffer({ offerId: (await driver.api.getSnapshot()).offer.id });
-  await driver.api.markArrived({ rideId, key: randomUUID() });
-  await driver.api.startTrip({ rideId, key: randomUUID(), pin: (await rider.api.getRide({ rideId })).pin });
+  await driver.api.markArrived(tapOn({ id: rideId }));
+  await driver.api.startTrip({ ...tapOn({ id: rideId }), pin: (await rider.api.getRide({ rideId })).pin });
   return rideId;
 }
 
 export async function completedRide(server, rider, driver) {
   const rideId = await startedRide(server, rider, driver);
-  return driver.api.completeTrip({ rideId, key: randomUUID() });
+  return driver.api.completeTrip(tapOn({ id: rideId }));
 }

@@ -11,7 +11,8 @@ type Page = { items: AccountRow[]; nextCursor: string | null };
 
 /** Of the typed words, so many are counted, and so far, to find the one that fewest people have. */
 const WORDS_COMPARED = 4;
-const COUNTED_UP_TO = 1000;
+const COUNTED_UP_TO = 500;
+const RARE_ENOUGH = 100;
 const LAST_CHARACTER = '\u{10FFFF}';
 
 const isNumber = (word: string): boolean => /^\d+$/.test(word);
@@ -60,15 +61,16 @@ function wordsPast(
 async function rarestOf(db: Db, words: string[]): Promise<string> {
   const compared = words.toSorted((a, b) => b.length - a.length).slice(0, WORDS_COMPARED);
   if (compared.length === 1) return compared[0];
-  const counts: number[] = [];
+  let rarest = { word: compared[0], count: COUNTED_UP_TO };
   for (const word of compared) {
     const { count } = await db
-      .selectFrom(wordsPast(db, startOf(word)).limit(COUNTED_UP_TO).as('found'))
+      .selectFrom(wordsPast(db, startOf(word)).limit(rarest.count).as('found'))
       .select(({ fn }) => fn.countAll<number>().as('count'))
       .executeTakeFirstOrThrow();
-    counts.push(count);
+    if (count < rarest.count) rarest = { word, count };
+    if (count < RARE_ENOUGH) break;
   }
-  return compared[counts.indexOf(Math.min(...counts))];
+  return rarest.word;
 }
 
 function readPosition(cursor: string, leads: string[]): Position {

@@ -8,7 +8,7 @@ import { blankMentionsOnRides } from './blank-mentions';
 import { allRidesOf } from './history';
 import { findActiveRide } from './ride-rows';
 
-const RIDES_AT_ONCE = 50;
+const RIDES_AT_ONCE = 20;
 
 /** To two decimals, about a kilometre. */
 const coarse = (column: string): RawBuilder<number> => sql`round(${sql.ref(column)} * 100) / 100`;

@@ -37,7 +37,7 @@ const linkedData = [
 const config: ExpoConfig = {
   name: 'Bike Car Ride',
   slug: 'bike-car-ride',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: id,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

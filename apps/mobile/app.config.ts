@@ -108,6 +108,8 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+    // Uploads a release's source maps, without which a stack trace is bytecode offsets. It fails without a token.
+    ...(setting('SENTRY_AUTH_TOKEN') ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
     serverUrl: serverOrigin(setting('SERVER_URL')),

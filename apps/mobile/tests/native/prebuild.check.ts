@@ -17,6 +17,7 @@ const settings = {
   SERVER_URL: 'https://rides.example.org/',
   GOOGLE_MAPS_API_KEY: 'the-maps-key',
   SENTRY_DSN: 'https://key@sentry.example.org/1',
+  SENTRY_AUTH_TOKEN: 'the-upload-token',
 };
 const scheme = oauth.phoneRedirect.split(':')[0];
 
@@ -168,6 +169,13 @@ describe('settings', () => {
     expect(
       extraWith({ SERVER_URL: 'http://192.168.1.20:4000', GOOGLE_MAPS_API_KEY: ' ', SENTRY_DSN: '' }),
     ).toEqual({ serverUrl: 'http://192.168.1.20:4000', hasMapsKey: false });
+  });
+
+  test('with a Sentry token both builds upload their source maps, and the token is not written down', () => {
+    expect(read('android/app/build.gradle')).toContain('sentry.gradle');
+    expect(read('ios/BikeCarRide.xcodeproj/project.pbxproj')).toContain('sentry-xcode.sh');
+    for (const platform of ['android', 'ios'])
+      expect(read(`${platform}/sentry.properties`)).not.toContain(settings.SENTRY_AUTH_TOKEN);
   });
 
   test.each([

@@ -26,6 +26,8 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
   let token: string | null = null;
   let failures = 0;
   let closed = false;
+  /** Connecting or connected. Asked to connect during a handshake, the library would send a second one. */
+  let busy = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   // Reconnecting is ours: the library's stops when the server refuses, and can't wait for a fresh token.
@@ -45,7 +47,8 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
     } catch {
       return connectLater();
     }
-    if (closed || socket.connected) return;
+    if (closed || busy) return;
+    busy = true;
     // Phones send the header. Browsers can't, and use the handshake's `auth`.
     socket.io.opts.extraHeaders = bearerHeader(token);
     socket.auth = token ? { token } : {};
@@ -64,11 +67,13 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
     connection?.(true);
   });
   socket.on('disconnect', () => {
+    busy = false;
     if (closed) return;
     connection?.(false);
     connectLater();
   });
   socket.on('connect_error', async (error: Error & { data?: { code?: string } }) => {
+    busy = false;
     connection?.(false);
     const code = error.data?.code;
     const sessionOver =
@@ -95,7 +100,7 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
     },
     reconnect() {
       failures = 0;
-      if (!socket.connected) void connect();
+      if (!busy) void connect();
     },
     close() {
       closed = true;

@@ -43,6 +43,13 @@ function tellOfRide(ride: Ride): void {
   if (status === 'cancelled' && (viewer === 'driver' || ride.acceptedAt === null)) toast(title, 'info');
 }
 
+/** An app that was offline may see one driver follow another with no change of status. */
+function isNews(ride: Ride, before: Ride | null): boolean {
+  return (
+    ride.id !== before?.id || ride.status !== before.status || ride.driver?.plate !== before.driver?.plate
+  );
+}
+
 /** A haptic, a notification and an announcement for each offer and each change of state. Returns a function that stops. */
 export function startRideNews(): () => void {
   return useLive.subscribe(({ ride, offer, driverProfile }, before) => {
@@ -52,7 +59,7 @@ export function startRideNews(): () => void {
         Haptics.NotificationFeedbackType.Warning,
       );
     }
-    if (ride && (ride.id !== before.ride?.id || ride.status !== before.ride.status)) {
+    if (ride && isNews(ride, before.ride)) {
       tellOfRide(ride);
       void queryClient.invalidateQueries({ queryKey: [rideDataKey] });
     }

@@ -1,4 +1,5 @@
 import { Unreachable } from '@ride/client';
+import { fakePlaces } from '@ride/client/testing';
 import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
@@ -97,6 +98,23 @@ test('a change of state gives one haptic, one notification and one announcement'
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     expect.stringContaining('Your driver has arrived'),
   );
+});
+
+test('a rider who missed the search for another driver is told of the new plate', async () => {
+  const { rider, driver, rideId } = await matchedRide();
+  await launchApp(rider);
+  const other = phone.server.addDriver({ plate: 'NB XY 7', onlineAt: fakePlaces.station });
+  const heard = jest.fn();
+  const stop = pushService.onMessage(heard);
+  await setNetwork('down');
+  await driver.api.cancelRide({ rideId, key: 'cancel-key', reason: 'vehicle_problem' });
+  await other.api.acceptOffer({ offerId: (await other.api.getSnapshot()).offer!.id });
+  await setNetwork('up');
+  stop();
+
+  expect(heard.mock.calls).toEqual([
+    [{ kind: 'ride', title: 'Your driver is on the way', body: 'Toyota Corolla · NB XY 7' }],
+  ]);
 });
 
 test('the time stays the server’s when the phone’s clock is changed, also over an offline restart', async () => {

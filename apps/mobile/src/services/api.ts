@@ -1,10 +1,13 @@
-import { type ConnectionOptions, createApi } from '@ride/client';
+import { bindRoutes, type CallOptions, type ConnectionOptions, createApi, type RideApi } from '@ride/client';
+import { Refusal, routes } from '@ride/contract';
 
 import { serverAddress } from '@/constants/server-address';
 import { setOnline } from '@/stores/connectivity';
-import { endSession } from '@/stores/session';
+import { endSession, onSessionEnd } from '@/stores/session';
 
 import { credentials } from './tokens';
+
+type AnyCall = (input: object, options?: CallOptions) => Promise<unknown>;
 
 export const connection: ConnectionOptions = {
   baseUrl: serverAddress,
@@ -12,4 +15,32 @@ export const connection: ConnectionOptions = {
   onSignedOut: () => endSession('expired'),
 };
 
-export const api = createApi({ ...connection, onReachable: setOnline });
+// Each session has its own client, so that a call which outlives it can be told from the next user's.
+let current = openClient();
+onSessionEnd(() => (current = openClient()));
+
+async function unlessOver<Result>(client: RideApi, work: Promise<Result>): Promise<Result> {
+  const result = await work;
+  if (client !== current) throw new Refusal('signed_out');
+  return result;
+}
+
+function openClient(): RideApi {
+  const client: RideApi = createApi({
+    ...connection,
+    credentials: { ...credentials, refresh: (stale) => unlessOver(client, credentials.refresh(stale)) },
+    onReachable: setOnline,
+  });
+  return client;
+}
+
+/** A call that outlives its session fails: its reply reaches no store, and it is never repeated as someone else. */
+export const api: RideApi = {
+  ...bindRoutes((name, input, options) => {
+    const reply = (current[name] as AnyCall)(input, options);
+    // A deletion itself ends the session, and the socket may say so before the reply does.
+    return routes[name].access === 'public' || name === 'deleteAccount' ? reply : unlessOver(current, reply);
+  }),
+  uploadPhoto: (...upload) => unlessOver(current, current.uploadPhoto(...upload)),
+  photoUrl: (photoId) => current.photoUrl(photoId),
+};

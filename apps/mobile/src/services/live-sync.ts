@@ -64,11 +64,11 @@ export async function applyPingReply(reply: PingReply): Promise<void> {
 
 /** Fetches everything live. It never throws: a failure is retried. */
 export async function resync(): Promise<void> {
-  const asked = link;
+  const known = useLive.getState().driverProfile;
   try {
     const snapshot = await api.getSnapshot();
-    // After a sign-out the answer is someone else's.
-    if (link === asked) await applySnapshot(snapshot);
+    // A profile has no version, so after a change meanwhile, such as going online, only asking again tells.
+    await (useLive.getState().driverProfile === known ? applySnapshot(snapshot) : resync());
   } catch {
     behind = true;
   }

@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { toastFailure } from '@/components/common/toasts';
 import { usePreferences } from '@/stores/preferences';
-import { endSession, useSession } from '@/stores/session';
+import { endSession, onSessionEnd, useSession } from '@/stores/session';
 
 import { api } from './api';
 import { restoreServerTime } from './server-time';
@@ -15,8 +15,7 @@ import { enterUserScope } from './user-scope';
 let scope: Promise<() => void> | undefined;
 let restoring: Promise<void> | undefined;
 
-useSession.subscribe(({ status }, before) => {
-  if (status !== 'signed-out' || before.status !== 'signed-in') return;
+onSessionEnd(() => {
   void keepTokens(null);
   void scope?.then((leave) => leave());
   scope = undefined;
@@ -25,13 +24,16 @@ useSession.subscribe(({ status }, before) => {
 /** Fetches the city and, for someone signed in, the account. A failure is left in the store. */
 export async function loadSession(): Promise<void> {
   const isSignedIn = (): boolean => useSession.getState().status === 'signed-in';
+  const known = useSession.getState().account;
   try {
     const [city, account] = await Promise.all([api.getCity(), isSignedIn() ? api.getAccount() : null]);
     // An unchanged city keeps its identity, so that nothing that depends on it runs again.
     useSession.setState((held) => ({ city: replaceEqualDeep(held.city, city) }));
     if (!account || !isSignedIn()) return;
     await (scope ??= enterUserScope(account.id));
-    if (isSignedIn()) useSession.setState({ account, failure: null });
+    // A save that was answered meanwhile is newer.
+    if (isSignedIn() && useSession.getState().account === known)
+      useSession.setState({ account, failure: null });
   } catch (failure) {
     if (isRefusal(failure, 'account_blocked')) {
       toastFailure(failure);

@@ -8,6 +8,7 @@ import { useTripDraft } from '@/stores/trip-draft';
 
 import { setCrashReportUser } from './crash-reports';
 import { deviceStorage } from './device-storage';
+import { usePhotoWork } from './driver/application-photos';
 import { startDuty } from './driver/duty';
 import { useUnsentFixes } from './driver/fix-buffer';
 import { startLiveSync } from './live-sync';
@@ -24,6 +25,8 @@ async function keepOnDevice<State>(
 ): Promise<() => void> {
   // A copy that can't be read or written costs only what a restart would have brought back.
   const ignore = (): void => undefined;
+  // Work that the last user began, such as taking a photo, may have ended after they left.
+  store.setState(store.getInitialState());
   await deviceStorage
     .getItem(key)
     .then((stored) => stored && store.setState(JSON.parse(stored) as Partial<State>))
@@ -44,6 +47,7 @@ async function keepOnDevice<State>(
 /** Starts everything that belongs to one signed-in user. Returns a function that stops it and forgets them. */
 export async function enterUserScope(userId: string): Promise<() => void> {
   setCrashReportUser(userId);
+  usePhotoWork.setState({}, true);
   const stops = [
     await keepOnDevice(useLive, `live.${userId}`, ({ ride, route, location, driverProfile }) =>
       ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },

@@ -8,6 +8,7 @@ import {
   type Offer,
   type Ride,
 } from '@ride/contract';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { catchUpToServerTime } from '@/services/server-time';
@@ -73,5 +74,6 @@ export function dropOffer(id: string, reason: NonNullable<LiveState['goneOffer']
 }
 
 export function applyDriverProfile(driverProfile: DriverProfile | null): void {
-  useLive.setState({ driverProfile });
+  // An unchanged profile keeps its identity, by which `resync` knows that nothing overtook it.
+  useLive.setState((held) => ({ driverProfile: replaceEqualDeep(held.driverProfile, driverProfile) }));
 }

@@ -27,9 +27,14 @@ export const useSession = create<SessionState>()(
   ),
 );
 
-/** Takes in a reply that carries the account, unless the user has signed out meanwhile. */
 export function applyAccount(account: Account): void {
-  if (useSession.getState().status === 'signed-in') useSession.setState({ account });
+  useSession.setState({ account });
+}
+
+export function onSessionEnd(listener: () => void): void {
+  useSession.subscribe(({ status }, before) => {
+    if (status === 'signed-out' && before.status === 'signed-in') listener();
+  });
 }
 
 /** Does nothing unless someone is signed in, so that a late 401 leaves no stray notice. */

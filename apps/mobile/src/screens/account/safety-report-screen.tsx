@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { limits, reportCategories, reportFormSchema } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
@@ -21,19 +21,25 @@ import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
 import { explain } from '@/utils/explain';
 
+type ReportForm = z.output<typeof reportFormSchema>;
+
 export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyReport'>): ReactElement {
   const t = useWords();
   const { emergencyNumber } = useCity();
-  // One key for the form, so that sending again after a lost reply files one report.
-  const [key] = useState(randomUUID);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { text: '' },
   });
   const { field: category, fieldState } = useController({ control, name: 'category' });
   const send = useMutation({
-    mutationFn: (form: z.output<typeof reportFormSchema>) =>
-      api.sendReport({ ...form, key, rideId: route.params?.rideId }),
+    mutationFn: (report: ReportForm & { key: string }) =>
+      api.sendReport({ ...report, rideId: route.params?.rideId }),
+  });
+  // After a lost reply the same words keep their key, and are filed once. The server would drop new words under it.
+  const submit = handleSubmit((form) => {
+    const last = send.variables;
+    const isRepeat = last?.text === form.text && last.category === form.category;
+    send.mutate(isRepeat ? last : { ...form, key: randomUUID() });
   });
   useLeaveGuard(Boolean(formState.dirtyFields.text) && !send.isSuccess);
 
@@ -57,11 +63,7 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
       footer={
         <>
           {send.isError && <Notice kind="danger" text={explain(send.error, t)} />}
-          <PillButton
-            label={t('account.safety.send')}
-            busy={send.isPending}
-            onPress={handleSubmit((form) => send.mutate(form))}
-          />
+          <PillButton label={t('account.safety.send')} busy={send.isPending} onPress={submit} />
         </>
       }
     >

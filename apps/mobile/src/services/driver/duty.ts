@@ -5,7 +5,6 @@ import { isOnDuty } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 import { restartPosition, usePosition } from '@/stores/position';
 
-import { usePhotoWork } from './application-photos';
 import { startBackgroundLocation, stopBackgroundLocation } from './background-location';
 import { startDriverNews } from './driver-news';
 import { watchGps } from './gps-watchdog';
@@ -57,6 +56,5 @@ export function startDuty(): () => void {
     stopFollowing();
     stopNews();
     follow(false);
-    usePhotoWork.setState({}, true);
   };
 }

@@ -23,7 +23,7 @@ export type StackParams = {
   SafetyReport: { rideId?: string } | undefined;
   EditProfile: undefined;
   SavedPlaces: undefined;
-  AddPlace: { label?: string } | undefined;
+  AddPlace: undefined;
   Display: undefined;
   DataCollected: undefined;
 };

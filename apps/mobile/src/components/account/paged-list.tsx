@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 
 import { pageContent } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { FailedState, WaitingState } from '@/components/common/states';
+import { UnloadedState } from '@/components/common/states';
 import { useWords } from '@/hooks/use-words';
 
 interface Props<Item> {
@@ -18,11 +18,6 @@ interface Props<Item> {
 export function PagedList<Item>({ query, keyOf, draw, empty, header }: Props<Item>): ReactElement {
   const t = useWords();
   const [pulled, setPulled] = useState(false);
-  const unloaded = query.isError ? (
-    <FailedState error={query.error} onRetry={query.refetch} />
-  ) : (
-    <WaitingState />
-  );
   const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
   return (
     <FlatList
@@ -38,7 +33,7 @@ export function PagedList<Item>({ query, keyOf, draw, empty, header }: Props<Ite
       }}
       onEndReached={() => query.hasNextPage && !query.isError && loadMore()}
       ListHeaderComponent={header}
-      ListEmptyComponent={query.data ? empty : unloaded}
+      ListEmptyComponent={query.data ? empty : <UnloadedState query={query} />}
       ListFooterComponent={
         query.hasNextPage ? (
           <PillButton

@@ -2,8 +2,8 @@ import type { SavedCard } from '@ride/contract';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { MenuRow } from '@/components/common/menu-row';
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { useAddCard } from '@/hooks/use-add-card';
 import { useCity } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';

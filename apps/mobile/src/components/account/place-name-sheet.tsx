@@ -6,8 +6,8 @@ import { useForm } from 'react-hook-form';
 
 import { FormField } from '@/components/common/form-field';
 import { ModalSheet } from '@/components/common/modal-sheet';
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { useWords } from '@/hooks/use-words';
 import { refreshPlaces } from '@/services/queries';
 import { explain } from '@/utils/explain';
@@ -30,7 +30,6 @@ export function PlaceNameSheet({ title, address, label, save, onClose }: Props):
   const submit = handleSubmit((form) => saving.mutate(form.label));
   return (
     <ModalSheet
-      visible
       title={title}
       onClose={onClose}
       footer={<PillButton label={t('common.save')} busy={saving.isPending} onPress={() => submit()} />}

@@ -6,9 +6,9 @@ import { useForm } from 'react-hook-form';
 
 import { Copy } from '@/components/common/copy';
 import { FormField } from '@/components/common/form-field';
+import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useCity, useMe } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';

@@ -3,8 +3,8 @@ import { isRefusal } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { space } from '@/constants/look';
 import { useWords } from '@/hooks/use-words';
 import { useTripDraft } from '@/stores/trip-draft';

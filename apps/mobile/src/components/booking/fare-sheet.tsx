@@ -39,8 +39,8 @@ export function FareSheet({ quote, option, onClose }: Props): ReactElement {
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, quote.currency);
   return (
-    <ModalSheet visible title={t(`booking.fare.title.${option.vehicleType}`)} onClose={onClose}>
-      <Card style={styles.bill}>
+    <ModalSheet title={t(`booking.fare.title.${option.vehicleType}`)} onClose={onClose}>
+      <Card>
         <FareLines
           {...option}
           size={option}
@@ -83,7 +83,6 @@ export function FareSheet({ quote, option, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bill: { gap: space.md },
   term: { flexDirection: 'row', gap: space.md },
   words: { flex: 1 },
 });

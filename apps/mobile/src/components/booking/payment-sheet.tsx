@@ -18,7 +18,7 @@ export function PaymentSheet({ onClose }: { onClose: () => void }): ReactElement
   }
   const chooseCard = (cardId: string): void => choose({ method: 'card', cardId });
   return (
-    <ModalSheet visible title={t('booking.payment.title')} onClose={onClose}>
+    <ModalSheet title={t('booking.payment.title')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('booking.payment.title')} style={styles.choices}>
         {cards.map((card) => (
           <CardRow

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/common/notice';
 import { OpenSettingsButton } from '@/components/common/open-settings-button';
-import { Notice } from '@/components/common/states';
 import type { Here } from '@/hooks/use-here';
 import { useCity } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';

@@ -1,8 +1,8 @@
 import { isRefusal } from '@ride/contract';
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { useWords } from '@/hooks/use-words';
 import { explain } from '@/utils/explain';
 

@@ -4,20 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
+import { StopMark } from '@/components/common/stop-mark';
 import { radius, softShadow, space } from '@/constants/look';
-import { usePalette } from '@/hooks/use-palette';
 import { useWords } from '@/hooks/use-words';
 import type { TripEnd } from '@/stores/trip-draft';
-
-/** The pickup's green dot or the drop-off's red square. */
-export function StopMark({ end }: { end: TripEnd }): ReactElement {
-  const palette = usePalette();
-  const look =
-    end === 'pickup'
-      ? { backgroundColor: palette.success, borderRadius: radius.pill }
-      : { backgroundColor: palette.danger };
-  return <View style={[styles.mark, look]} />;
-}
 
 interface Props {
   end: TripEnd;
@@ -47,7 +37,6 @@ export function StopPill({ end, address, label, onPress }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  mark: { width: 12, height: 12, borderRadius: 3 },
   pill: {
     ...softShadow,
     flex: 1,

@@ -2,9 +2,9 @@ import { NO_SURGE_BP, type VehicleQuote } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Tag } from '@/components/common/chip';
 import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
+import { Tag } from '@/components/common/tag';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { pressedLook, radius, space } from '@/constants/look';
 import { useFormat } from '@/hooks/use-format';

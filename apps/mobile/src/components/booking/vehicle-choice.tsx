@@ -3,7 +3,7 @@ import type { Quote, VehicleQuote } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Notice } from '@/components/common/states';
+import { Notice } from '@/components/common/notice';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { radius, space } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { pressedLook, radius, space, touchSize } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';
@@ -45,30 +45,6 @@ export function Chip({ label, onPress, icon, selected }: Props): ReactElement {
   );
 }
 
-const tagFills = {
-  goldText: 'goldTint',
-  success: 'successTint',
-  danger: 'dangerTint',
-  quiet: 'page',
-} as const;
-
-/** A small label that can't be tapped. */
-export function Tag({
-  label,
-  tone = 'goldText',
-}: {
-  label: string;
-  tone?: keyof typeof tagFills;
-}): ReactElement {
-  return (
-    <View style={[styles.tag, { backgroundColor: usePalette()[tagFills[tone]] }]}>
-      <Copy kind="caption" weight="medium" tone={tone}>
-        {label}
-      </Copy>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -81,5 +57,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   label: { flexShrink: 1 },
-  tag: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.pill },
 });

@@ -11,18 +11,16 @@ import { Copy } from './copy';
 import { RoundButton } from './round-button';
 
 interface Props {
-  visible: boolean;
   title: string;
   onClose: () => void;
   children?: ReactNode;
   footer?: ReactNode;
 }
 
-export function ModalSheet({ visible, title, onClose, children, footer }: Props): ReactElement | null {
+export function ModalSheet({ title, onClose, children, footer }: Props): ReactElement {
   const t = useWords();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  if (!visible) return null;
   return (
     <Modal
       transparent

@@ -39,7 +39,6 @@ export function QuestionHost(): ReactElement | null {
   if (!open) return null;
   return (
     <ModalSheet
-      visible
       title={open.title}
       onClose={withdrawQuestion}
       footer={

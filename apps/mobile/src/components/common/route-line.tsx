@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space } from '@/constants/look';
+import { space } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';
 import { useWords } from '@/hooks/use-words';
 
 import { Copy } from './copy';
+import { StopMark } from './stop-mark';
 
 interface Props {
   pickup: string;
@@ -39,14 +40,7 @@ function Stop({ end, address, note, lines }: StopProps): ReactElement {
   return (
     <View style={styles.stop}>
       <View role="img" aria-label={t(`common.${end}`)} style={styles.rail}>
-        <View
-          style={[
-            styles.mark,
-            first
-              ? { backgroundColor: palette.success, borderRadius: radius.pill }
-              : { backgroundColor: palette.danger },
-          ]}
-        />
+        <StopMark end={end} size={10} />
         {first && <View style={[styles.line, { backgroundColor: palette.hairline }]} />}
       </View>
       <View style={[styles.words, first && styles.spaced]}>
@@ -64,7 +58,6 @@ function Stop({ end, address, note, lines }: StopProps): ReactElement {
 const styles = StyleSheet.create({
   stop: { flexDirection: 'row', gap: space.md },
   rail: { alignItems: 'center', paddingTop: 6 },
-  mark: { width: 10, height: 10, borderRadius: 2 },
   line: { flex: 1, width: 2, marginTop: space.xs, marginBottom: -2 },
   words: { flex: 1 },
   spaced: { paddingBottom: space.md },

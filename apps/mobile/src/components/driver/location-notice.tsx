@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/common/notice';
 import { OpenSettingsButton } from '@/components/common/open-settings-button';
-import { Notice } from '@/components/common/states';
 import { useWords } from '@/hooks/use-words';
 import { useDutyHealth } from '@/stores/duty';
 import { usePosition } from '@/stores/position';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AmountLine } from '@/components/booking/amount-line';
 import { Hairline } from '@/components/common/card';
-import { Notice } from '@/components/common/states';
+import { Notice } from '@/components/common/notice';
 import { useFormat } from '@/hooks/use-format';
 import { useWords } from '@/hooks/use-words';
 

@@ -1,13 +1,11 @@
 import { limits, type Receipt } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
 import { FormField } from '@/components/common/form-field';
 import { StarPicker } from '@/components/common/stars';
-import { space } from '@/constants/look';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useWords } from '@/hooks/use-words';
@@ -29,7 +27,7 @@ export function RatingCard({ receipt: { ride, rating }, control }: Props): React
   const name = (ride.viewer === 'rider' ? ride.driver : ride.rider)?.name.split(' ')[0];
   const title = closed || !name ? t('trip.rate.closed') : t('trip.rate.title', { name });
   return (
-    <Card style={styles.card}>
+    <Card>
       <Copy kind="heading" role="heading" centered>
         {title}
       </Copy>
@@ -57,5 +55,3 @@ export function RatingCard({ receipt: { ride, rating }, control }: Props): React
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: space.md } });

@@ -3,9 +3,9 @@ import { isActive, type Receipt } from '@ride/contract';
 import type { ReactElement } from 'react';
 
 import { MenuRow } from '@/components/common/menu-row';
+import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { useMe } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';
 import { useActiveRide } from '@/stores/live';

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
-import { space } from '@/constants/look';
 
 export function ReceiptSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card>
       <Copy kind="heading" role="heading">
         {title}
       </Copy>
@@ -15,5 +13,3 @@ export function ReceiptSection({ title, children }: { title: string; children: R
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: space.md } });

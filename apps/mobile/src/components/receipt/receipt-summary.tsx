@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { cardName } from '@/components/account/payment-rows';
 import { Card, Hairline } from '@/components/common/card';
-import { Tag } from '@/components/common/chip';
 import { Copy } from '@/components/common/copy';
 import { RouteLine } from '@/components/common/route-line';
+import { Tag } from '@/components/common/tag';
 import { CityMap, useMapAvailable } from '@/components/map/city-map';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { space } from '@/constants/look';

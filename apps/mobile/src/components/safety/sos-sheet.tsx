@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 
 import { Copy } from '@/components/common/copy';
 import { ModalSheet } from '@/components/common/modal-sheet';
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { useCity, useMe } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';
 import type { Words } from '@/locales/words';
@@ -74,7 +74,7 @@ export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => v
     );
 
   return (
-    <ModalSheet visible title={t('trip.sos.title')} onClose={onClose} footer={footer}>
+    <ModalSheet title={t('trip.sos.title')} onClose={onClose} footer={footer}>
       <Copy>{t(report.isIdle ? 'trip.sos.help' : 'trip.sos.callYourself', { number })}</Copy>
       {deviceProblem && <Notice kind="danger" text={deviceProblem} />}
       {unsent && <Notice icon="progress-upload" text={t('trip.sos.sending')} />}

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
-import { StopMark } from '@/components/booking/stop-pill';
 import { Icon } from '@/components/common/icon';
 import { RoundButton } from '@/components/common/round-button';
+import { StopMark } from '@/components/common/stop-mark';
 import { pressedLook, radius, space, touchSize, typefaces, typeScale } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';
 import { useWords } from '@/hooks/use-words';

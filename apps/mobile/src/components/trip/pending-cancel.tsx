@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { useWords } from '@/hooks/use-words';
 import { useOnline } from '@/stores/connectivity';
 

@@ -1,16 +1,15 @@
 import { isRefusal, type Ride, type Stop } from '@ride/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AmountLine } from '@/components/booking/amount-line';
 import { Card, Hairline } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
 import { ModalSheet } from '@/components/common/modal-sheet';
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice, WaitingState } from '@/components/common/states';
+import { WaitingState } from '@/components/common/states';
 import { toast } from '@/components/common/toasts';
-import { space } from '@/constants/look';
 import { useFormat } from '@/hooks/use-format';
 import { useWords } from '@/hooks/use-words';
 import { api } from '@/services/api';
@@ -51,7 +50,6 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
   const failure = quoting.error ?? change.error;
   return (
     <ModalSheet
-      visible
       title={t('trip.reroute.title')}
       onClose={onClose}
       footer={
@@ -69,7 +67,7 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
       {quoting.isPending && <WaitingState />}
       {quote && (
         <>
-          <Card style={styles.bill}>
+          <Card>
             <AmountLine label={t('trip.reroute.before')} amount={money(ride.estimate.total)} />
             <Hairline />
             <AmountLine
@@ -95,5 +93,3 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({ bill: { gap: space.md } });

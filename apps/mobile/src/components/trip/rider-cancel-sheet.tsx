@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/chip';
 import { Copy } from '@/components/common/copy';
 import { ModalSheet } from '@/components/common/modal-sheet';
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { space } from '@/constants/look';
 import { useFormat } from '@/hooks/use-format';
 import { usePriceChange } from '@/hooks/use-price-change';
@@ -47,7 +47,6 @@ export function RiderCancelSheet({
 
   return (
     <ModalSheet
-      visible
       title={t('trip.cancel.title')}
       onClose={onClose}
       footer={

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Copy } from '@/components/common/copy';
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
 import { RoundButton } from '@/components/common/round-button';
-import { Notice } from '@/components/common/states';
 import { toast, toastFailure } from '@/components/common/toasts';
 import { CallButton } from '@/components/safety/call-button';
 import { SosButton } from '@/components/safety/sos-button';

@@ -9,9 +9,9 @@ import { Field } from '@/components/common/field';
 import { FormField } from '@/components/common/form-field';
 import { Icon } from '@/components/common/icon';
 import { MenuRow } from '@/components/common/menu-row';
+import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { toast } from '@/components/common/toasts';
 import { kindIcons } from '@/components/search/place-row';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -25,12 +25,12 @@ import { explain } from '@/utils/explain';
 
 const formSchema = z.object({ label: placeLabelSchema, stop: stopSchema.nullable().pipe(stopSchema) });
 
-export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): ReactElement {
+export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactElement {
   const t = useWords();
   const [typed, setTyped] = useState('');
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { label: route.params?.label ?? '', stop: null },
+    defaultValues: { label: '', stop: null },
   });
   const { field: stop, fieldState } = useController({ control, name: 'stop' });
   const search = usePlaceSearch(stop.value ? '' : typed);

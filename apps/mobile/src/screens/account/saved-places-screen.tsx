@@ -8,7 +8,7 @@ import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { ask } from '@/components/common/question';
 import { RoundButton } from '@/components/common/round-button';
-import { BlankState, FailedState, WaitingState } from '@/components/common/states';
+import { BlankState, UnloadedState } from '@/components/common/states';
 import { toastFailure } from '@/components/common/toasts';
 import { useWords } from '@/hooks/use-words';
 import type { ScreenProps } from '@/navigation/screen-params';
@@ -58,11 +58,6 @@ export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>): R
   const t = useWords();
   const places = useQuery(queries.places);
   const [renaming, setRenaming] = useState<SavedPlace>();
-  const unloaded = places.isError ? (
-    <FailedState error={places.error} onRetry={places.refetch} />
-  ) : (
-    <WaitingState />
-  );
   return (
     <Page
       title={t('account.places.title')}
@@ -76,7 +71,7 @@ export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>): R
     >
       {places.data?.saved.map((place) => (
         <SavedPlaceRow key={place.id} place={place} onRename={() => setRenaming(place)} />
-      )) ?? unloaded}
+      )) ?? <UnloadedState query={places} />}
       {places.data?.saved.length === 0 && (
         <BlankState
           icon="map-marker-star-outline"

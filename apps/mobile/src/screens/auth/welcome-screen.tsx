@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { WelcomeDrawing } from '@/components/account/welcome-drawing';
 import { Copy } from '@/components/common/copy';
+import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { columnWidth, space } from '@/constants/look';
 import { useWords } from '@/hooks/use-words';
 import { signIn } from '@/services/session-flow';

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Page } from '@/components/common/page';
-import { FailedState, WaitingState } from '@/components/common/states';
+import { UnloadedState } from '@/components/common/states';
 import { ReceiptPage } from '@/components/receipt/receipt-page';
 import { useWords } from '@/hooks/use-words';
 import type { ScreenProps } from '@/navigation/screen-params';
@@ -19,7 +19,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
   if (loading.data) return <ReceiptPage key={loading.data.ride.id} receipt={loading.data} />;
   return (
     <Page title={t('trip.receipt.title')} leave="close">
-      {loading.isError ? <FailedState error={loading.error} onRetry={loading.refetch} /> : <WaitingState />}
+      <UnloadedState query={loading} />
     </Page>
   );
 }

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MapTopBar } from '@/components/booking/map-top-bar';
-import { StopMark } from '@/components/booking/stop-pill';
 import { Copy } from '@/components/common/copy';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
+import { StopMark } from '@/components/common/stop-mark';
 import { CityMap } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
 import { space } from '@/constants/look';

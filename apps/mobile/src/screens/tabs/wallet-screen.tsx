@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { EarningsRow } from '@/components/account/earnings-row';
 import { AddCardButton, cardName, CardRow, CashRow } from '@/components/account/payment-rows';
 import { Copy } from '@/components/common/copy';
+import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { ask } from '@/components/common/question';
 import { RoundButton } from '@/components/common/round-button';
 import { SectionTitle } from '@/components/common/section-title';
-import { FailedState, Notice, WaitingState } from '@/components/common/states';
+import { UnloadedState } from '@/components/common/states';
 import { toastFailure } from '@/components/common/toasts';
 import { useFormat } from '@/hooks/use-format';
 import { useCity } from '@/hooks/use-me';
@@ -78,15 +79,10 @@ function WaysToPay({ wallet }: { wallet: Wallet }): ReactElement {
 export function WalletScreen(): ReactElement {
   const t = useWords();
   const wallet = useQuery(queries.wallet);
-  const unloaded = wallet.isError ? (
-    <FailedState error={wallet.error} onRetry={wallet.refetch} />
-  ) : (
-    <WaitingState />
-  );
   return (
     <Page title={t('common.tabs.Wallet')} leave="none">
       <EarningsRow />
-      {wallet.data ? <WaysToPay wallet={wallet.data} /> : unloaded}
+      {wallet.data ? <WaysToPay wallet={wallet.data} /> : <UnloadedState query={wallet} />}
     </Page>
   );
 }

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/card';
-import { Tag } from '@/components/common/chip';
 import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
+import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
+import { Tag } from '@/components/common/tag';
 import { space } from '@/constants/look';
 import { useWords } from '@/hooks/use-words';
 import { sentPhotos } from '@/stores/application-draft';

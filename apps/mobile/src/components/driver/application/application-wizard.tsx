@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type DriverProfile, photoKinds } from '@ride/contract';
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
-import { Notice } from '@/components/common/states';
 import { PillButton } from '@/components/common/pill-button';
 import { useWords } from '@/hooks/use-words';
 import { applicationSteps, useApplicationDraft } from '@/stores/application-draft';

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '@/components/common/form-field';
-import { Notice } from '@/components/common/states';
+import { Notice } from '@/components/common/notice';
 import { DocumentDrawing } from '@/components/svg/document-drawing';
 import { space } from '@/constants/look';
 import { useWords } from '@/hooks/use-words';

@@ -1,7 +1,7 @@
 import type { Ride } from '@ride/contract';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/common/states';
+import { Notice } from '@/components/common/notice';
 import { useFormat } from '@/hooks/use-format';
 import { useWords } from '@/hooks/use-words';
 import { useLive } from '@/stores/live';

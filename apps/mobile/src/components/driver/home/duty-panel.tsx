@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/common/copy';
 import { MapPanel } from '@/components/common/map-panel';
 import { MenuRow } from '@/components/common/menu-row';
-import { Notice } from '@/components/common/states';
+import { Notice } from '@/components/common/notice';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { space } from '@/constants/look';
 import { useWords } from '@/hooks/use-words';

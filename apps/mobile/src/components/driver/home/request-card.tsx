@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Hairline } from '@/components/common/card';
-import { Tag } from '@/components/common/chip';
 import { Copy } from '@/components/common/copy';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { RouteLine } from '@/components/common/route-line';
 import { StarAverage } from '@/components/common/stars';
+import { Tag } from '@/components/common/tag';
 import { space } from '@/constants/look';
 import { useFormat } from '@/hooks/use-format';
 import { useWords } from '@/hooks/use-words';

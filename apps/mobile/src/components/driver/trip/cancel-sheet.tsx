@@ -23,7 +23,6 @@ export function DriverCancelSheet({ status, onConfirm, onClose }: Props): ReactE
   );
   return (
     <ModalSheet
-      visible
       title={t('driver.cancel.title')}
       onClose={onClose}
       footer={

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
+import { StopMark } from '@/components/common/stop-mark';
 import { toast } from '@/components/common/toasts';
 import { pressedLook, radius, space } from '@/constants/look';
 import { usePalette } from '@/hooks/use-palette';
@@ -28,16 +29,9 @@ export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
       <View style={styles.words}>
         {waitingSince === null ? <LegProgress end={end} stop={stop} /> : <WaitingTime since={waitingSince} />}
         <View style={styles.address}>
-          <View
-            role="img"
-            aria-label={t(`common.${end}`)}
-            style={[
-              styles.mark,
-              end === 'pickup'
-                ? { backgroundColor: palette.success, borderRadius: radius.pill }
-                : { backgroundColor: palette.danger },
-            ]}
-          />
+          <View role="img" aria-label={t(`common.${end}`)} style={styles.mark}>
+            <StopMark end={end} size={10} />
+          </View>
           <Copy numberOfLines={waitingSince === null ? 2 : 1} style={styles.words}>
             {stop.address}
           </Copy>
@@ -68,7 +62,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
   address: { flexDirection: 'row', gap: space.sm },
-  mark: { width: 10, height: 10, marginTop: 6, borderRadius: 2 },
+  mark: { alignSelf: 'flex-start', marginTop: 6 },
   navigate: {
     minWidth: 76,
     minHeight: 64,

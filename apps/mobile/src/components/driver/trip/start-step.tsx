@@ -4,9 +4,9 @@ import * as Haptics from 'expo-haptics';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tag } from '@/components/common/chip';
 import { Copy } from '@/components/common/copy';
 import { PillButton } from '@/components/common/pill-button';
+import { Tag } from '@/components/common/tag';
 import { space } from '@/constants/look';
 import { useCity } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';

@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Hairline } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
+import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { Notice } from '@/components/common/states';
 import { useWords } from '@/hooks/use-words';
 
 import { LocationNotice, useLocationTrouble } from '../location-notice';

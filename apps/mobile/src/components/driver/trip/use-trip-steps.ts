@@ -64,9 +64,7 @@ export function useTripSteps(ride: Ride): TripSteps {
     if (outcome.state !== 'refused') return null;
     const { refusal } = outcome;
     // These have their answer on the screen.
-    if (
-      !(['wrong_pin', 'pin_locked', 'far_from_pickup', 'far_from_dropoff'] as string[]).includes(refusal.code)
-    )
+    if (!isRefusal(refusal, 'wrong_pin', 'pin_locked', 'far_from_pickup', 'far_from_dropoff'))
       toastFailure(refusal);
     return refusal;
   }

@@ -1,13 +1,12 @@
 import type { Ride } from '@ride/contract';
-import * as Haptics from 'expo-haptics';
 
 import { toast } from '@/components/common/toasts';
 import { say, type WordKey } from '@/locales/words';
 import { useLive } from '@/stores/live';
 
-import { announce } from './announce';
-import { type PushMessage, pushService } from './push-service';
+import { pushService } from './push-service';
 import { queryClient, rideDataKey } from './queries';
+import { signal } from './signal';
 
 const forDriver: Partial<Record<Ride['status'], WordKey>> = {
   matched: 'common.news.driverMatched',
@@ -22,14 +21,7 @@ function headline({ viewer, status, searchedAgain, cancelledBy }: Ride): WordKey
   return forDriver[status] ?? `common.news.${status}`;
 }
 
-function signal(message: PushMessage, feel: Haptics.NotificationFeedbackType): void {
-  pushService.fire(message);
-  announce([message.title, message.body].filter(Boolean).join('. '));
-  Haptics.notificationAsync(feel).catch(() => undefined);
-}
-
 function tellOfRide(ride: Ride): void {
-  const { Success, Warning } = Haptics.NotificationFeedbackType;
   const { status, driver, viewer, searchedAgain } = ride;
   const title = say(headline(ride));
   const coming = viewer === 'rider' && (status === 'matched' || status === 'driver_arrived');
@@ -37,7 +29,7 @@ function tellOfRide(ride: Ride): void {
     status === 'cancelled' || status === 'no_driver' || (status === 'requested' && searchedAgain);
   signal(
     { kind: 'ride', title, body: coming && driver ? `${driver.make} · ${driver.plate}` : undefined },
-    setback ? Warning : Success,
+    setback ? 'Warning' : 'Success',
   );
   // Once matched, a rider is led to the receipt, which says so itself.
   if (status === 'cancelled' && (viewer === 'driver' || ride.acceptedAt === null)) toast(title, 'info');
@@ -54,10 +46,7 @@ function isNews(ride: Ride, before: Ride | null): boolean {
 export function startRideNews(): () => void {
   return useLive.subscribe(({ ride, offer, driverProfile }, before) => {
     if (offer && offer.id !== before.offer?.id) {
-      signal(
-        { kind: 'offer', title: say('common.news.offer'), body: offer.pickup.address },
-        Haptics.NotificationFeedbackType.Warning,
-      );
+      signal({ kind: 'offer', title: say('common.news.offer'), body: offer.pickup.address }, 'Warning');
     }
     if (ride && isNews(ride, before.ride)) {
       tellOfRide(ride);

@@ -1,17 +1,12 @@
-import * as Haptics from 'expo-haptics';
-
 import { toast } from '@/components/common/toasts';
 import { say } from '@/locales/words';
-import { announce } from '@/services/announce';
-import { pushService } from '@/services/push-service';
 import { serverNow } from '@/services/server-time';
+import { signal } from '@/services/signal';
 import { drivenRide, useDutyHealth } from '@/stores/duty';
 import { dropOffer, type LiveState, useLive } from '@/stores/live';
 
 function warn(title: string, body?: string): void {
-  pushService.fire({ kind: 'duty', title, body });
-  announce(title);
-  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning).catch(() => undefined);
+  signal({ kind: 'duty', title, body }, 'Warning');
 }
 
 function tellOfChange(live: LiveState, before: LiveState): void {

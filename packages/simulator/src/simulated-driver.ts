@@ -1,5 +1,5 @@
 import type { RideApi } from '@ride/client';
-import { type Offer, type Ride, timing, type VehicleType } from '@ride/contract';
+import { legOf, type Offer, type Ride, timing, type VehicleType } from '@ride/contract';
 import { pointAround, quoteIfAny, type Town } from './town';
 import { Vehicle } from './vehicle';
 
@@ -86,7 +86,7 @@ export class SimulatedDriver {
     if (this.leg !== leg) {
       vehicle.park();
       const { route } = await this.api.getSnapshot();
-      if (route?.leg !== (ride.status === 'matched' ? 'pickup' : 'dropoff')) return;
+      if (route?.leg !== legOf(ride.status)) return;
       vehicle.follow(route.polyline);
       this.leg = leg;
       return;

@@ -1,8 +1,8 @@
 import type { RideApi } from '@ride/client';
 import {
+  isRefusal,
   type LatLng,
   type Quote,
-  Refusal,
   shifted,
   type Stop,
   stopAt,
@@ -42,7 +42,7 @@ export async function quoteIfAny(api: RideApi, pickup: Stop, dropoff: Stop): Pro
   try {
     return await api.createQuote({ pickup, dropoff });
   } catch (error) {
-    if (error instanceof Refusal) return null;
+    if (isRefusal(error)) return null;
     throw error;
   }
 }

@@ -1,5 +1,5 @@
 import { createApi } from '@ride/client';
-import { Refusal, type RouteReply } from '@ride/contract';
+import { isRefusal, type RouteReply } from '@ride/contract';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { pageQueries } from '../common/page-queries';
 
@@ -27,7 +27,7 @@ export function useOverview(): UseQueryResult<Overview | null> {
     ...operatorQuery('overview'),
     queryFn: () =>
       operatorApi.getOverview().catch((error: unknown) => {
-        if (error instanceof Refusal && [401, 403].includes(error.status)) return null;
+        if (isRefusal(error) && [401, 403].includes(error.status)) return null;
         throw error;
       }),
     refetchInterval: (query) => (query.state.data === null ? false : OVERVIEW_POLL_MS),

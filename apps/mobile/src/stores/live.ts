@@ -4,6 +4,7 @@ import {
   hasDriver,
   isActive,
   type LiveRoute,
+  legOf,
   newerRide,
   type Offer,
   type Ride,
@@ -45,7 +46,7 @@ export function applyRide(incoming: Ride): void {
   if (ride !== incoming) return;
   catchUpToServerTime(ride.serverTime);
   const tracked = hasDriver(ride.status);
-  const leg = ride.status === 'in_progress' ? 'dropoff' : 'pickup';
+  const leg = legOf(ride.status);
   useLive.setState({
     ride,
     route: tracked && held.route?.rideId === ride.id && held.route.leg === leg ? held.route : null,

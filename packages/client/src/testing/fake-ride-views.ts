@@ -1,4 +1,4 @@
-import { hasDriver, splitFare, type Offer, type Ride, type Snapshot } from '@ride/contract';
+import { hasDriver, legOf, splitFare, type Offer, type Ride, type Snapshot } from '@ride/contract';
 import { straightRoad } from './fake-roads';
 import { found, type FakeRide, type FakeState, type FakeUser } from './fake-state';
 
@@ -34,7 +34,7 @@ function planLeg(state: FakeState, held: FakeRide): void {
   const from = driverId && hasDriver(ride.status) ? state.user(driverId).position : null;
   held.route = held.location = null;
   if (!from) return;
-  const leg = ride.status === 'in_progress' ? 'dropoff' : 'pickup';
+  const leg = legOf(ride.status);
   held.route = { rideId: ride.id, leg, ...straightRoad(from, ride[leg]) };
   for (const userId of sidesOf(held)) state.emit(userId, 'ride.route', held.route);
   relayPosition(state, held);

@@ -1,12 +1,14 @@
-import { encodeLine, metresBetween, Refusal, type DrawnTrip, type LatLng } from '@ride/contract';
+import {
+  encodeLine,
+  metresBetween,
+  Refusal,
+  withinBounds,
+  type DrawnTrip,
+  type LatLng,
+} from '@ride/contract';
 import type { FakeState } from './fake-state';
 
 const METRES_A_SECOND = 8;
-
-export function inFakeCity({ city }: FakeState, { lat, lng }: LatLng): boolean {
-  const [west, south, east, north] = city.bounds;
-  return lng >= west && lng <= east && lat >= south && lat <= north;
-}
 
 /** The fake has no map: its roads are straight. */
 export function straightRoad(from: LatLng, to: LatLng): DrawnTrip {
@@ -15,7 +17,7 @@ export function straightRoad(from: LatLng, to: LatLng): DrawnTrip {
 }
 
 export function fakeTrip(state: FakeState, from: LatLng, to: LatLng): DrawnTrip {
-  if (!inFakeCity(state, from) || !inFakeCity(state, to)) throw new Refusal('outside_city');
+  if (![from, to].every((end) => withinBounds(end, state.city.bounds))) throw new Refusal('outside_city');
   if (metresBetween(from, to) < 1) throw new Refusal('trip_too_short');
   return { ...straightRoad(from, to), ...state.tripSize };
 }

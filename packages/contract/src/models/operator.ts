@@ -27,7 +27,7 @@ export const fareTableRecordSchema = fareTableSchema.extend({ confirmed: z.boole
 export type FareTableRecord = z.infer<typeof fareTableRecordSchema>;
 
 /** Reasons to look at a ride. */
-export const reviewFlags = [
+const reviewFlags = [
   'poor_track',
   'over_new_estimate',
   'silent_driver',

@@ -30,6 +30,13 @@ export function turnBetween(fromDegrees: number, toDegrees: number): number {
   return ((((toDegrees - fromDegrees) % 360) + 540) % 360) - 180;
 }
 
+export function withinBounds(
+  { lat, lng }: LatLng,
+  [west, south, east, north]: readonly [number, number, number, number],
+): boolean {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}
+
 export function shifted(point: LatLng, northM: number, eastM: number): LatLng {
   return {
     lat: point.lat + northM / METRES_PER_DEGREE,

@@ -1,6 +1,6 @@
 import { limits, timing } from '../limits';
 import type { DriverStatus } from '../models/driver';
-import type { Ride, RideStatus } from '../models/ride';
+import type { LiveRoute, Ride, RideStatus } from '../models/ride';
 import { Refusal } from '../refusal';
 
 export const activeStatuses = ['requested', 'matched', 'driver_arrived', 'in_progress'] as const;
@@ -28,6 +28,11 @@ export function isActive(status: RideStatus): boolean {
 
 export function hasDriver(status: RideStatus): boolean {
   return isAmong(withDriver, status);
+}
+
+/** The stop that a ride's driver is heading for, or waiting at. */
+export function legOf(status: RideStatus): LiveRoute['leg'] {
+  return status === 'in_progress' ? 'dropoff' : 'pickup';
 }
 
 export function isLegalChange(from: RideStatus, to: RideStatus): boolean {

@@ -1,4 +1,4 @@
-import { Refusal } from '@ride/contract';
+import { isRefusal } from '@ride/contract';
 import type { ReactElement } from 'react';
 
 export function Problem({
@@ -10,7 +10,7 @@ export function Problem({
 }): ReactElement | null {
   if (!error) return null;
   // Nobody can read this until they have signed in again.
-  const wasSignedOut = error instanceof Refusal && error.code === 'signed_out';
+  const wasSignedOut = isRefusal(error, 'signed_out');
   return (
     <p className="op-problem" role="alert">
       {wasSignedOut ? 'Your session had ended, so nothing was changed. Try again.' : error.message}

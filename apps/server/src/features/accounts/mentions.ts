@@ -8,5 +8,7 @@ export function mentionBlanker(identifiers: string[]): (text: string) => string 
     .map((identifier) => identifier.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
   if (patterns.length === 0) return (text) => text;
   const mention = new RegExp(`(?<![\\p{L}\\p{N}])(?:${patterns.join('|')})(?![\\p{L}\\p{N}])`, 'giu');
-  return (text) => text.replace(mention, '[deleted]');
+  // That one takes milliseconds to compile at its first use, which most deletions never come to.
+  const anywhere = new RegExp(patterns.join('|'), 'iu');
+  return (text) => (anywhere.test(text) ? text.replace(mention, '[deleted]') : text);
 }

@@ -1,7 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { errorCode } from './portable';
 
 const DISK_FAULT = /^SQLITE_(FULL|IOERR|READONLY)/;
 const WRITERS_PER_TURN = 8;
@@ -55,7 +54,8 @@ class Handle {
     try {
       return this.execute(query);
     } catch (error) {
-      if (DISK_FAULT.test(errorCode(error))) this.lastDiskFaultAt = performance.now();
+      if (error instanceof Sqlite.SqliteError && DISK_FAULT.test(error.code))
+        this.lastDiskFaultAt = performance.now();
       throw error;
     }
   }

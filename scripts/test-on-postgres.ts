@@ -6,8 +6,8 @@ const withRedis = process.argv.includes('--with-redis');
 const files = process.argv.slice(2).filter((argument) => argument !== '--with-redis');
 const running: LocalService[] = [];
 
-// Ctrl-C ends the tests. This process lives on, to stop the servers.
-process.on('SIGINT', () => undefined);
+// Ctrl-C, or a runner's time limit, ends the tests. This process lives on, to stop the servers.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 try {
   running.push(await startPostgres());
   if (withRedis) running.push(await startRedis());

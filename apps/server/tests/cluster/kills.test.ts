@@ -75,6 +75,7 @@ test.runIf(redisUrl)(
         hasRestarted = true;
       }
       for (const server of servers) expect(server.isRunning(), server.output()).toBe(true);
+      if (kills % 10 === 9) console.log(`${kills} kills, ${crowd.completedRides} rides`);
       const victim = kills % servers.length;
       await servers[victim].kill();
       servers[victim] = await launch(servers[victim].port);

@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { type City, openCity } from '@ride/city';
 import type { FastifyInstance } from 'fastify';
+import { builtFolder } from './config/built-folder';
 import { type Config, originOf } from './config/config';
 import { lockDataFolder } from './config/data-folder';
 import { SetupError } from './config/setup-error';
@@ -18,6 +20,12 @@ export interface RunningServer {
   port: number;
   /** Stops taking requests, lets those under way finish, and closes the database. */
   close(): Promise<void>;
+}
+
+function openCityOf({ cityDir }: Config): Promise<City> {
+  if (cityDir === builtFolder('city') && !existsSync(cityDir))
+    throw new SetupError('This checkout has not been built. Run "npm run build" first.');
+  return openCity(cityDir);
 }
 
 async function listen(app: FastifyInstance, { host, port }: Config): Promise<AddressInfo> {
@@ -47,7 +55,7 @@ export async function startServer(
   };
   try {
     if (!config.databaseUrl) undo.push(lockDataFolder(config.dataDir));
-    const ctx = await createContext(config, overrides.city ?? (await openCity(config.cityDir)), overrides);
+    const ctx = await createContext(config, overrides.city ?? (await openCityOf(config)), overrides);
     undo.push(() => closeContext(ctx));
     await startFeatures(ctx);
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { prepareBundledCity } from '@ride/city';
 import { createApi, signInWithPassword } from '@ride/client';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { version } from '../../../package.json';
 import { scratchFolder } from './support/scratch-folder';
 import { PASSWORD } from './support/sign-in-steps';
 
@@ -19,6 +20,11 @@ function launch(...args: string[]) {
   return run;
 }
 
+test('--version prints the package’s version', async () => {
+  const run = launch('--version');
+  expect([await run.exitCode, run.output]).toEqual([0, `${version}\n`]);
+}, 60_000);
+
 test('an operator is added and a backup is made while serving, and SIGTERM ends the server cleanly', async () => {
   const folder = scratchFolder();
   const data = ['--data', path.join(folder, 'data')];
@@ -29,7 +35,7 @@ test('an operator is added and a backup is made while serving, and SIGTERM ends 
   const earlier = await signInWithPassword({ ...squatter, signUp: true });
 
   const add = launch('operator', 'add', 'Boss@example.org', ...data);
-  expect(await add.exitCode).toBe(0);
+  expect([await add.exitCode, add.output]).toEqual([0, expect.stringContaining(data[1])]);
   await expect(signInWithPassword(squatter)).rejects.toMatchObject({ code: 'INVALID_EMAIL_OR_PASSWORD' });
   await expect(createApi({ baseUrl, ...earlier }).listUsers()).rejects.toMatchObject({ code: 'signed_out' });
   await fetch(`${baseUrl}/auth/reset-password`, {

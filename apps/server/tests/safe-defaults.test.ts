@@ -40,7 +40,8 @@ test.each(['0.0.0.0/0', 'loopback, ::/0'])('TRUSTED_PROXIES=%s is refused', (lis
 test.each([
   [{}, []],
   [{ HOST: '0.0.0.0', PUBLIC_URL: 'https://rides.example.org', TRUSTED_PROXIES: '10.0.0.0/8' }, []],
-  [{ HOST: '0.0.0.0' }, ['unencrypted']],
+  [{ HOST: '0.0.0.0' }, ['unencrypted', 'only on this machine']],
+  [{ HOST: '0.0.0.0', PUBLIC_URL: 'http://192.168.1.5:4000' }, ['unencrypted']],
   [{ PUBLIC_URL: 'https://rides.example.org' }, ['TRUSTED_PROXIES']],
   [{ RATE_LIMITS: 'off', DEV_ORIGIN: 'http://localhost:8081' }, ['RATE_LIMITS', 'DEV_ORIGIN']],
 ])('%o is warned about for %o', (environment, topics) => {

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { CityError } from '@ride/city';
 import { Command } from 'commander';
+import { version } from '../../../../package.json';
 import { SetupError } from '../config/setup-error';
 import { backupCommand, restoreCommand } from './backup-commands';
 import { cityCommand } from './city-commands';
@@ -12,6 +13,7 @@ import { serveCommand } from './serve-command';
 
 const program = new Command('bike-car-ride')
   .description('A ride service for one city')
+  .version(version)
   .addCommand(demoCommand())
   .addCommand(serveCommand())
   .addCommand(operatorCommand())

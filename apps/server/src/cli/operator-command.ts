@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
 import { z } from 'zod';
-import { loadConfig, originOf } from '../config/config';
+import { databasePlace, loadConfig, originOf } from '../config/config';
 import { SetupError } from '../config/setup-error';
 import { connect } from '../database/connect';
 import { createAccount } from '../features/accounts/create-account';
@@ -41,10 +41,11 @@ async function addOperator(
     const stores = { db, clock: new Clock(systemTime, console.error), random: systemRandom };
     const { id } = await createAccount(stores, { email, operator: true });
     await db.updateTable('users').set({ blockedAt: null }).where('id', '=', id).execute();
-    console.log(`${email} is an operator.`);
+    console.log(`${email} is an operator of the service ${databasePlace(config)}.`);
     if (password !== null) return;
     const link = await issueResetLink(db, originOf(config, config.port), subject);
     console.log(`Choose a password within an hour, with the server running:\n${link}`);
+    if (!config.publicUrl) console.log('If you serve on another port, put that one in the link.');
   } finally {
     await db.destroy();
   }

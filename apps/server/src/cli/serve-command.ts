@@ -4,6 +4,7 @@ import { warningsAbout } from '../config/warnings';
 import { assertNotDemoFolder } from '../demo/demo-folder';
 import { closeOnSignal } from './close-on-signal';
 import { dataOption } from './data-option';
+import { stepsLeft } from './steps-left';
 
 export function serveCommand(): Command {
   return new Command('serve')
@@ -20,15 +21,7 @@ export function serveCommand(): Command {
       const { ctx, url, close } = await startServer(config);
       closeOnSignal(close);
       ctx.log.info({ listening: url }, `Serving ${ctx.city.info.name} at ${ctx.origin}`);
-      const operator = await ctx.db
-        .selectFrom('users')
-        .select('id')
-        .where('isOperator', '=', true)
-        .limit(1)
-        .execute();
-      if (operator.length === 0)
-        ctx.log.warn('There is no operator yet. Run "bike-car-ride operator add EMAIL".');
-      for (const warning of warningsAbout(config)) ctx.log.warn(warning);
+      for (const warning of [...(await stepsLeft(ctx)), ...warningsAbout(config)]) ctx.log.warn(warning);
       await ctx.access.auth();
     });
 }

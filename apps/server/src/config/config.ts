@@ -94,6 +94,11 @@ export function loadConfig(given: ConfigInput, environment: NodeJS.ProcessEnv = 
   throw new SetupError(['The configuration is wrong:', ...problems].join('\n'));
 }
 
+/** Where the database is, for a sentence. `DATABASE_URL` may hold a password, so it is only named. */
+export function databasePlace(config: Config): string {
+  return config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir}`;
+}
+
 /** The address at which people reach a server that listens on `port`. */
 export function originOf(config: Config, port: number): string {
   return config.publicUrl ?? `http://localhost:${port}`;

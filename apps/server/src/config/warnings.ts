@@ -9,6 +9,9 @@ export function warningsAbout({ host, publicUrl, trustedProxies, rateLimits, dev
     !LOOPBACK.test(host) &&
       !isEncrypted &&
       'Other machines can connect, and PUBLIC_URL is not https: passwords and positions travel unencrypted.',
+    !LOOPBACK.test(host) &&
+      !publicUrl &&
+      'PUBLIC_URL is not set, so trip links and the web app’s sign-in work only on this machine.',
     isEncrypted &&
       !trustedProxies &&
       'TRUSTED_PROXIES is not set, so everyone behind the proxy shares the rate limits of one address.',

@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import type { Config } from '../config/config';
+import { type Config, databasePlace } from '../config/config';
 import { databaseFile, ensurePrivateFile } from '../config/data-folder';
 import { SetupError } from '../config/setup-error';
 import type { Logger } from '../runtime/log';
@@ -9,9 +9,8 @@ import { errorCode } from './portable';
 
 export function explainFailure(config: Config, error: unknown): SetupError {
   if (error instanceof SetupError) return error;
-  const place = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir}`;
   const reason = (error instanceof Error && error.message) || errorCode(error);
-  return new SetupError(`The database ${place} can't be used: ${reason}`, { cause: error });
+  return new SetupError(`The database ${databasePlace(config)} can't be used: ${reason}`, { cause: error });
 }
 
 /** Opens the configured database and brings its tables up to date. */

@@ -1,4 +1,5 @@
 import type { Feature } from '../feature';
+import { assertSameCity } from './same-city';
 import { mountTiles } from './tile-route';
 
 export const cityFeature: Feature = {
@@ -22,7 +23,9 @@ export const cityFeature: Feature = {
 
   http: mountTiles,
 
-  start({ city }) {
+  async start(ctx) {
+    await assertSameCity(ctx);
+    const { city } = ctx;
     // The indexes open on first use, which would otherwise hold up a rider and everyone's pings.
     city.search(city.info.name);
     city.reverse(city.info.centre);

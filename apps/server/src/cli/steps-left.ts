@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { vehicleTypes } from '@ride/contract';
+import { databasePlace } from '../config/config';
+import type { Context } from '../context';
+
+/** What a new service's operator has yet to do. */
+export async function stepsLeft({ db, config, city, fareBook, origin }: Context): Promise<string[]> {
+  const operator = await db
+    .selectFrom('users')
+    .select('id')
+    .where('isOperator', '=', true)
+    .limit(1)
+    .executeTakeFirst();
+  const unbuilt = [config.appDir, config.consoleDir].filter((folder) => !existsSync(folder));
+  return [
+    unbuilt.length > 0 &&
+      `There are no pages in ${unbuilt.join(' or ')}. In a checkout, run "npm run build".`,
+    !operator &&
+      `There is no operator ${databasePlace(config)} yet. Run "bike-car-ride operator add EMAIL" with the same --data or DATABASE_URL.`,
+    vehicleTypes.some((type) => !fareBook.tableFor(type).confirmed) &&
+      `The fares in ${city.info.currency} are not confirmed, so riders pay the starting figures. Set them at ${origin}/console/fares`,
+  ].filter((step) => typeof step === 'string');
+}

@@ -1,0 +1,54 @@
+import path from 'node:path';
+import { openBundledCity } from '@ride/city';
+import { expect, test } from 'vitest';
+import { stepsLeft } from '../src/cli/steps-left';
+import { book, startRideServer } from './support/ride-steps';
+import { scratchFolder } from './support/scratch-folder';
+import { startTestServer } from './support/test-server';
+
+const bundled = await openBundledCity();
+const inPesos = { ...bundled, info: { ...bundled.info, currency: 'COP' } };
+const withoutThePickup = { ...bundled, contains: () => false };
+const milan = {
+  ...withoutThePickup,
+  info: { ...bundled.info, name: 'Milan', centre: { lat: 45.46, lng: 9.19 } },
+};
+
+async function restarterAfter({ rides }) {
+  const city = { ...bundled };
+  const server = await startRideServer({ city });
+  if (rides) await book(server, await server.rider());
+  return (next) => {
+    Object.assign(city, next);
+    return server.restart();
+  };
+}
+
+test('data with rides is refused in another city or currency, and still opens in its own', async () => {
+  const restartIn = await restarterAfter({ rides: true });
+  await expect(restartIn(milan)).rejects.toThrow('holds rides of another city than Milan');
+  await expect(restartIn(inPesos)).rejects.toThrow('holds rides in EUR, and Neubrandenburg is set to COP');
+  await expect(restartIn({ ...withoutThePickup })).resolves.toBeUndefined();
+});
+
+test('before the first ride, the city and the currency can change', async () => {
+  const restartIn = await restarterAfter({ rides: false });
+  for (const city of [milan, inPesos]) await expect(restartIn(city)).resolves.toBeUndefined();
+});
+
+test('a new service names the steps that are left, and its data folder', async () => {
+  const pages = scratchFolder();
+  const appDir = path.join(pages, 'app');
+  const server = await startTestServer({ config: { appDir, consoleDir: pages } });
+  const noPages = `There are no pages in ${appDir}. In a checkout, run "npm run build".`;
+  expect(await stepsLeft(server.ctx)).toEqual([
+    noPages,
+    expect.stringContaining(server.ctx.config.databaseUrl ? 'at DATABASE_URL' : server.dataDir),
+    expect.stringContaining('fares in EUR are not confirmed'),
+  ]);
+
+  const { api } = await server.operator();
+  for (const table of (await api.listFareTables()).tables) await api.saveFareTable(table);
+  await server.settle();
+  expect(await stepsLeft(server.ctx)).toEqual([noPages]);
+});

@@ -44,7 +44,9 @@ describe.runIf(postgresUrl)('PostgreSQL without Redis', () => {
     const databaseUrl = await emptyDatabase();
     const cable = await layCable(databaseUrl);
     onTestFinished(cable.remove);
-    const server = await startTestServer({ config: { databaseUrl: cable.url, redisUrl: undefined } });
+    const server = await startTestServer({
+      config: { databaseUrl: cable.url, redisUrl: undefined, logLevel: 'silent' },
+    });
     const rider = await server.rider();
     cable.cut();
     const other = await start({ databaseUrl });

@@ -103,13 +103,15 @@ describe.runIf(redisUrl)('what nobody was told of', () => {
     const { id: offerId } = await driver.next('offer');
     const { id: rideId } = await book(a, blocked, { vehicleType: 'bike' });
 
-    await b.ctx.watch.stop();
-    b.cables.redis.freeze();
+    const { publish } = b.ctx.bus;
+    b.ctx.bus.publish = (topic, message) => void (topic === 'server.beat' && publish(topic, message));
+    b.ctx.realtime.elsewhere = null;
     await (await on(b, driver)).api.acceptOffer({ offerId });
     await (await on(b, leaver)).api.signOut();
     const { profile } = await applicant.api.getDriverProfile();
     await operator.api.approveDriver({ userId: applicant.id, appliedAt: profile!.appliedAt });
     await operator.api.setUserBlocked({ userId: blocked.id, blocked: true });
+    await b.ctx.watch.stop();
 
     await rider.next('snapshot', ({ ride }) => ride?.status === 'matched');
     await applicant.next('snapshot', ({ driverProfile }) => driverProfile?.status === 'approved');

@@ -1,3 +1,5 @@
+import type { Clock } from '../runtime/clock';
+
 interface OrderedQuery<Row> {
   limit(rows: number): { execute(): Promise<Row[]> };
 }
@@ -12,4 +14,18 @@ export async function* inBatches<Key, Row extends Key>(
     rows = await after(rows.at(-1)).limit(size).execute();
     if (rows.length > 0) yield rows;
   } while (rows.length === size);
+}
+
+/** About a millisecond or two of reading. */
+const ROWS_PER_TURN = 500;
+
+/** The same for background work. SQLite answers without waiting, so live traffic gets a turn between batches. */
+export async function* inTurns<Key, Row extends Key>(
+  clock: Clock,
+  after: (last?: Key) => OrderedQuery<Row>,
+): AsyncGenerator<Row[]> {
+  for await (const rows of inBatches(ROWS_PER_TURN, after)) {
+    yield rows;
+    if (rows.length === ROWS_PER_TURN) await clock.pause(0);
+  }
 }

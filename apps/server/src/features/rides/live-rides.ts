@@ -1,6 +1,8 @@
 import { isActive, type LatLng, type VehicleType } from '@ride/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
+import { inTurns } from '../../database/batches';
+import { pastCursor } from '../../database/paging';
 import { PointGrid } from '../tracking/point-grid';
 import { rideIsActive } from './ride-rows';
 import type { RideRow } from './tables';
@@ -104,18 +106,32 @@ export class LiveRides {
 
   /** Makes up for messages that were lost. */
   private async recheck(): Promise<void> {
+    const { clock, db, recovery } = this.ctx;
     const gone = new Set(this.byId.keys());
-    const rows = await this.ctx.db.selectFrom('rides').select(liveColumns).where(rideIsActive).execute();
-    for (const row of rows) gone.delete(row.id);
-    const uninformed = [...gone].flatMap((rideId) => peopleIn(this.byId.get(rideId)));
-    for (const rideId of gone) this.replace(rideId, undefined);
-    for (const row of rows) {
-      const held = this.byId.get(row.id);
-      if ((held?.version ?? 0) < row.version) uninformed.push(...peopleIn(held), ...peopleIn(row));
-      if (held?.version !== row.version) this.learn(toLiveRide(row));
-      // Messages that crossed may have pointed one of its people at another ride.
-      else if (held.driverId && this.byUser.get(held.driverId) !== held) this.replace(row.id, held);
+    const uninformed: string[] = [];
+    const batches = inTurns(clock, (last?: Pick<RideRow, 'id' | 'requestedAt'>) =>
+      db
+        .selectFrom('rides')
+        .select([...liveColumns, 'requestedAt'])
+        .where(rideIsActive)
+        .where(pastCursor(last && `${last.requestedAt}:${last.id}`, ['requestedAt', 'id'], 'asc'))
+        .orderBy('requestedAt')
+        .orderBy('id'),
+    );
+    for await (const rows of batches) {
+      for (const row of rows) {
+        gone.delete(row.id);
+        const held = this.byId.get(row.id);
+        if ((held?.version ?? 0) < row.version) uninformed.push(...peopleIn(held), ...peopleIn(row));
+        if (held?.version !== row.version) this.learn(toLiveRide(row));
+        // Messages that crossed may have pointed one of its people at another ride.
+        else if (held.driverId && this.byUser.get(held.driverId) !== held) this.replace(row.id, held);
+      }
     }
-    this.ctx.recovery.doubt(uninformed);
+    for (const rideId of gone) {
+      uninformed.push(...peopleIn(this.byId.get(rideId)));
+      this.replace(rideId, undefined);
+    }
+    recovery.doubt(uninformed);
   }
 }

@@ -1,6 +1,7 @@
 import { timing } from '@ride/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { inTurns } from '../../database/batches';
 import { transact } from '../../database/transact';
 import { findDriver } from '../drivers/profiles';
 import { raiseFlag } from '../rides/flags';
@@ -38,21 +39,23 @@ export class RollCall {
 
   /** Loads the fleet at the start, and later makes up for messages that were lost. */
   private async recheck(): Promise<void> {
-    const { db, fleet } = this.ctx;
+    const { clock, db, fleet } = this.ctx;
     const togglesBefore = new Map(Array.from(fleet.all(), (driver) => [driver.id, driver.toggles]));
-    const profiles = db.selectFrom('driver_profiles').select(presenceColumns);
-    const driving = db.selectFrom('rides').select('driverId').where(rideIsActive);
-    const rows = await profiles
-      .where('online', '=', sql.lit(true))
-      .unionAll(profiles.where('online', '=', false).where('userId', 'in', driving))
-      .execute();
     const isUntouched = (id: string): boolean => fleet.get(id)?.toggles === togglesBefore.get(id);
-    for (const row of rows) {
+    const takeIn = (row: Parameters<typeof toPresence>[0]): void => {
       const known = fleet.get(row.userId);
       const isNews = !known || known.online !== row.online || known.seenAt < (row.lastSeenAt ?? 0);
       if (isNews && isUntouched(row.userId)) fleet.admit(toPresence(row));
       togglesBefore.delete(row.userId);
-    }
+    };
+    const profiles = db.selectFrom('driver_profiles').select(presenceColumns);
+    const online = profiles.where('online', '=', sql.lit(true)).orderBy('userId');
+    const batches = inTurns(clock, (last?: { userId: string }) =>
+      online.where('userId', '>', last?.userId ?? ''),
+    );
+    for await (const rows of batches) rows.forEach(takeIn);
+    const driving = db.selectFrom('rides').select('driverId').where(rideIsActive);
+    (await profiles.where('online', '=', false).where('userId', 'in', driving).execute()).forEach(takeIn);
     for (const id of togglesBefore.keys()) if (isUntouched(id)) fleet.setOffline(id);
   }
 

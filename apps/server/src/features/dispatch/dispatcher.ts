@@ -105,7 +105,8 @@ export class Dispatcher {
     for (;;) {
       const ride = ctx.liveRides.get(rideId);
       if (!ride || !awaitsOffer(ride, ctx.clock.now())) return;
-      const driver = nearestByRoad(ctx, ride.vehicleType, ride, SHORTLIST, isEligible)?.driver;
+      const near = ctx.fleet.idle[ride.vehicleType].nearest(ride, SHORTLIST, WIDEST_RADIUS_M, isEligible);
+      const driver = nearestByRoad(ctx, ride.vehicleType, near, ride)?.driver;
       if (!driver) return;
       passedOver.add(driver.id);
       const toPickup = routeIfAny(ctx, ride.vehicleType, driver, ride);

@@ -16,7 +16,7 @@ import {
   vehicleTypes,
 } from '@ride/contract';
 import type { Context } from '../../context';
-import { nearestByRoad } from '../dispatch/nearest-by-road';
+import { nearestByRoad, WIDEST_RADIUS_M } from '../dispatch/nearest-by-road';
 import type { Handler } from '../feature';
 import type { LiveRide } from '../rides/live-rides';
 import { routeIfAny } from '../rides/planned-trip';
@@ -64,10 +64,12 @@ function quoteVehicle(
     limits.surgeRadiusM,
     ownRequest(ctx, askerId),
   );
-  const idleDrivers = fleet.idle[vehicleType].count(pickup, limits.surgeRadiusM, fleet.get(askerId));
+  const [markers, ownMarker] = [fleet.markers.grids[vehicleType], fleet.markers.of(askerId)];
+  const idleDrivers = markers.count(pickup, limits.surgeRadiusM, ownMarker);
   const surgeBp = surgeBpFor(openRequests, idleDrivers, table.surgeCap);
   const fare = priceTrip(table, trip, surgeBp);
-  const nearest = nearestByRoad(ctx, vehicleType, pickup, ETA_DRIVERS, (driver) => driver.id !== askerId);
+  const near = markers.nearest(pickup, ETA_DRIVERS, WIDEST_RADIUS_M, (marker) => marker !== ownMarker);
+  const nearest = nearestByRoad(ctx, vehicleType, near, pickup);
   return {
     distanceM: trip.distanceM,
     durationS: trip.durationS,

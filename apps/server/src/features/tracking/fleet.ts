@@ -1,6 +1,7 @@
 import { bearing, type Fix, type LatLng, metresBetween, timing, type VehicleType } from '@ride/contract';
 import type { Context } from '../../context';
 import { peopleIn } from '../rides/live-rides';
+import { Markers } from './markers';
 import { PointGrid } from './point-grid';
 
 /** A fix rougher than this does not replace a position from the last half minute. */
@@ -47,10 +48,12 @@ export function isWorse({ accuracyM }: Pick<Fix, 'accuracyM'>, at: number, known
 export class Fleet {
   /** Online, reachable, in the city and on no ride. A driver with an offer still counts. */
   readonly idle: Record<VehicleType, PointGrid<FleetDriver>>;
+  readonly markers: Markers;
   private readonly drivers = new Map<string, FleetDriver>();
 
   constructor(private readonly ctx: Context) {
     this.idle = { bike: new PointGrid(ctx.city.info.centre), car: new PointGrid(ctx.city.info.centre) };
+    this.markers = new Markers(ctx.city.info.centre);
     ctx.liveRides.onChange((_rideId, ride, before) => {
       for (const id of [...peopleIn(before), ...peopleIn(ride)]) {
         const driver = this.drivers.get(id);
@@ -80,8 +83,10 @@ export class Fleet {
     const grid = this.idle[driver.vehicleType];
     const wasIdle = grid.has(driver);
     const isIdle = this.isIdle(driver);
-    if (isIdle) grid.place(driver);
-    else if (wasIdle) grid.remove(driver);
+    if (isIdle) {
+      grid.place(driver);
+      this.markers.place(driver);
+    } else if (wasIdle) this.withdraw(driver);
     return isIdle && !wasIdle;
   }
 
@@ -89,7 +94,7 @@ export class Fleet {
   admit(presence: Presence): FleetDriver {
     const driver = this.drivers.get(presence.id) ?? toFleetDriver(presence);
     this.drivers.set(driver.id, driver);
-    if (driver.vehicleType !== presence.vehicleType) this.idle[driver.vehicleType].remove(driver);
+    if (driver.vehicleType !== presence.vehicleType) this.withdraw(driver);
     driver.vehicleType = presence.vehicleType;
     driver.online = presence.online;
     driver.toggles++;
@@ -104,7 +109,7 @@ export class Fleet {
   }
 
   forget(driver: FleetDriver): void {
-    this.idle[driver.vehicleType].remove(driver);
+    this.withdraw(driver);
     this.drivers.delete(driver.id);
   }
 
@@ -126,5 +131,10 @@ export class Fleet {
     driver.lng = fix.lng;
     driver.at = at;
     return true;
+  }
+
+  private withdraw(driver: FleetDriver): void {
+    this.idle[driver.vehicleType].remove(driver);
+    this.markers.remove(driver);
   }
 }

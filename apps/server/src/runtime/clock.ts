@@ -42,16 +42,23 @@ export class Clock {
 
   after(delayMs: number, task: Task): Cancel {
     if (this.stopped) return () => undefined;
-    const unschedule = this.time.schedule(Math.max(0, delayMs), () => {
+    const unschedule = this.deadline(delayMs, () => {
       this.timers.delete(unschedule);
-      this.spawn(task);
-      return this.idle();
+      return task();
     });
     this.timers.add(unschedule);
     return () => {
       this.timers.delete(unschedule);
       unschedule();
     };
+  }
+
+  /** As `after`, but it outlasts `stop`, which may be waiting for the very work that it cuts short. */
+  deadline(delayMs: number, task: Task): Cancel {
+    return this.time.schedule(Math.max(0, delayMs), () => {
+      this.spawn(task);
+      return this.idle();
+    });
   }
 
   /** Runs never overlap: a turn is skipped while the last one is still going. */

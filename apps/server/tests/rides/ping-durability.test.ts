@@ -1,5 +1,9 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { ManualTime } from '../../src';
+import { PingLog } from '../../src/features/tracking/ping-log';
+import { Clock } from '../../src/runtime/clock';
+import { Metrics } from '../../src/runtime/metrics';
 import { fixAt, positionsAlong, rideIn } from '../support/ride-steps';
 
 async function tripUnderWay() {
@@ -58,4 +62,31 @@ test('fixes that are sent again, at once, later or after a restart, are stored o
     await driver.api.sendPing(unconfirmed());
   }
   expect(await stored()).toEqual(first(4));
+});
+
+test('a slow write is no silence of the driver, after which their track would be read again', async () => {
+  const { server, driver, ride, stored, first } = await tripUnderWay();
+  const time = new ManualTime(server.now());
+  let statements = 0;
+  const db = server.ctx.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      // The first is as slow as reading the tracks of thousands of trips is after a restart.
+      if (++statements === 1) await time.advance(5000);
+      return result;
+    },
+  });
+  const log = new PingLog({
+    ...server.ctx,
+    db,
+    clock: new Clock(time, console.error),
+    metrics: new Metrics(),
+  });
+  for (const position of first(3)) {
+    const fix = { ...position, rideId: ride.id, driverId: driver.id, heading: 0, accuracyM: 5 };
+    await log.store(server.ctx.fleet.get(driver.id)!, [{ ...fix, at: time.now() }]);
+    await time.advance(3000);
+  }
+  expect(statements, 'one read and three writes').toBe(4);
+  expect(await stored()).toEqual(first(3));
 });

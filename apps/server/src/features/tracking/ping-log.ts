@@ -20,6 +20,14 @@ const REPEAT_MS = timing.requestTimeoutMs;
 interface Delivery {
   driver: FleetDriver;
   fixes: PingRow[];
+  heardAt: number;
+}
+
+interface StoredPing {
+  rideId: string;
+  fixes: StoredFix[];
+  /** A silence counts from the answer. Or one slow write would make the next read every track, and so be slow too. */
+  commit: { answeredAt: number };
 }
 
 const isSameFix = (a: StoredFix, b: StoredFix): boolean =>
@@ -29,7 +37,7 @@ const isSameFix = (a: StoredFix, b: StoredFix): boolean =>
 export class PingLog {
   private readonly commits: GroupCommit<Delivery>;
   /** Each driver's previous ping as it was stored. A phone that missed its answer sends those fixes again. */
-  private previous = new WeakMap<FleetDriver, { rideId: string; storedAt: number; fixes: StoredFix[] }>();
+  private previous = new WeakMap<FleetDriver, StoredPing>();
 
   constructor(private readonly ctx: Context) {
     const windowMs = (): number => Math.min(LONGEST_WINDOW_MS, ctx.liveRides.size * WINDOW_MS_PER_RIDE);
@@ -39,7 +47,7 @@ export class PingLog {
 
   store(driver: FleetDriver, fixes: PingRow[]): Promise<void> {
     if (this.commits.waiting.length >= MOST_WAITING) return Promise.reject(new Refusal('unavailable'));
-    return this.commits.add({ driver, fixes });
+    return this.commits.add({ driver, fixes, heardAt: this.ctx.clock.now() });
   }
 
   discard(isUnwanted: (fix: PingRow) => boolean): void {
@@ -47,23 +55,24 @@ export class PingLog {
   }
 
   private async write(deliveries: Delivery[]): Promise<void> {
-    const now = this.ctx.clock.now();
+    const commit = { answeredAt: Infinity };
     const news: PingRow[] = [];
     try {
-      for (const { driver, fixes } of deliveries) {
+      for (const { driver, fixes, heardAt } of deliveries) {
         if (fixes.length === 0) continue;
         const { rideId } = fixes[0];
         const last = this.previous.get(driver);
-        const isInStep = last?.rideId === rideId && now - last.storedAt <= IN_STEP_MS;
+        const isInStep = last?.rideId === rideId && heardAt - last.commit.answeredAt <= IN_STEP_MS;
         const known = isInStep ? last.fixes : await this.readAround(fixes);
         const stored = fixes.map((fix) => {
           const original = known.find((other) => isSameFix(fix, other));
           if (!original) news.push(fix);
           return original ?? fix;
         });
-        this.previous.set(driver, { rideId, storedAt: now, fixes: stored });
+        this.previous.set(driver, { rideId, fixes: stored, commit });
       }
       await transact(this.ctx, ({ db }) => insertPings(db, news));
+      commit.answeredAt = this.ctx.clock.now();
     } catch (error) {
       this.previous = new WeakMap();
       throw error;

@@ -72,6 +72,11 @@ export async function lockUser(trx: Db, userId: string): Promise<UserRow> {
   return user;
 }
 
+export async function isBlocked(db: Db, userId: string): Promise<boolean> {
+  const user = await db.selectFrom('users').select('blockedAt').where('id', '=', userId).executeTakeFirst();
+  return Boolean(user?.blockedAt);
+}
+
 export function assertProfileComplete(user: Pick<UserRow, 'name' | 'phone'>): void {
   if (user.name === null || user.phone === null) throw new Refusal('profile_incomplete');
 }

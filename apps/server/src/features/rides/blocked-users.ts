@@ -1,6 +1,7 @@
 import { isActive } from '@ride/contract';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
+import { isBlocked } from '../accounts/users';
 import { cancel, dropDriver } from './cancel-ride';
 import { lockRide, rideIsActive } from './ride-rows';
 
@@ -10,13 +11,7 @@ import { lockRide, rideIsActive } from './ride-rows';
  */
 export async function releaseIfBlocked(ctx: Context, userId: string): Promise<void> {
   const live = ctx.liveRides.of(userId);
-  if (!live) return;
-  const user = await ctx.db
-    .selectFrom('users')
-    .select('blockedAt')
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  if (!user?.blockedAt) return;
+  if (!live || !(await isBlocked(ctx.db, userId))) return;
   await transact(ctx, async (tx) => {
     const ride = await lockRide(tx, live.id);
     if (!isActive(ride.status) || ride.status === 'in_progress') return;

@@ -111,7 +111,10 @@ async function createRide(ctx: Context, riderId: string, booking: Booking): Prom
       : null;
 
   return transact(ctx, async (tx) => {
-    assertProfileComplete(await lockUser(tx.db, riderId));
+    const rider = await lockUser(tx.db, riderId);
+    // Their access was checked before the card was, which may have taken seconds.
+    if (rider.blockedAt !== null) throw new Refusal('account_blocked');
+    assertProfileComplete(rider);
     const repeated = await findBooked(tx.db, riderId, bookingKey);
     if (repeated) return repeated;
     await freeForBooking(ctx, tx, riderId);

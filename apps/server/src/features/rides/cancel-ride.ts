@@ -12,6 +12,7 @@ import {
 } from '@ride/contract';
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../database/transact';
+import { isBlocked } from '../accounts/users';
 import { closeOffer } from '../dispatch/end-offer';
 import type { Handler } from '../feature';
 import { endRide, type RideEvent } from './change-ride';
@@ -58,7 +59,7 @@ export async function cancel(ctx: Context, tx: Tx, ride: RideRow, how: Cancellat
   return endRide(ctx, tx, ride, { kind: 'cancelled', fee, at }, patch, { event: status, detail, ...source });
 }
 
-/** The driver leaves. The first time the ride searches again; the second time it ends, free. */
+/** The driver leaves. The first time the ride searches again; the second time, or with a blocked rider, it ends, free. */
 export async function dropDriver(
   ctx: Context,
   tx: Tx,
@@ -66,7 +67,8 @@ export async function dropDriver(
   how: Omit<Cancellation, 'fee'>,
 ): Promise<RideRow> {
   const step = stepForDriverCancel(ride.formerDriverId !== null);
-  if (step === 'cancel') return cancel(ctx, tx, ride, { ...how, fee: 0 });
+  if (step === 'cancel' || (await isBlocked(tx.db, ride.riderId)))
+    return cancel(ctx, tx, ride, { ...how, fee: 0 });
   statusAfter(ride.status, step);
   const driven = await cutShort(ctx, tx, ride);
   return searchAgain(ctx, tx, ride, how, driven && { ...driven, fare: fareOf(ride, driven) });

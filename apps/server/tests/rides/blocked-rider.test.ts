@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { type Context, createLocalGateway } from '../../src';
+import { bookingFor, payByCard, refused, rideIn, startRideServer, tapOn } from '../support/ride-steps';
+
+test('a rider who is blocked while their card is being authorised gets no ride', async () => {
+  function gateway(ctx: Context) {
+    const local = createLocalGateway(ctx);
+    const block = () => operator.api.setUserBlocked({ userId: rider.id, blocked: true });
+    return { ...local, authorise: (request) => block().then(() => local.authorise(request)) };
+  }
+  const server = await startRideServer({ services: { gateway } });
+  const [rider, operator] = [await server.rider(), await server.operator()];
+  const booking = await bookingFor(rider, { payment: await payByCard(rider) });
+  await expect(rider.api.bookRide(booking)).rejects.toMatchObject(refused('account_blocked'));
+  expect((await operator.api.listRides({ queue: 'all' })).items).toEqual([]);
+});
+
+test('a trip whose rider was blocked on the way looks for no other driver when its own cancels', async () => {
+  const { server, rider, driver, ride } = await rideIn('in_progress');
+  const { api } = await server.operator();
+  await api.setUserBlocked({ userId: rider.id, blocked: true });
+  await server.settle();
+  await driver.api.cancelRide({ ...tapOn(ride), reason: 'vehicle_problem' });
+  expect(await api.getRideRecord({ rideId: ride.id })).toMatchObject({
+    ride: { status: 'cancelled', cancelledBy: 'driver', cancelCharge: 0 },
+    flags: ['cancelled_after_start'],
+  });
+});

@@ -31,7 +31,7 @@ function mountForms(app: FastifyInstance, ctx: Context): void {
       app,
       'sign-in-both',
       requestRates.signInPerAccountAndAddress,
-      (request) => `${emailOf(request)} ${request.ip}`,
+      (request) => `${emailOf(request)} ${addressOf(request)}`,
     ),
     rateCheck(app, 'sign-in-account', requestRates.signInPerAccount, emailOf),
   ];

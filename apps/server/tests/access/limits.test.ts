@@ -83,6 +83,12 @@ describe('rates', () => {
     expect(counts).toEqual([2, 4, 6]);
   });
 
+  test('guesses at an account from all over one IPv6 network count as from one address', async () => {
+    const { send } = await limitedServer({ signInPerAccountAndAddress: 2, signInPerAccount: 4 }, behindProxy);
+    const tryFrom = (count: number) => send(SIGN_IN, guess('a@example.org'), from(`2001:db8::${count}`));
+    expect(await allowedBeforeRefusal(tryFrom)).toBe(2);
+  });
+
   test('one device that keeps trying does not use up the sign-ins of its carrier’s address', async () => {
     const { send } = await limitedServer({ signInPerAccountAndAddress: 2, signInPerAddress: 6 });
     for (let count = 0; count < 10; count++) await send(SIGN_IN, guess('eager@example.org'));

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { openBundledCity } from '@ride/city';
+import { startingFareTable, vehicleTypes } from '@ride/contract';
 import { expect, test } from 'vitest';
 import { stepsLeft } from '../src/cli/steps-left';
 import { book, startRideServer } from './support/ride-steps';
@@ -34,6 +35,22 @@ test('data with rides is refused in another city or currency, and still opens in
 test('before the first ride, the city and the currency can change', async () => {
   const restartIn = await restarterAfter({ rides: false });
   for (const city of [milan, inPesos]) await expect(restartIn(city)).resolves.toBeUndefined();
+});
+
+test('fares that were saved in another currency are neither used nor confirmed', async () => {
+  const city = { ...bundled };
+  const server = await startTestServer({ city });
+  const { api } = await server.operator();
+  for (const table of (await api.listFareTables()).tables) await api.saveFareTable({ ...table, base: 7 });
+  expect((await api.getOverview()).faresConfirmed).toBe(true);
+
+  Object.assign(city, inPesos);
+  await server.restart();
+  expect((await api.listFareTables()).tables).toEqual(
+    vehicleTypes.map((type) => ({ ...startingFareTable(type, 'COP'), confirmed: false })),
+  );
+  expect((await api.getOverview()).faresConfirmed).toBe(false);
+  expect(await stepsLeft(server.ctx)).toContainEqual(expect.stringContaining('in COP are not confirmed'));
 });
 
 test('a new service names the steps that are left, and its data folder', async () => {

@@ -1,5 +1,6 @@
 import { Refusal, type RouteArgs, type RouteName, type RouteReply, routes } from '@ride/contract';
 import type { Context } from '../context';
+import { parseInput } from '../http/parse-input';
 import { assertAccess, type Caller } from '../sign-in/access';
 import type { Handlers } from './feature';
 
@@ -14,7 +15,5 @@ export function callRoute<Name extends RouteName>(
   const handler = handlers[name];
   if (!handler) throw new Refusal('not_found');
   assertAccess(routes[name].access, user);
-  const parsed = routes[name].input.safeParse(input);
-  if (!parsed.success) throw Refusal.ofIssues(parsed.error.issues);
-  return handler(ctx, parsed.data as RouteArgs<Name>, user);
+  return handler(ctx, parseInput(routes[name].input, input) as RouteArgs<Name>, user);
 }

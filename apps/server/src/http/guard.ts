@@ -1,9 +1,11 @@
+import { timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { normalizeIP } from '@fastify/rate-limit';
 import { Refusal, type RouteAccess } from '@ride/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { assertAccess, type Caller, nobody } from '../sign-in/access';
+import { hashToken } from '../sign-in/credentials';
 import { isCrossOrigin } from './same-origin';
 import { requestRates } from './server-limits';
 
@@ -21,6 +23,12 @@ declare module 'fastify' {
 
 export function bearerToken({ authorization }: IncomingHttpHeaders): string | undefined {
   return authorization?.slice(0, 7).toLowerCase() === 'bearer ' ? authorization.slice(7) : undefined;
+}
+
+/** For a token from the settings. Hashes are compared, so the time taken says nothing of it. */
+export function assertBearer(headers: IncomingHttpHeaders, token: string): void {
+  const [given, expected] = [bearerToken(headers) ?? '', token].map((text) => Buffer.from(hashToken(text)));
+  if (!timingSafeEqual(given, expected)) throw new Refusal('forbidden');
 }
 
 export async function identifyByCookie(ctx: Context, headers: IncomingHttpHeaders): Promise<Caller> {

@@ -4,6 +4,7 @@ import { Server, type Socket } from 'socket.io';
 import { shareSockets } from '../cluster/share-sockets';
 import type { Context } from '../context';
 import { bearerToken, identifyByCookie } from '../http/guard';
+import { parseInput } from '../http/parse-input';
 import { serverLimits } from '../http/server-limits';
 import { toRefusal } from '../http/to-refusal';
 import type { Caller } from '../sign-in/access';
@@ -37,9 +38,7 @@ function listenForPings(ctx: Context, socket: Socket, user: Caller): void {
   const answer = (payload: unknown): PingAck | Promise<PingAck> => {
     if (!events?.ping) throw new Refusal('not_found');
     if (isFlooding()) throw new Refusal('too_many_requests');
-    const parsed = pingSchema.safeParse(payload);
-    if (!parsed.success) throw Refusal.ofIssues(parsed.error.issues);
-    return events.ping(ctx, parsed.data, user);
+    return events.ping(ctx, parseInput(pingSchema, payload), user);
   };
   socket.on('ping', (payload: unknown, callback: unknown) => {
     const acknowledge = (ack: PingAck): void => void (typeof callback === 'function' && callback(ack));

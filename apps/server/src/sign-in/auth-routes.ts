@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { addressOf, rateCheck } from '../http/guard';
+import { parseInput } from '../http/parse-input';
 import { isCrossOrigin } from '../http/same-origin';
 import { requestRates } from '../http/server-limits';
 import { hashToken } from './credentials';
@@ -16,15 +17,9 @@ const emailForm = z.object({ email: typedEmail.max(254, 'too_long') });
 const passwordForm = emailForm.extend({ password: z.string('required'), oauth_query: z.string().optional() });
 const resetForm = z.object({ token: z.string('required'), newPassword: z.string('required') });
 
-function read<Form extends z.ZodType>(form: Form, request: FastifyRequest): z.output<Form> {
-  const parsed = form.safeParse(request.body);
-  if (!parsed.success) throw Refusal.ofIssues(parsed.error.issues);
-  return parsed.data;
-}
-
 /** The calls of our own pages. */
 function mountForms(app: FastifyInstance, ctx: Context): void {
-  const emailOf = (request: FastifyRequest): string => read(emailForm, request).email;
+  const emailOf = (request: FastifyRequest): string => parseInput(emailForm, request.body).email;
   const perAddress = rateCheck(app, 'sign-in-address', requestRates.signInPerAddress, addressOf);
   const perAccount = [
     rateCheck(
@@ -57,7 +52,7 @@ function mountForms(app: FastifyInstance, ctx: Context): void {
   }
 
   const enter = async (request: FastifyRequest, reply: FastifyReply, path: string): Promise<unknown> => {
-    const fields = read(passwordForm, request);
+    const fields = parseInput(passwordForm, request.body);
     const forApp = Boolean(fields.oauth_query);
     const response = await askAuth(ctx, path, { json: { ...fields, name: '' }, forApp });
     const answer = (await response.clone().json()) as { url?: string; error?: string };
@@ -72,14 +67,14 @@ function mountForms(app: FastifyInstance, ctx: Context): void {
   };
   form('/auth/sign-in/email', perAccount, enter);
   form('/auth/sign-up/email', perAccount, (request, reply, path) => {
-    if (!read(passwordForm, request).oauth_query) throw Refusal.ofField('oauth_query', 'required');
+    if (!parseInput(passwordForm, request.body).oauth_query) throw Refusal.ofField('oauth_query', 'required');
     return enter(request, reply, path);
   });
   form('/auth/request-password-reset', [mailsPerAccount], async (request, reply, path) =>
-    relay(reply, await askAuth(ctx, path, { json: read(emailForm, request) })),
+    relay(reply, await askAuth(ctx, path, { json: parseInput(emailForm, request.body) })),
   );
   form('/auth/reset-password', [], async (request, reply, path) =>
-    relay(reply, await askAuth(ctx, path, { json: read(resetForm, request) })),
+    relay(reply, await askAuth(ctx, path, { json: parseInput(resetForm, request.body) })),
   );
   form('/auth/sign-out', [], async (request, reply, path) => {
     const { cookie } = request.headers;

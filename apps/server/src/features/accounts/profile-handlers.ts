@@ -1,5 +1,6 @@
-import { profileSchemaFor, Refusal } from '@ride/contract';
+import { profileSchemaFor } from '@ride/contract';
 import { transact } from '../../database/transact';
+import { parseInput } from '../../http/parse-input';
 import { findDriver } from '../drivers/profiles';
 import type { Handlers } from '../feature';
 import { takeOffline } from '../tracking/presence';
@@ -10,9 +11,7 @@ export const profileHandlers: Handlers = {
   getAccount: async (ctx, _input, user) => toAccount(await getAccountRow(ctx.db, user.id)),
 
   async saveProfile(ctx, typed, user) {
-    const parsed = profileSchemaFor(ctx.city.info.country).safeParse(typed);
-    if (!parsed.success) throw Refusal.ofIssues(parsed.error.issues);
-    const { name, phone, emergencyContact } = parsed.data;
+    const { name, phone, emergencyContact } = parseInput(profileSchemaFor(ctx.city.info.country), typed);
     await changeDetails(ctx.db, user.id, { name, searchName: searchable(name), phone, emergencyContact });
     return toAccount(await getAccountRow(ctx.db, user.id));
   },

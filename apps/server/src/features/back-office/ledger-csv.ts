@@ -1,12 +1,13 @@
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { fileRoutes, ledgerDaysSchema, plainMoney, Refusal } from '@ride/contract';
+import { fileRoutes, ledgerDaysSchema, plainMoney } from '@ride/contract';
 import { type Options, stringify } from 'csv-stringify/sync';
 import type { FastifyInstance } from 'fastify';
 import { sql, type SqlBool } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import { inBatches } from '../../database/batches';
+import { parseInput } from '../../http/parse-input';
 import { logAction } from '../action-log/log-action';
 import { dayIn, startOfDay } from '../payments/city-days';
 
@@ -78,13 +79,12 @@ async function* ledgerCsv(
 export function serveLedgerCsv(app: FastifyInstance, ctx: Context): void {
   const { path, access } = fileRoutes.getLedgerCsv;
   app.get(path, { onRequest: app.guard(access) }, async (request, reply) => {
-    const days = ledgerDaysSchema.safeParse(request.query);
-    if (!days.success) throw Refusal.ofIssues(days.error.issues);
+    const days = parseInput(ledgerDaysSchema, request.query);
     await logAction(ctx, ctx.db, { operatorId: request.user.id, action: 'ledger.exported' });
     const name = `ledger-${dayIn(ctx.city.info.timeZone, ctx.clock.now())}.csv`;
     return reply
       .type('text/csv; charset=utf-8')
       .headers({ 'content-disposition': `attachment; filename="${name}"`, 'cache-control': 'no-store' })
-      .send(Readable.from(ledgerCsv(ctx, days.data), { objectMode: false }));
+      .send(Readable.from(ledgerCsv(ctx, days), { objectMode: false }));
   });
 }

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
-import { fileRoutes, Refusal } from '@ride/contract';
+import { fileRoutes } from '@ride/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { parseInput } from '../../http/parse-input';
 import { requestRates } from '../../http/server-limits';
 
 const index = z
@@ -21,9 +22,8 @@ export function mountTiles(app: FastifyInstance, ctx: Context): void {
     path,
     { onRequest: app.guard(access, requestRates.tilesPerAddress) },
     async ({ params, headers }, reply) => {
-      const address = tileAddress.safeParse(params);
-      if (!address.success) throw Refusal.ofIssues(address.error.issues);
-      const tile = ctx.city.tile(address.data.z, address.data.x, address.data.y);
+      const address = parseInput(tileAddress, params);
+      const tile = ctx.city.tile(address.z, address.x, address.y);
       reply.header('cache-control', CACHING);
       if (!tile) return reply.code(204).send();
 

@@ -1,15 +1,10 @@
-import { timingSafeEqual } from 'node:crypto';
-import { Refusal } from '@ride/contract';
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics } from 'prom-client';
 import type { Context } from '../../context';
-import { bearerToken } from '../../http/guard';
-import { hashToken } from '../../sign-in/credentials';
+import { assertBearer } from '../../http/guard';
 import { readOverview } from '../back-office/overview';
 import type { Feature } from '../feature';
 import { findProblems, freeDiskBytes } from './health';
-
-const digest = (token = ''): Buffer => Buffer.from(hashToken(token));
 
 function serveMetrics(app: FastifyInstance, ctx: Context, token: string): void {
   const { metrics } = ctx;
@@ -28,7 +23,7 @@ function serveMetrics(app: FastifyInstance, ctx: Context, token: string): void {
     metrics.watch('ride_disk_free_bytes', 'Room left for the data', () => freeDiskBytes(ctx));
 
   app.get('/metrics', async ({ headers }, reply) => {
-    if (!timingSafeEqual(digest(bearerToken(headers)), digest(token))) throw new Refusal('forbidden');
+    assertBearer(headers, token);
     return reply.type(metrics.registry.contentType).send(await metrics.registry.metrics());
   });
 }

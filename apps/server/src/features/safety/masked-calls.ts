@@ -1,20 +1,20 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import formbody from '@fastify/formbody';
 import { hasDriver, Refusal, toE164 } from '@ride/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { bearerToken } from '../../http/guard';
+import { assertBearer } from '../../http/guard';
+import { parseInput } from '../../http/parse-input';
 import { findActiveRide, findRide, sideOf } from '../rides/ride-rows';
 
 const CALL_HOOK_PATH = '/hooks/calls';
 const callSchema = z.object({ from: z.string('required').max(40), to: z.string('required').max(40) });
 
-const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
-
 /** A ride keeps one number for both sides, so that a missed call can be returned. Nothing is stored. */
 function proxyNumberOf({ config: { callNumbers } }: Context, rideId: string): string | undefined {
-  return callNumbers?.[digest(rideId).readUInt32BE() % callNumbers.length];
+  const spread = createHash('sha256').update(rideId).digest().readUInt32BE();
+  return callNumbers?.[spread % callNumbers.length];
 }
 
 export async function findCallRoute(ctx: Context, rideId: string, userId: string): Promise<string> {
@@ -46,14 +46,9 @@ export async function serveCallHook(app: FastifyInstance, ctx: Context): Promise
   if (!callHookToken) return;
   await app.register(formbody);
   app.post(CALL_HOOK_PATH, { onRequest: app.guard('public') }, async (request) => {
-    if (!timingSafeEqual(digest(bearerToken(request.headers) ?? ''), digest(callHookToken))) {
-      throw new Refusal('forbidden');
-    }
-    const call = callSchema.safeParse(request.body);
-    if (!call.success) throw Refusal.ofIssues(call.error.issues);
-    const [from, callerId] = [call.data.from, call.data.to].map((typed) =>
-      toE164(typed, ctx.city.info.country),
-    );
+    assertBearer(request.headers, callHookToken);
+    const call = parseInput(callSchema, request.body);
+    const [from, callerId] = [call.from, call.to].map((typed) => toE164(typed, ctx.city.info.country));
     const connectTo = from && callerId && (await phoneToConnect(ctx, from, callerId));
     if (!connectTo) throw new Refusal('call_unavailable');
     return { connectTo, callerId };

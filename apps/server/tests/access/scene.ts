@@ -1,6 +1,6 @@
 import { storePhoto, withLocalGateway } from '../../src';
 import { demoFeature } from '../../src/demo/demo-feature';
-import { cancelAsOperator } from '../../src/features/rides/cancel-ride';
+import { endRide } from '../../src/features/back-office/ride-actions';
 import { picture } from '../support/applications';
 import { addCard } from '../support/cards';
 import { acceptNext, book, driverAt, fixAt, hospital, station, tapOn } from '../support/ride-steps';
@@ -80,7 +80,12 @@ export async function setScene(full: FullServer, stage: Stage = 'idle', bystande
     async clear() {
       for (const person of [rider, driver, otherRider, otherDriver, operator]) {
         const live = server.ctx.liveRides.of(person.id);
-        if (live) await cancelAsOperator(server.ctx, live.id, operator.id, async () => undefined);
+        if (live)
+          await endRide(
+            server.ctx,
+            { rideId: live.id, outcome: 'cancel', reason: 'The scene is over' },
+            operator.id,
+          );
         if (server.ctx.fleet.get(person.id)?.online) await person.api.goOffline();
         person.disconnect();
       }

@@ -1,6 +1,6 @@
 import { isActive, rideFlagSchema, type RouteArgs } from '@ride/contract';
 import type { Context } from '../../context';
-import { transact, type Tx } from '../../database/transact';
+import { transact } from '../../database/transact';
 import { describeAmount } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
 import { refund, waive } from '../payments/adjustments';
@@ -56,14 +56,15 @@ export function billDistance(
   });
 }
 
-export async function endRide(
+export function endRide(
   ctx: Context,
   { rideId, outcome, reason }: RouteArgs<'endRide'>,
   operatorId: string,
 ): Promise<void> {
   const [end, action] =
     outcome === 'complete' ? [completeAsOperator, 'ride.completed'] : [cancelAsOperator, 'ride.cancelled'];
-  await end(ctx, rideId, operatorId, async (tx: Tx) => {
+  return transact(ctx, async (tx) => {
+    await end(ctx, tx, await lockRide(tx, rideId), operatorId);
     await clearFlags(ctx, tx, [rideId], ['silent_driver']);
     await logAction(ctx, tx.db, { operatorId, action, targetId: rideId, detail: reason });
   });

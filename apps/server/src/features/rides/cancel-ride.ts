@@ -11,14 +11,14 @@ import {
   timing,
 } from '@ride/contract';
 import type { Context } from '../../context';
-import { transact, type Tx } from '../../database/transact';
+import type { Tx } from '../../database/transact';
 import { isBlocked } from '../accounts/users';
 import { closeOffer } from '../dispatch/end-offer';
 import type { Handler } from '../feature';
 import { endRide, type RideEvent } from './change-ride';
 import { raiseFlag } from './flags';
 import { actualColumns, type DrivenTrip, measureTrip } from './measure-trip';
-import { assertSide, lockRide } from './ride-rows';
+import { assertSide } from './ride-rows';
 import { searchAgain } from './search-again';
 import type { RideRow } from './tables';
 import { applyTap, type TapScope } from './taps';
@@ -137,17 +137,7 @@ export const cancelRide: Handler<'cancelRide'> = async (ctx, tap, user) => {
   );
 };
 
-/** Free for the rider. `alsoDo` runs in the same transaction. */
-export async function cancelAsOperator(
-  ctx: Context,
-  rideId: string,
-  operatorId: string,
-  alsoDo: (tx: Tx) => Promise<unknown>,
-): Promise<RideRow> {
-  return transact(ctx, async (tx) => {
-    const how = { by: 'operator', reason: null, fee: 0, source: { actorId: operatorId } } as const;
-    const ride = await cancel(ctx, tx, await lockRide(tx, rideId), how);
-    await alsoDo(tx);
-    return ride;
-  });
+/** Free for the rider. */
+export function cancelAsOperator(ctx: Context, tx: Tx, ride: RideRow, operatorId: string): Promise<RideRow> {
+  return cancel(ctx, tx, ride, { by: 'operator', reason: null, fee: 0, source: { actorId: operatorId } });
 }

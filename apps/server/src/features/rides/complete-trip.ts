@@ -1,12 +1,12 @@
 import { fareCap, limits, priceTrip, statusAfter } from '@ride/contract';
 import type { Context } from '../../context';
-import { transact, type Tx } from '../../database/transact';
+import type { Tx } from '../../database/transact';
 import type { Handler } from '../feature';
 import { endRide, type RideEvent } from './change-ride';
 import { raiseFlag } from './flags';
 import { actualColumns, type DrivenTrip, isRecent, measureTrip, positionAt, startOf } from './measure-trip';
 import { plannedOf, routeIfAny } from './planned-trip';
-import { assertSide, dropoffOf, lockRide } from './ride-rows';
+import { assertSide, dropoffOf } from './ride-rows';
 import type { RideRow } from './tables';
 import { applyTap, checkAtStop, type StopCheck } from './taps';
 
@@ -52,20 +52,16 @@ export const completeTrip: Handler<'completeTrip'> = async (ctx, tap, user) => {
   });
 };
 
-/** Ends a trip for a driver who can't. `alsoDo` runs in the same transaction. */
+/** Ends a trip for a driver who can't. */
 export async function completeAsOperator(
   ctx: Context,
-  rideId: string,
+  tx: Tx,
+  ride: RideRow,
   operatorId: string,
-  alsoDo: (tx: Tx) => Promise<unknown>,
 ): Promise<RideRow> {
-  return transact(ctx, async (tx) => {
-    const ride = await lockRide(tx, rideId);
-    statusAfter(ride.status, 'complete');
-    const at = ctx.clock.now();
-    const seen = await measureTrip(ctx, tx.db, ride, at);
-    const trip = isRecent(seen.end, at) ? seen : assumedTrip(ctx, ride, seen);
-    await alsoDo(tx);
-    return complete(ctx, tx, ride, { trip, at }, { actorId: operatorId, detail: 'by an operator' });
-  });
+  statusAfter(ride.status, 'complete');
+  const at = ctx.clock.now();
+  const seen = await measureTrip(ctx, tx.db, ride, at);
+  const trip = isRecent(seen.end, at) ? seen : assumedTrip(ctx, ride, seen);
+  return complete(ctx, tx, ride, { trip, at }, { actorId: operatorId, detail: 'by an operator' });
 }

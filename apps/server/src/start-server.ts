@@ -8,10 +8,10 @@ import { lockDataFolder } from './config/data-folder';
 import { SetupError } from './config/setup-error';
 import type { Context } from './context';
 import { closeContext, createContext, type Overrides, startFeatures } from './create-context';
-import { errorCode } from './database/portable';
 import { createApp } from './http/create-app';
 import { serverLimits } from './http/server-limits';
 import { attachSockets } from './live/sockets';
+import { errorCode } from './runtime/error-code';
 
 export interface RunningServer {
   ctx: Context;

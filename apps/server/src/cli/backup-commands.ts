@@ -1,6 +1,6 @@
-import path from 'node:path';
 import { Command } from 'commander';
 import { type Config, loadConfig } from '../config/config';
+import { secretFile } from '../config/data-folder';
 import { SetupError } from '../config/setup-error';
 import { backUp, restore } from '../database/backups';
 import { dataOption } from './data-option';
@@ -19,7 +19,7 @@ function adviceOnSecret({ authSecret, dataDir }: Config, brought?: string): stri
     if (authSecret === undefined || authSecret === brought) return undefined;
     return `AUTH_SECRET differs from the secret in the backup. Unset it to use that one. ${WITHOUT_IT}`;
   }
-  const place = authSecret ? 'AUTH_SECRET' : path.join(dataDir, 'secret');
+  const place = authSecret ? 'AUTH_SECRET' : secretFile(dataDir);
   return `The backup holds no secret. Before you start, see that ${place} has the one that it was made under. ${WITHOUT_IT}`;
 }
 

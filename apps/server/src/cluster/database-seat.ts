@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import pg from 'pg';
 import { SetupError } from '../config/setup-error';
-import { errorCode } from '../database/portable';
+import { errorCode } from '../runtime/error-code';
 import type { Recovery } from './recovery';
 
 const ANSWER_MS = 5000;

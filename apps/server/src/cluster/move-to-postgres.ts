@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Config } from '../config/config';
-import { databaseFile, lockDataFolder, readSecret } from '../config/data-folder';
+import { assertHasDatabase, databaseFile, lockDataFolder, readSecret } from '../config/data-folder';
 import { SetupError } from '../config/setup-error';
 import { connect, explainFailure } from '../database/connect';
 import { migrate } from '../database/migrate';
@@ -68,9 +67,7 @@ async function fill(
 export async function moveToPostgres(config: Config, onMoved: OnTableMoved): Promise<void> {
   const { dataDir, databaseUrl, authSecret } = config;
   if (!databaseUrl) throw new SetupError('Set DATABASE_URL to the PostgreSQL database to fill.');
-  if (!existsSync(databaseFile(dataDir))) {
-    throw new SetupError(`There is no database in ${dataDir}. Name the folder with --data.`);
-  }
+  assertHasDatabase(dataDir);
   assertNotDemoFolder(dataDir);
   if (!authSecret && !readSecret(dataDir)) {
     throw new SetupError(`There is no secret in ${dataDir}. Set AUTH_SECRET as the server had it.`);

@@ -1,7 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import type { Migration } from 'kysely';
 import type { Config } from '../config/config';
-import { readSecret } from '../config/data-folder';
+import { newSecret, readSecret } from '../config/data-folder';
 import type { Db } from '../database/open-database';
 import { notNull, primaryKey } from '../database/portable';
 
@@ -25,7 +24,7 @@ export async function shareSecret(db: Db, { authSecret, dataDir }: Config): Prom
   if (authSecret) return authSecret;
   const { secret } = await db
     .insertInto('shared_secret')
-    .values({ id: 1, secret: readSecret(dataDir) ?? randomBytes(32).toString('base64url') })
+    .values({ id: 1, secret: readSecret(dataDir) ?? newSecret() })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ id: 1 }))
     .returning('secret')
     .executeTakeFirstOrThrow();

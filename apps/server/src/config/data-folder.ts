@@ -11,15 +11,15 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { errorCode } from '../database/portable';
+import { errorCode } from '../runtime/error-code';
 import { SECRET_LENGTH } from './config';
 import { SetupError } from './setup-error';
 
-export const PRIVATE_FILE = 0o600;
+const PRIVATE_FILE = 0o600;
 const PRIVATE_FOLDER = 0o700;
 
 export const databaseFile = (dataDir: string): string => path.join(dataDir, 'service.sqlite');
-const secretFile = (dataDir: string): string => path.join(dataDir, 'secret');
+export const secretFile = (dataDir: string): string => path.join(dataDir, 'secret');
 
 /** Makes the file, empty, if it is missing. SQLite gives its side files the same permissions. */
 export function ensurePrivateFile(file: string): string {
@@ -29,12 +29,19 @@ export function ensurePrivateFile(file: string): string {
   return file;
 }
 
+export function assertHasDatabase(dataDir: string): void {
+  if (!existsSync(databaseFile(dataDir)))
+    throw new SetupError(`There is no database in ${dataDir}. Name the folder with --data.`);
+}
+
+export const newSecret = (): string => randomBytes(32).toString('base64url');
+
 export function readOrMakeSecret(dataDir: string): string {
   const file = secretFile(dataDir);
   if (!existsSync(file)) {
     // Linking a finished draft means that nobody reads half a secret, and that the first writer wins.
     const draft = ensurePrivateFile(`${file}.${process.pid}`);
-    writeFileSync(draft, randomBytes(32).toString('base64url'), { flush: true });
+    writeFileSync(draft, newSecret(), { flush: true });
     try {
       linkSync(draft, file);
     } catch (error) {

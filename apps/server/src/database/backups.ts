@@ -10,7 +10,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { databaseFile, ensurePrivateFile, lockDataFolder } from '../config/data-folder';
+import { assertHasDatabase, databaseFile, ensurePrivateFile, lockDataFolder } from '../config/data-folder';
 import { SetupError } from '../config/setup-error';
 import { DEMO_MARKER } from '../demo/demo-folder';
 import { migrations } from '../features/migrations';
@@ -102,13 +102,11 @@ function takeCompanions(copy: Sqlite.Database): Companions | undefined {
 
 /** Returns whether the backup holds a secret. `withSecret` is false where AUTH_SECRET takes the file's place. */
 export function backUp(dataDir: string, file: string, { withSecret = true } = {}): boolean {
-  const source = databaseFile(dataDir);
-  if (!existsSync(source))
-    throw new SetupError(`There is no database in ${dataDir}. Name the folder with --data.`);
+  assertHasDatabase(dataDir);
   if (existsSync(file)) throw new SetupError(`${file} already exists. Choose a new name.`);
   const companions = readCompanions((name) => path.join(dataDir, name));
   if (!withSecret) delete companions.secret;
-  const [draft] = draftCopy(source, file, (copy) => {
+  const [draft] = draftCopy(databaseFile(dataDir), file, (copy) => {
     takeCompanions(copy);
     copy.exec('create table backup_files (name text primary key, content text not null)');
     for (const row of Object.entries(companions))

@@ -2,10 +2,10 @@ import type pg from 'pg';
 import { type Config, databasePlace } from '../config/config';
 import { databaseFile, ensurePrivateFile } from '../config/data-folder';
 import { SetupError } from '../config/setup-error';
+import { errorCode } from '../runtime/error-code';
 import type { Logger } from '../runtime/log';
 import { migrate } from './migrate';
 import { type Db, openPostgres, openSqlite } from './open-database';
-import { errorCode } from './portable';
 
 export function explainFailure(config: Config, error: unknown): SetupError {
   if (error instanceof SetupError) return error;

@@ -1,4 +1,5 @@
 import { type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely, sql } from 'kysely';
+import { errorCode } from '../runtime/error-code';
 import { type Db, engineOf } from './open-database';
 
 /**
@@ -8,10 +9,6 @@ import { type Db, engineOf } from './open-database';
 export function lockRows(trx: Db): <Q extends { forNoKeyUpdate(): Q }>(query: Q) => Q {
   // The weaker lock lets other transactions insert rows that refer to these.
   return (query) => (engineOf(trx) === 'postgres' ? query.forNoKeyUpdate() : query);
-}
-
-export function errorCode(error: unknown): string {
-  return error instanceof Error && 'code' in error ? String(error.code) : '';
 }
 
 /** On PostgreSQL the transaction is lost by then, so catch this outside it. */

@@ -1,6 +1,6 @@
 import type { Clock, Task } from '../runtime/clock';
+import { errorCode } from '../runtime/error-code';
 import type { Db } from './open-database';
-import { errorCode } from './portable';
 
 export interface Tx {
   /** Every write in a transaction goes through this, never through `ctx.db`. */

@@ -1,6 +1,6 @@
 import { isRefusal, Refusal } from '@ride/contract';
 import type { Context } from '../context';
-import { errorCode } from '../database/portable';
+import { errorCode } from '../runtime/error-code';
 
 // The disk is full or failing, or the database is out of reach, shutting down or out of resources.
 const OUTAGE_CODE =

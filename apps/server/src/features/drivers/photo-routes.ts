@@ -2,8 +2,8 @@ import multipart from '@fastify/multipart';
 import { fileRoutes, idSchema, limits, photoKindSchema, Refusal } from '@ride/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
-import { errorCode } from '../../database/portable';
 import { requestRates } from '../../http/server-limits';
+import { errorCode } from '../../runtime/error-code';
 import { readPhoto, storePhoto } from './photos';
 
 /** Room for the form around the photo. */

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { CityError, importCity, openCity, type City, type CitySettings } from '@ride/city';
+import { importCity, openCity, type City, type CitySettings } from '@ride/city';
 import { Refusal, type LatLng, type VehicleType } from '@ride/contract';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
@@ -113,20 +113,6 @@ function runMeasure({ city: dir, vehicle }: CheckOptions): Promise<void> {
   });
 }
 
-/** Shows a `CityError` as a message, without a stack. */
-function reporting<Args extends unknown[]>(
-  action: (...args: Args) => Promise<void>,
-): (this: Command, ...args: Args) => Promise<void> {
-  return async function (...args) {
-    try {
-      await action(...args);
-    } catch (error) {
-      if (!(error instanceof CityError)) throw error;
-      this.error(`error: ${error.message}`);
-    }
-  };
-}
-
 export function cityCommand(): Command {
   const city = new Command('city').description('Import a city from OpenStreetMap, and check it');
   city
@@ -143,19 +129,17 @@ export function cityCommand(): Command {
     .option('--traffic-factor <number>', 'multiplies driving times; 1 is free-flowing traffic', (text) =>
       Number(text.replace(',', '.')),
     )
-    .action(reporting(runImport));
+    .action(runImport);
 
   const check = (name: string, description: string): Command =>
     city.command(name).description(description).requiredOption('--city <dir>', 'a folder from "city import"');
   const vehicle = (): Option => new Option('--vehicle <type>').choices(['car', 'bike']).default('car');
   check('route', 'Answer JSON Lines of {from:{lat,lng},to:{lat,lng}} with {distanceM,durationS}')
     .addOption(vehicle())
-    .action(reporting(runRoute));
-  check('search', 'Answer JSON Lines of {query} with {places:[{name,address,lat,lng}]}').action(
-    reporting(runSearch),
-  );
+    .action(runRoute);
+  check('search', 'Answer JSON Lines of {query} with {places:[{name,address,lat,lng}]}').action(runSearch);
   check('measure', 'Answer JSON Lines of {pings:[{t,lat,lng,accuracyM}]} with {distanceM,trusted}')
     .addOption(vehicle())
-    .action(reporting(runMeasure));
+    .action(runMeasure);
   return city;
 }

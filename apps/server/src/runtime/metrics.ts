@@ -1,6 +1,6 @@
 import { Counter, Gauge, Histogram, Registry } from 'prom-client';
 
-/** What `/metrics` reports. A feature adds its own with `count` and `watch`. */
+/** What `/metrics` reports. A feature adds its own with `watch`. */
 export class Metrics {
   readonly registry = new Registry();
 
@@ -19,11 +19,11 @@ export class Metrics {
     registers: [this.registry],
   });
 
-  readonly failures = this.count('ride_failures_total', 'Unexpected errors; each is in the log');
-
-  count(name: string, help: string): Counter {
-    return new Counter({ name, help, registers: [this.registry] });
-  }
+  readonly failures = new Counter({
+    name: 'ride_failures_total',
+    help: 'Unexpected errors; each is in the log',
+    registers: [this.registry],
+  });
 
   /** `read` is called when the metrics are asked for. If it fails, the value is NaN and the others still show. */
   watch(name: string, help: string, read: () => number | Promise<number>): void {

@@ -45,12 +45,9 @@ export async function findOfferRow(
   return (await selectOffer(db, { rideId, driverId })).at(0);
 }
 
-export function isOpen(offer: OfferRow, now: number): boolean {
-  return offer.response === 'pending' && now < offer.expiresAt;
-}
-
 /** The ride's pending offer, while it can still be taken. */
 export async function findOffer(ctx: Context, ride: RideRow): Promise<Offer | null> {
   const offer = await findOfferRow(ctx.db, ride.id, ride.offeredDriverId);
-  return offer && isOpen(offer, ctx.clock.now()) ? viewOffer(ctx, ctx.db, offer, ride) : null;
+  const isOpen = offer?.response === 'pending' && ctx.clock.now() < offer.expiresAt;
+  return isOpen ? viewOffer(ctx, ctx.db, offer, ride) : null;
 }

@@ -1,9 +1,11 @@
 import { type LatLng, Refusal, type RouteReply, type SafetyReport } from '@ride/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import { transact, type Tx } from '../../database/transact';
 import { logAction } from '../action-log/log-action';
+import type { Tables } from '../tables';
 import type { SafetyTables } from './tables';
 
 /** Above any time, so every SOS outranks every other report. */
@@ -23,12 +25,16 @@ function toReport(row: Row): SafetyReport {
   return { id, rideId, ...reporter, category, text, position, status, createdAt };
 }
 
-async function findReport(db: Db, id: string): Promise<SafetyReport> {
-  const row = await db
+function selectReports(db: Db): SelectQueryBuilder<Tables, 'safety_reports' | 'users', Row> {
+  return db
     .selectFrom('safety_reports')
     .innerJoin('users', 'users.id', 'reporterId')
     .selectAll('safety_reports')
-    .select(['name', 'phone'])
+    .select(['name', 'phone']);
+}
+
+async function findReport(db: Db, id: string): Promise<SafetyReport> {
+  const row = await selectReports(db)
     .where('safety_reports.id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   return toReport(row);
@@ -57,11 +63,7 @@ export async function listReports(
   status: SafetyReport['status'],
   cursor?: string,
 ): Promise<RouteReply<'listReports'>> {
-  const rows = await db
-    .selectFrom('safety_reports')
-    .innerJoin('users', 'users.id', 'reporterId')
-    .selectAll('safety_reports')
-    .select(['name', 'phone'])
+  const rows = await selectReports(db)
     .where('status', '=', status)
     .where(pastCursor(cursor, ['rank', 'safety_reports.id']))
     .orderBy('rank', 'desc')

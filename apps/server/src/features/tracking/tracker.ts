@@ -1,6 +1,7 @@
 import {
   type DriverLocation,
   type LatLng,
+  legOf,
   type LiveRoute,
   MeasuredLine,
   metresBetween,
@@ -32,11 +33,10 @@ export interface PlannedLeg {
   target: LatLng;
 }
 
-function legOf(ride: LiveRide): Leg {
-  const blank = { plannedFrom: null, route: null, line: null, alongM: 0 };
-  return ride.status === 'in_progress'
-    ? { name: 'dropoff', target: { lat: ride.dropoffLat, lng: ride.dropoffLng }, ...blank }
-    : { name: 'pickup', target: { lat: ride.pickupLat, lng: ride.pickupLng }, ...blank };
+function unplannedLeg(ride: LiveRide): Leg {
+  const name = legOf(ride.status);
+  const target = { lat: ride[`${name}Lat`], lng: ride[`${name}Lng`] };
+  return { name, target, plannedFrom: null, route: null, line: null, alongM: 0 };
 }
 
 function leadsTo(leg: Leg | undefined, name: Leg['name'], target: LatLng): leg is Leg {
@@ -77,7 +77,7 @@ export class Tracker {
   constructor(private readonly ctx: Context) {
     ctx.liveRides.onChange((rideId, ride) => {
       if (!ride?.driverId) return void this.legs.delete(rideId);
-      const leg = legOf(ride);
+      const leg = unplannedLeg(ride);
       if (!leadsTo(this.legs.get(rideId), leg.name, leg.target)) this.legs.set(rideId, leg);
     });
   }

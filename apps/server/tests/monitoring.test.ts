@@ -79,6 +79,8 @@ test('with the database gone, health names it, the log has the cause, and metric
 
 test('health does not hang with a database that hangs', async () => {
   const { server, health, breakDatabase } = await watchedServer();
+  // The disk answers at once, or the leap in time could overtake it too.
+  vi.mocked(statfs).mockResolvedValueOnce(await statfs(server.dataDir));
   let release!: () => void;
   const released = new Promise<void>((resolve) => (release = resolve));
   const spy = breakDatabase(() => released.then(() => Promise.reject(new Error('Too late'))));

@@ -11,7 +11,7 @@ import { SETTINGS_FILE } from './store/city-folder';
 // These paths hold in a checkout, where this file runs from its source.
 const inCheckout = (path: string): string => fileURLToPath(new URL(`../../../${path}`, import.meta.url));
 const SOURCE_DIR = inCheckout('cities/neubrandenburg');
-export const bundledCityDir = inCheckout('dist/city');
+const bundledCityDir = inCheckout('dist/city');
 export const bundledMapFile = join(SOURCE_DIR, 'neubrandenburg.osm.pbf');
 
 async function fingerprint(pbfFile: string, choices: object): Promise<string> {

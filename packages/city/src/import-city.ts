@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { withinBounds } from '@ride/contract';
 import { CityError } from './city-error';
 import type { OsmExtract } from './osm/extract';
-import { boundsContain } from './osm/map-bounds';
 import { readExtract } from './osm/read-extract';
 import { buildGazetteer } from './places';
 import { buildRoads } from './roads';
@@ -24,7 +24,7 @@ async function earlierSettings(dir: string, { bounds }: OsmExtract): Promise<Par
   const path = join(dir, SETTINGS_FILE);
   if (!existsSync(path)) return {};
   const settings = await readSettings(path);
-  return boundsContain(bounds, settings.centre.lat, settings.centre.lng) ? settings : {};
+  return withinBounds(settings.centre, bounds) ? settings : {};
 }
 
 /** Builds a city folder from an `.osm.pbf` file. After a `CityError`, the folder is as it was. */
@@ -37,7 +37,7 @@ export async function importCity(
   const given = checkChoices(choices);
   onProgress('Reading the map');
   const extract = await readExtract(pbfFile);
-  if (given.centre && !boundsContain(extract.bounds, given.centre.lat, given.centre.lng)) {
+  if (given.centre && !withinBounds(given.centre, extract.bounds)) {
     throw new CityError('The centre is outside the map. Give it as latitude, then longitude.');
   }
   const chosen = { ...(await earlierSettings(outDir, extract)), ...given };

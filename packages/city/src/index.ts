@@ -1,10 +1,4 @@
-export {
-  bundledCityDir,
-  bundledMapFile,
-  importCityIfStale,
-  openBundledCity,
-  prepareBundledCity,
-} from './bundled-city';
+export { bundledMapFile, importCityIfStale, openBundledCity, prepareBundledCity } from './bundled-city';
 export type * from './city';
 export { CityError } from './city-error';
 export { importCity, type ImportReport } from './import-city';

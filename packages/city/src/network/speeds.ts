@@ -55,7 +55,7 @@ export function speedLimit(tags: Tags, direction: 'forward' | 'backward'): numbe
 }
 
 /** The most that the road's surface allows. */
-export function surfaceLimit(tags: Tags): number {
+function surfaceLimit(tags: Tags): number {
   return Math.min(
     SURFACE_LIMITS.get(tags.surface) ?? Infinity,
     TRACK_LIMITS.get(tags.tracktype) ?? Infinity,

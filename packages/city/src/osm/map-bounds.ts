@@ -1,3 +1,4 @@
+import { withinBounds } from '@ride/contract';
 import { CityError } from '../city-error';
 import type { OsmExtract } from './extract';
 
@@ -29,7 +30,7 @@ export function mapBounds(map: Pick<OsmExtract, 'ways' | 'position'>, stated?: B
       if (!point) continue;
       lats.push(point.lat);
       lngs.push(point.lng);
-      if (stated && boundsContain(stated, point.lat, point.lng)) statedCount++;
+      if (stated && withinBounds(point, stated)) statedCount++;
     }
   }
   if (lats.length === 0) throw new CityError('The map has no roads. It may be cut short or filtered.');
@@ -42,8 +43,4 @@ export function mapBounds(map: Pick<OsmExtract, 'ways' | 'position'>, stated?: B
     Math.min(east, stated[2]),
     Math.min(north, stated[3]),
   ];
-}
-
-export function boundsContain([west, south, east, north]: Bounds, lat: number, lng: number): boolean {
-  return lng >= west && lng <= east && lat >= south && lat <= north;
 }

@@ -9,13 +9,6 @@ export interface Area {
   polygons: Ring[][];
 }
 
-export function withinBounds(
-  { lat, lng }: LatLng,
-  [west, south, east, north]: OsmExtract['bounds'],
-): boolean {
-  return lng >= west && lng <= east && lat >= south && lat <= north;
-}
-
 export function isClosed(nodeIds: readonly number[]): boolean {
   return nodeIds.length > 3 && nodeIds[0] === nodeIds.at(-1);
 }
@@ -50,7 +43,7 @@ export function nearestOf<T extends LatLng>(points: readonly T[], to: LatLng): T
 }
 
 /** Square metres, positive for a ring that runs anticlockwise. */
-export function signedArea(ring: Ring): number {
+function signedArea(ring: Ring): number {
   let sum = 0;
   for (let i = 0, j = ring.length - 1; i < ring.length; j = i++)
     sum += (ring[j].lng - ring[i].lng) * (ring[j].lat + ring[i].lat - 2 * ring[0].lat);

@@ -1,6 +1,6 @@
-import type { LatLng } from '@ride/contract';
+import { type LatLng, withinBounds } from '@ride/contract';
 import type { OsmExtract, Tags } from '../osm/extract';
-import { multipolygonsOf, isClosed, knownPoints, meanPoint, middleOf, withinBounds } from '../osm/shapes';
+import { multipolygonsOf, isClosed, knownPoints, meanPoint, middleOf } from '../osm/shapes';
 import { inLatinLetters, wordsOf } from './words';
 
 /** Anything on the map with a name or a house number, reduced to a point. */

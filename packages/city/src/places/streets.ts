@@ -1,6 +1,6 @@
-import { encodeLine, MeasuredLine, type LatLng } from '@ride/contract';
+import { encodeLine, type LatLng, MeasuredLine, withinBounds } from '@ride/contract';
 import type { OsmExtract, Tags } from '../osm/extract';
-import { meanPoint, nearestOf, unbrokenRuns, withinBounds } from '../osm/shapes';
+import { meanPoint, nearestOf, unbrokenRuns } from '../osm/shapes';
 import type { Entry, House } from './directory';
 import type { Localities } from './localities';
 import { clusters, groupBy } from './point-index';

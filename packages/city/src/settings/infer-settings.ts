@@ -1,11 +1,10 @@
 import { basename } from 'node:path';
 import timeZoneAt from '@photostructure/tz-lookup';
-import type { LatLng } from '@ride/contract';
+import { type LatLng, withinBounds } from '@ride/contract';
 import { getCountryForTimezone } from 'countries-and-timezones';
 import currencies from 'country-to-currency';
 import { CityError } from '../city-error';
 import type { OsmExtract, OsmNode } from '../osm/extract';
-import { boundsContain } from '../osm/map-bounds';
 import type { CitySettings } from './city-settings';
 import { emergencyNumberOf } from './country-facts';
 
@@ -17,7 +16,7 @@ function mainSettlement({ nodes, bounds }: OsmExtract): OsmNode | undefined {
   const population = ({ tags }: OsmNode): number => Number(tags.population?.replace(/\D/g, '') ?? 0);
   const isCapital = ({ tags }: OsmNode): number => Number(tags.capital === 'yes');
   return nodes
-    .filter((node) => rank(node) >= 0 && node.tags.name && boundsContain(bounds, node.lat, node.lng))
+    .filter((node) => rank(node) >= 0 && node.tags.name && withinBounds(node, bounds))
     .sort((a, b) => rank(b) - rank(a) || isCapital(b) - isCapital(a) || population(b) - population(a))[0];
 }
 

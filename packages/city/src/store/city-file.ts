@@ -3,7 +3,7 @@ import { crc32 } from 'node:zlib';
 import { CityError } from '../city-error';
 
 /** Raise this with any change to what the roads, the gazetteer or the tiles store. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const MAGIC = 'RIDECITY';
 // After the magic: the version, a checksum of all that follows it, and the length of the JSON outline.

@@ -1,6 +1,6 @@
-import type { LatLng } from '@ride/contract';
+import { type LatLng, withinBounds } from '@ride/contract';
 import type { OsmExtract } from '../osm/extract';
-import { isClosed, joinWays, knownPoints, withHoles, withinBounds, type Ring } from '../osm/shapes';
+import { isClosed, joinWays, knownPoints, withHoles, type Ring } from '../osm/shapes';
 
 /** A loose end further than this from the map's edge, as a share of the map's size, is a hole in the data. */
 const EDGE_REACH = 0.2;

@@ -107,6 +107,8 @@ test('an operator finds, blocks and unblocks a user, and hands out a reset link 
   await expectUsable(page, 'reset-password');
   await press(page, 'Save password');
   await see(page, 'Your password is changed');
+  await page.getByRole('link', { name: 'Operators: open the console' }).click();
+  await page.waitForURL(/\/console/);
   const signIn = await signInSteps(server).submit('sign-in', rider.details.email, 'another long password');
   expect(signIn.status).toBe(200);
   expect(desk.devices.crashes).toEqual([]);

@@ -55,6 +55,9 @@ test('the installed demo carries a ride from booking to its receipt', async () =
 
   expect(await rider.getByTestId('receipt-total').textContent()).toContain((finalFare / 100).toFixed(2));
   expect(failedRequests).toEqual([]);
+
+  await rider.goto(`${url}/console`);
+  await see(rider, 'sign in as operator@demo.example with demo-password');
   expect(devices.crashes).toEqual([]);
 });
 

@@ -15,8 +15,13 @@ export const mara = { name: 'Mara Keller', email: 'mara@example.org', phone: '+4
  * A phone at the station, a rider and an online driver. The real server's clock stands still until it is moved,
  * so nothing runs out while a slow machine draws.
  */
-export async function appScene({ phone = {}, rider: details = {}, startAt = Date.now() } = {}) {
-  const server = await startRideServer({ startAt });
+export async function appScene({
+  phone = {},
+  rider: details = {},
+  startAt = Date.now(),
+  city = undefined,
+} = {}) {
+  const server = await startRideServer({ startAt, city });
   const rider = await server.rider({ ...mara, ...details });
   const driver = await driverAt(server, station);
   await driver.api.saveProfile({ name: 'Jonas Weber', phone: driver.details.phone });

@@ -57,7 +57,7 @@ export const fieldProblems = {
   required: 'Fill this in.',
   too_long: 'That is too long.',
   invalid: 'That is not a valid value.',
-  phone_invalid: 'Enter a full phone number, such as +49 30 12345678.',
+  phone_invalid: 'Enter a full phone number, with its area code.',
   plate_invalid: 'Enter the plate with letters and digits only.',
   pin_invalid: 'Enter the 4 digits of the PIN.',
 } as const;

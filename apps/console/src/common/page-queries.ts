@@ -1,5 +1,7 @@
 import { isRefusal } from '@ride/contract';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, queryOptions } from '@tanstack/react-query';
+
+import { publicApi } from './public-api';
 
 export const pageQueries = new QueryClient({
   defaultOptions: {
@@ -9,3 +11,5 @@ export const pageQueries = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+export const demoQuery = queryOptions({ queryKey: ['demo'], queryFn: () => publicApi.getDemo({}) });

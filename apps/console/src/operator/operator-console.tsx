@@ -41,7 +41,7 @@ function Session({ overview }: { overview: Overview | null }): ReactElement {
   const city = useQuery({ queryKey: ['city'], queryFn: () => operatorApi.getCity(), staleTime: Infinity });
   const [latest, setLatest] = useState(overview);
   if (overview && overview !== latest) setLatest(overview);
-  if (!latest) return <OperatorSignIn />;
+  if (!latest) return <OperatorSignIn isDemo={city.data?.demo ?? false} />;
   return (
     <TypedTextGuard>
       <Loaded query={city}>

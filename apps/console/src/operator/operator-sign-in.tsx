@@ -3,6 +3,7 @@ import { authCall } from '../common/auth-call';
 import { NarrowPage } from '../common/page-frame';
 import { CredentialsForm } from '../sign-in/credentials-form';
 import { pageWords } from '../words';
+import { DemoAccount } from './demo-account';
 import { HeldDialog } from './parts/held-dialog';
 import { reloadAll } from './server-data';
 
@@ -17,13 +18,14 @@ function SignInForm(): ReactElement {
   );
 }
 
-export function OperatorSignIn(): ReactElement {
+export function OperatorSignIn({ isDemo }: { isDemo: boolean }): ReactElement {
   return (
     <NarrowPage
       title="Operator console"
       lead="Approve drivers, answer safety reports and set the fares of your city."
     >
       <title>Sign in · Console</title>
+      {isDemo && <DemoAccount />}
       <SignInForm />
     </NarrowPage>
   );

@@ -17,7 +17,15 @@ export function ResetPasswordPage(): ReactElement {
   }
 
   if (!token) return <NarrowPage title={words.couldNotStart} lead={pageWords.refusals.INVALID_TOKEN} />;
-  if (isSaved) return <NarrowPage title={words.passwordSaved} lead={words.startInApp} />;
+  if (isSaved) {
+    return (
+      <NarrowPage title={words.passwordSaved} lead={words.whereToSignIn}>
+        <a className="button outline" href="/console">
+          {words.toConsole}
+        </a>
+      </NarrowPage>
+    );
+  }
   return (
     <NarrowPage title={words.resetTitle}>
       <CredentialsForm

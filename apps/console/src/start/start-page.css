@@ -123,9 +123,12 @@
 
 .start-details dd {
   display: flex;
+  flex: 1;
   flex-wrap: wrap;
+  justify-content: end;
   gap: 4px 8px;
   margin: 0;
+  text-align: end;
 }
 
 .start-details code {

@@ -62,12 +62,7 @@ export function StartPage(): ReactElement {
             </a>
           ))}
         </nav>
-        {city.demo && (
-          <>
-            <p className="quiet">{words.newTabs}</p>
-            <DemoDetails />
-          </>
-        )}
+        {city.demo && <DemoDetails />}
       </main>
     </>
   );

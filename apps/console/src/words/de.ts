@@ -50,6 +50,8 @@ export const de: typeof en = {
     resetTitle: 'Neues Passwort festlegen',
     savePassword: 'Passwort speichern',
     passwordSaved: 'Dein Passwort ist geändert',
+    whereToSignIn: 'Zum Mitfahren oder Fahren geh zurück zur App und melde dich dort an.',
+    toConsole: 'Für Betreiber: Konsole öffnen',
   },
   start: {
     title: (city) => `Motorrad oder Auto, überall in ${city}`,
@@ -65,6 +67,8 @@ export const de: typeof en = {
     app: 'App öffnen',
     appText: 'Eine Fahrt buchen oder dich als Fahrer bewerben.',
     newTabs: 'Alles öffnet sich in einem eigenen Tab. So kannst du Fahrgast und Fahrer derselben Fahrt sein.',
+    simulated:
+      'Alles öffnet sich in einem eigenen Tab. Simulierte Fahrer holen dich ab, und simulierte Fahrgäste buchen dich, wenn du fährst.',
     accounts: 'Demo-Konten',
     accountsText: 'Mitfahren und Fahren melden dich an. Die Konsole fragt nach dem Betreiberkonto.',
     roles: { rider: 'Fahrgast', driver: 'Fahrer', operator: 'Betreiber' },

@@ -48,6 +48,8 @@ export const en = {
     resetTitle: 'Set a new password',
     savePassword: 'Save password',
     passwordSaved: 'Your password is changed',
+    whereToSignIn: 'To ride or drive, go back to the app and sign in there.',
+    toConsole: 'Operators: open the console',
   },
   start: {
     title: (city: string): string => `A bike or a car, anywhere in ${city}`,
@@ -63,6 +65,8 @@ export const en = {
     app: 'Open the app',
     appText: 'Book a ride, or apply to drive.',
     newTabs: 'Each opens in its own tab, so you can be the rider and the driver of one ride.',
+    simulated:
+      'Each opens in its own tab. Simulated drivers take your rides, and simulated riders book you when you drive.',
     accounts: 'Demo accounts',
     accountsText: 'Ride and Drive sign you in. The console asks for the operator account.',
     roles: { rider: 'Rider', driver: 'Driver', operator: 'Operator' },

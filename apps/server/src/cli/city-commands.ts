@@ -114,10 +114,10 @@ function runMeasure({ city: dir, vehicle }: CheckOptions): Promise<void> {
 }
 
 export function cityCommand(): Command {
-  const city = new Command('city').description('Import a city from OpenStreetMap, and check it');
+  const city = new Command('city').description('import a city from OpenStreetMap, and check it');
   city
     .command('import')
-    .description('Build a city folder from an OpenStreetMap extract')
+    .description('build a city folder from an OpenStreetMap extract')
     .argument('<file>', 'the extract, as .osm.pbf')
     .requiredOption('--out <dir>', 'the city folder to write')
     .option('--name <name>', "the city's name")
@@ -134,11 +134,11 @@ export function cityCommand(): Command {
   const check = (name: string, description: string): Command =>
     city.command(name).description(description).requiredOption('--city <dir>', 'a folder from "city import"');
   const vehicle = (): Option => new Option('--vehicle <type>').choices(['car', 'bike']).default('car');
-  check('route', 'Answer JSON Lines of {from:{lat,lng},to:{lat,lng}} with {distanceM,durationS}')
+  check('route', 'answer JSON Lines of {from:{lat,lng},to:{lat,lng}} with {distanceM,durationS}')
     .addOption(vehicle())
     .action(runRoute);
-  check('search', 'Answer JSON Lines of {query} with {places:[{name,address,lat,lng}]}').action(runSearch);
-  check('measure', 'Answer JSON Lines of {pings:[{t,lat,lng,accuracyM}]} with {distanceM,trusted}')
+  check('search', 'answer JSON Lines of {query} with {places:[{name,address,lat,lng}]}').action(runSearch);
+  check('measure', 'answer JSON Lines of {pings:[{t,lat,lng,accuracyM}]} with {distanceM,trusted}')
     .addOption(vehicle())
     .action(runMeasure);
   return city;

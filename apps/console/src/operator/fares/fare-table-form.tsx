@@ -55,6 +55,11 @@ export function FareTableForm({ table }: { table: FareTableRecord }): ReactEleme
       <h2>
         {inWords(vehicleType)} {!table.confirmed && <Tag>Not confirmed</Tag>}
       </h2>
+      {!table.confirmed && currency !== 'EUR' && (
+        <p className="notice">
+          These figures suit euros. Riders pay them in {currency} until you save your own.
+        </p>
+      )}
       <div className="op-fields">
         <FormProvider {...form}>
           {Object.entries(rateLabels).map(([name, label]) => (

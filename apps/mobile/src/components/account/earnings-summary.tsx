@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Hairline } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
+import { HeadlineAmount } from '@/components/common/headline-amount';
 import { RoundButton } from '@/components/common/round-button';
 import { SectionTitle } from '@/components/common/section-title';
 import { FailedState } from '@/components/common/states';
@@ -22,9 +23,7 @@ function Total({ total }: { total: Earnings['today'] }): ReactElement {
   const format = useFormat();
   return (
     <View style={styles.row}>
-      <Copy kind="display" maxFontSizeMultiplier={1.4} style={styles.grow}>
-        {format.money(total.payout)}
-      </Copy>
+      <HeadlineAmount amount={format.money(total.payout)} maxFontSizeMultiplier={1.4} style={styles.grow} />
       <Copy tone="quiet">{t('account.earnings.rides', { count: total.rides })}</Copy>
     </View>
   );

@@ -67,7 +67,8 @@ export function ModalSheet({ title, onClose, children, footer }: Props): ReactEl
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  outside: { flexGrow: 1, minHeight: 64 },
+  // A browser's focus trap starts here, and would draw its ring around the whole screen.
+  outside: { flexGrow: 1, minHeight: 64, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',

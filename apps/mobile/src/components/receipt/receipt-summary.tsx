@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { cardName } from '@/components/account/payment-rows';
 import { Card, Hairline } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
+import { HeadlineAmount } from '@/components/common/headline-amount';
 import { RouteLine } from '@/components/common/route-line';
 import { Tag } from '@/components/common/tag';
 import { CityMap, useMapAvailable } from '@/components/map/city-map';
@@ -13,6 +14,9 @@ import { space } from '@/constants/look';
 import { useFormat } from '@/hooks/use-format';
 import { useWords } from '@/hooks/use-words';
 import type { Words } from '@/locales/words';
+
+/** In characters. A longer amount needs the drawing's room, or it would break between two digits. */
+const SHORT_AMOUNT = 8;
 
 function outcomeOf({ status, cancelledBy, viewer }: Ride, t: Words): string {
   if (status !== 'cancelled' || !cancelledBy) return t(`common.status.${status}`);
@@ -51,6 +55,7 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
   const format = useFormat();
   const mapAvailable = useMapAvailable();
   const lead = leadOf(ride, t);
+  const amount = format.money(lead.amount, ride.currency);
   const path = actual?.polyline
     ? { polyline: actual.polyline }
     : { polyline: ride.planned.polyline, quiet: true };
@@ -78,12 +83,10 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
         {!isActive(ride.status) && (
           <View style={styles.row}>
             <View style={styles.lead}>
-              <Copy kind="display" testID="receipt-total">
-                {format.money(lead.amount, ride.currency)}
-              </Copy>
+              <HeadlineAmount amount={amount} testID="receipt-total" />
               <Copy tone="quiet">{lead.note}</Copy>
             </View>
-            <VehicleSideView vehicleType={ride.vehicleType} width={80} />
+            {amount.length <= SHORT_AMOUNT && <VehicleSideView vehicleType={ride.vehicleType} width={80} />}
           </View>
         )}
         <Hairline />

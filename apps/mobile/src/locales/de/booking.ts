@@ -59,7 +59,7 @@ export const booking: typeof english = {
     quicker: 'Schneller',
     surgeShort: 'Hohe Nachfrage: Preis ×%{factor}.',
     noDriverHelp:
-      'Kein Fahrer ist in der Nähe. Du kannst trotzdem buchen: Wir suchen 2 Minuten, und ohne Fahrer zahlst du nichts.',
+      '%{vehicle}: Kein Fahrer ist in der Nähe. Du kannst trotzdem buchen: Wir suchen 2 Minuten, und ohne Fahrer zahlst du nichts.',
     cap: 'Höchstens %{amount}',
     details: 'Preisdetails',
     balanceDue: '%{amount} aus einer früheren Fahrt werden mit dieser fällig.',

@@ -50,7 +50,7 @@ export const problems: typeof english = {
     required: 'Bitte ausfüllen.',
     too_long: 'Das ist zu lang.',
     invalid: 'Das ist kein gültiger Wert.',
-    phone_invalid: 'Gib eine vollständige Telefonnummer ein, etwa +49 30 12345678.',
+    phone_invalid: 'Gib eine vollständige Telefonnummer mit Vorwahl ein.',
     plate_invalid: 'Gib das Kennzeichen nur mit Buchstaben und Ziffern ein.',
     pin_invalid: 'Gib die 4 Ziffern der PIN ein.',
   },

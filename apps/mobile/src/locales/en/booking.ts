@@ -57,7 +57,7 @@ export const booking = {
     quicker: 'Quicker',
     surgeShort: 'Busy right now: this fare is ×%{factor}.',
     noDriverHelp:
-      'No driver is near. You can still book: we search for 2 minutes, and you pay nothing if nobody comes.',
+      '%{vehicle}: no driver is near. You can still book: we search for 2 minutes, and you pay nothing if nobody comes.',
     cap: 'Never more than %{amount}',
     details: 'Fare details',
     balanceDue: '%{amount} from an earlier ride is collected with this one.',

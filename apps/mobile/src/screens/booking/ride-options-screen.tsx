@@ -144,7 +144,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
         )}
         {option?.pickupEtaS === null && (
           <Copy kind="small" tone="quiet">
-            {t('booking.options.noDriverHelp')}
+            {t('booking.options.noDriverHelp', { vehicle: t(`common.vehicle.${option.vehicleType}`) })}
           </Copy>
         )}
       </MapPanel>

@@ -5,6 +5,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 
 import { Hairline } from '@/components/common/card';
 import { Copy } from '@/components/common/copy';
+import { HeadlineAmount } from '@/components/common/headline-amount';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { RouteLine } from '@/components/common/route-line';
@@ -58,9 +59,7 @@ export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
                 )}
                 <StarAverage rating={offer.riderRatingAvg} />
               </View>
-              <Copy kind="display" maxFontSizeMultiplier={1.4}>
-                {format.money(offer.payout, currency)}
-              </Copy>
+              <HeadlineAmount amount={format.money(offer.payout, currency)} maxFontSizeMultiplier={1.4} />
               <Copy kind="small" tone="quiet">
                 {t('driver.request.payout', { fare: format.money(offer.fare, currency) })}
               </Copy>

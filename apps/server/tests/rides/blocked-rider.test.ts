@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { type Context, createLocalGateway } from '../../src';
 import { bookingFor, payByCard, refused, rideIn, startRideServer, tapOn } from '../support/ride-steps';
 
@@ -25,4 +25,18 @@ test('a trip whose rider was blocked on the way looks for no other driver when i
     ride: { status: 'cancelled', cancelledBy: 'driver', cancelCharge: 0 },
     flags: ['cancelled_after_start'],
   });
+});
+
+test.each([
+  ['rider', 'cancelled'],
+  ['driver', 'requested'],
+] as const)('a server that dies right after it blocks the %s leaves the ride %s', async (side, status) => {
+  const scene = await rideIn('matched');
+  const { server, ride } = scene;
+  const { api } = await server.operator();
+  scene[side].disconnect();
+  vi.spyOn(server.ctx.bus, 'publish').mockReturnValue();
+  await api.setUserBlocked({ userId: scene[side].id, blocked: true });
+  await server.restart();
+  expect((await api.getRideRecord({ rideId: ride.id })).ride.status).toBe(status);
 });

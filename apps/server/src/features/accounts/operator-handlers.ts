@@ -4,6 +4,7 @@ import { issueResetLink } from '../../sign-in/credentials';
 import { logAction } from '../action-log/log-action';
 import { barDriver } from '../drivers/bar-driver';
 import type { Handlers } from '../feature';
+import { takeOffRide } from '../rides/blocked-users';
 import { findUsers } from './find-users';
 import { type AccountRow, getAccountRow, lockUser, toAccount } from './users';
 
@@ -28,7 +29,10 @@ export const operatorHandlers: Handlers = {
           .set({ blockedAt: blocked ? ctx.clock.now() : null })
           .where('id', '=', userId)
           .execute();
-        if (blocked) await barDriver(ctx, tx, userId);
+        if (blocked) {
+          await barDriver(ctx, tx, userId);
+          await takeOffRide(ctx, tx, userId);
+        }
         const action = blocked ? 'user.blocked' : 'user.unblocked';
         await logAction(ctx, tx.db, { operatorId: operator.id, action, targetId: userId });
         tx.afterCommit(() => ctx.bus.publish('access.changed', { userId }));

@@ -1,5 +1,4 @@
 import type { Feature } from '../feature';
-import { releaseAllBlocked, releaseIfBlocked } from './blocked-users';
 import { bookRide } from './book-ride';
 import { cancelRide } from './cancel-ride';
 import { changeDropoff, quoteDropoff } from './change-dropoff';
@@ -36,12 +35,7 @@ export const ridesFeature: Feature = {
     emit('snapshot', await takeSnapshot(ctx, user.id));
   },
 
-  async start(ctx) {
-    await ctx.liveRides.start();
-    ctx.bus.subscribe('access.changed', ({ userId }) => releaseIfBlocked(ctx, userId));
-    ctx.recovery.onCatchUp(() => releaseAllBlocked(ctx));
-  },
-
+  start: (ctx) => ctx.liveRides.start(),
   erase: refuseDuringRide,
   eraseTraces: eraseRides,
 };

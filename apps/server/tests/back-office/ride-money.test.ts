@@ -177,6 +177,21 @@ describe('billing the distance of a trip that was cut short', () => {
     await scene.expectSoundBooks();
   });
 
+  test('rounds the commission once, so that the receipt and the earnings agree', async () => {
+    const scene = await startMoneyScene();
+    await scene.setFares({ cancelFee: 150, commissionBp: 1500 });
+    const { id: rideId } = await scene.start(cash);
+    await scene.skip(3 * MINUTE);
+    await scene.rider.api.cancelRide(tapOn({ id: rideId }));
+    await scene.operator.api.billDistance({ rideId });
+
+    const { api } = scene.driver;
+    expect(await api.getReceipt({ rideId })).toMatchObject({ commission: 150, ride: { payout: 850 } });
+    expect((await api.listEarnings({})).items).toMatchObject([{ commission: 150, payout: 850 }]);
+    expect(await scene.driverBalance()).toBe(850);
+    await scene.expectSoundBooks();
+  });
+
   test('leaves the next ride of the same two people undisturbed', async () => {
     const scene = await startMoneyScene();
     const cut = await scene.rider.api.cancelRide(tapOn(await scene.start(cash)));

@@ -15,6 +15,8 @@ interface Price {
   kind: Earning['kind'];
   amount: number;
   at: number;
+  /** What the driver's share has already been taken from. The commission is rounded once, on the sum. */
+  billedBefore?: number;
 }
 
 const closeHold = precompiled((db, { rideId, closedAt }: { rideId: string; closedAt: number }) =>
@@ -73,7 +75,14 @@ export async function recordOutcome(
 /** Bills more for a ride that has ended: to its card if it had one, and otherwise to the rider's balance. */
 export async function billAfterwards(ctx: Context, tx: Tx, ride: PayableRide, amount: number): Promise<void> {
   await lockPayer(tx, ride.riderId);
-  await bookEarning(ctx, tx, ride, { kind: 'fare', amount, at: ctx.clock.now() }, 0);
+  const earned = await tx.db
+    .selectFrom('earnings')
+    .select('fare')
+    .where('rideId', '=', ride.id)
+    .where('driverId', '=', ride.driverId)
+    .executeTakeFirst();
+  const price: Price = { kind: 'fare', amount, at: ctx.clock.now(), billedBefore: earned?.fare };
+  await bookEarning(ctx, tx, ride, price, 0);
   await chargeCard(ctx, tx, ride, [{ rideId: ride.id, amount }]);
 }
 
@@ -82,11 +91,13 @@ async function bookEarning(
   ctx: Context,
   tx: Tx,
   { id: rideId, riderId, driverId, commissionBp }: PayableRide,
-  { kind, amount: fare, at }: Price,
+  { kind, amount: fare, at, billedBefore = 0 }: Price,
   earlierBalance: number,
 ): Promise<void> {
   if (!driverId) throw new Error(`Ride ${rideId} has a price and no driver to earn it.`);
-  const { commission, payout } = splitFare(fare, commissionBp);
+  const commissionOn = (total: number): number => splitFare(total, commissionBp).commission;
+  const commission = commissionOn(billedBefore + fare) - commissionOn(billedBefore);
+  const payout = fare - commission;
   const facts = { at: ctx.clock.now(), rideId, riderId, driverId };
   await post(tx, facts, { payout, commission, earlier_balance: earlierBalance });
   const day = dayIn(ctx.city.info.timeZone, at);

@@ -36,7 +36,7 @@ function compiledByShape<Result>(
       value instanceof Blank ? rows[value.row][value.name] : value,
     );
     const { sql, query, queryId } = compiled;
-    return (await db.getExecutor().executeQuery<Result>({ sql, query, queryId, parameters })).rows;
+    return (await db.executeQuery<Result>({ sql, query, queryId, parameters })).rows;
   };
 }
 

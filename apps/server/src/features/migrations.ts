@@ -11,7 +11,7 @@ import { trackingMigration } from './tracking/migration';
 import { driversMigration } from './drivers/migration';
 import { localGatewayMigration } from './payments/local-gateway/migration';
 import { paymentsMigration } from './payments/migration';
-import { safetyMigration } from './safety/migration';
+import { safetyMigration, textOnceClosedMigration } from './safety/migration';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +28,5 @@ export const migrations: Record<string, Migration> = {
   '080-safety': safetyMigration,
   '090-shared-secret': sharedSecretMigration,
   '091-history': historyMigration,
+  '092-text-once-closed': textOnceClosedMigration,
 };

@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
 import { startChore } from '../../runtime/chore';
+import { type Identity, readIdentity } from './identity';
 
 /** Enough for the usual account, and little enough to wait for. */
 const STEPS_BEFORE_REPLY = 16;
@@ -9,24 +10,17 @@ const RESUME_EVERY_MS = 5000;
 /** A deleted user whose traces are still being removed. */
 export interface Erasure {
   userId: string;
-  /** Their name, address, phone and plate, as a note may mention them. */
-  identifiers: string[];
+  identity: Identity;
 }
 
 /** Part of the deletion's transaction, before anything is erased, so that the rest follows even after a crash. */
 export async function openErasure(trx: Db, userId: string): Promise<Erasure> {
-  const person = await trx
-    .selectFrom('users')
-    .leftJoin('driver_profiles', 'driver_profiles.userId', 'users.id')
-    .select(['email', 'name', 'phone', 'plate'])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const identifiers = Object.values(person).filter((text) => text !== null);
+  const identity = await readIdentity(trx, userId);
   await trx
     .insertInto('erasures')
-    .values({ userId, identifiers: JSON.stringify(identifiers) })
+    .values({ userId, identifiers: JSON.stringify(identity) })
     .execute();
-  return { userId, identifiers };
+  return { userId, identity };
 }
 
 async function* stepsOf(ctx: Context, erasure: Erasure): AsyncGenerator<void> {
@@ -51,7 +45,7 @@ export function keepErasing(ctx: Context): void {
   startChore(ctx.clock, RESUME_EVERY_MS, async () => {
     if (steps && !(await steps.next()).done) return true;
     const next = await ctx.db.selectFrom('erasures').selectAll().limit(1).executeTakeFirst();
-    steps = next && stepsOf(ctx, { ...next, identifiers: JSON.parse(next.identifiers) as string[] });
+    steps = next && stepsOf(ctx, { userId: next.userId, identity: JSON.parse(next.identifiers) as Identity });
     return steps !== undefined;
   });
 }

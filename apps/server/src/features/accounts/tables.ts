@@ -22,7 +22,7 @@ export interface AccountTables {
   };
   /** What operators search: a row for each word of a user. `allWords` has a space before each of the others too. */
   user_words: { userId: string; word: string; allWords: string };
-  /** Deleted users whose traces are still being removed. `identifiers` is JSON. */
+  /** Deleted users whose traces are still being removed. `identifiers` is their `Identity`, as JSON. */
   erasures: { userId: string; identifiers: string };
   saved_places: {
     id: string;

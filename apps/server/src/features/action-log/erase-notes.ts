@@ -5,6 +5,7 @@ import type { Db } from '../../database/open-database';
 import { lockRows } from '../../database/portable';
 import { transact } from '../../database/transact';
 import type { Erasure } from '../accounts/erasures';
+import { type Identity, tellingParts } from '../accounts/identity';
 import { mentionBlanker } from '../accounts/mentions';
 import { allRidesOf } from '../rides/history';
 import type { Tables } from '../tables';
@@ -56,8 +57,8 @@ async function eraseRideNotes(db: Db, rideIds: string[]): Promise<void> {
 }
 
 /** A note about someone else may name this person too. No index can find that, so every note is read. */
-async function* blankMentions(ctx: Context, identifiers: string[]): AsyncGenerator<void> {
-  const blank = mentionBlanker(identifiers);
+async function* blankMentions(ctx: Context, identity: Identity): AsyncGenerator<void> {
+  const blank = mentionBlanker(await tellingParts(ctx.db, identity), ctx.city.info.country);
   for (const place of NOTE_PLACES) {
     const [key, text] = [sql.ref<Note['key']>(place.key), sql.ref<Note['text']>(place.text)];
     const selectNotes = (db: Db): SelectQueryBuilder<Tables, typeof place.table, Note> =>
@@ -89,11 +90,11 @@ async function* blankMentions(ctx: Context, identifiers: string[]): AsyncGenerat
 }
 
 /** What operators typed about a person or their rides goes. Who did what, and the amounts, stay. */
-export async function* eraseNotes(ctx: Context, { userId, identifiers }: Erasure): AsyncGenerator<void> {
+export async function* eraseNotes(ctx: Context, { userId, identity }: Erasure): AsyncGenerator<void> {
   await transact(ctx, ({ db }) => eraseFromLog(db, sql`"targetId" = ${userId}`));
   for await (const { rideIds } of allRidesOf(ctx.db, userId, RIDES_AT_ONCE)) {
     await transact(ctx, ({ db }) => eraseRideNotes(db, rideIds));
     yield;
   }
-  yield* blankMentions(ctx, identifiers);
+  yield* blankMentions(ctx, identity);
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { transact, type Tx } from '../../database/transact';
 import type { Erasure } from '../accounts/erasures';
 import { mentionBlanker } from '../accounts/mentions';
-import { blankMentionsOnRides } from './blank-mentions';
+import { blankMentionsInComments } from './blank-mentions';
 import { allRidesOf } from './history';
 import { findActiveRide } from './ride-rows';
 
@@ -18,9 +18,9 @@ export async function refuseDuringRide(_ctx: Context, { db }: Tx, userId: string
 }
 
 /** Amounts stay for accounting. What says where the user went, or what they drove, goes. */
-export async function* eraseRides(ctx: Context, { userId, identifiers }: Erasure): AsyncGenerator<void> {
+export async function* eraseRides(ctx: Context, { userId, identity }: Erasure): AsyncGenerator<void> {
   const area = ctx.city.info.name;
-  const blank = mentionBlanker(identifiers);
+  const blank = mentionBlanker(identity, ctx.city.info.country);
   const erased = {
     riderId: {
       pickupAddress: area,
@@ -42,7 +42,7 @@ export async function* eraseRides(ctx: Context, { userId, identifiers }: Erasure
   };
   for await (const { role, rideIds } of allRidesOf(ctx.db, userId, RIDES_AT_ONCE)) {
     await transact(ctx, async ({ db }) => {
-      await blankMentionsOnRides(db, rideIds, blank);
+      await blankMentionsInComments(db, rideIds, blank);
       if (role === 'formerDriverId') return;
       await db.updateTable('rides').set(erased[role]).where('id', 'in', rideIds).execute();
       await db

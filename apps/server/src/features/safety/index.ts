@@ -2,8 +2,9 @@ import { Refusal } from '@ride/contract';
 import { transact } from '../../database/transact';
 import type { Feature } from '../feature';
 import { findRide, lockRide, sideOf } from '../rides/ride-rows';
+import { blankClosedReports, blankMentionsInReports } from './erase-reports';
 import { findCallRoute, serveCallHook } from './masked-calls';
-import { blankClosedReports, listReports, openReport, setReportStatus } from './reports';
+import { listReports, openReport, setReportStatus } from './reports';
 import { openLink, readSharedTrip, revokeLink } from './trip-links';
 
 export const safetyFeature: Feature = {
@@ -52,4 +53,5 @@ export const safetyFeature: Feature = {
 
   http: serveCallHook,
   erase: (_ctx, tx, userId) => blankClosedReports(tx, userId),
+  eraseTraces: blankMentionsInReports,
 };

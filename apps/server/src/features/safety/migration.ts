@@ -25,3 +25,7 @@ export const safetyMigration: Migration = {
       .execute();
   },
 };
+
+export const textOnceClosedMigration: Migration = {
+  up: ({ schema }) => schema.alterTable('safety_reports').addColumn('textOnceClosed', 'text').execute(),
+};

@@ -6,6 +6,7 @@ import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import { transact, type Tx } from '../../database/transact';
 import { logAction } from '../action-log/log-action';
 import type { Tables } from '../tables';
+import { eraseOnClosing } from './erase-reports';
 import type { SafetyTables } from './tables';
 
 /** Above any time, so every SOS outranks every other report. */
@@ -91,20 +92,8 @@ export function setReportStatus(
     if (changed) {
       const action = status === 'closed' ? 'report.closed' : 'report.reopened';
       await logAction(ctx, tx.db, { operatorId, action, targetId: id });
-      const reporter = tx.db.selectFrom('users').select('deletedAt').where('id', '=', changed.reporterId);
-      const { deletedAt } = await reporter.executeTakeFirstOrThrow();
-      if (deletedAt !== null) await blankClosedReports(tx, changed.reporterId);
+      if (status === 'closed') await eraseOnClosing(tx, id, changed.reporterId);
     }
     return findReport(tx.db, id);
   });
-}
-
-/** A deleted user's words and position stay only while an operator is still dealing with them. */
-export async function blankClosedReports({ db }: Tx, reporterId: string): Promise<void> {
-  await db
-    .updateTable('safety_reports')
-    .set({ text: '', lat: null, lng: null })
-    .where('reporterId', '=', reporterId)
-    .where('status', '=', 'closed')
-    .execute();
 }

@@ -8,6 +8,8 @@ export interface SafetyTables {
     rideId: string | null;
     category: SafetyReport['category'];
     text: string;
+    /** Set while an open report names a deleted person: the same text without them. */
+    textOnceClosed: string | null;
     lat: number | null;
     lng: number | null;
     status: SafetyReport['status'];

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { setOnline, useConnectivity } from '@/stores/connectivity';
 import { startPosition } from '@/stores/position';
@@ -39,29 +39,38 @@ function watchNetwork(): () => void {
   };
 }
 
+/** Outlives the screens, which Android may end while it keeps the process. */
+let catchUp: (() => void) | undefined;
+
+function followAppState(state: AppStateStatus): void {
+  focusManager.setFocused(state !== 'background');
+  if (state === 'background') catchUp = holdServerTime();
+  if (state !== 'active') return;
+  catchUp?.();
+  catchUp = undefined;
+  if (useSession.getState().status !== 'signed-in') return;
+  wakeLiveSync();
+  void loadSession();
+  // The user may be back from the system's settings.
+  void startPosition(false);
+}
+
 function watchForeground(): () => void {
-  let catchUp: (() => void) | undefined;
-  const subscription = AppState.addEventListener('change', (state) => {
-    focusManager.setFocused(state !== 'background');
-    if (state === 'background') catchUp = holdServerTime();
-    if (state !== 'active') return;
-    catchUp?.();
-    catchUp = undefined;
-    if (useSession.getState().status !== 'signed-in') return;
-    wakeLiveSync();
-    void loadSession();
-    // The user may be back from the system's settings.
-    void startPosition(false);
-  });
+  // A new activity may have said so before its screens were mounted.
+  if (AppState.currentState === 'active') followAppState('active');
+  const subscription = AppState.addEventListener('change', followAppState);
   return () => subscription.remove();
+}
+
+function watchLinks(): () => void {
+  // The link that opens a new activity raises no event. At a cold start, restoring the session takes it.
+  if (useSession.getState().status === 'signed-out')
+    void signInBrowser.takeLaunch().then(({ url }) => takeSignInLink(url));
+  return signInBrowser.onLink((link) => void takeSignInLink(link));
 }
 
 /** Reacts to the network, the foreground and incoming links. Returns a function that stops. */
 export function watchSurroundings(): () => void {
-  const stops = [
-    watchNetwork(),
-    watchForeground(),
-    signInBrowser.onLink((link) => void takeSignInLink(link)),
-  ];
+  const stops = [watchNetwork(), watchForeground(), watchLinks()];
   return () => stops.forEach((stop) => stop());
 }

@@ -5,11 +5,13 @@ import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import {
+  dropScreens,
   launchApp,
   meanwhile,
   pass,
   phone,
   quitApp,
+  reopenScreens,
   restartApp,
   setNetwork,
   tap,
@@ -73,6 +75,16 @@ test('signing in finishes when the system ended the app behind the browser', asy
   await tap('Sign in');
   phone.launchUrl = linkBack();
   await restartApp();
+  expect(screen.getByLabelText('Home')).toBeOnTheScreen();
+});
+
+test('signing in finishes when the link opens a new activity in the old process, which raises no event', async () => {
+  grants(phone.server.addUser());
+  await launchApp();
+  await tap('Sign in');
+  await dropScreens();
+  phone.launchUrl = linkBack();
+  await reopenScreens();
   expect(screen.getByLabelText('Home')).toBeOnTheScreen();
 });
 

@@ -90,6 +90,18 @@ export function setAppState(state: 'active' | 'background') {
   return meanwhile(() => emit('appState', state));
 }
 
+/** Android ends the app's activity, as when it is swiped away, and keeps its process. */
+export async function dropScreens() {
+  await setAppState('background');
+  await screen.unmountAsync();
+}
+
+/** A new activity in the old process. It says that it is active before any screen is mounted. */
+export async function reopenScreens() {
+  await setAppState('active');
+  await launchApp();
+}
+
 afterEach(async () => {
   await quitApp();
   jest.clearAllTimers();

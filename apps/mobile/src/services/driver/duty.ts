@@ -22,6 +22,8 @@ function restartSources(): void {
 }
 
 function holdPhone(): void {
+  // Android marks only the window that it had at the first call, and a new activity has a new one.
+  deactivateKeepAwake(awakeTag).catch(ignore);
   activateKeepAwakeAsync(awakeTag).catch(ignore);
   startBackgroundLocation();
 }

@@ -9,7 +9,7 @@ import { buildSettings } from '@/constants/build-settings';
 const mockGoogle = { rendered: jest.fn(), moved: jest.fn(), markerRendered: jest.fn() };
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
+  const { useImperativeHandle, useState } = require('react');
   const { View } = require('react-native');
   return {
     __esModule: true,
@@ -23,7 +23,10 @@ jest.mock('react-native-maps', () => {
       mockGoogle.markerRendered(props.testID);
       return <View {...props} />;
     },
-    Polyline: (props: object) => <View testID="stroke" {...props} />,
+    Polyline: function Polyline(props: { coordinates: unknown }) {
+      const [firstCoordinates] = useState(props.coordinates);
+      return <View testID="stroke" {...props} firstCoordinates={firstCoordinates} />;
+    },
   };
 });
 
@@ -95,6 +98,20 @@ test('a location event renders the marker and the route, and not the map or its 
   expect(mockGoogle.rendered).not.toHaveBeenCalled();
   expect(new Set(mockGoogle.markerRendered.mock.calls.flat())).toEqual(new Set(['tracked-vehicle']));
   expect(screen.getAllByTestId('stroke')[0].props.coordinates[0].latitude).toBeCloseTo(north(450).lat, 5);
+});
+
+test('Android restores a covered map’s lines as they were first drawn, so they are mounted anew', () => {
+  const map = (metres: number) => (
+    <CityMap camera={{ centre: station }} lines={[{ polyline: encodeLine([station, north(metres)]) }]} />
+  );
+  const restoredEnd = () => screen.getAllByTestId('stroke')[0].props.firstCoordinates[1].latitude;
+  render(map(100));
+  screen.rerender(map(900));
+  fireEvent(google(), 'mapReady');
+  expect(restoredEnd()).toBeCloseTo(north(100).lat, 5);
+
+  fireEvent(google(), 'mapReady');
+  expect(restoredEnd()).toBeCloseTo(north(900).lat, 5);
 });
 
 test('the camera follows until the user pans, and again with a new key', () => {

@@ -1,5 +1,5 @@
 import { mapColours } from '@ride/client/map-style';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { Fragment, type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
@@ -24,7 +24,7 @@ export function MapSurface(props: SurfaceProps): ReactElement {
   const colours = mapColours[useScheme()];
   const style = useMemo(() => googleStyle(colours), [colours]);
   const map = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  const [timesReady, setTimesReady] = useState(0);
   const [shown, setShown] = useState(start);
 
   const viewpointOf = ({ latitude, longitude, longitudeDelta }: Region): Viewpoint => ({
@@ -32,7 +32,7 @@ export function MapSurface(props: SurfaceProps): ReactElement {
     zoom: zoomAcross(longitudeDelta, size.width),
   });
   const becomeReady = (): void => {
-    setIsReady(true);
+    setTimesReady((times) => times + 1);
     onReady({
       moveTo(viewpoint, duration) {
         if (duration > 0) map.current?.animateCamera(toCamera(viewpoint), { duration });
@@ -54,7 +54,7 @@ export function MapSurface(props: SurfaceProps): ReactElement {
         loadingBackgroundColor={colours.ground}
         initialCamera={toCamera(start)}
         // Android has no map to pad before it is ready.
-        mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
+        mapPadding={timesReady > 0 ? { ...padding, left: 0, right: 0 } : undefined}
         paddingAdjustmentBehavior="never"
         scrollEnabled={interactive}
         zoomEnabled={interactive}
@@ -71,7 +71,8 @@ export function MapSurface(props: SurfaceProps): ReactElement {
           onRest(viewpointOf(region).centre);
         }}
       >
-        {children}
+        {/* Android makes its map anew after another screen covered it, and gives each line its first points again. */}
+        <Fragment key={Math.max(1, timesReady)}>{children}</Fragment>
       </MapView>
       {pulse && (
         <View

@@ -1,8 +1,9 @@
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 /** Builds the report from a list of what may leave the phone, so that whatever else the SDK gathers stays. */
 function errorAndUserOnly(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
-  const { type, event_id, timestamp, platform, level, release, dist, exception, debug_meta, user } = event;
+  const { type, event_id, timestamp, platform, level, release, exception, debug_meta, user } = event;
   return {
     type,
     event_id,
@@ -10,7 +11,6 @@ function errorAndUserOnly(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     platform,
     level,
     release,
-    dist,
     exception,
     debug_meta,
     user: user?.id ? { id: user.id } : undefined,
@@ -24,6 +24,8 @@ export function startCrashReports(dsn: string | undefined): void {
     dsn,
     // The native SDKs add device details that `beforeSend` never sees, and keep unsent reports on disk.
     enableNative: false,
+    // On a phone, only the native SDKs would name the version by themselves.
+    release: `${Constants.expoConfig?.slug}@${Constants.expoConfig?.version}`,
     sendDefaultPii: false,
     sendClientReports: false,
     enableAutoSessionTracking: false,

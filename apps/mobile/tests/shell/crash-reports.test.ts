@@ -3,6 +3,7 @@ import * as Sentry from '@sentry/react-native';
 import { reportCrash, setCrashReportUser, startCrashReports } from '@/services/crash-reports';
 
 jest.mock('@sentry/react-native', () => jest.requireActual('@sentry/react-native'));
+jest.mock('expo-constants', () => ({ expoConfig: { slug: 'bike-car-ride', version: '1.2.3' } }));
 
 jest.useRealTimers();
 afterAll(() => Sentry.getClient()?.close());
@@ -26,7 +27,7 @@ test('nothing is sent without a DSN', async () => {
   expect(await crashAndCollect()).toEqual([]);
 });
 
-test('a report holds the error and the user id only, and an unreachable Sentry throws nothing', async () => {
+test('a report holds the error, the version and the user id only, and an unreachable Sentry throws nothing', async () => {
   // The development build would ask Metro for source maps first.
   Object.assign(global, { __DEV__: false });
   startCrashReports('http://key@127.0.0.1:9/1');
@@ -36,12 +37,14 @@ test('a report holds the error and the user id only, and an unreachable Sentry t
   const [, , event] = envelopes[0];
   expect(event.exception.values).toMatchObject([{ value: 'It broke' }]);
   expect(event.user).toEqual({ id: 'user-7' });
+  expect(event.release).toBe('bike-car-ride@1.2.3');
   expect(Object.keys(event).sort()).toEqual([
     'debug_meta',
     'event_id',
     'exception',
     'level',
     'platform',
+    'release',
     'sdk',
     'timestamp',
     'user',

@@ -101,7 +101,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'Only while you are online as a driver, your location is sent in the background so that requests reach you and your rider can follow you.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion in any case, and the App Store refuses that without a text.
+        motionUsagePermission: 'The app reads no motion or fitness data, from riders or from drivers.',
         isIosBackgroundLocationEnabled: true,
         // On Android a foreground service does it, which needs no ACCESS_BACKGROUND_LOCATION.
         isAndroidForegroundServiceEnabled: true,

@@ -105,6 +105,8 @@ describe('iOS', () => {
       'NSCameraUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // Never shown. The App Store refuses an upload that links expo-location without it.
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     for (const key of keys) {

@@ -65,10 +65,24 @@ test('any note or closed report loses their name, phone and plate, however these
   expect(await read()).toEqual([blanked, blanked]);
 });
 
-test('words about other people stay when a deleted name or plate is an ordinary word', async () => {
+test.each([
+  ['王小明', '昨天王小明开NB XY 123来了', '昨天[deleted]开[deleted]来了'],
+  ['김민준', '어제 김민준이 늦었다', '어제 [deleted]이 늦었다'],
+])('%s is found in a script that leaves no gap around a name', async (name, words, blanked) => {
   const server = await startTestServer();
-  const driver = await server.driver({ name: 'Bill', plate: 'LA TE' });
-  const words = 'Paid the bill late';
+  const driver = await server.driver({ name, plate: 'NB XY 123' });
+  const read = await writeElsewhere(server, words);
+  await driver.api.deleteAccount();
+  expect(await read()).toEqual([blanked, blanked]);
+});
+
+test.each([
+  ['Bill', 'LA TE', 'Paid the bill late'],
+  ['น้ำตาล', '1203', 'ซื้อน้ำตาล on 12-03'],
+  ['高兴', 'A - 1', '不高兴 about a 1 hour wait'],
+])('words about other people stay when %s with the plate %s is deleted', async (name, plate, words) => {
+  const server = await startTestServer();
+  const driver = await server.driver({ name, plate });
   const read = await writeElsewhere(server, words);
   await driver.api.deleteAccount();
   expect(await read()).toEqual([words, words]);

@@ -1,7 +1,9 @@
 import { comparableCode } from '@ride/contract';
 import type { Db } from '../../database/open-database';
-import { indexed, isUnspaced, wordsIn } from './user-words';
+import { indexed, wordsIn } from './user-words';
 import { searchable } from './users';
+
+const WORD_OR_SHORT_NUMBER = /^(\p{L}+|\p{N}{1,5})$/u;
 
 /** What a text may call a person by. */
 export type Identity = Record<'name' | 'email' | 'phone' | 'plate', string | null>;
@@ -15,9 +17,12 @@ export function readIdentity(db: Db, userId: string): Promise<Identity> {
     .executeTakeFirstOrThrow();
 }
 
+/** A Chinese, Japanese or Korean family name and given name are written as one short word. */
+export const isJoinedName = (name: string): boolean => /^[\p{sc=Han}\p{sc=Hangul}]\p{L}{2}/u.test(name);
+
 async function isTellingName(db: Db, name: string): Promise<boolean> {
   const words = wordsIn(name);
-  if (words.length < (isUnspaced(name) ? 1 : 2)) return false;
+  if (words.length < (isJoinedName(name) ? 1 : 2)) return false;
   const namesakes = db
     .selectFrom('user_words')
     .innerJoin('users', 'users.id', 'userId')
@@ -32,15 +37,15 @@ async function isTellingPhone(db: Db, phone: string): Promise<boolean> {
 }
 
 async function isTellingPlate(db: Db, plate: string): Promise<boolean> {
+  const plateKey = comparableCode(plate);
+  if (WORD_OR_SHORT_NUMBER.test(plateKey)) return false;
   const drivers = db.selectFrom('driver_profiles').select('userId');
-  return (
-    /\p{N}/u.test(plate) && !(await drivers.where('plateKey', '=', comparableCode(plate)).executeTakeFirst())
-  );
+  return !(await drivers.where('plateKey', '=', plateKey).executeTakeFirst());
 }
 
 /**
  * What can only mean a deleted person, in a text that may be about anyone. Left out is what another
- * account has too, and what may be an ordinary word: a name of one word, a plate without a digit.
+ * account has too, and what may be an ordinary word or number, such as a name of one word.
  */
 export async function tellingParts(db: Db, { name, email, phone, plate }: Identity): Promise<Identity> {
   return {

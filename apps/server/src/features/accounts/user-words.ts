@@ -13,7 +13,7 @@ const ALL_WORDS_LENGTH = 500;
 const MOST_WORDS = 100;
 const SHORTEST_PHONE_PART = 4;
 
-const UNSPACED =
+export const UNSPACED =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 
 const cut = (text: string, length: number): string => [...text].slice(0, length).join('');

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
+import { dropOldRowVersions } from '../../database/write-ahead-log';
 import { startChore } from '../../runtime/chore';
 import { type Identity, readIdentity } from './identity';
 
@@ -26,6 +27,7 @@ export async function openErasure(trx: Db, userId: string): Promise<Erasure> {
 async function* stepsOf(ctx: Context, erasure: Erasure): AsyncGenerator<void> {
   for (const feature of ctx.features) yield* feature.eraseTraces?.(ctx, erasure) ?? [];
   await ctx.db.deleteFrom('erasures').where('userId', '=', erasure.userId).execute();
+  await dropOldRowVersions(ctx.db);
 }
 
 /** What is not done after a few steps is left to `keepErasing`. */

@@ -14,11 +14,7 @@ export async function emptyDatabase() {
 let seed = 100;
 
 /** A server with cables of its own to a database and to Redis. */
-export async function startCabled(
-  databaseUrl: string,
-  config: ConfigInput = {},
-  sharesTimeWith?: TestServer,
-) {
+async function startCabled(databaseUrl: string, config: ConfigInput = {}, sharesTimeWith?: TestServer) {
   const [database, redis] = [await layCable(databaseUrl), await layCable(redisUrl!)];
   onTestFinished(() => [database, redis].forEach((cable) => cable.remove()));
   const server = await startRideServer({
@@ -38,14 +34,14 @@ export async function startPair(config: ConfigInput = {}) {
   return { a, b, databaseUrl };
 }
 
-export async function serversHeardBy({ ctx }: TestServer) {
+async function serversHeardBy({ ctx }: TestServer) {
   return (await ctx.metrics.registry.getSingleMetric('ride_other_servers')!.get()).values[0].value;
 }
 
 /** The same sign-in, used at another server. */
 export const on = (server: TestServer, person: TestPerson) => server.signInAgain(person, person.token);
 
-export async function problemsOf(server: TestServer) {
+async function problemsOf(server: TestServer) {
   const response = await fetch(`${server.url}/health`);
   const { problems } = await response.json();
   expect(response.status).toBe(problems.length > 0 ? 503 : 200);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pointSchema } from './basics';
 
-export const cityInfoSchema = z.object({
+const cityInfoSchema = z.object({
   name: z.string(),
   country: z.string(),
   currency: z.string(),

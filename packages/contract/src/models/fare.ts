@@ -43,7 +43,7 @@ export type TripSize = z.infer<typeof tripSizeSchema>;
 export const drawnTripSchema = tripSizeSchema.extend({ polyline: z.string() });
 export type DrawnTrip = z.infer<typeof drawnTripSchema>;
 
-export const vehicleQuoteSchema = drawnTripSchema.extend({
+const vehicleQuoteSchema = drawnTripSchema.extend({
   vehicleType: vehicleTypeSchema,
   seats: z.int(),
   /** The nearest idle driver's drive to the pickup; null when nobody is in reach. */

@@ -6,7 +6,7 @@ import { idSchema, lineSchema, pointSchema } from './basics';
 export const stopSchema = pointSchema.extend({ address: lineSchema(limits.addressLength) });
 export type Stop = z.infer<typeof stopSchema>;
 
-export const placeKinds = [
+const placeKinds = [
   'address',
   'street',
   'district',

@@ -8,7 +8,7 @@ import { route } from './define';
 const offerId = z.object({ offerId: idSchema });
 
 /** All that an app in the background needs to know, since it has no socket. */
-export const pingReplySchema = z.object({
+const pingReplySchema = z.object({
   serverTime: instantSchema,
   online: z.boolean(),
   offer: offerSchema.nullable(),

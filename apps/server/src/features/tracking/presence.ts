@@ -1,7 +1,7 @@
 import { assertMayGoOnline, type DriverProfile, Refusal } from '@ride/contract';
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../database/transact';
-import { lockUser } from '../accounts/users';
+import { isBlocked, lockUser } from '../accounts/users';
 import { withdrawOfferFrom } from '../dispatch/end-offer';
 import { findDriver, toDriverProfile } from '../drivers/profiles';
 import type { DriverRow } from '../drivers/tables';
@@ -69,6 +69,8 @@ export function takeOffline(
 export const goOnline: Handler<'goOnline'> = (ctx, { fix }, user) =>
   transact(ctx, async (tx) => {
     const driver = await lockDriver(tx, user.id);
+    // A block may have landed since the request was let in.
+    if (await isBlocked(tx.db, user.id)) throw new Refusal('account_blocked');
     assertMayGoOnline(driver.status);
     if (isNowhere(fix)) throw Refusal.ofField('fix', 'invalid');
     const now = ctx.clock.now();

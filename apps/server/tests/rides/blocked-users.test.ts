@@ -1,6 +1,18 @@
 import { expect, test, vi } from 'vitest';
 import { type Context, createLocalGateway } from '../../src';
-import { bookingFor, payByCard, refused, rideIn, startRideServer, tapOn } from '../support/ride-steps';
+import { findDriver } from '../../src/features/drivers/profiles';
+import { goOnline } from '../../src/features/tracking/presence';
+import {
+  bookingFor,
+  driverAt,
+  fixAt,
+  payByCard,
+  refused,
+  rideIn,
+  startRideServer,
+  station,
+  tapOn,
+} from '../support/ride-steps';
 
 test('a rider who is blocked while their card is being authorised gets no ride', async () => {
   function gateway(ctx: Context) {
@@ -39,4 +51,14 @@ test.each([
   await api.setUserBlocked({ userId: scene[side].id, blocked: true });
   await server.restart();
   expect((await api.getRideRecord({ rideId: ride.id })).ride.status).toBe(status);
+});
+
+test('a driver whose request was let in just before their block stays offline', async () => {
+  const server = await startRideServer();
+  const [driver, operator] = [await driverAt(server, station), await server.operator()];
+  await operator.api.setUserBlocked({ userId: driver.id, blocked: true });
+  await expect(goOnline(server.ctx, { fix: fixAt(station) }, driver)).rejects.toMatchObject(
+    refused('account_blocked'),
+  );
+  expect((await findDriver(server.ctx.db, driver.id))?.online).toBe(false);
 });

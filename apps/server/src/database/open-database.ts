@@ -1,8 +1,8 @@
 import {
   type Dialect,
   Kysely,
-  PostgresAdapter,
   PostgresDialect,
+  PostgresIntrospector,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -63,5 +63,5 @@ export function openPostgres(url: string, onConnection: (client: pg.Client) => v
 }
 
 export function engineOf<T>(db: Kysely<T>): Engine {
-  return db.getExecutor().adapter instanceof PostgresAdapter ? 'postgres' : 'sqlite';
+  return db.introspection instanceof PostgresIntrospector ? 'postgres' : 'sqlite';
 }

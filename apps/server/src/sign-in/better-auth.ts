@@ -7,7 +7,6 @@ import type { Context } from '../context';
 import { engineOf } from '../database/open-database';
 import { ensureUser } from '../features/accounts/create-account';
 import { appRedirects } from './app-redirects';
-import { withAsyncTracking } from './async-tracking';
 import {
   ACCESS_TOKEN_LIFETIME_S,
   REFRESH_TOKEN_LIFETIME_S,
@@ -121,9 +120,9 @@ export function authOptions(ctx: Context): BetterAuthOptions {
 export function createAuth(ctx: Context): Auth {
   const auth = betterAuth(authOptions(ctx));
   return {
-    handler: (request) => withAsyncTracking(() => auth.handler(request)),
+    handler: auth.handler,
     async findSession(cookie) {
-      const found = await withAsyncTracking(() => auth.api.getSession({ headers: new Headers({ cookie }) }));
+      const found = await auth.api.getSession({ headers: new Headers({ cookie }) });
       return found?.session;
     },
   };

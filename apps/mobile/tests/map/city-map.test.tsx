@@ -141,7 +141,7 @@ test('the centre is reported when the map comes to rest', () => {
   expect(onCentreChange).toHaveBeenCalledWith({ lat: 53.5, lng: 13.3 });
 });
 
-test('nearby vehicles keep their markers when the list comes in another order', async () => {
+test('nearby vehicles keep their markers, in the same order, when the list comes in another order', async () => {
   const map = (...metres: number[]) => (
     <CityMap
       camera={{ centre: station }}
@@ -152,7 +152,7 @@ test('nearby vehicles keep their markers when the list comes in another order', 
     screen.getAllByTestId('nearby-vehicle').map(({ props }) => props.coordinate.latitude);
   render(map(0, 1000));
   screen.rerender(map(1050, 50));
-  expect(latitudes()).toEqual([north(1000).lat, north(0).lat]);
+  expect(latitudes()).toEqual([north(0).lat, north(1000).lat]);
   await wait(4000);
-  expect(latitudes()).toEqual([expect.closeTo(north(1050).lat, 7), expect.closeTo(north(50).lat, 7)]);
+  expect(latitudes()).toEqual([expect.closeTo(north(50).lat, 7), expect.closeTo(north(1050).lat, 7)]);
 });

@@ -60,7 +60,9 @@ export function NearbyMarkers({ vehicles }: { vehicles: readonly NearbyVehicle[]
     recognise({ vehicles: [], keys: [], nextKey: 0 }, vehicles),
   );
   if (sightings.vehicles !== vehicles) setSightings(recognise(sightings, vehicles));
-  return sightings.vehicles.map((vehicle, index) => (
-    <NearbyMarker key={sightings.keys[index]} {...vehicle} />
-  ));
+  // In a steady order: iOS rebuilds a marker that changes place, and may never take its snapshot again.
+  return sightings.vehicles
+    .map((vehicle, index) => ({ vehicle, key: sightings.keys[index] }))
+    .sort((a, b) => a.key - b.key)
+    .map(({ vehicle, key }) => <NearbyMarker key={key} {...vehicle} />);
 }

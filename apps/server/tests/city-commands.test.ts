@@ -12,8 +12,8 @@ beforeAll(async () => {
   cityDir = await prepareBundledCity();
 });
 
-const run = (args: string[], input = '') =>
-  spawnSync(process.execPath, ['--import', 'tsx', MAIN, 'city', ...args], { input, encoding: 'utf8' });
+const run = (args: string[], input = '', env = {}) =>
+  spawnSync(process.execPath, ['--import', 'tsx', MAIN, 'city', ...args], { input, env, encoding: 'utf8' });
 
 function ask(command: string[], lines: unknown[]) {
   const input = lines.map((line) => (typeof line === 'string' ? line : JSON.stringify(line))).join('\r\n');
@@ -48,6 +48,12 @@ test('city search names places', () => {
     lat: expect.closeTo(MALL.lat, 2),
     lng: expect.closeTo(MALL.lng, 2),
   });
+});
+
+test('without --city, a check reads the city that serve would', () => {
+  const question = JSON.stringify({ query: 'lindetalcenter' });
+  expect(run(['search'], question).stdout).toMatch(/"name":"Lindetal/);
+  expect(run(['search'], question, { CITY_DIR: 'elsewhere' }).stderr).toContain('elsewhere');
 });
 
 test('city measure gives the distance that a fare would use', () => {

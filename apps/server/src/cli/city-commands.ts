@@ -4,6 +4,8 @@ import { importCity, openCity, type City, type CitySettings } from '@ride/city';
 import { Refusal, type LatLng, type VehicleType } from '@ride/contract';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
+import { loadConfig } from '../config/config';
+import { cityOption } from './city-option';
 
 const point = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 const routeLine = z.object({ from: point, to: point });
@@ -13,7 +15,7 @@ const ping = z.object({ t: z.number(), lat: z.number(), lng: z.number(), accurac
 const measureLine = z.object({ pings: z.array(ping) });
 
 interface CheckOptions {
-  city: string;
+  city?: string;
   vehicle: VehicleType;
 }
 
@@ -66,8 +68,11 @@ function describeFailure(error: unknown): string {
 }
 
 /** Answers each line of standard input with one line, so that answers pair up with questions. */
-async function answerLines(dir: string, answer: (city: City, question: unknown) => object): Promise<void> {
-  const city = await openCity(dir);
+async function answerLines(
+  dir: string | undefined,
+  answer: (city: City, question: unknown) => object,
+): Promise<void> {
+  const city = await openCity(loadConfig({ cityDir: dir }, { CITY_DIR: process.env.CITY_DIR }).cityDir);
   // A reader such as `head` may leave early.
   process.stdout.once('error', (error: NodeJS.ErrnoException) =>
     process.exit(error.code === 'EPIPE' ? 0 : 1),
@@ -132,7 +137,7 @@ export function cityCommand(): Command {
     .action(runImport);
 
   const check = (name: string, description: string): Command =>
-    city.command(name).description(description).requiredOption('--city <dir>', 'a folder from "city import"');
+    city.command(name).description(description).addOption(cityOption());
   const vehicle = (): Option => new Option('--vehicle <type>').choices(['car', 'bike']).default('car');
   check('route', 'answer JSON Lines of {from:{lat,lng},to:{lat,lng}} with {distanceM,durationS}')
     .addOption(vehicle())

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { loadConfig } from '../config/config';
 import { warningsAbout } from '../config/warnings';
 import { assertNotDemoFolder } from '../demo/demo-folder';
+import { cityOption } from './city-option';
 import { closeOnSignal } from './close-on-signal';
 import { dataOption } from './data-option';
 import { stepsLeft } from './steps-left';
@@ -12,7 +13,7 @@ export function serveCommand(): Command {
     .option('--port <n>', 'the port (default: PORT, or 4000)')
     .option('--host <h>', 'the address to listen on (default: HOST, or 127.0.0.1)')
     .addOption(dataOption())
-    .option('--city <dir>', 'an imported city (default: CITY_DIR, or the bundled one)')
+    .addOption(cityOption())
     .action(async ({ port, host, data, city }: Partial<Record<string, string>>) => {
       const config = loadConfig({ port, host, dataDir: data, cityDir: city }, process.env);
       assertNotDemoFolder(config.dataDir);

@@ -47,6 +47,7 @@ test('an operator finds a ride, reads its record and refunds a part once, though
   await expectUsable(page, 'ride');
 
   await press(page, 'Refund');
+  await see(page, 'The money goes back to the rider’s card.');
   await fill(page, 'Amount (EUR)', '10,01');
   await fill(page, 'Reason', 'Goodwill');
   await press(page, 'Refund rider');
@@ -105,7 +106,8 @@ test('an operator works through the flagged rides and the fees to refund', async
   await page.getByRole('link', { name: 'Rides', exact: true }).waitFor();
 
   const unwanted = await desk.match(cash);
-  await openFirstOf(/^Under way/, 'Matched');
+  await openFirstOf(/^Under way/, 'Not yet');
+  await expect.poll(desk.factOf('Expected payout')).toBe('€8.00');
   await press(page, 'Cancel ride');
   await answer({ Reason: 'Booked twice' }, 'Cancel it');
   expect((await desk.recordOf(unwanted)).ride).toMatchObject({ cancelledBy: 'operator', cancelCharge: 0 });
@@ -126,6 +128,25 @@ test('an operator works through the flagged rides and the fees to refund', async
   ]);
   await desk.expectSoundBooks();
   expect(desk.devices.crashes).toEqual([]);
+});
+
+test('a refund tells the operator to hand back cash only where it is sure that cash was paid', async () => {
+  const desk = await openDesk();
+  const { page, rider, rowsOf } = desk;
+  await page.route('**/route-canvas-*', (route) => route.abort());
+  const paidInCash = await desk.ride(cash);
+  const paidLaterByCard = await desk.cancelLate(cash);
+  await desk.ride(await addCard(rider));
+
+  await desk.open(`rides/${paidInCash.id}`);
+  await press(page, 'Refund');
+  await see(page, /^This ride was paid in cash/);
+
+  await desk.open(`rides/${paidLaterByCard.id}`);
+  await press(page, 'Refund');
+  await see(page, /^It goes back the way it was paid/);
+  await desk.answer({ Reason: 'Goodwill' }, 'Refund rider');
+  await expect.poll(rowsOf('Card payments')).toEqual([expect.stringMatching(/^Refund .* €3.00/)]);
 });
 
 test('an operator sets fares, settles with a driver and downloads the ledger', async () => {
@@ -156,6 +177,7 @@ test('an operator sets fares, settles with a driver and downloads the ledger', a
   await desk.answer({ 'Amount (EUR)': '5', 'Note (optional)': '=1+1' }, 'Record settlement');
   await see(page, 'You owe €3.00');
   await press(page, 'Record payout');
+  expect(await desk.factOf('Balance now')()).toBe('You owe €3.00');
   await press(page, 'Record settlement');
   await see(page, /^Settled$/);
   expect(await desk.driverBalance()).toBe(0);

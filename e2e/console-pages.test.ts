@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { cash } from '../apps/server/tests/support/money';
 import { signInSteps } from '../apps/server/tests/support/sign-in-steps';
@@ -76,9 +77,27 @@ test('typed text is lost only after a question, and outlasts its row and the ses
   await fill(page, 'Password', 'not the password');
   await press(page, 'Sign in');
   await see(page, 'The email or the password is wrong.');
+  await see(page, /^Forgot your password/);
   await expectUsable(page, 'console-sign-in');
   await signInToConsole(page);
   await page.getByRole('heading', { name: 'Drivers' }).waitFor();
+  expect(desk.devices.crashes).toEqual([]);
+});
+
+test('an open map turns dark with its page, and keeps its route', async () => {
+  const desk = await openDesk();
+  const { page } = desk;
+  async function look() {
+    const picture = sharp(await page.getByTestId('route-map').screenshot()).removeAlpha();
+    const pixels = await picture.raw().toBuffer();
+    const brightness = pixels.reduce((sum, value) => sum + value, 0) / pixels.length;
+    return { isDark: brightness < 128, hasRoute: pixels.includes(Buffer.from('c29d59', 'hex')) };
+  }
+
+  await desk.open(`rides/${(await desk.match(cash)).id}`);
+  await expect.poll(look).toEqual({ isDark: false, hasRoute: true });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(look).toEqual({ isDark: true, hasRoute: true });
   expect(desk.devices.crashes).toEqual([]);
 });
 

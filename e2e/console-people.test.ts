@@ -20,6 +20,8 @@ test('an operator rejects, approves, suspends and reinstates a driver', async ()
   await expect.poll(photoWidths).toEqual([60, 60, 60]);
   await press(page, 'Approve');
   await card.getByRole('alert').waitFor();
+  const topOf = async (name: string) => (await card.getByRole('button', { name }).boundingBox())!.y;
+  expect(await topOf('Reject')).toBe(await topOf('Approve'));
   await expectUsable(page, 'drivers');
   await press(page, 'Reject');
   await press(page, 'Reject application');
@@ -63,6 +65,30 @@ test('an operator rejects, approves, suspends and reinstates a driver', async ()
     'Olga Brandt reinstated a deleted account as a driver.',
   ]);
   expect(devices.crashes).toEqual([]);
+});
+
+test('an operator reaches one driver’s record from a ride, the users and the balances', async () => {
+  const desk = await openDesk();
+  const { page, follow, factOf } = desk;
+  await page.route('**/route-canvas-*', (route) => route.abort());
+  const ride = await desk.ride(cash);
+
+  await desk.open(`rides/${ride.id}`);
+  await follow('Jonas Weber');
+  await press(page, 'Suspend');
+  await desk.answer({ Reason: 'A rider’s report' }, 'Suspend driver');
+  await expect.poll(factOf('Status')).toBe('Suspended');
+  await expectUsable(page, 'driver');
+
+  await follow('Their account');
+  await follow('Driver’s record');
+  await press(page, 'Reinstate');
+  await expect.poll(factOf('Status')).toBe('Approved');
+
+  await follow('Balances');
+  await follow('Jonas Weber');
+  await expect.poll(factOf('Plate')).toBe('NB TE 2');
+  expect(desk.devices.crashes).toEqual([]);
 });
 
 test('an operator finds, blocks and unblocks a user, and hands out a reset link that works', async () => {

@@ -22,11 +22,20 @@ test('fares are read as people type them', () => {
 });
 
 test.each([
+  ['2X', '%20', { surgeCap: 2, commissionBp: 2000 }],
+  ['× 1,5', '.5', { surgeCap: 1.5, commissionBp: 50 }],
+])('a surge of "%s" and a commission of "%s" are read', (surgeCap, commission, expected) => {
+  expect(typedFaresSchema('EUR').parse({ ...typed, surgeCap, commission })).toMatchObject(expected);
+});
+
+test.each([
   ['base', ''],
   ['perKm', '-1'],
   ['minimum', '99999999'],
   ['surgeCap', '0.9'],
+  ['surgeCap', '2%'],
   ['commission', '101'],
+  ['commission', '2x'],
 ])('%s of "%s" is refused at its own field', (field, text) => {
   const { error } = typedFaresSchema('EUR').safeParse({ ...typed, [field]: text });
   expect(error?.issues.map(({ path }) => path)).toEqual([[field]]);

@@ -23,10 +23,12 @@ function createPin(name: string): Marker {
 
 /** Throws in a browser without WebGL. */
 export function openRouteCanvas(container: HTMLElement): RouteCanvas {
-  const scheme = matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
+  const prefersDark = matchMedia('(prefers-color-scheme: dark)');
+  const currentStyle = (): ReturnType<typeof cityMapStyle> =>
+    cityMapStyle({ origin: location.origin, scheme: prefersDark.matches ? 'dark' : 'light', font: 'Outfit' });
   const map = new MapLibreMap({
     container,
-    style: cityMapStyle({ origin: location.origin, scheme, font: 'Outfit' }),
+    style: currentStyle(),
     maxPitch: 0,
     dragRotate: false,
     attributionControl: { compact: false },
@@ -62,7 +64,10 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
   });
   map.on('wheel', () => (isFollowing = false));
   map.on('resize', draw);
-  map.once('style.load', () => {
+  // A whole new style, since only then does `style.load` put the route back.
+  const restyle = (): void => void map.setStyle(currentStyle(), { diff: false });
+  prefersDark.addEventListener('change', restyle);
+  map.on('style.load', () => {
     map.addSource('route', { type: 'geojson', data: { type: 'MultiLineString', coordinates: [] } });
     map.addLayer({
       id: 'route',
@@ -79,6 +84,9 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
       drawing = next;
       draw();
     },
-    close: () => map.remove(),
+    close() {
+      prefersDark.removeEventListener('change', restyle);
+      map.remove();
+    },
   };
 }

@@ -1,16 +1,22 @@
 import { limits, plainMoney, type DriverBalance } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { useCityFormats } from './city-formats';
+import { useCityFormats, type CityFormats } from './city-formats';
 import { LedgerDownload } from './ledger-download';
 import { DataTable } from './parts/data-table';
 import { DialogButton } from './parts/dialog-button';
+import { Facts } from './parts/facts';
 import { FormField } from './parts/form-field';
 import { PageHead } from './parts/page-head';
 import { PagedList } from './parts/paged-list';
+import { UserLink } from './parts/user-link';
 import { operatorApi } from './server-data';
 import { typedAmount, typedNote } from './typed-values';
 import { nameOrDeleted } from './wording';
+
+function standing({ balance }: DriverBalance, money: CityFormats['money']): string {
+  return balance === 0 ? 'Settled' : `${balance > 0 ? 'You owe' : 'Owes you'} ${money(Math.abs(balance))}`;
+}
 
 function SettleButton({
   driver,
@@ -19,7 +25,7 @@ function SettleButton({
   driver: DriverBalance;
   direction: 'paid' | 'received';
 }): ReactElement {
-  const { currency } = useCityFormats();
+  const { currency, money } = useCityFormats();
   const paying = direction === 'paid';
   const owed = paying ? driver.balance : -driver.balance;
   return (
@@ -40,6 +46,7 @@ function SettleButton({
         })
       }
     >
+      <Facts amounts of={{ 'Balance now': standing(driver, money) }} />
       <FormField name="amount" label={`Amount (${currency})`} inputMode="decimal" />
       <FormField name="note" label="Note (optional)" />
     </DialogButton>
@@ -48,13 +55,12 @@ function SettleButton({
 
 export function BalancesPage(): ReactElement {
   const { money } = useCityFormats();
-  const standing = ({ balance }: DriverBalance): string =>
-    balance === 0 ? 'Settled' : `${balance > 0 ? 'You owe' : 'Owes you'} ${money(Math.abs(balance))}`;
   return (
     <>
       <PageHead title="Driver balances" />
       <p className="quiet">
-        You owe drivers their share of card rides. They owe you the commission on cash rides.
+        You owe drivers their share of card rides and of cancel charges. They owe you the commission on cash
+        rides, and any rider’s balance that they collected.
       </p>
       <PagedList
         source={['balances']}
@@ -69,11 +75,11 @@ export function BalancesPage(): ReactElement {
             columns={{
               Driver: (driver) => (
                 <>
-                  {nameOrDeleted(driver.name)}
+                  <UserLink asDriver id={driver.userId} name={driver.name} />
                   <small>{driver.plate}</small>
                 </>
               ),
-              Balance: standing,
+              Balance: (driver) => standing(driver, money),
               Settle: (driver) => (
                 <div className="op-actions">
                   <SettleButton driver={driver} direction="paid" />

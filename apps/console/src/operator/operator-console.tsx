@@ -4,6 +4,7 @@ import { Navigate, Route, Routes } from 'react-router';
 import { BalancesPage } from './balances-page';
 import { CityContext } from './city-formats';
 import { ConsoleFrame } from './console-frame';
+import { DriverPage } from './drivers/driver-page';
 import { DriversPage } from './drivers/drivers-page';
 import { FaresPage } from './fares/fares-page';
 import { ActionLogPage } from './log/action-log-page';
@@ -23,6 +24,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
     <DialogHost>
       <Routes>
         <Route path="drivers" element={<DriversPage />} />
+        <Route path="drivers/:userId" element={<DriverPage />} />
         <Route path="reports" element={<ReportsPage />} />
         <Route path="rides" element={<RidesPage overview={overview} />} />
         <Route path="rides/:rideId" element={<RidePage />} />

@@ -27,6 +27,10 @@ export function OperatorSignIn({ isDemo }: { isDemo: boolean }): ReactElement {
       <title>Sign in · Console</title>
       {isDemo && <DemoAccount />}
       <SignInForm />
+      <p className="quiet">
+        Forgot your password? Ask another operator for a reset link, or run{' '}
+        <code>bike-car-ride operator add</code> with your email on the server.
+      </p>
     </NarrowPage>
   );
 }

@@ -44,6 +44,10 @@
 .op-actions > .op-field {
   flex-basis: 100%;
 }
+/* Below all the buttons, so that a refusal doesn't part them. */
+.op-actions > .op-problem {
+  order: 1;
+}
 .op-whole {
   white-space: nowrap;
 }

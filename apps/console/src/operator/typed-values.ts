@@ -21,13 +21,15 @@ export function typedAmount(currency: string, least: number, most: number): z.Zo
   });
 }
 
-/** A number of up to two decimals, with a point or a comma, and perhaps its `%` or `×`. */
-export function typedDecimal(least: number, most: number): z.ZodType<number, string> {
+/** A number of up to two decimals, with a point or a comma, and perhaps its `sign` before or after it. */
+export function typedDecimal(least: number, most: number, sign: RegExp): z.ZodType<number, string> {
+  const signAtAnEnd = new RegExp(`^${sign.source}\\s*|\\s*${sign.source}$`, 'i');
   const problem = `Enter a number from ${least} to ${most}, with up to two decimals.`;
   return z
     .string()
     .trim()
-    .regex(/^\d+([.,]\d{1,2})?\s*[%x×]?$/, problem)
+    .overwrite((typed) => typed.replace(signAtAnEnd, ''))
+    .regex(/^(\d+|\d*[.,]\d{1,2})$/, problem)
     .transform((typed) => parseFloat(typed.replace(',', '.')))
     .pipe(z.number().min(least, problem).max(most, problem));
 }

@@ -9,6 +9,7 @@ import { SearchForm, useSearchText } from './parts/filters';
 import { PageHead } from './parts/page-head';
 import { PagedList } from './parts/paged-list';
 import { Tag } from './parts/tag';
+import { driverPath } from './parts/user-link';
 import { ResetLinkButton } from './reset-link-button';
 import { operatorApi } from './server-data';
 
@@ -63,6 +64,7 @@ export function UsersPage(): ReactElement {
                     {user.ratingAvg !== null && ` · rated ${user.ratingAvg.toFixed(1)}`}
                   </small>
                   <small>Joined {dateTime(user.createdAt)}</small>
+                  {user.roles.includes('driver') && <Link to={driverPath(user.id)}>Driver’s record</Link>}
                 </>
               ),
               Contact: (user) => (

@@ -6,6 +6,7 @@ import { ChangeButton } from '../parts/change-button';
 import { ReasonButton } from '../parts/dialog-button';
 import { Facts } from '../parts/facts';
 import { Tag } from '../parts/tag';
+import { accountPath, UserLink } from '../parts/user-link';
 import { operatorApi } from '../server-data';
 import { inWords, nameOrDeleted } from '../wording';
 
@@ -45,6 +46,7 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
         <ChangeButton primary label="Reinstate" send={() => operatorApi.reinstateDriver({ userId })} />
       )}
       {status !== 'pending' && <Link to={`/console/rides?query=${userId}`}>Their rides</Link>}
+      <Link to={accountPath(userId)}>Their account</Link>
     </div>
   );
 }
@@ -60,6 +62,7 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
         </h2>
         <Facts
           of={{
+            Status: inWords(driver.status),
             Vehicle: `${inWords(driver.vehicleType)} · ${driver.make}`,
             Plate: <span className="op-plate">{driver.plate}</span>,
             'Licence number': driver.licenceNo,
@@ -80,7 +83,9 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
       </div>
       {driver.plateClashes.map((other) => (
         <p key={other.userId} className="op-problem">
-          {nameOrDeleted(other.name)} ({other.status}) has the same plate.
+          <span>
+            <UserLink asDriver id={other.userId} name={other.name} /> ({other.status}) has the same plate.
+          </span>
         </p>
       ))}
       {driver.licenceWasSuspended && (

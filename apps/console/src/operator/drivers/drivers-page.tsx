@@ -1,5 +1,6 @@
 import type { DriverStatus } from '@ride/contract';
 import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 import { FilterTabs, useShownTab } from '../parts/filters';
 import { PageHead } from '../parts/page-head';
 import { PagedList } from '../parts/paged-list';
@@ -20,6 +21,11 @@ export function DriversPage(): ReactElement {
       <PageHead title="Drivers">
         <FilterTabs tabs={tabs} />
       </PageHead>
+      {status !== 'pending' && (
+        <p className="quiet">
+          To find one driver, <Link to="/console/users">search the users</Link>.
+        </p>
+      )}
       <PagedList
         source={['drivers', status]}
         load={(cursor) => operatorApi.listDrivers({ status, cursor })}

@@ -21,8 +21,8 @@ export function typedFaresSchema(currency: string): z.ZodType<FareFigures, Typed
       perMin: rate,
       minimum: rate,
       cancelFee: rate,
-      surgeCap: typedDecimal(1, 5),
-      commission: typedDecimal(0, 100),
+      surgeCap: typedDecimal(1, 5, /[x×]/),
+      commission: typedDecimal(0, 100, /%/),
     })
     .transform(({ commission, ...rest }) => ({ ...rest, commissionBp: Math.round(commission * 100) }));
 }

@@ -8,6 +8,15 @@ import { FormField } from '../parts/form-field';
 import { operatorApi } from '../server-data';
 import { typedAmount, typedReason } from '../typed-values';
 
+/** What a ride left unpaid is collected with a later one, perhaps in another way, and goes back that way. */
+function refundEffect({ ride, payment }: RideRecord): string {
+  if (ride.paymentMethod === 'cash' && ride.status === 'completed')
+    return 'This ride was paid in cash. The refund is only recorded here: you pay the rider back yourself.';
+  const asked = ride.finalFare === null ? ride.cancelCharge : ride.finalFare + ride.balanceDue;
+  if (payment && payment.charged >= asked) return 'The money goes back to the rider’s card.';
+  return 'It goes back the way it was paid, which may have been with a later ride. Whatever does not then show under Card payments was cash: you pay that back yourself.';
+}
+
 /** Only what the ride's state allows. */
 export function RideActions({ record }: { record: RideRecord }): ReactElement {
   const { money, currency } = useCityFormats();
@@ -19,11 +28,7 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
         <DialogButton
           label="Refund"
           title={`Refund up to ${money(refundable)}`}
-          effect={
-            ride.paymentMethod === 'card'
-              ? 'The money goes back to the rider’s card.'
-              : 'This ride was paid in cash. The refund is only recorded here: you pay the rider back yourself.'
-          }
+          effect={refundEffect(record)}
           confirm="Refund rider"
           schema={z.object({ amount: typedAmount(currency, 1, refundable), reason: typedReason })}
           initial={{ amount: plainMoney(refundable, currency), reason: '' }}

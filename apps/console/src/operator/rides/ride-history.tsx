@@ -57,7 +57,7 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
           rows={record.offers}
           columns={{
             Sent: ({ sentAt }) => <span className="op-whole">{clockTime(sentAt)}</span>,
-            Driver: ({ driverId, driverName }) => <UserLink id={driverId} name={driverName} />,
+            Driver: ({ driverId, driverName }) => <UserLink asDriver id={driverId} name={driverName} />,
             Answer: ({ response }) => inWords(response),
           }}
         />

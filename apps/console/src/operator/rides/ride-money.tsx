@@ -1,4 +1,4 @@
-import { NO_SURGE_BP, type RideRecord } from '@ride/contract';
+import { isActive, NO_SURGE_BP, type RideRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { useCityFormats } from '../city-formats';
 import { Facts } from '../parts/facts';
@@ -7,6 +7,7 @@ import { inWords } from '../wording';
 export function RideMoney({ record }: { record: RideRecord }): ReactElement {
   const { money } = useCityFormats();
   const { ride, final, payment } = record;
+  const isUnderWay = isActive(ride.status);
   const fare = final ?? ride.estimate;
   const ifAny = (amount: number | null | undefined): string | null => (amount ? money(amount) : null);
   return (
@@ -45,8 +46,8 @@ export function RideMoney({ record }: { record: RideRecord }): ReactElement {
             'Paid in cash': ifAny(payment?.paidInCash),
             Refunded: ifAny(payment?.refunded),
             'Not collected': ifAny(payment?.due),
-            'Driver’s payout': ifAny(ride.payout),
-            Commission: ifAny(record.commission),
+            [isUnderWay ? 'Expected payout' : 'Driver’s payout']: ifAny(ride.payout),
+            [isUnderWay ? 'Expected commission' : 'Commission']: ifAny(record.commission),
             'Rider owes in all': ifAny(record.riderBalanceDue),
           }}
         />

@@ -37,7 +37,7 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
             From: ride.pickup.address,
             To: ride.dropoff.address,
             Rider: <UserLink id={record.riderId} name={ride.rider.name} />,
-            Driver: driver && <UserLink id={record.driverId} name={driver.name} />,
+            Driver: driver && <UserLink asDriver id={record.driverId} name={driver.name} />,
             Vehicle: [inWords(ride.vehicleType), driver?.make, driver?.plate].filter(Boolean).join(' · '),
             Planned: tripLength(ride.planned),
             Driven:

@@ -1,3 +1,4 @@
+import { isActive } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
@@ -73,7 +74,7 @@ export function RidesPage({ overview }: { overview: Overview }): ReactElement {
                 const charged = ride.finalFare ?? ride.cancelCharge;
                 return (
                   <>
-                    {charged ? money(charged) : 'No charge'}
+                    {isActive(ride.status) ? 'Not yet' : charged ? money(charged) : 'No charge'}
                     <small>{inWords(ride.paymentMethod)}</small>
                   </>
                 );

@@ -48,13 +48,19 @@ export function readMoney(typed: string, currency: string): TypedMoney {
   if (!/\d/.test(text) || !(plain || grouped)) {
     return { problem: `Enter an amount, such as ${plainMoney(150, currency)}.` };
   }
-  if (plain && grouped && decimals === 2) {
-    return { problem: `“${text}” could be thousands or decimals. Leave out the thousands separator.` };
-  }
   const [whole, fraction = ''] =
     grouped && !(plain && decimals === 3)
       ? [grouped[1].replace(/\D/g, ''), grouped[3]]
       : [plain?.[1], plain?.[2]];
+  // Also after another separator: 1'000.000 is a million in Colombia.
+  if (
+    (plain && grouped && decimals === 2) ||
+    (decimals !== 3 && fraction.length === 3 && Number(whole) > 0)
+  ) {
+    return {
+      problem: `“${typed.trim()}” could be thousands or decimals. Leave out the thousands separator.`,
+    };
+  }
   if (/[1-9]/.test(fraction.slice(decimals))) {
     return { problem: `${currency} has ${decimals === 0 ? 'no' : decimals} decimals.` };
   }

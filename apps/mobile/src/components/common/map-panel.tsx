@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -19,7 +19,7 @@ interface Props {
   floating?: ReactNode;
   /** The most of the screen's height that the panel takes. */
   maxShare?: number;
-  /** Told once the height has settled, so that the map can keep its subject clear of the panel. */
+  /** Told at first, then once each change has settled, so that the map can keep its subject clear of the panel. */
   onHeightChange?: (height: number) => void;
 }
 
@@ -51,6 +51,13 @@ export function MapPanel({
     return () => clearTimeout(timer);
   }, [height, onHeightChange]);
 
+  function measure({ nativeEvent }: LayoutChangeEvent): void {
+    const measured = Math.round(nativeEvent.layout.height);
+    // The first height can't wait, or the map would open with its subject behind the panel.
+    if (height === 0) onHeightChange?.(measured);
+    setHeight(measured);
+  }
+
   function settle(fold: boolean): void {
     setFolded(fold);
     bodyLimit.set(bodyHeight.get());
@@ -73,7 +80,8 @@ export function MapPanel({
     <View style={styles.layer}>
       <View style={styles.floating}>{floating}</View>
       <View
-        onLayout={({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))}
+        testID="map-panel"
+        onLayout={measure}
         style={[
           styles.panel,
           {

@@ -29,7 +29,8 @@ export function TopStrips({ current, children }: Props): ReactElement {
   const online = useOnline();
   const demo = useSession((state) => state.city?.demo ?? false);
   const ride = useActiveRide();
-  const away = ride !== null && current !== undefined && current !== routeOfRide(ride)?.name;
+  const onRideScreen = current === routeOfRide(ride)?.name || current === 'ChangeDropoff';
+  const away = ride !== null && current !== undefined && !onRideScreen;
   const missedOffer = useLive(({ offer }) => (current === 'Home' ? null : offer));
   const shown = demo || !online || away || missedOffer !== null;
   return (

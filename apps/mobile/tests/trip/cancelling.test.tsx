@@ -45,14 +45,23 @@ test('a fee that begins while the question is open is not bought by a tap alread
   expect(screen.getByRole('button', { name: /^Cancel ride and pay/ })).toBeEnabled();
 });
 
+test('a trip under way is never called free to cancel, since its distance may be billed', async () => {
+  const { ride } = await riderAt('in_progress');
+  await tap('Cancel trip');
+  expect(screen.getByText(/may bill the distance driven/)).toBeVisible();
+  expect(screen.queryByText(/free/)).toBeNull();
+  await tap('Cancel ride');
+  expect(ride().status).toBe('cancelled');
+});
+
 test.each(activeStatuses)(
   'an offline cancel of a %s ride is pending until it is delivered',
   async (status) => {
     const { ride } = await riderAt(status);
     await pass(2000);
     await setNetwork('down');
-    await tap(/^Cancel · free/);
-    if (status !== 'requested') await tap('Cancel ride for free');
+    await tap(/^Cancel (· free|trip)/);
+    if (status !== 'requested') await tap(/^Cancel ride/);
     await pass(2000);
     expect(screen.getByText(/^Cancel pending/)).toBeVisible();
 

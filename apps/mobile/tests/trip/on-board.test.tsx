@@ -24,6 +24,7 @@ test('a shared link goes to the share sheet, and can be revoked', async () => {
   await tap('Share trip');
   expect(sheet).toHaveBeenCalledWith({ message: expect.stringMatching(/^Follow my ride live: .*\/trip\//) });
   expect(held().sharedBy.size).toBe(1);
+  expect(screen.getByTestId('trip-link')).toHaveProp('numberOfLines', 1);
 
   await tap('Stop sharing');
   expect(held().sharedBy.size).toBe(0);
@@ -80,6 +81,7 @@ test('the drop-off changes only once the rider has seen the new estimate and the
   const { ride } = await riderAt('in_progress');
   const { maxFare, dropoff } = ride();
   await tap(/^Change drop-off/);
+  expect(screen.queryByText('Back to your ride')).toBeNull();
   await type('New drop-off', 'klinik');
   await pass(500);
   await tap(/^Klinikum/);

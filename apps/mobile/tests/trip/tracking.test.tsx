@@ -31,6 +31,13 @@ test('AC6 the marker follows each move of the driver, and the ETA shrinks', asyn
   }
 });
 
+test('a driver at the door is arriving now, not 0 m away', async () => {
+  const { ping } = await riderAt('matched');
+  await ping(northOfPickup(0));
+  expect(screen.getByText('Arriving now')).toBeVisible();
+  expect(screen.getByText('Meet at Hauptbahnhof')).toBeVisible();
+});
+
 test('a position older than 10 s shows its age, and stays on the map while offline', async () => {
   const { ping } = await riderAt('matched');
   await ping(northOfPickup(1500));

@@ -24,16 +24,17 @@ export function CancelControl({ ride }: { ride: Ride }): ReactElement {
 
   const cost = cancelCost(ride.acceptedAt, ride.rates.cancelFee, now + travelMs);
   const freeFor = format.stopwatch((ride.acceptedAt ?? now) + timing.freeCancelMs - now - travelMs);
-  const freeLabel =
-    ride.rates.cancelFee > 0 ? t('trip.cancel.freeFor', { time: freeFor }) : t('trip.cancel.free');
+
+  function label(): string {
+    if (cost > 0) return t('trip.cancel.costs', { amount: format.money(cost, ride.currency) });
+    // The distance driven may still be billed, so a trip under way is never called free to cancel.
+    if (ride.status === 'in_progress') return t('trip.cancel.underWay');
+    return ride.rates.cancelFee > 0 ? t('trip.cancel.freeFor', { time: freeFor }) : t('trip.cancel.free');
+  }
+
   return (
     <>
-      <PillButton
-        kind="danger"
-        size="small"
-        label={cost > 0 ? t('trip.cancel.costs', { amount: format.money(cost, ride.currency) }) : freeLabel}
-        onPress={() => setAsking(true)}
-      />
+      <PillButton kind="danger" size="small" label={label()} onPress={() => setAsking(true)} />
       {asking && (
         <RiderCancelSheet
           ride={ride}

@@ -36,10 +36,13 @@ export function RiderCancelSheet({
   const [reason, setReason] = useState<CancelReason>();
   const { justChanged } = usePriceChange(ride.id, cost);
   const amount = format.money(ride.rates.cancelFee, ride.currency);
+  const started = ride.status === 'in_progress';
+  const withoutFee = t(started ? 'trip.cancel.confirmUnderWay' : 'trip.cancel.confirmFree');
 
   function terms(): string {
     if (cost > 0)
       return t(ride.paymentMethod === 'card' ? 'trip.cancel.feeByCard' : 'trip.cancel.feeByCash', { amount });
+    if (started) return t('trip.cancel.noFee');
     return ride.rates.cancelFee > 0
       ? t('trip.cancel.freeHelp', { time: freeFor, amount })
       : t('trip.cancel.alwaysFree');
@@ -53,7 +56,7 @@ export function RiderCancelSheet({
         <>
           <PillButton
             kind="destructive"
-            label={cost > 0 ? t('trip.cancel.confirmFee', { amount }) : t('trip.cancel.confirmFree')}
+            label={cost > 0 ? t('trip.cancel.confirmFee', { amount }) : withoutFee}
             disabled={justChanged}
             onPress={() => onConfirm(reason)}
           />
@@ -62,7 +65,7 @@ export function RiderCancelSheet({
       }
     >
       <Copy>{terms()}</Copy>
-      {ride.status === 'in_progress' && <Notice text={t('trip.cancel.started')} />}
+      {started && <Notice text={t('trip.cancel.started')} />}
       {cost > 0 && driverIsLate && <Notice text={t('trip.cancel.late')} />}
       {!online && <Notice icon="wifi-off" text={t('trip.cancel.offline')} />}
       <Copy kind="small" weight="medium" tone="quiet">

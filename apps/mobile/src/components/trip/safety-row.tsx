@@ -3,9 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { Notice } from '@/components/common/notice';
-import { PillButton } from '@/components/common/pill-button';
 import { RoundButton } from '@/components/common/round-button';
 import { toast, toastFailure } from '@/components/common/toasts';
 import { CallButton } from '@/components/safety/call-button';
@@ -14,6 +11,8 @@ import { useWords } from '@/hooks/use-words';
 import { api } from '@/services/api';
 import { shareLink } from '@/services/share-link';
 import { applyRide } from '@/stores/live';
+
+import { SharedLink } from './shared-link';
 
 /** Call, Share trip and SOS, and the way to revoke an open link. */
 export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
@@ -53,20 +52,7 @@ export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
         </View>
       </View>
       {ride.shared && (
-        <Notice icon="link-variant" text={t('trip.share.on')}>
-          {share.data && (
-            <Copy kind="caption" tone="quiet" selectable testID="trip-link">
-              {share.data}
-            </Copy>
-          )}
-          <PillButton
-            kind="outline"
-            size="small"
-            label={t('trip.share.stop')}
-            busy={revoke.isPending}
-            onPress={() => revoke.mutate()}
-          />
-        </Notice>
+        <SharedLink url={share.data} stopping={revoke.isPending} onStop={() => revoke.mutate()} />
       )}
     </>
   );

@@ -62,20 +62,17 @@ export function TripHeadline({ ride }: { ride: Ride }): ReactElement {
       return { title: t('trip.live.arrived'), note: `${waiting} · ${meet}` };
     }
     const riding = ride.status === 'in_progress';
-    if (etaS === undefined || leftM === undefined) {
-      const heading = t('trip.live.headingTo', { place: splitAddress(ride.dropoff.address).name });
-      return riding
-        ? { title: t('trip.live.riding'), note: heading }
-        : { title: t('trip.live.coming'), note: meet };
-    }
+    const where = riding
+      ? t('trip.live.headingTo', { place: splitAddress(ride.dropoff.address).name })
+      : meet;
+    if (etaS === undefined || leftM === undefined)
+      return { title: t(riding ? 'trip.live.riding' : 'trip.live.coming'), note: where };
+    if (etaS < almostS)
+      return { title: t(riding ? 'trip.live.almostThere' : 'trip.live.almostHere'), note: where };
     const [time, distance] = [format.duration(etaS), format.distance(leftM)];
-    if (!riding)
-      return {
-        title: etaS < almostS ? t('trip.live.almostHere') : t('trip.live.comingIn', { time }),
-        note: `${distance} · ${meet}`,
-      };
+    if (!riding) return { title: t('trip.live.comingIn', { time }), note: `${distance} · ${meet}` };
     return {
-      title: etaS < almostS ? t('trip.live.almostThere') : t('trip.live.ridingFor', { time }),
+      title: t('trip.live.ridingFor', { time }),
       note: t('trip.live.arriveAt', { time: format.clock(now + etaS * 1000), distance }),
     };
   }

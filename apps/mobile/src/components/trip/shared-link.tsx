@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Icon } from '@/components/common/icon';
+import { PillButton } from '@/components/common/pill-button';
+import { radius, space } from '@/constants/look';
+import { usePalette } from '@/hooks/use-palette';
+import { useWords } from '@/hooks/use-words';
+
+interface Props {
+  /** Unknown after a restart, until the trip is shared again. */
+  url: string | undefined;
+  stopping: boolean;
+  onStop: () => void;
+}
+
+/** One row, since it stays for the rest of the ride and takes its height from the map. */
+export function SharedLink({ url, stopping, onStop }: Props): ReactElement {
+  const t = useWords();
+  return (
+    <View style={[styles.row, { backgroundColor: usePalette().goldTint }]}>
+      <Icon name="link-variant" size={20} tone="goldText" />
+      <View aria-live="polite" style={styles.words}>
+        <Copy kind="small" weight="medium">
+          {t('trip.share.on')}
+        </Copy>
+        {url !== undefined && (
+          <Copy kind="caption" tone="quiet" numberOfLines={1} selectable testID="trip-link">
+            {url}
+          </Copy>
+        )}
+      </View>
+      <PillButton
+        kind="link"
+        size="small"
+        label={t('trip.share.stop')}
+        busy={stopping}
+        onPress={onStop}
+        style={styles.stop}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, borderRadius: radius.option },
+  words: { flex: 1, paddingVertical: space.xs, paddingLeft: space.sm },
+  stop: { maxWidth: '55%', paddingHorizontal: space.md },
+});

@@ -203,12 +203,17 @@ test('a ride, as its rider', async () => {
   await press(page, 'Back');
   await check('LiveTrip under way', 'Never more than');
   await expectSafetyInReach();
+  await press(page, 'Share trip');
+  await check('LiveTrip shared', 'Your link is live');
+  await expectSafetyInReach();
+  await expectWhole(button('Stop sharing'));
   await drive(server, driver, positionsAlong(ride.planned.polyline, 60));
   await driver.api.completeTrip(tapOn(ride));
   await choose(page, '5 stars');
   await check('Receipt', 'Send rating');
   await press(page, 'Send rating');
   await see(page, 'You can change this until');
+  await visit('Report an issue', 'SafetyReport of a ride', 'About your ride');
 
   const late = await matchedRide({ pickup: market });
   await server.advance(timing.freeCancelMs + 1000);

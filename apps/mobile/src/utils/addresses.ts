@@ -7,6 +7,14 @@ export function splitAddress(address: string): { name: string; rest: string } {
   return { name: parts.slice(0, cut).join(', '), rest: parts.slice(cut).join(', ') };
 }
 
+/** Drops a closing "17033 Neubrandenburg" where that is the service's own town. Any other town stays. */
+export function withoutTown(address: string, town: string): string {
+  const parts = address.split(', ');
+  const isPostcode = (word: string): boolean => /\d/.test(word);
+  const closing = parts[parts.length - 1].split(' ').filter((word) => !isPostcode(word));
+  return parts.length > 1 && closing.join(' ') === town ? parts.slice(0, -1).join(', ') : address;
+}
+
 /** Just the stop, without whatever else a saved place carries. */
 export function bareStop({ address, lat, lng }: Stop): Stop {
   return { address, lat, lng };

@@ -8,6 +8,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { type Tongue, wordsIn } from '@/locales/words';
 
+import { withoutTown } from './addresses';
+
 export interface Formats {
   money(minorUnits: number, currency?: string): string;
   /** With one decimal. */
@@ -24,6 +26,8 @@ export interface Formats {
   dateTime(at: number): string;
   /** A calendar date, given as YYYY-MM-DD. */
   day(date: string): string;
+  /** As someone in the city would say it. */
+  address(full: string): string;
 }
 
 const patterns = {
@@ -31,7 +35,10 @@ const patterns = {
   de: { locale: de, day: 'EEEEEE, d. MMM', dateTime: 'd. MMM yyyy, HH:mm' },
 };
 
-export function formatsFor(tongue: Tongue, city: Pick<ServiceInfo, 'currency' | 'timeZone'>): Formats {
+export function formatsFor(
+  tongue: Tongue,
+  city: Pick<ServiceInfo, 'name' | 'currency' | 'timeZone'>,
+): Formats {
   const t = wordsIn[tongue];
   const { locale, day, dateTime } = patterns[tongue];
   const tenths = new Intl.NumberFormat(tongue, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
@@ -56,5 +63,6 @@ export function formatsFor(tongue: Tongue, city: Pick<ServiceInfo, 'currency' | 
     clock: (at) => format(toZonedTime(at, city.timeZone), 'HH:mm'),
     dateTime: (at) => format(toZonedTime(at, city.timeZone), dateTime, { locale }),
     day: (date) => format(parseISO(date), day, { locale }),
+    address: (full) => withoutTown(full, city.name),
   };
 }

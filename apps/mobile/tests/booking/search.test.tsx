@@ -94,6 +94,16 @@ test('a result is saved under a name without leaving Search', async () => {
   expect(screen.getByText('Gym')).toBeOnTheScreen();
 });
 
+test('the place where the rider stands is saved without typing its address', async () => {
+  const rider = phone.server.addUser();
+  await launchApp(rider);
+  await tap('Save a place');
+  await type('Name', 'Work');
+  await tap('Current location');
+  await tap('Save place');
+  expect((await rider.api.listPlaces()).saved).toMatchObject([{ label: 'Work', ...stopAt(station) }]);
+});
+
 test('without a map, Set on map is not offered', async () => {
   await openSearch();
   expect(screen.getByLabelText('Drop-off')).toBeOnTheScreen();
@@ -118,6 +128,9 @@ describe('Set on map', () => {
     await type('Drop-off', 'x');
     await tap('Clear');
     await tap('Set on map');
+    await pass(100);
+    expect(screen.getByText('Hauptbahnhof')).toBeOnTheScreen();
+    expect(screen.getByText('Move the map to place the pin.')).toBeOnTheScreen();
     await restMapAt({ lat: 48.137, lng: 11.575 });
     await tap('Confirm drop-off');
     expect(quoted()).toBeUndefined();

@@ -2,6 +2,7 @@ import { Unreachable } from '@ride/client';
 import { fakePlaces } from '@ride/client/testing';
 import { stopAt } from '@ride/contract';
 import { screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
 
 import { launchApp, meanwhile, pass, phone, tap, type } from '../support/app';
 import { matchedRide } from '../support/rides';
@@ -122,4 +123,38 @@ test('a ride cancelled in time shows no charge and asks for no rating', async ()
   expect(screen.getByText('Cancelled by you')).toBeOnTheScreen();
   expect(screen.getByText('You were not charged.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('5 stars')).toBeNull();
+});
+
+test('a report from a receipt names its ride, and can dial the emergency number', async () => {
+  const { complete } = await cardTrip();
+  await complete();
+  await tap('Report an issue');
+  expect(screen.getByText(/^About your ride of /)).toBeOnTheScreen();
+  expect(screen.getByText('Wrong driver or vehicle')).toBeOnTheScreen();
+  await tap('Call 112 now');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
+});
+
+describe('after a trip, its driver', () => {
+  beforeEach(async () => {
+    const { driver, driveToTheEnd } = await matchedRide();
+    await launchApp(driver);
+    await meanwhile(driveToTheEnd);
+    await pass(100);
+  });
+
+  test('is not asked whether the driver was the wrong one', async () => {
+    await tap('Report an issue');
+    expect(screen.getByText('Harassment')).toBeOnTheScreen();
+    expect(screen.queryByText('Wrong driver or vehicle')).toBeNull();
+  });
+
+  test('is told that Trips lists the fare, and Earnings the payout', async () => {
+    await tap('Done');
+    await tap('Trips');
+    expect(screen.getByText('Fare')).toBeOnTheScreen();
+    await tap('Wallet');
+    await tap('Earnings');
+    expect(screen.getByText('Payout')).toBeOnTheScreen();
+  });
 });

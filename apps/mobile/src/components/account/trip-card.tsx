@@ -16,6 +16,8 @@ interface Props {
   at: number;
   detail: string;
   amount?: string;
+  /** Which amount it is, where that is not simply what the user paid. */
+  amountNote?: string;
   pickup: string;
   dropoff: string;
   /** The receipt, unless given. */
@@ -28,6 +30,7 @@ export function TripCard({
   at,
   detail,
   amount,
+  amountNote,
   pickup,
   dropoff,
   onPress,
@@ -44,10 +47,19 @@ export function TripCard({
             {detail}
           </Copy>
         </View>
-        <Copy weight="semibold">{amount}</Copy>
+        {amount !== undefined && (
+          <View style={styles.amount}>
+            <Copy weight="semibold">{amount}</Copy>
+            {amountNote !== undefined && (
+              <Copy kind="caption" tone="quiet">
+                {amountNote}
+              </Copy>
+            )}
+          </View>
+        )}
       </View>
       <Hairline />
-      <RouteLine pickup={pickup} dropoff={dropoff} lines={1} />
+      <RouteLine pickup={pickup} dropoff={dropoff} />
     </Card>
   );
 }
@@ -55,4 +67,5 @@ export function TripCard({
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
+  amount: { alignItems: 'flex-end' },
 });

@@ -6,6 +6,7 @@ import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
 import { StopMark } from '@/components/common/stop-mark';
 import { radius, softShadow, space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
 import { useWords } from '@/hooks/use-words';
 import type { TripEnd } from '@/stores/trip-draft';
 
@@ -20,6 +21,7 @@ interface Props {
 /** One end of the trip, floating over the map, to press and change. */
 export function StopPill({ end, address, label, onPress }: Props): ReactElement {
   const t = useWords();
+  const format = useFormat();
   return (
     <Card aria-label={label} onPress={onPress} style={styles.pill}>
       <StopMark end={end} />
@@ -28,7 +30,7 @@ export function StopPill({ end, address, label, onPress }: Props): ReactElement 
           {t(`common.${end}`)}
         </Copy>
         <Copy kind="small" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {address}
+          {format.address(address)}
         </Copy>
       </View>
       <Icon name="pencil-outline" size={20} tone="goldText" />

@@ -56,7 +56,7 @@ export function RoundButton({
           kind === 'floating' && softShadow,
         ]}
       >
-        <Icon name={icon} size={24} tone={ink} />
+        <Icon name={icon} size={24} tone={rest.disabled && kind === 'bare' ? 'outline' : ink} />
       </View>
       {captioned && (
         <Copy kind="caption" weight="medium" centered>

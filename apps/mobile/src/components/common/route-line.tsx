@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 import { useWords } from '@/hooks/use-words';
 
@@ -13,15 +14,16 @@ interface Props {
   dropoff: string;
   pickupNote?: string;
   dropoffNote?: string;
-  lines?: number;
+  /** Spells the addresses out, as a record should. Otherwise each is shortened and has one line. */
+  inFull?: boolean;
 }
 
 /** Two addresses, joined by a line from a green dot to a red square. */
-export function RouteLine({ pickup, dropoff, pickupNote, dropoffNote, lines = 2 }: Props): ReactElement {
+export function RouteLine({ pickup, dropoff, pickupNote, dropoffNote, inFull = false }: Props): ReactElement {
   return (
     <View>
-      <Stop end="pickup" address={pickup} note={pickupNote} lines={lines} />
-      <Stop end="dropoff" address={dropoff} note={dropoffNote} lines={lines} />
+      <Stop end="pickup" address={pickup} note={pickupNote} inFull={inFull} />
+      <Stop end="dropoff" address={dropoff} note={dropoffNote} inFull={inFull} />
     </View>
   );
 }
@@ -30,11 +32,12 @@ interface StopProps {
   end: 'pickup' | 'dropoff';
   address: string;
   note?: string;
-  lines: number;
+  inFull: boolean;
 }
 
-function Stop({ end, address, note, lines }: StopProps): ReactElement {
+function Stop({ end, address, note, inFull }: StopProps): ReactElement {
   const t = useWords();
+  const format = useFormat();
   const palette = usePalette();
   const first = end === 'pickup';
   return (
@@ -44,7 +47,7 @@ function Stop({ end, address, note, lines }: StopProps): ReactElement {
         {first && <View style={[styles.line, { backgroundColor: palette.hairline }]} />}
       </View>
       <View style={[styles.words, first && styles.spaced]}>
-        <Copy numberOfLines={lines}>{address}</Copy>
+        <Copy numberOfLines={inFull ? 2 : 1}>{inFull ? address : format.address(address)}</Copy>
         {Boolean(note) && (
           <Copy kind="small" tone="quiet">
             {note}

@@ -91,6 +91,7 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
         )}
         <Hairline />
         <RouteLine
+          inFull
           pickup={ride.pickup.address}
           dropoff={ride.dropoff.address}
           pickupNote={clockAt(ride.startedAt)}

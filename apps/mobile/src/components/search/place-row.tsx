@@ -1,4 +1,4 @@
-import type { PlaceKind } from '@ride/contract';
+import type { PlaceKind, Stop } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -39,7 +39,9 @@ interface Props {
 export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Props): ReactElement {
   const t = useWords();
   const format = useFormat();
-  const note = [distanceM !== undefined && format.distance(distanceM), detail].filter(Boolean).join(' · ');
+  const note = [distanceM !== undefined && format.distance(distanceM), detail && format.address(detail)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View style={styles.row}>
       <Pressable
@@ -70,6 +72,18 @@ export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Pro
         </Pressable>
       )}
     </View>
+  );
+}
+
+export function HereRow({ stop, onPress }: { stop: Stop; onPress: () => void }): ReactElement {
+  const t = useWords();
+  return (
+    <PlaceRow
+      icon="crosshairs-gps"
+      name={t('booking.search.useHere')}
+      detail={stop.address}
+      onPress={onPress}
+    />
   );
 }
 

@@ -29,6 +29,7 @@ export const account: typeof english = {
     goHome: 'Zur Karte',
     more: 'Ältere Fahrten zeigen',
     drove: 'Selbst gefahren',
+    charge: 'Gebühr',
   },
   wallet: {
     methods: 'Zahlungsarten',
@@ -142,7 +143,8 @@ export const account: typeof english = {
     },
     chooseCategory: 'Bitte wähle etwas aus.',
     title: 'Sicherheitsmeldung',
-    emergency: 'Gerade in Gefahr? Ruf %{number} an. Meldungen liest das Team des Dienstes erst später.',
+    emergency: 'Gerade in Gefahr? Ruf Hilfe. Meldungen liest das Team des Dienstes erst später.',
+    aboutRide: 'Zu deiner Fahrt vom %{time}',
     category: 'Worum geht es?',
     text: 'Was ist passiert?',
     send: 'Meldung senden',

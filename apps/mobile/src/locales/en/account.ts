@@ -27,6 +27,7 @@ export const account = {
     goHome: 'Go to the map',
     more: 'Show older trips',
     drove: 'You drove',
+    charge: 'Charge',
   },
   wallet: {
     methods: 'Ways to pay',
@@ -139,7 +140,8 @@ export const account = {
     },
     chooseCategory: 'Choose one.',
     title: 'Safety report',
-    emergency: 'In danger right now? Call %{number}. Reports are read later by the service’s staff.',
+    emergency: 'In danger right now? Call for help. Reports are read later by the service’s staff.',
+    aboutRide: 'About your ride of %{time}',
     category: 'What is it about?',
     text: 'What happened?',
     send: 'Send report',

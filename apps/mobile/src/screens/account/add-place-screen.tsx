@@ -1,19 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { limits, placeLabelSchema, stopAt, stopSchema } from '@ride/contract';
+import { limits, metresBetween, placeLabelSchema, stopAt, stopSchema } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Field } from '@/components/common/field';
 import { FormField } from '@/components/common/form-field';
 import { Icon } from '@/components/common/icon';
-import { MenuRow } from '@/components/common/menu-row';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { toast } from '@/components/common/toasts';
-import { kindIcons } from '@/components/search/place-row';
+import { HereRow, kindIcons, PlaceRow } from '@/components/search/place-row';
+import { useHere } from '@/hooks/use-here';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { usePlaceSearch } from '@/hooks/use-place-search';
 import { useWords } from '@/hooks/use-words';
@@ -33,7 +34,8 @@ export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactEl
     defaultValues: { label: '', stop: null },
   });
   const { field: stop, fieldState } = useController({ control, name: 'stop' });
-  const search = usePlaceSearch(stop.value ? '' : typed);
+  const here = useHere().stop;
+  const search = usePlaceSearch(stop.value ? '' : typed, here);
   const save = useMutation({
     mutationFn: (form: z.output<typeof formSchema>) => api.addPlace({ label: form.label, ...form.stop }),
     onSuccess: refreshPlaces,
@@ -80,15 +82,19 @@ export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactEl
       />
       {failure && <Notice kind="danger" text={explain(failure, t)} />}
       {search.answered && search.places.length === 0 && <Notice text={t('account.places.noResults')} />}
-      {search.places.map((place) => (
-        <MenuRow
-          key={`${place.name} ${place.lat} ${place.lng}`}
-          icon={kindIcons[place.kind]}
-          label={place.name}
-          detail={place.address}
-          onPress={() => stop.onChange(stopAt(place))}
-        />
-      ))}
+      <View>
+        {here && !stop.value && typed === '' && <HereRow stop={here} onPress={() => stop.onChange(here)} />}
+        {search.places.map((place) => (
+          <PlaceRow
+            key={`${place.name} ${place.lat} ${place.lng}`}
+            icon={kindIcons[place.kind]}
+            name={place.name}
+            detail={place.address}
+            distanceM={here ? metresBetween(here, place) : undefined}
+            onPress={() => stop.onChange(stopAt(place))}
+          />
+        ))}
+      </View>
     </Page>
   );
 }

@@ -25,6 +25,7 @@ function PaidRide({ earning }: { earning: Earning }): ReactElement {
       at={earning.at}
       detail={`${source} · ${t(`common.${earning.paymentMethod}`)}`}
       amount={format.money(earning.payout)}
+      amountNote={t('trip.receipt.payout')}
       pickup={earning.pickupAddress}
       dropoff={earning.dropoffAddress}
     />

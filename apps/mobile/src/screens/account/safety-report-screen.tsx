@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { limits, reportCategories, reportFormSchema } from '@ride/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -14,27 +14,33 @@ import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { BlankState } from '@/components/common/states';
+import { EmergencyNotice } from '@/components/safety/emergency-notice';
+import { ReportedRide } from '@/components/safety/reported-ride';
 import { space } from '@/constants/look';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useCity } from '@/hooks/use-me';
 import { useWords } from '@/hooks/use-words';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
+import { queries } from '@/services/queries';
 import { explain } from '@/utils/explain';
 
 type ReportForm = z.output<typeof reportFormSchema>;
 
 export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyReport'>): ReactElement {
   const t = useWords();
-  const { emergencyNumber } = useCity();
+  const rideId = route.params?.rideId;
+  const ride = useQuery({ ...queries.receipt(rideId ?? ''), enabled: rideId !== undefined }).data?.ride;
+  const title = t(rideId ? 'trip.receipt.report' : 'account.safety.title');
+  const categories = reportCategories.filter(
+    (value) => value !== 'driver_mismatch' || ride?.viewer !== 'driver',
+  );
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { text: '' },
   });
   const { field: category, fieldState } = useController({ control, name: 'category' });
   const send = useMutation({
-    mutationFn: (report: ReportForm & { key: string }) =>
-      api.sendReport({ ...report, rideId: route.params?.rideId }),
+    mutationFn: (report: ReportForm & { key: string }) => api.sendReport({ ...report, rideId }),
   });
   // After a lost reply the same words keep their key, and are filed once. The server would drop new words under it.
   const submit = handleSubmit((form) => {
@@ -47,7 +53,7 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
   if (send.isSuccess) {
     return (
       <Page
-        title={t('account.safety.title')}
+        title={title}
         footer={<PillButton label={t('common.done')} onPress={() => navigation.goBack()} />}
       >
         <BlankState
@@ -60,7 +66,7 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
   }
   return (
     <Page
-      title={t('account.safety.title')}
+      title={title}
       footer={
         <>
           {send.isError && <Notice kind="danger" text={explain(send.error, t)} />}
@@ -68,12 +74,12 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
         </>
       }
     >
-      <Notice icon="phone-alert-outline" text={t('account.safety.emergency', { number: emergencyNumber })} />
+      <EmergencyNotice />
       <Copy kind="small" weight="medium" style={styles.label}>
         {t('account.safety.category')}
       </Copy>
       <View role="radiogroup" aria-label={t('account.safety.category')} style={styles.chips}>
-        {reportCategories.map((value) => (
+        {categories.map((value) => (
           <Chip
             key={value}
             label={t(`account.safety.categories.${value}`)}
@@ -94,6 +100,7 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
         multiline
         maxLength={limits.reportLength}
       />
+      {ride && <ReportedRide ride={ride} />}
     </Page>
   );
 }

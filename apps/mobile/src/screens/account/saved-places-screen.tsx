@@ -10,6 +10,7 @@ import { ask } from '@/components/common/question';
 import { RoundButton } from '@/components/common/round-button';
 import { BlankState, UnloadedState } from '@/components/common/states';
 import { toastFailure } from '@/components/common/toasts';
+import { useFormat } from '@/hooks/use-format';
 import { useWords } from '@/hooks/use-words';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
@@ -17,6 +18,7 @@ import { queries, refreshPlaces } from '@/services/queries';
 
 function SavedPlaceRow({ place, onRename }: { place: SavedPlace; onRename: () => void }): ReactElement {
   const t = useWords();
+  const format = useFormat();
   const named = { name: place.label };
   const removal = useMutation({
     mutationFn: () => api.deletePlace({ placeId: place.id }),
@@ -32,7 +34,7 @@ function SavedPlaceRow({ place, onRename }: { place: SavedPlace; onRename: () =>
   return (
     <MenuRow
       label={place.label}
-      detail={place.address}
+      detail={format.address(place.address)}
       trailing={
         <>
           <RoundButton

@@ -102,7 +102,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
                   maxFontSizeMultiplier={1.3}
                   style={styles.address}
                 >
-                  {addresses[end]}
+                  {format.address(addresses[end])}
                 </Copy>
               </View>
             ))}

@@ -7,7 +7,7 @@ import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { useMapAvailable } from '@/components/map/city-map';
 import { PlaceList } from '@/components/search/place-list';
-import { PlaceRow } from '@/components/search/place-row';
+import { HereRow, PlaceRow } from '@/components/search/place-row';
 import { StopFields } from '@/components/search/stop-fields';
 import { useHere } from '@/hooks/use-here';
 import { useWords } from '@/hooks/use-words';
@@ -88,14 +88,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
       >
         {!pickup && <PickupNotice here={here} />}
         <View>
-          {editing === 'pickup' && here.stop && (
-            <PlaceRow
-              icon="crosshairs-gps"
-              name={t('booking.search.useHere')}
-              detail={here.stop.address}
-              onPress={() => pick(null)}
-            />
-          )}
+          {editing === 'pickup' && here.stop && <HereRow stop={here.stop} onPress={() => pick(null)} />}
           {mapAvailable && (
             <PlaceRow icon="map-marker-radius-outline" name={t('booking.search.onMap')} onPress={openMap} />
           )}

@@ -39,7 +39,7 @@ function SearchingPanel({
         )
       }
     >
-      <RouteLine pickup={ride.pickup.address} dropoff={ride.dropoff.address} lines={1} />
+      <RouteLine pickup={ride.pickup.address} dropoff={ride.dropoff.address} />
       <Hairline />
       <FareSummary ride={ride} />
     </MapPanel>

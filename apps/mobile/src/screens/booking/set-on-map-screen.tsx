@@ -81,7 +81,7 @@ export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): 
                       {name}
                     </Copy>
                     <Copy kind="small" tone="quiet" numberOfLines={1}>
-                      {rest || t('booking.pin.help')}
+                      {(frame.panned && rest) || t('booking.pin.help')}
                     </Copy>
                   </>
                 )}

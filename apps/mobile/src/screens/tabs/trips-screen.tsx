@@ -17,7 +17,8 @@ function Trip({ trip }: { trip: TripListItem }): ReactElement {
   const t = useWords();
   const format = useFormat();
   const amount = trip.finalFare ?? trip.cancelCharge;
-  const how = t(trip.viewer === 'driver' ? 'account.trips.drove' : `common.vehicle.${trip.vehicleType}`);
+  const drove = trip.viewer === 'driver';
+  const how = t(drove ? 'account.trips.drove' : `common.vehicle.${trip.vehicleType}`);
   return (
     <TripCard
       rideId={trip.id}
@@ -25,6 +26,9 @@ function Trip({ trip }: { trip: TripListItem }): ReactElement {
       at={trip.requestedAt}
       detail={`${how} · ${t(`common.status.${trip.status}`)}`}
       amount={amount > 0 ? format.money(amount, trip.currency) : undefined}
+      amountNote={
+        drove ? t(trip.finalFare === null ? 'account.trips.charge' : 'trip.receipt.fare') : undefined
+      }
       pickup={trip.pickup.address}
       dropoff={trip.dropoff.address}
       onPress={isActive(trip.status) ? showRide : undefined}

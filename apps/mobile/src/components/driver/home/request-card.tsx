@@ -90,7 +90,6 @@ export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
       >
         <Hairline />
         <RouteLine
-          lines={1}
           pickup={offer.pickup.address}
           pickupNote={t('driver.request.away', sizeOf(toPickup))}
           dropoff={offer.dropoff.address}

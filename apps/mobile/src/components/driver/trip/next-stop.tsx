@@ -7,6 +7,7 @@ import { Icon } from '@/components/common/icon';
 import { StopMark } from '@/components/common/stop-mark';
 import { toast } from '@/components/common/toasts';
 import { pressedLook, radius, space } from '@/constants/look';
+import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 import { useWords } from '@/hooks/use-words';
 import { openDirections } from '@/services/driver/directions';
@@ -23,6 +24,7 @@ interface Props {
 /** Where to go next, how far that is, and the hand-off to a navigation app. */
 export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
   const t = useWords();
+  const format = useFormat();
   const palette = usePalette();
   return (
     <View style={styles.row}>
@@ -33,7 +35,7 @@ export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
             <StopMark end={end} size={10} />
           </View>
           <Copy numberOfLines={waitingSince === null ? 2 : 1} style={styles.words}>
-            {stop.address}
+            {format.address(stop.address)}
           </Copy>
         </View>
       </View>

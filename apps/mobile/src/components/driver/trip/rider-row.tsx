@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/common/copy';
 import { RoundButton } from '@/components/common/round-button';
 import { StarAverage } from '@/components/common/stars';
+import { Tag } from '@/components/common/tag';
 import { CallButton } from '@/components/safety/call-button';
 import { SosButton } from '@/components/safety/sos-button';
 import { space } from '@/constants/look';
@@ -28,9 +29,7 @@ export function RiderRow({ ride, mayCancel, onCancel }: Props): ReactElement {
         </Copy>
         <View style={styles.facts}>
           <StarAverage rating={ride.rider.ratingAvg} />
-          <Copy kind="small" tone="quiet">
-            {t(`common.${ride.paymentMethod}`)}
-          </Copy>
+          <Tag label={t(`common.${ride.paymentMethod}`)} />
         </View>
         {ride.payout !== null && (
           <Copy kind="small" tone="quiet">
@@ -56,6 +55,6 @@ export function RiderRow({ ride, mayCancel, onCancel }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   person: { flexGrow: 1, flexBasis: 96 },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   actions: { flexDirection: 'row', gap: space.sm },
 });

@@ -91,6 +91,11 @@ describe('Android', () => {
     expect(getMainApplication(manifest).$['android:allowBackup']).toBe('false');
   });
 
+  test('the map library is no older than 1.29.11, which takes every removed line off the map', () => {
+    const { version } = require('react-native-maps/package.json');
+    expect(version.localeCompare('1.29.11', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+  });
+
   test('only a development build may use plain HTTP', () => {
     expect(read('android/app/src/main/AndroidManifest.xml')).not.toMatch(/Cleartext|networkSecurityConfig/);
     expect(read('android/app/src/debug/AndroidManifest.xml')).toContain('usesCleartextTraffic="true"');

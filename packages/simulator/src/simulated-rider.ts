@@ -34,6 +34,13 @@ export class SimulatedRider {
     if (status === 'completed') await this.api.rateRide({ rideId, stars: 5 });
   }
 
+  async giveUpSearch(): Promise<void> {
+    const { rideId } = this;
+    if (rideId === null || (await this.api.getRide({ rideId })).status !== 'requested') return;
+    await this.api.cancelRide({ rideId, key: crypto.randomUUID() });
+    this.rideId = this.bookedFor = null;
+  }
+
   async bookBeside(driver: WaitingDriver): Promise<void> {
     const { api, town } = this;
     const { vehicleType } = driver;

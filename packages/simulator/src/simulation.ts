@@ -48,13 +48,17 @@ export class Simulation {
     const dueBefore = this.requestsDue;
     this.requestsDue = new Map();
     for (const person of town.waitingDrivers()) {
-      if (this.riders.some((rider) => !rider.isFree && rider.bookedFor === person.id)) continue;
       const waitMs = this.served.has(person.id) ? NEXT_REQUEST_MS : FIRST_REQUEST_MS;
       const dueAt = dueBefore.get(person.id) ?? now + waitMs;
       this.requestsDue.set(person.id, dueAt);
+      if (now < dueAt) continue;
+      // A request that they let go would otherwise search for two minutes, and keep them waiting.
+      const passedOver = this.riders.find((rider) => !rider.isFree && rider.bookedFor === person.id);
+      await passedOver?.giveUpSearch().catch(onError);
       const free = this.riders.filter((rider) => rider.isFree);
-      if (now < dueAt || free.length === 0) continue;
+      if (free.length === 0) continue;
       this.served.add(person.id);
+      this.requestsDue.delete(person.id);
       await free[Math.floor(town.random() * free.length)].bookBeside(person).catch(onError);
     }
   }

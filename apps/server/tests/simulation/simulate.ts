@@ -44,8 +44,12 @@ export async function simulate({ seed, rides, sabotage = {} }) {
     const place = world.below(riders.length);
     if (riders[place].active) return;
     world.faulty = false;
-    world.disconnect(riders[place]);
-    riders[place] = await addRider(world, ++peopleMade);
+    // They may have a ride whose booking's reply was lost, and its driver would wait for their PIN for good.
+    await riders[place].resync();
+    if (!riders[place].active) {
+      world.disconnect(riders[place]);
+      riders[place] = await addRider(world, ++peopleMade);
+    }
     world.faulty = true;
   }
 

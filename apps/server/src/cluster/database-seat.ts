@@ -42,6 +42,7 @@ export class SeatTaken extends SetupError {}
  */
 export class DatabaseSeat {
   private client: pg.Client | null = null;
+  private readonly broken = new WeakSet<pg.Client>();
   private readonly agreed = new Map<Matter, number>();
 
   constructor(
@@ -51,11 +52,11 @@ export class DatabaseSeat {
 
   async take(): Promise<void> {
     const timeouts = { connectionTimeoutMillis: ANSWER_MS, query_timeout: ANSWER_MS };
-    // The next query reports a connection that has failed.
-    this.client = new pg.Client({ connectionString: this.url, ...timeouts }).on('error', () => undefined);
+    const client = new pg.Client({ connectionString: this.url, ...timeouts });
+    this.client = client.on('error', () => this.broken.add(client));
     const lock = this.mode === 'shared' ? 'pg_advisory_lock_shared' : 'pg_advisory_lock';
     try {
-      await this.client.connect();
+      await client.connect();
       await this.query(`${SESSION_SETTINGS}; select ${lock}(${SEAT_LOCK}, 0)`);
       for (const [matter, key] of this.agreed) await this.compare(matter, key);
     } catch (error) {
@@ -80,6 +81,11 @@ export class DatabaseSeat {
 
   /** Tells `recovery` whether the database answers, and takes the seat again after an outage. */
   async check(recovery: Recovery): Promise<'held' | 'lost'> {
+    // The database may be back already, and to call it lost would fail the queries under way.
+    if (this.client && this.broken.has(this.client)) {
+      await this.leave();
+      recovery.mayHaveDropped();
+    }
     const wasHeld = this.client !== null;
     try {
       await (wasHeld ? this.query('select') : this.take());

@@ -1,5 +1,7 @@
 import { timing } from '@ride/contract';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { WATCH_MS } from '../../src/cluster/backing';
 import { addCard } from '../support/cards';
 import { findMoneyFaults } from '../support/money-audit';
 import { acceptNext, book, driverAt, fixAt, refused, station, tapOn } from '../support/ride-steps';
@@ -72,6 +74,15 @@ describe.runIf(redisUrl).each(['cut', 'freeze'] as const)('an outage (%s)', (fai
     await b.settle();
     expect(await findMoneyFaults(a.ctx.db, { settled: true })).toEqual([]);
   });
+});
+
+test.runIf(redisUrl)('a break that is over before it is noticed fails no later query', async () => {
+  const { a } = await startPair();
+  a.cables.database.cut();
+  a.cables.database.mend();
+  await untilProblems(a);
+  const outlastsTheWatch = sql`select 1 as one from pg_sleep(${(3 * WATCH_MS) / 1000})`;
+  expect((await outlastsTheWatch.execute(a.ctx.db)).rows).toEqual([{ one: 1 }]);
 });
 
 describe.runIf(redisUrl)('what nobody was told of', () => {

@@ -33,7 +33,7 @@ export const limits = {
   nameLength: 80,
   labelLength: 40,
   addressLength: 300,
-  queryLength: 120,
+  queryLength: 1500,
   commentLength: 500,
   reportLength: 2000,
   savedPlaces: 50,

@@ -31,6 +31,10 @@ export const foundPlaceSchema = pointSchema.extend({
   name: z.string(),
   address: z.string(),
   kind: z.enum(placeKinds),
+  /** The street that the place's address names, where a vehicle should stop for it. */
+  street: z.string().optional(),
+  /** The map lacks this house, so its position is an estimate that the rider should check. */
+  approximate: z.boolean().optional(),
 });
 export type FoundPlace = z.infer<typeof foundPlaceSchema>;
 

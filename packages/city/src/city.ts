@@ -51,4 +51,6 @@ export interface Tiles {
 
 export interface City extends Roads, Gazetteer, Tiles {
   info: CityInfo;
+  /** What the operator should be told when the city is opened, such as what only a fresh import can add. */
+  notices: readonly string[];
 }

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { withinBounds } from '@ride/contract';
 import { CityError } from './city-error';
@@ -9,7 +10,8 @@ import { buildRoads } from './roads';
 import { checkChoices, readSettings, type CitySettings } from './settings/city-settings';
 import { drivesOnLeft } from './settings/country-facts';
 import { inferSettings } from './settings/infer-settings';
-import { SETTINGS_FILE, writeCityFolder } from './store/city-folder';
+import { packCityFile } from './store/city-file';
+import { type CityData, DATA_FILE, EXTRACT_FILE, SETTINGS_FILE, writeCityFolder } from './store/city-folder';
 import { buildTiles } from './tiles';
 
 export interface ImportReport {
@@ -25,6 +27,21 @@ async function earlierSettings(dir: string, { bounds }: OsmExtract): Promise<Par
   if (!existsSync(path)) return {};
   const settings = await readSettings(path);
   return withinBounds(settings.centre, bounds) ? settings : {};
+}
+
+export function buildCityData(
+  extract: OsmExtract,
+  settings: CitySettings,
+  onProgress: (step: string) => void = () => {},
+): CityData {
+  const roads = buildRoads(extract, drivesOnLeft(settings.country), (vehicle) =>
+    onProgress(`Preparing ${vehicle} routes`),
+  );
+  onProgress('Indexing places');
+  const places = buildGazetteer(extract);
+  onProgress('Drawing the map');
+  const tiles = buildTiles(extract);
+  return { bounds: [...extract.bounds], roads, places, tiles };
 }
 
 /** Builds a city folder from an `.osm.pbf` file. After a `CityError`, the folder is as it was. */
@@ -43,16 +60,14 @@ export async function importCity(
   const chosen = { ...(await earlierSettings(outDir, extract)), ...given };
   const settings = inferSettings(extract, pbfFile, chosen);
 
-  const roads = buildRoads(extract, drivesOnLeft(settings.country), (vehicle) =>
-    onProgress(`Preparing ${vehicle} routes`),
-  );
-  onProgress('Indexing places');
-  const places = buildGazetteer(extract);
-  onProgress('Drawing the map');
-  const tiles = buildTiles(extract);
+  const data = buildCityData(extract, settings, onProgress);
   onProgress('Saving');
-  await writeCityFolder(outDir, { bounds: [...extract.bounds], roads, places, tiles }, settings);
+  await writeCityFolder(outDir, {
+    [EXTRACT_FILE]: await readFile(pbfFile),
+    [SETTINGS_FILE]: `${JSON.stringify(settings, null, 2)}\n`,
+    [DATA_FILE]: packCityFile(data),
+  });
 
   const inferred = (Object.keys(settings) as (keyof CitySettings)[]).filter((key) => !(key in chosen));
-  return { settings, inferred, roadCount: roads.network.firstPoint.length - 1 };
+  return { settings, inferred, roadCount: data.roads.network.firstPoint.length - 1 };
 }

@@ -3,14 +3,15 @@ import type { City, Gazetteer, Tiles } from './city';
 import { openGazetteer } from './places';
 import { openRoads } from './roads';
 import { readSettings } from './settings/city-settings';
-import { readCityData, SETTINGS_FILE } from './store/city-folder';
+import { SETTINGS_FILE } from './store/city-folder';
+import { loadCityData } from './store/load-city-data';
 import { openTiles } from './tiles';
 
 const CREDIT = '© OpenStreetMap contributors';
 
-/** Loads a folder that `importCity` wrote. Throws a `CityError` if it is missing, damaged or out of date. */
+/** Loads a folder that `importCity` wrote. Throws a `CityError` if it is missing, damaged or too new. */
 export async function openCity(dir: string): Promise<City> {
-  const data = await readCityData(dir);
+  const { data, notices } = await loadCityData(dir);
   const { trafficFactor, ...settings } = await readSettings(join(dir, SETTINGS_FILE));
   // Opened on first use: a process that only routes never pays for them.
   let gazetteer: Gazetteer | undefined;
@@ -18,6 +19,7 @@ export async function openCity(dir: string): Promise<City> {
   const places = (): Gazetteer => (gazetteer ??= openGazetteer(data.places));
   return {
     info: { ...settings, bounds: data.bounds, credit: CREDIT },
+    notices,
     ...openRoads(data.roads, data.bounds, trafficFactor),
     search: (query, options) => places().search(query, options),
     reverse: (point) => places().reverse(point),

@@ -60,6 +60,10 @@ test.each<[string, (map: Buffer) => Buffer | string, RegExp]>([
   expect(await contents()).toEqual(before);
 });
 
+test('the folder keeps the map that it was built from', async () => {
+  expect((await readFile(join(cityDir, 'map.osm.pbf'))).equals(await readFile(bundledMapFile))).toBe(true);
+});
+
 test('a missing file is refused', async () => {
   await expect(importCity(join(scratch, 'none.pbf'), cityDir)).rejects.toThrow(/no such file/);
 });

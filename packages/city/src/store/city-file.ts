@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { crc32 } from 'node:zlib';
 import { CityError } from '../city-error';
 
-/** Raise this with any change to what the roads, the gazetteer or the tiles store. */
-const FORMAT_VERSION = 1;
+/** Raise this once in a release that changes what the roads, the gazetteer or the tiles store. */
+export const FORMAT_VERSION = 2;
 
 const MAGIC = 'RIDECITY';
 // After the magic: the version, a checksum of all that follows it, and the length of the JSON outline.
@@ -43,7 +43,8 @@ export function packCityFile(contents: object): Buffer {
   return file;
 }
 
-export async function readCityFile<Contents>(path: string): Promise<Contents> {
+/** Reads a file of this format or an earlier one. */
+export async function readCityFile<Contents>(path: string): Promise<Contents & { format: number }> {
   const file = await readFile(path).catch((cause: Error) => {
     throw new CityError(`No city could be read (${cause.message}). Make one with "city import".`, { cause });
   });
@@ -51,9 +52,9 @@ export async function readCityFile<Contents>(path: string): Promise<Contents> {
     throw new CityError(`${path} is not a city file. Make one with "city import".`);
   }
   const version = file.readUInt32LE(VERSION_AT);
-  if (version !== FORMAT_VERSION) {
+  if (version < 1 || version > FORMAT_VERSION) {
     throw new CityError(
-      `${path} has format ${version}, and this release reads format ${FORMAT_VERSION}. Run "city import" again.`,
+      `${path} has format ${version}, and this release reads formats up to ${FORMAT_VERSION}. Run "city import" again.`,
     );
   }
   if (file.readUInt32LE(CHECKSUM_AT) !== crc32(file.subarray(OUTLINE_LENGTH_AT))) {
@@ -61,9 +62,12 @@ export async function readCityFile<Contents>(path: string): Promise<Contents> {
   }
   const outlineEnd = OUTLINE_AT + file.readUInt32LE(OUTLINE_LENGTH_AT);
   const columnsAt = file.byteOffset + aligned(outlineEnd);
-  return JSON.parse(file.toString('utf8', OUTLINE_AT, outlineEnd), (_key, value: ColumnReference | null) =>
-    value?.column
-      ? new COLUMN_TYPES[value.column](file.buffer, columnsAt + value.offset, value.length)
-      : value,
+  const contents = JSON.parse(
+    file.toString('utf8', OUTLINE_AT, outlineEnd),
+    (_key, value: ColumnReference | null) =>
+      value?.column
+        ? new COLUMN_TYPES[value.column](file.buffer, columnsAt + value.offset, value.length)
+        : value,
   ) as Contents;
+  return { ...contents, format: version };
 }

@@ -32,13 +32,30 @@ export default defineConfig(
   },
   {
     files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{bench,scripts}/**/*.ts'],
+    ignores: ['packages/test-kit/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
-    files: ['**/tests/**', 'e2e/**'],
+    files: ['**/tests/**', 'e2e/**', 'packages/test-kit/**'],
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    files: ['**/tests/**', '{bench,e2e,scripts}/**', 'packages/test-kit/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^\\.\\./(.*/)?(tests|bench|e2e|test-kit)/',
+              message: 'Tests, benchmarks and browser tests share code only through @ride/test-kit.',
+            },
+          ],
+        },
+      ],
     },
   },
   Object.entries(layers).map(([folder, allowed]) => ({

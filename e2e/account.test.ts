@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { draftApplication, dumpDatabase } from '../apps/server/tests/support/applications';
-import { hospital, market, payByCard, station } from '../apps/server/tests/support/ride-steps';
+import { draftApplication, dumpDatabase } from '@ride/test-kit/applications';
+import { hospital, market, payByCard, station } from '@ride/test-kit/ride-steps';
 import { appScene, mara } from './support/app-scene';
 import { choose, fill, openTab, press, see } from './support/browser';
 import { apiOf, launchWith, password } from './support/people';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { limits } from '@ride/contract';
 import { expect, test } from 'vitest';
-import { addCard, cash, dropoff, MINUTE, pickup, tapOn } from '../apps/server/tests/support/money';
+import { addCard, cash, dropoff, MINUTE, pickup, tapOn } from '@ride/test-kit/money';
 import { fill, press, see } from './support/browser';
 import { expectUsable, openDesk } from './support/console-desk';
 

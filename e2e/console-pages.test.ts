@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { cash } from '../apps/server/tests/support/money';
-import { signInSteps } from '../apps/server/tests/support/sign-in-steps';
+import { cash } from '@ride/test-kit/money';
+import { signInSteps } from '@ride/test-kit/sign-in-steps';
 import { fill, press, see } from './support/browser';
 import { expectUsable, openDesk, operatorLogin, signInToConsole } from './support/console-desk';
 

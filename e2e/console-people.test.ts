@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@ride/contract';
 import { expect, test } from 'vitest';
-import { draftApplication } from '../apps/server/tests/support/applications';
-import { cash, pickup, refusal } from '../apps/server/tests/support/money';
-import { signInSteps } from '../apps/server/tests/support/sign-in-steps';
+import { draftApplication } from '@ride/test-kit/applications';
+import { cash, pickup, refusal } from '@ride/test-kit/money';
+import { signInSteps } from '@ride/test-kit/sign-in-steps';
 import { fill, press, see } from './support/browser';
 import { expectUsable, openDesk } from './support/console-desk';
 

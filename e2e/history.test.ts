@@ -1,7 +1,7 @@
 import { limits } from '@ride/contract';
 import { testCards } from '@ride/server';
 import { expect, test } from 'vitest';
-import { book, fixAt, payByCard, station, tapOn } from '../apps/server/tests/support/ride-steps';
+import { book, fixAt, payByCard, station, tapOn } from '@ride/test-kit/ride-steps';
 import { appScene } from './support/app-scene';
 import { choose, fill, onTop, openTab, press, see } from './support/browser';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { book, station, tapOn } from '../apps/server/tests/support/ride-steps';
+import { book, station, tapOn } from '@ride/test-kit/ride-steps';
 import { appScene } from './support/app-scene';
 import { press, see } from './support/browser';
 import { openApp } from './support/people';

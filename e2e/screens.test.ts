@@ -1,6 +1,6 @@
 import { timing } from '@ride/contract';
 import { expect, test } from 'vitest';
-import { addCard } from '../apps/server/tests/support/cards';
+import { addCard } from '@ride/test-kit/cards';
 import {
   acceptNext,
   book,
@@ -11,7 +11,7 @@ import {
   positionsAlong,
   station,
   tapOn,
-} from '../apps/server/tests/support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 import { appScene } from './support/app-scene';
 import { choose, fill, onTop, openTab, press, see } from './support/browser';
 import { addPhotos } from './support/people';

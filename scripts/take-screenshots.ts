@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { startDemo } from '../apps/server/src/demo/start-demo';
-import { launchChromium } from '../e2e/support/chromium';
+import { launchChromium } from '@ride/test-kit/chromium';
 
 const PICTURE = 'docs/images/screens.jpg';
 const PHONE = { width: 390, height: 844 };

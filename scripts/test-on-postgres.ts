@@ -1,4 +1,4 @@
-import { type LocalService, MissingProgram, startPostgres, startRedis } from './local-services';
+import { type LocalService, MissingProgram, startPostgres, startRedis } from '@ride/test-kit/local-services';
 import { runCommand } from './run-command';
 
 // Usage: test-on-postgres.ts [--with-redis] [test files, which are all the server's by default]

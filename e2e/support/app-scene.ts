@@ -1,11 +1,4 @@
-import {
-  acceptNext,
-  book,
-  driverAt,
-  startRideServer,
-  station,
-  tapOn,
-} from '../../apps/server/tests/support/ride-steps';
+import { acceptNext, book, driverAt, startRideServer, station, tapOn } from '@ride/test-kit/ride-steps';
 import { openDevices } from './browser';
 import { openApp } from './people';
 

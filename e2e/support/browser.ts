@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { LatLng } from '@ride/contract';
 import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { onTestFinished } from 'vitest';
-import { launchChromium } from './chromium';
+import { launchChromium } from '@ride/test-kit/chromium';
 
 let shotsTaken = 0;
 

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
-import { startMoneyScene } from '../../apps/server/tests/support/money';
+import { startMoneyScene } from '@ride/test-kit/money';
 import { fill, openDevices, photograph, press } from './browser';
 
 export const operatorLogin = { email: 'olga@example.org', password: 'a long enough password' };

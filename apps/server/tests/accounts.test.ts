@@ -1,8 +1,8 @@
 import { limits, Refusal } from '@ride/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { draftApplication, dumpDatabase } from './support/applications';
-import { PASSWORD, signInSteps } from './support/sign-in-steps';
-import { eventually, startTestServer, TestServer } from './support/test-server';
+import { draftApplication, dumpDatabase } from '@ride/test-kit/applications';
+import { PASSWORD, signInSteps } from '@ride/test-kit/sign-in-steps';
+import { eventually, startTestServer, TestServer } from '@ride/test-kit/test-server';
 
 let server: TestServer;
 beforeAll(async () => {

@@ -5,8 +5,8 @@ import { prepareBundledCity } from '@ride/city';
 import { createApi, signInWithPassword } from '@ride/client';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { version } from '../../../package.json';
-import { scratchFolder } from './support/scratch-folder';
-import { PASSWORD } from './support/sign-in-steps';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { PASSWORD } from '@ride/test-kit/sign-in-steps';
 
 const MAIN = path.join(import.meta.dirname, '../src/cli/main.ts');
 

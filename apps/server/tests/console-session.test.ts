@@ -1,8 +1,8 @@
 import { LIVE_PATH } from '@ride/contract';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
-import { PASSWORD, signInSteps } from './support/sign-in-steps';
-import { eventually, startTestServer } from './support/test-server';
+import { PASSWORD, signInSteps } from '@ride/test-kit/sign-in-steps';
+import { eventually, startTestServer } from '@ride/test-kit/test-server';
 
 async function signedInConsole() {
   const server = await startTestServer();

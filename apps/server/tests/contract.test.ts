@@ -2,7 +2,7 @@ import { FakeServer } from '@ride/client/testing';
 import { fareCap, timing } from '@ride/contract';
 import { describe, expect, test } from 'vitest';
 import { ManualTime } from '../src';
-import { fixAt, hospital, refused, startRideServer, station, tapOn } from './support/ride-steps';
+import { fixAt, hospital, refused, startRideServer, station, tapOn } from '@ride/test-kit/ride-steps';
 
 async function realWorld() {
   const server = await startRideServer();

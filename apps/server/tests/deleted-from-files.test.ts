@@ -2,8 +2,8 @@ import { spawnSync } from 'node:child_process';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { databaseFile } from '../src/config/data-folder';
-import { postgresUrl } from './support/test-database';
-import { startTestServer } from './support/test-server';
+import { postgresUrl } from '@ride/test-kit/test-database';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 /** In another process: closing a database's file here would drop the server's locks on it. */
 const folderHolds = (folder: string, text: string) => spawnSync('grep', ['-rqi', text, folder]).status === 0;

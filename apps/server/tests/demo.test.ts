@@ -12,7 +12,7 @@ import { TURN_MS } from '@ride/simulator';
 import { expect, onTestFinished, test } from 'vitest';
 import { ManualTime, seededRandom } from '../src';
 import { startDemo } from '../src/demo/start-demo';
-import { startTestServer } from './support/test-server';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 const city = await openBundledCity();
 const atCentre = { ...city.info.centre, heading: 0, accuracyM: 5, ageMs: 0 };

@@ -1,8 +1,8 @@
 import { limits } from '@ride/contract';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { asFile, draftApplication, picture } from './support/applications';
-import { type TestPerson, TestServer } from './support/test-server';
+import { asFile, draftApplication, picture } from '@ride/test-kit/applications';
+import { type TestPerson, TestServer } from '@ride/test-kit/test-server';
 
 let server: TestServer;
 let operator: TestPerson;

@@ -3,9 +3,9 @@ import { openBundledCity } from '@ride/city';
 import { startingFareTable, vehicleTypes } from '@ride/contract';
 import { expect, test } from 'vitest';
 import { stepsLeft } from '../src/cli/steps-left';
-import { book, startRideServer } from './support/ride-steps';
-import { scratchFolder } from './support/scratch-folder';
-import { startTestServer } from './support/test-server';
+import { book, startRideServer } from '@ride/test-kit/ride-steps';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 const bundled = await openBundledCity();
 const inPesos = { ...bundled, info: { ...bundled.info, currency: 'COP' } };

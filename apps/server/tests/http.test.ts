@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { requestRates, serverLimits } from '../src/http/server-limits';
-import { builtPages } from './support/built-pages';
-import { eventually, startTestServer, TestServer } from './support/test-server';
+import { builtPages } from '@ride/test-kit/built-pages';
+import { eventually, startTestServer, TestServer } from '@ride/test-kit/test-server';
 
 const pages = builtPages();
 let server: TestServer;

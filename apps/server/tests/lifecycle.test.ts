@@ -7,8 +7,8 @@ import { transact } from '../src/database/transact';
 import { lockUser } from '../src/features/accounts/users';
 import { Clock } from '../src/runtime/clock';
 import { createLogger } from '../src/runtime/log';
-import { createTestDatabase, postgresUrl } from './support/test-database';
-import { eventually, startTestServer } from './support/test-server';
+import { createTestDatabase, postgresUrl } from '@ride/test-kit/test-database';
+import { eventually, startTestServer } from '@ride/test-kit/test-server';
 
 function gate() {
   let open!: () => void;

@@ -1,9 +1,9 @@
 import { statfs } from 'node:fs/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { HEALTH_WAIT_MS } from '../src/features/monitoring/health';
-import { acceptNext, book, driverAt, station, tapOn } from './support/ride-steps';
-import { postgresUrl } from './support/test-database';
-import { eventually, startTestServer } from './support/test-server';
+import { acceptNext, book, driverAt, station, tapOn } from '@ride/test-kit/ride-steps';
+import { postgresUrl } from '@ride/test-kit/test-database';
+import { eventually, startTestServer } from '@ride/test-kit/test-server';
 
 vi.mock('node:fs/promises', { spy: true });
 

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { precompiled, precompiledInsert } from '../src/database/precompiled';
-import { startTestServer } from './support/test-server';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 const ping = (at: number) => ({
   rideId: 'ride',

@@ -10,12 +10,12 @@ import { connect } from '../src/database/connect';
 import { createLogger } from '../src/runtime/log';
 import { findDamage } from './crashes/inspect-folder';
 import { readFixture, releases } from './fixtures/read-fixture';
-import { draftApplication } from './support/applications';
-import { findMoneyFaults } from './support/money-audit';
-import { drive, positionsAlong, startRideServer, tapOn } from './support/ride-steps';
-import { scratchFolder } from './support/scratch-folder';
-import { signInSteps } from './support/sign-in-steps';
-import { postgresUrl } from './support/test-database';
+import { draftApplication } from '@ride/test-kit/applications';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
+import { drive, positionsAlong, startRideServer, tapOn } from '@ride/test-kit/ride-steps';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { signInSteps } from '@ride/test-kit/sign-in-steps';
+import { postgresUrl } from '@ride/test-kit/test-database';
 
 function readTables(file: string) {
   const database = new Sqlite(file, { readonly: true });

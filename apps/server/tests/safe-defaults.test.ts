@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { loadConfig } from '../src';
 import { readOrMakeSecret } from '../src/config/data-folder';
 import { warningsAbout } from '../src/config/warnings';
-import { startTestServer } from './support/test-server';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 function newFolder() {
   const parent = mkdtempSync(path.join(tmpdir(), 'ride-secret-'));

@@ -1,7 +1,7 @@
 import { limits } from '@ride/contract';
 import { describe, expect, test } from 'vitest';
 import { loadConfig } from '../src';
-import { cash, fixAt, MINUTE, pickup, refusal, startMoneyScene, tapOn } from './support/money';
+import { cash, fixAt, MINUTE, pickup, refusal, startMoneyScene, tapOn } from '@ride/test-kit/money';
 
 const tokenOf = (url: string | null) => ({ token: url!.split('/trip/')[1] });
 

@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { oauth } from '@ride/contract';
 import { expect, test } from 'vitest';
-import { PASSWORD, signInSteps } from './support/sign-in-steps';
-import { checkedApi } from './support/test-person';
-import { startTestServer } from './support/test-server';
+import { PASSWORD, signInSteps } from '@ride/test-kit/sign-in-steps';
+import { checkedApi } from '@ride/test-kit/test-person';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 test('overlapping sign-ins each keep their own person, state, redirect and verifier', async () => {
   const server = await startTestServer();

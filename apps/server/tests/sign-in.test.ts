@@ -4,8 +4,8 @@ import { getMigrations } from 'better-auth/db/migration';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { issueTokens } from '../src';
 import { authOptions } from '../src/sign-in/better-auth';
-import { PASSWORD, signInSteps } from './support/sign-in-steps';
-import { eventually, startTestServer, TestServer } from './support/test-server';
+import { PASSWORD, signInSteps } from '@ride/test-kit/sign-in-steps';
+import { eventually, startTestServer, TestServer } from '@ride/test-kit/test-server';
 
 let server: TestServer;
 let steps: ReturnType<typeof signInSteps>;

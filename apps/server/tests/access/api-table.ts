@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteName } from '@ride/contract';
-import { draftApplication } from '../support/applications';
-import { addCard } from '../support/cards';
-import { bookingFor, fixAt, hospital, market, station } from '../support/ride-steps';
+import { draftApplication } from '@ride/test-kit/applications';
+import { addCard } from '@ride/test-kit/cards';
+import { bookingFor, fixAt, hospital, market, station } from '@ride/test-kit/ride-steps';
 import { roles, type Row, users } from './rows';
 import type { Scene, Stage } from './scene';
 

@@ -1,9 +1,9 @@
 import { type ClientEvents, type ServerEventName, serverEventSchemas } from '@ride/contract';
 import { Socket } from 'socket.io';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { rawSocket } from '../support/raw-socket';
-import { acceptNext, book, fixAt, northOfStation, station, tapOn } from '../support/ride-steps';
-import { eventually } from '../support/test-server';
+import { rawSocket } from '@ride/test-kit/raw-socket';
+import { acceptNext, book, fixAt, northOfStation, station, tapOn } from '@ride/test-kit/ride-steps';
+import { eventually } from '@ride/test-kit/test-server';
 import { headersOf, type Role, roles, users } from './rows';
 import { type FullServer, openFullServer, setScene } from './scene';
 

@@ -9,7 +9,7 @@ import {
   rideIn,
   station,
   tapOn,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 test('a driver who left a ride learns nothing of where the rider went afterwards, or with whom', async () => {
   const { server, rider, driver, ride, current } = await rideIn('in_progress');

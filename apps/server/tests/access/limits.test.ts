@@ -3,10 +3,10 @@ import { limits, routes, timing } from '@ride/contract';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import type { ConfigInput } from '../../src';
 import { requestRates, serverLimits } from '../../src/http/server-limits';
-import { rawRequest } from '../support/raw-request';
-import { rawSocket } from '../support/raw-socket';
-import { bookingFor, fixAt, station } from '../support/ride-steps';
-import { eventually, startTestServer } from '../support/test-server';
+import { rawRequest } from '@ride/test-kit/raw-request';
+import { rawSocket } from '@ride/test-kit/raw-socket';
+import { bookingFor, fixAt, station } from '@ride/test-kit/ride-steps';
+import { eventually, startTestServer } from '@ride/test-kit/test-server';
 
 /** A server with some rates turned down, so that a few requests reach them. */
 async function limitedServer(

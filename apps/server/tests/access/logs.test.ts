@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { createLocalGateway } from '../../src';
 import { maskText } from '../../src/runtime/mask-text';
-import { submitCard } from '../support/cards';
+import { submitCard } from '@ride/test-kit/cards';
 import {
   acceptNext,
   book,
@@ -12,8 +12,8 @@ import {
   startRideServer,
   station,
   tapOn,
-} from '../support/ride-steps';
-import { PASSWORD, VERIFIER } from '../support/sign-in-steps';
+} from '@ride/test-kit/ride-steps';
+import { PASSWORD, VERIFIER } from '@ride/test-kit/sign-in-steps';
 import { openFullServer, PROXY_NUMBER, SERVICE_TOKEN } from './scene';
 
 function logSink() {

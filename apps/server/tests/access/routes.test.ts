@@ -1,8 +1,8 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { dumpDatabase } from '../support/applications';
-import { rawRequest } from '../support/raw-request';
-import { startTestServer } from '../support/test-server';
+import { dumpDatabase } from '@ride/test-kit/applications';
+import { rawRequest } from '@ride/test-kit/raw-request';
+import { startTestServer } from '@ride/test-kit/test-server';
 import { headersOf, inputOf, type Role, roles, type Row, users } from './rows';
 import { type FullServer, openFullServer, type Scene, setScene } from './scene';
 import { accessTable } from './table';

@@ -1,5 +1,5 @@
 import type { RefusalCode } from '@ride/contract';
-import type { TestPerson } from '../support/test-server';
+import type { TestPerson } from '@ride/test-kit/test-server';
 import { type Scene, SERVICE_TOKEN, type Stage } from './scene';
 
 export const users = ['rider', 'driver', 'otherRider', 'otherDriver', 'operator'] as const;

@@ -1,12 +1,12 @@
 import { storePhoto, withLocalGateway } from '../../src';
 import { demoFeature } from '../../src/demo/demo-feature';
 import { endRide } from '../../src/features/back-office/ride-actions';
-import { picture } from '../support/applications';
-import { addCard } from '../support/cards';
-import { acceptNext, book, driverAt, fixAt, hospital, station, tapOn } from '../support/ride-steps';
-import { PASSWORD, signInSteps } from '../support/sign-in-steps';
-import { type TestOptions, TestServer } from '../support/test-server';
-import { builtPages } from '../support/built-pages';
+import { picture } from '@ride/test-kit/applications';
+import { addCard } from '@ride/test-kit/cards';
+import { acceptNext, book, driverAt, fixAt, hospital, station, tapOn } from '@ride/test-kit/ride-steps';
+import { PASSWORD, signInSteps } from '@ride/test-kit/sign-in-steps';
+import { type TestOptions, TestServer } from '@ride/test-kit/test-server';
+import { builtPages } from '@ride/test-kit/built-pages';
 
 export const SERVICE_TOKEN = 'the-token-of-the-operators-own-systems';
 export const PROXY_NUMBER = '+493012345678';

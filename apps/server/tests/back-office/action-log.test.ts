@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { dumpDatabase } from '../support/applications';
-import { addCard, cash, startMoneyScene } from '../support/money';
+import { dumpDatabase } from '@ride/test-kit/applications';
+import { addCard, cash, startMoneyScene } from '@ride/test-kit/money';
 
 test('an entry names its operator, the person and the ride, and gives its amount apart from its note', async () => {
   const scene = await startMoneyScene();

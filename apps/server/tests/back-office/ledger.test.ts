@@ -2,7 +2,7 @@ import { fileRoutes } from '@ride/contract';
 import { expect, test } from 'vitest';
 import { transact } from '../../src/database/transact';
 import { post } from '../../src/features/payments/ledger';
-import { addCard, cash, type MoneyScene, refusal, startMoneyScene } from '../support/money';
+import { addCard, cash, type MoneyScene, refusal, startMoneyScene } from '@ride/test-kit/money';
 
 const { path } = fileRoutes.getLedgerCsv;
 const csvOf = async ({ operator }: MoneyScene) => (await operator.fetch(path)).text();

@@ -1,6 +1,6 @@
 import { limits, type RouteInput } from '@ride/contract';
 import { expect, test } from 'vitest';
-import { cash, MINUTE, type MoneyScene, refusal, startMoneyScene, tapOn } from '../support/money';
+import { cash, MINUTE, type MoneyScene, refusal, startMoneyScene, tapOn } from '@ride/test-kit/money';
 
 async function allRides({ operator }: MoneyScene, input: RouteInput<'listRides'>) {
   const ids = [];

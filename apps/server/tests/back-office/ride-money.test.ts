@@ -12,7 +12,7 @@ import {
   tapOn,
   fixAt,
   pickup,
-} from '../support/money';
+} from '@ride/test-kit/money';
 
 async function refund(
   { operator, server }: MoneyScene,

@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import type { TestServer } from '../support/test-server';
+import type { TestServer } from '@ride/test-kit/test-server';
 
 export const briefly = (value: unknown) =>
   inspect(value, { maxStringLength: 60, maxArrayLength: 3, breakLength: Infinity });

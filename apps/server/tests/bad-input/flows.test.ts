@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { issueTokens } from '../../src';
 import { type FullServer, openFullServer, setScene } from '../access/scene';
-import { asFile, picture } from '../support/applications';
-import { rawRequest, Verbatim } from '../support/raw-request';
-import { rawSocket } from '../support/raw-socket';
-import { acceptNext, bookingFor, fixAt, payByCard, station, tapOn } from '../support/ride-steps';
-import { PASSWORD } from '../support/sign-in-steps';
-import { eventually } from '../support/test-server';
+import { asFile, picture } from '@ride/test-kit/applications';
+import { rawRequest, Verbatim } from '@ride/test-kit/raw-request';
+import { rawSocket } from '@ride/test-kit/raw-socket';
+import { acceptNext, bookingFor, fixAt, payByCard, station, tapOn } from '@ride/test-kit/ride-steps';
+import { PASSWORD } from '@ride/test-kit/sign-in-steps';
+import { eventually } from '@ride/test-kit/test-server';
 import { briefly, loggedErrors } from './faults';
 import { alwaysTried, changesFor, fitting, inputSchemaOf, runs, seed, textFields, withValue } from './values';
 

@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { headersOf, inputOf } from '../access/rows';
 import { type FullServer, newBystanders, openFullServer, setScene } from '../access/scene';
 import { accessTable } from '../access/table';
-import { rawRequest } from '../support/raw-request';
+import { rawRequest } from '@ride/test-kit/raw-request';
 import { briefly, loggedErrors } from './faults';
 import { changesFor, inputSchemaOf, runs, textFields, withValue } from './values';
 

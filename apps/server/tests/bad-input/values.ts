@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { z } from 'zod';
-import { Verbatim } from '../support/raw-request';
+import { Verbatim } from '@ride/test-kit/raw-request';
 
 type Schema = z.core.JSONSchema.JSONSchema;
 export type Path = (string | number)[];

@@ -1,14 +1,14 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openBundledCity } from '@ride/city';
-import { startRedis } from '../../../../scripts/local-services';
+import { startRedis } from '@ride/test-kit/local-services';
 import { type ConfigInput, loadConfig, startServer } from '../../src';
 import { DatabaseSeat } from '../../src/cluster/database-seat';
 import { readOrMakeSecret } from '../../src/config/data-folder';
 import { openPostgres } from '../../src/database/open-database';
-import { refused } from '../support/ride-steps';
-import { scratchFolder } from '../support/scratch-folder';
-import { postgresUrl, redisUrl } from '../support/test-database';
-import { startTestServer } from '../support/test-server';
+import { refused } from '@ride/test-kit/ride-steps';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { postgresUrl, redisUrl } from '@ride/test-kit/test-database';
+import { startTestServer } from '@ride/test-kit/test-server';
 import { layCable } from './cable';
 import { emptyDatabase, untilProblems } from './server-pair';
 

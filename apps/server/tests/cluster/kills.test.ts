@@ -6,14 +6,14 @@ import {
   seedPopulation,
   startCrowd,
   startServerProcess,
-} from '../../../../bench/support/load';
-import { startRedis } from '../../../../scripts/local-services';
+} from '@ride/test-kit/load';
+import { startRedis } from '@ride/test-kit/local-services';
 import { type Db, openPostgres } from '../../src/database/open-database';
 import { findStrayRides, findUnsettledMoney, findWrongRefusals } from '../crashes/inspect-folder';
 import { moreWrites } from '../crashes/kill-run';
 import { findLostWrites } from '../crashes/lost-writes';
-import { scratchFolder } from '../support/scratch-folder';
-import { redisUrl } from '../support/test-database';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { redisUrl } from '@ride/test-kit/test-database';
 import { emptyDatabase } from './server-pair';
 
 const RIDES = Number(process.env.CLUSTER_RIDES ?? 60);

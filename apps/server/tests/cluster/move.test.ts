@@ -11,11 +11,11 @@ import { databaseFile, lockDataFolder } from '../../src/config/data-folder';
 import { restore } from '../../src/database/backups';
 import { openPostgres } from '../../src/database/open-database';
 import { readFixture, releases } from '../fixtures/read-fixture';
-import { findMoneyFaults } from '../support/money-audit';
-import { fixAt, startRideServer, tapOn } from '../support/ride-steps';
-import { scratchFolder } from '../support/scratch-folder';
-import { signInSteps } from '../support/sign-in-steps';
-import { postgresUrl } from '../support/test-database';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
+import { fixAt, startRideServer, tapOn } from '@ride/test-kit/ride-steps';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { signInSteps } from '@ride/test-kit/sign-in-steps';
+import { postgresUrl } from '@ride/test-kit/test-database';
 import { emptyDatabase } from './server-pair';
 
 async function prepare() {

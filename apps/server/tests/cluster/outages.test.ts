@@ -2,12 +2,12 @@ import { timing } from '@ride/contract';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { WATCH_MS } from '../../src/cluster/backing';
-import { addCard } from '../support/cards';
-import { findMoneyFaults } from '../support/money-audit';
-import { acceptNext, book, driverAt, fixAt, refused, station, tapOn } from '../support/ride-steps';
-import { signInSteps } from '../support/sign-in-steps';
-import { redisUrl } from '../support/test-database';
-import { eventually } from '../support/test-server';
+import { addCard } from '@ride/test-kit/cards';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
+import { acceptNext, book, driverAt, fixAt, refused, station, tapOn } from '@ride/test-kit/ride-steps';
+import { signInSteps } from '@ride/test-kit/sign-in-steps';
+import { redisUrl } from '@ride/test-kit/test-database';
+import { eventually } from '@ride/test-kit/test-server';
 import { on, startPair, untilKnown, untilProblems } from './server-pair';
 
 const NO_REDIS = 'Redis does not answer.';

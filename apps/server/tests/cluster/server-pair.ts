@@ -1,8 +1,8 @@
 import { expect, onTestFinished } from 'vitest';
 import { type ConfigInput, seededRandom } from '../../src';
-import { startRideServer } from '../support/ride-steps';
-import { createTestDatabase, redisUrl } from '../support/test-database';
-import { eventually, type TestPerson, type TestServer } from '../support/test-server';
+import { startRideServer } from '@ride/test-kit/ride-steps';
+import { createTestDatabase, redisUrl } from '@ride/test-kit/test-database';
+import { eventually, type TestPerson, type TestServer } from '@ride/test-kit/test-server';
 import { layCable } from './cable';
 
 export async function emptyDatabase() {

@@ -2,8 +2,8 @@ import { timing } from '@ride/contract';
 import { describe, expect, test } from 'vitest';
 import { seededRandom } from '../../src';
 import { requestRates } from '../../src/http/server-limits';
-import { addCard } from '../support/cards';
-import { findMoneyFaults } from '../support/money-audit';
+import { addCard } from '@ride/test-kit/cards';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
 import {
   acceptNext,
   book,
@@ -16,10 +16,10 @@ import {
   startRideServer,
   station,
   tapOn,
-} from '../support/ride-steps';
-import { signInSteps } from '../support/sign-in-steps';
-import { redisUrl } from '../support/test-database';
-import { eventually } from '../support/test-server';
+} from '@ride/test-kit/ride-steps';
+import { signInSteps } from '@ride/test-kit/sign-in-steps';
+import { redisUrl } from '@ride/test-kit/test-database';
+import { eventually } from '@ride/test-kit/test-server';
 import { on, startPair, untilKnown } from './server-pair';
 
 describe.runIf(redisUrl)('two servers', () => {

@@ -10,17 +10,17 @@ import {
   seedPopulation,
   startCrowd,
   startServerProcess,
-} from '../../../../bench/support/load';
+} from '@ride/test-kit/load';
 import { databaseFile } from '../../src/config/data-folder';
 import { backUp, restore } from '../../src/database/backups';
 import { assertNotDemoFolder, claimDemoFolder } from '../../src/demo/demo-folder';
 import { readFixture } from '../fixtures/read-fixture';
-import { draftApplication } from '../support/applications';
-import { findMoneyFaults } from '../support/money-audit';
-import { scratchFolder } from '../support/scratch-folder';
-import { PASSWORD, signInSteps } from '../support/sign-in-steps';
-import { postgresUrl } from '../support/test-database';
-import { startTestServer } from '../support/test-server';
+import { draftApplication } from '@ride/test-kit/applications';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { PASSWORD, signInSteps } from '@ride/test-kit/sign-in-steps';
+import { postgresUrl } from '@ride/test-kit/test-database';
+import { startTestServer } from '@ride/test-kit/test-server';
 import { findDamage, inDatabase, inspectFolder } from './inspect-folder';
 import { moreWrites } from './kill-run';
 import { findLostWrites } from './lost-writes';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { transact } from '../../src/database/transact';
-import { postgresUrl } from '../support/test-database';
-import { startTestServer } from '../support/test-server';
+import { postgresUrl } from '@ride/test-kit/test-database';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 test.skipIf(postgresUrl)('every commit is flushed to the disk before it is answered', async () => {
   const { ctx } = await startTestServer();

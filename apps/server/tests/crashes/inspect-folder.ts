@@ -1,6 +1,6 @@
 import { activeStatuses } from '@ride/contract';
 import { sql } from 'kysely';
-import type { Crowd, Population } from '../../../../bench/support/load';
+import type { Crowd, Population } from '@ride/test-kit/load';
 import {
   closeContext,
   type ConfigInput,
@@ -12,7 +12,7 @@ import {
 } from '../../src';
 import { databaseFile } from '../../src/config/data-folder';
 import { type Db, openSqlite } from '../../src/database/open-database';
-import { findMoneyFaults } from '../support/money-audit';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
 import { findLostWrites } from './lost-writes';
 
 /** Past the lease on a gateway call, and past the life of a hold that no ride took. */

@@ -2,9 +2,9 @@ import { oauth } from '@ride/contract';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { issueTokens } from '../../src';
-import { signInSteps } from '../support/sign-in-steps';
-import { postgresUrl } from '../support/test-database';
-import { startTestServer } from '../support/test-server';
+import { signInSteps } from '@ride/test-kit/sign-in-steps';
+import { postgresUrl } from '@ride/test-kit/test-database';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 const STORING_THE_ANSWER = 'update of "rotationReplayResponse" on "oauthRefreshToken"';
 

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type Crowd, seedPopulation, startCrowd, startServerProcess } from '../../../../bench/support/load';
+import { type Crowd, seedPopulation, startCrowd, startServerProcess } from '@ride/test-kit/load';
 import { inspectFolder } from './inspect-folder';
 import { lastingWrites } from './lost-writes';
 

@@ -1,4 +1,4 @@
-import type { Acknowledged } from '../../../../bench/support/load';
+import type { Acknowledged } from '@ride/test-kit/load';
 import type { Db } from '../../src/database/open-database';
 
 /** Each stored fact as a line of text, in the form that `factOf` gives it. */

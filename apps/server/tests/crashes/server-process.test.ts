@@ -11,11 +11,11 @@ import {
   type ServerProcess,
   startCrowd,
   startServerProcess,
-} from '../../../../bench/support/load';
+} from '@ride/test-kit/load';
 import { databaseFile } from '../../src/config/data-folder';
-import { fixAt, market, station } from '../support/ride-steps';
-import { scratchFolder } from '../support/scratch-folder';
-import { postgresUrl } from '../support/test-database';
+import { fixAt, market, station } from '@ride/test-kit/ride-steps';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { postgresUrl } from '@ride/test-kit/test-database';
 import { inDatabase, inspectFolder } from './inspect-folder';
 import { moreWrites, runKills, WRITE_KINDS } from './kill-run';
 import { findLostWrites, lastingWrites } from './lost-writes';

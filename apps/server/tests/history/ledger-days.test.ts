@@ -1,7 +1,7 @@
 import { fileRoutes } from '@ride/contract';
 import { expect, test } from 'vitest';
 import { startOfDay } from '../../src/features/payments/city-days';
-import { startTestServer } from '../support/test-server';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 test.each([
   ['Europe/Berlin', '2026-03-29', '2026-03-28T23:00:00.000Z'],

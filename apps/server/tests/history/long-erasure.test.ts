@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { dumpDatabase } from '../support/applications';
-import { rideIn } from '../support/ride-steps';
+import { dumpDatabase } from '@ride/test-kit/applications';
+import { rideIn } from '@ride/test-kit/ride-steps';
 
 const RIDES = 130;
 const PINGS = 5000;

@@ -1,11 +1,11 @@
 import { openCity, prepareBundledCity } from '@ride/city';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { Backstage } from '../../../../bench/support/stage/backstage';
-import { fillArchive } from '../../../../bench/support/tour/lists';
-import { Tour } from '../../../../bench/support/tour/tour';
-import { leftOut, tourEverything } from '../../../../bench/support/tour/whole-tour';
-import { postgresUrl } from '../support/test-database';
+import { InstrumentedServer } from '@ride/test-kit/instrumented/instrumented-server';
+import { seedHistory } from '@ride/test-kit/tour/lists';
+import { Tour } from '@ride/test-kit/tour/tour';
+import { leftOut, tourEverything } from '@ride/test-kit/tour/whole-tour';
+import { postgresUrl } from '@ride/test-kit/test-database';
 
 const SMALL_TABLES =
   /^(fare_tables|erasures|oauthClient|oauthResource|oauthClientResource|oauthConsent|kysely_\w+)$/;
@@ -38,10 +38,10 @@ test.skipIf(postgresUrl)(
   'the tour calls every route and event, and none of them scans a growing table',
   async () => {
     const cityDir = await prepareBundledCity();
-    const stage = new Backstage();
-    const tour = new Tour(stage, await stage.open(cityDir), await openCity(cityDir));
-    onTestFinished(() => stage.close());
-    const archive = await fillArchive(tour, 400);
+    const server = new InstrumentedServer();
+    const tour = new Tour(server, await server.open(cityDir), await openCity(cityDir));
+    onTestFinished(() => server.close());
+    const archive = await seedHistory(tour, 400);
 
     const prepare = vi.spyOn(Sqlite.prototype, 'prepare');
     const labels: string[] = [];
@@ -49,7 +49,7 @@ test.skipIf(postgresUrl)(
       labels.push(label);
       return step();
     };
-    await stage.restart();
+    await server.restart();
     await tourEverything(tour, archive);
     const statements = new Set(prepare.mock.calls.map(([sql]) => sql.trim()));
     const database = prepare.mock.contexts.at(-1) as Sqlite.Database;

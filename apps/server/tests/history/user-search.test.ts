@@ -1,6 +1,6 @@
 import { limits } from '@ride/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { type TestPerson, TestServer } from '../support/test-server';
+import { type TestPerson, TestServer } from '@ride/test-kit/test-server';
 
 let server: TestServer;
 let operator: TestPerson;

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { startTestServer } from '../support/test-server';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 test('a long queue of writers lets sockets and timers run before its end, and loses nothing', async () => {
   const { db } = (await startTestServer()).ctx;

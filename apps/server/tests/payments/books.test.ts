@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { splitShares } from '../../src/features/payments/claims';
 import { sumOf } from '../../src/features/payments/ledger';
-import { findMoneyFaults } from '../support/money-audit';
-import { addCard, cash, faults, MINUTE, type MoneyCall, startMoneyScene, tapOn } from '../support/money';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
+import { addCard, cash, faults, MINUTE, type MoneyCall, startMoneyScene, tapOn } from '@ride/test-kit/money';
 
 const calls: MoneyCall[] = ['authorise', 'capture', 'void', 'charge', 'refund'];
 

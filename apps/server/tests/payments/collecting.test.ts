@@ -1,5 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { addCard, cash, dropoff, faults, MINUTE, pickup, refusal, startMoneyScene } from '../support/money';
+import {
+  addCard,
+  cash,
+  dropoff,
+  faults,
+  MINUTE,
+  pickup,
+  refusal,
+  startMoneyScene,
+} from '@ride/test-kit/money';
 
 const nothing = { state: 'settled', held: 0, charged: 0, released: 0, paidInCash: 0, refunded: 0, due: 0 };
 

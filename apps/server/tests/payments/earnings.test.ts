@@ -1,7 +1,7 @@
 import { limits } from '@ride/contract';
 import { openBundledCity } from '@ride/city';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { cash, type MoneyScene, startMoneyScene } from '../support/money';
+import { cash, type MoneyScene, startMoneyScene } from '@ride/test-kit/money';
 
 afterEach(() => vi.unstubAllEnvs());
 

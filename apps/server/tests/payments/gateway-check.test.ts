@@ -6,8 +6,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { type PaymentGateway, withLocalGateway } from '../../src';
 import { checkGateway } from '../../src/features/payments/check-gateway';
 import { loadGateway } from '../../src/features/payments/load-gateway';
-import { submitCard } from '../support/money';
-import { startTestServer } from '../support/test-server';
+import { submitCard } from '@ride/test-kit/money';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 async function runCheck(alter: (gateway: PaymentGateway) => Partial<PaymentGateway>) {
   const { ctx } = await startTestServer(withLocalGateway({}));

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { createLocalGateway, type Context } from '../../src';
-import { book, payByCard, startRideServer, tapOn } from '../support/ride-steps';
-import { eventually } from '../support/test-server';
+import { book, payByCard, startRideServer, tapOn } from '@ride/test-kit/ride-steps';
+import { eventually } from '@ride/test-kit/test-server';
 
 test('a shutdown waits 20 s for a gateway that hangs, and the call is repeated after the restart', async () => {
   const hangOnce = vi.fn().mockReturnValueOnce(new Promise(() => undefined));

@@ -10,8 +10,8 @@ import {
   refusal,
   startMoneyScene,
   submitCard,
-} from '../support/money';
-import { startTestServer } from '../support/test-server';
+} from '@ride/test-kit/money';
+import { startTestServer } from '@ride/test-kit/test-server';
 
 test('a server without a gateway takes cash only, and has no card page', async () => {
   const server = await startTestServer();

@@ -12,7 +12,7 @@ import {
   startRideServer,
   station,
   tapOn,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 test('a rider who is blocked while their card is being authorised gets no ride', async () => {
   function gateway(ctx: Context) {

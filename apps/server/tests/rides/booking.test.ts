@@ -12,7 +12,7 @@ import {
   startRideServer,
   station,
   tapOn,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 const table = {
   base: 50,

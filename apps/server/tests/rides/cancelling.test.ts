@@ -12,7 +12,7 @@ import {
   station,
   tapOn,
   wait,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 test('AC9 a rider who cancels 3 min after the match pays the cancel fee', async () => {
   const { server, rider, driver, ride, receipt } = await rideIn('driver_arrived', { card: true });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { dumpDatabase } from '../support/applications';
-import { cash, startMoneyScene } from '../support/money';
-import { postgresUrl } from '../support/test-database';
-import { eventually, startTestServer, type TestPerson, type TestServer } from '../support/test-server';
+import { dumpDatabase } from '@ride/test-kit/applications';
+import { cash, startMoneyScene } from '@ride/test-kit/money';
+import { postgresUrl } from '@ride/test-kit/test-database';
+import { eventually, startTestServer, type TestPerson, type TestServer } from '@ride/test-kit/test-server';
 
 const report = ({ api }: TestPerson, text: string, rideId?: string) =>
   api.sendReport({ rideId, category: 'other', text, key: randomUUID() });

@@ -14,7 +14,7 @@ import {
   station,
   tapOn,
   wait,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 test('AC3 an idle car driver 2 km away gets a request that lasts 20 s', async () => {
   const server = await startRideServer();

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { dumpDatabase } from '../support/applications';
+import { dumpDatabase } from '@ride/test-kit/applications';
 import {
   book,
   drive,
@@ -10,7 +10,7 @@ import {
   startRideServer,
   station,
   tapOn,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 const pinsIn = (text: string, pin: string) =>
   text.match(new RegExp(`(?<![\\w.-])${pin}(?![\\w.-])`, 'g')) ?? [];

@@ -1,6 +1,6 @@
 import { limits, shifted } from '@ride/contract';
 import { expect, test } from 'vitest';
-import { driverAt, fixAt, hospital, market, startRideServer, station } from '../support/ride-steps';
+import { driverAt, fixAt, hospital, market, startRideServer, station } from '@ride/test-kit/ride-steps';
 
 const marker = { lat: 53.57, lng: 13.261 };
 /** On its south and north side, 80 m apart. */

@@ -4,7 +4,7 @@ import { ManualTime } from '../../src';
 import { PingLog } from '../../src/features/tracking/ping-log';
 import { Clock } from '../../src/runtime/clock';
 import { Metrics } from '../../src/runtime/metrics';
-import { fixAt, positionsAlong, rideIn } from '../support/ride-steps';
+import { fixAt, positionsAlong, rideIn } from '@ride/test-kit/ride-steps';
 
 async function tripUnderWay() {
   const scene = await rideIn('in_progress');

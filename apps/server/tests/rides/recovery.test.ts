@@ -9,7 +9,7 @@ import {
   positionsAlong,
   rideIn,
   tapOn,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 test.each(activeStatuses)(
   'both sides get the same ride back in %s, on a new socket and a new server',

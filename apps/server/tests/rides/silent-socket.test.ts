@@ -3,7 +3,7 @@ import { connect, createServer } from 'node:net';
 import { openLiveLink } from '@ride/client';
 import { expect, onTestFinished, test } from 'vitest';
 import { issueTokens } from '../../src';
-import { rideIn, tapOn } from '../support/ride-steps';
+import { rideIn, tapOn } from '@ride/test-kit/ride-steps';
 
 test('a socket that swallows frames without closing is noticed, and the client catches up', async () => {
   const { server, rider, driver, ride } = await rideIn('in_progress');

@@ -15,7 +15,7 @@ import {
   station,
   tapOn,
   wait,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 test('AC6 each move of a matched driver reaches the rider at once, with a shrinking ETA', async () => {
   const { server, rider, driver, ride } = await rideIn('matched', { driverFrom: northOfStation(2000) });

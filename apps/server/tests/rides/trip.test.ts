@@ -13,7 +13,7 @@ import {
   station,
   tapOn,
   wait,
-} from '../support/ride-steps';
+} from '@ride/test-kit/ride-steps';
 
 const wrongFor = (pin: string | null) => (pin === '0000' ? '1111' : '0000');
 const expectWithin3Percent = (value: number, truth: number) =>

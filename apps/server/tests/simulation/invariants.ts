@@ -1,6 +1,6 @@
 import { activeStatuses, fareCap, isActive, isLegalChange } from '@ride/contract';
 import { sql } from 'kysely';
-import { findMoneyFaults } from '../support/money-audit';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
 
 const hasRepeats = (values) => new Set(values).size < values.length;
 const run = async (db, text) => (await sql.raw(text).execute(db)).rows;

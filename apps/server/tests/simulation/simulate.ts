@@ -1,4 +1,4 @@
-import { findMoneyFaults } from '../support/money-audit';
+import { findMoneyFaults } from '@ride/test-kit/money-audit';
 import { startFaultyWorld } from './faulty-world';
 import { watchRules } from './invariants';
 import { addDriver, addOperator, addRider } from './people';

@@ -11,19 +11,19 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-nat
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashGuard } from '@/components/common/crash-guard';
+import { ConfirmDialogHost } from '@/components/common/confirm-dialog';
+import { ErrorBoundary } from '@/components/common/error-boundary';
 import { iconFont } from '@/components/common/icon';
-import { QuestionHost } from '@/components/common/question';
 import { ToastHost } from '@/components/common/toasts';
 import { buildSettings } from '@/constants/build-settings';
-import { columnWidth, softShadow } from '@/constants/look';
+import { columnWidth, softShadow } from '@/constants/theme';
 import { usePalette, useScheme } from '@/hooks/use-palette';
-import { useSystemLook } from '@/hooks/use-system-look';
+import { useSystemAppearance } from '@/hooks/use-system-appearance';
 import { AppNavigation } from '@/navigation/app-navigation';
+import { watchAppLifecycle } from '@/services/app-lifecycle';
 import { startCrashReports } from '@/services/crash-reports';
 import { queryClient } from '@/services/queries';
 import { restoreSession } from '@/services/session-flow';
-import { watchSurroundings } from '@/services/surroundings';
 import { useSession } from '@/stores/session';
 
 startCrashReports(buildSettings.sentryDsn);
@@ -46,10 +46,10 @@ export function AppRoot(): ReactElement {
   const restored = useSession((state) => state.status !== 'starting');
   const ready = restored && (fontsLoaded || fontError !== null);
 
-  useSystemLook();
+  useSystemAppearance();
   useEffect(() => {
     void restoreSession();
-    return watchSurroundings();
+    return watchAppLifecycle();
   }, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -70,11 +70,11 @@ export function AppRoot(): ReactElement {
             ]}
           >
             {ready && (
-              <CrashGuard>
+              <ErrorBoundary>
                 <AppNavigation />
-              </CrashGuard>
+              </ErrorBoundary>
             )}
-            <QuestionHost />
+            <ConfirmDialogHost />
             <ToastHost />
           </KeyboardAvoidingView>
         </QueryClientProvider>

@@ -1,4 +1,4 @@
-import { pageWords } from '../words';
+import { messages } from '../locales';
 
 interface AuthReply {
   /** Where to send someone who has signed in for the app. */
@@ -9,7 +9,7 @@ interface AuthReply {
   message?: string;
 }
 
-const sentences: Partial<Record<string, string>> = pageWords.refusals;
+const sentences: Partial<Record<string, string>> = messages.refusals;
 
 /** Calls a path such as `/auth/sign-out`, by POST if there is a body. Throws a sentence for the user. */
 export async function authCall(path: string, body?: object): Promise<AuthReply> {
@@ -26,8 +26,8 @@ export async function authCall(path: string, body?: object): Promise<AuthReply> 
     });
     reply = (await response.json()) ?? {};
   } catch (cause) {
-    throw new Error(pageWords.unreachable, { cause });
+    throw new Error(messages.unreachable, { cause });
   }
-  if (!response.ok) throw new Error(sentences[reply.code ?? ''] ?? reply.message ?? pageWords.unreachable);
+  if (!response.ok) throw new Error(sentences[reply.code ?? ''] ?? reply.message ?? messages.unreachable);
   return reply;
 }

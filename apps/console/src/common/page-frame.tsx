@@ -2,7 +2,7 @@ import './page-frame.css';
 
 import type { ReactElement, ReactNode } from 'react';
 
-import { pageWords } from '../words';
+import { messages } from '../locales';
 
 export function Wordmark(): ReactElement {
   return (
@@ -35,11 +35,11 @@ export function NarrowPage({ title, lead, children }: FrameProps): ReactElement 
 
 /** Stands in for a page until its first answer has come. */
 export function WaitingPage({ failed, onRetry }: { failed: boolean; onRetry(): void }): ReactElement {
-  if (!failed) return <NarrowPage title={pageWords.loading} />;
+  if (!failed) return <NarrowPage title={messages.loading} />;
   return (
-    <NarrowPage title={pageWords.unreachable}>
+    <NarrowPage title={messages.unreachable}>
       <button type="button" className="button" onClick={onRetry}>
-        {pageWords.tryAgain}
+        {messages.tryAgain}
       </button>
     </NarrowPage>
   );

@@ -4,7 +4,7 @@ import { cityMapStyle } from '@ride/client/map-style';
 import { decodeLine } from '@ride/contract';
 import { type GeoJSONSource, LngLatBounds, Map as MapLibreMap, Marker } from 'maplibre-gl';
 
-import { pageWords } from '../words';
+import { messages } from '../locales';
 import type { RouteMapProps } from './route-map';
 
 export interface RouteCanvas {
@@ -32,7 +32,7 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
     maxPitch: 0,
     dragRotate: false,
     attributionControl: { compact: false },
-    locale: { 'Map.Title': pageWords.mapLabel },
+    locale: { 'Map.Title': messages.mapLabel },
   });
   const pins = PINS.map((name) => ({ name, marker: createPin(name) }));
   let drawing: RouteMapProps = {};

@@ -3,7 +3,7 @@ import './route-map.css';
 import type { LatLng } from '@ride/contract';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
-import { pageWords } from '../words';
+import { messages } from '../locales';
 import type { RouteCanvas } from './route-canvas';
 
 export interface RouteMapProps {
@@ -40,6 +40,6 @@ export function RouteMap({ polyline, pickup, dropoff, position }: RouteMapProps)
     [canvas, polyline, pickup, dropoff, position],
   );
 
-  if (failed) return <p className="route-map-missing quiet">{pageWords.noMap}</p>;
+  if (failed) return <p className="route-map-missing quiet">{messages.noMap}</p>;
   return <div ref={container} className="route-map" data-testid="route-map" />;
 }

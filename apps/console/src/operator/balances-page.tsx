@@ -2,6 +2,7 @@ import { limits, plainMoney, type DriverBalance } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useCityFormats, type CityFormats } from './city-formats';
+import { nameOrDeleted } from './labels';
 import { LedgerDownload } from './ledger-download';
 import { DataTable } from './parts/data-table';
 import { DialogButton } from './parts/dialog-button';
@@ -12,7 +13,6 @@ import { PagedList } from './parts/paged-list';
 import { UserLink } from './parts/user-link';
 import { operatorApi } from './server-data';
 import { typedAmount, typedNote } from './typed-values';
-import { nameOrDeleted } from './wording';
 
 function standing({ balance }: DriverBalance, money: CityFormats['money']): string {
   return balance === 0 ? 'Settled' : `${balance > 0 ? 'You owe' : 'Owes you'} ${money(Math.abs(balance))}`;

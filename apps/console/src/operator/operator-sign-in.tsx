@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { authCall } from '../common/auth-call';
 import { NarrowPage } from '../common/page-frame';
 import { CredentialsForm } from '../sign-in/credentials-form';
-import { pageWords } from '../words';
+import { messages } from '../locales';
 import { DemoAccount } from './demo-account';
 import { HeldDialog } from './parts/held-dialog';
 import { reloadAll } from './server-data';
@@ -11,8 +11,8 @@ function SignInForm(): ReactElement {
   return (
     <CredentialsForm
       email=""
-      password={{ label: pageWords.account.password, isNew: false }}
-      action={pageWords.account.signIn}
+      password={{ label: messages.account.password, isNew: false }}
+      action={messages.account.signIn}
       onSubmit={(typed) => authCall('/auth/sign-in/email', typed).then(reloadAll)}
     />
   );

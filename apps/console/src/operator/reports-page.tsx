@@ -10,7 +10,7 @@ import { PageHead } from './parts/page-head';
 import { PagedList } from './parts/paged-list';
 import { UserLink } from './parts/user-link';
 import { operatorApi } from './server-data';
-import { inWords } from './wording';
+import { humanize } from './labels';
 
 const tabs = { open: 'Open', closed: 'Closed' };
 
@@ -28,7 +28,7 @@ function ReportEntry({ report, mapShown, onShowMap }: ReportEntryProps): ReactEl
   return (
     <article className={sos && open ? 'card op-split op-urgent' : 'card op-split'}>
       <div className="op-stack">
-        <h2>{sos ? 'SOS' : inWords(report.category)}</h2>
+        <h2>{sos ? 'SOS' : humanize(report.category)}</h2>
         {report.text && <p className="op-typed">{report.text}</p>}
         <Facts
           of={{

@@ -4,9 +4,9 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useId, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { pageWords } from '../words';
+import { messages } from '../locales';
 
-const { account: words, refusals } = pageWords;
+const { account: words, refusals } = messages;
 
 export interface TypedCredentials {
   email: string;

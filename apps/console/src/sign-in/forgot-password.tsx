@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { authCall } from '../common/auth-call';
 import { NarrowPage, WaitingPage } from '../common/page-frame';
-import { pageWords } from '../words';
+import { messages } from '../locales';
 import { CredentialsForm, type TypedCredentials } from './credentials-form';
 
-const words = pageWords.account;
+const words = messages.account;
 
 interface Props {
   email: string;
@@ -27,7 +27,7 @@ export function ForgotPassword({ email, onEmailChange, onBack }: Props): ReactEl
   const { mail } = options.data;
   const mailLead = isSent ? words.linkSent : words.forgotLead;
   return (
-    <NarrowPage title={words.forgotTitle} lead={mail ? mailLead : pageWords.refusals.RESET_PASSWORD_DISABLED}>
+    <NarrowPage title={words.forgotTitle} lead={mail ? mailLead : messages.refusals.RESET_PASSWORD_DISABLED}>
       {mail && !isSent && (
         <CredentialsForm
           email={email}

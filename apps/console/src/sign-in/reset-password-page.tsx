@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { authCall } from '../common/auth-call';
 import { NarrowPage } from '../common/page-frame';
-import { pageWords } from '../words';
+import { messages } from '../locales';
 import { CredentialsForm, type TypedCredentials } from './credentials-form';
 
-const words = pageWords.account;
+const words = messages.account;
 
 export function ResetPasswordPage(): ReactElement {
   const token = new URLSearchParams(location.search).get('token');
@@ -16,7 +16,7 @@ export function ResetPasswordPage(): ReactElement {
     setIsSaved(true);
   }
 
-  if (!token) return <NarrowPage title={words.couldNotStart} lead={pageWords.refusals.INVALID_TOKEN} />;
+  if (!token) return <NarrowPage title={words.couldNotStart} lead={messages.refusals.INVALID_TOKEN} />;
   if (isSaved) {
     return (
       <NarrowPage title={words.passwordSaved} lead={words.whereToSignIn}>

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { authCall } from '../common/auth-call';
 import { NarrowPage } from '../common/page-frame';
-import { pageWords } from '../words';
+import { messages } from '../locales';
 import { CredentialsForm, type TypedCredentials } from './credentials-form';
 import { ForgotPassword } from './forgot-password';
 
-const words = pageWords.account;
+const words = messages.account;
 
 const forms = {
   'sign-in': { title: words.signInTitle, lead: words.signInLead, action: words.signIn },

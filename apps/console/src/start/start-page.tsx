@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 
 import { WaitingPage, Wordmark } from '../common/page-frame';
 import { publicApi } from '../common/public-api';
-import { pageWords } from '../words';
+import { messages } from '../locales';
 import { DemoDetails } from './demo-details';
 import { StreetPicture } from './street-picture';
 
-const words = pageWords.start;
+const words = messages.start;
 
 const operate = { href: '/console', title: words.operate, text: words.operateText };
 const serviceDoors = [{ href: '/app/', title: words.app, text: words.appText }, operate];

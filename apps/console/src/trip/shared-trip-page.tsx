@@ -8,13 +8,13 @@ import { useParams } from 'react-router';
 import { NarrowPage, WaitingPage, Wordmark } from '../common/page-frame';
 import { publicApi } from '../common/public-api';
 import { RouteMap } from '../common/route-map';
-import { pageLanguage, pageWords } from '../words';
+import { locale, messages } from '../locales';
 
 const POLL_MS = 3000;
 const STALE_FIX_MS = 30_000;
 
-const words = pageWords.trip;
-const clock = new Intl.DateTimeFormat(pageLanguage, { timeStyle: 'short' });
+const words = messages.trip;
+const clock = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
 
 const isGone = (error: Error | null): boolean => isRefusal(error, 'not_found', 'invalid_input');
 

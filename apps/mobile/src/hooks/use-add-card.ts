@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { toast } from '@/components/common/toasts';
-import { say } from '@/locales/words';
+import { t } from '@/locales/i18n';
 import { api } from '@/services/api';
 import { cardPage } from '@/services/card-page';
 import { queries, queryClient } from '@/services/queries';
@@ -24,7 +24,7 @@ export function useAddCard(onAdded?: (cardId: string) => void): {
     mutationFn: addCard,
     onSuccess(cardId) {
       if (cardId === null) return;
-      toast(say('account.wallet.added'));
+      toast(t('account.wallet.added'));
       onAdded?.(cardId);
     },
   });

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { coarsePoint } from '@/utils/coarse-point';
 
-import { useCity } from './use-me';
+import { useCity } from './use-account';
 
 /** Words that find a landmark in most cities, with the kind of place that each must turn up. */
 const landmarks: [query: string, kind: PlaceKind][] = [

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { type Formats, formatsFor } from '@/utils/formats';
 
-import { useCity } from './use-me';
-import { useTongue } from './use-words';
+import { useCity } from './use-account';
+import { useLocale } from './use-translation';
 
 export function useFormat(): Formats {
-  const tongue = useTongue();
+  const locale = useLocale();
   const city = useCity();
-  return useMemo(() => formatsFor(tongue, city), [tongue, city]);
+  return useMemo(() => formatsFor(locale, city), [locale, city]);
 }

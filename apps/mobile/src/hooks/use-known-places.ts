@@ -7,7 +7,7 @@ const samePlaceM = 15;
 
 export interface KnownPlaces {
   saved: SavedPlace[];
-  /** Without those that are saved. */
+  /** Excludes saved places. */
   recent: Stop[];
   isSaved: (point: LatLng) => boolean;
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { MapPadding } from '@/components/map/map-props';
 
 export interface MapFrame {
-  /** For the camera: a new one applies it again. */
+  /** Changing the key reapplies the camera. */
   cameraKey: number;
   panned: boolean;
   onUserPan: () => void;

@@ -1,4 +1,4 @@
-import { type Palette, palettes } from '@/constants/look';
+import { type Palette, palettes } from '@/constants/theme';
 import { useSystemScheme } from '@/hooks/use-system-scheme';
 import { usePreferences } from '@/stores/preferences';
 

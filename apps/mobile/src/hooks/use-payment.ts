@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { queries } from '@/services/queries';
 import { useTripDraft } from '@/stores/trip-draft';
 
-import { useCity } from './use-me';
+import { useCity } from './use-account';
 
 export interface Payment {
   choice: PaymentChoice;

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { api } from '@/services/api';
-import { mentions } from '@/utils/addresses';
+import { matchesAllWords } from '@/utils/addresses';
 import { coarsePoint } from '@/utils/coarse-point';
 
 const pauseMs = 150;
@@ -41,7 +41,7 @@ export function usePlaceSearch(typed: string, near?: LatLng | null): PlaceSearch
 
   const answered = query === wanted && isSuccess && !isPlaceholderData;
   const stillFits = ({ name, address }: FoundPlace): boolean =>
-    wanted !== '' && mentions(`${name} ${address}`, wanted);
+    wanted !== '' && matchesAllWords(`${name} ${address}`, wanted);
   return {
     places: answered ? data : data.filter(stillFits),
     answered,

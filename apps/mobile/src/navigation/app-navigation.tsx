@@ -1,13 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
+import { dismissConfirm } from '@/components/common/confirm-dialog';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { withdrawQuestion } from '@/components/common/question';
-import { FailedState, WaitingState } from '@/components/common/states';
+import { ErrorState, LoadingState } from '@/components/common/states';
 import { useDemoPosition } from '@/hooks/use-demo-position';
 import { usePalette, useScheme } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { loadSession, signOut } from '@/services/session-flow';
 import { useLive } from '@/stores/live';
 import { startPosition, stopPosition } from '@/stores/position';
@@ -15,7 +15,7 @@ import { type SessionState, useSession } from '@/stores/session';
 
 import { followRide, navigationRef, routeOfRide } from './follow-ride';
 import { MainStack, type Stage } from './main-stack';
-import { TopStrips } from './top-strips';
+import { StatusBanners } from './status-banners';
 
 function stageOf({ status, account, city }: SessionState): Stage | 'loading' {
   if (status === 'signed-out') return status;
@@ -24,33 +24,33 @@ function stageOf({ status, account, city }: SessionState): Stage | 'loading' {
 }
 
 /** Signed in, with the account still to be fetched. */
-function Arriving(): ReactElement {
-  const t = useWords();
+function LoadingAccount(): ReactElement {
+  const t = useTranslation();
   const failure = useSession((state) => state.failure);
-  if (!failure) return <WaitingState />;
+  if (!failure) return <LoadingState />;
   return (
     <Page footer={<PillButton kind="link" label={t('account.menu.signOut')} onPress={signOut} />}>
-      <FailedState error={failure} onRetry={loadSession} />
+      <ErrorState error={failure} onRetry={loadSession} />
     </Page>
   );
 }
 
 /** What runs for as long as the main screens are shown. */
-function Errands(): null {
+function SessionEffects(): null {
   useDemoPosition();
   useEffect(() => followRide(), []);
   useEffect(() => {
     void startPosition();
     return () => {
       stopPosition();
-      withdrawQuestion();
+      dismissConfirm();
     };
   }, []);
   return null;
 }
 
 function Screens({ stage }: { stage: Stage }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const dark = useScheme() === 'dark';
   const [current, setCurrent] = useState<string>();
@@ -69,27 +69,27 @@ function Screens({ stage }: { stage: Stage }): ReactElement {
     } = palette;
     return { ...DefaultTheme, dark, colors: { background, card, text, border, primary, notification } };
   }, [palette, dark]);
-  const noteScreen = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
+  const onScreenChange = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
 
   return (
-    <TopStrips current={current}>
+    <StatusBanners current={current}>
       <NavigationContainer
         ref={navigationRef}
         theme={theme}
         initialState={initialState}
         documentTitle={{ formatter: () => t('common.appName') }}
-        onReady={noteScreen}
-        onStateChange={noteScreen}
+        onReady={onScreenChange}
+        onStateChange={onScreenChange}
       >
         <MainStack stage={stage} />
       </NavigationContainer>
-      {stage === 'ready' && <Errands />}
-    </TopStrips>
+      {stage === 'ready' && <SessionEffects />}
+    </StatusBanners>
   );
 }
 
 export function AppNavigation(): ReactElement {
   const stage = useSession(stageOf);
   // The key drops every screen at once on a sign-out, before any can draw without an account.
-  return stage === 'loading' ? <Arriving /> : <Screens key={stage} stage={stage} />;
+  return stage === 'loading' ? <LoadingAccount /> : <Screens key={stage} stage={stage} />;
 }

@@ -1,7 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { isActive, type Ride } from '@ride/contract';
 
-import { withdrawQuestion } from '@/components/common/question';
+import { dismissConfirm } from '@/components/common/confirm-dialog';
 import { useLive } from '@/stores/live';
 
 import type { StackParams } from './screen-params';
@@ -22,19 +22,19 @@ export function routeOfRide(ride: Ride | null): RideRoute | null {
   return { name: ride.status === 'requested' || ride.status === 'no_driver' ? 'Searching' : 'LiveTrip' };
 }
 
-/** Leaves the held ride's screen alone on top of the tabs. */
+/** Resets the stack to the tabs and the current ride's screen. */
 export function showRide(): void {
   const tabs = navigationRef.getRootState()?.routes[0];
   if (tabs?.name !== 'Tabs') return;
   const route = routeOfRide(useLive.getState().ride);
-  // It was asked by a screen that is about to go.
-  withdrawQuestion();
+  // The open dialog belongs to a screen that is about to unmount.
+  dismissConfirm();
   // The same key keeps the tabs mounted as they are.
   const routes = [{ key: tabs.key, name: tabs.name }, ...(route ? [route] : [])];
   navigationRef.resetRoot({ index: routes.length - 1, routes });
 }
 
-/** Moves on whenever the ride needs another screen. Returns a function that stops. */
+/** Navigates whenever the ride needs another screen. Returns a function that stops. */
 export function followRide(): () => void {
   return useLive.subscribe(({ ride }, before) => {
     if (ride?.id !== before.ride?.id || routeOfRide(ride)?.name !== routeOfRide(before.ride)?.name)

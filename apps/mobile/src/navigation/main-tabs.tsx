@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon, type IconName } from '@/components/common/icon';
-import { useMe } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { useAccount } from '@/hooks/use-account';
+import { useTranslation } from '@/hooks/use-translation';
 import { RiderHomeScreen } from '@/screens/booking/rider-home-screen';
 import { DriverHomeScreen } from '@/screens/driver/driver-home-screen';
 import { AccountScreen } from '@/screens/tabs/account-screen';
@@ -24,11 +24,11 @@ const icons: Record<keyof TabParams, [resting: IconName, current: IconName]> = {
 };
 
 function HomeForMode(): ReactElement {
-  return useMe().activeMode === 'driver' ? <DriverHomeScreen /> : <RiderHomeScreen />;
+  return useAccount().activeMode === 'driver' ? <DriverHomeScreen /> : <RiderHomeScreen />;
 }
 
 export function MainTabs(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -43,14 +43,14 @@ export function MainTabs(): ReactElement {
           <Icon name={icons[name][focused ? 1 : 0]} size={24} tone={focused ? 'goldText' : 'quiet'} />
         ),
         tabBarLabel: ({ focused, children }) => (
-          <Copy
+          <AppText
             kind="caption"
             weight="medium"
             tone={focused ? 'goldText' : 'quiet'}
             maxFontSizeMultiplier={1.2}
           >
             {children}
-          </Copy>
+          </AppText>
         ),
       })}
     >

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader say something. */
+/** Announces text through the screen reader. */
 export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }

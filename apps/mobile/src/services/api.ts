@@ -15,11 +15,11 @@ export const connection: ConnectionOptions = {
   onSignedOut: () => endSession('expired'),
 };
 
-// Each session has its own client, so that a call which outlives it can be told from the next user's.
+// Each session has its own client, to tell a signed-out user's late replies from the next user's.
 let current = openClient();
 onSessionEnd(() => (current = openClient()));
 
-async function unlessOver<Result>(client: RideApi, work: Promise<Result>): Promise<Result> {
+async function rejectIfSignedOut<Result>(client: RideApi, work: Promise<Result>): Promise<Result> {
   const result = await work;
   if (client !== current) throw new Refusal('signed_out');
   return result;
@@ -28,7 +28,10 @@ async function unlessOver<Result>(client: RideApi, work: Promise<Result>): Promi
 function openClient(): RideApi {
   const client: RideApi = createApi({
     ...connection,
-    credentials: { ...credentials, refresh: (stale) => unlessOver(client, credentials.refresh(stale)) },
+    credentials: {
+      ...credentials,
+      refresh: (stale) => rejectIfSignedOut(client, credentials.refresh(stale)),
+    },
     onReachable: setOnline,
   });
   return client;
@@ -39,8 +42,10 @@ export const api: RideApi = {
   ...bindRoutes((name, input, options) => {
     const reply = (current[name] as AnyCall)(input, options);
     // A deletion itself ends the session, and the socket may say so before the reply does.
-    return routes[name].access === 'public' || name === 'deleteAccount' ? reply : unlessOver(current, reply);
+    return routes[name].access === 'public' || name === 'deleteAccount'
+      ? reply
+      : rejectIfSignedOut(current, reply);
   }),
-  uploadPhoto: (...upload) => unlessOver(current, current.uploadPhoto(...upload)),
+  uploadPhoto: (...upload) => rejectIfSignedOut(current, current.uploadPhoto(...upload)),
   photoUrl: (photoId) => current.photoUrl(photoId),
 };

@@ -17,7 +17,7 @@ function hasReturned(popup: Window, returnUrl: string): boolean {
 export const cardPage: CardPage = {
   returnTo: 'web',
   async show(setup) {
-    // Opened before anything is awaited, while the tap still counts as the user's wish.
+    // Opened before anything is awaited, while the browser still counts the tap as a user gesture.
     const popup = window.open('', '_blank', 'popup,width=440,height=680');
     try {
       const { url, returnUrl } = await setup;

@@ -1,7 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 import Constants from 'expo-constants';
 
-/** Builds the report from a list of what may leave the phone, so that whatever else the SDK gathers stays. */
+/** An allowlist of fields, so that nothing else the SDK collects leaves the phone. */
 function errorAndUserOnly(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { type, event_id, timestamp, platform, level, release, exception, debug_meta, user } = event;
   return {

@@ -13,42 +13,42 @@ import {
 } from '@/stores/live';
 
 import { api, connection } from './api';
-import { learnServerTime } from './server-time';
+import { syncServerTime } from './server-time';
 
 const pollMs = 5000;
 
 let link: LiveLink | undefined;
-/** The app may have missed something, and asks again until it knows. */
-let behind = false;
+/** The app may have missed an event, and polls until a snapshot arrives. */
+let needsResync = false;
 
-/** The server no longer lists a ride that the app holds, so it has ended: asks how. */
-async function learnEnding(rideId: string): Promise<void> {
+/** Fetches the final state of a ride that the snapshot no longer lists. */
+async function fetchEndedRide(rideId: string): Promise<void> {
   try {
     const ride = await api.getRide({ rideId });
     if (useLive.getState().ride?.id === rideId) applyRide(ride);
   } catch (error) {
-    if (!isRefusal(error, 'not_found', 'forbidden')) behind = true;
+    if (!isRefusal(error, 'not_found', 'forbidden')) needsResync = true;
     else if (useLive.getState().ride?.id === rideId)
       useLive.setState({ ride: null, route: null, location: null });
   }
 }
 
-async function applyPresent({ serverTime, ride, offer }: Omit<PingReply, 'online'>): Promise<void> {
-  const held = useLive.getState();
-  learnServerTime(serverTime);
+async function applyRideAndOffer({ serverTime, ride, offer }: Omit<PingReply, 'online'>): Promise<void> {
+  const current = useLive.getState();
+  syncServerTime(serverTime);
   if (offer) applyOffer(offer);
-  else if (held.offer && held.offer.serverTime <= serverTime) {
-    const unanswered = serverTime >= held.offer.expiresAt ? 'expired' : 'cancelled';
-    dropOffer(held.offer.id, ride ? 'answered' : unanswered);
+  else if (current.offer && current.offer.serverTime <= serverTime) {
+    const unanswered = serverTime >= current.offer.expiresAt ? 'expired' : 'cancelled';
+    dropOffer(current.offer.id, ride ? 'answered' : unanswered);
   }
   if (ride) applyRide(ride);
-  else if (held.ride && isActive(held.ride.status)) await learnEnding(held.ride.id);
+  else if (current.ride && isActive(current.ride.status)) await fetchEndedRide(current.ride.id);
 }
 
 async function applySnapshot(snapshot: Snapshot): Promise<void> {
-  behind = false;
+  needsResync = false;
   applyDriverProfile(snapshot.driverProfile);
-  const applied = applyPresent(snapshot);
+  const applied = applyRideAndOffer(snapshot);
   if (useLive.getState().ride === snapshot.ride) {
     if (snapshot.route) applyRoute(snapshot.route);
     if (snapshot.location) applyLocation(snapshot.location);
@@ -56,9 +56,9 @@ async function applySnapshot(snapshot: Snapshot): Promise<void> {
   await applied;
 }
 
-/** Takes in the reply to a ping sent over HTTP, which is all that an app in the background hears. */
+/** Applies an HTTP ping's reply, the only source of updates in the background. */
 export async function applyPingReply(reply: PingReply): Promise<void> {
-  await applyPresent(reply);
+  await applyRideAndOffer(reply);
   if (reply.online !== useLive.getState().driverProfile?.online) await resync();
 }
 
@@ -67,10 +67,10 @@ export async function resync(): Promise<void> {
   const known = useLive.getState().driverProfile;
   try {
     const snapshot = await api.getSnapshot();
-    // A profile has no version, so after a change meanwhile, such as going online, only asking again tells.
+    // A profile has no version, so if it changed during the call (as on going online), fetch again.
     await (useLive.getState().driverProfile === known ? applySnapshot(snapshot) : resync());
   } catch {
-    behind = true;
+    needsResync = true;
   }
 }
 
@@ -81,7 +81,7 @@ export async function pingOverSocket(ping: Ping): Promise<{ online: boolean }> {
 }
 
 /** For when the network or the app has just come back. */
-export function wakeLiveSync(): void {
+export function reconnectLiveSync(): void {
   if (!link) return;
   link.reconnect();
   void resync();
@@ -107,7 +107,7 @@ export function startLiveSync(): () => void {
   });
   link = opened;
   // Some networks let requests through and block sockets.
-  const poll = setInterval(() => (behind || !opened.connected) && void resync(), pollMs);
+  const poll = setInterval(() => (needsResync || !opened.connected) && void resync(), pollMs);
   return () => {
     clearInterval(poll);
     opened.close();

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-export type LocationAccess = 'unasked' | 'granted' | 'denied';
+export type LocationPermission = 'unasked' | 'granted' | 'denied';
 
 export interface Reading {
   coords: {
@@ -14,18 +14,18 @@ export interface Reading {
 }
 
 export interface LocationSource {
-  access(prompt: boolean): Promise<LocationAccess>;
+  permission(prompt: boolean): Promise<LocationPermission>;
   /** Returns a function that stops watching. */
   watch(onReading: (reading: Reading) => void, onFailure: () => void): () => void;
 }
 
 const options = { accuracy: Location.Accuracy.High, timeInterval: 1000, distanceInterval: 0 };
 
-/** Android offers to switch location services on at each start of a watch. A no is not asked again. */
+/** Android offers to switch location services on at each start of a watch. After a refusal, don't ask again. */
 let mayShowUserSettingsDialog = true;
 
 export const locationSource: LocationSource = {
-  async access(prompt) {
+  async permission(prompt) {
     const { granted, status, android, ios } = await (prompt
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync());
@@ -38,7 +38,7 @@ export const locationSource: LocationSource = {
       Location.watchPositionAsync({ ...options, mayShowUserSettingsDialog }, onReading, onFailure);
     const subscription = start()
       .catch(() => {
-        // A no rejects the watch, although GPS alone may still answer.
+        // Refusing the dialog rejects the watch, although GPS alone may still work.
         mayShowUserSettingsDialog = false;
         onFailure();
         return start();

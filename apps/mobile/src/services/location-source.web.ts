@@ -1,10 +1,10 @@
-import type { LocationAccess, LocationSource } from './location-source';
+import type { LocationPermission, LocationSource } from './location-source';
 
 // Not expo-location: its web watcher files fixes under the browser's watch id, so a restarted watch goes silent.
 
-const accessByState = { granted: 'granted', denied: 'denied', prompt: 'unasked' } as const;
+const permissionByState = { granted: 'granted', denied: 'denied', prompt: 'unasked' } as const;
 
-function askBrowser(): Promise<LocationAccess> {
+function requestBrowserPermission(): Promise<LocationPermission> {
   return new Promise((resolve) =>
     navigator.geolocation.getCurrentPosition(
       () => resolve('granted'),
@@ -15,9 +15,9 @@ function askBrowser(): Promise<LocationAccess> {
 }
 
 export const locationSource: LocationSource = {
-  async access(prompt) {
-    const access = accessByState[(await navigator.permissions.query({ name: 'geolocation' })).state];
-    return access === 'unasked' && prompt ? askBrowser() : access;
+  async permission(prompt) {
+    const permission = permissionByState[(await navigator.permissions.query({ name: 'geolocation' })).state];
+    return permission === 'unasked' && prompt ? requestBrowserPermission() : permission;
   },
   watch(onReading, onFailure) {
     const id = navigator.geolocation.watchPosition(onReading, onFailure, {

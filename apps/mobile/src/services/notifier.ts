@@ -1,11 +1,11 @@
 import * as Notifications from 'expo-notifications';
 
-import { say } from '@/locales/words';
+import { t } from '@/locales/i18n';
 
 import type { PushMessage } from './push-service';
 
 export interface Notifier {
-  askLeave(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
   show(message: PushMessage): Promise<void>;
 }
 
@@ -22,10 +22,10 @@ Notifications.setNotificationHandler({
 });
 
 export const notifier: Notifier = {
-  async askLeave() {
+  async requestPermission() {
     // Android only prompts once a channel exists.
     await Notifications.setNotificationChannelAsync(channelId, {
-      name: say('common.tabs.Trips'),
+      name: t('common.tabs.Trips'),
       importance: Notifications.AndroidImportance.MAX,
     });
     return (await Notifications.requestPermissionsAsync()).granted;

@@ -1,7 +1,7 @@
 import { toast } from '@/components/common/toasts';
-import { say } from '@/locales/words';
+import { t } from '@/locales/i18n';
 
 /** A page can't open the browser's settings, so it says where they are. */
 export async function openLocationSettings(): Promise<void> {
-  toast(say('common.locationHelp'), 'info');
+  toast(t('common.locationHelp'), 'info');
 }

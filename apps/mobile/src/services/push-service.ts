@@ -8,18 +8,18 @@ export interface PushMessage {
 }
 
 export interface PushService {
-  /** Asks for leave to notify, and says whether it was given. */
+  /** Requests the notification permission. Resolves to whether it was granted. */
   register(): Promise<boolean>;
   /** Returns a function that stops listening. */
   onMessage(listener: (message: PushMessage) => void): () => void;
 }
 
-/** The version without a vendor: the app itself raises what it learns from the server. */
+/** No push provider: the app raises local notifications for the server's events. */
 class LocalPushService implements PushService {
   private readonly listeners = new Set<(message: PushMessage) => void>();
 
   register(): Promise<boolean> {
-    return notifier.askLeave().catch(() => false);
+    return notifier.requestPermission().catch(() => false);
   }
 
   onMessage(listener: (message: PushMessage) => void): () => void {
@@ -29,7 +29,7 @@ class LocalPushService implements PushService {
 
   fire(message: PushMessage): void {
     for (const listener of this.listeners) listener(message);
-    // The screen shows the same news, so a refused notification loses nothing.
+    // The screen shows the same, so a failed notification can be ignored.
     notifier.show(message).catch(() => undefined);
   }
 }

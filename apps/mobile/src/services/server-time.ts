@@ -11,9 +11,9 @@ export function serverNow(): number {
   return Math.round(offset + performance.now());
 }
 
-/** Takes in the time at which the server sent a message that has just arrived. */
-export function learnServerTime(sentAt: number): void {
-  // A message is always late, so one that seems a little behind says nothing new, and would make countdowns stutter.
+/** Sets the clock from the timestamp of a message that has just arrived. */
+export function syncServerTime(sentAt: number): void {
+  // A small lag is network latency. Following it would make countdowns stutter.
   const behindMs = serverNow() - sentAt;
   if (behindMs >= 0 && behindMs < 3000) return;
   offset = sentAt - performance.now();
@@ -25,18 +25,18 @@ export function learnServerTime(sentAt: number): void {
 }
 
 /** For a message that may be an old reply sent again, and so can only move the clock forward. */
-export function catchUpToServerTime(sentAt: number): void {
-  if (sentAt > serverNow()) learnServerTime(sentAt);
+export function advanceServerTime(sentAt: number): void {
+  if (sentAt > serverNow()) syncServerTime(sentAt);
 }
 
-/** Until the server answers after a cold start, assumes that the phone's clock is as wrong as it was. */
+/** Until the server answers after a cold start, assumes the last known clock skew. */
 export async function restoreServerTime(): Promise<void> {
   storedSkew = Number(await deviceStorage.getItem(skewKey)) || 0;
   offset = Date.now() + storedSkew - performance.now();
 }
 
 /** The monotonic clock stands still while the phone sleeps. Returns what to call on waking. */
-export function holdServerTime(): () => void {
+export function suspendServerTime(): () => void {
   const skew = serverNow() - Date.now();
   return () => {
     offset = Math.max(offset, Date.now() + skew - performance.now());

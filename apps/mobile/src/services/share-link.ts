@@ -1,8 +1,8 @@
 import { Share } from 'react-native';
 
-import { say } from '@/locales/words';
+import { t } from '@/locales/i18n';
 
 /** Hands a trip's link to the system's share sheet. */
 export async function shareLink(url: string): Promise<void> {
-  await Share.share({ message: say('trip.share.message', { url }) });
+  await Share.share({ message: t('trip.share.message', { url }) });
 }

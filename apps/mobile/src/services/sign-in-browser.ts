@@ -9,7 +9,7 @@ export interface SignInBrowser {
   /** Shows the server's sign-in page. Resolves to the address that it came back with, if it did. */
   open(request: AuthRequest, url: string): Promise<string | null>;
   /** The link that started the app, and the demo account that it names. */
-  takeLaunch(): Promise<{ url: string | null; demoRole?: Mode }>;
+  consumeLaunchUrl(): Promise<{ url: string | null; demoRole?: Mode }>;
   /** Returns a function that stops listening. */
   onLink(listener: (url: string) => void): () => void;
 }
@@ -21,7 +21,7 @@ export const signInBrowser: SignInBrowser = {
     return 'url' in result ? result.url : null;
   },
   // Not `getInitialURL`: on Android it waits for a screen, and the location task may run without one.
-  takeLaunch: async () => ({ url: Linking.getLinkingURL() }),
+  consumeLaunchUrl: async () => ({ url: Linking.getLinkingURL() }),
   onLink(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();

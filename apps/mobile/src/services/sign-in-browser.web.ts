@@ -9,7 +9,7 @@ export const signInBrowser: SignInBrowser = {
     window.location.assign(url);
     return null;
   },
-  async takeLaunch() {
+  async consumeLaunchUrl() {
     const { href, searchParams } = new URL(window.location.href);
     window.history.replaceState(null, '', oauth.webRedirectPath);
     return { url: href, demoRole: modeSchema.safeParse(searchParams.get('demo')).data };

@@ -3,7 +3,7 @@ import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
 
 import { secretStorage } from './secret-storage';
 import { signInBrowser } from './sign-in-browser';
-import { signInEndpoints, type Tokens, withinTimeout } from './tokens';
+import { signInEndpoints, type Tokens, withTimeout } from './tokens';
 
 // Stored, because the page is left on the web, and Android may end the app while its browser is open.
 const attemptKey = 'sign-in-attempt';
@@ -36,7 +36,7 @@ export async function redeemSignInLink(link: string): Promise<Tokens | null> {
 
   const code = answer.get('code');
   if (!code) throw new Error(`Sign-in was refused: ${answer.get('error')}`);
-  const { accessToken, refreshToken } = await withinTimeout(
+  const { accessToken, refreshToken } = await withTimeout(
     exchangeCodeAsync(
       { clientId, redirectUri, code, extraParams: { code_verifier: attempt.verifier } },
       signInEndpoints,

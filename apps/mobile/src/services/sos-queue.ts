@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { toast, toastFailure } from '@/components/common/toasts';
-import { say } from '@/locales/words';
+import { t } from '@/locales/i18n';
 import { usePosition } from '@/stores/position';
 import { isFinalRefusal } from '@/utils/final-refusal';
 
@@ -39,7 +39,7 @@ async function deliver({ rideId, key, position }: Sos): Promise<void> {
   if (!isOver) return;
   useUnsentSos.setState(({ reports }) => ({ reports: reports.filter((report) => report.key !== key) }));
   waiting.get(rideId)?.(delivery);
-  if (!waiting.delete(rideId)) delivery.then(() => toast(say('trip.sos.sent')), toastFailure);
+  if (!waiting.delete(rideId)) delivery.then(() => toast(t('trip.sos.sent')), toastFailure);
 }
 
 function flush(): void {

@@ -4,14 +4,14 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { toast } from '@/components/common/toasts';
-import { say } from '@/locales/words';
+import { t } from '@/locales/i18n';
 import { useConnectivity } from '@/stores/connectivity';
 import { applyRide } from '@/stores/live';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 import { isFinalRefusal } from '@/utils/final-refusal';
 
 import { api } from './api';
-import { deliverTrack } from './driver/pinger';
+import { flushFixes } from './driver/pinger';
 import { resync } from './live-sync';
 import { serverNow } from './server-time';
 
@@ -65,15 +65,15 @@ function tell(key: string, outcome: TapOutcome): boolean {
 
 /** False when the tap has to be tried again. */
 async function settle(tap: PendingTap): Promise<boolean> {
-  const name = say(`common.taps.${tap.kind}`);
+  const name = t(`common.taps.${tap.kind}`);
   const dropWithThoseBehind = (): void => remove(({ rideId }) => rideId === tap.rideId);
   if (serverNow() - tap.at > timing.tapQueueMs) {
     dropWithThoseBehind();
-    toast(say('common.taps.expired', { tap: name }), 'error');
+    toast(t('common.taps.expired', { tap: name }), 'error');
     return true;
   }
   try {
-    await deliverTrack();
+    await flushFixes();
     const ride = await send(tap);
     if (isPending(tap)) applyRide(ride);
     remove(({ key }) => key === tap.key);
@@ -85,7 +85,7 @@ async function settle(tap: PendingTap): Promise<boolean> {
     await resync();
     dropWithThoseBehind();
     if (!tell(tap.key, { state: 'refused', refusal: error })) {
-      toast(say('common.taps.refused', { tap: name, reason: explain(error, say) }), 'error');
+      toast(t('common.taps.refused', { tap: name, reason: errorMessage(error, t) }), 'error');
     }
     return true;
   }

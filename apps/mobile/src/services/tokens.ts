@@ -24,7 +24,7 @@ export const useTokens = create<{ tokens?: Tokens | null }>(() => ({}));
 let unsaved = false;
 let renewal: Promise<string | null> | undefined;
 
-export async function keepTokens(tokens: Tokens | null): Promise<void> {
+export async function saveTokens(tokens: Tokens | null): Promise<void> {
   useTokens.setState({ tokens });
   const saving = tokens
     ? secretStorage.setItem(storageKey, JSON.stringify(tokens))
@@ -43,12 +43,12 @@ export async function readTokens(): Promise<Tokens | null> {
       useTokens.setState({ tokens: stored ? JSON.parse(stored) : null });
   }
   const { tokens = null } = useTokens.getState();
-  if (unsaved) await keepTokens(tokens);
+  if (unsaved) await saveTokens(tokens);
   return tokens;
 }
 
 /** expo-auth-session's requests have no time limit of their own. */
-export function withinTimeout<Result>(work: Promise<Result>): Promise<Result> {
+export function withTimeout<Result>(work: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Unreachable()), timing.requestTimeoutMs);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
@@ -64,7 +64,7 @@ async function renew(held: Tokens): Promise<string | null> {
     );
     if (!accessToken) throw new Unreachable();
     if (useTokens.getState().tokens === held)
-      await keepTokens({ accessToken, refreshToken: refreshToken ?? held.refreshToken });
+      await saveTokens({ accessToken, refreshToken: refreshToken ?? held.refreshToken });
     return useTokens.getState().tokens?.accessToken ?? null;
   } catch (error) {
     if (error instanceof TokenError && error.code.startsWith('invalid_')) return null;
@@ -78,7 +78,7 @@ export const credentials: Credentials = {
     const held = await readTokens();
     if (!held || held.accessToken !== staleToken) return held?.accessToken ?? null;
     // A refresh token works once, so calls that are refused together share one renewal.
-    renewal ??= withinTimeout(renew(held)).finally(() => (renewal = undefined));
+    renewal ??= withTimeout(renew(held)).finally(() => (renewal = undefined));
     return renewal;
   },
 };

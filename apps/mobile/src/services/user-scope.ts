@@ -8,17 +8,17 @@ import { useTripDraft } from '@/stores/trip-draft';
 
 import { setCrashReportUser } from './crash-reports';
 import { deviceStorage } from './device-storage';
-import { usePhotoWork } from './driver/application-photos';
+import { usePhotoUploads } from './driver/application-photos';
 import { startDuty } from './driver/duty';
 import { useUnsentFixes } from './driver/fix-buffer';
 import { startLiveSync } from './live-sync';
 import { queryClient } from './queries';
-import { startRideNews } from './ride-news';
+import { startRideAlerts } from './ride-alerts';
 import { startSosQueue, useUnsentSos } from './sos-queue';
 import { startTapQueue, useTaps } from './tap-queue';
 
 /** Restores part of a store and keeps it on the device. Returns a function that empties both. */
-async function keepOnDevice<State>(
+async function persistStore<State>(
   store: StoreApi<State>,
   key: string,
   pick: (state: State) => Partial<State>,
@@ -47,23 +47,23 @@ async function keepOnDevice<State>(
 /** Starts everything that belongs to one signed-in user. Returns a function that stops it and forgets them. */
 export async function enterUserScope(userId: string): Promise<() => void> {
   setCrashReportUser(userId);
-  usePhotoWork.setState({}, true);
+  usePhotoUploads.setState({}, true);
   const stops = [
-    await keepOnDevice(useLive, `live.${userId}`, ({ ride, route, location, driverProfile }) =>
+    await persistStore(useLive, `live.${userId}`, ({ ride, route, location, driverProfile }) =>
       ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },
     ),
-    await keepOnDevice(useTaps, `taps.${userId}`, (state) => state),
-    await keepOnDevice(useUnsentSos, `sos.${userId}`, (state) => state),
-    await keepOnDevice(useUnsentFixes, `fixes.${userId}`, (state) =>
+    await persistStore(useTaps, `taps.${userId}`, (state) => state),
+    await persistStore(useUnsentSos, `sos.${userId}`, (state) => state),
+    await persistStore(useUnsentFixes, `fixes.${userId}`, (state) =>
       drivenRide(useLive.getState()) ? state : {},
     ),
-    await keepOnDevice(useApplicationDraft, `application.${userId}`, (state) => state),
-    await keepOnDevice(useTripDraft, `trip.${userId}`, ({ vehicleType, bookingKey }) => ({
+    await persistStore(useApplicationDraft, `application.${userId}`, (state) => state),
+    await persistStore(useTripDraft, `trip.${userId}`, ({ vehicleType, bookingKey }) => ({
       vehicleType,
       bookingKey,
     })),
     startSosQueue(),
-    startRideNews(),
+    startRideAlerts(),
     startDuty(),
     startLiveSync(),
     startTapQueue(),

@@ -15,7 +15,7 @@ export interface TypedDetails {
 export type DraftPhoto = { uri: string; id?: undefined } | { id: string };
 
 export interface ApplicationDraft {
-  /** False while there is nothing to come back to. */
+  /** False until the user has entered something. */
   begun: boolean;
   step: ApplicationStep;
   details: TypedDetails;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** The latest word wins: the system can only say "offline", and only our server's answer says "online". */
+/** NetInfo or a failed call sets "offline". Only a reply from our server sets "online". */
 export const useConnectivity = create<{ online: boolean }>(() => ({ online: true }));
 
 export function setOnline(online: boolean): void {

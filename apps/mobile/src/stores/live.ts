@@ -12,7 +12,7 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { catchUpToServerTime } from '@/services/server-time';
+import { advanceServerTime } from '@/services/server-time';
 
 export interface LiveState {
   /** The active ride, as rider or driver, or the one that has just ended. */
@@ -20,8 +20,8 @@ export interface LiveState {
   route: LiveRoute | null;
   location: DriverLocation | null;
   offer: Offer | null;
-  /** The offer that left last, which a late reply must not bring back. */
-  goneOffer: { id: string; reason: 'expired' | 'cancelled' | 'answered' } | null;
+  /** The offer that closed last, which a late reply must not reopen. */
+  lastClosedOffer: { id: string; reason: 'expired' | 'cancelled' | 'answered' } | null;
   /** Undefined until the server has said; null for someone who never applied. */
   driverProfile: DriverProfile | null | undefined;
 }
@@ -31,7 +31,7 @@ export const useLive = create<LiveState>(() => ({
   route: null,
   location: null,
   offer: null,
-  goneOffer: null,
+  lastClosedOffer: null,
   driverProfile: undefined,
 }));
 
@@ -39,20 +39,20 @@ export function useActiveRide(): Ride | null {
   return useLive(({ ride }) => (ride && isActive(ride.status) ? ride : null));
 }
 
-/** Takes in any reply or event that carries the ride. An older copy is ignored. */
+/** Applies a ride from any reply or event. An older copy is ignored. */
 export function applyRide(incoming: Ride): void {
-  const held = useLive.getState();
-  const ride = newerRide(held.ride, incoming);
+  const current = useLive.getState();
+  const ride = newerRide(current.ride, incoming);
   if (ride !== incoming) return;
-  catchUpToServerTime(ride.serverTime);
+  advanceServerTime(ride.serverTime);
   const tracked = hasDriver(ride.status);
   const leg = legOf(ride.status);
   useLive.setState({
     ride,
-    route: tracked && held.route?.rideId === ride.id && held.route.leg === leg ? held.route : null,
-    location: tracked && held.location?.rideId === ride.id ? held.location : null,
+    route: tracked && current.route?.rideId === ride.id && current.route.leg === leg ? current.route : null,
+    location: tracked && current.location?.rideId === ride.id ? current.location : null,
   });
-  if (held.offer && isActive(ride.status)) dropOffer(held.offer.id, 'answered');
+  if (current.offer && isActive(ride.status)) dropOffer(current.offer.id, 'answered');
 }
 
 export function applyRoute(route: LiveRoute): void {
@@ -60,21 +60,21 @@ export function applyRoute(route: LiveRoute): void {
 }
 
 export function applyLocation(location: DriverLocation): void {
-  const held = useLive.getState().location;
-  if (held?.rideId !== location.rideId || location.at >= held.at) useLive.setState({ location });
+  const current = useLive.getState().location;
+  if (current?.rideId !== location.rideId || location.at >= current.at) useLive.setState({ location });
 }
 
 export function applyOffer(offer: Offer): void {
-  const held = useLive.getState();
-  catchUpToServerTime(offer.serverTime);
-  if (offer.id !== held.goneOffer?.id && offer.id !== held.offer?.id) useLive.setState({ offer });
+  const current = useLive.getState();
+  advanceServerTime(offer.serverTime);
+  if (offer.id !== current.lastClosedOffer?.id && offer.id !== current.offer?.id) useLive.setState({ offer });
 }
 
-export function dropOffer(id: string, reason: NonNullable<LiveState['goneOffer']>['reason']): void {
-  if (useLive.getState().offer?.id === id) useLive.setState({ offer: null, goneOffer: { id, reason } });
+export function dropOffer(id: string, reason: NonNullable<LiveState['lastClosedOffer']>['reason']): void {
+  if (useLive.getState().offer?.id === id) useLive.setState({ offer: null, lastClosedOffer: { id, reason } });
 }
 
 export function applyDriverProfile(driverProfile: DriverProfile | null): void {
-  // An unchanged profile keeps its identity, by which `resync` knows that nothing overtook it.
-  useLive.setState((held) => ({ driverProfile: replaceEqualDeep(held.driverProfile, driverProfile) }));
+  // An unchanged profile keeps its identity, which `resync` compares to detect a concurrent change.
+  useLive.setState((current) => ({ driverProfile: replaceEqualDeep(current.driverProfile, driverProfile) }));
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { type LocationAccess, locationSource, type Reading } from '@/services/location-source';
+import { type LocationPermission, locationSource, type Reading } from '@/services/location-source';
 import { serverNow } from '@/services/server-time';
 
 export interface OwnFix {
@@ -14,7 +14,7 @@ export interface OwnFix {
 }
 
 export interface PositionState {
-  access: LocationAccess;
+  permission: LocationPermission;
   fix: OwnFix | null;
   /** The source reported an error, as when location is switched off, and has sent no fix since. */
   failed: boolean;
@@ -23,7 +23,7 @@ export interface PositionState {
 }
 
 export const usePosition = create<PositionState>(() => ({
-  access: 'unasked',
+  permission: 'unasked',
   fix: null,
   failed: false,
   overridden: false,
@@ -47,8 +47,8 @@ function fromDevice(change: Partial<PositionState>): void {
   if (!usePosition.getState().overridden) usePosition.setState(change);
 }
 
-/** Takes in a reading from the background task, unless the watcher has delivered it already. */
-export function takeBackgroundReading(reading: Reading): void {
+/** Applies a reading from the background task, unless the watcher has delivered it already. */
+export function applyBackgroundReading(reading: Reading): void {
   const fix = toOwnFix(reading);
   if (fix.at > (usePosition.getState().fix?.at ?? 0) + 100) fromDevice({ fix, failed: false });
 }
@@ -68,16 +68,16 @@ export function restartPosition(): void {
 }
 
 /** Follows the device if that is allowed, with the system's prompt unless `prompt` is false. Safe to call again. */
-export async function startPosition(prompt = true): Promise<LocationAccess> {
+export async function startPosition(prompt = true): Promise<LocationPermission> {
   if (usePosition.getState().overridden) return 'granted';
-  const access = await locationSource.access(prompt).catch((): LocationAccess => 'denied');
+  const permission = await locationSource.permission(prompt).catch((): LocationPermission => 'denied');
   // A grant for one time only reads as unasked afterwards in some browsers, while its watch goes on.
-  if (access === 'unasked' && stopWatching) return 'granted';
-  fromDevice(access === 'granted' ? { access } : { access, fix: null });
-  if (access !== 'granted') stopPosition();
+  if (permission === 'unasked' && stopWatching) return 'granted';
+  fromDevice(permission === 'granted' ? { permission } : { permission, fix: null });
+  if (permission !== 'granted') stopPosition();
   // On iOS an error ends the watch for good.
   else if (!stopWatching || usePosition.getState().failed) restartPosition();
-  return usePosition.getState().access;
+  return usePosition.getState().permission;
 }
 
 /** Puts the user at a place of the demo's choosing, from now on. */
@@ -89,7 +89,7 @@ export function overridePosition({
   stopPosition();
   usePosition.setState({
     overridden: true,
-    access: 'granted',
+    permission: 'granted',
     failed: false,
     fix: { lat, lng, heading, accuracyM: 5, at: serverNow() },
   });

@@ -11,7 +11,7 @@ export interface SessionState {
   city: ServiceInfo | null;
   /** Why the account or the city could not be fetched. */
   failure: unknown;
-  /** What Welcome has to say. */
+  /** The notice shown on Welcome. */
   notice: 'expired' | 'failed' | null;
 }
 

@@ -1,7 +1,7 @@
 import type { PaymentChoice, Ride, Stop, VehicleType } from '@ride/contract';
 import { create } from 'zustand';
 
-import { bareStop } from '@/utils/addresses';
+import { toStop } from '@/utils/addresses';
 
 export type TripEnd = 'pickup' | 'dropoff';
 
@@ -25,10 +25,10 @@ export const useTripDraft = create<TripDraft>(() => ({
 }));
 
 export function setTripEnd(end: TripEnd, stop: Stop | null): void {
-  useTripDraft.setState({ [end]: stop && bareStop(stop) });
+  useTripDraft.setState({ [end]: stop && toStop(stop) });
 }
 
-/** Enters an earlier ride's trip again. */
-export function redraft({ pickup, dropoff, vehicleType }: Ride): void {
+/** Copies an earlier ride's stops and vehicle into the draft. */
+export function draftFromRide({ pickup, dropoff, vehicleType }: Ride): void {
   useTripDraft.setState({ pickup, dropoff, vehicleType });
 }

@@ -16,7 +16,7 @@ export function withoutTown(address: string, town: string): string {
 }
 
 /** Just the stop, without whatever else a saved place carries. */
-export function bareStop({ address, lat, lng }: Stop): Stop {
+export function toStop({ address, lat, lng }: Stop): Stop {
   return { address, lat, lng };
 }
 
@@ -29,7 +29,7 @@ function plain(text: string): string {
 }
 
 /** Whether the text holds every typed word, in any order, case or accents. */
-export function mentions(text: string, typed: string): boolean {
+export function matchesAllWords(text: string, typed: string): boolean {
   const searched = plain(text);
   return plain(typed)
     .split(/[\s,]+/)

@@ -1,7 +1,7 @@
 import type { Refusal } from '@ride/contract';
 import { isRefusal } from '@ride/contract';
 
-/** The server said no and meant it. After any other failure the call may have taken effect, and is worth repeating. */
+/** A refusal that a retry can't change. After any other failure the call may have taken effect, and is worth repeating. */
 export function isFinalRefusal(error: unknown): error is Refusal {
   return isRefusal(error) && error.status < 500 && error.code !== 'too_many_requests';
 }

@@ -6,7 +6,7 @@ import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type Tongue, wordsIn } from '@/locales/words';
+import { type Locale, translators } from '@/locales/i18n';
 
 import { withoutTown } from './addresses';
 
@@ -26,25 +26,25 @@ export interface Formats {
   dateTime(at: number): string;
   /** A calendar date, given as YYYY-MM-DD. */
   day(date: string): string;
-  /** As someone in the city would say it. */
+  /** Without the postcode and name of the service's own town. */
   address(full: string): string;
 }
 
 const patterns = {
-  en: { locale: enGB, day: 'EEE d MMM', dateTime: 'd MMM yyyy, HH:mm' },
-  de: { locale: de, day: 'EEEEEE, d. MMM', dateTime: 'd. MMM yyyy, HH:mm' },
+  en: { dateLocale: enGB, day: 'EEE d MMM', dateTime: 'd MMM yyyy, HH:mm' },
+  de: { dateLocale: de, day: 'EEEEEE, d. MMM', dateTime: 'd. MMM yyyy, HH:mm' },
 };
 
 export function formatsFor(
-  tongue: Tongue,
+  locale: Locale,
   city: Pick<ServiceInfo, 'name' | 'currency' | 'timeZone'>,
 ): Formats {
-  const t = wordsIn[tongue];
-  const { locale, day, dateTime } = patterns[tongue];
-  const tenths = new Intl.NumberFormat(tongue, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
-  const hundredths = new Intl.NumberFormat(tongue, { minimumFractionDigits: 1, maximumFractionDigits: 2 });
+  const t = translators[locale];
+  const { dateLocale, day, dateTime } = patterns[locale];
+  const tenths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const hundredths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 2 });
   return {
-    money: (minorUnits, currency = city.currency) => formatMoney(minorUnits, currency, tongue),
+    money: (minorUnits, currency = city.currency) => formatMoney(minorUnits, currency, locale),
     decimal: (value) => tenths.format(value),
     distance(metres) {
       const rounded = Math.round(metres / 10) * 10;
@@ -61,8 +61,8 @@ export function formatsFor(
       return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
     },
     clock: (at) => format(toZonedTime(at, city.timeZone), 'HH:mm'),
-    dateTime: (at) => format(toZonedTime(at, city.timeZone), dateTime, { locale }),
-    day: (date) => format(parseISO(date), day, { locale }),
+    dateTime: (at) => format(toZonedTime(at, city.timeZone), dateTime, { locale: dateLocale }),
+    day: (date) => format(parseISO(date), day, { locale: dateLocale }),
     address: (full) => withoutTown(full, city.name),
   };
 }

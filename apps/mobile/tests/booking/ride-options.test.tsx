@@ -3,8 +3,8 @@ import { type FakePerson, fakePlaces } from '@ride/client/testing';
 import { Refusal, stopAt, timing } from '@ride/contract';
 import { screen } from '@testing-library/react-native';
 
-import { say } from '@/locales/words';
-import { explain } from '@/utils/explain';
+import { t } from '@/locales/i18n';
+import { errorMessage } from '@/utils/error-message';
 
 import {
   launchApp,
@@ -46,7 +46,7 @@ function refuseNext(route: 'createQuote' | 'startCardSetup', refusal: Refusal) {
   phone.server.interceptNext(route, () => {
     throw refusal;
   });
-  return explain(refusal, say);
+  return errorMessage(refusal, t);
 }
 
 describe('fares', () => {
@@ -161,7 +161,7 @@ describe('a quote that runs out', () => {
     expect(screen.queryByText(/€2\.10|price had expired/)).toBeNull();
     expect(book()).toBeDisabled();
 
-    await tap(say('common.retry'));
+    await tap(t('common.retry'));
     expect(book()).toBeEnabled();
   });
 });
@@ -265,7 +265,7 @@ describe('paying', () => {
     await openOptions(returningRider({ cards: [decliningVisa] }));
     await tap(/^Car, /);
     await tap(bookLabel);
-    const declined = explain(new Refusal('card_declined'), say);
+    const declined = errorMessage(new Refusal('card_declined'), t);
     expect(screen.getByText(declined)).toBeOnTheScreen();
     expect(rides()).toEqual([]);
 

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { api } from '@/services/api';
 import { resync } from '@/services/live-sync';
 import { loadSession, restoreSession, signOut } from '@/services/session-flow';
-import { keepTokens } from '@/services/tokens';
+import { saveTokens } from '@/services/tokens';
 import { setDraftPhoto, useApplicationDraft } from '@/stores/application-draft';
 import { endSession, useSession } from '@/stores/session';
 
@@ -26,7 +26,7 @@ function holdReply(name) {
 /** Another person signs in on the same phone, with no restart between. */
 async function handOverTo({ accessToken }) {
   await meanwhile(async () => {
-    await keepTokens({ accessToken });
+    await saveTokens({ accessToken });
     useSession.setState({ status: 'starting' });
     await restoreSession();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as copy from '@/components/common/copy';
+import * as appText from '@/components/common/app-text';
 import * as mapPanel from '@/components/common/map-panel';
 import * as cityMap from '@/components/map/city-map';
 
@@ -55,7 +55,7 @@ test('a position older than 10 s shows its age, and stays on the map while offli
 });
 
 test('a location event draws only the vehicle and the ETA again', async () => {
-  const texts = jest.spyOn(copy, 'Copy');
+  const texts = jest.spyOn(appText, 'AppText');
   const frames = [jest.spyOn(cityMap, 'CityMap'), jest.spyOn(mapPanel, 'MapPanel')];
   const { ping } = await riderAt('matched');
   for (const spy of [texts, ...frames]) {

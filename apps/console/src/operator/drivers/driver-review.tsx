@@ -2,13 +2,13 @@ import { photoKinds, type DriverRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
+import { humanize, nameOrDeleted } from '../labels';
 import { ChangeButton } from '../parts/change-button';
 import { ReasonButton } from '../parts/dialog-button';
 import { Facts } from '../parts/facts';
 import { Tag } from '../parts/tag';
 import { accountPath, UserLink } from '../parts/user-link';
 import { operatorApi } from '../server-data';
-import { inWords, nameOrDeleted } from '../wording';
 
 function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
   const { userId, appliedAt, status } = driver;
@@ -62,8 +62,8 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
         </h2>
         <Facts
           of={{
-            Status: inWords(driver.status),
-            Vehicle: `${inWords(driver.vehicleType)} · ${driver.make}`,
+            Status: humanize(driver.status),
+            Vehicle: `${humanize(driver.vehicleType)} · ${driver.make}`,
             Plate: <span className="op-plate">{driver.plate}</span>,
             'Licence number': driver.licenceNo,
             Email: driver.email,
@@ -77,7 +77,7 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
         {photoKinds.map((kind) => (
           <a key={kind} href={operatorApi.photoUrl(driver.photos[kind])} target="_blank" rel="noreferrer">
             <img src={operatorApi.photoUrl(driver.photos[kind])} alt={`Sent by ${name}:`} loading="lazy" />
-            {inWords(kind)}
+            {humanize(kind)}
           </a>
         ))}
       </div>

@@ -9,7 +9,7 @@ import { Problem } from '../parts/problem';
 import { Tag } from '../parts/tag';
 import { useAskBeforeLosing } from '../parts/typed-text';
 import { operatorApi, useChange } from '../server-data';
-import { inWords } from '../wording';
+import { humanize } from '../labels';
 import { asTypedFares, rateLabels, typedFaresSchema } from './typed-fares';
 
 const SAMPLE_TRIP = { distanceM: 5000, durationS: 900 };
@@ -51,9 +51,14 @@ export function FareTableForm({ table }: { table: FareTableRecord }): ReactEleme
   );
 
   return (
-    <form className="card op-stack" aria-label={`${inWords(vehicleType)} fares`} noValidate onSubmit={submit}>
+    <form
+      className="card op-stack"
+      aria-label={`${humanize(vehicleType)} fares`}
+      noValidate
+      onSubmit={submit}
+    >
       <h2>
-        {inWords(vehicleType)} {!table.confirmed && <Tag>Not confirmed</Tag>}
+        {humanize(vehicleType)} {!table.confirmed && <Tag>Not confirmed</Tag>}
       </h2>
       {!table.confirmed && currency !== 'EUR' && (
         <p className="notice">

@@ -2,8 +2,8 @@ import { formatMoney, type FareFigures, type OperatorAction } from '@ride/contra
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
+import { humanize } from '../labels';
 import { UserLink } from '../parts/user-link';
-import { inWords } from '../wording';
 
 /** What follows the operator's name. */
 const deeds: Partial<Record<string, string>> = {
@@ -48,7 +48,7 @@ export function ActionSentence({ entry }: { entry: OperatorAction }): ReactEleme
     '{amount}': money ? formatMoney(money.amount, money.currency, 'en') : 'an amount',
     '{vehicle}': entry.targetId,
   };
-  const words = (deeds[action] ?? inWords(action).toLowerCase()).split(/(\{\w+\})/);
+  const words = (deeds[action] ?? humanize(action).toLowerCase()).split(/(\{\w+\})/);
   return (
     <>
       <strong title={entry.operatorEmail}>

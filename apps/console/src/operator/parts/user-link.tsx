@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import { nameOrDeleted } from '../wording';
+import { nameOrDeleted } from '../labels';
 
 export const accountPath = (userId: string): string => `/console/users?query=${userId}`;
 export const driverPath = (userId: string): string => `/console/drivers/${userId}`;

@@ -1,10 +1,10 @@
 import type { RideRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { useCityFormats } from '../city-formats';
+import { humanize } from '../labels';
 import { DataTable } from '../parts/data-table';
 import { Tag } from '../parts/tag';
 import { UserLink } from '../parts/user-link';
-import { inWords } from '../wording';
 
 /** Those whose code does not read well. */
 const eventLabels: Partial<Record<string, string>> = {
@@ -43,8 +43,8 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
           ),
           Event: ({ event, detail }) => (
             <>
-              {eventLabels[event] ?? inWords(event)}
-              {detail && <small>{inWords(detail)}</small>}
+              {eventLabels[event] ?? humanize(event)}
+              {detail && <small>{humanize(detail)}</small>}
             </>
           ),
         }}
@@ -58,7 +58,7 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
           columns={{
             Sent: ({ sentAt }) => <span className="op-whole">{clockTime(sentAt)}</span>,
             Driver: ({ driverId, driverName }) => <UserLink asDriver id={driverId} name={driverName} />,
-            Answer: ({ response }) => inWords(response),
+            Answer: ({ response }) => humanize(response),
           }}
         />
       ) : (
@@ -79,7 +79,7 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
                 </>
               ),
               Amount: ({ amount }) => money(amount),
-              State: ({ state }) => <Tag alarming={state === 'failed'}>{inWords(state)}</Tag>,
+              State: ({ state }) => <Tag alarming={state === 'failed'}>{humanize(state)}</Tag>,
             }}
           />
         </>

@@ -1,8 +1,8 @@
 import { isActive, NO_SURGE_BP, type RideRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { useCityFormats } from '../city-formats';
+import { humanize } from '../labels';
 import { Facts } from '../parts/facts';
-import { inWords } from '../wording';
 
 export function RideMoney({ record }: { record: RideRecord }): ReactElement {
   const { money } = useCityFormats();
@@ -35,8 +35,8 @@ export function RideMoney({ record }: { record: RideRecord }): ReactElement {
           amounts
           of={{
             Method: ride.card
-              ? `${inWords(ride.card.brand)} ending ${ride.card.last4}`
-              : inWords(ride.paymentMethod),
+              ? `${humanize(ride.card.brand)} ending ${ride.card.last4}`
+              : humanize(ride.paymentMethod),
             State: payment?.state === 'pending' && 'Waiting for the gateway',
             'Cancel charge': ifAny(ride.cancelCharge),
             'Earlier balance': ifAny(ride.balanceDue),

@@ -9,7 +9,7 @@ import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
 import { UserLink } from '../parts/user-link';
 import { operatorApi, operatorQuery } from '../server-data';
-import { inWords } from '../wording';
+import { humanize } from '../labels';
 import { FlagTags } from './flag-tags';
 import { RideActions } from './ride-actions';
 import { RideHistory } from './ride-history';
@@ -29,7 +29,7 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
     <section className="card op-split">
       <div className="op-stack">
         <h2>
-          {inWords(ride.status)} <FlagTags flags={record.flags} />
+          {humanize(ride.status)} <FlagTags flags={record.flags} />
         </h2>
         <Facts
           of={{
@@ -38,12 +38,12 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
             To: ride.dropoff.address,
             Rider: <UserLink id={record.riderId} name={ride.rider.name} />,
             Driver: driver && <UserLink asDriver id={record.driverId} name={driver.name} />,
-            Vehicle: [inWords(ride.vehicleType), driver?.make, driver?.plate].filter(Boolean).join(' · '),
+            Vehicle: [humanize(ride.vehicleType), driver?.make, driver?.plate].filter(Boolean).join(' · '),
             Planned: tripLength(ride.planned),
             Driven:
               actual && `${tripLength(actual)}${actual.trusted ? '' : ' (routed, as the GPS was too poor)'}`,
-            'Cancelled by': ride.cancelledBy && inWords(ride.cancelledBy),
-            Reason: ride.cancelReason && inWords(ride.cancelReason),
+            'Cancelled by': ride.cancelledBy && humanize(ride.cancelledBy),
+            Reason: ride.cancelReason && humanize(ride.cancelReason),
             'Ride id': ride.id,
           }}
         />

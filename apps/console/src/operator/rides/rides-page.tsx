@@ -7,7 +7,7 @@ import { FilterTabs, SearchForm, useSearchText, useShownTab } from '../parts/fil
 import { PageHead } from '../parts/page-head';
 import { PagedList } from '../parts/paged-list';
 import { operatorApi, type Overview } from '../server-data';
-import { inWords, nameOrDeleted } from '../wording';
+import { humanize, nameOrDeleted } from '../labels';
 import { FlagTags } from './flag-tags';
 
 const emptyQueues = {
@@ -59,14 +59,14 @@ export function RidesPage({ overview }: { overview: Overview }): ReactElement {
                 <>
                   {nameOrDeleted(ride.riderName)}
                   <small>
-                    {inWords(ride.vehicleType)}
+                    {humanize(ride.vehicleType)}
                     {ride.driverName && ` · ${ride.driverName}`}
                   </small>
                 </>
               ),
               Status: (ride) => (
                 <>
-                  <div>{inWords(ride.status)}</div>
+                  <div>{humanize(ride.status)}</div>
                   <FlagTags flags={ride.flags} />
                 </>
               ),
@@ -75,7 +75,7 @@ export function RidesPage({ overview }: { overview: Overview }): ReactElement {
                 return (
                   <>
                     {isActive(ride.status) ? 'Not yet' : charged ? money(charged) : 'No charge'}
-                    <small>{inWords(ride.paymentMethod)}</small>
+                    <small>{humanize(ride.paymentMethod)}</small>
                   </>
                 );
               },

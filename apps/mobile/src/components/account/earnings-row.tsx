@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { MenuRow } from '@/components/common/menu-row';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useLive } from '@/stores/live';
 
 /** Draws nothing for someone who has never applied to drive. */
 export function EarningsRow(): ReactElement | null {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   if (!useLive((state) => Boolean(state.driverProfile))) return null;
   return (

@@ -6,25 +6,25 @@ import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Hairline } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { Card, Divider } from '@/components/common/card';
 import { HeadlineAmount } from '@/components/common/headline-amount';
 import { RoundButton } from '@/components/common/round-button';
 import { SectionTitle } from '@/components/common/section-title';
-import { FailedState } from '@/components/common/states';
-import { radius, space } from '@/constants/look';
+import { ErrorState } from '@/components/common/states';
+import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { queries } from '@/services/queries';
 
 function Total({ total }: { total: Earnings['today'] }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   return (
     <View style={styles.row}>
       <HeadlineAmount amount={format.money(total.payout)} maxFontSizeMultiplier={1.4} style={styles.grow} />
-      <Copy tone="quiet">{t('account.earnings.rides', { count: total.rides })}</Copy>
+      <AppText tone="quiet">{t('account.earnings.rides', { count: total.rides })}</AppText>
     </View>
   );
 }
@@ -35,29 +35,29 @@ function Days({ days }: Pick<Earnings['week'], 'days'>): ReactElement[] {
   const best = Math.max(1, ...days.map(({ payout }) => payout));
   return days.map(({ date, payout }) => (
     <View key={date} accessible style={styles.row}>
-      <Copy kind="small" tone="quiet" style={styles.date}>
+      <AppText kind="small" tone="quiet" style={styles.date}>
         {format.day(date)}
-      </Copy>
+      </AppText>
       <View style={styles.grow}>
         <View
           style={[styles.bar, { backgroundColor: gold, width: `${(100 * Math.max(0, payout)) / best}%` }]}
         />
       </View>
-      <Copy kind="small" weight="medium" tone={payout === 0 ? 'quiet' : 'text'} style={styles.amount}>
+      <AppText kind="small" weight="medium" tone={payout === 0 ? 'quiet' : 'text'} style={styles.amount}>
         {format.money(payout)}
-      </Copy>
+      </AppText>
     </View>
   ));
 }
 
 export function EarningsSummary(): ReactElement | null {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
-  // The Mondays stepped back through. The server knows which week is the present one.
+  // A stack of the earlier weeks opened. Empty for the current week, which the server picks.
   const [mondays, setMondays] = useState<string[]>([]);
   const earnings = useQuery({ ...queries.earnings(mondays.at(-1)), placeholderData: keepPreviousData });
   if (!earnings.data)
-    return earnings.isError ? <FailedState error={earnings.error} onRetry={earnings.refetch} /> : null;
+    return earnings.isError ? <ErrorState error={earnings.error} onRetry={earnings.refetch} /> : null;
 
   const { today, week, balance } = earnings.data;
   const monday = mondays.at(-1) ?? week.days[0].date;
@@ -67,27 +67,27 @@ export function EarningsSummary(): ReactElement | null {
     <View style={styles.summary}>
       <Card>
         <View>
-          <Copy tone="quiet">{t('account.earnings.today')}</Copy>
+          <AppText tone="quiet">{t('account.earnings.today')}</AppText>
           <Total total={today} />
         </View>
-        <Hairline />
+        <Divider />
         <View style={styles.row}>
-          <Copy weight="medium" style={styles.grow}>
+          <AppText weight="medium" style={styles.grow}>
             {t(`account.earnings.${balance === 0 ? 'settled' : standing}`)}
-          </Copy>
-          {balance !== 0 && <Copy weight="semibold">{format.money(Math.abs(balance))}</Copy>}
+          </AppText>
+          {balance !== 0 && <AppText weight="semibold">{format.money(Math.abs(balance))}</AppText>}
         </View>
-        <Copy kind="small" tone="quiet">
+        <AppText kind="small" tone="quiet">
           {t('account.earnings.balanceNote')}
-        </Copy>
+        </AppText>
       </Card>
       <Card style={styles.week}>
         <View style={styles.row}>
-          <Copy tone="quiet" style={styles.grow}>
+          <AppText tone="quiet" style={styles.grow}>
             {mondays.length === 0
               ? t('account.earnings.week')
               : t('account.earnings.weekOf', { day: format.day(monday) })}
-          </Copy>
+          </AppText>
           <RoundButton
             kind="bare"
             icon="chevron-left"

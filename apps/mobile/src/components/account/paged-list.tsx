@@ -4,8 +4,8 @@ import { FlatList } from 'react-native';
 
 import { pageContent } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { UnloadedState } from '@/components/common/states';
-import { useWords } from '@/hooks/use-words';
+import { QueryFallback } from '@/components/common/states';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -16,7 +16,7 @@ interface Props<Item> {
 }
 
 export function PagedList<Item>({ query, keyOf, draw, empty, header }: Props<Item>): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const [pulled, setPulled] = useState(false);
   const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
   return (
@@ -33,7 +33,7 @@ export function PagedList<Item>({ query, keyOf, draw, empty, header }: Props<Ite
       }}
       onEndReached={() => query.hasNextPage && !query.isError && loadMore()}
       ListHeaderComponent={header}
-      ListEmptyComponent={query.data ? empty : <UnloadedState query={query} />}
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
       ListFooterComponent={
         query.hasNextPage ? (
           <PillButton

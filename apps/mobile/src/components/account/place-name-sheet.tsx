@@ -8,9 +8,9 @@ import { FormField } from '@/components/common/form-field';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { refreshPlaces } from '@/services/queries';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 const resolver = zodResolver(savedPlaceSchema.pick({ label: true }));
 
@@ -24,7 +24,7 @@ interface Props {
 
 /** Asks what a saved place is to be called. */
 export function PlaceNameSheet({ title, address, label, save, onClose }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { label } });
   const saving = useMutation({ mutationFn: save, onSuccess: () => refreshPlaces().then(onClose) });
   const submit = handleSubmit((form) => saving.mutate(form.label));
@@ -45,7 +45,7 @@ export function PlaceNameSheet({ title, address, label, save, onClose }: Props):
         selectTextOnFocus
         onSubmitEditing={() => submit()}
       />
-      {saving.isError && <Notice kind="danger" text={explain(saving.error, t)} />}
+      {saving.isError && <Notice kind="danger" text={errorMessage(saving.error, t)} />}
     </ModalSheet>
   );
 }

@@ -4,17 +4,17 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { FormField } from '@/components/common/form-field';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useCity, useMe } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { useCity, useAccount } from '@/hooks/use-account';
+import { useTranslation } from '@/hooks/use-translation';
+import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { api } from '@/services/api';
 import { applyAccount } from '@/stores/session';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 interface Props {
   purpose: 'setup' | 'edit';
@@ -23,8 +23,8 @@ interface Props {
 }
 
 export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement {
-  const t = useWords();
-  const me = useMe();
+  const t = useTranslation();
+  const me = useAccount();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(profileSchemaFor(useCity().country)),
     defaultValues: {
@@ -40,8 +40,8 @@ export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement
   const submit = handleSubmit((profile) => save.mutate(profile));
   const setup = purpose === 'setup';
 
-  useLeaveGuard(formState.isDirty && !save.isSuccess);
-  // In an effect, so that the guard is down before the screen is left.
+  useUnsavedChangesGuard(formState.isDirty && !save.isSuccess);
+  // In an effect, so that the unsaved-changes guard is off before navigating.
   useEffect(() => {
     if (save.isSuccess) onSaved?.();
   }, [save.isSuccess, onSaved]);
@@ -52,7 +52,7 @@ export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement
       leave={setup ? 'none' : 'back'}
       footer={
         <>
-          {save.isError && <Notice kind="danger" text={explain(save.error, t)} />}
+          {save.isError && <Notice kind="danger" text={errorMessage(save.error, t)} />}
           <PillButton
             label={t(setup ? 'account.profile.continue' : 'common.save')}
             busy={save.isPending}
@@ -61,7 +61,7 @@ export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement
         </>
       }
     >
-      <Copy tone="quiet">{t('account.profile.setupBody')}</Copy>
+      <AppText tone="quiet">{t('account.profile.setupBody')}</AppText>
       <FormField
         control={control}
         name="name"

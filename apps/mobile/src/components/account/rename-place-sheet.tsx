@@ -1,7 +1,7 @@
 import type { SavedPlace } from '@ride/contract';
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 
 import { PlaceNameSheet } from './place-name-sheet';
@@ -13,7 +13,7 @@ export function RenamePlaceSheet({
   place: SavedPlace;
   onClose: () => void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return (
     <PlaceNameSheet
       title={t('account.places.rename', { name: place.label })}

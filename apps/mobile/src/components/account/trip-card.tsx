@@ -3,11 +3,11 @@ import type { VehicleType } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Hairline } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { Card, Divider } from '@/components/common/card';
 import { RouteLine } from '@/components/common/route-line';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 
 interface Props {
@@ -42,23 +42,23 @@ export function TripCard({
       <View style={styles.top}>
         <VehicleSideView vehicleType={vehicleType} width={48} />
         <View style={styles.words}>
-          <Copy weight="medium">{format.dateTime(at)}</Copy>
-          <Copy kind="small" tone="quiet">
+          <AppText weight="medium">{format.dateTime(at)}</AppText>
+          <AppText kind="small" tone="quiet">
             {detail}
-          </Copy>
+          </AppText>
         </View>
         {amount !== undefined && (
           <View style={styles.amount}>
-            <Copy weight="semibold">{amount}</Copy>
+            <AppText weight="semibold">{amount}</AppText>
             {amountNote !== undefined && (
-              <Copy kind="caption" tone="quiet">
+              <AppText kind="caption" tone="quiet">
                 {amountNote}
-              </Copy>
+              </AppText>
             )}
           </View>
         )}
       </View>
-      <Hairline />
+      <Divider />
       <RouteLine pickup={pickup} dropoff={dropoff} />
     </Card>
   );

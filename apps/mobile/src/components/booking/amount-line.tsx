@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { space } from '@/constants/look';
+import { AppText } from '@/components/common/app-text';
+import { space } from '@/constants/theme';
 
 interface Props {
   label: string;
@@ -22,16 +22,16 @@ export function AmountLine({ label, note, amount, strong }: Props): ReactElement
       style={styles.line}
     >
       <View style={styles.words}>
-        <Copy kind={kind}>{label}</Copy>
+        <AppText kind={kind}>{label}</AppText>
         {note && (
-          <Copy kind="small" tone="quiet">
+          <AppText kind="small" tone="quiet">
             {note}
-          </Copy>
+          </AppText>
         )}
       </View>
-      <Copy kind={kind} weight={strong ? 'semibold' : 'medium'}>
+      <AppText kind={kind} weight={strong ? 'semibold' : 'medium'}>
         {amount}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { useTripDraft } from '@/stores/trip-draft';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 export function isCardFailure(error: unknown): boolean {
   return isRefusal(error, 'card_declined', 'card_unconfirmed');
 }
 
-/** Why a booking failed, with the ways on from a declined card. */
+/** Why a booking failed, with the alternatives to a declined card. */
 export function BookingProblem({
   error,
   onOtherCard,
@@ -22,12 +22,12 @@ export function BookingProblem({
   error: unknown;
   onOtherCard: () => void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   if (isRefusal(error, 'quote_expired')) return <Notice text={t('booking.options.renewed')} />;
   if (error instanceof Unreachable) return <Notice kind="danger" text={t('booking.options.unconfirmed')} />;
   return (
     <>
-      <Notice kind="danger" text={explain(error, t)} />
+      <Notice kind="danger" text={errorMessage(error, t)} />
       {isCardFailure(error) && (
         <View style={styles.ways}>
           <PillButton

@@ -4,16 +4,16 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { cardName } from '@/components/account/payment-rows';
-import { Hairline } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { Divider } from '@/components/common/card';
 import { Icon, type IconName } from '@/components/common/icon';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { pressedLook, space, touchSize } from '@/constants/look';
+import { pressedStyle, space, touchSize } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePayment } from '@/hooks/use-payment';
 import { usePriceChange } from '@/hooks/use-price-change';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { placeBooking } from '@/services/booking';
 import { useOnline } from '@/stores/connectivity';
 
@@ -24,7 +24,7 @@ import { PaymentSheet } from './payment-sheet';
 interface Props {
   quoting: UseQueryResult<Quote>;
   option: VehicleQuote | undefined;
-  /** The button's words, given the fare once there is one. */
+  /** The button's label, from the fare once it is known. */
   label: (fare: string | undefined) => string;
 }
 
@@ -46,22 +46,22 @@ function LinkRow({
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.link, pressed && pressedLook]}
+      style={({ pressed }) => [styles.link, pressed && pressedStyle]}
     >
       <Icon name={icon} size={20} tone="goldText" />
-      <Copy kind="small" weight="medium" style={styles.linkText}>
+      <AppText kind="small" weight="medium" style={styles.linkText}>
         {text}
-      </Copy>
-      <Copy kind="small" weight="medium" tone="goldText">
+      </AppText>
+      <AppText kind="small" weight="medium" tone="goldText">
         {action}
-      </Copy>
+      </AppText>
     </Pressable>
   );
 }
 
 /** The cap, the payment and the button that books the quote on screen. */
 export function Checkout({ quoting, option, label }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const online = useOnline();
   const payment = usePayment();
@@ -76,19 +76,21 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
       if (isRefusal(error, 'quote_expired')) void quoting.refetch();
     },
   });
-  // A failure is about one way to pay, and goes when the rider picks another. Failed fares say more than it does.
+  // A booking error clears when the payment method changes. A quote error takes precedence.
   const samePayment = JSON.stringify(booking.variables?.payment) === JSON.stringify(payment.choice);
   const failure = samePayment && option ? booking.error : null;
   const outdated = quoting.isError || (quoting.isFetching && isRefusal(failure, 'quote_expired'));
-  const saidByChange = change.before !== undefined && isRefusal(failure, 'quote_expired');
+  const shownAsPriceChange = change.before !== undefined && isRefusal(failure, 'quote_expired');
   const order = quote &&
     option && { quoteId: quote.id, vehicleType: option.vehicleType, payment: payment.choice };
   const method = payment.card ? cardName(payment.card, t) : t('common.cash');
 
   return (
     <>
-      <Hairline />
-      {failure && !saidByChange && <BookingProblem error={failure} onOtherCard={() => setSheet('payment')} />}
+      <Divider />
+      {failure && !shownAsPriceChange && (
+        <BookingProblem error={failure} onOtherCard={() => setSheet('payment')} />
+      )}
       {change.before !== undefined && toPay !== undefined && (
         <Notice
           icon="swap-vertical"
@@ -96,9 +98,9 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
         />
       )}
       {quote && quote.balanceDue > 0 && (
-        <Copy kind="small" weight="medium" tone="goldText">
+        <AppText kind="small" weight="medium" tone="goldText">
           {t('booking.options.balanceDue', { amount: money(quote.balanceDue) })}
-        </Copy>
+        </AppText>
       )}
       <View style={styles.links}>
         {option && (

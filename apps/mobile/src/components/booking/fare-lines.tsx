@@ -1,9 +1,9 @@
 import { type FareBreakdown, NO_SURGE_BP, type Rates, type TripSize } from '@ride/contract';
 import type { ReactElement } from 'react';
 
-import { Hairline } from '@/components/common/card';
+import { Divider } from '@/components/common/card';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { AmountLine } from './amount-line';
 
@@ -18,7 +18,7 @@ interface Props {
 
 /** A fare's lines, which add up to its total. Those that are zero by rule are left out. */
 export function FareLines({ fare, rates, size, surgeBp, currency, totalLabel }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, currency);
   return (
@@ -56,7 +56,7 @@ export function FareLines({ fare, rates, size, surgeBp, currency, totalLabel }: 
       {fare.capReduction < 0 && (
         <AmountLine label={t('booking.fare.capReduction')} amount={money(fare.capReduction)} />
       )}
-      <Hairline />
+      <Divider />
       <AmountLine strong label={totalLabel} amount={money(fare.total)} />
     </>
   );

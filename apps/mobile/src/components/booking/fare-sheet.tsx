@@ -2,13 +2,13 @@ import { NO_SURGE_BP, type Quote, type VehicleQuote } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 import { IconDisc, type IconName } from '@/components/common/icon';
 import { ModalSheet } from '@/components/common/modal-sheet';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { AmountLine } from './amount-line';
 import { FareLines } from './fare-lines';
@@ -18,10 +18,10 @@ function Term({ icon, title, body }: { icon: IconName; title: string; body: stri
     <View style={styles.term}>
       <IconDisc name={icon} />
       <View style={styles.words}>
-        <Copy weight="medium">{title}</Copy>
-        <Copy kind="small" tone="quiet">
+        <AppText weight="medium">{title}</AppText>
+        <AppText kind="small" tone="quiet">
           {body}
-        </Copy>
+        </AppText>
       </View>
     </View>
   );
@@ -35,7 +35,7 @@ interface Props {
 
 /** Everything that a ride can cost, before it is booked. */
 export function FareSheet({ quote, option, onClose }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, quote.currency);
   return (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/common/round-button';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface Props {
   onBack?: () => void;
@@ -14,7 +14,7 @@ interface Props {
 
 /** What floats at the top of a full-screen map. */
 export function MapTopBar({ onBack, onHeightChange, children }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
     <View

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AddCardButton, CardRow, CashRow } from '@/components/account/payment-rows';
 import { ModalSheet } from '@/components/common/modal-sheet';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { usePayment } from '@/hooks/use-payment';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useTripDraft } from '@/stores/trip-draft';
 
 export function PaymentSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const { card: chosen, cards } = usePayment();
   function choose(payment: PaymentChoice): void {
     useTripDraft.setState({ payment });

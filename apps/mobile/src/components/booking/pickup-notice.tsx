@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/notice';
 import { OpenSettingsButton } from '@/components/common/open-settings-button';
-import type { Here } from '@/hooks/use-here';
-import { useCity } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { useCity } from '@/hooks/use-account';
+import type { CurrentLocation } from '@/hooks/use-current-location';
+import { useTranslation } from '@/hooks/use-translation';
 
-/** Says why the rider's own position can't be the pickup. Draws nothing while it can, or may yet. */
-export function PickupNotice({ here }: { here: Here }): ReactElement | null {
-  const t = useWords();
+/** Says why the rider's own position can't be the pickup. Renders nothing while it is usable or still loading. */
+export function PickupNotice({ here }: { here: CurrentLocation }): ReactElement | null {
+  const t = useTranslation();
   const city = useCity().name;
   if (here.state === 'ready' || here.state === 'locating') return null;
   return (

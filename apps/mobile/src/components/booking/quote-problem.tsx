@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { useWords } from '@/hooks/use-words';
-import { explain } from '@/utils/explain';
+import { useTranslation } from '@/hooks/use-translation';
+import { errorMessage } from '@/utils/error-message';
 
 /** Why there are no fares, and what to do about it. */
 export function QuoteProblem({
@@ -16,11 +16,11 @@ export function QuoteProblem({
   onRetry: () => void;
   onChangePlaces: () => void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const aboutPlaces = isRefusal(error, 'outside_city', 'no_route', 'trip_too_short');
   return (
     <>
-      <Notice kind="danger" text={explain(error, t)} />
+      <Notice kind="danger" text={errorMessage(error, t)} />
       <PillButton
         kind="tinted"
         size="small"

@@ -1,37 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
 import { StopMark } from '@/components/common/stop-mark';
-import { radius, softShadow, space } from '@/constants/look';
+import { radius, softShadow, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { TripEnd } from '@/stores/trip-draft';
 
 interface Props {
   end: TripEnd;
   address: string;
-  /** Says what pressing does. */
+  /** The accessibility hint. */
   label: string;
   onPress: () => void;
 }
 
 /** One end of the trip, floating over the map, to press and change. */
 export function StopPill({ end, address, label, onPress }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   return (
     <Card aria-label={label} onPress={onPress} style={styles.pill}>
       <StopMark end={end} />
       <View style={styles.words}>
-        <Copy kind="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+        <AppText kind="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
           {t(`common.${end}`)}
-        </Copy>
-        <Copy kind="small" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        </AppText>
+        <AppText kind="small" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {format.address(address)}
-        </Copy>
+        </AppText>
       </View>
       <Icon name="pencil-outline" size={20} tone="goldText" />
     </Card>

@@ -2,15 +2,15 @@ import { NO_SURGE_BP, type VehicleQuote } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { Tag } from '@/components/common/tag';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
-import { pressedLook, radius, space } from '@/constants/look';
+import { pressedStyle, radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface Props {
   option: VehicleQuote;
@@ -24,7 +24,7 @@ interface Props {
 
 export function VehicleCard({ option, currency, tags, selected, compact, onPress }: Props): ReactElement {
   const { vehicleType, seats, pickupEtaS, durationS, fare, surgeBp } = option;
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const now = useServerNow(15_000);
@@ -38,12 +38,12 @@ export function VehicleCard({ option, currency, tags, selected, compact, onPress
           t('booking.options.pickupIn', { time: format.duration(pickupEtaS) }),
           t('booking.options.arriveAt', { time: format.clock(now + (pickupEtaS + durationS) * 1000) }),
         ];
-  const tagWords = tags.map((tag) => t(`booking.options.${tag}`));
+  const tagLabels = tags.map((tag) => t(`booking.options.${tag}`));
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
-      aria-label={[name, price, t('booking.options.seats', { count: seats }), ...times, ...tagWords].join(
+      aria-label={[name, price, t('booking.options.seats', { count: seats }), ...times, ...tagLabels].join(
         ', ',
       )}
       onPress={onPress}
@@ -53,7 +53,7 @@ export function VehicleCard({ option, currency, tags, selected, compact, onPress
         selected
           ? { borderColor: palette.gold, backgroundColor: palette.goldTint }
           : { borderColor: palette.hairline },
-        pressed && pressedLook,
+        pressed && pressedStyle,
       ]}
     >
       {!compact && (
@@ -63,20 +63,20 @@ export function VehicleCard({ option, currency, tags, selected, compact, onPress
       )}
       <View style={styles.words}>
         <View style={styles.row}>
-          <Copy kind="heading" weight="semibold">
+          <AppText kind="heading" weight="semibold">
             {name}
-          </Copy>
+          </AppText>
           <View style={styles.seats}>
             <Icon name="account" size={16} tone="quiet" />
-            <Copy kind="small" tone="quiet">
+            <AppText kind="small" tone="quiet">
               {seats}
-            </Copy>
+            </AppText>
           </View>
           <View style={[styles.price, compact && styles.ownLine]}>
             {surgeBp > NO_SURGE_BP && <Icon name="trending-up" size={18} tone="goldText" />}
-            <Copy kind="heading" weight="semibold">
+            <AppText kind="heading" weight="semibold">
               {price}
-            </Copy>
+            </AppText>
             {compact && (
               <View style={styles.drawing}>
                 <VehicleSideView vehicleType={vehicleType} width={36} />
@@ -84,13 +84,13 @@ export function VehicleCard({ option, currency, tags, selected, compact, onPress
             )}
           </View>
         </View>
-        <Copy kind={compact ? 'caption' : 'small'} tone="quiet">
+        <AppText kind={compact ? 'caption' : 'small'} tone="quiet">
           {compact ? times[0] : times.join(' · ')}
-        </Copy>
+        </AppText>
       </View>
-      {tagWords.length > 0 && (
+      {tagLabels.length > 0 && (
         <View style={[styles.tag, compact && styles.tagOfHalf, { backgroundColor: palette.card }]}>
-          <Tag label={tagWords.join(' · ')} tone={tags[0] === 'cheaper' ? 'success' : 'goldText'} />
+          <Tag label={tagLabels.join(' · ')} tone={tags[0] === 'cheaper' ? 'success' : 'goldText'} />
         </View>
       )}
     </Pressable>
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   price: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
   ownLine: { width: '100%' },
   drawing: { marginLeft: 'auto' },
-  // Astride the card's edge, where it takes no line from a narrow phone. It grows upwards with the text size.
+  // Overlaps the card's top edge, to save a line on a narrow phone. It grows upwards with the text size.
   tag: {
     position: 'absolute',
     bottom: '100%',

@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/common/notice';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
-import { radius, space } from '@/constants/look';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useTripDraft } from '@/stores/trip-draft';
 
 import { VehicleCard } from './vehicle-card';
@@ -23,18 +23,18 @@ function useSideBySide(): boolean {
   return height < lowScreenHeight && fontScale <= 1.2;
 }
 
-/** A tag is earned only by beating the other vehicle. */
+/** A tag is shown only when the option is strictly better than the other. */
 function tagsOf(option: VehicleQuote, options: VehicleQuote[]): ('cheaper' | 'quicker')[] {
-  const rival = options.find((other) => other !== option);
-  if (!rival) return [];
+  const competitor = options.find((other) => other !== option);
+  if (!competitor) return [];
   return [
-    ...(option.fare.total < rival.fare.total ? (['cheaper'] as const) : []),
-    ...(minutesToArrive(option) < minutesToArrive(rival) ? (['quicker'] as const) : []),
+    ...(option.fare.total < competitor.fare.total ? (['cheaper'] as const) : []),
+    ...(minutesToArrive(option) < minutesToArrive(competitor) ? (['quicker'] as const) : []),
   ];
 }
 
 export function VehicleChoice({ quote, chosen }: { quote: Quote; chosen: VehicleQuote }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const sideBySide = useSideBySide() && quote.options.length > 1;
   return (
     <View
@@ -68,8 +68,8 @@ export function VehicleChoice({ quote, chosen }: { quote: Quote; chosen: Vehicle
 }
 
 /** The cards' outlines while the fares are worked out, so that the panel keeps its height. */
-export function VehicleChoiceWaiting(): ReactElement {
-  const t = useWords();
+export function VehicleChoiceSkeleton(): ReactElement {
+  const t = useTranslation();
   const palette = usePalette();
   const sideBySide = useSideBySide();
   return (

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { bearerHeader } from '@ride/client';
 
-import { radius } from '@/constants/look';
+import { radius } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { api } from '@/services/api';
 import { useTokens } from '@/services/tokens';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 
 /** A private photo as a source for expo-image. Show it with `cachePolicy="memory"`, to keep it off the disk. */
 export function usePrivatePhoto(photoId: string | null | undefined): ImageSource | undefined {
@@ -35,14 +35,14 @@ export function Avatar({ name, photoId, size = 52 }: Props): ReactElement {
       aria-hidden
       style={[styles.disc, { width: size, height: size, backgroundColor: usePalette().goldTint }]}
     >
-      <Copy
+      <AppText
         tone="goldText"
         weight="semibold"
         allowFontScaling={false}
         style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
       >
         {initials.join('').toUpperCase()}
-      </Copy>
+      </AppText>
       {source && <Image alt="" source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />}
     </View>
   );

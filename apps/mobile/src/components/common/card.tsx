@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { pressedLook, radius, space } from '@/constants/look';
+import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 export function Card({ onPress, style, ...rest }: ViewProps & { onPress?: () => void }): ReactElement {
@@ -11,13 +11,13 @@ export function Card({ onPress, style, ...rest }: ViewProps & { onPress?: () => 
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [look, pressed && pressedLook]}
+      style={({ pressed }) => [look, pressed && pressedStyle]}
       {...rest}
     />
   );
 }
 
-export function Hairline(): ReactElement {
+export function Divider(): ReactElement {
   return <View style={{ height: 1, backgroundColor: usePalette().hairline }} />;
 }
 

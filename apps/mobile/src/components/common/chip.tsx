@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { pressedLook, radius, space, touchSize } from '@/constants/look';
+import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
 interface Props {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  /** Given for one choice among several, which makes it a radio button. */
+  /** When set, the control is a radio button. */
   selected?: boolean;
 }
 
@@ -28,11 +28,11 @@ export function Chip({ label, onPress, icon, selected }: Props): ReactElement {
         selected
           ? { backgroundColor: palette.gold, borderColor: palette.gold }
           : { backgroundColor: palette.card, borderColor: palette.hairline },
-        pressed && pressedLook,
+        pressed && pressedStyle,
       ]}
     >
       {icon && <Icon name={icon} size={18} tone={selected ? 'onGold' : 'goldText'} />}
-      <Copy
+      <AppText
         kind="small"
         weight="medium"
         tone={selected ? 'onGold' : 'text'}
@@ -40,7 +40,7 @@ export function Chip({ label, onPress, icon, selected }: Props): ReactElement {
         style={styles.label}
       >
         {label}
-      </Copy>
+      </AppText>
     </Pressable>
   );
 }

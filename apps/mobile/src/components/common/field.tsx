@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { radius, space, typefaces } from '@/constants/look';
+import { radius, space, fontFamilies } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -28,13 +28,13 @@ export function Field({
 }: FieldProps): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const calmEdge = focused ? palette.goldText : palette.outline;
-  const edge = error ? palette.danger : calmEdge;
+  const idleBorder = focused ? palette.goldText : palette.outline;
+  const edge = error ? palette.danger : idleBorder;
   return (
     <View style={styles.field}>
-      <Copy kind="small" weight="medium" style={styles.note}>
+      <AppText kind="small" weight="medium" style={styles.note}>
         {label}
-      </Copy>
+      </AppText>
       <View
         style={[
           styles.box,
@@ -63,7 +63,7 @@ export function Field({
         {trailing}
       </View>
       {Boolean(error ?? hint) && (
-        <Copy
+        <AppText
           key={error}
           kind="small"
           tone={error ? 'danger' : 'quiet'}
@@ -71,7 +71,7 @@ export function Field({
           style={styles.note}
         >
           {error ?? hint}
-        </Copy>
+        </AppText>
       )}
     </View>
   );
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingVertical: space.md,
     fontSize: 16,
-    fontFamily: typefaces.regular,
+    fontFamily: fontFamilies.regular,
     // The box around it shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
-import { useWords } from '@/hooks/use-words';
-import { explainProblem } from '@/utils/explain';
+import { useTranslation } from '@/hooks/use-translation';
+import { fieldErrorMessage } from '@/utils/error-message';
 
 import { Field, type FieldProps } from './field';
 
@@ -11,13 +11,13 @@ interface Props<Values extends FieldValues, Output> extends Omit<FieldProps, 'va
   name: FieldPath<Values>;
 }
 
-/** A Field bound to react-hook-form, with the contract's problems put into words. */
+/** A Field bound to react-hook-form, with the schema's errors translated. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
   ...rest
 }: Props<Values, Output>): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -28,7 +28,7 @@ export function FormField<Values extends FieldValues, Output>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error && explainProblem(error.message, t)}
+      error={error && fieldErrorMessage(error.message, t)}
       {...rest}
     />
   );

@@ -2,7 +2,7 @@ import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, type Tone } from '@/constants/look';
+import { radius, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import glyphs from '../../../assets/icon-glyphs.json';

@@ -3,10 +3,10 @@ import { type LayoutChangeEvent, Pressable, ScrollView, StyleSheet, View } from 
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { radius, softShadow, space } from '@/constants/look';
+import { radius, softShadow, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface Props {
   /** Always shown; dragging it folds the body away. */
@@ -19,7 +19,7 @@ interface Props {
   floating?: ReactNode;
   /** The most of the screen's height that the panel takes. */
   maxShare?: number;
-  /** Told at first, then once each change has settled, so that the map can keep its subject clear of the panel. */
+  /** Called on mount and after each resize settles, so that the map can keep its subject clear of the panel. */
   onHeightChange?: (height: number) => void;
 }
 
@@ -35,7 +35,7 @@ export function MapPanel({
   maxShare = 0.75,
   onHeightChange,
 }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const bottom = useBottomInset();
   const [folded, setFolded] = useState(false);
@@ -53,7 +53,7 @@ export function MapPanel({
 
   function measure({ nativeEvent }: LayoutChangeEvent): void {
     const measured = Math.round(nativeEvent.layout.height);
-    // The first height can't wait, or the map would open with its subject behind the panel.
+    // The first height is not debounced, or the map would open with its subject behind the panel.
     if (height === 0) onHeightChange?.(measured);
     setHeight(measured);
   }

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { pressedLook, radius, space } from '@/constants/look';
+import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { Icon, IconDisc, type IconName } from './icon';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
   detail?: string;
   icon?: IconName;
   onPress?: () => void;
-  /** Given for one choice among several, which makes it a radio button. */
+  /** When set, the control is a radio button. */
   selected?: boolean;
   danger?: boolean;
   disabled?: boolean;
@@ -36,13 +36,13 @@ export function MenuRow({
     <>
       {icon && <IconDisc name={icon} tone={danger ? 'danger' : 'goldText'} />}
       <View style={[styles.words, !icon && styles.indented]}>
-        <Copy weight="medium" tone={danger ? 'danger' : 'text'}>
+        <AppText weight="medium" tone={danger ? 'danger' : 'text'}>
           {label}
-        </Copy>
+        </AppText>
         {Boolean(detail) && (
-          <Copy kind="small" tone="quiet">
+          <AppText kind="small" tone="quiet">
             {detail}
-          </Copy>
+          </AppText>
         )}
       </View>
       {isChoice && (
@@ -64,7 +64,7 @@ export function MenuRow({
           aria-checked={selected}
           disabled={disabled}
           onPress={onPress}
-          style={({ pressed }) => [styles.main, (pressed || disabled) && pressedLook]}
+          style={({ pressed }) => [styles.main, (pressed || disabled) && pressedStyle]}
         >
           {content}
         </Pressable>

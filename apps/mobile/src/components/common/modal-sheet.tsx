@@ -3,11 +3,11 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { columnWidth, radius, space } from '@/constants/look';
+import { columnWidth, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { RoundButton } from './round-button';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function ModalSheet({ title, onClose, children, footer }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -45,9 +45,9 @@ export function ModalSheet({ title, onClose, children, footer }: Props): ReactEl
             ]}
           >
             <View style={styles.header}>
-              <Copy kind="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+              <AppText kind="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
                 {title}
-              </Copy>
+              </AppText>
               <RoundButton kind="bare" icon="close" label={t('common.close')} onPress={onClose} />
             </View>
             <ScrollView

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space } from '@/constants/look';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
 const notices = {
@@ -31,7 +31,7 @@ export function Notice({ text, kind = 'info', icon, children }: NoticeProps): Re
     >
       <Icon name={icon ?? look.icon} size={20} tone={look.ink} />
       <View style={styles.noticeWords}>
-        <Copy kind="small">{text}</Copy>
+        <AppText kind="small">{text}</AppText>
         {children}
       </View>
     </View>

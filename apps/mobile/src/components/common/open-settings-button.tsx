@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { openLocationSettings } from '@/services/open-settings';
 
 import { PillButton } from './pill-button';
 
 export function OpenSettingsButton(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return (
     <PillButton
       kind="outline"

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { RoundButton } from './round-button';
 
 export interface PageHeaderProps {
@@ -17,7 +17,7 @@ export interface PageHeaderProps {
 }
 
 export function PageHeader({ title, leave = 'back', onLeave, action }: PageHeaderProps): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -30,9 +30,9 @@ export function PageHeader({ title, leave = 'back', onLeave, action }: PageHeade
           style={styles.leave}
         />
       )}
-      <Copy kind="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <AppText kind="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
-      </Copy>
+      </AppText>
       {action}
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -35,7 +35,7 @@ export function Page({ title, children, footer, scroll = true, ...header }: Prop
   );
 }
 
-/** The padding and rhythm of a page, for a list that scrolls by itself. */
+/** A page's padding and gaps, for a list that scrolls by itself. */
 export const pageContent = { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.sm };
 
 const styles = StyleSheet.create({

@@ -8,10 +8,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { pressedLook, radius, space, type Tone, touchSize } from '@/constants/look';
+import { pressedStyle, radius, space, type Tone, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
 const kinds = {
@@ -66,7 +66,7 @@ export function PillButton({
         { minHeight: heights[size] },
         fill && { backgroundColor: palette[fill] },
         edge && { borderColor: palette[edge], borderWidth: 1 },
-        pressed && pressedLook,
+        pressed && pressedStyle,
         style,
       ]}
       {...rest}
@@ -76,7 +76,7 @@ export function PillButton({
       ) : (
         icon && <Icon name={icon} size={20} tone={ink} />
       )}
-      <Copy
+      <AppText
         kind={size === 'large' ? 'heading' : 'body'}
         weight="semibold"
         tone={ink}
@@ -84,7 +84,7 @@ export function PillButton({
         style={styles.label}
       >
         {label}
-      </Copy>
+      </AppText>
     </Pressable>
   );
 }

@@ -8,10 +8,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { pressedLook, radius, softShadow, space, type Tone, touchSize } from '@/constants/look';
+import { pressedStyle, radius, softShadow, space, type Tone, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
 const kinds: Record<'floating' | 'tinted' | 'danger' | 'bare', { fill?: Tone; ink: Tone }> = {
@@ -45,7 +45,7 @@ export function RoundButton({
     <Pressable
       role="button"
       aria-label={label}
-      style={({ pressed }) => [styles.button, (pressed || rest.disabled) && pressedLook, style]}
+      style={({ pressed }) => [styles.button, (pressed || rest.disabled) && pressedStyle, style]}
       {...rest}
     >
       <View
@@ -59,9 +59,9 @@ export function RoundButton({
         <Icon name={icon} size={24} tone={rest.disabled && kind === 'bare' ? 'outline' : ink} />
       </View>
       {captioned && (
-        <Copy kind="caption" weight="medium" centered>
+        <AppText kind="caption" weight="medium" centered>
           {label}
-        </Copy>
+        </AppText>
       )}
     </Pressable>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { StopMark } from './stop-mark';
 
 interface Props {
@@ -36,7 +36,7 @@ interface StopProps {
 }
 
 function Stop({ end, address, note, inFull }: StopProps): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const first = end === 'pickup';
@@ -47,11 +47,11 @@ function Stop({ end, address, note, inFull }: StopProps): ReactElement {
         {first && <View style={[styles.line, { backgroundColor: palette.hairline }]} />}
       </View>
       <View style={[styles.words, first && styles.spaced]}>
-        <Copy numberOfLines={inFull ? 2 : 1}>{inFull ? address : format.address(address)}</Copy>
+        <AppText numberOfLines={inFull ? 2 : 1}>{inFull ? address : format.address(address)}</AppText>
         {Boolean(note) && (
-          <Copy kind="small" tone="quiet">
+          <AppText kind="small" tone="quiet">
             {note}
-          </Copy>
+          </AppText>
         )}
       </View>
     </View>

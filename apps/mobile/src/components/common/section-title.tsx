@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 
 export function SectionTitle({ text }: { text: string }): ReactElement {
   return (
-    <Copy kind="small" weight="medium" tone="quiet" role="heading" aria-level={2} style={styles.title}>
+    <AppText kind="small" weight="medium" tone="quiet" role="heading" aria-level={2} style={styles.title}>
       {text}
-    </Copy>
+    </AppText>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { pressedLook, space } from '@/constants/look';
+import { pressedStyle, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { Icon } from './icon';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function StarPicker({ label, value, onChange, disabled }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return (
     <View role="radiogroup" aria-label={label} style={styles.picker}>
       {[1, 2, 3, 4, 5].map((count) => (
@@ -27,7 +27,7 @@ export function StarPicker({ label, value, onChange, disabled }: Props): ReactEl
           aria-checked={count === value}
           disabled={disabled}
           onPress={() => onChange(count)}
-          style={({ pressed }) => [styles.star, pressed && pressedLook]}
+          style={({ pressed }) => [styles.star, pressed && pressedStyle]}
         >
           <Icon
             name={count <= value ? 'star' : 'star-outline'}
@@ -42,7 +42,7 @@ export function StarPicker({ label, value, onChange, disabled }: Props): ReactEl
 
 /** A person's average, or "New" while nobody has rated them. */
 export function StarAverage({ rating }: { rating: number | null }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const shown = rating === null ? t('common.newUser') : format.decimal(rating);
   return (
@@ -53,9 +53,9 @@ export function StarAverage({ rating }: { rating: number | null }): ReactElement
       style={styles.average}
     >
       <Icon name="star" size={16} tone="gold" />
-      <Copy kind="small" weight="medium">
+      <AppText kind="small" weight="medium">
         {shown}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
-import { explain } from '@/utils/explain';
+import { useTranslation } from '@/hooks/use-translation';
+import { errorMessage } from '@/utils/error-message';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { IconDisc, type IconName } from './icon';
 import { PillButton } from './pill-button';
 
-interface BlankProps {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   body?: string;
@@ -18,18 +18,18 @@ interface BlankProps {
   children?: ReactNode;
 }
 
-export function BlankState({ icon, title, body, children }: BlankProps): ReactElement {
+export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
       <IconDisc name={icon} size={72} />
       <View style={styles.words}>
-        <Copy kind="heading" centered>
+        <AppText kind="heading" centered>
           {title}
-        </Copy>
+        </AppText>
         {Boolean(body) && (
-          <Copy tone="quiet" centered>
+          <AppText tone="quiet" centered>
             {body}
-          </Copy>
+          </AppText>
         )}
       </View>
       {children}
@@ -37,17 +37,17 @@ export function BlankState({ icon, title, body, children }: BlankProps): ReactEl
   );
 }
 
-export function FailedState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
-  const t = useWords();
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+  const t = useTranslation();
   return (
-    <BlankState icon="cloud-alert-outline" title={t('common.loadFailed')} body={explain(error, t)}>
+    <EmptyState icon="cloud-alert-outline" title={t('common.loadFailed')} body={errorMessage(error, t)}>
       <PillButton kind="tinted" label={t('common.retry')} onPress={() => onRetry()} />
-    </BlankState>
+    </EmptyState>
   );
 }
 
-export function WaitingState(): ReactElement {
-  const t = useWords();
+export function LoadingState(): ReactElement {
+  const t = useTranslation();
   return (
     <View style={styles.state}>
       <ActivityIndicator size="large" aria-label={t('common.loading')} color={usePalette().gold} />
@@ -55,13 +55,13 @@ export function WaitingState(): ReactElement {
   );
 }
 
-/** Stands in for a query that has no data yet. */
-export function UnloadedState({
+/** The loading or error state of a query that has no data yet. */
+export function QueryFallback({
   query,
 }: {
   query: { error: Error | null; refetch: () => unknown };
 }): ReactElement {
-  return query.error ? <FailedState error={query.error} onRetry={query.refetch} /> : <WaitingState />;
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <LoadingState />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { radius } from '@/constants/look';
+import { radius } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import type { TripEnd } from '@/stores/trip-draft';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space } from '@/constants/look';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 
 const tagFills = {
   goldText: 'goldTint',
@@ -23,9 +23,9 @@ export function Tag({
 }): ReactElement {
   return (
     <View style={[styles.tag, { backgroundColor: usePalette()[tagFills[tone]] }]}>
-      <Copy kind="caption" weight="medium" tone={tone}>
+      <AppText kind="caption" weight="medium" tone={tone}>
         {label}
-      </Copy>
+      </AppText>
     </View>
   );
 }

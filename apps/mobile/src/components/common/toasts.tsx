@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 
-import { radius, softShadow, space } from '@/constants/look';
+import { radius, softShadow, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { say } from '@/locales/words';
-import { explain } from '@/utils/explain';
+import { t } from '@/locales/i18n';
+import { errorMessage } from '@/utils/error-message';
 
-import { Copy } from './copy';
+import { AppText } from './app-text';
 import { Icon } from './icon';
 
 const icons = { success: 'check-circle', info: 'information', error: 'alert-circle' } as const;
@@ -21,7 +21,7 @@ export function toast(text: string, kind: Kind = 'success'): void {
 }
 
 export function toastFailure(error: unknown): void {
-  toast(explain(error, say), 'error');
+  toast(errorMessage(error, t), 'error');
 }
 
 function Bubble({ kind, text }: { kind: Kind; text?: string }): ReactElement {
@@ -29,9 +29,9 @@ function Bubble({ kind, text }: { kind: Kind; text?: string }): ReactElement {
   return (
     <View role="alert" style={[styles.bubble, { backgroundColor }]}>
       <Icon name={icons[kind]} size={20} tone="inverse" />
-      <Copy kind="small" weight="medium" tone="inverse" style={styles.text}>
+      <AppText kind="small" weight="medium" tone="inverse" style={styles.text}>
         {text}
-      </Copy>
+      </AppText>
     </View>
   );
 }
@@ -40,13 +40,13 @@ const draw: ToastConfig[string] = ({ type, text1, isVisible }) =>
   isVisible && <Bubble kind={type as Kind} text={text1} />;
 const config: ToastConfig = { success: draw, info: draw, error: draw };
 
-/** The height of the strips that push the screen down, the status bar included. */
-export const useStripsHeight = create<number>(() => 0);
+/** The height of the banners that push the screen down, the status bar included. */
+export const useBannersHeight = create<number>(() => 0);
 /** A page's title on two lines, or what floats at the top of a map. */
 const headerRoom = 80;
 
 export function ToastHost(): ReactElement {
-  const screenTop = Math.max(useSafeAreaInsets().top, useStripsHeight());
+  const screenTop = Math.max(useSafeAreaInsets().top, useBannersHeight());
   return <Toast config={config} topOffset={screenTop + headerRoom} />;
 }
 

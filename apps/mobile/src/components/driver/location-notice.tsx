@@ -2,30 +2,30 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/notice';
 import { OpenSettingsButton } from '@/components/common/open-settings-button';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useDutyHealth } from '@/stores/duty';
 import { usePosition } from '@/stores/position';
 
-type LocationTrouble = 'denied' | 'silent' | 'foregroundOnly';
+type LocationProblem = 'denied' | 'silent' | 'foregroundOnly';
 
-/** The gravest thing that is wrong with the driver's location, if anything is. */
-export function useLocationTrouble(): LocationTrouble | null {
-  const denied = usePosition(({ access }) => access === 'denied');
+/** The most serious problem with the driver's location, if any. */
+export function useLocationProblem(): LocationProblem | null {
+  const denied = usePosition(({ permission }) => permission === 'denied');
   const { gpsSilent, foregroundOnly } = useDutyHealth();
   if (denied) return 'denied';
   if (gpsSilent) return 'silent';
   return foregroundOnly ? 'foregroundOnly' : null;
 }
 
-export function LocationNotice({ trouble }: { trouble: LocationTrouble }): ReactElement {
-  const t = useWords();
+export function LocationNotice({ locationProblem }: { locationProblem: LocationProblem }): ReactElement {
+  const t = useTranslation();
   return (
     <Notice
-      kind={trouble === 'foregroundOnly' ? 'info' : 'danger'}
+      kind={locationProblem === 'foregroundOnly' ? 'info' : 'danger'}
       icon="crosshairs-off"
-      text={t(`driver.location.${trouble}`)}
+      text={t(`driver.location.${locationProblem}`)}
     >
-      {trouble === 'denied' && <OpenSettingsButton />}
+      {locationProblem === 'denied' && <OpenSettingsButton />}
     </Notice>
   );
 }

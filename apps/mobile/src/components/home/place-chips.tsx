@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/common/chip';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useKnownPlaces } from '@/hooks/use-known-places';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { splitAddress } from '@/utils/addresses';
 
 /** Saved places, then recent ones. */
 export function PlaceChips({ onPick }: { onPick: (stop: Stop) => void }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const { saved, recent } = useKnownPlaces();
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
-import { pressedLook, radius, space } from '@/constants/look';
+import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 /** Looks like a field, and opens Search. */
@@ -17,13 +17,13 @@ export function SearchPill({ label, onPress }: { label: string; onPress: () => v
       style={({ pressed }) => [
         styles.pill,
         { backgroundColor: palette.page, borderColor: palette.hairline },
-        pressed && pressedLook,
+        pressed && pressedStyle,
       ]}
     >
       <Icon name="magnify" size={24} />
-      <Copy kind="heading" style={styles.label}>
+      <AppText kind="heading" style={styles.label}>
         {label}
-      </Copy>
+      </AppText>
       <View style={[styles.go, { backgroundColor: palette.gold }]}>
         <Icon name="arrow-right" tone="onGold" />
       </View>

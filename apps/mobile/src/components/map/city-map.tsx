@@ -5,9 +5,9 @@ import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'r
 import { useScheme } from '@/hooks/use-palette';
 
 import { MapCredit } from './map-credit';
+import { MapFallback } from './map-fallback';
 import { MapMarker } from './map-marker';
 import type { CityMapProps } from './map-props';
-import { MapStandIn } from './map-stand-in';
 import { canDrawMap, MapSurface } from './map-surface';
 import { NearbyMarkers } from './nearby-markers';
 import { markerLayers, OwnDot, PIN_SIZE, StopPin } from './pins';
@@ -82,7 +82,7 @@ export function useMapAvailable(): boolean {
 export function CityMap(props: CityMapProps): ReactElement {
   const scheme = useScheme();
   const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed || !canDrawMap()) return <MapStandIn {...props} />;
+  if (hasFailed || !canDrawMap()) return <MapFallback {...props} />;
   // Neither map repaints its markers and strokes for a new theme, so it starts afresh.
   return <DrawnMap key={scheme} {...props} onFail={() => setHasFailed(true)} />;
 }

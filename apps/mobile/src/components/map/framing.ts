@@ -9,7 +9,7 @@ const CLOSEST_FRAME_ZOOM = 16.2;
 const WORLD_PX = 512;
 /** Room for the markers at a frame's edge. A pin stands above its point, so the top needs most. */
 const MARGIN = { side: 44, top: 56, bottom: 40 };
-const LEAST_FRAME_PX = 40;
+const MIN_FRAME_PX = 40;
 
 function project({ lat, lng }: LatLng): { x: number; y: number } {
   return { x: lng / 360, y: -Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI) };
@@ -36,9 +36,9 @@ export function viewpointAround(points: readonly LatLng[], size: MapSize, paddin
       Math.max(bottom, y),
     ];
 
-  const width = Math.max(LEAST_FRAME_PX, size.width - 2 * MARGIN.side);
+  const width = Math.max(MIN_FRAME_PX, size.width - 2 * MARGIN.side);
   const height = Math.max(
-    LEAST_FRAME_PX,
+    MIN_FRAME_PX,
     size.height - padding.top - padding.bottom - MARGIN.top - MARGIN.bottom,
   );
   const fitting = Math.log2(Math.min(width / (right - left), height / (bottom - top)) / WORLD_PX);

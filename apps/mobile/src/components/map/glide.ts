@@ -24,7 +24,7 @@ function withoutRepeats(points: readonly LatLng[]): LatLng[] {
   return points.filter((point, i) => i === 0 || metresBetween(points[i - 1], point) > 0.01);
 }
 
-function stretchOf(route: MeasuredLine, fromM: number, toM: number): LatLng[] {
+function sliceRoute(route: MeasuredLine, fromM: number, toM: number): LatLng[] {
   const [ahead, beyond] = [route.ahead(fromM), route.ahead(toM)];
   return [...ahead.slice(0, ahead.length - beyond.length + 1), beyond[0]];
 }
@@ -50,7 +50,7 @@ export class Glide {
   ) {
     this.path = new MeasuredLine([fix]);
     this.fixAt = this.drawnAt = now;
-    this.takeRoute(polyline);
+    this.setRoute(polyline);
     if (this.isOnRoute) this.path = new MeasuredLine([this.far[0]]);
     this.heading = this.wantedHeading(0);
   }
@@ -59,8 +59,8 @@ export class Glide {
   feed(fix: VehicleFix, polyline: string | null, now: number): boolean {
     const isNewRoute = polyline !== this.polyline;
     const isNewFix = fix.lat !== this.fix.lat || fix.lng !== this.fix.lng || fix.heading !== this.fix.heading;
-    if (isNewRoute) this.takeRoute(polyline);
-    if (isNewFix) this.takeFix(fix, now);
+    if (isNewRoute) this.setRoute(polyline);
+    if (isNewFix) this.applyFix(fix, now);
     return isNewRoute || isNewFix;
   }
 
@@ -68,7 +68,7 @@ export class Glide {
     const drivenM = this.drivenM(now);
     const turn = turnBetween(this.heading, this.wantedHeading(drivenM));
     const isTurning = Math.abs(turn) > 0.5;
-    // After a rest, the time since the last frame says nothing about how far to turn.
+    // After an idle spell, the time since the last frame must not count towards the turn.
     const elapsedMs = Math.min(100, now - this.drawnAt);
     this.heading += isTurning ? turn * (1 - Math.exp(-elapsedMs / TURN_MS)) : turn;
     this.drawnAt = now;
@@ -95,7 +95,7 @@ export class Glide {
     return this.route.lengthM > 1 ? this.route.pointAt(this.alongM).heading : this.fix.heading;
   }
 
-  private takeRoute(polyline: string | null): void {
+  private setRoute(polyline: string | null): void {
     this.polyline = polyline;
     this.route = polyline ? new MeasuredLine(withoutRepeats(decodeLine(polyline))) : undefined;
     this.alongM = 0;
@@ -115,7 +115,7 @@ export class Glide {
     this.far = route?.ahead(this.alongM) ?? [];
   }
 
-  private takeFix(fix: VehicleFix, now: number): void {
+  private applyFix(fix: VehicleFix, now: number): void {
     const unfinished = this.path.ahead(this.drivenM(now));
     const { alongM: fromM, isOnRoute: wasOnRoute } = this;
     this.place(fix);
@@ -123,7 +123,7 @@ export class Glide {
     if (this.route && this.isOnRoute) {
       const joinsAtStart = fromM === 0 && this.alongM < LOOK_AHEAD_M;
       const followsRoute = (wasOnRoute || joinsAtStart) && this.alongM > fromM;
-      onward = followsRoute ? stretchOf(this.route, fromM, this.alongM) : [this.far[0]];
+      onward = followsRoute ? sliceRoute(this.route, fromM, this.alongM) : [this.far[0]];
     }
     this.path = new MeasuredLine(withoutRepeats([...unfinished, ...onward]));
     this.durationMs = Math.max(GLIDE_MS.least, Math.min(GLIDE_MS.most, (now - this.fixAt) * OVERRUN));

@@ -2,10 +2,10 @@ import { mapCreditUrl } from '@ride/client/map-style';
 import type { ReactElement } from 'react';
 import { Linking, Pressable, StyleSheet } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { pressedLook, radius, space, touchSize } from '@/constants/look';
+import { AppText } from '@/components/common/app-text';
+import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { CREDIT_INSET } from './map-surface';
 
@@ -16,16 +16,16 @@ export function MapCredit({ bottom }: { bottom: number }): ReactElement {
     <Pressable
       role="link"
       onPress={() => void Linking.openURL(mapCreditUrl)}
-      style={({ pressed }) => [styles.target, { bottom }, pressed && pressedLook]}
+      style={({ pressed }) => [styles.target, { bottom }, pressed && pressedStyle]}
     >
-      <Copy
+      <AppText
         kind="caption"
         tone="quiet"
         maxFontSizeMultiplier={1.3}
         style={[styles.words, { backgroundColor: card }]}
       >
-        {useWords()('map.credit')}
-      </Copy>
+        {useTranslation()('map.credit')}
+      </AppText>
     </Pressable>
   );
 }

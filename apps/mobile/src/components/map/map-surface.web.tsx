@@ -4,10 +4,10 @@ import { cityMapStyle } from '@ride/client/map-style';
 import type { Map as MapLibreMap, MapLibreEvent } from 'maplibre-gl';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { space, typefaces } from '@/constants/look';
 import { serverAddress } from '@/constants/server-address';
+import { space, fontFamilies } from '@/constants/theme';
 import { useScheme } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ZOOM_RANGE } from './framing';
 import { MapMarker } from './map-marker';
@@ -32,7 +32,7 @@ export function canDrawMap(): boolean {
 export function MapSurface(props: SurfaceProps): ReactElement {
   const { start, padding, interactive, pulseAt, children } = props;
   const scheme = useScheme();
-  const words = useWords();
+  const words = useTranslation();
   const container = useRef<HTMLDivElement>(null);
   const [loaded, setLoaded] = useState<LoadedMap | null>(null);
   const [isDrawn, setIsDrawn] = useState(false);
@@ -48,7 +48,7 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       if (isRemoved || !container.current) return;
       const opened = (map = new Map({
         container: container.current,
-        style: cityMapStyle({ origin: serverAddress, scheme: latest().scheme, font: typefaces.medium }),
+        style: cityMapStyle({ origin: serverAddress, scheme: latest().scheme, font: fontFamilies.medium }),
         center: start.centre,
         zoom: start.zoom,
         minZoom: ZOOM_RANGE.least,
@@ -64,12 +64,12 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       const moveTo = ({ centre, zoom }: Viewpoint, duration: number): void => {
         opened.easeTo({ center: centre, zoom, duration, padding: latest().padding });
       };
-      const noteGesture = ({ originalEvent }: MapLibreEvent<unknown>): void => {
+      const onGestureStart = ({ originalEvent }: MapLibreEvent<unknown>): void => {
         if (originalEvent) latest().onGesture();
       };
 
-      opened.on('movestart', noteGesture);
-      opened.on('wheel', noteGesture);
+      opened.on('movestart', onGestureStart);
+      opened.on('wheel', onGestureStart);
       opened.on('moveend', () => {
         const { size, padding: covered, onRest } = latest();
         const { lat, lng } = opened.unproject([

@@ -8,7 +8,7 @@ import { MapMarker } from './map-marker';
 import { markerLayers } from './pins';
 import { useGlide } from './use-glide';
 
-interface Sightings {
+interface MarkerAssignment {
   vehicles: readonly NearbyVehicle[];
   keys: number[];
   nextKey: number;
@@ -17,7 +17,7 @@ interface Sightings {
 const SAME_VEHICLE_M = 200;
 
 /** Nearby drivers are anonymous, so a vehicle takes over the nearest marker of its type from the last list. */
-function recognise(before: Sightings, vehicles: readonly NearbyVehicle[]): Sightings {
+function assignMarkers(before: MarkerAssignment, vehicles: readonly NearbyVehicle[]): MarkerAssignment {
   const free = new Map(before.keys.map((key, index) => [key, before.vehicles[index]]));
   let { nextKey } = before;
   const keys = vehicles.map((vehicle) => {
@@ -56,13 +56,13 @@ const NearbyMarker = memo(function NearbyMarker({
 });
 
 export function NearbyMarkers({ vehicles }: { vehicles: readonly NearbyVehicle[] }): ReactElement[] {
-  const [sightings, setSightings] = useState(() =>
-    recognise({ vehicles: [], keys: [], nextKey: 0 }, vehicles),
+  const [assignment, setAssignment] = useState(() =>
+    assignMarkers({ vehicles: [], keys: [], nextKey: 0 }, vehicles),
   );
-  if (sightings.vehicles !== vehicles) setSightings(recognise(sightings, vehicles));
+  if (assignment.vehicles !== vehicles) setAssignment(assignMarkers(assignment, vehicles));
   // In a steady order: iOS rebuilds a marker that changes place, and may never take its snapshot again.
-  return sightings.vehicles
-    .map((vehicle, index) => ({ vehicle, key: sightings.keys[index] }))
+  return assignment.vehicles
+    .map((vehicle, index) => ({ vehicle, key: assignment.keys[index] }))
     .sort((a, b) => a.key - b.key)
     .map(({ vehicle, key }) => <NearbyMarker key={key} {...vehicle} />);
 }

@@ -58,8 +58,8 @@ export function useCamera(scene: Scene): CameraControl {
   }, [scene.camera.key]);
 
   // Screens pass fresh objects on every render, so it is their content that counts.
-  const wish = JSON.stringify([scene.camera, scene.lines, scene.size, scene.padding]);
-  useEffect(() => aim(MOVE_MS), [aim, wish]);
+  const sceneKey = JSON.stringify([scene.camera, scene.lines, scene.size, scene.padding]);
+  useEffect(() => aim(MOVE_MS), [aim, sceneKey]);
 
   return {
     start,

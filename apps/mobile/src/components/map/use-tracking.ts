@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import type { TrackingSource } from './map-props';
 
-/** One text out of a source. The caller renders again only when that text changes. */
+/** Selects one string from the tracking source. The caller renders again only when that text changes. */
 export function useTracking(
   source: TrackingSource,
   pick: (state: ReturnType<TrackingSource['read']>) => string | null,

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AmountLine } from '@/components/booking/amount-line';
 import { FareLines } from '@/components/booking/fare-lines';
-import { Copy } from '@/components/common/copy';
-import { radius, space } from '@/constants/look';
+import { AppText } from '@/components/common/app-text';
+import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { fareReasons } from '@/utils/fare-difference';
 
 import { ReceiptSection } from './receipt-section';
@@ -17,16 +17,16 @@ function Column({ title, amount, size }: { title: string; amount: string; size: 
   const format = useFormat();
   return (
     <View accessible style={[styles.column, { backgroundColor: usePalette().page }]}>
-      <Copy kind="small" tone="quiet">
+      <AppText kind="small" tone="quiet">
         {title}
-      </Copy>
-      <Copy kind="heading" weight="semibold">
+      </AppText>
+      <AppText kind="heading" weight="semibold">
         {amount}
-      </Copy>
-      <Copy
+      </AppText>
+      <AppText
         kind="small"
         tone="quiet"
-      >{`${format.distance(size.distanceM)} · ${format.duration(size.durationS)}`}</Copy>
+      >{`${format.distance(size.distanceM)} · ${format.duration(size.durationS)}`}</AppText>
     </View>
   );
 }
@@ -37,11 +37,11 @@ export function FareSections({
 }: {
   receipt: Receipt;
 }): ReactElement | null {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   if (!final || !actual) return null;
   const money = (amount: number): string => format.money(amount, ride.currency);
-  const owesMore = ride.balanceDue > 0 && (ride.viewer === 'rider' || ride.paymentMethod === 'cash');
+  const hasMoreDue = ride.balanceDue > 0 && (ride.viewer === 'rider' || ride.paymentMethod === 'cash');
   return (
     <>
       <ReceiptSection title={t('trip.receipt.fare')}>
@@ -51,9 +51,9 @@ export function FareSections({
           size={actual}
           surgeBp={ride.surgeBp}
           currency={ride.currency}
-          totalLabel={t(owesMore ? 'trip.receipt.fare' : 'booking.fare.total')}
+          totalLabel={t(hasMoreDue ? 'trip.receipt.fare' : 'booking.fare.total')}
         />
-        {owesMore && (
+        {hasMoreDue && (
           <>
             <AmountLine label={t('booking.fare.balanceDue')} amount={money(ride.balanceDue)} />
             <AmountLine
@@ -73,11 +73,11 @@ export function FareSections({
           />
           <Column title={t('trip.receipt.final')} amount={money(final.total)} size={actual} />
         </View>
-        <Copy kind="small">
+        <AppText kind="small">
           {fareReasons(ride, final, actual.trusted)
             .map(({ reason, amount }) => t(`trip.receipt.why.${reason}`, { amount: money(amount) }))
             .join(' ')}
-        </Copy>
+        </AppText>
       </ReceiptSection>
     </>
   );

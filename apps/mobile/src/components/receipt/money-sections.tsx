@@ -2,10 +2,10 @@ import { isActive, type Receipt } from '@ride/contract';
 import type { ReactElement } from 'react';
 
 import { AmountLine } from '@/components/booking/amount-line';
-import { Hairline } from '@/components/common/card';
+import { Divider } from '@/components/common/card';
 import { Notice } from '@/components/common/notice';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ReceiptSection } from './receipt-section';
 
@@ -13,7 +13,7 @@ const movements = ['held', 'charged', 'released', 'paidInCash', 'refunded', 'due
 
 /** What became of the rider's money. */
 export function PaymentSection({ receipt: { ride, payment } }: { receipt: Receipt }): ReactElement | null {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   if (!payment) return null;
   const moved = movements.filter((movement) => payment[movement] > 0);
@@ -35,7 +35,7 @@ export function PaymentSection({ receipt: { ride, payment } }: { receipt: Receip
 
 /** The driver's share. */
 export function PayoutSection({ receipt: { ride, commission } }: { receipt: Receipt }): ReactElement | null {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   if (commission === null || !ride.payout || isActive(ride.status)) return null;
   const money = (amount: number): string => format.money(amount, ride.currency);
@@ -51,7 +51,7 @@ export function PayoutSection({ receipt: { ride, commission } }: { receipt: Rece
         note={completed && ride.paymentMethod === 'cash' ? t('trip.receipt.commissionOwed') : undefined}
         amount={money(0 - commission)}
       />
-      <Hairline />
+      <Divider />
       <AmountLine strong label={t('trip.receipt.yourPayout')} amount={money(ride.payout)} />
     </ReceiptSection>
   );

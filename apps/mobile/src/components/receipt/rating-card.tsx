@@ -2,13 +2,13 @@ import { limits, type Receipt } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 import { FormField } from '@/components/common/form-field';
 import { StarPicker } from '@/components/common/stars';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import type { RatingForm } from './use-rating-form';
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function RatingCard({ receipt: { ride, rating }, control }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const now = useServerNow(60_000);
   const stars = useController({ control, name: 'stars' }).field;
@@ -28,14 +28,14 @@ export function RatingCard({ receipt: { ride, rating }, control }: Props): React
   const title = closed || !name ? t('trip.rate.closed') : t('trip.rate.title', { name });
   return (
     <Card>
-      <Copy kind="heading" role="heading" centered>
+      <AppText kind="heading" role="heading" centered>
         {title}
-      </Copy>
+      </AppText>
       <StarPicker label={title} value={stars.value} onChange={stars.onChange} disabled={closed} />
       {closed && comment !== '' && (
-        <Copy tone="quiet" centered>
+        <AppText tone="quiet" centered>
           {comment}
-        </Copy>
+        </AppText>
       )}
       {!closed && stars.value > 0 && (
         <FormField
@@ -48,9 +48,9 @@ export function RatingCard({ receipt: { ride, rating }, control }: Props): React
         />
       )}
       {!closed && rating && (
-        <Copy kind="small" tone="quiet" centered>
+        <AppText kind="small" tone="quiet" centered>
           {t('trip.rate.editable', { time: format.dateTime(rating.editableUntil) })}
-        </Copy>
+        </AppText>
       )}
     </Card>
   );

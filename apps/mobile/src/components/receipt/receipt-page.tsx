@@ -6,11 +6,11 @@ import { MenuRow } from '@/components/common/menu-row';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { useMe } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { useAccount } from '@/hooks/use-account';
+import { useTranslation } from '@/hooks/use-translation';
 import { useActiveRide } from '@/stores/live';
-import { redraft } from '@/stores/trip-draft';
-import { explain } from '@/utils/explain';
+import { draftFromRide } from '@/stores/trip-draft';
+import { errorMessage } from '@/utils/error-message';
 
 import { FareSections } from './fare-sections';
 import { PaymentSection, PayoutSection } from './money-sections';
@@ -20,21 +20,21 @@ import { useRatingForm } from './use-rating-form';
 
 export function ReceiptPage({ receipt }: { receipt: Receipt }): ReactElement {
   const { ride } = receipt;
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const rating = useRatingForm(receipt);
-  const riding = useMe().activeMode === 'rider';
+  const riding = useAccount().activeMode === 'rider';
   const mayBookAgain = !useActiveRide() && riding && ride.viewer === 'rider' && !isActive(ride.status);
 
   function bookAgain(): void {
-    redraft(ride);
+    draftFromRide(ride);
     navigation.navigate('RideOptions');
   }
 
-  // Sending takes the place of Done, so that nobody picks stars and leaves without them.
+  // Send replaces Done, so that nobody picks stars and leaves without them.
   const footer = rating.unsent ? (
     <>
-      {rating.failure && <Notice kind="danger" text={explain(rating.failure, t)} />}
+      {rating.failure && <Notice kind="danger" text={errorMessage(rating.failure, t)} />}
       <PillButton
         label={t(receipt.rating ? 'trip.rate.update' : 'trip.rate.send')}
         busy={rating.sending}

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 
 export function ReceiptSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <Card>
-      <Copy kind="heading" role="heading">
+      <AppText kind="heading" role="heading">
         {title}
-      </Copy>
+      </AppText>
       {children}
     </Card>
   );

@@ -3,28 +3,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardName } from '@/components/account/payment-rows';
-import { Card, Hairline } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { Card, Divider } from '@/components/common/card';
 import { HeadlineAmount } from '@/components/common/headline-amount';
 import { RouteLine } from '@/components/common/route-line';
 import { Tag } from '@/components/common/tag';
 import { CityMap, useMapAvailable } from '@/components/map/city-map';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
-import type { Words } from '@/locales/words';
+import { useTranslation } from '@/hooks/use-translation';
+import type { Translate } from '@/locales/i18n';
 
 /** In characters. A longer amount needs the drawing's room, or it would break between two digits. */
 const SHORT_AMOUNT = 8;
 
-function outcomeOf({ status, cancelledBy, viewer }: Ride, t: Words): string {
+function outcomeOf({ status, cancelledBy, viewer }: Ride, t: Translate): string {
   if (status !== 'cancelled' || !cancelledBy) return t(`common.status.${status}`);
   return t(`trip.receipt.cancelledBy.${cancelledBy === viewer ? 'you' : cancelledBy}`);
 }
 
 /** The one amount that matters most to whoever is looking, and what it is. */
-function leadOf(ride: Ride, t: Words): { amount: number; note: string } {
+function headlineAmountOf(ride: Ride, t: Translate): { amount: number; note: string } {
   const cash =
     ride.paymentMethod === 'cash' && ride.finalFare !== null ? ride.finalFare + ride.balanceDue : null;
   if (ride.viewer === 'driver') {
@@ -51,10 +51,10 @@ function leadOf(ride: Ride, t: Words): { amount: number; note: string } {
 
 /** The path, the amount and both addresses. */
 export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const mapAvailable = useMapAvailable();
-  const lead = leadOf(ride, t);
+  const lead = headlineAmountOf(ride, t);
   const amount = format.money(lead.amount, ride.currency);
   const path = actual?.polyline
     ? { polyline: actual.polyline }
@@ -76,20 +76,20 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
       <View style={styles.body}>
         <View style={styles.row}>
           <Tag label={outcomeOf(ride, t)} tone={ride.status === 'completed' ? 'success' : 'quiet'} />
-          <Copy kind="small" tone="quiet">
+          <AppText kind="small" tone="quiet">
             {format.dateTime(ride.requestedAt)}
-          </Copy>
+          </AppText>
         </View>
         {!isActive(ride.status) && (
           <View style={styles.row}>
             <View style={styles.lead}>
               <HeadlineAmount amount={amount} testID="receipt-total" />
-              <Copy tone="quiet">{lead.note}</Copy>
+              <AppText tone="quiet">{lead.note}</AppText>
             </View>
             {amount.length <= SHORT_AMOUNT && <VehicleSideView vehicleType={ride.vehicleType} width={80} />}
           </View>
         )}
-        <Hairline />
+        <Divider />
         <RouteLine
           inFull
           pickup={ride.pickup.address}
@@ -98,9 +98,9 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
           dropoffNote={clockAt(ride.completedAt)}
         />
         {ride.viewer === 'rider' && ride.driver && (
-          <Copy kind="small" tone="quiet">
+          <AppText kind="small" tone="quiet">
             {[ride.driver.name, ride.driver.make, ride.driver.plate].join(' · ')}
-          </Copy>
+          </AppText>
         )}
       </View>
     </Card>

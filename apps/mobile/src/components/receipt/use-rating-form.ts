@@ -5,16 +5,16 @@ import { type Control, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { toast } from '@/components/common/toasts';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
+import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { api } from '@/services/api';
 import { queries, queryClient } from '@/services/queries';
 
-type Entered = z.input<typeof ratingFormSchema>;
-type Checked = z.output<typeof ratingFormSchema>;
+type RatingInput = z.input<typeof ratingFormSchema>;
+type RatingOutput = z.output<typeof ratingFormSchema>;
 
 export interface RatingForm {
-  control: Control<Entered, unknown, Checked>;
+  control: Control<RatingInput, unknown, RatingOutput>;
   unsent: boolean;
   sending: boolean;
   failure: Error | null;
@@ -24,13 +24,13 @@ export interface RatingForm {
 const resolver = zodResolver(ratingFormSchema);
 
 export function useRatingForm({ ride, rating }: Receipt): RatingForm {
-  const t = useWords();
+  const t = useTranslation();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver,
     defaultValues: { stars: rating?.stars ?? 0, comment: rating?.comment ?? '' },
   });
   const saving = useMutation({
-    mutationFn: (form: Checked) => api.rateRide({ rideId: ride.id, ...form }),
+    mutationFn: (form: RatingOutput) => api.rateRide({ rideId: ride.id, ...form }),
     onSuccess(saved) {
       queryClient.setQueryData(
         queries.receipt(ride.id).queryKey,
@@ -40,7 +40,7 @@ export function useRatingForm({ ride, rating }: Receipt): RatingForm {
       toast(t('trip.rate.thanks'));
     },
   });
-  useLeaveGuard(formState.isDirty);
+  useUnsavedChangesGuard(formState.isDirty);
   return {
     control,
     unsent: formState.isDirty,

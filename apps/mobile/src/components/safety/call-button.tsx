@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 
 import { RoundButton } from '@/components/common/round-button';
 import { toastFailure } from '@/components/common/toasts';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 
 export function CallButton({ rideId }: { rideId: string }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const call = useMutation({
     mutationFn: async () => openURL(`tel:${(await api.getCallRoute({ rideId })).number}`),
     onError: toastFailure,

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
 import { toast } from '@/components/common/toasts';
-import { useCity } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { useCity } from '@/hooks/use-account';
+import { useTranslation } from '@/hooks/use-translation';
 
-/** Sends someone in danger to the dialler, and not to a form that is read later. */
+/** Points to the emergency number, since a report is not read at once. */
 export function EmergencyNotice(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const number = useCity().emergencyNumber;
   return (
     <Notice icon="phone-alert-outline" text={t('account.safety.emergency')}>

@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Copy } from '@/components/common/copy';
-import { radius, space } from '@/constants/look';
+import { AppText } from '@/components/common/app-text';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 const holdMs = 1500;
@@ -34,9 +34,9 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
       style={[styles.pill, { backgroundColor: palette.danger }]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: palette.text }, fill]} />
-      <Copy kind="heading" weight="semibold" tone="inverse" centered selectable={false}>
+      <AppText kind="heading" weight="semibold" tone="inverse" centered selectable={false}>
         {label}
-      </Copy>
+      </AppText>
     </Pressable>
   );
 }

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import { RoundButton } from '@/components/common/round-button';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { SosSheet } from './sos-sheet';
 
 export function SosButton({ rideId }: { rideId: string }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -3,19 +3,19 @@ import { openURL } from 'expo-linking';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { useCity, useMe } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
-import type { Words } from '@/locales/words';
+import { useCity, useAccount } from '@/hooks/use-account';
+import { useTranslation } from '@/hooks/use-translation';
+import type { Translate } from '@/locales/i18n';
 import { ownPoint, reportSos, stopAwaitingSos, useUnsentSos } from '@/services/sos-queue';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 import { HoldButton } from './hold-button';
 
-function textLink(contact: string, tripUrl: string | null | undefined, t: Words): string {
+function textLink(contact: string, tripUrl: string | null | undefined, t: Translate): string {
   const point = ownPoint();
   const body = [
     t('trip.sos.message'),
@@ -27,9 +27,9 @@ function textLink(contact: string, tripUrl: string | null | undefined, t: Words)
 }
 
 export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => void }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const number = useCity().emergencyNumber;
-  const contact = useMe().emergencyContact;
+  const contact = useAccount().emergencyContact;
   const [byTap, setByTap] = useState(false);
   const [deviceProblem, setDeviceProblem] = useState<string>();
   const report = useMutation({ mutationFn: () => reportSos(rideId) });
@@ -75,15 +75,15 @@ export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => v
 
   return (
     <ModalSheet title={t('trip.sos.title')} onClose={onClose} footer={footer}>
-      <Copy>{t(report.isIdle ? 'trip.sos.help' : 'trip.sos.callYourself', { number })}</Copy>
+      <AppText>{t(report.isIdle ? 'trip.sos.help' : 'trip.sos.callYourself', { number })}</AppText>
       {deviceProblem && <Notice kind="danger" text={deviceProblem} />}
       {unsent && <Notice icon="progress-upload" text={t('trip.sos.sending')} />}
       {report.isSuccess && <Notice kind="success" text={t('trip.sos.sent')} />}
-      {report.isError && <Notice kind="danger" text={explain(report.error, t)} />}
+      {report.isError && <Notice kind="danger" text={errorMessage(report.error, t)} />}
       {!report.isIdle && !contact && (
-        <Copy kind="small" tone="quiet">
+        <AppText kind="small" tone="quiet">
           {t('trip.sos.noContact')}
-        </Copy>
+        </AppText>
       )}
     </ModalSheet>
   );

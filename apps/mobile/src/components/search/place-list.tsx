@@ -2,17 +2,17 @@ import { type FoundPlace, type LatLng, metresBetween, type Stop, stopAt } from '
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import type { IconName } from '@/components/common/icon';
 import { pageContent } from '@/components/common/page';
-import { BlankState, FailedState, WaitingState } from '@/components/common/states';
-import { space } from '@/constants/look';
+import { EmptyState, ErrorState, LoadingState } from '@/components/common/states';
+import { space } from '@/constants/theme';
+import { useCity } from '@/hooks/use-account';
 import { useFirstTrips } from '@/hooks/use-first-trips';
 import { useKnownPlaces } from '@/hooks/use-known-places';
-import { useCity } from '@/hooks/use-me';
 import { usePlaceSearch } from '@/hooks/use-place-search';
-import { useWords } from '@/hooks/use-words';
-import { bareStop, mentions, splitAddress } from '@/utils/addresses';
+import { useTranslation } from '@/hooks/use-translation';
+import { toStop, matchesAllWords, splitAddress } from '@/utils/addresses';
 
 import { kindIcons, PlaceRow } from './place-row';
 import { SavePlaceSheet } from './save-place-sheet';
@@ -32,9 +32,9 @@ function Group({ title, rows }: { title: string; rows: ReactElement[] }): ReactE
   if (rows.length === 0) return null;
   return (
     <View>
-      <Copy kind="small" weight="medium" tone="quiet" role="heading">
+      <AppText kind="small" weight="medium" tone="quiet" role="heading">
         {title}
-      </Copy>
+      </AppText>
       {rows}
     </View>
   );
@@ -42,7 +42,7 @@ function Group({ title, rows }: { title: string; rows: ReactElement[] }): ReactE
 
 /** Saved places, recent ones and search results, narrowed by what is typed. */
 export function PlaceList({ typed, from, suggest = false, onPick, children }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const city = useCity();
   const known = useKnownPlaces();
   const query = typed.trim();
@@ -53,8 +53,8 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
   ).filter((place) => !known.isSaved(place));
   const [saving, setSaving] = useState<Stop | null>(null);
 
-  const saved = known.saved.filter(({ label, address }) => mentions(`${label} ${address}`, query));
-  const recent = known.recent.filter(({ address }) => mentions(address, query));
+  const saved = known.saved.filter(({ label, address }) => matchesAllWords(`${label} ${address}`, query));
+  const recent = known.recent.filter(({ address }) => matchesAllWords(address, query));
   const results = search.places;
   const isEmpty = saved.length + recent.length + results.length + suggested.length === 0;
 
@@ -71,7 +71,7 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
       name={name}
       detail={detail}
       distanceM={from ? metresBetween(from, stop) : undefined}
-      onPress={() => onPick(bareStop(stop))}
+      onPress={() => onPick(toStop(stop))}
       onSave={known.isSaved(stop) ? undefined : () => setSaving(stop)}
     />
   );
@@ -81,13 +81,13 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
   function whyEmpty(): ReactElement {
     if (query === '')
       return (
-        <Copy tone="quiet" centered style={styles.hint}>
+        <AppText tone="quiet" centered style={styles.hint}>
           {t('booking.search.start')}
-        </Copy>
+        </AppText>
       );
-    if (!search.answered) return <WaitingState />;
+    if (!search.answered) return <LoadingState />;
     return (
-      <BlankState
+      <EmptyState
         icon="map-search-outline"
         title={t('booking.search.nothing', { query })}
         body={t('booking.search.nothingHelp', { city: city.name })}
@@ -112,7 +112,7 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
         />
         <Group title={t('booking.search.suggested')} rows={suggested.map(foundRow)} />
         <Group title={t('booking.search.results')} rows={results.map(foundRow)} />
-        {search.error && <FailedState error={search.error} onRetry={search.retry} />}
+        {search.error && <ErrorState error={search.error} onRetry={search.retry} />}
         {isEmpty && !search.error && whyEmpty()}
       </ScrollView>
       {saving && <SavePlaceSheet stop={saving} onClose={() => setSaving(null)} />}

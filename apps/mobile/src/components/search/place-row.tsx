@@ -2,11 +2,11 @@ import type { PlaceKind, Stop } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon, IconDisc, type IconName } from '@/components/common/icon';
-import { pressedLook, space, touchSize } from '@/constants/look';
+import { pressedStyle, space, touchSize } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 export const kindIcons: Record<PlaceKind, IconName> = {
   address: 'map-marker-outline',
@@ -37,7 +37,7 @@ interface Props {
 }
 
 export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const note = [distanceM !== undefined && format.distance(distanceM), detail && format.address(detail)]
     .filter(Boolean)
@@ -47,17 +47,17 @@ export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Pro
       <Pressable
         role="button"
         onPress={onPress}
-        style={({ pressed }) => [styles.main, pressed && pressedLook]}
+        style={({ pressed }) => [styles.main, pressed && pressedStyle]}
       >
         <IconDisc name={icon} />
         <View style={styles.words}>
-          <Copy weight="medium" numberOfLines={2}>
+          <AppText weight="medium" numberOfLines={2}>
             {name}
-          </Copy>
+          </AppText>
           {note !== '' && (
-            <Copy kind="small" tone="quiet" numberOfLines={1}>
+            <AppText kind="small" tone="quiet" numberOfLines={1}>
               {note}
-            </Copy>
+            </AppText>
           )}
         </View>
       </Pressable>
@@ -66,7 +66,7 @@ export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Pro
           role="button"
           aria-label={t('booking.search.save', { name })}
           onPress={onSave}
-          style={({ pressed }) => [styles.save, pressed && pressedLook]}
+          style={({ pressed }) => [styles.save, pressed && pressedStyle]}
         >
           <Icon name="star-plus-outline" tone="quiet" />
         </Pressable>
@@ -76,7 +76,7 @@ export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Pro
 }
 
 export function HereRow({ stop, onPress }: { stop: Stop; onPress: () => void }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return (
     <PlaceRow
       icon="crosshairs-gps"

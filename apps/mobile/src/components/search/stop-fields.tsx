@@ -5,9 +5,9 @@ import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '@/components/common/icon';
 import { RoundButton } from '@/components/common/round-button';
 import { StopMark } from '@/components/common/stop-mark';
-import { pressedLook, radius, space, touchSize, typefaces, typeScale } from '@/constants/look';
+import { pressedStyle, radius, space, touchSize, fontFamilies, typeScale } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { TripEnd } from '@/stores/trip-draft';
 import { splitAddress } from '@/utils/addresses';
 
@@ -26,7 +26,7 @@ interface FieldProps extends Omit<Props, 'onSwap'> {
 }
 
 function StopField({ end, addresses, editing, typed, onEdit, onType }: FieldProps): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
   const active = editing === end;
@@ -65,7 +65,7 @@ function StopField({ end, addresses, editing, typed, onEdit, onType }: FieldProp
             onType('');
             input.current?.focus();
           }}
-          style={({ pressed }) => [styles.clear, pressed && pressedLook]}
+          style={({ pressed }) => [styles.clear, pressed && pressedStyle]}
         >
           <Icon name="close-circle" size={20} tone="quiet" />
         </Pressable>
@@ -76,7 +76,7 @@ function StopField({ end, addresses, editing, typed, onEdit, onType }: FieldProp
 
 /** Pickup and drop-off in one outlined card, joined by a line. */
 export function StopFields({ onSwap, ...fields }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   return (
     <View style={[styles.card, { backgroundColor: palette.card, borderColor: palette.outline }]}>
@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignSelf: 'stretch',
     fontSize: typeScale.body.fontSize,
-    fontFamily: typefaces.regular,
+    fontFamily: fontFamilies.regular,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

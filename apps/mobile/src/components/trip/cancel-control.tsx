@@ -5,7 +5,7 @@ import { PillButton } from '@/components/common/pill-button';
 import { useCancelRide } from '@/hooks/use-cancel-ride';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { PendingCancel } from './pending-cancel';
 import { RiderCancelSheet } from './rider-cancel-sheet';
@@ -15,7 +15,7 @@ const travelMs = 2000;
 
 /** Cancel, with what it costs at this moment. */
 export function CancelControl({ ride }: { ride: Ride }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const now = useServerNow();
   const [asking, setAsking] = useState(false);

@@ -2,42 +2,42 @@ import type { Ride } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Avatar } from '@/components/common/avatar';
-import { Copy } from '@/components/common/copy';
 import { StarAverage } from '@/components/common/stars';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** Who is coming, and the plate to look for. */
 export function DriverIdentity({ driver }: { driver: NonNullable<Ride['driver']> }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   return (
     <View style={styles.row}>
       <View style={styles.person}>
         <Avatar name={driver.name} photoId={driver.photoId} size={48} />
         <View style={styles.words}>
-          <Copy weight="semibold" numberOfLines={2}>
+          <AppText weight="semibold" numberOfLines={2}>
             {driver.name}
-          </Copy>
+          </AppText>
           <StarAverage rating={driver.ratingAvg} />
         </View>
       </View>
       <View style={styles.vehicle}>
         <View style={[styles.plate, { borderColor: palette.text, backgroundColor: palette.page }]}>
-          <Copy
+          <AppText
             kind="heading"
             weight="bold"
             accessibilityLabel={t('trip.live.plate', { plate: driver.plate })}
             style={styles.plateText}
           >
             {driver.plate}
-          </Copy>
+          </AppText>
         </View>
-        <Copy kind="small" tone="quiet" numberOfLines={2} style={styles.make}>
+        <AppText kind="small" tone="quiet" numberOfLines={2} style={styles.make}>
           {driver.make}
-        </Copy>
+        </AppText>
       </View>
     </View>
   );

@@ -3,31 +3,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardName } from '@/components/account/payment-rows';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** The booked vehicle, the estimate, the cap and how it is paid. */
 export function FareSummary({ ride }: { ride: Ride }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const method = ride.card ? cardName(ride.card, t) : t('common.cash');
   return (
     <View style={styles.row}>
       <VehicleSideView vehicleType={ride.vehicleType} width={52} />
       <View style={styles.words}>
-        <Copy weight="medium">{method}</Copy>
-        <Copy kind="small" tone="quiet">
+        <AppText weight="medium">{method}</AppText>
+        <AppText kind="small" tone="quiet">
           {ride.maxFare === null
             ? t('trip.live.uncapped')
             : t('booking.options.cap', { amount: format.money(ride.maxFare, ride.currency) })}
-        </Copy>
+        </AppText>
       </View>
-      <Copy kind="heading" weight="semibold">
+      <AppText kind="heading" weight="semibold">
         {format.money(ride.estimate.total, ride.currency)}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import { Checkout } from '@/components/booking/checkout';
 import { QuoteProblem } from '@/components/booking/quote-problem';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { useQuote } from '@/hooks/use-quote';
-import { useWords } from '@/hooks/use-words';
-import { redraft } from '@/stores/trip-draft';
+import { useTranslation } from '@/hooks/use-translation';
+import { draftFromRide } from '@/stores/trip-draft';
 
 /** Retry is a new booking, so it shows a new quote first. */
 export function NoDriverPanel({
@@ -20,13 +20,13 @@ export function NoDriverPanel({
   ride: Ride;
   onHeightChange: (height: number) => void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const quoting = useQuote({ pickup: ride.pickup, dropoff: ride.dropoff });
   const option = quoting.data?.options.find(({ vehicleType }) => vehicleType === ride.vehicleType);
 
   function seeOptions(): void {
-    redraft(ride);
+    draftFromRide(ride);
     navigation.navigate('RideOptions');
   }
 
@@ -36,12 +36,12 @@ export function NoDriverPanel({
       onHeightChange={onHeightChange}
       header={
         <View>
-          <Copy kind="title" role="heading">
+          <AppText kind="title" role="heading">
             {t('trip.searching.noDriver')}
-          </Copy>
-          <Copy kind="small" tone="quiet">
+          </AppText>
+          <AppText kind="small" tone="quiet">
             {t('trip.searching.noDriverHelp')}
-          </Copy>
+          </AppText>
         </View>
       }
       footer={

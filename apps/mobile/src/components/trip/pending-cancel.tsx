@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useOnline } from '@/stores/connectivity';
 
-/** A cancel that the server has not confirmed. It never reads as done. */
+/** A cancel that the server has not confirmed. It is shown as pending, never as cancelled. */
 export function PendingCancel(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return useOnline() ? (
     <PillButton kind="danger" size="small" busy label={t('trip.cancel.sending')} />
   ) : (

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { radius, space } from '@/constants/look';
+import { AppText } from '@/components/common/app-text';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function PinBoxes({ pin }: { pin: string }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const digits = [...pin];
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Copy weight="medium">{t('trip.live.pin')}</Copy>
-        <Copy kind="caption" tone="quiet">
+        <AppText weight="medium">{t('trip.live.pin')}</AppText>
+        <AppText kind="caption" tone="quiet">
           {t('trip.live.pinHelp')}
-        </Copy>
+        </AppText>
       </View>
       <View
         accessible
@@ -27,9 +27,9 @@ export function PinBoxes({ pin }: { pin: string }): ReactElement {
       >
         {digits.map((digit, place) => (
           <View key={place} style={[styles.box, { backgroundColor: palette.goldTint }]}>
-            <Copy kind="display" maxFontSizeMultiplier={1.2} style={styles.digit}>
+            <AppText kind="display" maxFontSizeMultiplier={1.2} style={styles.digit}>
               {digit}
-            </Copy>
+            </AppText>
           </View>
         ))}
       </View>

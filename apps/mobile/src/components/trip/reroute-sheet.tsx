@@ -3,19 +3,19 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AmountLine } from '@/components/booking/amount-line';
-import { Card, Hairline } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { Card, Divider } from '@/components/common/card';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { WaitingState } from '@/components/common/states';
+import { LoadingState } from '@/components/common/states';
 import { toast } from '@/components/common/toasts';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 import { useOnline } from '@/stores/connectivity';
 import { applyRide } from '@/stores/live';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 interface Props {
   ride: Ride;
@@ -26,7 +26,7 @@ interface Props {
 
 /** The new estimate beside the old, to confirm before the drop-off changes. */
 export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const online = useOnline();
   const money = (amount: number): string => format.money(amount, ride.currency);
@@ -63,13 +63,13 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
         )
       }
     >
-      <Copy weight="medium">{dropoff.address}</Copy>
-      {quoting.isPending && <WaitingState />}
+      <AppText weight="medium">{dropoff.address}</AppText>
+      {quoting.isPending && <LoadingState />}
       {quote && (
         <>
           <Card>
             <AmountLine label={t('trip.reroute.before')} amount={money(ride.estimate.total)} />
-            <Hairline />
+            <Divider />
             <AmountLine
               strong
               label={t('trip.reroute.after')}
@@ -89,7 +89,7 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
           />
         </>
       )}
-      {failure && <Notice kind="danger" text={explain(failure, t)} />}
+      {failure && <Notice kind="danger" text={errorMessage(failure, t)} />}
     </ModalSheet>
   );
 }

@@ -2,15 +2,15 @@ import { type CancelReason, type Ride, riderCancelReasons } from '@ride/contract
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Chip } from '@/components/common/chip';
-import { Copy } from '@/components/common/copy';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePriceChange } from '@/hooks/use-price-change';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useOnline } from '@/stores/connectivity';
 
 interface Props {
@@ -30,7 +30,7 @@ export function RiderCancelSheet({
   onConfirm,
   onClose,
 }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const online = useOnline();
   const [reason, setReason] = useState<CancelReason>();
@@ -64,13 +64,13 @@ export function RiderCancelSheet({
         </>
       }
     >
-      <Copy>{terms()}</Copy>
+      <AppText>{terms()}</AppText>
       {started && <Notice text={t('trip.cancel.started')} />}
       {cost > 0 && driverIsLate && <Notice text={t('trip.cancel.late')} />}
       {!online && <Notice icon="wifi-off" text={t('trip.cancel.offline')} />}
-      <Copy kind="small" weight="medium" tone="quiet">
+      <AppText kind="small" weight="medium" tone="quiet">
         {t('trip.cancel.why')}
-      </Copy>
+      </AppText>
       <View role="radiogroup" aria-label={t('trip.cancel.why')} style={styles.reasons}>
         {riderCancelReasons.map((choice) => (
           <Chip

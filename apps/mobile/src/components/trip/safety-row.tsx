@@ -7,7 +7,7 @@ import { RoundButton } from '@/components/common/round-button';
 import { toast, toastFailure } from '@/components/common/toasts';
 import { CallButton } from '@/components/safety/call-button';
 import { SosButton } from '@/components/safety/sos-button';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 import { shareLink } from '@/services/share-link';
 import { applyRide } from '@/stores/live';
@@ -16,7 +16,7 @@ import { SharedLink } from './shared-link';
 
 /** Call, Share trip and SOS, and the way to revoke an open link. */
 export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const rideId = ride.id;
   const refresh = async (): Promise<void> => applyRide(await api.getRide({ rideId }));
   const share = useMutation({

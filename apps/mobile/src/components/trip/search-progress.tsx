@@ -2,18 +2,18 @@ import { type Ride, timing } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { radius, space } from '@/constants/look';
+import { AppText } from '@/components/common/app-text';
+import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 const longWaitMs = 40_000;
 
 /** What the search is doing, and a bar for its 120 s. */
 export function SearchProgress({ ride }: { ride: Ride }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const now = useServerNow(250);
@@ -23,12 +23,12 @@ export function SearchProgress({ ride }: { ride: Ride }): ReactElement {
   return (
     <>
       <View>
-        <Copy kind="title" role="heading">
+        <AppText kind="title" role="heading">
           {t(`trip.searching.title.${ride.vehicleType}`)}
-        </Copy>
-        <Copy kind="small" tone="quiet">
+        </AppText>
+        <AppText kind="small" tone="quiet">
           {t(`trip.searching.${ride.searchedAgain ? 'again' : asking}`)}
-        </Copy>
+        </AppText>
       </View>
       <View style={styles.progress}>
         <View
@@ -47,9 +47,9 @@ export function SearchProgress({ ride }: { ride: Ride }): ReactElement {
             ]}
           />
         </View>
-        <Copy kind="small" tone="quiet" style={styles.left}>
+        <AppText kind="small" tone="quiet" style={styles.left}>
           {t('trip.searching.left', { time: format.stopwatch(leftMs) })}
-        </Copy>
+        </AppText>
       </View>
     </>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { PillButton } from '@/components/common/pill-button';
-import { radius, space } from '@/constants/look';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface Props {
   /** Unknown after a restart, until the trip is shared again. */
@@ -17,18 +17,18 @@ interface Props {
 
 /** One row, since it stays for the rest of the ride and takes its height from the map. */
 export function SharedLink({ url, stopping, onStop }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return (
     <View style={[styles.row, { backgroundColor: usePalette().goldTint }]}>
       <Icon name="link-variant" size={20} tone="goldText" />
       <View aria-live="polite" style={styles.words}>
-        <Copy kind="small" weight="medium">
+        <AppText kind="small" weight="medium">
           {t('trip.share.on')}
-        </Copy>
+        </AppText>
         {url !== undefined && (
-          <Copy kind="caption" tone="quiet" numberOfLines={1} selectable testID="trip-link">
+          <AppText kind="caption" tone="quiet" numberOfLines={1} selectable testID="trip-link">
             {url}
-          </Copy>
+          </AppText>
         )}
       </View>
       <PillButton

@@ -2,12 +2,12 @@ import { type Ride, timing } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useLive } from '@/stores/live';
 import { splitAddress } from '@/utils/addresses';
 
@@ -16,18 +16,18 @@ const almostS = 30;
 function Headline({ title, note }: { title: string; note: string }): ReactElement {
   return (
     <View>
-      <Copy kind="title" role="heading" maxFontSizeMultiplier={1.5}>
+      <AppText kind="title" role="heading" maxFontSizeMultiplier={1.5}>
         {title}
-      </Copy>
-      <Copy kind="small" tone="quiet" numberOfLines={2}>
+      </AppText>
+      <AppText kind="small" tone="quiet" numberOfLines={2}>
         {note}
-      </Copy>
+      </AppText>
     </View>
   );
 }
 
 function PositionAge({ at, now }: { at: number; now: number }): ReactElement | null {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   if (now - at <= timing.stalePositionMs) return null;
   const seconds = Math.floor((now - at) / 1000);
@@ -36,16 +36,16 @@ function PositionAge({ at, now }: { at: number; now: number }): ReactElement | n
   return (
     <View style={styles.age}>
       <Icon name="map-marker-alert-outline" size={18} tone="danger" />
-      <Copy kind="small" weight="medium" tone="danger" style={styles.ageText}>
+      <AppText kind="small" weight="medium" tone="danger" style={styles.ageText}>
         {t('trip.live.stale', { age })}
-      </Copy>
+      </AppText>
     </View>
   );
 }
 
 /** The ETA. Of the panel, only this listens to the driver's position. */
 export function TripHeadline({ ride }: { ride: Ride }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const now = useServerNow();
   const location = useLive((state) => state.location);

@@ -14,27 +14,26 @@ import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { toast } from '@/components/common/toasts';
 import { HereRow, kindIcons, PlaceRow } from '@/components/search/place-row';
-import { useHere } from '@/hooks/use-here';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useCurrentLocation } from '@/hooks/use-current-location';
 import { usePlaceSearch } from '@/hooks/use-place-search';
-import { useWords } from '@/hooks/use-words';
-import { say } from '@/locales/words';
+import { useTranslation } from '@/hooks/use-translation';
+import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
 import { refreshPlaces } from '@/services/queries';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 const formSchema = z.object({ label: placeLabelSchema, stop: stopSchema.nullable().pipe(stopSchema) });
 
 export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const [typed, setTyped] = useState('');
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { label: '', stop: null },
   });
   const { field: stop, fieldState } = useController({ control, name: 'stop' });
-  const here = useHere().stop;
+  const here = useCurrentLocation().stop;
   const search = usePlaceSearch(stop.value ? '' : typed, here);
   const save = useMutation({
     mutationFn: (form: z.output<typeof formSchema>) => api.addPlace({ label: form.label, ...form.stop }),
@@ -42,12 +41,12 @@ export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactEl
   });
   const failure = save.error ?? search.error;
 
-  useLeaveGuard((formState.isDirty || typed !== '') && !save.isSuccess);
+  useUnsavedChangesGuard((formState.isDirty || typed !== '') && !save.isSuccess);
   useEffect(() => {
     if (!save.isSuccess) return;
-    toast(say('account.places.saved'));
+    toast(t('account.places.saved'));
     navigation.goBack();
-  }, [save.isSuccess, navigation]);
+  }, [save.isSuccess, navigation, t]);
 
   return (
     <Page
@@ -80,7 +79,7 @@ export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactEl
           stop.onChange(null);
         }}
       />
-      {failure && <Notice kind="danger" text={explain(failure, t)} />}
+      {failure && <Notice kind="danger" text={errorMessage(failure, t)} />}
       {search.answered && search.places.length === 0 && <Notice text={t('account.places.noResults')} />}
       <View>
         {here && !stop.value && typed === '' && <HereRow stop={here} onPress={() => stop.onChange(here)} />}

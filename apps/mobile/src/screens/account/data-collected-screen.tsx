@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 import { IconDisc } from '@/components/common/icon';
 import { Page } from '@/components/common/page';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 const kinds = [
   ['location', 'map-marker-outline'],
@@ -17,18 +17,18 @@ const kinds = [
 ] as const;
 
 export function DataCollectedScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return (
     <Page title={t('account.data.title')}>
-      <Copy tone="quiet">{t('account.data.intro')}</Copy>
+      <AppText tone="quiet">{t('account.data.intro')}</AppText>
       {kinds.map(([kind, icon]) => (
         <Card key={kind} style={styles.card}>
           <IconDisc name={icon} />
           <View style={styles.words}>
-            <Copy weight="medium">{t(`account.data.${kind}.title`)}</Copy>
-            <Copy kind="small" tone="quiet">
+            <AppText weight="medium">{t(`account.data.${kind}.title`)}</AppText>
+            <AppText kind="small" tone="quiet">
               {t(`account.data.${kind}.body`)}
-            </Copy>
+            </AppText>
           </View>
         </Card>
       ))}

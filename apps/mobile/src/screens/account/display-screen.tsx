@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { MenuRow } from '@/components/common/menu-row';
 import { Page } from '@/components/common/page';
 import { SectionTitle } from '@/components/common/section-title';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { usePreferences } from '@/stores/preferences';
 
 // Each language is named in itself, so that it can be found from any other.
 const languageNames = { en: 'English', de: 'Deutsch' };
 
 export function DisplayScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const chosen = usePreferences();
   return (
     <Page title={t('account.display.title')}>

@@ -6,13 +6,13 @@ import { EarningsSummary } from '@/components/account/earnings-summary';
 import { PagedList } from '@/components/account/paged-list';
 import { TripCard } from '@/components/account/trip-card';
 import { Page } from '@/components/common/page';
-import { BlankState } from '@/components/common/states';
+import { EmptyState } from '@/components/common/states';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { queries } from '@/services/queries';
 
 function PaidRide({ earning }: { earning: Earning }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const source =
     earning.kind === 'fare'
@@ -33,7 +33,7 @@ function PaidRide({ earning }: { earning: Earning }): ReactElement {
 }
 
 export function EarningsScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const rides = useInfiniteQuery(queries.earningRides);
   return (
     <Page title={t('account.earnings.title')} scroll={false}>
@@ -43,7 +43,7 @@ export function EarningsScreen(): ReactElement {
         draw={(earning) => <PaidRide earning={earning} />}
         header={<EarningsSummary />}
         empty={
-          <BlankState
+          <EmptyState
             icon="steering"
             title={t('account.earnings.emptyTitle')}
             body={t('account.earnings.emptyBody')}

@@ -7,27 +7,27 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 
+import { AppText } from '@/components/common/app-text';
 import { Chip } from '@/components/common/chip';
-import { Copy } from '@/components/common/copy';
 import { FormField } from '@/components/common/form-field';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { BlankState } from '@/components/common/states';
+import { EmptyState } from '@/components/common/states';
 import { EmergencyNotice } from '@/components/safety/emergency-notice';
 import { ReportedRide } from '@/components/safety/reported-ride';
-import { space } from '@/constants/look';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
+import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
 import { queries } from '@/services/queries';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 type ReportForm = z.output<typeof reportFormSchema>;
 
 export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyReport'>): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const rideId = route.params?.rideId;
   const ride = useQuery({ ...queries.receipt(rideId ?? ''), enabled: rideId !== undefined }).data?.ride;
   const title = t(rideId ? 'trip.receipt.report' : 'account.safety.title');
@@ -42,13 +42,13 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
   const send = useMutation({
     mutationFn: (report: ReportForm & { key: string }) => api.sendReport({ ...report, rideId }),
   });
-  // After a lost reply the same words keep their key, and are filed once. The server would drop new words under it.
+  // A retry of the same text reuses its idempotency key. Changed text needs a new one, or the server would ignore it.
   const submit = handleSubmit((form) => {
     const last = send.variables;
     const isRepeat = last?.text === form.text && last.category === form.category;
     send.mutate(isRepeat ? last : { ...form, key: randomUUID() });
   });
-  useLeaveGuard(Boolean(formState.dirtyFields.text) && !send.isSuccess);
+  useUnsavedChangesGuard(Boolean(formState.dirtyFields.text) && !send.isSuccess);
 
   if (send.isSuccess) {
     return (
@@ -56,7 +56,7 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
         title={title}
         footer={<PillButton label={t('common.done')} onPress={() => navigation.goBack()} />}
       >
-        <BlankState
+        <EmptyState
           icon="shield-check-outline"
           title={t('account.safety.sentTitle')}
           body={t('account.safety.sentBody')}
@@ -69,15 +69,15 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
       title={title}
       footer={
         <>
-          {send.isError && <Notice kind="danger" text={explain(send.error, t)} />}
+          {send.isError && <Notice kind="danger" text={errorMessage(send.error, t)} />}
           <PillButton label={t('account.safety.send')} busy={send.isPending} onPress={submit} />
         </>
       }
     >
       <EmergencyNotice />
-      <Copy kind="small" weight="medium" style={styles.label}>
+      <AppText kind="small" weight="medium" style={styles.label}>
         {t('account.safety.category')}
-      </Copy>
+      </AppText>
       <View role="radiogroup" aria-label={t('account.safety.category')} style={styles.chips}>
         {categories.map((value) => (
           <Chip
@@ -89,9 +89,9 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
         ))}
       </View>
       {fieldState.error && (
-        <Copy kind="small" tone="danger" role="alert" style={styles.label}>
+        <AppText kind="small" tone="danger" role="alert" style={styles.label}>
           {t('account.safety.chooseCategory')}
-        </Copy>
+        </AppText>
       )}
       <FormField
         control={control}

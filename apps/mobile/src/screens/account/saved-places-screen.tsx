@@ -3,21 +3,21 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { RenamePlaceSheet } from '@/components/account/rename-place-sheet';
+import { askToConfirm } from '@/components/common/confirm-dialog';
 import { MenuRow } from '@/components/common/menu-row';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { ask } from '@/components/common/question';
 import { RoundButton } from '@/components/common/round-button';
-import { BlankState, UnloadedState } from '@/components/common/states';
+import { EmptyState, QueryFallback } from '@/components/common/states';
 import { toastFailure } from '@/components/common/toasts';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
 import { queries, refreshPlaces } from '@/services/queries';
 
 function SavedPlaceRow({ place, onRename }: { place: SavedPlace; onRename: () => void }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const named = { name: place.label };
   const removal = useMutation({
@@ -28,7 +28,7 @@ function SavedPlaceRow({ place, onRename }: { place: SavedPlace; onRename: () =>
 
   async function remove(): Promise<void> {
     const question = { title: t('account.places.removeTitle', named), body: place.address };
-    if (await ask({ ...question, confirm: t('common.delete'), destructive: true })) removal.mutate();
+    if (await askToConfirm({ ...question, confirm: t('common.delete'), destructive: true })) removal.mutate();
   }
 
   return (
@@ -57,7 +57,7 @@ function SavedPlaceRow({ place, onRename }: { place: SavedPlace; onRename: () =>
 }
 
 export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const places = useQuery(queries.places);
   const [renaming, setRenaming] = useState<SavedPlace>();
   return (
@@ -73,9 +73,9 @@ export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>): R
     >
       {places.data?.saved.map((place) => (
         <SavedPlaceRow key={place.id} place={place} onRename={() => setRenaming(place)} />
-      )) ?? <UnloadedState query={places} />}
+      )) ?? <QueryFallback query={places} />}
       {places.data?.saved.length === 0 && (
-        <BlankState
+        <EmptyState
           icon="map-marker-star-outline"
           title={t('account.places.emptyTitle')}
           body={t('account.places.emptyBody')}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { ProfileForm } from '@/components/account/profile-form';
 import { PillButton } from '@/components/common/pill-button';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { signOut } from '@/services/session-flow';
 
 export function ProfileSetupScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return (
     <ProfileForm purpose="setup">
       <PillButton kind="link" size="small" label={t('account.menu.signOut')} onPress={signOut} />

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { WelcomeDrawing } from '@/components/account/welcome-drawing';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { columnWidth, space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { columnWidth, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { signIn } from '@/services/session-flow';
 import { useSession } from '@/stores/session';
 
 export function WelcomeScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const { width, height } = useWindowDimensions();
   const notice = useSession((state) => state.notice);
   const signingIn = useMutation({ mutationFn: signIn });
@@ -29,22 +29,22 @@ export function WelcomeScreen(): ReactElement {
             busy={signingIn.isPending}
             onPress={() => signingIn.mutate()}
           />
-          <Copy kind="caption" tone="quiet" centered>
+          <AppText kind="caption" tone="quiet" centered>
             {t('account.welcome.newHere')}
-          </Copy>
+          </AppText>
         </>
       }
     >
-      <Copy kind="heading" weight="semibold" tone="goldText" style={styles.name}>
+      <AppText kind="heading" weight="semibold" tone="goldText" style={styles.name}>
         {t('common.appName')}
-      </Copy>
+      </AppText>
       <View style={styles.drawing}>
         <WelcomeDrawing width={Math.min(Math.min(width, columnWidth) - 2 * space.lg, height * 0.42)} />
       </View>
-      <Copy kind={height < 700 ? 'title' : 'display'} role="heading" maxFontSizeMultiplier={1.4}>
+      <AppText kind={height < 700 ? 'title' : 'display'} role="heading" maxFontSizeMultiplier={1.4}>
         {t('account.welcome.title')}
-      </Copy>
-      <Copy tone="quiet">{t('account.welcome.body')}</Copy>
+      </AppText>
+      <AppText tone="quiet">{t('account.welcome.body')}</AppText>
       <Notice icon="map-marker-outline" text={t('account.welcome.consent')} />
     </Page>
   );

@@ -6,13 +6,13 @@ import { Field } from '@/components/common/field';
 import { Page } from '@/components/common/page';
 import { PlaceList } from '@/components/search/place-list';
 import { RerouteSheet } from '@/components/trip/reroute-sheet';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useActiveRide, useLive } from '@/stores/live';
 
 export function ChangeDropoffScreen({ navigation }: ScreenProps<'ChangeDropoff'>): ReactElement | null {
-  const t = useWords();
+  const t = useTranslation();
   const ride = useActiveRide();
   const [typed, setTyped] = useState('');
   const [picked, setPicked] = useState<Stop | null>(null);

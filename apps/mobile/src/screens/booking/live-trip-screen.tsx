@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MapTopBar } from '@/components/booking/map-top-bar';
 import { StopPill } from '@/components/booking/stop-pill';
-import { Hairline } from '@/components/common/card';
+import { Divider } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
 import { CityMap } from '@/components/map/city-map';
 import type { TrackingSource } from '@/components/map/map-props';
@@ -16,7 +16,7 @@ import { PinBoxes } from '@/components/trip/pin-boxes';
 import { SafetyRow } from '@/components/trip/safety-row';
 import { TripHeadline } from '@/components/trip/trip-headline';
 import { useMapFrame } from '@/hooks/use-map-frame';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useLive } from '@/stores/live';
 
@@ -29,7 +29,7 @@ const driverSource: TrackingSource = {
 };
 
 export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactElement | null {
-  const t = useWords();
+  const t = useTranslation();
   const ride = useLive((state) => state.ride);
   const frame = useMapFrame();
   if (!ride?.driver || !hasDriver(ride.status)) return null;
@@ -58,7 +58,7 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         header={<TripHeadline ride={ride} />}
         footer={<CancelControl ride={ride} />}
       >
-        <Hairline />
+        <Divider />
         <DriverIdentity driver={ride.driver} />
         {ride.pin ? <PinBoxes pin={ride.pin} /> : <FareSummary ride={ride} />}
         <SafetyRow ride={ride} />

@@ -2,16 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Page } from '@/components/common/page';
-import { UnloadedState } from '@/components/common/states';
+import { QueryFallback } from '@/components/common/states';
 import { ReceiptPage } from '@/components/receipt/receipt-page';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { queries } from '@/services/queries';
 
 const paymentPollMs = 2000;
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const loading = useQuery({
     ...queries.receipt(route.params.rideId),
     refetchInterval: ({ state }) => state.data?.payment?.state === 'pending' && paymentPollMs,
@@ -19,7 +19,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
   if (loading.data) return <ReceiptPage key={loading.data.ride.id} receipt={loading.data} />;
   return (
     <Page title={t('trip.receipt.title')} leave="close">
-      <UnloadedState query={loading} />
+      <QueryFallback query={loading} />
     </Page>
   );
 }

@@ -6,9 +6,9 @@ import { Checkout } from '@/components/booking/checkout';
 import { MapTopBar } from '@/components/booking/map-top-bar';
 import { PickupNotice } from '@/components/booking/pickup-notice';
 import { QuoteProblem } from '@/components/booking/quote-problem';
-import { VehicleChoice, VehicleChoiceWaiting } from '@/components/booking/vehicle-choice';
+import { VehicleChoice, VehicleChoiceSkeleton } from '@/components/booking/vehicle-choice';
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
 import { MapPanel } from '@/components/common/map-panel';
 import { Notice } from '@/components/common/notice';
@@ -16,35 +16,35 @@ import { PillButton } from '@/components/common/pill-button';
 import { RoundButton } from '@/components/common/round-button';
 import { StopMark } from '@/components/common/stop-mark';
 import { CityMap } from '@/components/map/city-map';
-import { radius, softShadow, space } from '@/constants/look';
+import { radius, softShadow, space } from '@/constants/theme';
+import { useCity } from '@/hooks/use-account';
+import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useFormat } from '@/hooks/use-format';
-import { useHere } from '@/hooks/use-here';
 import { useMapFrame } from '@/hooks/use-map-frame';
-import { useCity } from '@/hooks/use-me';
 import { useNearby } from '@/hooks/use-nearby';
 import { useQuote } from '@/hooks/use-quote';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useOnline } from '@/stores/connectivity';
 import { useTripDraft } from '@/stores/trip-draft';
 
 export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const city = useCity();
   const frame = useMapFrame();
   // Large text needs the room more than the map does.
   const largeText = useWindowDimensions().fontScale > 1;
   const { pickup: chosenPickup, dropoff, vehicleType } = useTripDraft();
-  const here = useHere();
-  // Held still, since a pickup that followed the GPS would keep changing the price.
-  const [heldPosition, holdPosition] = useState(here.stop);
-  if (!heldPosition && here.stop) holdPosition(here.stop);
-  const pickup = chosenPickup ?? heldPosition;
+  const here = useCurrentLocation();
+  // Frozen, since a pickup that followed the GPS would keep changing the price.
+  const [frozenPosition, setFrozenPosition] = useState(here.stop);
+  if (!frozenPosition && here.stop) setFrozenPosition(here.stop);
+  const pickup = chosenPickup ?? frozenPosition;
 
   const quoting = useQuote(pickup && dropoff && { pickup, dropoff });
   const online = useOnline();
-  // Offline, the last fares stay under the banner. Otherwise fares that could not be renewed give way to the reason.
+  // Offline, the last fares stay under the banner. Otherwise a failed refresh replaces them with its error.
   const quote = quoting.isError && online ? undefined : quoting.data;
   const option = quote?.options.find((offered) => offered.vehicleType === vehicleType) ?? quote?.options[0];
   const nearby = useNearby(pickup ?? city.centre)?.filter(
@@ -60,7 +60,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
     if (quote && option) return <VehicleChoice quote={quote} chosen={option} />;
     if (quoting.isError)
       return <QuoteProblem error={quoting.error} onRetry={quoting.refetch} onChangePlaces={changePlaces} />;
-    if (pickup || here.state === 'locating') return <VehicleChoiceWaiting />;
+    if (pickup || here.state === 'locating') return <VehicleChoiceSkeleton />;
     return (
       <>
         <PickupNotice here={here} />
@@ -95,7 +95,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
             {(['pickup', 'dropoff'] as const).map((end) => (
               <View key={end} style={styles.stop}>
                 <StopMark end={end} />
-                <Copy
+                <AppText
                   kind="small"
                   weight="medium"
                   numberOfLines={1}
@@ -103,7 +103,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
                   style={styles.address}
                 >
                   {format.address(addresses[end])}
-                </Copy>
+                </AppText>
               </View>
             ))}
           </View>
@@ -143,9 +143,9 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
           />
         )}
         {option?.pickupEtaS === null && (
-          <Copy kind="small" tone="quiet">
+          <AppText kind="small" tone="quiet">
             {t('booking.options.noDriverHelp', { vehicle: t(`common.vehicle.${option.vehicleType}`) })}
-          </Copy>
+          </AppText>
         )}
       </MapPanel>
     </View>

@@ -6,29 +6,29 @@ import { StyleSheet, View } from 'react-native';
 import { MapTopBar } from '@/components/booking/map-top-bar';
 import { PickupNotice } from '@/components/booking/pickup-notice';
 import { StopPill } from '@/components/booking/stop-pill';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { MapPanel } from '@/components/common/map-panel';
 import { NearbyMap } from '@/components/home/nearby-map';
 import { PlaceChips } from '@/components/home/place-chips';
 import { SearchPill } from '@/components/home/search-pill';
 import { useMapAvailable } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
-import { useHere, useSteadyPosition } from '@/hooks/use-here';
+import { useCity, useAccount } from '@/hooks/use-account';
+import { useCurrentLocation, useSteadyPosition } from '@/hooks/use-current-location';
 import { useMapFrame } from '@/hooks/use-map-frame';
-import { useCity, useMe } from '@/hooks/use-me';
 import { useAnyNearby } from '@/hooks/use-nearby';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useActiveRide } from '@/stores/live';
 import { setTripEnd, type TripEnd, useTripDraft } from '@/stores/trip-draft';
 
 export function RiderHomeScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const city = useCity();
-  const [firstName] = (useMe().name ?? '').split(' ');
+  const [firstName] = (useAccount().name ?? '').split(' ');
   const frame = useMapFrame();
   const position = useSteadyPosition();
-  const here = useHere();
+  const here = useCurrentLocation();
   const chosenPickup = useTripDraft((draft) => draft.pickup);
   const pickup = chosenPickup ?? here.stop;
   const ownCentre = here.state === 'outside' ? null : position;
@@ -85,15 +85,15 @@ export function RiderHomeScreen(): ReactElement {
         floating={mayReturn && <RecentreButton label={t('booking.home.recentre')} onPress={returnToMe} />}
         header={
           <View>
-            <Copy kind="title" role="heading" numberOfLines={1}>
+            <AppText kind="title" role="heading" numberOfLines={1}>
               {t('booking.home.greeting', { name: firstName })}
-            </Copy>
+            </AppText>
             {!needsPickup && (
-              <Copy kind="small" tone="quiet">
+              <AppText kind="small" tone="quiet">
                 {anyNearby === undefined
                   ? city.name
                   : t(anyNearby ? 'booking.home.driversNear' : 'booking.home.noDriversNear')}
-              </Copy>
+              </AppText>
             )}
           </View>
         }

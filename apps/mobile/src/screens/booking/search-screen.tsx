@@ -9,14 +9,14 @@ import { useMapAvailable } from '@/components/map/city-map';
 import { PlaceList } from '@/components/search/place-list';
 import { HereRow, PlaceRow } from '@/components/search/place-row';
 import { StopFields } from '@/components/search/stop-fields';
-import { useHere } from '@/hooks/use-here';
-import { useWords } from '@/hooks/use-words';
+import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { setTripEnd, type TripEnd, useTripDraft } from '@/stores/trip-draft';
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
-  const t = useWords();
-  const here = useHere();
+  const t = useTranslation();
+  const here = useCurrentLocation();
   const mapAvailable = useMapAvailable();
   const chosenPickup = useTripDraft((draft) => draft.pickup);
   const dropoff = useTripDraft((draft) => draft.dropoff);

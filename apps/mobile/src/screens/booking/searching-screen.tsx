@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MapTopBar } from '@/components/booking/map-top-bar';
-import { Hairline } from '@/components/common/card';
+import { Divider } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { RouteLine } from '@/components/common/route-line';
@@ -14,7 +14,7 @@ import { PendingCancel } from '@/components/trip/pending-cancel';
 import { SearchProgress } from '@/components/trip/search-progress';
 import { useCancelRide } from '@/hooks/use-cancel-ride';
 import { useMapFrame } from '@/hooks/use-map-frame';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useLive } from '@/stores/live';
 
@@ -25,7 +25,7 @@ function SearchingPanel({
   ride: Ride;
   onHeightChange: (height: number) => void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const { cancel, pending } = useCancelRide(ride.id);
   return (
     <MapPanel
@@ -40,7 +40,7 @@ function SearchingPanel({
       }
     >
       <RouteLine pickup={ride.pickup.address} dropoff={ride.dropoff.address} />
-      <Hairline />
+      <Divider />
       <FareSummary ride={ride} />
     </MapPanel>
   );

@@ -3,29 +3,29 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MapTopBar } from '@/components/booking/map-top-bar';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { StopMark } from '@/components/common/stop-mark';
 import { CityMap } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
-import { space } from '@/constants/look';
-import { useHere, useNamedPoint } from '@/hooks/use-here';
+import { space } from '@/constants/theme';
+import { useCity } from '@/hooks/use-account';
+import { useCurrentLocation, useNamedPoint } from '@/hooks/use-current-location';
 import { useMapFrame } from '@/hooks/use-map-frame';
-import { useCity } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { setTripEnd, useTripDraft } from '@/stores/trip-draft';
 import { splitAddress } from '@/utils/addresses';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): ReactElement {
   const { editing } = route.params;
   const other = editing === 'pickup' ? 'dropoff' : 'pickup';
-  const t = useWords();
+  const t = useTranslation();
   const city = useCity();
   const frame = useMapFrame();
-  const here = useHere();
+  const here = useCurrentLocation();
   const draft = useTripDraft();
   const ends = { pickup: draft.pickup ?? here.stop, dropoff: draft.dropoff };
   const [start] = useState<LatLng>(() => {
@@ -44,7 +44,7 @@ export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): 
   }
 
   function problem(): string | undefined {
-    if (naming.isError) return explain(naming.error, t);
+    if (naming.isError) return errorMessage(naming.error, t);
     return named && !named.inServiceArea ? t('problems.refusal.outside_city') : undefined;
   }
 
@@ -64,25 +64,25 @@ export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): 
         floating={frame.panned && <RecentreButton label={t('booking.pin.reset')} onPress={frame.recentre} />}
         header={
           <>
-            <Copy kind="title" role="heading">
+            <AppText kind="title" role="heading">
               {t(`booking.pin.${editing}`)}
-            </Copy>
+            </AppText>
             {/* Its height never changes, since that would shift the map under the pin. */}
             <View aria-live="polite" style={styles.address}>
               <StopMark end={editing} />
               <View style={styles.words}>
                 {problem() ? (
-                  <Copy tone="danger" numberOfLines={2}>
+                  <AppText tone="danger" numberOfLines={2}>
                     {problem()}
-                  </Copy>
+                  </AppText>
                 ) : (
                   <>
-                    <Copy weight="medium" numberOfLines={1}>
+                    <AppText weight="medium" numberOfLines={1}>
                       {name}
-                    </Copy>
-                    <Copy kind="small" tone="quiet" numberOfLines={1}>
+                    </AppText>
+                    <AppText kind="small" tone="quiet" numberOfLines={1}>
                       {(frame.panned && rest) || t('booking.pin.help')}
-                    </Copy>
+                    </AppText>
                   </>
                 )}
               </View>

@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { Page } from '@/components/common/page';
-import { WaitingState } from '@/components/common/states';
+import { LoadingState } from '@/components/common/states';
 import { toastFailure } from '@/components/common/toasts';
-import { ApplicationStanding } from '@/components/driver/application/application-standing';
+import { ApplicationStatus } from '@/components/driver/application/application-status';
 import { ApplicationWizard } from '@/components/driver/application/application-wizard';
-import { useMe } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { useAccount } from '@/hooks/use-account';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
 import { recoverPickedPhoto } from '@/services/driver/application-photos';
@@ -16,8 +16,8 @@ import { useLive } from '@/stores/live';
 import { applyAccount } from '@/stores/session';
 
 export function DriverApplicationScreen({ navigation }: ScreenProps<'DriverApplication'>): ReactElement {
-  const t = useWords();
-  const { activeMode } = useMe();
+  const t = useTranslation();
+  const { activeMode } = useAccount();
   const profile = useLive((live) => live.driverProfile);
   const [correcting, setCorrecting] = useState(() => useApplicationDraft.getState().picking !== null);
   const toDriverHome = useMutation({
@@ -31,7 +31,7 @@ export function DriverApplicationScreen({ navigation }: ScreenProps<'DriverAppli
   if (profile === undefined) {
     return (
       <Page title={t('driver.standing.title')}>
-        <WaitingState />
+        <LoadingState />
       </Page>
     );
   }
@@ -47,7 +47,7 @@ export function DriverApplicationScreen({ navigation }: ScreenProps<'DriverAppli
     );
   }
   return (
-    <ApplicationStanding
+    <ApplicationStatus
       profile={profile}
       onHome={() => toDriverHome.mutate()}
       onChange={() => {

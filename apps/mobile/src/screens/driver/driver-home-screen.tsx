@@ -4,23 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapPanel } from '@/components/common/map-panel';
-import { WaitingState } from '@/components/common/states';
+import { LoadingState } from '@/components/common/states';
+import { ApplyPrompt } from '@/components/driver/home/apply-prompt';
 import { DutyMap } from '@/components/driver/home/duty-map';
 import { DutyPanel } from '@/components/driver/home/duty-panel';
 import { EarningsPill } from '@/components/driver/home/earnings-pill';
-import { Invitation } from '@/components/driver/home/invitation';
 import { RequestCard } from '@/components/driver/home/request-card';
 import { useMapAvailable } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { useApplicationDraft } from '@/stores/application-draft';
 import { useLive } from '@/stores/live';
 
 const pillRoom = 64;
 
 export function DriverHomeScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const hasMap = useMapAvailable();
@@ -37,8 +37,8 @@ export function DriverHomeScreen(): ReactElement {
 
   function panel(): ReactElement {
     if (offer) return <RequestCard key={offer.id} offer={offer} onHeightChange={setPanelHeight} />;
-    if (profile === undefined) return <MapPanel header={<WaitingState />} onHeightChange={setPanelHeight} />;
-    if (profile === null) return <Invitation onHeightChange={setPanelHeight} />;
+    if (profile === undefined) return <MapPanel header={<LoadingState />} onHeightChange={setPanelHeight} />;
+    if (profile === null) return <ApplyPrompt onHeightChange={setPanelHeight} />;
     const recentre = hasMap && (
       <RecentreButton label={t('driver.home.recentre')} onPress={() => setCameraKey(cameraKey + 1)} />
     );

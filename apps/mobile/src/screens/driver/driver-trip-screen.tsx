@@ -10,8 +10,8 @@ import { DriverTripPanel } from '@/components/driver/trip/trip-panel';
 import { useTripSteps } from '@/components/driver/trip/use-trip-steps';
 import { CityMap } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 
@@ -23,7 +23,7 @@ export function DriverTripScreen(): ReactElement | null {
 }
 
 function Driving({ ride }: { ride: Ride }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const steps = useTripSteps(ride);
@@ -32,7 +32,7 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
   const [panned, setPanned] = useState<string>();
   const cameraKey = `${steps.step} ${recentred}`;
   const carrying = steps.step === 'complete';
-  // Until the server has heard of Start, it has sent no route to the drop-off.
+  // Until the server has received Start, it has sent no route to the drop-off.
   const planned =
     carrying && ride.status !== 'in_progress' ? [{ polyline: ride.planned.polyline }] : undefined;
 

@@ -5,18 +5,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EarningsRow } from '@/components/account/earnings-row';
+import { AppText } from '@/components/common/app-text';
 import { Avatar } from '@/components/common/avatar';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
+import { askToConfirm } from '@/components/common/confirm-dialog';
 import { Icon } from '@/components/common/icon';
 import { MenuRow } from '@/components/common/menu-row';
 import { Page } from '@/components/common/page';
-import { ask } from '@/components/common/question';
 import { StarAverage } from '@/components/common/stars';
 import { toast, toastFailure } from '@/components/common/toasts';
-import { space } from '@/constants/look';
-import { useMe } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useAccount } from '@/hooks/use-account';
+import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 import { resync } from '@/services/live-sync';
 import { closeSession, signOut } from '@/services/session-flow';
@@ -24,8 +24,8 @@ import { useActiveRide, useLive } from '@/stores/live';
 import { applyAccount } from '@/stores/session';
 
 function ProfileCard(): ReactElement {
-  const t = useWords();
-  const me = useMe();
+  const t = useTranslation();
+  const me = useAccount();
   const navigation = useNavigation();
   const selfie = useLive((state) => state.driverProfile?.photos.selfie);
   return (
@@ -36,12 +36,12 @@ function ProfileCard(): ReactElement {
     >
       <Avatar name={me.name ?? ''} photoId={selfie} size={60} />
       <View style={styles.who}>
-        <Copy kind="heading" numberOfLines={2}>
+        <AppText kind="heading" numberOfLines={2}>
           {me.name}
-        </Copy>
-        <Copy kind="small" tone="quiet" numberOfLines={1}>
+        </AppText>
+        <AppText kind="small" tone="quiet" numberOfLines={1}>
           {me.email}
-        </Copy>
+        </AppText>
         <StarAverage rating={me.ratingAvg} />
       </View>
       <Icon name="pencil-outline" tone="quiet" />
@@ -50,9 +50,9 @@ function ProfileCard(): ReactElement {
 }
 
 function ModeRow(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
-  const driving = useMe().activeMode === 'driver';
+  const driving = useAccount().activeMode === 'driver';
   const change = useMutation({
     mutationFn: () => api.setMode({ mode: driving ? 'rider' : 'driver' }),
     onError: toastFailure,
@@ -75,7 +75,7 @@ function ModeRow(): ReactElement {
 }
 
 function LeavingRows(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const inRide = useActiveRide() !== null;
   const leaving = useMutation({ mutationFn: signOut });
   const deletion = useMutation({
@@ -89,14 +89,16 @@ function LeavingRows(): ReactElement {
 
   async function confirmSignOut(): Promise<void> {
     const body = inRide ? t('account.menu.signOutInRide') : undefined;
-    if (await ask({ title: t('account.menu.signOutTitle'), body, confirm: t('account.menu.signOut') }))
+    if (
+      await askToConfirm({ title: t('account.menu.signOutTitle'), body, confirm: t('account.menu.signOut') })
+    )
       leaving.mutate();
   }
 
   async function confirmDeletion(): Promise<void> {
     if (inRide) return toastFailure(new Refusal('ride_active'));
     const question = { title: t('account.menu.deleteTitle'), body: t('account.menu.deleteBody') };
-    if (await ask({ ...question, confirm: t('account.menu.deleteConfirm'), destructive: true }))
+    if (await askToConfirm({ ...question, confirm: t('account.menu.deleteConfirm'), destructive: true }))
       deletion.mutate();
   }
 
@@ -120,7 +122,7 @@ function LeavingRows(): ReactElement {
 }
 
 export function AccountScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const { navigate } = useNavigation();
   const hasApplied = useLive((state) => Boolean(state.driverProfile));
   return (

@@ -7,14 +7,14 @@ import { PagedList } from '@/components/account/paged-list';
 import { TripCard } from '@/components/account/trip-card';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { BlankState } from '@/components/common/states';
+import { EmptyState } from '@/components/common/states';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { showRide } from '@/navigation/follow-ride';
 import { queries } from '@/services/queries';
 
 function Trip({ trip }: { trip: TripListItem }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const amount = trip.finalFare ?? trip.cancelCharge;
   const drove = trip.viewer === 'driver';
@@ -37,7 +37,7 @@ function Trip({ trip }: { trip: TripListItem }): ReactElement {
 }
 
 export function TripsScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const trips = useInfiniteQuery(queries.trips);
   return (
@@ -47,7 +47,7 @@ export function TripsScreen(): ReactElement {
         keyOf={(trip) => trip.id}
         draw={(trip) => <Trip trip={trip} />}
         empty={
-          <BlankState
+          <EmptyState
             icon="map-marker-path"
             title={t('account.trips.emptyTitle')}
             body={t('account.trips.emptyBody')}
@@ -57,7 +57,7 @@ export function TripsScreen(): ReactElement {
               label={t('account.trips.goHome')}
               onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
             />
-          </BlankState>
+          </EmptyState>
         }
       />
     </Page>

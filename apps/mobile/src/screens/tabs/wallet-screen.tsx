@@ -4,22 +4,22 @@ import type { ReactElement } from 'react';
 
 import { EarningsRow } from '@/components/account/earnings-row';
 import { AddCardButton, cardName, CardRow, CashRow } from '@/components/account/payment-rows';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { askToConfirm } from '@/components/common/confirm-dialog';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
-import { ask } from '@/components/common/question';
 import { RoundButton } from '@/components/common/round-button';
 import { SectionTitle } from '@/components/common/section-title';
-import { UnloadedState } from '@/components/common/states';
+import { QueryFallback } from '@/components/common/states';
 import { toastFailure } from '@/components/common/toasts';
+import { useCity } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { useCity } from '@/hooks/use-me';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 import { queries, queryClient } from '@/services/queries';
 
 function WalletCard({ card }: { card: SavedCard }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const named = { card: cardName(card, t) };
   const change = useMutation({
     mutationFn: (route: 'setDefaultCard' | 'deleteCard') => api[route]({ cardId: card.id }),
@@ -29,7 +29,7 @@ function WalletCard({ card }: { card: SavedCard }): ReactElement {
 
   async function remove(): Promise<void> {
     const question = { title: t('account.wallet.removeTitle', named), body: t('account.wallet.removeBody') };
-    if (await ask({ ...question, confirm: t('common.delete'), destructive: true }))
+    if (await askToConfirm({ ...question, confirm: t('common.delete'), destructive: true }))
       change.mutate('deleteCard');
   }
 
@@ -53,7 +53,7 @@ function WalletCard({ card }: { card: SavedCard }): ReactElement {
 }
 
 function WaysToPay({ wallet }: { wallet: Wallet }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const { cardsAccepted } = useCity();
   return (
@@ -68,21 +68,21 @@ function WaysToPay({ wallet }: { wallet: Wallet }): ReactElement {
       <CashRow />
       <AddCardButton />
       {wallet.cards.length === 0 && (
-        <Copy kind="small" tone="quiet" centered>
+        <AppText kind="small" tone="quiet" centered>
           {t(cardsAccepted ? 'account.wallet.noCards' : 'account.wallet.cashOnly')}
-        </Copy>
+        </AppText>
       )}
     </>
   );
 }
 
 export function WalletScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const wallet = useQuery(queries.wallet);
   return (
     <Page title={t('common.tabs.Wallet')} leave="none">
       <EarningsRow />
-      {wallet.data ? <WaysToPay wallet={wallet.data} /> : <UnloadedState query={wallet} />}
+      {wallet.data ? <WaysToPay wallet={wallet.data} /> : <QueryFallback query={wallet} />}
     </Page>
   );
 }

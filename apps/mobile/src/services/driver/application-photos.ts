@@ -10,14 +10,14 @@ import { uprightJpeg } from './upright-jpeg';
 
 export type PhotoSource = 'camera' | 'library';
 
-export type PhotoWork =
+export type PhotoUpload =
   { state: 'uploading'; share: number } | { state: 'failed'; error: unknown } | { state: 'camera-denied' };
 
-/** What is happening to each photo now. Unlike the draft, it ends with the app. */
-export const usePhotoWork = create<Partial<Record<PhotoKind, PhotoWork>>>(() => ({}));
+/** Each photo's upload state. Unlike the draft, it is not persisted. */
+export const usePhotoUploads = create<Partial<Record<PhotoKind, PhotoUpload>>>(() => ({}));
 
-function report(kind: PhotoKind, work: PhotoWork | undefined): void {
-  usePhotoWork.setState({ [kind]: work });
+function report(kind: PhotoKind, work: PhotoUpload | undefined): void {
+  usePhotoUploads.setState({ [kind]: work });
 }
 
 /** Sends the draft's photo, if it is still only on this device. */
@@ -38,7 +38,7 @@ export async function uploadDraftPhoto(kind: PhotoKind): Promise<void> {
   }
 }
 
-async function takeIn(
+async function processPickedPhoto(
   kind: PhotoKind,
   picked: Promise<ImagePicker.ImagePickerResult | ImagePicker.ImagePickerErrorResult | null>,
 ): Promise<void> {
@@ -61,11 +61,11 @@ export async function pickPhoto(kind: PhotoKind, source: PhotoSource): Promise<v
   useApplicationDraft.setState({ picking: kind });
   const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const cameraType = kind === 'selfie' ? ImagePicker.CameraType.front : ImagePicker.CameraType.back;
-  await takeIn(kind, launch({ mediaTypes: 'images', cameraType }));
+  await processPickedPhoto(kind, launch({ mediaTypes: 'images', cameraType }));
 }
 
 /** Collects the photo that was being taken when Android ended the app. */
 export async function recoverPickedPhoto(): Promise<void> {
   const { picking } = useApplicationDraft.getState();
-  if (picking) await takeIn(picking, ImagePicker.getPendingResultAsync());
+  if (picking) await processPickedPhoto(picking, ImagePicker.getPendingResultAsync());
 }

@@ -2,14 +2,14 @@ import { timing } from '@ride/contract';
 import * as Location from 'expo-location';
 import { AppState } from 'react-native';
 
-import { palettes } from '@/constants/look';
-import { say } from '@/locales/words';
+import { palettes } from '@/constants/theme';
+import { t } from '@/locales/i18n';
 import { useDutyHealth } from '@/stores/duty';
 
 export const locationTask = 'driver-position';
 
 /** One call at a time, so that a stop can't overtake a start. */
-let turn: Promise<unknown> = Promise.resolve();
+let queue: Promise<unknown> = Promise.resolve();
 
 async function start(): Promise<void> {
   // Android starts a foreground service only from the foreground. One that is running goes on.
@@ -24,8 +24,8 @@ async function start(): Promise<void> {
     activityType: Location.ActivityType.AutomotiveNavigation,
     showsBackgroundLocationIndicator: true,
     foregroundService: {
-      notificationTitle: say('driver.location.serviceTitle'),
-      notificationBody: say('driver.location.serviceBody'),
+      notificationTitle: t('driver.location.serviceTitle'),
+      notificationBody: t('driver.location.serviceBody'),
       notificationColor: palettes.light.gold,
     },
   });
@@ -40,10 +40,10 @@ async function stop(): Promise<void> {
 
 /** Calling it again restarts the updates. */
 export function startBackgroundLocation(): void {
-  turn = turn.then(start).catch(() => useDutyHealth.setState({ foregroundOnly: true }));
+  queue = queue.then(start).catch(() => useDutyHealth.setState({ foregroundOnly: true }));
 }
 
 export function stopBackgroundLocation(): void {
   // If this fails, the task tries again when it next runs.
-  turn = turn.then(stop).catch(() => undefined);
+  queue = queue.then(stop).catch(() => undefined);
 }

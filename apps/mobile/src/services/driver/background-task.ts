@@ -4,7 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { restoreSession } from '@/services/session-flow';
 import { isOnDuty } from '@/stores/duty';
 import { useLive } from '@/stores/live';
-import { takeBackgroundReading } from '@/stores/position';
+import { applyBackgroundReading } from '@/stores/position';
 
 import { locationTask, stopBackgroundLocation } from './background-location';
 import { pingIfDue } from './pinger';
@@ -13,6 +13,6 @@ import { pingIfDue } from './pinger';
 defineTask<{ locations?: LocationObject[] } | null>(locationTask, async ({ data }) => {
   await restoreSession();
   if (!isOnDuty(useLive.getState())) return stopBackgroundLocation();
-  for (const reading of data?.locations ?? []) takeBackgroundReading(reading);
+  for (const reading of data?.locations ?? []) applyBackgroundReading(reading);
   await pingIfDue();
 });

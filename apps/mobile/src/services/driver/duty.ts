@@ -6,22 +6,22 @@ import { useLive } from '@/stores/live';
 import { restartPosition, usePosition } from '@/stores/position';
 
 import { startBackgroundLocation, stopBackgroundLocation } from './background-location';
-import { startDriverNews } from './driver-news';
+import { startDriverAlerts } from './driver-alerts';
 import { watchGps } from './gps-watchdog';
 import { startPinger } from './pinger';
 import { startSimulatedGps } from './simulated-gps';
 
 const awakeTag = 'on-duty';
-/** A screen that dims costs a tap, so a refusal is not worth a message. */
+/** A failed keep-awake only lets the screen dim, so it shows no error. */
 const ignore = (): void => undefined;
 
 function restartSources(): void {
-  // Watching without leave would raise the system's prompt again and again.
-  if (usePosition.getState().access === 'granted') restartPosition();
+  // Without the permission, each restart would show the system's prompt again.
+  if (usePosition.getState().permission === 'granted') restartPosition();
   startBackgroundLocation();
 }
 
-function holdPhone(): void {
+function keepAwakeAndTrack(): void {
   // Android marks only the window that it had at the first call, and a new activity has a new one.
   deactivateKeepAwake(awakeTag).catch(ignore);
   activateKeepAwakeAsync(awakeTag).catch(ignore);
@@ -29,9 +29,12 @@ function holdPhone(): void {
 }
 
 function beginShift(): () => void {
-  holdPhone();
+  keepAwakeAndTrack();
   // Browsers drop the wake lock of a hidden tab, and the location task can only be started from the foreground.
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && holdPhone());
+  const foreground = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && keepAwakeAndTrack(),
+  );
   const stops = [startPinger(), watchGps(restartSources), startSimulatedGps()];
   return () => {
     foreground.remove();
@@ -53,10 +56,10 @@ export function startDuty(): () => void {
   }
   follow(isOnDuty(useLive.getState()));
   const stopFollowing = useLive.subscribe((live) => follow(isOnDuty(live)));
-  const stopNews = startDriverNews();
+  const stopAlerts = startDriverAlerts();
   return () => {
     stopFollowing();
-    stopNews();
+    stopAlerts();
     follow(false);
   };
 }

@@ -4,9 +4,9 @@ import { create } from 'zustand';
 import type { OwnFix } from '@/stores/position';
 
 /** A little under the trip's ping interval, so that a source which keeps that interval loses nothing. */
-const closestMs = timing.tripPingMs - 500;
+const minIntervalMs = timing.tripPingMs - 500;
 /** An hour of driving. The server routes across any gap. */
-const mostFixes = 1200;
+const maxFixes = 1200;
 /** What we report when the device doesn't say. */
 const assumedAccuracyM = 50;
 
@@ -34,8 +34,8 @@ export const fixBuffer = {
   add(fix: OwnFix): void {
     change((fixes) => {
       const [before, last] = [fixes.at(-2), fixes.at(-1)];
-      const kept = before && last && last.at - before.at < closestMs ? fixes.slice(0, -1) : fixes;
-      return [...kept, fix].slice(-mostFixes);
+      const kept = before && last && last.at - before.at < minIntervalMs ? fixes.slice(0, -1) : fixes;
+      return [...kept, fix].slice(-maxFixes);
     });
   },
 

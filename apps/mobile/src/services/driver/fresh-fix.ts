@@ -3,7 +3,7 @@ import { timing } from '@ride/contract';
 import { serverNow } from '@/services/server-time';
 import { type OwnFix, restartPosition, usePosition } from '@/stores/position';
 
-const patienceMs = 10_000;
+const timeoutMs = 10_000;
 
 /** The position, if it is recent enough to act on. */
 export function recentFix(): OwnFix | null {
@@ -22,7 +22,7 @@ export async function freshFix(): Promise<OwnFix | null> {
         unsubscribe();
         resolve(fix);
       };
-      const timer = setTimeout(() => settle(null), patienceMs);
+      const timer = setTimeout(() => settle(null), timeoutMs);
       const unsubscribe = usePosition.subscribe(({ fix }, before) => fix !== before.fix && settle(fix));
       restartPosition();
     })

@@ -59,7 +59,7 @@ export async function pingIfDue(): Promise<void> {
 }
 
 /** A tap waits for this, so that the server judges it, and bills the trip, on the whole track. */
-export async function deliverTrack(): Promise<void> {
+export async function flushFixes(): Promise<void> {
   for (let batches = fixBuffer.batchCount(); batches > 0; batches--)
     await sendBatch(async (ping) => void (await api.sendPing(ping)));
 }

@@ -7,7 +7,7 @@ import { looksLikeHeic } from './heic-check';
 /** Enough to read a licence, and small enough for a weak connection. */
 const longestSide = 2000;
 
-/** Drawing the picture anew turns HEIC into JPEG, applies its orientation and leaves its GPS tags behind. */
+/** Re-encoding turns HEIC into JPEG, applies the orientation and strips the GPS tags. */
 export async function uprightJpeg(asset: ImagePickerAsset): Promise<string> {
   try {
     // The picker's width and height are 0 for some providers, so the decoded picture's own are used.

@@ -2,12 +2,12 @@ import { photoKinds } from '@ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Hairline } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { Card, Divider } from '@/components/common/card';
 import { RoundButton } from '@/components/common/round-button';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ApplicationDraft, ApplicationStep, TypedDetails } from '@/stores/application-draft';
 
 import { PhotoPreview } from './photo-preview';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function ApplicationSummary({ details, photos, onEdit }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const { vehicleType, make, plate, licenceNo } = details;
   return (
     <Card>
@@ -28,20 +28,20 @@ export function ApplicationSummary({ details, photos, onEdit }: Props): ReactEle
         <View style={styles.row}>
           {vehicleType && <VehicleSideView vehicleType={vehicleType} width={72} />}
           <View style={styles.fill}>
-            <Copy weight="medium">{make}</Copy>
-            <Copy kind="small" tone="quiet">
+            <AppText weight="medium">{make}</AppText>
+            <AppText kind="small" tone="quiet">
               {[vehicleType && t(`common.vehicle.${vehicleType}`), plate.trim().toUpperCase()]
                 .filter(Boolean)
                 .join(' · ')}
-            </Copy>
+            </AppText>
           </View>
         </View>
       </Part>
-      <Hairline />
+      <Divider />
       <Part step="licence" onEdit={onEdit}>
-        <Copy weight="medium">{licenceNo}</Copy>
+        <AppText weight="medium">{licenceNo}</AppText>
       </Part>
-      <Hairline />
+      <Divider />
       <Part step="photos" onEdit={onEdit}>
         <View style={styles.photos}>
           {photoKinds.map((kind) => (
@@ -58,14 +58,14 @@ function Part({
   onEdit,
   children,
 }: Pick<Props, 'onEdit'> & { step: ApplicationStep; children: ReactNode }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const part = t(`driver.apply.steps.${step}.name`);
   return (
     <View style={styles.part}>
       <View style={[styles.fill, styles.stack]}>
-        <Copy kind="small" tone="quiet">
+        <AppText kind="small" tone="quiet">
           {part}
-        </Copy>
+        </AppText>
         {children}
       </View>
       {onEdit && (

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { applicationSteps, useApplicationDraft } from '@/stores/application-draft';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 import { ApplicationSummary } from './application-summary';
 import { LicenceStep, VehicleStep } from './detail-steps';
@@ -22,14 +22,14 @@ interface Props {
 }
 
 export function ApplicationWizard({ sent, onSent }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const { step, details, photos } = useApplicationDraft();
   const { control, photosChecked, sending, failure, advance } = useApplicationForm(onSent);
-  const lacking = photoKinds.filter((kind) => photos[kind]?.id === undefined).length;
+  const missingCount = photoKinds.filter((kind) => photos[kind]?.id === undefined).length;
   const position = applicationSteps.indexOf(step);
 
-  // Back goes one step back. Anything else that takes the screen away may, since the draft is kept.
+  // Back goes one step back. Other navigation is allowed, since the draft is saved.
   usePreventRemove(position > 0, ({ data: { action } }) => {
     if (action.type === 'GO_BACK' || action.type === 'POP') goToStep(applicationSteps[position - 1]);
     else navigation.dispatch(action);
@@ -41,9 +41,9 @@ export function ApplicationWizard({ sent, onSent }: Props): ReactElement {
       title={t(sent ? 'driver.standing.title' : 'driver.apply.title')}
       footer={
         <>
-          {step === 'review' && failure !== null && <Notice kind="danger" text={explain(failure, t)} />}
-          {step === 'photos' && photosChecked && lacking > 0 && (
-            <Notice kind="danger" text={t('driver.photo.lacking', { count: lacking })} />
+          {step === 'review' && failure !== null && <Notice kind="danger" text={errorMessage(failure, t)} />}
+          {step === 'photos' && photosChecked && missingCount > 0 && (
+            <Notice kind="danger" text={t('driver.photo.lacking', { count: missingCount })} />
           )}
           <PillButton
             label={t(step === 'review' ? 'driver.apply.submit' : 'driver.apply.next')}

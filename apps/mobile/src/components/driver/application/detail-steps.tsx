@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/common/form-field';
 import { Notice } from '@/components/common/notice';
 import { DocumentDrawing } from '@/components/svg/document-drawing';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 import type { DetailsControl } from './use-application-form';
 import { VehiclePicker } from './vehicle-picker';
@@ -24,7 +24,7 @@ const codeInput = {
 } as const;
 
 export function VehicleStep({ control, onDone }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const vehicleType = useWatch({ control, name: 'vehicleType' });
   return (
     <>
@@ -50,7 +50,7 @@ export function VehicleStep({ control, onDone }: Props): ReactElement {
 }
 
 export function LicenceStep({ control, onDone }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   return (
     <>
       <FormField

@@ -2,25 +2,25 @@ import type { PhotoKind } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
 import { Notice } from '@/components/common/notice';
 import { OpenSettingsButton } from '@/components/common/open-settings-button';
 import { PillButton } from '@/components/common/pill-button';
-import { radius, space } from '@/constants/look';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
-import { pickPhoto, uploadDraftPhoto, usePhotoWork } from '@/services/driver/application-photos';
+import { useTranslation } from '@/hooks/use-translation';
+import { pickPhoto, uploadDraftPhoto, usePhotoUploads } from '@/services/driver/application-photos';
 import { useApplicationDraft } from '@/stores/application-draft';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 import { PhotoPreview } from './photo-preview';
 
 export function PhotoCard({ kind, checked }: { kind: PhotoKind; checked: boolean }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const photo = useApplicationDraft((draft) => draft.photos[kind]);
-  const work = usePhotoWork((all) => all[kind]);
+  const work = usePhotoUploads((all) => all[kind]);
   const name = t(`driver.photo.${kind}.name`);
   const uploading = work?.state === 'uploading';
   const unsent = photo !== undefined && photo.id === undefined && !uploading;
@@ -30,7 +30,7 @@ export function PhotoCard({ kind, checked }: { kind: PhotoKind; checked: boolean
   });
 
   let problem: string | undefined;
-  if (work?.state === 'failed') problem = explain(work.error, t);
+  if (work?.state === 'failed') problem = errorMessage(work.error, t);
   else if (work?.state === 'camera-denied') problem = t('driver.photo.cameraDenied');
   else if (unsent) problem = t('driver.photo.unsent');
   else if (checked && !photo && !uploading) problem = t('driver.photo.missing');
@@ -40,20 +40,20 @@ export function PhotoCard({ kind, checked }: { kind: PhotoKind; checked: boolean
       <View style={styles.row}>
         <PhotoPreview kind={kind} photo={photo} width={96} />
         <View style={styles.words}>
-          <Copy weight="medium">{name}</Copy>
+          <AppText weight="medium">{name}</AppText>
           {uploading && <UploadBar share={work.share} />}
           {!uploading && photo?.id !== undefined && (
             <View style={styles.done}>
               <Icon name="check-circle" size={16} tone="success" />
-              <Copy kind="small" weight="medium" tone="success">
+              <AppText kind="small" weight="medium" tone="success">
                 {t('driver.photo.uploaded')}
-              </Copy>
+              </AppText>
             </View>
           )}
           {!uploading && photo?.id === undefined && (
-            <Copy kind="small" tone="quiet">
+            <AppText kind="small" tone="quiet">
               {t(`driver.photo.${kind}.tip`)}
-            </Copy>
+            </AppText>
           )}
         </View>
       </View>
@@ -90,15 +90,15 @@ export function PhotoCard({ kind, checked }: { kind: PhotoKind; checked: boolean
 }
 
 function UploadBar({ share }: { share: number }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const percent = Math.round(share * 100);
   const label = t('driver.photo.uploading', { percent });
   return (
     <>
-      <Copy kind="small" tone="quiet">
+      <AppText kind="small" tone="quiet">
         {label}
-      </Copy>
+      </AppText>
       <View
         role="progressbar"
         aria-label={label}

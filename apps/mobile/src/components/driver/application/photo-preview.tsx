@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePrivatePhoto } from '@/components/common/avatar';
 import { DocumentDrawing } from '@/components/svg/document-drawing';
-import { radius } from '@/constants/look';
+import { radius } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { DraftPhoto } from '@/stores/application-draft';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 
 /** The photo as our staff will see it, or a sketch of what it should show. */
 export function PhotoPreview({ kind, photo, width }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const uploaded = usePrivatePhoto(photo?.id);
   const source = photo && photo.id === undefined ? { uri: photo.uri } : uploaded;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { radius, space } from '@/constants/look';
+import { AppText } from '@/components/common/app-text';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { type ApplicationStep, applicationSteps } from '@/stores/application-draft';
 
 /** How far the application has come, and what this step asks for. */
 export function StepProgress({ step }: { step: ApplicationStep }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const reached = applicationSteps.indexOf(step) + 1;
   const label = t('driver.apply.progress', { step: reached, steps: applicationSteps.length });
@@ -30,13 +30,13 @@ export function StepProgress({ step }: { step: ApplicationStep }): ReactElement 
           />
         ))}
       </View>
-      <Copy kind="small" weight="medium" tone="goldText">
+      <AppText kind="small" weight="medium" tone="goldText">
         {label}
-      </Copy>
-      <Copy kind="title" weight="semibold" role="heading" aria-live="polite">
+      </AppText>
+      <AppText kind="title" weight="semibold" role="heading" aria-live="polite">
         {t(`driver.apply.steps.${step}.title`)}
-      </Copy>
-      <Copy tone="quiet">{t(`driver.apply.steps.${step}.body`)}</Copy>
+      </AppText>
+      <AppText tone="quiet">{t(`driver.apply.steps.${step}.body`)}</AppText>
     </View>
   );
 }

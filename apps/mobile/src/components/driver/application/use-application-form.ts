@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { api } from '@/services/api';
-import { usePhotoWork } from '@/services/driver/application-photos';
+import { usePhotoUploads } from '@/services/driver/application-photos';
 import {
   type ApplicationStep,
   applicationSteps,
@@ -36,7 +36,7 @@ export function goToStep(step: ApplicationStep): void {
 
 function uploadedPhotos(): DriverApplication['photos'] | undefined {
   const { photos } = useApplicationDraft.getState();
-  if (photoKinds.some((kind) => usePhotoWork.getState()[kind]?.state === 'uploading')) return undefined;
+  if (photoKinds.some((kind) => usePhotoUploads.getState()[kind]?.state === 'uploading')) return undefined;
   return applicationSchema.shape.photos.safeParse(
     Object.fromEntries(photoKinds.map((kind) => [kind, photos[kind]?.id])),
   ).data;

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
-import { pressedLook, radius, space } from '@/constants/look';
+import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import type { DetailsControl } from './use-application-form';
 
 export function VehiclePicker({ control }: { control: DetailsControl }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const {
     field: { value, onChange },
@@ -33,14 +33,14 @@ export function VehiclePicker({ control }: { control: DetailsControl }): ReactEl
             style={({ pressed }) => [
               styles.option,
               type === value ? { backgroundColor: palette.goldTint, borderColor: palette.gold } : resting,
-              pressed && pressedLook,
+              pressed && pressedStyle,
             ]}
           >
             <VehicleSideView vehicleType={type} width={100} />
-            <Copy kind="heading">{t(`common.vehicle.${type}`)}</Copy>
-            <Copy kind="small" tone="quiet" centered>
+            <AppText kind="heading">{t(`common.vehicle.${type}`)}</AppText>
+            <AppText kind="small" tone="quiet" centered>
               {t('driver.apply.seats', { count: seatsOf[type] })}
-            </Copy>
+            </AppText>
             {type === value && (
               <View style={styles.tick}>
                 <Icon name="check-circle" size={20} tone="goldText" />
@@ -50,9 +50,9 @@ export function VehiclePicker({ control }: { control: DetailsControl }): ReactEl
         ))}
       </View>
       {error && (
-        <Copy kind="small" tone="danger" role="alert" style={styles.error}>
+        <AppText kind="small" tone="danger" role="alert" style={styles.error}>
           {t('driver.apply.chooseVehicle')}
-        </Copy>
+        </AppText>
       )}
     </View>
   );

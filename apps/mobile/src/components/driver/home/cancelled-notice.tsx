@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/notice';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useLive } from '@/stores/live';
 
 import { useSecondsLeft } from '../use-seconds-left';
@@ -20,7 +20,7 @@ export function useJustCancelled(): Ride | null {
 }
 
 export function CancelledNotice({ ride }: { ride: Ride }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const who = t(ride.cancelledBy === 'rider' ? 'driver.ended.rider' : 'driver.ended.operator', {
     name: ride.rider.name,

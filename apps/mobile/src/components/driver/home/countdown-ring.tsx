@@ -11,9 +11,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { serverNow } from '@/services/server-time';
 
 import { useSecondsLeft } from '../use-seconds-left';
@@ -30,7 +30,7 @@ function spentShare(expiresAt: number): number {
 }
 
 export function CountdownRing({ expiresAt }: { expiresAt: number }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const still = useReducedMotion();
   const seconds = Math.min(useSecondsLeft(expiresAt), timing.offerMs / 1000);
@@ -70,7 +70,7 @@ export function CountdownRing({ expiresAt }: { expiresAt: number }): ReactElemen
           />
         </Svg>
       </View>
-      <Copy
+      <AppText
         kind="title"
         weight="semibold"
         tone={urgent ? 'danger' : 'text'}
@@ -78,7 +78,7 @@ export function CountdownRing({ expiresAt }: { expiresAt: number }): ReactElemen
         style={styles.digits}
       >
         {seconds}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { CityMap } from '@/components/map/city-map';
 import type { MapPadding } from '@/components/map/map-props';
-import { useCity } from '@/hooks/use-me';
+import { useCity } from '@/hooks/use-account';
 import { usePosition } from '@/stores/position';
 
 import { ownVehicle } from '../own-vehicle';
@@ -16,7 +16,7 @@ interface Props {
   cameraKey: number;
 }
 
-/** Apart from the screen, so that a fix re-renders nothing else. */
+/** A separate component, so that a fix re-renders nothing else. */
 export function DutyMap({ vehicleType, offer, padding, cameraKey }: Props): ReactElement {
   const city = useCity();
   const fix = usePosition((state) => state.fix);

@@ -3,19 +3,19 @@ import type { DriverProfile } from '@ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { MapPanel } from '@/components/common/map-panel';
 import { MenuRow } from '@/components/common/menu-row';
 import { Notice } from '@/components/common/notice';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { useOnline } from '@/stores/connectivity';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 
-import { LocationNotice, useLocationTrouble } from '../location-notice';
-import { standingLook } from '../standing-look';
+import { LocationNotice, useLocationProblem } from '../location-notice';
+import { statusStyles } from '../status-styles';
 import { CancelledNotice, useJustCancelled } from './cancelled-notice';
 import { OnlineSwitch } from './online-switch';
 import { ScanningBar } from './scanning-bar';
@@ -37,14 +37,14 @@ function situationOf(
   return connected ? 'online' : 'reconnecting';
 }
 
-/** Driver Home's panel between requests: the state, whatever stands in the way, and the switch. */
+/** Driver Home's panel between requests: the status, any problem and the online switch. */
 export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const navigation = useNavigation();
   const { status, online, offlineReason, rejectReason } = profile;
   const onTrip = useLive((live) => drivenRide(live) !== null);
   const situation = situationOf(online, useOnline(), onTrip);
-  const trouble = useLocationTrouble();
+  const locationProblem = useLocationProblem();
   const cancelled = useJustCancelled();
   const { onToggle, busy, problem } = useOnlineToggle(profile);
   const approved = status === 'approved';
@@ -53,7 +53,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
     !approved && (
       <MenuRow
         key="standing"
-        icon={standingLook[status].icon}
+        icon={statusStyles[status].icon}
         label={t('driver.standing.view')}
         detail={
           status === 'pending' || rejectReason === null
@@ -64,7 +64,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
         onPress={() => navigation.navigate('DriverApplication')}
       />
     ),
-    approved && trouble && <LocationNotice key="location" trouble={trouble} />,
+    approved && locationProblem && <LocationNotice key="location" locationProblem={locationProblem} />,
     approved && offlineReason === 'silence' && (
       <Notice key="silence" icon="signal-off" text={t('driver.home.silenced')} />
     ),
@@ -80,12 +80,12 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
         <>
           <View style={styles.state}>
             <View aria-live="polite" style={styles.words}>
-              <Copy kind={approved ? 'title' : 'heading'} role="heading">
+              <AppText kind={approved ? 'title' : 'heading'} role="heading">
                 {t(approved ? `driver.home.${situation}.title` : `driver.standing.${status}.title`)}
-              </Copy>
-              <Copy kind="small" tone="quiet">
+              </AppText>
+              <AppText kind="small" tone="quiet">
                 {t(approved ? `driver.home.${situation}.body` : `driver.standing.${status}.body`)}
-              </Copy>
+              </AppText>
             </View>
             {approved && <VehicleSideView vehicleType={profile.vehicleType} width={72} />}
           </View>
@@ -97,7 +97,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
           {problem !== null && <Notice kind="danger" text={problem} />}
           <OnlineSwitch
             online={online}
-            ready={approved && trouble !== 'denied'}
+            ready={approved && locationProblem !== 'denied'}
             busy={busy}
             onToggle={onToggle}
           />

@@ -3,19 +3,19 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
-import { pressedLook, radius, softShadow, space } from '@/constants/look';
+import { pressedStyle, radius, softShadow, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { queries } from '@/services/queries';
 
-/** Rides refresh the total by themselves. This is for midnight, when no ride does. */
+/** Rides invalidate the total. Polling only resets it at midnight. */
 const refreshMs = 5 * 60_000;
 
 export function EarningsPill({ top }: { top: number }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const navigation = useNavigation();
@@ -29,15 +29,21 @@ export function EarningsPill({ top }: { top: number }): ReactElement {
       role="button"
       aria-label={today ? t('driver.home.earnings', today) : t('driver.home.earningsUnknown')}
       onPress={() => navigation.navigate('Earnings')}
-      style={({ pressed }) => [styles.pill, { top, backgroundColor: palette.card }, pressed && pressedLook]}
+      style={({ pressed }) => [styles.pill, { top, backgroundColor: palette.card }, pressed && pressedStyle]}
     >
-      <Copy kind="heading" weight="semibold" maxFontSizeMultiplier={1.4}>
+      <AppText kind="heading" weight="semibold" maxFontSizeMultiplier={1.4}>
         {today?.amount ?? t('driver.home.earningsUnknown')}
-      </Copy>
+      </AppText>
       {today && (
-        <Copy kind="small" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.detail}>
+        <AppText
+          kind="small"
+          tone="quiet"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.detail}
+        >
           {`${t('driver.home.today')} · ${today.rides}`}
-        </Copy>
+        </AppText>
       )}
       <Icon name="chevron-right" size={20} tone="goldText" />
     </Pressable>

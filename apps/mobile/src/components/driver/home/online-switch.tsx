@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
-import { pressedLook, radius, space } from '@/constants/look';
+import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface Props {
   online: boolean;
-  /** False while something stands in the way. The switch still answers a tap, with the reason. */
+  /** False while going online is blocked. A tap then shows the reason. */
   ready: boolean;
   busy: boolean;
   onToggle: () => void;
@@ -19,7 +19,7 @@ const knobSize = 52;
 
 /** One large switch: the knob sits left while offline and right while online. */
 export function OnlineSwitch({ online, ready, busy, onToggle }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
   const inviting = !online && ready;
   const track = inviting
@@ -35,7 +35,7 @@ export function OnlineSwitch({ online, ready, busy, onToggle }: Props): ReactEle
       aria-busy={busy}
       disabled={busy}
       onPress={onToggle}
-      style={({ pressed }) => [styles.track, track, online && styles.flipped, pressed && pressedLook]}
+      style={({ pressed }) => [styles.track, track, online && styles.flipped, pressed && pressedStyle]}
     >
       <View style={[styles.knob, { backgroundColor: online ? palette.success : restingKnob }]}>
         {busy ? (
@@ -44,7 +44,7 @@ export function OnlineSwitch({ online, ready, busy, onToggle }: Props): ReactEle
           <Icon name="power" size={28} tone={knobInk} />
         )}
       </View>
-      <Copy
+      <AppText
         kind="heading"
         weight="semibold"
         tone={inviting ? 'onGold' : 'text'}
@@ -52,7 +52,7 @@ export function OnlineSwitch({ online, ready, busy, onToggle }: Props): ReactEle
         style={styles.label}
       >
         {t(online ? 'driver.home.goOffline' : 'driver.home.goOnline')}
-      </Copy>
+      </AppText>
       <View style={styles.balance} />
     </Pressable>
   );

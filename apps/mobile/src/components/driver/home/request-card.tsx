@@ -3,17 +3,17 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Hairline } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { Divider } from '@/components/common/card';
 import { HeadlineAmount } from '@/components/common/headline-amount';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { RouteLine } from '@/components/common/route-line';
 import { StarAverage } from '@/components/common/stars';
 import { Tag } from '@/components/common/tag';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { CountdownRing } from './countdown-ring';
 import { useOfferAnswer } from './use-offer-answer';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const { accept, decline, accepting, connected } = useOfferAnswer(offer);
   const { toPickup, trip, currency, surgeBp } = offer;
@@ -60,9 +60,9 @@ export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
                 <StarAverage rating={offer.riderRatingAvg} />
               </View>
               <HeadlineAmount amount={format.money(offer.payout, currency)} maxFontSizeMultiplier={1.4} />
-              <Copy kind="small" tone="quiet">
+              <AppText kind="small" tone="quiet">
                 {t('driver.request.payout', { fare: format.money(offer.fare, currency) })}
-              </Copy>
+              </AppText>
             </View>
             <CountdownRing expiresAt={offer.expiresAt} />
           </View>
@@ -88,7 +88,7 @@ export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
           </View>
         }
       >
-        <Hairline />
+        <Divider />
         <RouteLine
           pickup={offer.pickup.address}
           pickupNote={t('driver.request.away', sizeOf(toPickup))}

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radius } from '@/constants/look';
+import { radius } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 /** A light that sweeps to and fro while requests can reach the driver. */

@@ -3,14 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { useEffect } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 import { toWireFix } from '@/services/driver/fix-buffer';
 import { freshFix } from '@/services/driver/fresh-fix';
 import { serverNow } from '@/services/server-time';
 import { applyDriverProfile } from '@/stores/live';
 import { startPosition } from '@/stores/position';
-import { explain } from '@/utils/explain';
+import { errorMessage } from '@/utils/error-message';
 
 class NoPosition extends Error {}
 
@@ -32,7 +32,7 @@ interface OnlineToggle {
 }
 
 export function useOnlineToggle(profile: DriverProfile): OnlineToggle {
-  const t = useWords();
+  const t = useTranslation();
   const { mutate, reset, isPending, error } = useMutation({ mutationFn: () => toggle(profile) });
   useEffect(() => reset(), [profile.status, profile.online, reset]);
   function onToggle(): void {
@@ -42,6 +42,6 @@ export function useOnlineToggle(profile: DriverProfile): OnlineToggle {
   return {
     onToggle,
     busy: isPending,
-    problem: error && (error instanceof NoPosition ? t('driver.location.noFix') : explain(error, t)),
+    problem: error && (error instanceof NoPosition ? t('driver.location.noFix') : errorMessage(error, t)),
   };
 }

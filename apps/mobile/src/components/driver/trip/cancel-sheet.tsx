@@ -2,12 +2,12 @@ import { type CancelReason, driverCancelReasons, type RideStatus } from '@ride/c
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { MenuRow } from '@/components/common/menu-row';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { PillButton } from '@/components/common/pill-button';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface Props {
   status: RideStatus;
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function DriverCancelSheet({ status, onConfirm, onClose }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const [reason, setReason] = useState<CancelReason>();
   const reasons = driverCancelReasons.filter(
     (candidate) => candidate !== 'rider_no_show' || status === 'driver_arrived',
@@ -37,9 +37,9 @@ export function DriverCancelSheet({ status, onConfirm, onClose }: Props): ReactE
         </>
       }
     >
-      <Copy tone="quiet">
+      <AppText tone="quiet">
         {t(status === 'in_progress' ? 'driver.cancel.bodyStarted' : 'driver.cancel.body')}
-      </Copy>
+      </AppText>
       <View role="radiogroup" aria-label={t('driver.cancel.title')} style={styles.reasons}>
         {reasons.map((candidate) => (
           <MenuRow

@@ -2,10 +2,10 @@ import { type LatLng, MeasuredLine, metresBetween } from '@ride/contract';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useLive } from '@/stores/live';
 import { usePosition } from '@/stores/position';
 
@@ -13,15 +13,15 @@ const thereM = 30;
 
 function Headline({ text }: { text: string }): ReactElement {
   return (
-    <Copy kind="title" weight="semibold" role="heading" maxFontSizeMultiplier={1.4} style={styles.digits}>
+    <AppText kind="title" weight="semibold" role="heading" maxFontSizeMultiplier={1.4} style={styles.digits}>
       {text}
-    </Copy>
+    </AppText>
   );
 }
 
 /** What is left of the leg, worked out on the phone so that it goes on without a connection. */
 export function LegProgress({ end, stop }: { end: 'pickup' | 'dropoff'; stop: LatLng }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const route = useLive((live) => (live.route?.leg === end ? live.route : null));
   const fix = usePosition((state) => state.fix);
@@ -42,7 +42,7 @@ export function LegProgress({ end, stop }: { end: 'pickup' | 'dropoff'; stop: La
 }
 
 export function WaitingTime({ since }: { since: number }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const wholeSeconds = Math.floor((useServerNow() - since) / 1000);
   return <Headline text={t('driver.trip.waited', { time: format.stopwatch(wholeSeconds * 1000) })} />;

@@ -2,14 +2,14 @@ import type { Stop } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { StopMark } from '@/components/common/stop-mark';
 import { toast } from '@/components/common/toasts';
-import { pressedLook, radius, space } from '@/constants/look';
+import { pressedStyle, radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { openDirections } from '@/services/driver/directions';
 
 import { LegProgress, WaitingTime } from './leg-progress';
@@ -23,7 +23,7 @@ interface Props {
 
 /** Where to go next, how far that is, and the hand-off to a navigation app. */
 export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   return (
@@ -34,9 +34,9 @@ export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
           <View role="img" aria-label={t(`common.${end}`)} style={styles.mark}>
             <StopMark end={end} size={10} />
           </View>
-          <Copy numberOfLines={waitingSince === null ? 2 : 1} style={styles.words}>
+          <AppText numberOfLines={waitingSince === null ? 2 : 1} style={styles.words}>
             {format.address(stop.address)}
-          </Copy>
+          </AppText>
         </View>
       </View>
       {waitingSince === null && (
@@ -47,13 +47,13 @@ export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
           style={({ pressed }) => [
             styles.navigate,
             { backgroundColor: palette.text },
-            pressed && pressedLook,
+            pressed && pressedStyle,
           ]}
         >
           <Icon name="navigation-variant" size={24} tone="inverse" />
-          <Copy kind="caption" weight="semibold" tone="inverse" maxFontSizeMultiplier={1.3}>
+          <AppText kind="caption" weight="semibold" tone="inverse" maxFontSizeMultiplier={1.3}>
             {t('driver.trip.navigate')}
-          </Copy>
+          </AppText>
         </Pressable>
       )}
     </View>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CodeField, useBlurOnFulfill } from 'react-native-confirmation-code-field';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
-import { radius, space } from '@/constants/look';
+import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 export const pinLength = 4;
 
@@ -19,9 +19,9 @@ interface Props {
 }
 
 export function PinCells({ value, onChange, wrong, locked, busy }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const palette = usePalette();
-  // The keypad leaves with the fourth digit, and uncovers Start.
+  // The keypad closes after the fourth digit, to uncover Start.
   const input = useBlurOnFulfill({ value, cellCount: pinLength });
   const restingEdge = wrong ? palette.danger : palette.outline;
   return (
@@ -51,9 +51,9 @@ export function PinCells({ value, onChange, wrong, locked, busy }: Props): React
           {locked ? (
             <Icon name="lock-outline" tone="quiet" />
           ) : (
-            <Copy kind="display" maxFontSizeMultiplier={1.2}>
+            <AppText kind="display" maxFontSizeMultiplier={1.2}>
               {symbol}
-            </Copy>
+            </AppText>
           )}
         </View>
       )}

@@ -2,15 +2,15 @@ import type { Ride } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { RoundButton } from '@/components/common/round-button';
 import { StarAverage } from '@/components/common/stars';
 import { Tag } from '@/components/common/tag';
 import { CallButton } from '@/components/safety/call-button';
 import { SosButton } from '@/components/safety/sos-button';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface Props {
   ride: Ride;
@@ -19,22 +19,22 @@ interface Props {
 }
 
 export function RiderRow({ ride, mayCancel, onCancel }: Props): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   return (
     <View style={styles.row}>
       <View style={styles.person}>
-        <Copy kind="heading" numberOfLines={2}>
+        <AppText kind="heading" numberOfLines={2}>
           {ride.rider.name}
-        </Copy>
+        </AppText>
         <View style={styles.facts}>
           <StarAverage rating={ride.rider.ratingAvg} />
           <Tag label={t(`common.${ride.paymentMethod}`)} />
         </View>
         {ride.payout !== null && (
-          <Copy kind="small" tone="quiet">
+          <AppText kind="small" tone="quiet">
             {t('driver.trip.payout', { amount: format.money(ride.payout, ride.currency) })}
-          </Copy>
+          </AppText>
         )}
       </View>
       <View style={styles.actions}>

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/notice';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import type { PendingTap } from '@/services/tap-queue';
 
 import { useSecondsLeft } from '../use-seconds-left';
 
 /** The fare is only final once the trip is complete; the receipt then gives the exact amount. */
 export function PaymentNotice({ ride }: { ride: Ride }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const { paymentMethod, estimate, balanceDue, currency } = ride;
   if (paymentMethod === 'card')
@@ -28,7 +28,7 @@ export function PaymentNotice({ ride }: { ride: Ride }): ReactElement {
 }
 
 export function QueuedNotice({ taps }: { taps: PendingTap[] }): ReactElement {
-  const t = useWords();
+  const t = useTranslation();
   const format = useFormat();
   const seconds = useSecondsLeft(taps[0].at + timing.tapQueueMs);
   const names = taps.map(({ kind }) => t(`common.taps.${kind}`)).join(', ');

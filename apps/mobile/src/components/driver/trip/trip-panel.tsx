@@ -1,13 +1,13 @@
 import type { Ride } from '@ride/contract';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Hairline } from '@/components/common/card';
+import { Divider } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
-import { LocationNotice, useLocationTrouble } from '../location-notice';
+import { LocationNotice, useLocationProblem } from '../location-notice';
 import { DriverCancelSheet } from './cancel-sheet';
 import { NextStop } from './next-stop';
 import { RiderRow } from './rider-row';
@@ -23,8 +23,8 @@ interface Props {
 }
 
 export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props): ReactElement {
-  const t = useWords();
-  const trouble = useLocationTrouble();
+  const t = useTranslation();
+  const locationProblem = useLocationProblem();
   const [cancelling, setCancelling] = useState(false);
   const { step, busy, queued, ending, dropped } = steps;
   const end = step === 'complete' ? 'dropoff' : 'pickup';
@@ -62,11 +62,11 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
           </>
         }
       >
-        {trouble && <LocationNotice trouble={trouble} />}
+        {locationProblem && <LocationNotice locationProblem={locationProblem} />}
         {step === 'complete' && ride.maxFare === null && (
           <Notice icon="map-marker-alert-outline" text={t('driver.trip.dropoffChanged')} />
         )}
-        <Hairline />
+        <Divider />
         <RiderRow ride={ride} mayCancel={!ending && !busy} onCancel={() => setCancelling(true)} />
         {step === 'complete' && <PaymentNotice ride={ride} />}
       </MapPanel>

@@ -1,9 +1,9 @@
 import { type CancelReason, isRefusal, limits, metresBetween, type Refusal, type Ride } from '@ride/contract';
 import { useEffect, useState } from 'react';
 
-import { ask, withdrawQuestion } from '@/components/common/question';
+import { askToConfirm, dismissConfirm } from '@/components/common/confirm-dialog';
 import { toastFailure } from '@/components/common/toasts';
-import { say } from '@/locales/words';
+import { t } from '@/locales/i18n';
 import { recentFix } from '@/services/driver/fresh-fix';
 import { type PendingTap, sendTap, type Tap, usePendingTaps } from '@/services/tap-queue';
 
@@ -38,11 +38,11 @@ function stepOf({ status }: Ride, queued: PendingTap[]): TripStep {
 }
 
 function confirmFar(kind: keyof typeof stops): Promise<boolean> {
-  return ask({
-    title: say(`driver.trip.far.${kind}.title`),
-    body: say(`driver.trip.far.${kind}.body`),
-    confirm: say(`driver.trip.far.${kind}.confirm`),
-    decline: say('driver.trip.far.decline'),
+  return askToConfirm({
+    title: t(`driver.trip.far.${kind}.title`),
+    body: t(`driver.trip.far.${kind}.body`),
+    confirm: t(`driver.trip.far.${kind}.confirm`),
+    decline: t('driver.trip.far.decline'),
   });
 }
 
@@ -53,7 +53,7 @@ export function useTripSteps(ride: Ride): TripSteps {
   const step = stepOf(ride, queued);
 
   // A question about this ride makes no sense once it has ended.
-  useEffect(() => withdrawQuestion, []);
+  useEffect(() => dismissConfirm, []);
 
   async function send(tap: Tap): Promise<Refusal | null> {
     if (queued.length === 0) setEverQueued([]);
@@ -63,13 +63,13 @@ export function useTripSteps(ride: Ride): TripSteps {
     if (outcome.state === 'queued') setEverQueued((kinds) => [...kinds, tap.kind]);
     if (outcome.state !== 'refused') return null;
     const { refusal } = outcome;
-    // These have their answer on the screen.
+    // The screen shows these errors inline.
     if (!isRefusal(refusal, 'wrong_pin', 'pin_locked', 'far_from_pickup', 'far_from_dropoff'))
       toastFailure(refusal);
     return refusal;
   }
 
-  // The phone decides while it knows where it is, because the server's question can't reach a driver who is offline.
+  // Check the distance on the phone when possible: offline, the server's refusal would come too late.
   async function reachStop(kind: keyof typeof stops): Promise<void> {
     const fix = recentFix();
     const { stop, farM } = stops[kind];

@@ -10,23 +10,23 @@ type Leaves<T> = {
   [K in keyof T & string]: T[K] extends string | { one: string; other: string } ? K : `${K}.${Leaves<T[K]>}`;
 }[keyof T & string];
 
-export type WordKey = Leaves<typeof en>;
-export type Words = (key: WordKey, values?: Record<string, string | number>) => string;
-export type Tongue = 'en' | 'de';
+export type TranslationKey = Leaves<typeof en>;
+export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
+export type Locale = 'en' | 'de';
 
 const i18n = new I18n({ en, de });
 
-export const wordsIn: Record<Tongue, Words> = {
+export const translators: Record<Locale, Translate> = {
   en: (key, values) => i18n.t(key, { ...values, locale: 'en' }),
   de: (key, values) => i18n.t(key, { ...values, locale: 'de' }),
 };
 
-export function tongueFor(choice: Preferences['language']): Tongue {
+export function resolveLocale(choice: Preferences['language']): Locale {
   if (choice !== 'system') return choice;
   const known = getLocales().find(({ languageCode }) => languageCode === 'en' || languageCode === 'de');
   return known?.languageCode === 'de' ? 'de' : 'en';
 }
 
-/** Translates outside a component, in the language of the moment. */
-export const say: Words = (key, values) =>
-  wordsIn[tongueFor(usePreferences.getState().language)](key, values);
+/** Translates outside a component, in the current locale. */
+export const t: Translate = (key, values) =>
+  translators[resolveLocale(usePreferences.getState().language)](key, values);

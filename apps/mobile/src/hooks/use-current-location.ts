@@ -10,10 +10,10 @@ import { usePosition } from '@/stores/position';
 const wanderM = 25;
 /** While a walking rider's new address loads, the last one serves up to this far away. */
 const sameBlockM = 75;
-const patienceMs = 10_000;
+const timeoutMs = 10_000;
 const renameAfterMs = 5000;
 
-export type Here =
+export type CurrentLocation =
   | { state: 'locating' | 'denied' | 'unknown' | 'unnamed' | 'outside'; stop: null }
   | { state: 'ready'; stop: Stop };
 
@@ -25,7 +25,7 @@ usePosition.subscribe(({ fix }) => {
   useAnchor.setState({ point: fix && { lat: fix.lat, lng: fix.lng } });
 });
 
-/** The rider's position, which holds still while they do. */
+/** The rider's position, ignoring GPS jitter. */
 export function useSteadyPosition(): LatLng | null {
   return useAnchor((state) => state.point);
 }
@@ -48,14 +48,14 @@ export function useNamedPoint(point: LatLng | null): UseQueryResult<{ stop: Stop
 }
 
 /** Where the rider is, as a pickup, or why that is not known. */
-export function useHere(): Here {
+export function useCurrentLocation(): CurrentLocation {
   const point = useSteadyPosition();
-  const denied = usePosition((state) => state.access === 'denied');
+  const denied = usePosition((state) => state.permission === 'denied');
   const failed = usePosition((state) => state.failed);
   const { data, errorUpdateCount } = useNamedPoint(point);
   const [waitedLong, setWaitedLong] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setWaitedLong(true), patienceMs);
+    const timer = setTimeout(() => setWaitedLong(true), timeoutMs);
     return () => clearTimeout(timer);
   }, []);
 

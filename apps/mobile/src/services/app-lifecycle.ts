@@ -7,9 +7,9 @@ import { startPosition } from '@/stores/position';
 import { useSession } from '@/stores/session';
 
 import { api } from './api';
-import { wakeLiveSync } from './live-sync';
-import { holdServerTime } from './server-time';
-import { loadSession, takeSignInLink } from './session-flow';
+import { reconnectLiveSync } from './live-sync';
+import { suspendServerTime } from './server-time';
+import { loadSession, handleSignInLink } from './session-flow';
 import { signInBrowser } from './sign-in-browser';
 
 const probeMs = 3000;
@@ -29,7 +29,7 @@ function watchNetwork(): () => void {
     if (online === before.online) return;
     onlineManager.setOnline(online);
     if (!online) return;
-    wakeLiveSync();
+    reconnectLiveSync();
     void loadSession();
   });
   return () => {
@@ -40,16 +40,16 @@ function watchNetwork(): () => void {
 }
 
 /** Outlives the screens, which Android may end while it keeps the process. */
-let catchUp: (() => void) | undefined;
+let resumeServerTime: (() => void) | undefined;
 
 function followAppState(state: AppStateStatus): void {
   focusManager.setFocused(state !== 'background');
-  if (state === 'background') catchUp = holdServerTime();
+  if (state === 'background') resumeServerTime = suspendServerTime();
   if (state !== 'active') return;
-  catchUp?.();
-  catchUp = undefined;
+  resumeServerTime?.();
+  resumeServerTime = undefined;
   if (useSession.getState().status !== 'signed-in') return;
-  wakeLiveSync();
+  reconnectLiveSync();
   void loadSession();
   // The user may be back from the system's settings.
   void startPosition(false);
@@ -65,12 +65,12 @@ function watchForeground(): () => void {
 function watchLinks(): () => void {
   // The link that opens a new activity raises no event. At a cold start, restoring the session takes it.
   if (useSession.getState().status === 'signed-out')
-    void signInBrowser.takeLaunch().then(({ url }) => takeSignInLink(url));
-  return signInBrowser.onLink((link) => void takeSignInLink(link));
+    void signInBrowser.consumeLaunchUrl().then(({ url }) => handleSignInLink(url));
+  return signInBrowser.onLink((link) => void handleSignInLink(link));
 }
 
 /** Reacts to the network, the foreground and incoming links. Returns a function that stops. */
-export function watchSurroundings(): () => void {
+export function watchAppLifecycle(): () => void {
   const stops = [watchNetwork(), watchForeground(), watchLinks()];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,5 +1,5 @@
-/** A code such as `ride.distance_billed` as words. */
-export function inWords(code: string): string {
+/** Turns a code such as `ride.distance_billed` into "Ride distance billed". */
+export function humanize(code: string): string {
   const words = code.replace(/[._]/g, ' ');
   return words.charAt(0).toUpperCase() + words.slice(1);
 }

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type Tone, typefaces, typeScale } from '@/constants/look';
+import { type Tone, fontFamilies, typeScale } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;
   tone?: Tone;
-  weight?: keyof typeof typefaces;
+  weight?: keyof typeof fontFamilies;
   centered?: boolean;
 }
 
 /** All text of the app. */
-export function Copy({
+export function AppText({
   kind = 'body',
   tone = 'text',
   weight,
@@ -27,7 +27,7 @@ export function Copy({
       style={[
         typeScale[kind],
         { color: palette[tone] },
-        weight && { fontFamily: typefaces[weight] },
+        weight && { fontFamily: fontFamilies[weight] },
         centered && { textAlign: 'center' },
         style,
       ]}

@@ -1,5 +1,5 @@
 /** How each status of an application is drawn. */
-export const standingLook = {
+export const statusStyles = {
   pending: { icon: 'progress-clock', tone: 'goldText' },
   approved: { icon: 'shield-check-outline', tone: 'success' },
   rejected: { icon: 'file-alert-outline', tone: 'danger' },

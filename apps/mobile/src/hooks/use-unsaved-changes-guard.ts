@@ -1,15 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import { ask } from '@/components/common/question';
+import { askToConfirm } from '@/components/common/confirm-dialog';
 
-import { useWords } from './use-words';
+import { useTranslation } from './use-translation';
 
 /** Asks before going back would lose typed text. */
-export function useLeaveGuard(unsaved: boolean): void {
-  const t = useWords();
+export function useUnsavedChangesGuard(unsaved: boolean): void {
+  const t = useTranslation();
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
-    const discard = await ask({
+    const discard = await askToConfirm({
       title: t('common.unsaved.title'),
       body: t('common.unsaved.body'),
       confirm: t('common.unsaved.discard'),

@@ -2,18 +2,18 @@ import type { DriverProfile } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 import { Icon } from '@/components/common/icon';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { Tag } from '@/components/common/tag';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { sentPhotos } from '@/stores/application-draft';
 
-import { standingLook } from '../standing-look';
+import { statusStyles } from '../status-styles';
 import { ApplicationSummary } from './application-summary';
 
 interface Props {
@@ -22,11 +22,11 @@ interface Props {
   onHome: () => void;
 }
 
-/** A sent application and what has become of it. */
-export function ApplicationStanding({ profile, onChange, onHome }: Props): ReactElement {
-  const t = useWords();
+/** A submitted application and its status. */
+export function ApplicationStatus({ profile, onChange, onHome }: Props): ReactElement {
+  const t = useTranslation();
   const { status, rejectReason } = profile;
-  const { icon, tone } = standingLook[status];
+  const { icon, tone } = statusStyles[status];
   return (
     <Page
       title={t('driver.standing.title')}
@@ -42,12 +42,12 @@ export function ApplicationStanding({ profile, onChange, onHome }: Props): React
         <View style={styles.verdict}>
           <Icon name={icon} size={64} tone={tone} />
           <Tag label={t(`driver.standing.${status}.tag`)} tone={tone} />
-          <Copy kind="heading" weight="semibold" role="heading" centered>
+          <AppText kind="heading" weight="semibold" role="heading" centered>
             {t(`driver.standing.${status}.title`)}
-          </Copy>
-          <Copy tone="quiet" centered>
+          </AppText>
+          <AppText tone="quiet" centered>
             {t(`driver.standing.${status}.body`)}
-          </Copy>
+          </AppText>
         </View>
         {tone === 'danger' && rejectReason !== null && (
           <Notice kind="danger" text={t('driver.standing.reason', { reason: rejectReason })} />

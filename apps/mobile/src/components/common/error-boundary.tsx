@@ -1,25 +1,25 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { reportCrash } from '@/services/crash-reports';
 
 import { Page } from './page';
 import { PillButton } from './pill-button';
-import { BlankState } from './states';
+import { EmptyState } from './states';
 
-function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
-  const t = useWords();
+function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactElement {
+  const t = useTranslation();
   return (
     <Page>
-      <BlankState icon="alert-outline" title={t('common.crash.title')} body={t('common.crash.body')}>
+      <EmptyState icon="alert-outline" title={t('common.crash.title')} body={t('common.crash.body')}>
         <PillButton label={t('common.retry')} onPress={onRetry} />
-      </BlankState>
+      </EmptyState>
     </Page>
   );
 }
 
 /** Reports an error thrown while drawing, and offers to draw the screens again. */
-export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
   override state = { crashed: false };
 
   static getDerivedStateFromError(): { crashed: boolean } {
@@ -32,7 +32,7 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
 
   override render(): ReactNode {
     return this.state.crashed ? (
-      <Crashed onRetry={() => this.setState({ crashed: false })} />
+      <ErrorFallback onRetry={() => this.setState({ crashed: false })} />
     ) : (
       this.props.children
     );

@@ -5,7 +5,7 @@ const wanted = navigator.languages.find((tag) => /^(en|de)\b/i.test(tag));
 const isConsole = location.pathname.startsWith('/console');
 
 /** The first of the browser's languages that we have. The operator's console is in English. */
-export const pageLanguage = !isConsole && wanted?.toLowerCase().startsWith('de') ? 'de' : 'en';
-export const pageWords = { en, de }[pageLanguage];
+export const locale = !isConsole && wanted?.toLowerCase().startsWith('de') ? 'de' : 'en';
+export const messages = { en, de }[locale];
 
-document.documentElement.lang = pageLanguage;
+document.documentElement.lang = locale;

@@ -6,8 +6,8 @@ import { usePreferences } from '@/stores/preferences';
 
 import { usePalette } from './use-palette';
 
-/** Has what the system draws, such as the keyboard, follow the chosen appearance. */
-export function useSystemLook(): void {
+/** Applies the chosen appearance to native UI, such as the keyboard. */
+export function useSystemAppearance(): void {
   const appearance = usePreferences((state) => state.appearance);
   const { page } = usePalette();
   useEffect(

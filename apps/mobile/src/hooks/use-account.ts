@@ -4,7 +4,7 @@ import { useSession } from '@/stores/session';
 
 // The screens behind Welcome are only mounted once both are known.
 
-export function useMe(): Account {
+export function useAccount(): Account {
   const account = useSession((state) => state.account);
   if (!account) throw new Error('The account is not known yet');
   return account;

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PillButton } from '@/components/common/pill-button';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { useSecondsLeft } from './use-seconds-left';
 
 /** Announces a request on any screen but Home, without taking away a receipt that still shows the cash to collect. */
-export function RequestStrip({ offer, onPress }: { offer: Offer; onPress: () => void }): ReactElement {
-  const t = useWords();
+export function RequestBanner({ offer, onPress }: { offer: Offer; onPress: () => void }): ReactElement {
+  const t = useTranslation();
   const format = useFormat();
   const seconds = useSecondsLeft(offer.expiresAt);
   return (

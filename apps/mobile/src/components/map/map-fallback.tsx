@@ -2,12 +2,12 @@ import type { LatLng } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { Copy } from '@/components/common/copy';
 import { IconDisc } from '@/components/common/icon';
-import { space } from '@/constants/look';
+import { space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 
 import type { CityMapProps, TrackedVehicle } from './map-props';
 import { useTracking } from './use-tracking';
@@ -19,18 +19,18 @@ function coordinatesOf({ lat, lng }: LatLng): string {
 function Position({ label, text, testID }: { label: string; text: string; testID?: string }): ReactElement {
   return (
     <View accessible style={styles.position}>
-      <Copy kind="small" tone="quiet">
+      <AppText kind="small" tone="quiet">
         {label}
-      </Copy>
-      <Copy kind="small" weight="medium" testID={testID}>
+      </AppText>
+      <AppText kind="small" weight="medium" testID={testID}>
         {text}
-      </Copy>
+      </AppText>
     </View>
   );
 }
 
 function TrackedPosition({ vehicleType, source }: TrackedVehicle): ReactElement | null {
-  const words = useWords();
+  const words = useTranslation();
   const text = useTracking(source, ({ fix }) => fix && coordinatesOf(fix));
   return text ? (
     <Position label={words(`common.vehicle.${vehicleType}`)} text={text} testID="tracked-vehicle" />
@@ -38,7 +38,7 @@ function TrackedPosition({ vehicleType, source }: TrackedVehicle): ReactElement 
 }
 
 /** What the map would show, as text. */
-export function MapStandIn({
+export function MapFallback({
   padding,
   ownPosition,
   pickup,
@@ -46,7 +46,7 @@ export function MapStandIn({
   nearby,
   tracked,
 }: CityMapProps): ReactElement {
-  const words = useWords();
+  const words = useTranslation();
   const { page } = usePalette();
   return (
     <View
@@ -63,20 +63,20 @@ export function MapStandIn({
           {pickup && <Position label={words('common.pickup')} text={coordinatesOf(pickup)} />}
           {dropoff && <Position label={words('common.dropoff')} text={coordinatesOf(dropoff)} />}
           {nearby && nearby.length > 0 && (
-            <Copy kind="small" tone="quiet">
+            <AppText kind="small" tone="quiet">
               {words('map.nearby', { count: nearby.length })}
-            </Copy>
+            </AppText>
           )}
           {/* Last, so that a small screen shows the positions without scrolling. */}
           <View style={styles.reason}>
             <IconDisc name="map-outline" size={40} />
             <View style={styles.words}>
-              <Copy kind="small" weight="medium">
+              <AppText kind="small" weight="medium">
                 {words('map.unavailable')}
-              </Copy>
-              <Copy kind="caption" tone="quiet">
+              </AppText>
+              <AppText kind="caption" tone="quiet">
                 {words('map.stillWorks')}
-              </Copy>
+              </AppText>
             </View>
           </View>
         </Card>

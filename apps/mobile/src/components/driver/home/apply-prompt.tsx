@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { IconDisc } from '@/components/common/icon';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
-import { space } from '@/constants/look';
-import { useWords } from '@/hooks/use-words';
+import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { useApplicationDraft } from '@/stores/application-draft';
 
 const points = [
@@ -17,8 +17,8 @@ const points = [
 ] as const;
 
 /** Driver Home's panel for someone who has not applied yet. */
-export function Invitation({ onHeightChange }: { onHeightChange: (height: number) => void }): ReactElement {
-  const t = useWords();
+export function ApplyPrompt({ onHeightChange }: { onHeightChange: (height: number) => void }): ReactElement {
+  const t = useTranslation();
   const navigation = useNavigation();
   const begun = useApplicationDraft((draft) => draft.begun);
   return (
@@ -26,9 +26,9 @@ export function Invitation({ onHeightChange }: { onHeightChange: (height: number
       maxShare={0.8}
       onHeightChange={onHeightChange}
       header={
-        <Copy kind="title" role="heading">
+        <AppText kind="title" role="heading">
           {t('driver.invite.title')}
-        </Copy>
+        </AppText>
       }
       footer={
         <PillButton
@@ -41,7 +41,7 @@ export function Invitation({ onHeightChange }: { onHeightChange: (height: number
       {points.map(([point, icon]) => (
         <View key={point} style={styles.point}>
           <IconDisc name={icon} size={36} />
-          <Copy style={styles.words}>{t(`driver.invite.${point}`)}</Copy>
+          <AppText style={styles.words}>{t(`driver.invite.${point}`)}</AppText>
         </View>
       ))}
     </MapPanel>

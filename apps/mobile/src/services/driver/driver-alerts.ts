@@ -1,18 +1,22 @@
 import { toast } from '@/components/common/toasts';
-import { say } from '@/locales/words';
+import { t } from '@/locales/i18n';
+import { alertUser } from '@/services/alert-user';
 import { serverNow } from '@/services/server-time';
-import { signal } from '@/services/signal';
 import { drivenRide, useDutyHealth } from '@/stores/duty';
 import { dropOffer, type LiveState, useLive } from '@/stores/live';
 
 function warn(title: string, body?: string): void {
-  signal({ kind: 'duty', title, body }, 'Warning');
+  alertUser({ kind: 'duty', title, body }, 'Warning');
 }
 
-function tellOfChange(live: LiveState, before: LiveState): void {
-  const { goneOffer, driverProfile: profile } = live;
-  if (goneOffer && goneOffer !== before.goneOffer && goneOffer.reason !== 'answered') {
-    toast(say(`driver.request.${goneOffer.reason}`), 'info');
+function alertOnChange(live: LiveState, before: LiveState): void {
+  const { lastClosedOffer, driverProfile: profile } = live;
+  if (
+    lastClosedOffer &&
+    lastClosedOffer !== before.lastClosedOffer &&
+    lastClosedOffer.reason !== 'answered'
+  ) {
+    toast(t(`driver.request.${lastClosedOffer.reason}`), 'info');
   }
 
   const [ride, earlier] = [drivenRide(live), drivenRide(before)];
@@ -21,30 +25,30 @@ function tellOfChange(live: LiveState, before: LiveState): void {
     ride.id === earlier?.id &&
     (ride.dropoff.lat !== earlier.dropoff.lat || ride.dropoff.lng !== earlier.dropoff.lng)
   ) {
-    warn(say('driver.trip.dropoffChanged'), ride.dropoff.address);
+    warn(t('driver.trip.dropoffChanged'), ride.dropoff.address);
   }
 
   if (!profile || !before.driverProfile) return;
   if (profile.status !== before.driverProfile.status && profile.status !== 'pending') {
-    warn(say(`driver.standing.${profile.status}.title`));
+    warn(t(`driver.standing.${profile.status}.title`));
   } else if (before.driverProfile.online && profile.offlineReason === 'silence') {
-    warn(say('driver.home.setOffline'), say('driver.home.silenced'));
+    warn(t('driver.home.setOffline'), t('driver.home.silenced'));
   }
 }
 
-/** What a driver must learn even while looking at the road. Returns a function that stops. */
-export function startDriverNews(): () => void {
+/** Alerts the driver to changes of the offer, drop-off, application and GPS. Returns a function that stops. */
+export function startDriverAlerts(): () => void {
   let expiry: ReturnType<typeof setTimeout> | undefined;
   const stopLive = useLive.subscribe((live, before) => {
-    tellOfChange(live, before);
+    alertOnChange(live, before);
     const { offer } = live;
     if (offer === before.offer) return;
-    // The card leaves on time even if the server's word of it is lost.
+    // A local timer closes the offer even if the server's event is lost.
     clearTimeout(expiry);
     if (offer) expiry = setTimeout(() => dropOffer(offer.id, 'expired'), offer.expiresAt - serverNow());
   });
   const stopHealth = useDutyHealth.subscribe(({ gpsSilent }, before) => {
-    if (gpsSilent && !before.gpsSilent) warn(say('driver.location.silent'));
+    if (gpsSilent && !before.gpsSilent) warn(t('driver.location.silent'));
   });
   return () => {
     clearTimeout(expiry);

@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
-import { useStripsHeight } from '@/components/common/toasts';
-import { RequestStrip } from '@/components/driver/request-strip';
-import { pressedLook, radius, space, touchSize } from '@/constants/look';
+import { useBannersHeight } from '@/components/common/toasts';
+import { RequestBanner } from '@/components/driver/request-banner';
+import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from '@/hooks/use-translation';
 import { useOnline } from '@/stores/connectivity';
 import { useActiveRide, useLive } from '@/stores/live';
 import { useSession } from '@/stores/session';
@@ -22,8 +22,8 @@ interface Props {
 }
 
 /** The demo's mark, the offline banner and the pill back to the ride. They push the screen down, so they cover nothing. */
-export function TopStrips({ current, children }: Props): ReactElement {
-  const t = useWords();
+export function StatusBanners({ current, children }: Props): ReactElement {
+  const t = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const online = useOnline();
@@ -36,26 +36,26 @@ export function TopStrips({ current, children }: Props): ReactElement {
   return (
     <>
       <View
-        onLayout={({ nativeEvent }) => useStripsHeight.setState(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => useBannersHeight.setState(nativeEvent.layout.height)}
         style={shown && { paddingTop: insets.top }}
       >
         {demo && (
           <View style={[styles.demo, { backgroundColor: palette.goldTint }]}>
-            <Copy kind="caption" tone="goldText" weight="medium" centered maxFontSizeMultiplier={1.2}>
+            <AppText kind="caption" tone="goldText" weight="medium" centered maxFontSizeMultiplier={1.2}>
               {t('common.demo.mark')}
-            </Copy>
+            </AppText>
           </View>
         )}
         {!online && (
           <View role="alert" testID="offline-banner" style={[styles.row, { backgroundColor: palette.text }]}>
             <Icon name="wifi-off" size={18} tone="inverse" />
-            <Copy kind="small" weight="medium" tone="inverse" style={styles.text}>
+            <AppText kind="small" weight="medium" tone="inverse" style={styles.text}>
               {t('common.offline')}
-            </Copy>
+            </AppText>
           </View>
         )}
         {missedOffer && (
-          <RequestStrip
+          <RequestBanner
             offer={missedOffer}
             onPress={() => navigationRef.navigate('Tabs', { screen: 'Home' }, { pop: true })}
           />
@@ -69,13 +69,13 @@ export function TopStrips({ current, children }: Props): ReactElement {
               styles.row,
               styles.pill,
               { backgroundColor: palette.gold },
-              pressed && pressedLook,
+              pressed && pressedStyle,
             ]}
           >
             <Icon name={ride.vehicleType === 'bike' ? 'motorbike' : 'car-side'} tone="onGold" />
-            <Copy weight="semibold" tone="onGold" style={styles.text}>
+            <AppText weight="semibold" tone="onGold" style={styles.text}>
               {t('common.backToRide')}
-            </Copy>
+            </AppText>
             <Icon name="chevron-right" tone="onGold" />
           </Pressable>
         )}

@@ -24,7 +24,7 @@ test('in pesos, the console warns of the starting fares, and a receipt’s amoun
   await scene.finishedRide({ vehicleType: 'car' });
   await scene.openAs(scene.rider);
   await openTab(page, 'Trips');
-  await press(page, /25,000\.00/);
+  await press(page, /25,000/);
   const { height } = await page.getByTestId('receipt-total').boundingBox();
   expect(height).toBeLessThan(50);
 });

@@ -15,6 +15,7 @@ export * from './routes/define';
 export * from './routes/driver-routes';
 export * from './routes/ride-routes';
 export * from './routes/table';
+export * from './rules/coins';
 export * from './rules/fare';
 export * from './rules/geo';
 export * from './rules/measured-line';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fareCap, limits, NO_SURGE_BP, priceTrip, splitFare, surgeBpFor } from '../src';
+import { fareCap, limits, NO_SURGE_BP, priceTrip, shownUnit, splitFare, surgeBpFor } from '../src';
 
 const seeded = { seed: 20, numRuns: 500 };
 const rate = fc.oneof(fc.nat(500), fc.nat(limits.amount / 10));
@@ -36,6 +36,27 @@ describe('worked examples', () => {
     expect(priceTrip(pennies, size(0.4, 0), 15_000).total).toBe(1);
   });
 
+  test('4.89 km at 0.95 shows as 4.65, and a rounding line keeps the total', () => {
+    const car = { base: 200, perKm: 95, perMin: 20, minimum: 450, cancelFee: 300 };
+    expect(priceTrip(car, { distanceM: 4890, durationS: 602 }, NO_SURGE_BP)).toMatchObject({
+      distance: 465,
+      time: 201,
+      rounding: -1,
+      total: 865,
+    });
+  });
+
+  test('COP 4,249.60 becomes 4,200, in lines of whole pesos', () => {
+    const rates = { base: 200_000, perKm: 95_000, perMin: 0, minimum: 0, cancelFee: 0 };
+    const pesos = { ...rates, currency: 'COP', fareStep: 5000 };
+    expect(priceTrip(pesos, { distanceM: 2368, durationS: 0 }, NO_SURGE_BP)).toMatchObject({
+      distance: 225_000,
+      rounding: -5000,
+      total: 420_000,
+    });
+    expect(fareCap(420_000, 5000)).toBe(500_000);
+  });
+
   test('999 at 20% is 199 and 800', () => {
     expect(splitFare(999, 2000)).toEqual({ commission: 199, payout: 800 });
   });
@@ -52,12 +73,12 @@ describe('worked examples', () => {
 });
 
 describe('for any table and trip', () => {
-  test('the lines are whole, add up, and only the cap takes away', () => {
+  test('the lines are whole, add up, and only the cap and rounding take away', () => {
     const check = fc.property(rates, trip, surge, fc.option(fc.nat(5000)), (table, size, surgeBp, cap) => {
-      const { total, capReduction, ...lines } = priceTrip(table, size, surgeBp, cap);
+      const { total, capReduction, rounding, ...lines } = priceTrip(table, size, surgeBp, cap);
       expect(Object.values(lines).every((line) => Number.isSafeInteger(line) && line >= 0)).toBe(true);
       expect(capReduction).toBeLessThanOrEqual(0);
-      expect(Object.values(lines).reduce((sum, line) => sum + line, capReduction)).toBe(total);
+      expect(Object.values(lines).reduce((sum, line) => sum + line, capReduction + rounding)).toBe(total);
     });
     fc.assert(check, seeded);
   });
@@ -111,6 +132,53 @@ describe('for any table and trip', () => {
       expect(surgeBp).toBeGreaterThanOrEqual(NO_SURGE_BP);
       expect(surgeBp).toBeLessThanOrEqual(capPercent * 100);
       expect(surgeBp > NO_SURGE_BP).toBe(drivers < requests);
+    });
+    fc.assert(check, seeded);
+  });
+});
+
+describe('for steps from 1 to 100,000, and currencies with 0, 2 and 3 decimals', () => {
+  const fareStep = fc.oneof(fc.integer({ min: 1, max: 100_000 }), fc.constantFrom(1, 5, 100, 5000, 100_000));
+  const tariffs = fc
+    .tuple(rates, fareStep, fc.constantFrom('VND', 'COP', 'KWD'))
+    .map(([table, fareStep, currency]) => ({ ...table, fareStep, currency }));
+
+  test('the total can be paid, is under a step below the formula, and is the sum of its lines', () => {
+    const check = fc.property(tariffs, trip, surge, (tariff, size, surgeBp) => {
+      const { total, ...lines } = priceTrip(tariff, size, surgeBp);
+      const unrounded = priceTrip({ ...tariff, fareStep: 1 }, size, surgeBp).total;
+      expect(total).toBe(Math.floor(unrounded / tariff.fareStep) * tariff.fareStep);
+      expect(Object.values(lines).reduce((sum, line) => sum + line)).toBe(total);
+      expect(lines.capReduction).toBe(0);
+    });
+    fc.assert(check, seeded);
+  });
+
+  test('each line is what a calculator gives for its figures', () => {
+    const check = fc.property(tariffs, trip, surge, (tariff, size, surgeBp) => {
+      const fare = priceTrip(tariff, size, surgeBp);
+      const half = shownUnit(tariff.currency, tariff.fareStep) * 0.501;
+      const metered = fare.base + fare.distance + fare.time;
+      const extra = (metered + fare.minimumTopUp) * (surgeBp / NO_SURGE_BP - 1);
+      expect(Math.abs(fare.distance - (tariff.perKm * size.distanceM) / 1000)).toBeLessThan(half);
+      expect(Math.abs(fare.time - (tariff.perMin * size.durationS) / 60)).toBeLessThan(half);
+      expect(metered + fare.minimumTopUp).toBe(Math.max(metered, tariff.minimum));
+      expect(Math.abs(fare.surge - extra)).toBeLessThan(half);
+    });
+    fc.assert(check, seeded);
+  });
+
+  test('the cap can be paid and holds, and a capped fare still adds up', () => {
+    const check = fc.property(tariffs, trip, trip, surge, (tariff, planned, driven, surgeBp) => {
+      const estimate = priceTrip(tariff, planned, surgeBp);
+      const cap = fareCap(estimate.total, tariff.fareStep);
+      const { total, ...lines } = priceTrip(tariff, driven, surgeBp, cap);
+      expect([cap % tariff.fareStep, total % tariff.fareStep]).toEqual([0, 0]);
+      expect(cap).toBeGreaterThanOrEqual(estimate.total);
+      expect(cap * 5).toBeLessThanOrEqual(estimate.total * 6);
+      expect(total).toBeLessThanOrEqual(cap);
+      expect(Object.values(lines).reduce((sum, line) => sum + line)).toBe(total);
+      expect(priceTrip(tariff, planned, surgeBp, estimate.total)).toEqual(estimate);
     });
     fc.assert(check, seeded);
   });

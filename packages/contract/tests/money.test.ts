@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { decimalsOf, formatMoney, limits, plainMoney, readMoney, splitFare } from '../src';
+import { decimalsOf, defaultFareStep, formatMoney, limits, plainMoney, readMoney, splitFare } from '../src';
 
 const amounts = fc.nat(limits.amount);
-const currencies = fc.constantFrom('EUR', 'JPY', 'KWD', 'INR', 'CHF');
+const currencies = fc.constantFrom('EUR', 'JPY', 'KWD', 'INR', 'CHF', 'COP');
 
 test('currencies have 0, 2 or 3 decimals', () => {
   expect(['JPY', 'EUR', 'KWD', 'HUF'].map(decimalsOf)).toEqual([0, 2, 3, 2]);
@@ -18,6 +18,34 @@ test("amounts are shown in the reader's way", () => {
   expect(formatMoney(123_450, 'EUR', 'de')).toBe('1.234,50\u00A0€');
   expect(formatMoney(-100, 'EUR', 'en')).toBe('-€1.00');
   expect(formatMoney(100, 'JPY', 'en')).toBe('¥100');
+});
+
+test('decimals show where coins have them, or where the amount does', () => {
+  expect(formatMoney(425_000, 'COP', 'es-CO')).toBe('$\u00A04.250');
+  expect(formatMoney(63_750, 'COP', 'es-CO')).toBe('$\u00A0637,50');
+  expect(formatMoney(400, 'EUR', 'en')).toBe('€4.00');
+  expect(formatMoney(400, 'EUR', 'en', 100)).toBe('€4');
+});
+
+test("a currency's step is its smallest coin, and never finer than CLDR writes it", () => {
+  const steps = { EUR: 1, USD: 1, JPY: 1, CHF: 5, INR: 100, VND: 1000, COP: 5000, IDR: 10_000 };
+  expect(Object.keys(steps).map(defaultFareStep)).toEqual(Object.values(steps));
+  for (const currency of [
+    'AFN',
+    'ALL',
+    'IQD',
+    'IRR',
+    'LAK',
+    'LBP',
+    'MGA',
+    'MMK',
+    'RSD',
+    'SOS',
+    'SYP',
+    'YER',
+  ]) {
+    expect(defaultFareStep(currency) % 10 ** decimalsOf(currency)).toBe(0);
+  }
 });
 
 test('a negated zero has no sign', () => {
@@ -37,6 +65,7 @@ describe('reading an amount', () => {
     ['1.234.567', 'EUR', 123_456_700],
     ['\u202A１．５０', 'EUR', 150],
     ['1’234.50', 'CHF', 123_450],
+    ['$ 4.250', 'COP', 425_000],
     ['₹1,23,456.00', 'INR', 12_345_600],
     ['1,500', 'JPY', 1500],
     ['100.00', 'JPY', 100],

@@ -25,7 +25,7 @@ export const fareTableSchema = ratesSchema.extend({
 });
 export type FareTable = z.infer<typeof fareTableSchema>;
 
-/** The first six lines add up to `total`. `capReduction` is zero or negative. */
+/** The other lines add up to `total`. `capReduction` is zero or negative, and `rounding` has either sign. */
 export const fareBreakdownSchema = z.object({
   base: amountSchema,
   distance: amountSchema,
@@ -33,6 +33,7 @@ export const fareBreakdownSchema = z.object({
   minimumTopUp: amountSchema,
   surge: amountSchema,
   capReduction: amountSchema,
+  rounding: amountSchema,
   total: amountSchema,
 });
 export type FareBreakdown = z.infer<typeof fareBreakdownSchema>;

@@ -1,3 +1,5 @@
+import { defaultFareStep } from './coins';
+
 // ISO 4217, spelt out: platforms' locale data disagree on some currencies, and amounts must not.
 const NO_DECIMALS = new Set('BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' '));
 const THREE_DECIMALS = new Set('BHD IQD JOD KWD LYD OMR TND'.split(' '));
@@ -7,11 +9,24 @@ export function decimalsOf(currency: string): 0 | 2 | 3 {
   return THREE_DECIMALS.has(currency) ? 3 : 2;
 }
 
+/** In minor units: a whole peso where no coin is smaller, and otherwise 1. */
+export function shownUnit(currency: string, fareStep: number): number {
+  const whole = 10 ** decimalsOf(currency);
+  return fareStep % whole === 0 ? whole : 1;
+}
+
 const formats = new Map<string, Intl.NumberFormat>();
 
-export function formatMoney(minorUnits: number, currency: string, locale: string): string {
-  const decimals = decimalsOf(currency);
-  const key = `${locale} ${currency}`;
+/** Where fares go in whole units, decimals show only on an amount that has them, such as a commission. */
+export function formatMoney(
+  minorUnits: number,
+  currency: string,
+  locale: string,
+  fareStep = defaultFareStep(currency),
+): string {
+  const unit = shownUnit(currency, fareStep);
+  const decimals = unit > 1 && minorUnits % unit === 0 ? 0 : decimalsOf(currency);
+  const key = `${locale} ${currency} ${decimals}`;
   let format = formats.get(key);
   if (!format) {
     const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
@@ -19,7 +34,7 @@ export function formatMoney(minorUnits: number, currency: string, locale: string
     formats.set(key, format);
   }
   // A negated zero would show its sign.
-  return format.format(minorUnits / 10 ** decimals || 0);
+  return format.format(minorUnits / 10 ** decimalsOf(currency) || 0);
 }
 
 /** Digits and a decimal point only, for a form field or a spreadsheet. */
@@ -52,11 +67,10 @@ export function readMoney(typed: string, currency: string): TypedMoney {
     grouped && !(plain && decimals === 3)
       ? [grouped[1].replace(/\D/g, ''), grouped[3]]
       : [plain?.[1], plain?.[2]];
+  // Nobody writes decimals where coins have none, so 4.250 pesos are thousands.
+  const hasCents = decimals === 2 && shownUnit(currency, defaultFareStep(currency)) === 1;
   // Also after another separator: 1'000.000 is a million in Colombia.
-  if (
-    (plain && grouped && decimals === 2) ||
-    (decimals !== 3 && fraction.length === 3 && Number(whole) > 0)
-  ) {
+  if ((plain && grouped && hasCents) || (decimals !== 3 && fraction.length === 3 && Number(whole) > 0)) {
     return {
       problem: `“${typed.trim()}” could be thousands or decimals. Leave out the thousands separator.`,
     };

@@ -8,16 +8,18 @@ export interface LiveListeners extends Partial<ServerEvents> {
 }
 
 export interface LiveLink {
+  /** False too for a socket that has gone silent, which no timer may have noticed in a background app. */
   readonly connected: boolean;
   /** Resolves once the server has the fixes. Throws `Unreachable` at once while disconnected. */
   ping(ping: Ping): Promise<{ online: boolean }>;
-  /** Skips the backoff, for when the network or the app has just come back. */
+  /** Skips the backoff and replaces a silent socket. It needs no timer. */
   reconnect(): void;
   close(): void;
 }
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 5000;
+const LONGEST_SILENCE_MS = 2 * timing.heartbeatMs;
 
 /** The socket. It reconnects by itself with backoff, and the server sends a `snapshot` on each connect. */
 export function openLiveLink(options: ConnectionOptions, listeners: LiveListeners): LiveLink {
@@ -28,6 +30,9 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
   let closed = false;
   /** Connecting or connected. Asked to connect during a handshake, the library would send a second one. */
   let busy = false;
+  /** The last heartbeat, or the start of the handshake. */
+  let heardAt = 0;
+  const isSilent = (): boolean => Math.abs(Date.now() - heardAt) > LONGEST_SILENCE_MS;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   // Reconnecting is ours: the library's stops when the server refuses, and can't wait for a fresh token.
@@ -49,6 +54,7 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
     }
     if (closed || busy) return;
     busy = true;
+    heardAt = Date.now();
     // Phones send the header. Browsers can't, and use the handshake's `auth`.
     socket.io.opts.extraHeaders = bearerHeader(token);
     socket.auth = token ? { token } : {};
@@ -62,7 +68,9 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
     retry = setTimeout(() => void connect(), longest * (0.5 + Math.random() / 2));
   }
 
+  socket.io.on('ping', () => (heardAt = Date.now()));
   socket.on('connect', () => {
+    heardAt = Date.now();
     failures = 0;
     connection?.(true);
   });
@@ -87,7 +95,7 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
 
   return {
     get connected() {
-      return socket.connected;
+      return socket.connected && !isSilent();
     },
     async ping(ping) {
       if (!socket.connected) throw new Unreachable();
@@ -100,6 +108,10 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
     },
     reconnect() {
       failures = 0;
+      if (busy && isSilent()) {
+        socket.disconnect();
+        busy = false;
+      }
       if (!busy) void connect();
     },
     close() {

@@ -56,3 +56,25 @@ test('the link tries again after a refused handshake, a cut one and a dropped so
   await until(() => link.connected);
   expect(await link.ping({ fixes: [] })).toEqual({ online: true });
 });
+
+test('with no timer having fired, a silent socket counts as down and a reconnect replaces it', async () => {
+  const { link, admit } = await openOnSlowServer();
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
+  await until(() => admit.length === 1);
+  admit[0]();
+  await until(() => link.connected);
+
+  vi.setSystemTime(Date.now() + 11_000);
+  expect(link.connected).toBe(false);
+  link.reconnect();
+  await until(() => admit.length === 2);
+
+  // The same for a handshake that hangs.
+  vi.setSystemTime(Date.now() + 11_000);
+  link.reconnect();
+  await until(() => admit.length === 3);
+  admit[2]();
+  await until(() => link.connected);
+  expect(await link.ping({ fixes: [] })).toEqual({ online: true });
+});

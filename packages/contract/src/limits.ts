@@ -18,6 +18,10 @@ export const timing = {
   stalePositionMs: 10 * SECOND,
   tapQueueMs: 2 * MINUTE,
   requestTimeoutMs: 8 * SECOND,
+  /** Of the socket. Either side notices a dead connection within two of these. */
+  heartbeatMs: 5 * SECOND,
+  /** How far back drivers are shown requests that found nobody. */
+  unservedMs: 60 * MINUTE,
   ratingEditMs: DAY,
   pingRetentionMs: 30 * DAY,
 } as const;
@@ -35,6 +39,12 @@ export const limits = {
   addressLength: 300,
   queryLength: 1500,
   commentLength: 500,
+  noteLength: 140,
+  messageLength: 300,
+  messagesPerMinute: 10,
+  messagesShown: 200,
+  unservedAreaM: 1000,
+  unservedAreas: 12,
   reportLength: 2000,
   savedPlaces: 50,
   cards: 10,

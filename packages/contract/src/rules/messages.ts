@@ -1,0 +1,39 @@
+import { limits } from '../limits';
+import { type MessageContent, phrases, type RideMessage } from '../models/message';
+import type { RideStatus } from '../models/ride';
+import { Refusal } from '../refusal';
+import { hasDriver, isActive } from './ride-states';
+
+const HIDDEN = '•••';
+/** Seven digits or more in any script, however spaced. Shape alone decides: a local number is not a valid one. */
+const PHONE_NUMBER = /[+＋(]{0,2}\p{Nd}(?:[\s\p{Pd}\p{Cf}\p{M}./()_·−]{0,3}\p{Nd}){6,}/gu;
+const DATE_OR_TIME_SPAN = /^\(?(\d\d?[./]\d\d?[./]20\d\d|[0-2]?\d\.[0-5]\d ?[-–] ?[0-2]?\d\.[0-5]\d)$/;
+
+/** Neither side of a ride is ever shown the other's phone number, even one that they typed. */
+export function hidePhoneNumbers(text: string): string {
+  return text.replace(PHONE_NUMBER, (digits) => (DATE_OR_TIME_SPAN.test(digits) ? digits : HIDDEN));
+}
+
+/** What is stored and shown of a message. */
+export function messageBody({ text, phrase }: MessageContent): Pick<RideMessage, 'text' | 'phrase'> {
+  if (phrase && text) throw Refusal.ofField('text', 'invalid');
+  if (phrase) return { phrase, text: phrases[phrase] };
+  if (!text) throw Refusal.ofField('text', 'required');
+  return { phrase: null, text: hidePhoneNumbers(text) };
+}
+
+/** `writtenFor` is the match that the sender knew of. A message that waited offline must not reach the next driver. */
+export function assertMayMessage(
+  ride: { status: RideStatus; acceptedAt: number | null },
+  writtenFor: number | undefined,
+): void {
+  if (!isActive(ride.status)) throw new Refusal('ride_ended');
+  if (!hasDriver(ride.status) || (writtenFor ?? ride.acceptedAt) !== ride.acceptedAt)
+    throw new Refusal('wrong_ride_state');
+}
+
+/** `sentAts` are the times of the sender's earlier messages. */
+export function assertMessageRate(sentAts: number[], now: number): void {
+  if (sentAts.filter((at) => at > now - 60_000).length >= limits.messagesPerMinute)
+    throw new Refusal('too_many_requests');
+}

@@ -1,4 +1,4 @@
-# Unrun: no Docker engine has built this file yet. See docs/deployment.md.
+# Unrun: no Docker engine has built this file yet. See docs/running/deployment.md.
 # Run `npm pack` first. The image holds that package and nothing else of the checkout.
 
 # The full image has the compiler that a native module needs where it has no ready build.

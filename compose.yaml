@@ -1,4 +1,4 @@
-# Unrun: `docker compose config` accepts this file, but no Docker engine has started it. See docs/deployment.md.
+# Unrun: `docker compose config` accepts this file, but no Docker engine has started it. See docs/running/deployment.md.
 # Two servers behind Caddy, which gets the TLS certificate. Put DOMAIN and POSTGRES_PASSWORD in .env.
 name: bike-car-ride
 

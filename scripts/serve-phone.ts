@@ -26,7 +26,9 @@ async function servePhone(): Promise<number> {
   });
   console.log(`The demo is at ${demo.ctx.origin} for the phone, and at http://localhost:${demo.port} here.`);
   console.log('Anyone on this network can use it, as its operator too. Ctrl-C stops it.');
-  console.log('Scan the code below with a phone that has the development build (docs/phone-builds.md).\n');
+  console.log(
+    'Scan the code below with a phone that has the development build (docs/running/phone-builds.md).\n',
+  );
 
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   const metro = spawn(process.execPath, [expo, 'start', '--dev-client'], {

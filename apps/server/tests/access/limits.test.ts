@@ -179,7 +179,7 @@ test('pings and renewed quotes are allowed ten times as often as the app sends t
 });
 
 test('the docs state the limits that the server has', () => {
-  const docs = readFileSync(new URL('../../../../docs/configuration.md', import.meta.url), 'utf8');
+  const docs = readFileSync(new URL('../../../../docs/running/configuration.md', import.meta.url), 'utf8');
   const { byRoute: rate, ...rates } = requestRates;
   const stated = {
     'JSON body': [serverLimits.bodyBytes / 1024],

@@ -5,7 +5,11 @@ const id = 'org.bikecarride.app';
 const buildNumber = 1;
 const navy = '#09111C';
 const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
-const mapsKey = setting('GOOGLE_MAPS_API_KEY');
+// Google restricts a key to Android apps or to iOS apps, never both.
+const mapsKeys = {
+  android: setting('GOOGLE_MAPS_ANDROID_API_KEY') ?? setting('GOOGLE_MAPS_API_KEY'),
+  ios: setting('GOOGLE_MAPS_IOS_API_KEY') ?? setting('GOOGLE_MAPS_API_KEY'),
+};
 
 /** Both systems refuse plain HTTP outside development, so such an app could never reach its server. */
 function serverOrigin(address: string | undefined): string | undefined {
@@ -46,6 +50,8 @@ const config: ExpoConfig = {
     bundleIdentifier: id,
     buildNumber: String(buildNumber),
     config: { usesNonExemptEncryption: false },
+    // Lets an offer through Driving Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { CFBundleLocalizations: ['en', 'de'] },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -82,7 +88,11 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-localization',
     'expo-web-browser',
-    ['expo-notifications', { icon: './assets/mark.png', color: '#C29D59' }],
+    ['expo-notifications', { icon: './assets/mark.png', color: '#C29D59', sounds: ['./assets/ring.wav'] }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: navy }],
     [
@@ -97,9 +107,9 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your location sets your pickup and finds drivers nearby. While you drive, it is shared with the service and your rider.',
+          'Your location sets your pickup and finds drivers nearby, and stays on during a ride for alerts and SOS. While you drive, it is shared with the service and your rider.',
         locationAlwaysAndWhenInUsePermission:
-          'Only while you are online as a driver, your location is sent in the background so that requests reach you and your rider can follow you.',
+          'Location runs in the background only during a ride, for alerts and SOS, or while you are online as a driver, so that requests reach you and your rider can follow you.',
         locationAlwaysPermission: false,
         // The library links Core Motion in any case, and the App Store refuses that without a text.
         motionUsagePermission: 'The app reads no motion or fitness data, from riders or from drivers.',
@@ -108,13 +118,13 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKeys.android, iosGoogleMapsApiKey: mapsKeys.ios }],
     // Uploads a release's source maps, without which a stack trace is bytecode offsets. It fails without a token.
     ...(setting('SENTRY_AUTH_TOKEN') ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
     serverUrl: serverOrigin(setting('SERVER_URL')),
-    hasMapsKey: Boolean(mapsKey),
+    hasMapsKey: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) },
     sentryDsn: setting('SENTRY_DSN'),
   },
 };

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 interface BuildSettings {
   serverUrl?: string;
@@ -6,5 +7,7 @@ interface BuildSettings {
   sentryDsn?: string;
 }
 
+const extra = Constants.expoConfig?.extra;
+
 /** What app.config.ts took from the environment at build time. */
-export const buildSettings: BuildSettings = Constants.expoConfig?.extra ?? {};
+export const buildSettings: BuildSettings = { ...extra, hasMapsKey: extra?.hasMapsKey?.[Platform.OS] };

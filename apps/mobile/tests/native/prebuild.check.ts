@@ -15,7 +15,8 @@ const { default: plist } = require('@expo/plist');
 const app = path.resolve(import.meta.dirname, '../..');
 const settings = {
   SERVER_URL: 'https://rides.example.org/',
-  GOOGLE_MAPS_API_KEY: 'the-maps-key',
+  GOOGLE_MAPS_ANDROID_API_KEY: 'the-android-key',
+  GOOGLE_MAPS_IOS_API_KEY: 'the-ios-key',
   SENTRY_DSN: 'https://key@sentry.example.org/1',
   SENTRY_AUTH_TOKEN: 'the-upload-token',
 };
@@ -74,6 +75,8 @@ describe('Android', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
+      // expo-audio's, for the ring of a request.
+      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       // expo-task-manager hands over each fix in a persisted job, which Android refuses without it.
       'RECEIVE_BOOT_COMPLETED',
@@ -86,7 +89,9 @@ describe('Android', () => {
   test('it has the Maps key and the sign-in scheme, and is not backed up', async () => {
     const manifest = await mainManifest();
     const { getMainApplication, getMainApplicationMetaDataValue } = AndroidConfig.Manifest;
-    expect(getMainApplicationMetaDataValue(manifest, 'com.google.android.geo.API_KEY')).toBe('the-maps-key');
+    expect(getMainApplicationMetaDataValue(manifest, 'com.google.android.geo.API_KEY')).toBe(
+      'the-android-key',
+    );
     expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toEqual([scheme]);
     expect(getMainApplication(manifest).$['android:allowBackup']).toBe('false');
   });
@@ -122,14 +127,16 @@ describe('iOS', () => {
     expect(NSLocalNetworkUsageDescription).toContain('Expo Dev Launcher');
   });
 
-  test('location is the only background mode, and there is no entitlement', () => {
+  test('location is the only background mode, and urgent notifications the only entitlement', () => {
     expect(iosFile('Info.plist').UIBackgroundModes).toEqual(['location']);
-    expect(Object.keys(iosFile('BikeCarRide.entitlements'))).toEqual([]);
+    expect(Object.keys(iosFile('BikeCarRide.entitlements'))).toEqual([
+      'com.apple.developer.usernotifications.time-sensitive',
+    ]);
   });
 
   test('it has Google’s map with its key, and the sign-in scheme', () => {
     expect(read('ios/Podfile')).toContain('react-native-maps/Google');
-    expect(read('ios/BikeCarRide/AppDelegate.swift')).toContain('provideAPIKey("the-maps-key")');
+    expect(read('ios/BikeCarRide/AppDelegate.swift')).toContain('provideAPIKey("the-ios-key")');
     const schemes = iosFile('Info.plist').CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
     expect([...new Set(schemes)]).toEqual([scheme]);
   });
@@ -170,12 +177,22 @@ describe('settings', () => {
   test('they reach the app from the environment', () => {
     expect(extraWith({})).toEqual({
       serverUrl: 'https://rides.example.org',
-      hasMapsKey: true,
+      hasMapsKey: { android: true, ios: true },
       sentryDsn: settings.SENTRY_DSN,
     });
     expect(
-      extraWith({ SERVER_URL: 'http://192.168.1.20:4000', GOOGLE_MAPS_API_KEY: ' ', SENTRY_DSN: '' }),
-    ).toEqual({ serverUrl: 'http://192.168.1.20:4000', hasMapsKey: false });
+      extraWith({ SERVER_URL: 'http://192.168.1.20:4000', GOOGLE_MAPS_IOS_API_KEY: ' ', SENTRY_DSN: '' }),
+    ).toEqual({ serverUrl: 'http://192.168.1.20:4000', hasMapsKey: { android: true, ios: false } });
+  });
+
+  test('the one Maps key of 0.2.0 serves a platform that has none of its own', () => {
+    const env = { GOOGLE_MAPS_API_KEY: 'old', GOOGLE_MAPS_ANDROID_API_KEY: '', GOOGLE_MAPS_IOS_API_KEY: '' };
+    expect(extraWith(env).hasMapsKey).toEqual({ android: true, ios: true });
+  });
+
+  test('both builds hold the ring that a request’s notification plays', () => {
+    expect(existsSync(path.join(copy, 'android/app/src/main/res/raw/ring.wav'))).toBe(true);
+    expect(read('ios/BikeCarRide.xcodeproj/project.pbxproj')).toContain('ring.wav');
   });
 
   test('with a Sentry token both builds upload their source maps, and the token is not written down', () => {

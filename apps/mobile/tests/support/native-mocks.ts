@@ -53,13 +53,16 @@ jest.mock('expo-location', () => {
   };
   return {
     Accuracy: { Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 },
-    ActivityType: { AutomotiveNavigation: 2 },
+    ActivityType: { Other: 1, AutomotiveNavigation: 2 },
     PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
     getForegroundPermissionsAsync: jest.fn(permission),
     requestForegroundPermissionsAsync: jest.fn(permission),
-    hasStartedLocationUpdatesAsync: jest.fn(async () => false),
-    startLocationUpdatesAsync: jest.fn(async () => undefined),
-    stopLocationUpdatesAsync: jest.fn(async () => undefined),
+    hasStartedLocationUpdatesAsync: jest.fn(async () => mockPhone.phone.locationTask !== null),
+    startLocationUpdatesAsync: jest.fn(async (_task, options) => {
+      if (mockPhone.phone.locationAccess !== 'granted') throw new Error('Not authorized');
+      mockPhone.phone.locationTask = options;
+    }),
+    stopLocationUpdatesAsync: jest.fn(async () => void (mockPhone.phone.locationTask = null)),
     watchPositionAsync: jest.fn(async (_options, listener) => {
       if (mockPhone.phone.position) listener(mockPhone.reading(mockPhone.phone.position));
       return mockPhone.listen('position', listener);
@@ -91,12 +94,38 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { MAX: 7 },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: async () => null,
-  requestPermissionsAsync: async () => ({ granted: true }),
-  scheduleNotificationAsync: jest.fn(async () => 'id'),
+jest.mock('expo-notifications', () => {
+  const permission = async () => {
+    const granted = mockPhone.phone.notificationsAllowed;
+    return { granted, status: granted ? 'granted' : 'denied' };
+  };
+  return {
+    AndroidImportance: { MAX: 7 },
+    SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    deleteNotificationChannelAsync: jest.fn(async () => undefined),
+    getPermissionsAsync: permission,
+    requestPermissionsAsync: permission,
+    scheduleNotificationAsync: jest.fn(async ({ identifier, content, trigger }) => {
+      const { scheduled, notifications } = mockPhone.phone;
+      if (trigger.seconds) scheduled.set(identifier, { content, at: Date.now() + trigger.seconds * 1000 });
+      else notifications.push(content);
+      return identifier;
+    }),
+    cancelScheduledNotificationAsync: async (identifier) => void mockPhone.phone.scheduled.delete(identifier),
+    dismissNotificationAsync: jest.fn(async () => undefined),
+    addNotificationResponseReceivedListener: (listener) => mockPhone.listen('notificationTap', listener),
+  };
+});
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async () => undefined,
+  createAudioPlayer: () => ({
+    play: () => void (mockPhone.phone.ringing = true),
+    pause: () => void (mockPhone.phone.ringing = false),
+    release: () => undefined,
+  }),
 }));
 
 jest.mock('expo-haptics', () => ({

@@ -10,18 +10,27 @@ function freshPhone() {
       now: () => Math.round(epoch + performance.now()),
       after: (ms, run) => setTimeout(run, ms),
     }),
-    storage: new Map<string, string>(),
+    // Most tests are of a driver who has been online before.
+    storage: new Map<string, string>([['location-disclosure', 'accepted']]),
     keychain: new Map<string, string>(),
     keychainLocked: false,
     language: 'en',
     locationAccess: 'granted' as 'granted' | 'denied' | 'undetermined',
     /** Null for a source that starts and then sends nothing. */
     position: fakePlaces.station as { lat: number; lng: number; heading?: number } | null,
+    notificationsAllowed: true,
+    /** The options that the location task runs with, which outlive the app. */
+    locationTask: null as { timeInterval: number } | null,
+    /** Every notification raised, and those that the system holds for later, by identifier. */
+    notifications: [] as { title: string; body?: string }[],
+    scheduled: new Map<string, { content: { title: string; body?: string }; at: number }>(),
+    ringing: false,
     launchUrl: null as string | null,
     listeners: {
       position: new Set<Listener>(),
       network: new Set<Listener>(),
       link: new Set<Listener>(),
+      notificationTap: new Set<Listener>(),
       appState: new Set<Listener>(),
     },
   };

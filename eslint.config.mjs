@@ -4,12 +4,13 @@ import typescript from 'typescript-eslint';
 
 // Imports point down: each workspace lists the ones that it may use.
 const layers = {
-  'apps/mobile': ['client', 'contract'],
-  'apps/console': ['client', 'contract'],
-  'apps/server': ['simulator', 'client', 'city', 'contract'],
+  'apps/mobile': ['client', 'locales', 'contract'],
+  'apps/console': ['client', 'locales', 'contract'],
+  'apps/server': ['simulator', 'client', 'city', 'locales', 'contract'],
   'packages/simulator': ['client', 'contract'],
   'packages/client': ['contract'],
   'packages/city': ['contract'],
+  'packages/locales': ['contract'],
   'packages/contract': [],
 };
 

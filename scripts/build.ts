@@ -6,7 +6,7 @@ import { compressAssets } from './compress-assets';
 import { runCommand } from './run-command';
 
 const NOT_SOURCE = /^(node_modules|dist|tests|ios|android|\..*|.*\.tsbuildinfo|expo-env\.d\.ts)$/;
-const SHARED_SOURCES = ['package-lock.json', 'packages/contract', 'packages/client'];
+const SHARED_SOURCES = ['package-lock.json', 'packages/contract', 'packages/client', 'packages/locales'];
 
 function filesUnder(entry: string): string[] {
   if (!statSync(entry).isDirectory()) return [entry];

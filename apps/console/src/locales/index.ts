@@ -1,11 +1,10 @@
-import { de } from './de';
-import { en } from './en';
+import { loadStrings, matchLocale } from '@ride/locales';
 
-const wanted = navigator.languages.find((tag) => /^(en|de)\b/i.test(tag));
-const isConsole = location.pathname.startsWith('/console');
+// The operator's console is in English.
+const reader = matchLocale(location.pathname.startsWith('/console') ? [] : navigator.languages);
 
-/** The first of the browser's languages that we have. The operator's console is in English. */
-export const locale = !isConsole && wanted?.toLowerCase().startsWith('de') ? 'de' : 'en';
-export const messages = { en, de }[locale];
+export const { language, locale } = reader;
+export const strings = await loadStrings(language);
+export const messages = strings.pages;
 
-document.documentElement.lang = locale;
+document.documentElement.lang = language;

@@ -1,5 +1,6 @@
 import './start-page.css';
 
+import { interpolate } from '@ride/locales';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -36,7 +37,7 @@ export function StartPage(): ReactElement {
               <Wordmark />
               {city.demo && <span className="start-badge">{words.demo}</span>}
             </div>
-            <h1>{words.title(city.name)}</h1>
+            <h1>{interpolate(words.title, { city: city.name })}</h1>
             <p>{city.demo ? words.demoNotice : words.lead}</p>
           </div>
           <StreetPicture />

@@ -1,6 +1,7 @@
 import './shared-trip.css';
 
 import { isActive, isRefusal, type SharedTrip } from '@ride/contract';
+import { interpolate } from '@ride/locales';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
@@ -40,9 +41,10 @@ function Progress({
 }): ReactElement | null {
   if (!fix) return null;
   if (serverTime - fix.at > STALE_FIX_MS)
-    return <p className="notice">{words.lastSeen(clock.format(fix.at))}</p>;
+    return <p className="notice">{interpolate(words.lastSeen, { time: clock.format(fix.at) })}</p>;
   if (fix.etaS === null || status === 'driver_arrived') return null;
-  return <p className="trip-eta">{words.minutesLeft(Math.max(1, Math.round(fix.etaS / 60)))}</p>;
+  const minutes = Math.max(1, Math.round(fix.etaS / 60));
+  return <p className="trip-eta">{interpolate(words.minutesLeft, { minutes })}</p>;
 }
 
 export function SharedTripPage(): ReactElement {
@@ -63,7 +65,10 @@ export function SharedTripPage(): ReactElement {
   if (!trip) return <WaitingPage failed={!!error} onRetry={refetch} />;
   if (!isActive(trip.status)) {
     return (
-      <NarrowPage title={words.statuses[trip.status]} lead={`${words.title(trip.riderName)}. ${words.ended}`}>
+      <NarrowPage
+        title={words.statuses[trip.status]}
+        lead={`${interpolate(words.title, { rider: trip.riderName })}. ${words.ended}`}
+      >
         <DriverLine trip={trip} />
       </NarrowPage>
     );
@@ -78,7 +83,7 @@ export function SharedTripPage(): ReactElement {
       />
       <section className="trip-panel">
         <header>
-          <p className="quiet">{words.title(trip.riderName)}</p>
+          <p className="quiet">{interpolate(words.title, { rider: trip.riderName })}</p>
           <h1 aria-live="polite">{words.statuses[trip.status]}</h1>
           {error ? (
             <p className="notice" role="status">

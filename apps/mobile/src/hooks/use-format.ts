@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
+import { useReader } from '@/locales/i18n';
 import { type Formats, formatsFor } from '@/utils/formats';
 
 import { useCity } from './use-account';
-import { useLocale } from './use-translation';
 
 export function useFormat(): Formats {
-  const locale = useLocale();
+  const reader = useReader();
   const city = useCity();
-  return useMemo(() => formatsFor(locale, city), [locale, city]);
+  return useMemo(() => formatsFor(reader, city), [reader, city]);
 }

@@ -1,13 +1,11 @@
-import { useMemo } from 'react';
+import type { Language } from '@ride/locales';
 
-import { type Locale, resolveLocale, type Translate, translators } from '@/locales/i18n';
-import { usePreferences } from '@/stores/preferences';
+import { type Translate, useReader } from '@/locales/i18n';
 
-export function useLocale(): Locale {
-  const choice = usePreferences((state) => state.language);
-  return useMemo(() => resolveLocale(choice), [choice]);
+export function useLanguage(): Language {
+  return useReader((reader) => reader.language);
 }
 
 export function useTranslation(): Translate {
-  return translators[useLocale()];
+  return useReader((reader) => reader.t);
 }

@@ -1,3 +1,4 @@
+import type { Language } from '@ride/locales';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -5,7 +6,7 @@ import { deviceStorage } from '@/services/device-storage';
 
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
-  language: 'system' | 'en' | 'de';
+  language: 'system' | Language;
 }
 
 export const usePreferences = create<Preferences>()(

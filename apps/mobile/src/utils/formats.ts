@@ -1,12 +1,8 @@
 import { formatMoney, type ServiceInfo } from '@ride/contract';
-// Not `formatInTimeZone`, which brings the whole of date-fns into the bundle.
-import { toZonedTime } from 'date-fns-tz/toZonedTime';
-import { format } from 'date-fns/format';
-import { de } from 'date-fns/locale/de';
-import { enGB } from 'date-fns/locale/en-GB';
+import { intlFormat } from 'date-fns/intlFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type Locale, translators } from '@/locales/i18n';
+import type { Reader } from '@/locales/i18n';
 
 import { withoutTown } from './addresses';
 
@@ -14,8 +10,10 @@ export interface Formats {
   money(minorUnits: number, currency?: string): string;
   /** With one decimal. */
   decimal(value: number): string;
+  /** With every decimal that a fare is worked out from. */
+  exact(value: number): string;
   distance(metres: number): string;
-  /** In kilometres, fine enough to check a fare against its rate. */
+  /** In kilometres, to the metre, to check a fare against its rate. */
   billedDistance(metres: number): string;
   /** In whole minutes, never fewer than one. */
   duration(seconds: number): string;
@@ -30,27 +28,27 @@ export interface Formats {
   address(full: string): string;
 }
 
-const patterns = {
-  en: { dateLocale: enGB, day: 'EEE d MMM', dateTime: 'd MMM yyyy, HH:mm' },
-  de: { dateLocale: de, day: 'EEEEEE, d. MMM', dateTime: 'd. MMM yyyy, HH:mm' },
-};
+const clock = { hour: 'numeric', minute: '2-digit' } as const;
+const dateTime = { ...clock, day: 'numeric', month: 'short', year: 'numeric' } as const;
+const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 
 export function formatsFor(
-  locale: Locale,
+  { locale, t }: Reader,
   city: Pick<ServiceInfo, 'name' | 'currency' | 'timeZone'>,
 ): Formats {
-  const t = translators[locale];
-  const { dateLocale, day, dateTime } = patterns[locale];
   const tenths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
-  const hundredths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 2 });
+  const exact = new Intl.NumberFormat(locale, { maximumFractionDigits: 4 });
+  const inCity = (at: number, options: Intl.DateTimeFormatOptions): string =>
+    intlFormat(at, { ...options, timeZone: city.timeZone }, { locale });
   return {
     money: (minorUnits, currency = city.currency) => formatMoney(minorUnits, currency, locale),
     decimal: (value) => tenths.format(value),
+    exact: (value) => exact.format(value),
+    billedDistance: (metres) => `${exact.format(metres / 1000)} km`,
     distance(metres) {
       const rounded = Math.round(metres / 10) * 10;
       return rounded < 1000 ? `${rounded} m` : `${tenths.format(metres / 1000)} km`;
     },
-    billedDistance: (metres) => `${hundredths.format(metres / 1000)} km`,
     duration(seconds) {
       const minutes = Math.max(1, Math.round(seconds / 60));
       if (minutes < 60) return t('common.units.minutes', { minutes });
@@ -60,9 +58,9 @@ export function formatsFor(
       const seconds = Math.max(0, Math.ceil(milliseconds / 1000));
       return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
     },
-    clock: (at) => format(toZonedTime(at, city.timeZone), 'HH:mm'),
-    dateTime: (at) => format(toZonedTime(at, city.timeZone), dateTime, { locale: dateLocale }),
-    day: (date) => format(parseISO(date), day, { locale: dateLocale }),
+    clock: (at) => inCity(at, clock),
+    dateTime: (at) => inCity(at, dateTime),
+    day: (date) => intlFormat(parseISO(date), day, { locale }),
     address: (full) => withoutTown(full, city.name),
   };
 }

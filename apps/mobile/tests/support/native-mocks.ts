@@ -136,7 +136,12 @@ jest.mock('expo-haptics', () => ({
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(async () => ({ type: 'dismiss' })) }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: mockPhone.phone.language }] }));
+jest.mock('expo-localization', () => ({
+  getLocales() {
+    const [languageCode, regionCode = null] = mockPhone.phone.language.split('-');
+    return [{ languageCode, regionCode }];
+  },
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: () => undefined }));

@@ -23,6 +23,7 @@ export function RideMoney({ record }: { record: RideRecord }): ReactElement {
             'Up to minimum': ifAny(fare.minimumTopUp),
             [`Surge ${ride.surgeBp / NO_SURGE_BP}×`]: ifAny(fare.surge),
             'Held to the cap': ifAny(fare.capReduction),
+            Rounding: ifAny(fare.rounding),
             Total: <strong>{money(fare.total)}</strong>,
             Quoted: final && money(ride.estimate.total),
             Cap: ifAny(ride.maxFare),

@@ -49,12 +49,19 @@ export function FareLines({ fare, rates, size, surgeBp, currency, totalLabel }: 
       )}
       {fare.surge > 0 && (
         <AmountLine
-          label={t('booking.fare.surge', { factor: format.decimal(surgeBp / NO_SURGE_BP) })}
+          label={t('booking.fare.surge', { factor: format.exact(surgeBp / NO_SURGE_BP) })}
+          note={t('booking.fare.surgeRate', {
+            percent: format.exact((surgeBp - NO_SURGE_BP) / 100),
+            amount: money(fare.base + fare.distance + fare.time + fare.minimumTopUp),
+          })}
           amount={money(fare.surge)}
         />
       )}
       {fare.capReduction < 0 && (
         <AmountLine label={t('booking.fare.capReduction')} amount={money(fare.capReduction)} />
+      )}
+      {Boolean(fare.rounding) && (
+        <AmountLine label={t('booking.fare.rounding')} amount={money(fare.rounding)} />
       )}
       <Divider />
       <AmountLine strong label={totalLabel} amount={money(fare.total)} />

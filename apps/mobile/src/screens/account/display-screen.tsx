@@ -1,15 +1,25 @@
+import { Unreachable } from '@ride/client';
+import { languageCodes, languages } from '@ride/locales';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MenuRow } from '@/components/common/menu-row';
 import { Page } from '@/components/common/page';
 import { SectionTitle } from '@/components/common/section-title';
+import { toastFailure } from '@/components/common/toasts';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
-import { usePreferences } from '@/stores/preferences';
+import { applyLanguage } from '@/locales/i18n';
+import { type Preferences, usePreferences } from '@/stores/preferences';
 
-// Each language is named in itself, so that it can be found from any other.
-const languageNames = { en: 'English', de: 'Deutsch' };
+async function chooseLanguage(language: Preferences['language']): Promise<void> {
+  try {
+    await applyLanguage(language);
+    usePreferences.setState({ language });
+  } catch {
+    toastFailure(new Unreachable());
+  }
+}
 
 export function DisplayScreen(): ReactElement {
   const t = useTranslation();
@@ -29,12 +39,12 @@ export function DisplayScreen(): ReactElement {
       </View>
       <SectionTitle text={t('account.display.language')} />
       <View role="radiogroup" aria-label={t('account.display.language')} style={styles.choices}>
-        {(['system', 'en', 'de'] as const).map((language) => (
+        {(['system', ...languageCodes] as const).map((language) => (
           <MenuRow
             key={language}
-            label={language === 'system' ? t('account.display.system') : languageNames[language]}
+            label={language === 'system' ? t('account.display.system') : languages[language].name}
             selected={chosen.language === language}
-            onPress={() => usePreferences.setState({ language })}
+            onPress={() => void chooseLanguage(language)}
           />
         ))}
       </View>

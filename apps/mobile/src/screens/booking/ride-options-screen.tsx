@@ -139,7 +139,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
         {option && option.surgeBp > NO_SURGE_BP && (
           <Notice
             icon="trending-up"
-            text={t('booking.options.surgeShort', { factor: format.decimal(option.surgeBp / NO_SURGE_BP) })}
+            text={t('booking.options.surgeShort', { factor: format.exact(option.surgeBp / NO_SURGE_BP) })}
           />
         )}
         {option?.pickupEtaS === null && (

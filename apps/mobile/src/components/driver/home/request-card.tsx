@@ -54,7 +54,7 @@ export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
                 {surgeBp > NO_SURGE_BP && (
                   <Tag
                     tone="success"
-                    label={t('driver.request.surge', { factor: format.decimal(surgeBp / NO_SURGE_BP) })}
+                    label={t('driver.request.surge', { factor: format.exact(surgeBp / NO_SURGE_BP) })}
                   />
                 )}
                 <StarAverage rating={offer.riderRatingAvg} />

@@ -1,6 +1,6 @@
-import type { en } from './en';
+import type { pages as english } from '../en/pages';
 
-export const de: typeof en = {
+export const pages: typeof english = {
   tryAgain: 'Erneut versuchen',
   loading: 'Wird geladen …',
   mapLabel: 'Karte',
@@ -54,7 +54,7 @@ export const de: typeof en = {
     toConsole: 'Für Betreiber: Konsole öffnen',
   },
   start: {
-    title: (city) => `Motorrad oder Auto, überall in ${city}`,
+    title: 'Motorrad oder Auto, überall in %{city}',
     lead: 'Sieh den Preis vor der Buchung und verfolge die Anfahrt bis zur Tür.',
     demo: 'Demo',
     demoNotice: 'Dies ist eine Demo. Die Straßen sind echt, aber niemand kommt und es fließt kein Geld.',
@@ -76,7 +76,7 @@ export const de: typeof en = {
     cardsText: 'Füge eine unter „Zahlung“ hinzu. Gib nie eine echte Karte ein.',
   },
   trip: {
-    title: (rider) => `Fahrt von ${rider}`,
+    title: 'Fahrt von %{rider}',
     statuses: {
       requested: 'Fahrer wird gesucht',
       matched: 'Der Fahrer ist unterwegs',
@@ -87,11 +87,11 @@ export const de: typeof en = {
       no_driver: 'Kein Fahrer gefunden',
     },
     vehicles: { bike: 'Motorrad', car: 'Auto' },
-    minutesLeft: (minutes) => `Noch etwa ${minutes} Min.`,
+    minutesLeft: 'Noch etwa %{minutes} Min.',
     pickup: 'Abholort',
     dropoff: 'Ziel',
     ended: 'Der Standort wird nicht mehr geteilt.',
-    lastSeen: (time) => `Kein neuer Standort seit ${time}.`,
+    lastSeen: 'Kein neuer Standort seit %{time}.',
     reconnecting: 'Verbindung unterbrochen. Dies ist der letzte Stand, wir versuchen es weiter.',
     gone: 'Dieser Link gilt nicht mehr',
     goneText: 'Das Teilen wurde beendet, oder die Fahrt ist über einen Tag her. Bitte um einen neuen Link.',

@@ -87,6 +87,8 @@ export const booking = {
     minimumTopUp: 'Top-up to the minimum',
     minimum: 'Every ride costs at least %{amount}',
     surge: 'Surge ×%{factor}',
+    surgeRate: '%{percent}% of %{amount}',
+    rounding: 'Rounding',
     capReduction: 'Reduction to your cap',
     estimate: 'Estimate',
     total: 'Total',

@@ -89,6 +89,8 @@ export const booking: typeof english = {
     minimumTopUp: 'Ausgleich zum Mindestpreis',
     minimum: 'Jede Fahrt kostet mindestens %{amount}',
     surge: 'Zuschlag ×%{factor}',
+    surgeRate: '%{percent} % von %{amount}',
+    rounding: 'Rundung',
     capReduction: 'Abzug auf deinen Höchstpreis',
     estimate: 'Schätzung',
     total: 'Gesamt',

@@ -1,9 +1,21 @@
 import { account } from './account';
 import { booking } from './booking';
+import { cards } from './cards';
 import { common } from './common';
 import { driver } from './driver';
 import { map } from './map';
+import { pages } from './pages';
 import { problems } from './problems';
 import { trip } from './trip';
 
-export const de = { account, booking, common, driver, map, problems, trip };
+export default {
+  account,
+  booking,
+  cards,
+  common,
+  driver,
+  map,
+  pages,
+  problems,
+  trip,
+};

@@ -1,4 +1,4 @@
-export const en = {
+export const pages = {
   tryAgain: 'Try again',
   loading: 'Loading…',
   mapLabel: 'Map',
@@ -52,7 +52,7 @@ export const en = {
     toConsole: 'Operators: open the console',
   },
   start: {
-    title: (city: string): string => `A bike or a car, anywhere in ${city}`,
+    title: 'A bike or a car, anywhere in %{city}',
     lead: 'See the fare before you book, and follow your driver to the door.',
     demo: 'Demo',
     demoNotice: 'This is a demo. The streets are real, but no one will come and no money moves.',
@@ -74,7 +74,7 @@ export const en = {
     cardsText: 'Add one in the Wallet. Never enter a real card.',
   },
   trip: {
-    title: (rider: string): string => `${rider}'s trip`,
+    title: "%{rider}'s trip",
     statuses: {
       requested: 'Looking for a driver',
       matched: 'The driver is on the way',
@@ -85,11 +85,11 @@ export const en = {
       no_driver: 'No driver was found',
     },
     vehicles: { bike: 'Bike', car: 'Car' },
-    minutesLeft: (minutes: number): string => `About ${minutes} min`,
+    minutesLeft: 'About %{minutes} min',
     pickup: 'Pickup',
     dropoff: 'Drop-off',
     ended: 'The location is no longer shared.',
-    lastSeen: (time: string): string => `No new position since ${time}.`,
+    lastSeen: 'No new position since %{time}.',
     reconnecting: 'Connection lost. This is the last we heard, and we keep trying.',
     gone: 'This link no longer works',
     goneText: 'Sharing was stopped, or the trip ended over a day ago. Ask the sender for a new link.',

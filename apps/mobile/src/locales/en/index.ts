@@ -1,9 +1,0 @@
-import { account } from './account';
-import { booking } from './booking';
-import { common } from './common';
-import { driver } from './driver';
-import { map } from './map';
-import { problems } from './problems';
-import { trip } from './trip';
-
-export const en = { account, booking, common, driver, map, problems, trip };

@@ -31,12 +31,33 @@ export const foundPlaceSchema = pointSchema.extend({
   name: z.string(),
   address: z.string(),
   kind: z.enum(placeKinds),
-  /** The street that the place's address names, where a vehicle should stop for it. */
-  street: z.string().optional(),
   /** The map lacks this house, so its position is an estimate that the rider should check. */
   approximate: z.boolean().optional(),
 });
 export type FoundPlace = z.infer<typeof foundPlaceSchema>;
+
+/** Why a pasted link leads nowhere, with the English sentence. The app translates by code. */
+export const searchHints = {
+  short_link:
+    'A shortened link does not say where it leads. Open it in your map app, then paste the coordinates or the plus code from there.',
+  link_without_place:
+    'That link holds no position. Paste the coordinates or the plus code, or type the address.',
+} as const;
+export type SearchHint = keyof typeof searchHints;
+
+export const searchReplySchema = z.object({
+  places: z.array(foundPlaceSchema),
+  hint: z.object({ code: z.enum(Object.keys(searchHints) as SearchHint[]), message: z.string() }).optional(),
+});
+export type SearchReply = z.infer<typeof searchReplySchema>;
+
+/** A place that the operator added. Search ranks it first, and its pin is where a ride stops for it. */
+export const operatorPlaceSchema = pointSchema.extend({
+  id: idSchema,
+  name: lineSchema(limits.nameLength),
+  otherNames: z.array(lineSchema(limits.nameLength)).max(10, 'too_long').default([]),
+});
+export type OperatorPlace = z.infer<typeof operatorPlaceSchema>;
 
 export const placeLabelSchema = lineSchema(limits.labelLength);
 export const savedPlaceSchema = stopSchema.extend({ id: idSchema, label: placeLabelSchema });

@@ -5,8 +5,9 @@ export const account: typeof english = {
     title: 'Durch die Stadt,\nmit Motorrad oder Auto',
     body: 'Sieh den Preis vor der Buchung und verfolge deinen Fahrer bis zur Tür.',
     consent:
-      'Mit der Anmeldung stimmst du zu, dass die App deinen Standort nutzt, um den Abholort zu setzen, Fahrer in der Nähe zu finden und deine Fahrt zu verfolgen.',
+      'Mit der Anmeldung stimmst du zu, dass die App deinen Standort nutzt, um den Abholort zu setzen, Fahrer in der Nähe zu finden und deine Fahrt zu verfolgen. Während einer Fahrt, oder als Fahrer online, auch im Hintergrund.',
     signIn: 'Anmelden',
+    drive: 'Ich möchte Fahrer werden',
     newHere: 'Neu hier? Auf der nächsten Seite kannst du ein Konto anlegen.',
     expired: 'Deine Sitzung ist abgelaufen. Bitte melde dich neu an.',
     failed: 'Die Anmeldung hat nicht geklappt. Prüfe deine Verbindung und versuche es erneut.',
@@ -101,7 +102,7 @@ export const account: typeof english = {
     },
     content: {
       title: 'Was du sendest',
-      body: 'Bewertungen, Kommentare und Sicherheitsmeldungen. Von Fahrern auch Angaben zu Fahrzeug und Führerschein und drei Fotos. Der Fahrgast sieht das Selfie.',
+      body: 'Bewertungen, Kommentare und Sicherheitsmeldungen. Von Fahrern auch Angaben zu Fahrzeug und Führerschein und drei Fotos. Der Fahrgast sieht das Selfie. Hinweis und Nachrichten einer Fahrt bleiben 30 Tage gespeichert.',
     },
     identifiers: { title: 'Kennungen', body: 'Die Kennung deines Kontos und seine Anmeldesitzungen.' },
     usage: {

@@ -107,7 +107,7 @@ export const trip: typeof english = {
     messageLink: 'Hier live verfolgen: %{url}',
     messagePlace: 'Mein Standort: %{lat}, %{lng}',
     noContact: 'Du hast keinen Notfallkontakt. Du kannst ihn unter Konto eintragen.',
-    noDialler: 'Dieses Gerät kann nicht anrufen. Wähle %{number} auf einem Telefon.',
+    noDialler: 'Der Anruf wurde nicht gestartet. Versuch es noch einmal oder wähle %{number} selbst.',
     noTexting: 'Dieses Gerät kann keine SMS senden.',
   },
   receipt: {

@@ -3,8 +3,9 @@ export const account = {
     title: 'Across town,\nby bike or car',
     body: 'See the fare before you book, then follow your driver to the door.',
     consent:
-      'By signing in you agree that the app uses your location to set your pickup, find nearby drivers and track your trip.',
+      'By signing in you agree that the app uses your location to set your pickup, find nearby drivers and track your trip. During a ride, or online as a driver, it does so in the background too.',
     signIn: 'Sign in',
+    drive: 'I want to drive',
     newHere: 'New here? You can create an account next.',
     expired: 'Your session has ended. Please sign in again.',
     failed: 'Signing in did not work. Check your connection and try again.',
@@ -98,7 +99,7 @@ export const account = {
     },
     content: {
       title: 'What you send',
-      body: 'Ratings, comments and safety reports. From drivers, also vehicle and licence details and three photos. A matched rider sees the selfie.',
+      body: 'Ratings, comments and safety reports, and for 30 days a ride’s note and messages. From drivers, also vehicle and licence details and three photos. A matched rider sees the selfie.',
     },
     identifiers: { title: 'Identifiers', body: 'Your account’s id and its sign-in sessions.' },
     usage: {

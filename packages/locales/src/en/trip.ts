@@ -102,7 +102,7 @@ export const trip = {
     messageLink: 'Follow it here: %{url}',
     messagePlace: 'My position: %{lat}, %{lng}',
     noContact: 'You have no emergency contact. You can add one under Account.',
-    noDialler: 'This device can’t call. Dial %{number} on a phone.',
+    noDialler: 'The call was not started. Try again, or dial %{number} yourself.',
     noTexting: 'This device can’t send texts.',
   },
   receipt: {

@@ -5,8 +5,9 @@ export const account: typeof english = {
     title: 'Por la ciudad,\nen moto o en auto',
     body: 'Mira la tarifa antes de pedir y sigue a tu conductor hasta tu puerta.',
     consent:
-      'Al iniciar sesión aceptas que la app use tu ubicación para fijar la recogida, buscar conductores cerca y seguir tu viaje.',
+      'Al iniciar sesión aceptas que la app use tu ubicación para fijar la recogida, buscar conductores cerca y seguir tu viaje. Durante un viaje, o en línea como conductor, también en segundo plano.',
     signIn: 'Iniciar sesión',
+    drive: 'Quiero conducir',
     newHere: '¿Es tu primera vez? Enseguida puedes crear una cuenta.',
     expired: 'Tu sesión terminó. Inicia sesión de nuevo.',
     failed: 'No se pudo iniciar sesión. Revisa tu conexión e inténtalo de nuevo.',
@@ -101,7 +102,7 @@ export const account: typeof english = {
     },
     content: {
       title: 'Lo que envías',
-      body: 'Calificaciones, comentarios y reportes de seguridad. De los conductores, también los datos del vehículo y de la licencia, y tres fotos. El pasajero asignado ve la selfi.',
+      body: 'Calificaciones, comentarios y reportes de seguridad. De los conductores, también los datos del vehículo y de la licencia, y tres fotos. El pasajero asignado ve la selfi. La nota y los mensajes de un viaje se guardan 30 días.',
     },
     identifiers: { title: 'Identificadores', body: 'El identificador de tu cuenta y sus sesiones.' },
     usage: {

@@ -106,7 +106,7 @@ export const trip: typeof english = {
     messageLink: 'Síguelo aquí: %{url}',
     messagePlace: 'Mi posición: %{lat}, %{lng}',
     noContact: 'No tienes contacto de emergencia. Puedes agregar uno en Cuenta.',
-    noDialler: 'Este dispositivo no puede llamar. Marca el %{number} en un teléfono.',
+    noDialler: 'La llamada no se inició. Inténtalo de nuevo o marca tú el %{number}.',
     noTexting: 'Este dispositivo no puede enviar mensajes de texto.',
   },
   receipt: {

@@ -1,0 +1,36 @@
+export const pickup = {
+  colour: {
+    label: 'Colour',
+    choose: 'Choose the closest colour.',
+    add: 'Add your vehicle’s colour',
+    why: 'Riders find you sooner. It needs no new approval.',
+    names: {
+      white: 'White',
+      silver: 'Silver',
+      grey: 'Grey',
+      black: 'Black',
+      blue: 'Blue',
+      green: 'Green',
+      yellow: 'Yellow',
+      orange: 'Orange',
+      red: 'Red',
+      brown: 'Brown',
+    },
+  },
+  trips: { one: '1 trip', other: '%{count} trips' },
+  helmet: 'Wear a helmet, and fasten it before you set off.',
+  unserved: {
+    nearest: '%{count} riders found no driver about %{distance} %{direction} of you in the last hour.',
+    here: '%{count} riders found no driver around here in the last hour.',
+    directions: {
+      n: 'north',
+      ne: 'north-east',
+      e: 'east',
+      se: 'south-east',
+      s: 'south',
+      sw: 'south-west',
+      w: 'west',
+      nw: 'north-west',
+    },
+  },
+};

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { prepareBundledCity } from '@ride/city';
 import { compressAssets } from './compress-assets';
 import { runCommand } from './run-command';
+import { writeServiceWorker } from './write-service-worker';
 
 const NOT_SOURCE = /^(node_modules|dist|tests|ios|android|\..*|.*\.tsbuildinfo|expo-env\.d\.ts)$/;
 const SHARED_SOURCES = ['package-lock.json', 'packages/contract', 'packages/client', 'packages/locales'];
@@ -14,7 +15,12 @@ function filesUnder(entry: string): string[] {
   return names.sort().flatMap((name) => filesUnder(path.join(entry, name)));
 }
 
-function buildIfChanged(title: string, source: string, outDir: string, build: () => void): void {
+async function buildIfChanged(
+  title: string,
+  source: string,
+  outDir: string,
+  build: () => unknown,
+): Promise<void> {
   const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
   for (const file of [source, ...SHARED_SOURCES].flatMap(filesUnder))
     hash.update(file).update(readFileSync(file));
@@ -25,7 +31,7 @@ function buildIfChanged(title: string, source: string, outDir: string, build: ()
   }
   console.log(`${title}: building`);
   rmSync(stamp, { force: true });
-  build();
+  await build();
   compressAssets(outDir);
   writeFileSync(stamp, digest);
 }
@@ -33,13 +39,14 @@ function buildIfChanged(title: string, source: string, outDir: string, build: ()
 console.log('[1/3] The city');
 await prepareBundledCity();
 
-buildIfChanged('[2/3] The console', 'apps/console', 'dist/console', () =>
+await buildIfChanged('[2/3] The console', 'apps/console', 'dist/console', () =>
   runCommand('npx vite build --logLevel warn', { cwd: 'apps/console' }),
 );
 
-buildIfChanged("[3/3] The app's web build", 'apps/mobile', 'dist/app', () => {
+await buildIfChanged("[3/3] The app's web build", 'apps/mobile', 'dist/app', async () => {
   // Expo exports only into its own project's folder.
   runCommand('npx expo export --platform web --output-dir dist', { cwd: 'apps/mobile' });
   rmSync('dist/app', { recursive: true, force: true });
   cpSync('apps/mobile/dist', 'dist/app', { recursive: true });
+  await writeServiceWorker('dist/app');
 });

@@ -1,10 +1,29 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
-const id = 'org.bikecarride.app';
-/** The stores want a higher one with each upload. */
-const buildNumber = 1;
 const navy = '#09111C';
 const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
+
+/** Also the app's URL scheme, so it keeps to what both stores and a URL allow. */
+const id = setting('APP_ID') ?? 'org.bikecarride.app';
+if (!/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/.test(id))
+  throw new Error('APP_ID must be lower-case words joined by dots, such as org.example.rides.');
+/** The stores want a higher one with each upload. */
+const buildNumber = Number(setting('BUILD_NUMBER') ?? 1);
+if (!Number.isSafeInteger(buildNumber) || buildNumber < 1)
+  throw new Error('BUILD_NUMBER must be a whole number from 1.');
+
+const languagesDir = path.dirname(require.resolve('@ride/locales'));
+const languages = readdirSync(languagesDir).filter((name) => !name.includes('.'));
+const permissions: Record<string, Record<string, string>> = Object.fromEntries(
+  languages.map((language) => [
+    language,
+    JSON.parse(readFileSync(path.join(languagesDir, language, 'ios-permissions.json'), 'utf8')),
+  ]),
+);
+
 // Google restricts a key to Android apps or to iOS apps, never both.
 const mapsKeys = {
   android: setting('GOOGLE_MAPS_ANDROID_API_KEY') ?? setting('GOOGLE_MAPS_API_KEY'),
@@ -39,7 +58,7 @@ const linkedData = [
 ];
 
 const config: ExpoConfig = {
-  name: 'Bike Car Ride',
+  name: setting('APP_NAME') ?? 'Bike Car Ride',
   slug: 'bike-car-ride',
   version: '0.2.0',
   scheme: id,
@@ -52,7 +71,7 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     // Lets an offer through Driving Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleLocalizations: ['en', 'de'] },
+    infoPlist: { CFBundleLocalizations: languages },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: linkedData.map((type) => ({
@@ -80,7 +99,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
-  locales: { de: './assets/permissions-de.json' },
+  locales: Object.fromEntries(languages.map((language) => [language, { ios: permissions[language] }])),
   plugins: [
     './plugins/drop-unused-permissions',
     ['expo-dev-client', { addGeneratedScheme: false }],
@@ -98,21 +117,19 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Drivers photograph their licence, registration and face to be verified.',
-        photosPermission: 'Drivers choose photos of their licence, registration and face to be verified.',
+        cameraPermission: permissions.en.NSCameraUsageDescription,
+        photosPermission: permissions.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your location sets your pickup and finds drivers nearby, and stays on during a ride for alerts and SOS. While you drive, it is shared with the service and your rider.',
-        locationAlwaysAndWhenInUsePermission:
-          'Location runs in the background only during a ride, for alerts and SOS, or while you are online as a driver, so that requests reach you and your rider can follow you.',
+        locationWhenInUsePermission: permissions.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: permissions.en.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         // The library links Core Motion in any case, and the App Store refuses that without a text.
-        motionUsagePermission: 'The app reads no motion or fitness data, from riders or from drivers.',
+        motionUsagePermission: permissions.en.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         // On Android a foreground service does it, which needs no ACCESS_BACKGROUND_LOCATION.
         isAndroidForegroundServiceEnabled: true,
@@ -123,6 +140,7 @@ const config: ExpoConfig = {
     ...(setting('SENTRY_AUTH_TOKEN') ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
+    appId: id,
     serverUrl: serverOrigin(setting('SERVER_URL')),
     hasMapsKey: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) },
     sentryDsn: setting('SENTRY_DSN'),

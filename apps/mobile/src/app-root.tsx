@@ -22,11 +22,13 @@ import { useSystemAppearance } from '@/hooks/use-system-appearance';
 import { AppNavigation } from '@/navigation/app-navigation';
 import { watchAppLifecycle } from '@/services/app-lifecycle';
 import { startCrashReports } from '@/services/crash-reports';
+import { startInstalledWebApp } from '@/services/installed-web-app';
 import { queryClient } from '@/services/queries';
 import { restoreSession } from '@/services/session-flow';
 import { useSession } from '@/stores/session';
 
 startCrashReports(buildSettings.sentryDsn);
+startInstalledWebApp();
 void SplashScreen.preventAutoHideAsync();
 
 const fonts = {

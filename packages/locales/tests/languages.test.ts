@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { interpolate, languageCodes, loadStrings, matchLocale } from '../src';
 
@@ -13,6 +13,14 @@ function placeholders(strings, path = '') {
   return strings.trim() ? [`${path} ${names.sort().join(' ')}`] : [];
 }
 
+async function everyString(language) {
+  const permissions = readFileSync(
+    new URL(`../src/${language}/ios-permissions.json`, import.meta.url),
+    'utf8',
+  );
+  return { ...(await loadStrings(language)), permissions: JSON.parse(permissions) };
+}
+
 test('every folder is in the list of languages', () => {
   const entries = readdirSync(new URL('../src', import.meta.url), { withFileTypes: true });
   const folders = entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
@@ -22,7 +30,7 @@ test('every folder is in the list of languages', () => {
 test.each(languageCodes.slice(1))(
   '%s has every English key, with the same placeholders',
   async (language) => {
-    const [english, translated] = await Promise.all([loadStrings('en'), loadStrings(language)]);
+    const [english, translated] = await Promise.all([everyString('en'), everyString(language)]);
     expect(placeholders(translated).sort()).toEqual(placeholders(english).sort());
   },
 );

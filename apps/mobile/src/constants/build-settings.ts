@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 interface BuildSettings {
+  appId?: string;
   serverUrl?: string;
   hasMapsKey?: boolean;
   sentryDsn?: string;

@@ -1,6 +1,8 @@
-import { type Mode, oauth } from '@ride/contract';
+import { appLink, type Mode, oauth } from '@ride/contract';
 import type { AuthRequest } from 'expo-auth-session';
 import * as Linking from 'expo-linking';
+
+import { buildSettings } from '@/constants/build-settings';
 
 import { signInEndpoints } from './tokens';
 
@@ -15,7 +17,7 @@ export interface SignInBrowser {
 }
 
 export const signInBrowser: SignInBrowser = {
-  redirectUri: oauth.phoneRedirect,
+  redirectUri: appLink(oauth.phoneRedirectPath, buildSettings.appId),
   async open(request, url) {
     const result = await request.promptAsync(signInEndpoints, { url, preferEphemeralSession: true });
     return 'url' in result ? result.url : null;

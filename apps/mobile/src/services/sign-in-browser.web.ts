@@ -2,7 +2,7 @@ import { modeSchema, oauth } from '@ride/contract';
 
 import type { SignInBrowser } from './sign-in-browser';
 
-/** In the same tab, where no pop-up blocker interferes and the session stays the tab's own. */
+/** In the same tab, where no pop-up blocker interferes. */
 export const signInBrowser: SignInBrowser = {
   redirectUri: window.location.origin + oauth.webRedirectPath,
   async open(_request, url) {

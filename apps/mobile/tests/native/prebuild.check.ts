@@ -3,7 +3,7 @@ import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { oauth } from '@ride/contract';
+import { languageCodes } from '@ride/locales';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { expoEnvironment } from '../../../../scripts/run-command';
@@ -14,17 +14,19 @@ const { default: plist } = require('@expo/plist');
 
 const app = path.resolve(import.meta.dirname, '../..');
 const settings = {
+  APP_NAME: 'Moto Duitama',
+  APP_ID: 'co.example.duitama',
   SERVER_URL: 'https://rides.example.org/',
   GOOGLE_MAPS_ANDROID_API_KEY: 'the-android-key',
   GOOGLE_MAPS_IOS_API_KEY: 'the-ios-key',
   SENTRY_DSN: 'https://key@sentry.example.org/1',
   SENTRY_AUTH_TOKEN: 'the-upload-token',
 };
-const scheme = oauth.phoneRedirect.split(':')[0];
+const scheme = settings.APP_ID;
 
 let copy;
 const read = (file) => readFileSync(path.resolve(copy, file), 'utf8');
-const iosFile = (name) => plist.parse(read(`ios/BikeCarRide/${name}`));
+const iosFile = (name) => plist.parse(read(`ios/MotoDuitama/${name}`));
 const manifestAt = (file) => AndroidConfig.Manifest.readAndroidManifestAsync(path.resolve(copy, file));
 const mainManifest = () => manifestAt('android/app/src/main/AndroidManifest.xml');
 
@@ -108,7 +110,7 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  test('each permission has our own words, in English and German', () => {
+  test('each permission has our own words, in every language', () => {
     const { NSLocalNetworkUsageDescription, ...info } = iosFile('Info.plist');
     const keys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
     expect(keys.sort()).toEqual([
@@ -121,7 +123,8 @@ describe('iOS', () => {
     ]);
     for (const key of keys) {
       expect(info[key]).toMatch(/driver/i);
-      expect(read('ios/BikeCarRide/Supporting/de.lproj/InfoPlist.strings')).toContain(key);
+      for (const language of languageCodes)
+        expect(read(`ios/MotoDuitama/Supporting/${language}.lproj/InfoPlist.strings`)).toContain(key);
     }
     // The development client strips this one from a release, as long as the words are its own.
     expect(NSLocalNetworkUsageDescription).toContain('Expo Dev Launcher');
@@ -129,14 +132,14 @@ describe('iOS', () => {
 
   test('location is the only background mode, and urgent notifications the only entitlement', () => {
     expect(iosFile('Info.plist').UIBackgroundModes).toEqual(['location']);
-    expect(Object.keys(iosFile('BikeCarRide.entitlements'))).toEqual([
+    expect(Object.keys(iosFile('MotoDuitama.entitlements'))).toEqual([
       'com.apple.developer.usernotifications.time-sensitive',
     ]);
   });
 
   test('it has Google’s map with its key, and the sign-in scheme', () => {
     expect(read('ios/Podfile')).toContain('react-native-maps/Google');
-    expect(read('ios/BikeCarRide/AppDelegate.swift')).toContain('provideAPIKey("the-ios-key")');
+    expect(read('ios/MotoDuitama/AppDelegate.swift')).toContain('provideAPIKey("the-ios-key")');
     const schemes = iosFile('Info.plist').CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
     expect([...new Set(schemes)]).toEqual([scheme]);
   });
@@ -192,12 +195,12 @@ describe('settings', () => {
 
   test('both builds hold the ring that a request’s notification plays', () => {
     expect(existsSync(path.join(copy, 'android/app/src/main/res/raw/ring.wav'))).toBe(true);
-    expect(read('ios/BikeCarRide.xcodeproj/project.pbxproj')).toContain('ring.wav');
+    expect(read('ios/MotoDuitama.xcodeproj/project.pbxproj')).toContain('ring.wav');
   });
 
   test('with a Sentry token both builds upload their source maps, and the token is not written down', () => {
     expect(read('android/app/build.gradle')).toContain('sentry.gradle');
-    expect(read('ios/BikeCarRide.xcodeproj/project.pbxproj')).toContain('sentry-xcode.sh');
+    expect(read('ios/MotoDuitama.xcodeproj/project.pbxproj')).toContain('sentry-xcode.sh');
     for (const platform of ['android', 'ios'])
       expect(read(`${platform}/sentry.properties`)).not.toContain(settings.SENTRY_AUTH_TOKEN);
   });

@@ -5,6 +5,8 @@ const cityInfoSchema = z.object({
   name: z.string(),
   country: z.string(),
   currency: z.string(),
+  /** In whole units of the currency, where the city has set its own. */
+  smallestCoin: z.number().optional(),
   timeZone: z.string(),
   emergencyNumber: z.string(),
   centre: pointSchema,

@@ -9,6 +9,11 @@ export function decimalsOf(currency: string): 0 | 2 | 3 {
   return THREE_DECIMALS.has(currency) ? 3 : 2;
 }
 
+/** What a city's fares are rounded down to, in minor units. */
+export function fareStepOf({ currency, smallestCoin }: { currency: string; smallestCoin?: number }): number {
+  return smallestCoin ? Math.round(smallestCoin * 10 ** decimalsOf(currency)) : defaultFareStep(currency);
+}
+
 /** In minor units: a whole peso where no coin is smaller, and otherwise 1. */
 export function shownUnit(currency: string, fareStep: number): number {
   const whole = 10 ** decimalsOf(currency);

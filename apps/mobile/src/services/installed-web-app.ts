@@ -1,0 +1,2 @@
+/** Only the web build has anything to do here. */
+export function startInstalledWebApp(): void {}

@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import serverModules from './apps/server/lint-modules.mjs';
 
 // Imports point down: each workspace lists the ones that it may use.
 const layers = {
@@ -59,6 +60,7 @@ export default defineConfig(
       ],
     },
   },
+  serverModules,
   Object.entries(layers).map(([folder, allowed]) => ({
     files: [`${folder}/src/**/*.{ts,tsx}`],
     rules: {

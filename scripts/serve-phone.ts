@@ -24,7 +24,9 @@ async function servePhone(): Promise<number> {
     dataDir: values.data,
     simulation: !values['no-simulation'],
   });
-  console.log(`The demo is at ${demo.ctx.origin} for the phone, and at http://localhost:${demo.port} here.`);
+  console.log(
+    `The demo is at ${demo.ctx.site.origin} for the phone, and at http://localhost:${demo.port} here.`,
+  );
   console.log('Anyone on this network can use it, as its operator too. Ctrl-C stops it.');
   console.log(
     'Scan the code below with a phone that has the development build (docs/running/phone-builds.md).\n',
@@ -34,7 +36,7 @@ async function servePhone(): Promise<number> {
   const metro = spawn(process.execPath, [expo, 'start', '--dev-client'], {
     cwd: 'apps/mobile',
     stdio: 'inherit',
-    env: { ...expoEnvironment, SERVER_URL: demo.ctx.origin, REACT_NATIVE_PACKAGER_HOSTNAME: address },
+    env: { ...expoEnvironment, SERVER_URL: demo.ctx.site.origin, REACT_NATIVE_PACKAGER_HOSTNAME: address },
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => metro.kill(signal));
   await once(metro, 'exit').finally(demo.close);

@@ -1,28 +1,31 @@
-import type { City } from '@ride/city';
-import type { Backing } from './cluster/backing';
-import type { Config } from './config/config';
-import type { Feature } from './features/feature';
-import type { Services } from './features/services';
-import type { Realtime } from './live/realtime';
-import type { Clock } from './runtime/clock';
-import type { Logger } from './runtime/log';
-import type { Mailer } from './runtime/mailer';
-import type { Metrics } from './runtime/metrics';
-import type { Random } from './runtime/random';
+import type { Connections } from './cluster/connections';
+import type { ClusterDeps } from './cluster/deps';
+import type { Core } from './core/core';
+import type { Feature } from './core/feature';
+import type { AccountsDeps } from './features/accounts/deps';
+import type { CityDeps } from './features/city/deps';
+import type { DriversDeps } from './features/drivers/deps';
+import type { FaresDeps } from './features/fares/deps';
+import type { PaymentsDeps } from './features/payments/deps';
+import type { RidesDeps } from './features/rides/deps';
+import type { Access } from './features/sign-in/access';
+import type { SignInDeps } from './features/sign-in/deps';
+import type { TrackingDeps } from './features/tracking/deps';
 
-export interface Foundation extends Backing {
-  config: Config;
-  /** Where people reach this server, such as `https://rides.example.org`. Final once it listens. */
-  origin: string;
-  clock: Clock;
-  random: Random;
-  log: Logger;
-  city: City;
-  realtime: Realtime;
-  metrics: Metrics;
-  mailer: Mailer | null;
-  features: readonly Feature[];
+/** The whole server, for what starts and stops it. Features see only their own `Deps`, and may not import this. */
+// prettier-ignore
+export interface Context extends
+  Core,
+  Connections,
+  ClusterDeps,
+  CityDeps,
+  SignInDeps,
+  AccountsDeps,
+  DriversDeps,
+  PaymentsDeps,
+  TrackingDeps,
+  FaresDeps,
+  RidesDeps {
+  access: Access;
+  features: readonly Feature<Context>[];
 }
-
-/** Everything that server code may reach. Nothing else holds state or touches the outside. */
-export interface Context extends Foundation, Services {}

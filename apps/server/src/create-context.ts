@@ -1,17 +1,36 @@
 import type { City } from '@ride/city';
 import type { DestinationStream } from 'pino';
-import { openBacking } from './cluster/backing';
+import { type Connections, openConnections } from './cluster/connections';
 import { type Config, originOf } from './config/config';
-import type { Context, Foundation } from './context';
-import { features } from './features';
-import type { Feature } from './features/feature';
-import { serviceMakers } from './features/services';
-import { Realtime } from './live/realtime';
+import type { Context } from './context';
+import type { Core } from './core/core';
+import type { Feature } from './core/feature';
+import { features } from './feature-list';
+import { ensureUser } from './features/accounts/create-account';
+import { FareBook } from './features/fares/fare-book';
+import { createPayments } from './features/payments/create-payments';
+import type { PaymentGateway } from './features/payments/gateway';
+import { GatewayCalls } from './features/payments/gateway-calls';
+import { loadGateway } from './features/payments/load-gateway';
+import type { RidesDeps } from './features/rides/deps';
+import { Dispatcher } from './features/rides/dispatch/dispatcher';
+import { withdrawOfferFrom } from './features/rides/dispatch/end-offer';
+import { returnToRefundQueue } from './features/rides/flags';
+import { takeSnapshot } from './features/rides/snapshot';
+import { reportMismatch } from './features/safety/reports';
+import { Access } from './features/sign-in/access';
+import { Fleet } from './features/tracking/fleet';
+import { FleetSync } from './features/tracking/fleet-sync';
+import { LiveRides } from './features/tracking/live-rides';
+import { PingLog } from './features/tracking/ping-log';
+import { PositionLog } from './features/tracking/position-log';
+import { Tracker } from './features/tracking/tracker';
 import { Clock, systemTime, type TimeSource } from './runtime/clock';
 import { createLogger } from './runtime/log';
 import { createMailer, type Mailer } from './runtime/mailer';
 import { Metrics } from './runtime/metrics';
 import { type Random, systemRandom } from './runtime/random';
+import { Realtime } from './runtime/realtime';
 
 /** What tests, simulations and the demo put in place of the real thing. */
 export interface Overrides {
@@ -19,35 +38,89 @@ export interface Overrides {
   random?: Random;
   mailer?: Mailer;
   logTo?: DestinationStream;
-  services?: Partial<typeof serviceMakers>;
-  extraFeatures?: Feature[];
+  services?: { gateway?: (core: Core) => PaymentGateway };
+  extraFeatures?: Feature<Context>[];
 }
 
-/** A whole server but for its network: handlers can be called on it directly. */
-export async function createContext(config: Config, city: City, overrides: Overrides = {}): Promise<Context> {
+async function openCore(config: Config, city: City, overrides: Overrides): Promise<Core & Connections> {
   const log = createLogger(config.logLevel, overrides.logTo);
   const metrics = new Metrics();
   const clock = new Clock(overrides.time ?? systemTime, (err) => {
     metrics.failures.inc();
     log.error({ err }, 'A background task failed');
   });
-  const foundation: Foundation = {
+  return {
+    ...(await openConnections(config, city.info, log, clock)),
     config,
-    origin: originOf(config, config.port),
-    ...(await openBacking(config, city.info, log, clock)),
+    site: { origin: originOf(config, config.port) },
+    city,
     clock,
     random: overrides.random ?? systemRandom,
     log,
-    city,
-    realtime: new Realtime(),
     metrics,
-    mailer: overrides.mailer ?? createMailer(config),
-    features: [...features, ...(overrides.extraFeatures ?? [])],
+    realtime: new Realtime(),
   };
-  const ctx = foundation as Context;
-  for (const [name, make] of Object.entries({ ...serviceMakers, ...overrides.services })) {
-    Object.assign(ctx, { [name]: make(ctx) });
-  }
+}
+
+/** A whole server but for its network: handlers can be called on it directly. Every service is made here. */
+export async function createContext(config: Config, city: City, overrides: Overrides = {}): Promise<Context> {
+  const configuredGateway = config.paymentGateway ? await loadGateway(config.paymentGateway) : null;
+  const core = await openCore(config, city, overrides);
+  const allFeatures = [...features, ...(overrides.extraFeatures ?? [])];
+
+  const signIn = {
+    mailer: overrides.mailer ?? createMailer(config),
+    ensureUser: (subject: string) => ensureUser(core, subject),
+  };
+  const access = new Access({ ...core, ...signIn });
+
+  const gateway = configuredGateway ?? overrides.services?.gateway?.(core) ?? null;
+  const money = { gateway, onRefundFailed: returnToRefundQueue };
+  const gatewayCalls = new GatewayCalls({ ...core, ...money });
+  const payments = createPayments({ ...core, ...money, gatewayCalls });
+
+  const liveRides = new LiveRides(core);
+  const fleet = new Fleet({ ...core, liveRides });
+  const fleetSync = new FleetSync({ ...core, fleet });
+  const tracker = new Tracker({ ...core, liveRides, fleet });
+
+  const rides: Omit<RidesDeps, keyof Core | 'dispatcher'> = {
+    fleet,
+    liveRides,
+    payments,
+    tracker,
+    onDriverMismatch: (tx, rideId, riderId) => reportMismatch(core, tx, rideId, riderId),
+  };
+
+  const ctx: Context = {
+    ...core,
+    ...signIn,
+    ...money,
+    ...rides,
+    features: allFeatures,
+    isDemo: allFeatures.some((feature) => feature.routes?.getDemo),
+    acceptsCards: gateway !== null,
+    access,
+    gatewayCalls,
+    fleetSync,
+    pingLog: new PingLog({ ...core, liveRides }),
+    positionLog: new PositionLog({ ...core, fleet }),
+    fareBook: new FareBook(core),
+    dispatcher: new Dispatcher({ ...core, ...rides }),
+
+    // Calls from a feature to later ones.
+    snapshotOf: (userId) => takeSnapshot(ctx, userId),
+    onDriverOffline(userId) {
+      fleetSync.setOffline(userId);
+      return withdrawOfferFrom(ctx, userId);
+    },
+    async eraseUser(tx, userId) {
+      for (const feature of allFeatures) await feature.erase?.(ctx, tx, userId);
+    },
+    async *eraseTraces(erasure) {
+      for (const feature of allFeatures) yield* feature.eraseTraces?.(ctx, erasure) ?? [];
+    },
+  };
   return ctx;
 }
 
@@ -58,10 +131,10 @@ export async function startFeatures(ctx: Context): Promise<void> {
 /** Lets running work finish and features save what they hold, then closes the database. */
 export async function closeContext(ctx: Context): Promise<void> {
   try {
-    await Promise.all([ctx.watch.stop(), ctx.clock.stop()]);
+    await Promise.all([ctx.systemClock.stop(), ctx.clock.stop()]);
     for (const feature of ctx.features.toReversed()) await feature.stop?.(ctx);
     await ctx.clock.idle();
   } finally {
-    await ctx.closeBacking();
+    await ctx.closeConnections();
   }
 }

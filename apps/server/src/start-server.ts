@@ -15,7 +15,7 @@ import { errorCode } from './runtime/error-code';
 
 export interface RunningServer {
   ctx: Context;
-  /** Where programs on this machine reach it. People are given `ctx.origin`. */
+  /** Where programs on this machine reach it. People are given `ctx.site.origin`. */
   url: string;
   port: number;
   /** Stops taking requests, lets those under way finish, and closes the database. */
@@ -59,20 +59,20 @@ export async function startServer(
     undo.push(() => closeContext(ctx));
     await startFeatures(ctx);
 
-    const app = await createApp(ctx);
-    const sockets = attachSockets(ctx, app.server);
+    const app = await createApp(ctx, ctx.features);
+    const sockets = attachSockets(ctx, ctx.features, app.server);
     undo.push(async () => {
       const closed = app.close();
       sockets.engine.close();
       // A kept-alive connection falls idle only once its last request is answered.
       const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-      const cutOff = setTimeout(() => app.server.closeAllConnections(), serverLimits.drainMs);
+      const forceClose = setTimeout(() => app.server.closeAllConnections(), serverLimits.drainMs);
       await closed;
       clearInterval(sweep);
-      clearTimeout(cutOff);
+      clearTimeout(forceClose);
     });
     const address = await listen(app, config);
-    ctx.origin = originOf(config, address.port);
+    ctx.site.origin = originOf(config, address.port);
 
     let closing: Promise<void> | undefined;
     return { ctx, url: localUrl(address), port: address.port, close: () => (closing ??= unwind()) };

@@ -3,7 +3,7 @@ import { oauth } from '@ride/contract';
 import { getMigrations } from 'better-auth/db/migration';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { issueTokens } from '../src';
-import { authOptions } from '../src/sign-in/better-auth';
+import { authOptions } from '../src/features/sign-in/better-auth';
 import { PASSWORD, signInSteps } from '@ride/test-kit/sign-in-steps';
 import { eventually, startTestServer, TestServer } from '@ride/test-kit/test-server';
 

@@ -1,4 +1,5 @@
-import { type TestCardKind, testCards } from '../../../apps/server/src/features/payments/local-gateway';
+import type { TestCardKind } from '../../../apps/server/src/database/tables/local-gateway';
+import { testCards } from '../../../apps/server/src/features/payments/local-gateway';
 import type { TestPerson } from './test-server';
 
 export function submitCard(url: string, number: string) {

@@ -9,7 +9,7 @@ import {
   timing,
   type VehicleType,
 } from '@ride/contract';
-import { withLocalGateway } from '../../../apps/server/src/features/payments/local-gateway';
+import { withLocalGateway } from '../../../apps/server/src/with-local-gateway';
 import { addCard } from './cards';
 import { fixAt } from './fix-at';
 import { startTestServer, type TestOptions, type TestPerson, type TestServer } from './test-server';

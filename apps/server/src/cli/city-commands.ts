@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { importCity, openCity, type City, type CitySettings } from '@ride/city';
-import { Refusal, type LatLng, type VehicleType } from '@ride/contract';
+import { type City, type CitySettings, importCity, openCity } from '@ride/city';
+import { type LatLng, Refusal, type VehicleType } from '@ride/contract';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 import { loadConfig } from '../config/config';

@@ -5,16 +5,17 @@ import { databasePlace, loadConfig, originOf } from '../config/config';
 import { SetupError } from '../config/setup-error';
 import { connect } from '../database/connect';
 import { createAccount } from '../features/accounts/create-account';
-import { Clock, systemTime } from '../runtime/clock';
-import { createLogger } from '../runtime/log';
-import { systemRandom } from '../runtime/random';
+import { setBlockedAt } from '../features/accounts/users';
 import {
   endAllSignIns,
   ensureSubject,
   issueResetLink,
   PASSWORD_LENGTH,
   replacePassword,
-} from '../sign-in/credentials';
+} from '../features/sign-in/credentials';
+import { Clock, systemTime } from '../runtime/clock';
+import { createLogger } from '../runtime/log';
+import { systemRandom } from '../runtime/random';
 import { dataOption } from './data-option';
 
 async function readPassword(): Promise<string> {
@@ -40,7 +41,7 @@ async function addOperator(
     await endAllSignIns(db, subject);
     const stores = { db, clock: new Clock(systemTime, console.error), random: systemRandom };
     const { id } = await createAccount(stores, { email, operator: true });
-    await db.updateTable('users').set({ blockedAt: null }).where('id', '=', id).execute();
+    await setBlockedAt(db, id, null);
     console.log(`${email} is an operator of the service ${databasePlace(config)}.`);
     if (password !== null) return;
     const link = await issueResetLink(db, originOf(config, config.port), subject);

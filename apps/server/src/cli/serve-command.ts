@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { loadConfig } from '../config/config';
+import { assertNotDemoFolder } from '../config/demo-folder';
 import { warningsAbout } from '../config/warnings';
-import { assertNotDemoFolder } from '../demo/demo-folder';
 import { cityOption } from './city-option';
 import { closeOnSignal } from './close-on-signal';
 import { dataOption } from './data-option';
@@ -21,7 +21,7 @@ export function serveCommand(): Command {
       const { startServer } = await import('../start-server');
       const { ctx, url, close } = await startServer(config);
       closeOnSignal(close);
-      ctx.log.info({ listening: url }, `Serving ${ctx.city.info.name} at ${ctx.origin}`);
+      ctx.log.info({ listening: url }, `Serving ${ctx.city.info.name} at ${ctx.site.origin}`);
       for (const warning of [...(await stepsLeft(ctx)), ...warningsAbout(config)]) ctx.log.warn(warning);
       await ctx.access.auth();
     });

@@ -4,7 +4,7 @@ import { databasePlace } from '../config/config';
 import type { Context } from '../context';
 
 /** What a new service's operator has yet to do. */
-export async function stepsLeft({ db, config, city, fareBook, origin }: Context): Promise<string[]> {
+export async function stepsLeft({ db, config, city, fareBook, site }: Context): Promise<string[]> {
   const operator = await db
     .selectFrom('users')
     .select('id')
@@ -18,6 +18,6 @@ export async function stepsLeft({ db, config, city, fareBook, origin }: Context)
     !operator &&
       `There is no operator ${databasePlace(config)} yet. Run "bike-car-ride operator add EMAIL" with the same --data or DATABASE_URL.`,
     vehicleTypes.some((type) => !fareBook.tableFor(type).confirmed) &&
-      `The fares in ${city.info.currency} are not confirmed, so riders pay the starting figures. Set them at ${origin}/console/fares`,
+      `The fares in ${city.info.currency} are not confirmed, so riders pay the starting figures. Set them at ${site.origin}/console/fares`,
   ].filter((step) => typeof step === 'string');
 }

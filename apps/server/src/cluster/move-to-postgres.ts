@@ -2,14 +2,14 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Config } from '../config/config';
 import { assertHasDatabase, databaseFile, lockDataFolder, readSecret } from '../config/data-folder';
+import { assertNotDemoFolder } from '../config/demo-folder';
 import { SetupError } from '../config/setup-error';
 import { connect, explainFailure } from '../database/connect';
 import { migrate } from '../database/migrate';
 import { type Db, openPostgres } from '../database/open-database';
-import { assertNotDemoFolder } from '../demo/demo-folder';
 import { createLogger } from '../runtime/log';
+import { AdvisoryLock, LockConflict } from './advisory-lock';
 import { checkTable, copyTable, listTables } from './copy-tables';
-import { DatabaseSeat, SeatTaken } from './database-seat';
 import { shareSecret } from './shared-secret';
 
 export type OnTableMoved = (table: string, rows: number) => void;
@@ -73,23 +73,23 @@ export async function moveToPostgres(config: Config, onMoved: OnTableMoved): Pro
     throw new SetupError(`There is no secret in ${dataDir}. Set AUTH_SECRET as the server had it.`);
   }
   const unlock = lockDataFolder(dataDir);
-  const seat = new DatabaseSeat(databaseUrl, 'alone');
+  const lock = new AdvisoryLock(databaseUrl, 'exclusive');
   // The query that is under way reports a connection that fails.
   const target = openPostgres(databaseUrl, (client) => client.on('error', () => undefined));
   let source: Sqlite.Database | undefined;
   try {
-    await seat.take();
+    await lock.acquire();
     // Brings the folder's tables to this release, as a start would.
     await (await connect({ ...config, databaseUrl: undefined }, createLogger('silent'))).destroy();
     source = new Sqlite(databaseFile(dataDir), { readonly: true }).exec('begin');
     await fill(source, target, config, onMoved);
   } catch (error) {
-    if (!(error instanceof SeatTaken)) throw explainFailure(config, error);
+    if (!(error instanceof LockConflict)) throw explainFailure(config, error);
     throw new SetupError('A server is running on the database at DATABASE_URL. Stop it first.');
   } finally {
     source?.close();
     await target.destroy();
-    await seat.leave();
+    await lock.release();
     unlock();
   }
 }

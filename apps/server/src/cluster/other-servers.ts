@@ -1,12 +1,19 @@
-import type { Context } from '../context';
+import { Topic } from '../runtime/bus';
+import type { ClusterDeps } from './deps';
 
 const HEARTBEAT_MS = 1000;
-/** Counted in this server's own beats, so that a pause of its own makes nobody else seem dead. */
-const BEATS_TO_SILENCE = 4;
+/** Counted in this server's own heartbeats, so that a pause of its own makes nobody else seem dead. */
+const MAX_MISSED_HEARTBEATS = 4;
+
+const statusRequested = new Topic('server.status-requested');
+const serverStatus = new Topic<{ serverId: string; userIds: string[] }>('server.status');
+const userConnection = new Topic<{ serverId: string; userId: string; isConnected: boolean }>('server.user');
+const heartbeat = new Topic<{ serverId: string }>('server.heartbeat');
+export const serverLeft = new Topic<{ serverId: string }>('server.left');
 
 interface OtherServer {
   userIds: Set<string>;
-  missedBeats: number;
+  missedHeartbeats: number;
 }
 
 /** Which other servers are running, and who has a socket on them. Nothing is decided by it: it has no leader. */
@@ -14,55 +21,56 @@ export class OtherServers {
   private readonly servers = new Map<string, OtherServer>();
 
   constructor(
-    private readonly ctx: Context,
+    private readonly ctx: ClusterDeps,
     private readonly serverId: string,
   ) {}
 
   start(): void {
-    const { bus, metrics, recovery, watch } = this.ctx;
-    const { serverId: ownId, servers } = this;
-    bus.subscribe('servers.wanted', () => this.introduce());
-    bus.subscribe('server.introduced', ({ serverId, userIds }) => {
-      if (serverId !== ownId) servers.set(serverId, { userIds: new Set(userIds), missedBeats: 0 });
+    const { bus, metrics, recovery, systemClock } = this.ctx;
+    const { servers } = this;
+    bus.subscribe(statusRequested, () => this.publishStatus());
+    bus.subscribe(serverStatus, ({ serverId, userIds }) => {
+      servers.set(serverId, { userIds: new Set(userIds), missedHeartbeats: 0 });
     });
-    bus.subscribe('server.user', ({ serverId, userId, isConnected }) => {
+    bus.subscribe(userConnection, ({ serverId, userId, isConnected }) => {
       servers.get(serverId)?.userIds[isConnected ? 'add' : 'delete'](userId);
     });
-    bus.subscribe('server.beat', ({ serverId }) => {
+    bus.subscribe(heartbeat, ({ serverId }) => {
       const server = servers.get(serverId);
-      if (server) server.missedBeats = 0;
-      else if (serverId !== ownId) bus.publish('servers.wanted', {});
+      if (server) server.missedHeartbeats = 0;
+      else bus.publish(statusRequested, null);
     });
-    bus.subscribe('server.left', ({ serverId }) => servers.delete(serverId));
-    recovery.onCatchUp(() => this.introduce());
-    watch.every(HEARTBEAT_MS, () => this.beat());
-    metrics.watch('ride_other_servers', 'Other servers that this one hears', () => servers.size);
-    bus.publish('servers.wanted', {});
+    bus.subscribe(serverLeft, ({ serverId }) => servers.delete(serverId));
+    recovery.onCatchUp(() => this.publishStatus());
+    systemClock.every(HEARTBEAT_MS, () => this.sendHeartbeat());
+    metrics.gauge('ride_other_servers', 'Other servers that this one hears', () => servers.size);
+    this.publishStatus();
+    bus.publish(statusRequested, null);
   }
 
-  haveSocketOf(userId: string): boolean {
+  isConnected(userId: string): boolean {
     for (const { userIds } of this.servers.values()) if (userIds.has(userId)) return true;
     return false;
   }
 
   /** A user's first socket on this server has opened, or their last has closed. */
-  tell(userId: string, isConnected: boolean): void {
-    this.ctx.bus.publish('server.user', { serverId: this.serverId, userId, isConnected });
+  publishConnection(userId: string, isConnected: boolean): void {
+    this.ctx.bus.publish(userConnection, { serverId: this.serverId, userId, isConnected });
   }
 
-  private introduce(): void {
+  private publishStatus(): void {
     const userIds = this.ctx.realtime.allPeers().map(({ user }) => user.id);
-    this.ctx.bus.publish('server.introduced', { serverId: this.serverId, userIds });
+    this.ctx.bus.publish(serverStatus, { serverId: this.serverId, userIds });
   }
 
-  private beat(): void {
-    this.ctx.bus.publish('server.beat', { serverId: this.serverId });
+  private sendHeartbeat(): void {
+    this.ctx.bus.publish(heartbeat, { serverId: this.serverId });
     for (const [serverId, server] of this.servers) {
-      if (++server.missedBeats < BEATS_TO_SILENCE) continue;
+      if (++server.missedHeartbeats < MAX_MISSED_HEARTBEATS) continue;
       this.servers.delete(serverId);
       this.ctx.log.warn({ serverId }, 'Another server has fallen silent');
       // It may have died between a commit and the message about it.
-      this.ctx.recovery.mayHaveMissed();
+      this.ctx.recovery.requestCatchUp();
     }
   }
 }

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { type Command, Redis } from 'ioredis';
 import { SetupError } from '../config/setup-error';
-import type { Recovery } from './recovery';
+import type { Recovery } from '../runtime/recovery';
 
-const ANSWER_MS = 5000;
+const TIMEOUT_MS = 5000;
 const RECONNECT_MS = 500;
 
 /** Socket.IO's adapter ignores its commands' promises, so one that failed would end the process. */
-class ForgivingRedis extends Redis {
+class RedisWithHandledErrors extends Redis {
   override sendCommand(command: Command, stream?: Parameters<Redis['sendCommand']>[1]): unknown {
     command.promise.catch(() => undefined);
     return super.sendCommand(command, stream);
@@ -29,14 +29,14 @@ export class RedisLink {
   ) {
     const options = {
       lazyConnect: true,
-      connectTimeout: ANSWER_MS,
-      commandTimeout: ANSWER_MS,
+      connectTimeout: TIMEOUT_MS,
+      commandTimeout: TIMEOUT_MS,
       retryStrategy: () => RECONNECT_MS,
     };
     // A message that comes late could undo a newer one, so none is kept for later.
     const unqueued = { enableOfflineQueue: false, maxRetriesPerRequest: 0 };
-    this.commands = new ForgivingRedis(url, { ...options, ...unqueued });
-    this.listener = new ForgivingRedis(url, { ...options, maxRetriesPerRequest: null });
+    this.commands = new RedisWithHandledErrors(url, { ...options, ...unqueued });
+    this.listener = new RedisWithHandledErrors(url, { ...options, maxRetriesPerRequest: null });
     this.busChannel = `${prefix}:bus`;
     for (const client of this.clients) client.on('error', (error) => (this.lastError = error));
   }
@@ -50,7 +50,8 @@ export class RedisLink {
       const reason = /unknown command/.test(message) ? 'it must be Redis 7 or later, or Valkey' : message;
       throw new SetupError(`Redis at REDIS_URL can't be used: ${reason || code}`, { cause: error });
     }
-    for (const client of this.clients) client.on('close', () => recovery.lose('redis', this.lastError));
+    for (const client of this.clients)
+      client.on('close', () => recovery.reportOutage('redis', this.lastError));
   }
 
   /** Finds a connection that has gone dead without closing, and tells `recovery` when both work again. */
@@ -60,7 +61,7 @@ export class RedisLink {
       await Promise.all([this.commands.ping(), this.subscribe()]);
       if (!this.isOpen) return;
       this.lastError = undefined;
-      recovery.mend('redis');
+      recovery.reportRecovered('redis');
     } catch (error) {
       this.lastError = error;
       for (const client of this.clients) client.stream.destroy();

@@ -1,8 +1,8 @@
 import type { ServerEventName } from '@ride/contract';
 import { createShardedAdapter } from '@socket.io/redis-adapter';
 import type { Server } from 'socket.io';
-import type { Context } from '../context';
-import type { Caller } from '../sign-in/access';
+import type { Caller } from '../runtime/caller';
+import type { ClusterDeps } from './deps';
 import { OtherServers } from './other-servers';
 import type { RedisLink } from './redis-link';
 
@@ -10,7 +10,7 @@ const USER_ROOM = 'user:';
 const OPERATORS_ROOM = 'operators';
 
 /** Lets `ctx.realtime` reach the sockets of other servers. Call it before any other use of `io`. */
-export function shareSockets(ctx: Context, redis: RedisLink, io: Server): void {
+export function shareSockets(ctx: ClusterDeps, redis: RedisLink, io: Server): void {
   // The sharded adapter has a channel for each room, so an event goes only to the servers that need it.
   io.adapter(createShardedAdapter(redis.commands, redis.listener, { channelPrefix: redis.prefix }));
   const { adapter } = io.sockets;
@@ -21,21 +21,21 @@ export function shareSockets(ctx: Context, redis: RedisLink, io: Server): void {
     const { user } = socket.data as { user: Caller };
     void socket.join([USER_ROOM + user.id, ...(user.isOperator ? [OPERATORS_ROOM] : [])]);
   });
-  const tellOf = (isConnected: boolean) => (room: string) => {
-    if (room.startsWith(USER_ROOM)) others.tell(room.slice(USER_ROOM.length), isConnected);
+  const onRoomChange = (isConnected: boolean) => (room: string) => {
+    if (room.startsWith(USER_ROOM)) others.publishConnection(room.slice(USER_ROOM.length), isConnected);
   };
-  adapter.on('create-room', tellOf(true)).on('delete-room', tellOf(false));
+  adapter.on('create-room', onRoomChange(true)).on('delete-room', onRoomChange(false));
 
   function forward(room: string, event: ServerEventName, payload: unknown): void {
     const reachedDirectly = [...(adapter.rooms.get(room) ?? [])];
     io.to(room).except(reachedDirectly).emit(event, payload);
   }
-  ctx.realtime.elsewhere = {
-    isConnected: (userId) => others.haveSocketOf(userId),
+  ctx.realtime.remote = {
+    isConnected: (userId) => others.isConnected(userId),
     toOperators: (event, payload) => forward(OPERATORS_ROOM, event, payload),
     toUser(userId, event, payload) {
       // A socket that opened a moment ago is not known here yet. Only a position can wait for the next one.
-      if (event !== 'driver.location' || others.haveSocketOf(userId))
+      if (event !== 'driver.location' || others.isConnected(userId))
         forward(USER_ROOM + userId, event, payload);
     },
   };

@@ -11,17 +11,17 @@ import {
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { assertHasDatabase, databaseFile, ensurePrivateFile, lockDataFolder } from '../config/data-folder';
+import { DEMO_MARKER } from '../config/demo-folder';
 import { SetupError } from '../config/setup-error';
-import { DEMO_MARKER } from '../demo/demo-folder';
-import { migrations } from '../features/migrations';
 import { fromNewerRelease } from './migrate';
+import { migrations } from './migrations';
 
 /**
  * Files of the data folder that belong with its database, and travel in a table of the backup. Without
  * the secret, suspended licences are forgotten. Without the marker, a demo's public passwords could be served.
  */
-const COMPANIONS = ['secret', DEMO_MARKER] as const;
-type Companions = Partial<Record<(typeof COMPANIONS)[number], string>>;
+const SIDE_FILES = ['secret', DEMO_MARKER] as const;
+type SideFiles = Partial<Record<(typeof SIDE_FILES)[number], string>>;
 
 function hasTable(database: Sqlite.Database, name: string): boolean {
   return database.prepare('select 1 from sqlite_master where name = ?').get(name) !== undefined;
@@ -36,7 +36,7 @@ function assertOurs(database: Sqlite.Database): void {
   if (unknown) throw fromNewerRelease(unknown);
 }
 
-function within<T>(database: Sqlite.Database, work: (database: Sqlite.Database) => T): T {
+function withDatabase<T>(database: Sqlite.Database, work: (database: Sqlite.Database) => T): T {
   try {
     return work(database);
   } finally {
@@ -63,11 +63,11 @@ function draftCopy<T>(
   try {
     if (!existsSync(source)) throw new Error('there is no such file');
     discard();
-    within(new Sqlite(source, { readonly: true }), (database) => {
+    withDatabase(new Sqlite(source, { readonly: true }), (database) => {
       assertOurs(database);
       database.prepare('vacuum into ?').run(ensurePrivateFile(draft));
     });
-    const result = within(new Sqlite(draft), (copy) => {
+    const result = withDatabase(new Sqlite(draft), (copy) => {
       if (copy.pragma('integrity_check', { simple: true }) !== 'ok') throw new Error('it is damaged');
       copy.pragma('secure_delete = ON');
       return finish(copy);
@@ -87,13 +87,13 @@ function putInPlace(draft: string, file: string): void {
   flushToDisk(path.dirname(file));
 }
 
-function readCompanions(fileOf: (name: string) => string): Companions {
-  const present = COMPANIONS.filter((name) => existsSync(fileOf(name)));
+function readSideFiles(fileOf: (name: string) => string): SideFiles {
+  const present = SIDE_FILES.filter((name) => existsSync(fileOf(name)));
   return Object.fromEntries(present.map((name) => [name, readFileSync(fileOf(name), 'utf8').trim()]));
 }
 
 /** Undefined for a backup of the first release, which carried none. */
-function takeCompanions(copy: Sqlite.Database): Companions | undefined {
+function extractSideFiles(copy: Sqlite.Database): SideFiles | undefined {
   if (!hasTable(copy, 'backup_files')) return undefined;
   const rows = copy.prepare<[], [string, string]>('select name, content from backup_files').raw().all();
   copy.exec('drop table backup_files');
@@ -104,16 +104,16 @@ function takeCompanions(copy: Sqlite.Database): Companions | undefined {
 export function backUp(dataDir: string, file: string, { withSecret = true } = {}): boolean {
   assertHasDatabase(dataDir);
   if (existsSync(file)) throw new SetupError(`${file} already exists. Choose a new name.`);
-  const companions = readCompanions((name) => path.join(dataDir, name));
-  if (!withSecret) delete companions.secret;
+  const sideFiles = readSideFiles((name) => path.join(dataDir, name));
+  if (!withSecret) delete sideFiles.secret;
   const [draft] = draftCopy(databaseFile(dataDir), file, (copy) => {
-    takeCompanions(copy);
+    extractSideFiles(copy);
     copy.exec('create table backup_files (name text primary key, content text not null)');
-    for (const row of Object.entries(companions))
+    for (const row of Object.entries(sideFiles))
       copy.prepare('insert into backup_files values (?, ?)').run(row);
   });
   putInPlace(draft, file);
-  return companions.secret !== undefined;
+  return sideFiles.secret !== undefined;
 }
 
 export interface Restored {
@@ -128,15 +128,15 @@ export function restore(dataDir: string, file: string): Restored {
   try {
     const target = databaseFile(dataDir);
     const inFolder = (name: string): string => path.join(dataDir, name);
-    const [draft, carried] = draftCopy(file, target, takeCompanions);
-    // A database that an earlier restore put aside has its companions beside it.
-    const brought = carried ?? readCompanions((name) => `${file}-${name}`);
-    const present = readCompanions(inFolder);
+    const [draft, carried] = draftCopy(file, target, extractSideFiles);
+    // A database that an earlier restore put aside has its side files beside it.
+    const brought = carried ?? readSideFiles((name) => `${file}-${name}`);
+    const present = readSideFiles(inFolder);
     const isOfUnknownOrigin = !carried && brought.secret === undefined;
     const wanted = isOfUnknownOrigin ? { ...present, ...brought } : { secret: present.secret, ...brought };
 
     // All that needs room is written first. The rest is renaming.
-    const drafts = COMPANIONS.flatMap((name) => {
+    const drafts = SIDE_FILES.flatMap((name) => {
       const content = wanted[name];
       if (content === undefined) return [];
       writeFileSync(ensurePrivateFile(`${draft}-${name}`), content, { flush: true });

@@ -17,15 +17,15 @@ export async function* inBatches<Key, Row extends Key>(
 }
 
 /** About a millisecond or two of reading. */
-const ROWS_PER_TURN = 500;
+const BACKGROUND_BATCH_ROWS = 500;
 
 /** The same for background work. SQLite answers without waiting, so live traffic gets a turn between batches. */
-export async function* inTurns<Key, Row extends Key>(
+export async function* inBackgroundBatches<Key, Row extends Key>(
   clock: Clock,
   after: (last?: Key) => OrderedQuery<Row>,
 ): AsyncGenerator<Row[]> {
-  for await (const rows of inBatches(ROWS_PER_TURN, after)) {
+  for await (const rows of inBatches(BACKGROUND_BATCH_ROWS, after)) {
     yield rows;
-    if (rows.length === ROWS_PER_TURN) await clock.pause(0);
+    if (rows.length === BACKGROUND_BATCH_ROWS) await clock.pause(0);
   }
 }

@@ -1,5 +1,5 @@
 import { Migrator } from 'kysely';
-import { migrations } from '../features/migrations';
+import { migrations } from './migrations';
 import type { Db } from './open-database';
 
 /** Kysely's words for a migration that the database has had and this release lacks. */

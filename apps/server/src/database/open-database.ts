@@ -8,8 +8,8 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import pg from 'pg';
-import type { Tables } from '../features/tables';
 import { SqliteDriver } from './sqlite-driver';
+import type { Tables } from './tables';
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;

@@ -1,12 +1,18 @@
-import type { Compilable, CompiledQuery, Insertable } from 'kysely';
+import { type Compilable, type CompiledQuery, type Expression, type Insertable, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Tables } from '../features/tables';
 import { type Db, engineOf } from './open-database';
+import type { Tables } from './tables';
 
 type Fields = Record<string, unknown>;
 
-/** Stands in for a value while a query is built. */
-class Blank {
+/**
+ * What a query is built from in place of its values. Each is an SQL expression, so the type checker lets it
+ * into a query, and refuses to compare it or calculate with it.
+ */
+export type Placeholders<Values> = { [Name in keyof Values]: Expression<Exclude<Values[Name], undefined>> };
+
+/** Marks, among a compiled query's parameters, where a value goes. */
+class Parameter {
   constructor(
     readonly row: number,
     readonly name: string,
@@ -18,7 +24,7 @@ const namesOf = (row: Fields): string[] => Object.keys(row).filter((name) => row
 
 /** Keeps the SQL that `build` makes for each engine, list of fields and number of rows. */
 function compiledByShape<Result>(
-  build: (db: Db, blanks: Fields[]) => Compilable<Result>,
+  build: (db: Db, placeholders: Fields[]) => Compilable<Result>,
 ): (db: Db, rows: readonly object[]) => Promise<Result[]> {
   const byShape = new LRUCache<string, CompiledQuery<Result>>({ max: 200 });
   return async (db, given) => {
@@ -27,27 +33,27 @@ function compiledByShape<Result>(
     const shape = `${engineOf(db)} ${rows.length} ${names.join()}`;
     let compiled = byShape.get(shape);
     if (!compiled) {
-      const blanksOf = (row: number): Fields =>
-        Object.fromEntries(names.map((name) => [name, new Blank(row, name)]));
-      compiled = build(db, Array.from(rows.keys(), blanksOf)).compile();
+      const placeholdersOf = (row: number): Fields =>
+        Object.fromEntries(names.map((name) => [name, sql.val(new Parameter(row, name))]));
+      compiled = build(db, Array.from(rows.keys(), placeholdersOf)).compile();
       byShape.set(shape, compiled);
     }
     const parameters = compiled.parameters.map((value) =>
-      value instanceof Blank ? rows[value.row][value.name] : value,
+      value instanceof Parameter ? rows[value.row][value.name] : value,
     );
-    const { sql, query, queryId } = compiled;
-    return (await db.executeQuery<Result>({ sql, query, queryId, parameters })).rows;
+    const { query, queryId } = compiled;
+    return (await db.executeQuery<Result>({ sql: compiled.sql, query, queryId, parameters })).rows;
   };
 }
 
 /**
  * For queries that every ride runs: building one takes Kysely longer than SQLite takes to answer it.
- * `build` runs once, on stand-ins, so it may pass values on to the query but never read them.
+ * `build` runs once for each list of fields: `precompiled((db, { id }: Placeholders<{ id: string }>) => …)`.
  */
 export function precompiled<Values extends object, Result>(
-  build: (db: Db, values: Values) => Compilable<Result>,
+  build: (db: Db, values: Placeholders<Values>) => Compilable<Result>,
 ): (db: Db, values: Values) => Promise<Result[]> {
-  const run = compiledByShape((db, [values]) => build(db, values as Values));
+  const run = compiledByShape((db, [values]) => build(db, values as Placeholders<Values>));
   return (db, values) => run(db, [values]);
 }
 
@@ -56,9 +62,9 @@ const BATCH_SIZES = [256, 64, 16, 4, 3, 2, 1];
 
 /** The same for a statement that writes any number of rows, which must all have the same fields. */
 export function precompiledForRows<Row extends object>(
-  build: (db: Db, rows: Row[]) => Compilable,
+  build: (db: Db, rows: Placeholders<Row>[]) => Compilable,
 ): (db: Db, rows: readonly Row[]) => Promise<void> {
-  const run = compiledByShape((db, rows) => build(db, rows as Row[]));
+  const run = compiledByShape((db, rows) => build(db, rows as Placeholders<Row>[]));
   return async (db, rows) => {
     let done = 0;
     for (const size of BATCH_SIZES) {
@@ -70,5 +76,7 @@ export function precompiledForRows<Row extends object>(
 export function precompiledInsert<Table extends keyof Tables>(
   table: Table,
 ): (db: Db, rows: readonly Insertable<Tables[Table]>[]) => Promise<void> {
-  return precompiledForRows((db, rows) => db.insertInto(table).values(rows as never));
+  return precompiledForRows<Insertable<Tables[Table]>>((db, rows) =>
+    db.insertInto(table).values(rows as never),
+  );
 }

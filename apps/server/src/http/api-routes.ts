@@ -1,8 +1,8 @@
 import { hasBody, Refusal, type RouteName, routes } from '@ride/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Context } from '../context';
-import { callRoute } from '../features/call-route';
-import { collectHandlers } from '../features/feature';
+import type { Handlers } from '../core/feature';
+import { callRoute } from './call-route';
+import type { HttpDeps } from './deps';
 import { describeApi } from './openapi';
 import { requestRates } from './server-limits';
 
@@ -11,8 +11,11 @@ function bodyOf({ body = {} }: FastifyRequest): object {
   throw Refusal.ofIssues([{ path: [], message: 'Send a JSON object.' }]);
 }
 
-export function mountApi(app: FastifyInstance, ctx: Context): void {
-  const handlers = collectHandlers(ctx.features);
+export function mountApi<Deps extends HttpDeps>(
+  app: FastifyInstance,
+  ctx: Deps,
+  handlers: Handlers<Deps>,
+): void {
   const served = Object.keys(handlers) as RouteName[];
   for (const name of served) {
     const { access, method, path } = routes[name];

@@ -2,8 +2,9 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '@ride/contract';
 import { fastify, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import type { Context } from '../context';
+import { collectHandlers, type Feature } from '../core/feature';
 import { mountApi } from './api-routes';
+import type { HttpDeps } from './deps';
 import { addGuard, routeOf } from './guard';
 import { serverLimits } from './server-limits';
 import { toRefusal } from './to-refusal';
@@ -11,7 +12,10 @@ import { toRefusal } from './to-refusal';
 /** A server that is cut off still sends its pages, its health and its metrics. */
 const NEEDS_SERVICE = /^\/(v1|auth|hooks)\//;
 
-export async function createApp(ctx: Context): Promise<FastifyInstance> {
+export async function createApp<Deps extends HttpDeps>(
+  ctx: Deps,
+  features: readonly Feature<Deps>[],
+): Promise<FastifyInstance> {
   const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
     const refusal = toRefusal(ctx, error, routeOf(request));
     reply
@@ -46,8 +50,8 @@ export async function createApp(ctx: Context): Promise<FastifyInstance> {
     done(isRefused ? new Refusal('unavailable') : undefined);
   });
   addGuard(app, ctx);
-  mountApi(app, ctx);
-  for (const feature of ctx.features) {
+  mountApi(app, ctx, collectHandlers(features));
+  for (const feature of features) {
     // Each in a scope of its own, so that the body parsers and hooks it adds stay with its routes.
     if (feature.http) await app.register(async (scope) => feature.http?.(scope, ctx));
   }

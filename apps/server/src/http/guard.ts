@@ -3,9 +3,9 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { normalizeIP } from '@fastify/rate-limit';
 import { Refusal, type RouteAccess } from '@ride/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Context } from '../context';
-import { assertAccess, type Caller, nobody } from '../sign-in/access';
-import { hashToken } from '../sign-in/credentials';
+import { anonymous, assertAccess, type Caller } from '../runtime/caller';
+import { hashToken } from '../runtime/hash-token';
+import type { HttpDeps } from './deps';
 import { isCrossOrigin } from './same-origin';
 import { requestRates } from './server-limits';
 
@@ -31,9 +31,9 @@ export function assertBearer(headers: IncomingHttpHeaders, token: string): void 
   if (!timingSafeEqual(given, expected)) throw new Refusal('forbidden');
 }
 
-export async function identifyByCookie(ctx: Context, headers: IncomingHttpHeaders): Promise<Caller> {
+export async function identifyByCookie(ctx: HttpDeps, headers: IncomingHttpHeaders): Promise<Caller> {
   if (!headers.cookie) throw new Refusal('signed_out');
-  if (isCrossOrigin(headers, ctx.origin)) throw new Refusal('forbidden');
+  if (isCrossOrigin(headers, ctx.site.origin)) throw new Refusal('forbidden');
   return ctx.access.byCookie(headers.cookie);
 }
 
@@ -62,7 +62,7 @@ export function rateCheck(
   };
 }
 
-export function addGuard(app: FastifyInstance, ctx: Context): void {
+export function addGuard(app: FastifyInstance, ctx: HttpDeps): void {
   app.decorateRequest('user');
   app.decorate('guard', (access: RouteAccess, perMinute?: number): RequestCheck => {
     const checkRate =
@@ -81,7 +81,7 @@ export function addGuard(app: FastifyInstance, ctx: Context): void {
           );
     return async (request, reply) => {
       if (access === 'public') {
-        request.user = nobody;
+        request.user = anonymous;
       } else {
         const token = bearerToken(request.headers);
         request.user = await (token ? ctx.access.byToken(token) : identifyByCookie(ctx, request.headers));

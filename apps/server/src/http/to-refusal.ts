@@ -1,6 +1,6 @@
 import { isRefusal, Refusal } from '@ride/contract';
-import type { Context } from '../context';
 import { errorCode } from '../runtime/error-code';
+import type { HttpDeps } from './deps';
 
 // The disk is full or failing, or the database is out of reach, shutting down or out of resources.
 const OUTAGE_CODE =
@@ -24,7 +24,7 @@ function classify(error: unknown): Refusal {
 }
 
 /** What to tell the client. Anything unexpected goes to the log, and none of it to the client. */
-export function toRefusal(ctx: Context, error: unknown, during: string): Refusal {
+export function toRefusal(ctx: HttpDeps, error: unknown, during: string): Refusal {
   const refusal = classify(error);
   ctx.metrics.refusals.inc({ code: refusal.code });
   if (refusal.status >= 500 && refusal !== error) {

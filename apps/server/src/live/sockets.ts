@@ -1,27 +1,32 @@
 import type { Server as HttpServer } from 'node:http';
 import { type PingAck, pingSchema, Refusal } from '@ride/contract';
 import { Server, type Socket } from 'socket.io';
+import type { ClusterDeps } from '../cluster/deps';
 import { shareSockets } from '../cluster/share-sockets';
-import type { Context } from '../context';
+import type { Core } from '../core/core';
+import type { Feature } from '../core/feature';
+import type { HttpDeps } from '../http/deps';
 import { bearerToken, identifyByCookie } from '../http/guard';
 import { parseInput } from '../http/parse-input';
 import { serverLimits } from '../http/server-limits';
 import { toRefusal } from '../http/to-refusal';
-import type { Caller } from '../sign-in/access';
-import type { Peer } from './realtime';
+import type { Caller } from '../runtime/caller';
+import type { Peer } from '../runtime/realtime';
 import { socketOptions } from './socket-options';
 
 const MINUTE_MS = 60_000;
 
-async function identify(ctx: Context, { handshake }: Socket): Promise<Caller> {
-  ctx.recovery.assertInTouch();
+type SocketDeps = HttpDeps & ClusterDeps & Pick<Core, 'clock'>;
+
+async function identify(ctx: SocketDeps, { handshake }: Socket): Promise<Caller> {
+  ctx.recovery.assertAvailable();
   const sent: unknown = handshake.auth.token;
   const token = typeof sent === 'string' ? sent : bearerToken(handshake.headers);
   return token ? ctx.access.byToken(token) : identifyByCookie(ctx, handshake.headers);
 }
 
 /** Counts one socket's pings, and says whether this one is over the limit. */
-function pingMeter(ctx: Context): () => boolean {
+function pingRateLimiter(ctx: SocketDeps): () => boolean {
   let minute = 0;
   let pings = 0;
   return () => {
@@ -32,9 +37,14 @@ function pingMeter(ctx: Context): () => boolean {
   };
 }
 
-function listenForPings(ctx: Context, socket: Socket, user: Caller): void {
-  const events = ctx.features.find((feature) => feature.events?.ping)?.events;
-  const isFlooding = pingMeter(ctx);
+function listenForPings<Deps extends SocketDeps>(
+  ctx: Deps,
+  features: readonly Feature<Deps>[],
+  socket: Socket,
+  user: Caller,
+): void {
+  const events = features.find((feature) => feature.events?.ping)?.events;
+  const isFlooding = pingRateLimiter(ctx);
   const answer = (payload: unknown): PingAck | Promise<PingAck> => {
     if (!events?.ping) throw new Refusal('not_found');
     if (isFlooding()) throw new Refusal('too_many_requests');
@@ -54,7 +64,11 @@ function listenForPings(ctx: Context, socket: Socket, user: Caller): void {
   });
 }
 
-function welcome(ctx: Context, socket: Socket): void {
+function onConnection<Deps extends SocketDeps>(
+  ctx: Deps,
+  features: readonly Feature<Deps>[],
+  socket: Socket,
+): void {
   const { user, accessVersion } = socket.data as { user: Caller; accessVersion: number };
   const peer: Peer = {
     user,
@@ -65,13 +79,13 @@ function welcome(ctx: Context, socket: Socket): void {
   socket.on('disconnect', () => ctx.realtime.remove(peer));
   const peers = ctx.realtime.peersOf(user.id);
   if (peers.length > serverLimits.socketsPerUser) peers[0].close();
-  listenForPings(ctx, socket, user);
+  listenForPings(ctx, features, socket, user);
 
   ctx.clock.spawn(async () => {
     try {
       // A sign-out during the handshake would have missed this socket.
       if (accessVersion !== ctx.access.version) await ctx.access.closeIfEnded([peer]);
-      for (const feature of ctx.features) await feature.connected?.(ctx, user, peer.emit);
+      for (const feature of features) await feature.connected?.(ctx, user, peer.emit);
     } catch (error) {
       // Without its snapshot the client would show old state. It reconnects and gets another.
       peer.close();
@@ -80,7 +94,11 @@ function welcome(ctx: Context, socket: Socket): void {
   });
 }
 
-export function attachSockets(ctx: Context, http: HttpServer): Server {
+export function attachSockets<Deps extends SocketDeps>(
+  ctx: Deps,
+  features: readonly Feature<Deps>[],
+  http: HttpServer,
+): Server {
   const io = new Server(http, socketOptions);
   if (ctx.redis) shareSockets(ctx, ctx.redis, io);
   io.use((socket, next) => {
@@ -96,7 +114,7 @@ export function attachSockets(ctx: Context, http: HttpServer): Server {
       },
     );
   });
-  io.on('connection', (socket) => welcome(ctx, socket));
-  ctx.metrics.watch('ride_connected_users', 'Users with an open socket', () => ctx.realtime.connectedUsers);
+  io.on('connection', (socket) => onConnection(ctx, features, socket));
+  ctx.metrics.gauge('ride_connected_users', 'Users with an open socket', () => ctx.realtime.connectedUsers);
   return io;
 }

@@ -1,28 +1,21 @@
-import type { Cancel, Clock } from './clock';
-import type { Topics } from '../features/topics';
+/** A kind of message. Declare it beside the state that it keeps in step: `new Topic<Payload>('ride.changed')`. */
+export class Topic<Message = null> {
+  /** Only carries the type. Messages are plain JSON. */
+  declare readonly message: Message;
 
-export type Topic = keyof Topics;
-
-/**
- * Tells every server, this one included, that something happened. Messages are plain JSON.
- * They are hints that speed things up: the database holds the truth.
- */
-export interface Bus {
-  /** This server's subscribers start before `publish` returns. */
-  publish<T extends Topic>(topic: T, message: Topics[T]): void;
-  subscribe<T extends Topic>(topic: T, listener: (message: Topics[T]) => unknown): Cancel;
+  constructor(readonly name: string) {}
 }
 
-export function createLocalBus(clock: Clock): Bus {
-  const listeners = new Map<Topic, Set<(message: never) => unknown>>();
-  return {
-    publish(topic, message) {
-      for (const listener of listeners.get(topic) ?? []) clock.spawn(() => listener(message as never));
-    },
-    subscribe(topic, listener) {
-      const ofTopic = listeners.get(topic) ?? new Set();
-      listeners.set(topic, ofTopic.add(listener));
-      return () => ofTopic.delete(listener);
-    },
-  };
+/**
+ * Carries messages to the other servers, and never to this one: change local state by a direct call.
+ * A message may be lost, so whatever subscribes must also reload from the database on `recovery.onCatchUp`.
+ */
+export interface Bus {
+  publish<Message>(topic: Topic<Message>, message: Message): void;
+  subscribe<Message>(topic: Topic<Message>, listener: (message: Message) => unknown): void;
+}
+
+/** For a server that runs alone. */
+export function createNullBus(): Bus {
+  return { publish: () => undefined, subscribe: () => undefined };
 }

@@ -1,6 +1,6 @@
 import { Counter, Gauge, Histogram, Registry } from 'prom-client';
 
-/** What `/metrics` reports. A feature adds its own with `watch`. */
+/** What `/metrics` reports. A feature adds its own with `gauge`. */
 export class Metrics {
   readonly registry = new Registry();
 
@@ -26,7 +26,7 @@ export class Metrics {
   });
 
   /** `read` is called when the metrics are asked for. If it fails, the value is NaN and the others still show. */
-  watch(name: string, help: string, read: () => number | Promise<number>): void {
+  gauge(name: string, help: string, read: () => number | Promise<number>): void {
     new Gauge({
       name,
       help,

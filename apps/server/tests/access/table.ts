@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { oauth, routes } from '@ride/contract';
 import { issueTokens } from '../../src';
-import { askAuth } from '../../src/sign-in/relay';
+import { callAuth } from '../../src/features/sign-in/relay';
 import { asFile, picture } from '@ride/test-kit/applications';
 import { authoriseQuery, PASSWORD, VERIFIER } from '@ride/test-kit/sign-in-steps';
 import { apiTable } from './api-table';
@@ -24,7 +24,7 @@ const queryOf = (url: string) => Object.fromEntries(new URL(url).searchParams);
 /** A code for the console's session, which spares the slow hashing of a password. No route offers this. */
 async function quickCode({ server, cookie }: Scene) {
   const path = `${oauth.authorizePath}?${new URLSearchParams(authoriseQuery)}`;
-  return queryOf((await askAuth(server.ctx, path, { cookie })).headers.get('location')!).code;
+  return queryOf((await callAuth(server.ctx, path, { cookie })).headers.get('location')!).code;
 }
 const cardSetup = async ({ rider }: Scene) => ({
   ref: (await rider.api.startCardSetup({ returnTo: 'web' })).url.split('/').at(-1),

@@ -2,7 +2,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { openBundledCity } from '@ride/city';
 import { startRedis } from '@ride/test-kit/local-services';
 import { type ConfigInput, loadConfig, startServer } from '../../src';
-import { DatabaseSeat } from '../../src/cluster/database-seat';
+import { AdvisoryLock } from '../../src/cluster/advisory-lock';
 import { readOrMakeSecret } from '../../src/config/data-folder';
 import { openPostgres } from '../../src/database/open-database';
 import { refused } from '@ride/test-kit/ride-steps';
@@ -85,15 +85,15 @@ describe.runIf(redisUrl)('PostgreSQL with Redis', () => {
     ['migrations', 'runs a release with different tables'],
   ] as const)(
     'beside a server with other %s, a start is refused before it migrates',
-    async (matter, refusal) => {
+    async (setting, refusal) => {
       const databaseUrl = await emptyDatabase();
       const [other, db] = [
-        new DatabaseSeat(databaseUrl, 'shared'),
+        new AdvisoryLock(databaseUrl, 'shared'),
         openPostgres(databaseUrl, () => undefined),
       ];
-      onTestFinished(() => other.leave().then(() => db.destroy()));
-      await other.take();
-      await other.agreeOn(matter, 'something else');
+      onTestFinished(() => other.release().then(() => db.destroy()));
+      await other.acquire();
+      await other.assertSame(setting, 'something else');
       await expect(start({ databaseUrl, redisUrl })).rejects.toThrow(refusal);
       expect(await db.introspection.getTables()).toEqual([]);
     },

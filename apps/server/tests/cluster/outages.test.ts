@@ -1,7 +1,7 @@
 import { timing } from '@ride/contract';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
-import { WATCH_MS } from '../../src/cluster/backing';
+import { CHECK_INTERVAL_MS } from '../../src/cluster/connections';
 import { addCard } from '@ride/test-kit/cards';
 import { findMoneyFaults } from '@ride/test-kit/money-audit';
 import { acceptNext, book, driverAt, fixAt, refused, station, tapOn } from '@ride/test-kit/ride-steps';
@@ -81,7 +81,7 @@ test.runIf(redisUrl)('a break that is over before it is noticed fails no later q
   a.cables.database.cut();
   a.cables.database.mend();
   await untilProblems(a);
-  const outlastsTheWatch = sql`select 1 as one from pg_sleep(${(3 * WATCH_MS) / 1000})`;
+  const outlastsTheWatch = sql`select 1 as one from pg_sleep(${(3 * CHECK_INTERVAL_MS) / 1000})`;
   expect((await outlastsTheWatch.execute(a.ctx.db)).rows).toEqual([{ one: 1 }]);
 });
 
@@ -115,14 +115,15 @@ describe.runIf(redisUrl)('what nobody was told of', () => {
     const { id: rideId } = await book(a, blocked, { vehicleType: 'bike' });
 
     const { publish } = b.ctx.bus;
-    b.ctx.bus.publish = (topic, message) => void (topic === 'server.beat' && publish(topic, message));
-    b.ctx.realtime.elsewhere = null;
+    b.ctx.bus.publish = (topic, message) =>
+      void (topic.name === 'server.heartbeat' && publish(topic, message));
+    b.ctx.realtime.remote = null;
     await (await on(b, driver)).api.acceptOffer({ offerId });
     await (await on(b, leaver)).api.signOut();
     const { profile } = await applicant.api.getDriverProfile();
     await operator.api.approveDriver({ userId: applicant.id, appliedAt: profile!.appliedAt });
     await operator.api.setUserBlocked({ userId: blocked.id, blocked: true });
-    await b.ctx.watch.stop();
+    await b.ctx.systemClock.stop();
 
     await rider.next('snapshot', ({ ride }) => ride?.status === 'matched');
     await applicant.next('snapshot', ({ driverProfile }) => driverProfile?.status === 'approved');

@@ -13,7 +13,7 @@ import {
 } from '@ride/test-kit/load';
 import { databaseFile } from '../../src/config/data-folder';
 import { backUp, restore } from '../../src/database/backups';
-import { assertNotDemoFolder, claimDemoFolder } from '../../src/demo/demo-folder';
+import { assertNotDemoFolder, claimDemoFolder } from '../../src/config/demo-folder';
 import { readFixture } from '../fixtures/read-fixture';
 import { draftApplication } from '@ride/test-kit/applications';
 import { findMoneyFaults } from '@ride/test-kit/money-audit';

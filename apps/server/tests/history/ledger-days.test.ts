@@ -1,6 +1,6 @@
 import { fileRoutes } from '@ride/contract';
 import { expect, test } from 'vitest';
-import { startOfDay } from '../../src/features/payments/city-days';
+import { startOfDay } from '../../src/shared/city-days';
 import { startTestServer } from '@ride/test-kit/test-server';
 
 test.each([

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { type Context, createLocalGateway } from '../../src';
 import { findDriver } from '../../src/features/drivers/profiles';
-import { goOnline } from '../../src/features/tracking/presence';
+import { goOnline } from '../../src/features/presence/online';
 import {
   bookingFor,
   driverAt,
@@ -47,7 +47,10 @@ test.each([
   const { server, ride } = scene;
   const { api } = await server.operator();
   scene[side].disconnect();
-  vi.spyOn(server.ctx.bus, 'publish').mockReturnValue();
+  // Nothing that follows the commit happens.
+  vi.spyOn(server.ctx, 'onDriverOffline').mockResolvedValue();
+  vi.spyOn(server.ctx.access, 'invalidate').mockReturnValue();
+  vi.spyOn(server.ctx.liveRides, 'update').mockReturnValue();
   await api.setUserBlocked({ userId: scene[side].id, blocked: true });
   await server.restart();
   expect((await api.getRideRecord({ rideId: ride.id })).ride.status).toBe(status);

@@ -1,7 +1,7 @@
 import { metresBetween, shifted } from '@ride/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { PointGrid } from '../../src/features/tracking/point-grid';
+import { PointGrid } from '../../src/shared/point-grid';
 
 const centres = fc.constantFrom(
   { lat: 53.56, lng: 13.26 },

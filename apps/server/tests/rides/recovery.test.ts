@@ -1,5 +1,5 @@
 import { activeStatuses } from '@ride/contract';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   acceptNext,
   book,
@@ -66,13 +66,21 @@ test('a restarted server takes over an offer and a search that ran out while it 
   expect((await biker.api.getRide({ rideId })).status).toBe('no_driver');
 });
 
+test('a server needs no bus to follow its own changes', async () => {
+  const { server, rider, driver, ride } = await rideIn('matched');
+  vi.spyOn(server.ctx.bus, 'publish').mockReturnValue();
+  await rider.api.cancelRide(tapOn(ride));
+  const next = await book(server, rider);
+  await server.settle();
+  expect(driver.received('offer').at(-1)?.rideId).toBe(next.id);
+});
+
 test('a server that misses messages catches up from the database', async () => {
   const { server, rider, driver, ride } = await rideIn('matched');
-  const { publish } = server.ctx.bus;
-  server.ctx.bus.publish = () => undefined;
+  const update = vi.spyOn(server.ctx.liveRides, 'update').mockReturnValue();
   await rider.api.cancelRide(tapOn(ride));
   const unheardOf = await book(server, rider);
-  server.ctx.bus.publish = publish;
+  update.mockRestore();
   await server.advance(16_000);
   expect(driver.received('offer').at(-1)?.rideId).toBe(unheardOf.id);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@ride/server';
-import { receivePing } from '../../../../apps/server/src/features/tracking/pings';
+import { receivePing } from '../../../../apps/server/src/features/presence/pings';
 import type { Pair } from '../cities';
 import { directUser } from '../direct-server';
 import { fixAt } from '../fix-at';

@@ -89,6 +89,6 @@ export async function seedPopulation(options: PopulationOptions): Promise<Popula
       return people;
     });
   } finally {
-    await outer.closeBacking();
+    await outer.closeConnections();
   }
 }

@@ -1,10 +1,10 @@
-import type { Context } from '../../context';
-import { ensureSubject, replacePassword } from '../../sign-in/credentials';
-import type { UserRow } from './tables';
-import { changeDetails, saveSearchably } from './user-words';
+import type { Core } from '../../core/core';
+import type { UserRow } from '../../database/tables/accounts';
+import { ensureSubject, replacePassword } from '../sign-in/credentials';
+import { changeDetails, saveAndIndex } from './user-words';
 import { searchable } from './users';
 
-type Stores = Pick<Context, 'db' | 'clock' | 'random'>;
+type Stores = Pick<Core, 'db' | 'clock' | 'random'>;
 
 /** The user behind a sign-in, made the first time that it is used. */
 export async function ensureUser({ db, clock, random }: Stores, subject: string): Promise<UserRow> {
@@ -16,7 +16,7 @@ export async function ensureUser({ db, clock, random }: Stores, subject: string)
     .select('email')
     .where('id', '=', subject)
     .executeTakeFirstOrThrow();
-  await saveSearchably(db, (trx) =>
+  await saveAndIndex(db, (trx) =>
     trx
       .insertInto('users')
       .values({ id: random.id(), authSubject: subject, email, createdAt: clock.now() })

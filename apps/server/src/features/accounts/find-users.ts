@@ -1,9 +1,9 @@
 import { Refusal, toE164 } from '@ride/contract';
 import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import type { Context } from '../../context';
+import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
 import { pastCursor, readCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
-import type { Tables } from '../tables';
+import type { Tables } from '../../database/tables';
 import { indexed, isUnspaced, wordsIn } from './user-words';
 import { type AccountRow, selectAccounts } from './users';
 
@@ -18,7 +18,7 @@ const LAST_CHARACTER = '\u{10FFFF}';
 const isNumber = (word: string): boolean => /^\d+$/.test(word);
 
 /** Undefined unless the text is an id, a whole address or a whole phone number. */
-function exactMatch(ctx: Context, text: string): RawBuilder<SqlBool> | undefined {
+function exactMatch(ctx: Pick<Core, 'city'>, text: string): RawBuilder<SqlBool> | undefined {
   if (/^[\da-f]{8}-[\da-f-]{27}$/.test(text)) return sql`id = ${text}`;
   if (/^\S+@\S+\.[a-z]{2,}$/.test(text)) return sql`email = ${text}`;
   const phone = /\p{L}/u.test(text) ? null : toE164(text, ctx.city.info.country);
@@ -109,7 +109,11 @@ async function byWords(db: Db, words: string[], cursor?: string): Promise<Page> 
 }
 
 /** By id, address or phone; by the starts of words in a name or address; or by part of a phone number. */
-export async function findUsers(ctx: Context, query: string, cursor?: string): Promise<Page> {
+export async function findUsers(
+  ctx: Pick<Core, 'city' | 'db'>,
+  query: string,
+  cursor?: string,
+): Promise<Page> {
   if (!query) return newestFirst(ctx.db, sql`true`, cursor);
   const match = exactMatch(ctx, query.toLowerCase());
   const exact = match && (await newestFirst(ctx.db, match, cursor));

@@ -1,11 +1,11 @@
-import type { Feature } from '../feature';
+import type { Feature } from '../../core/feature';
 import { deleteAccount } from './delete-account';
-import { keepErasing } from './erasures';
-import { operatorHandlers } from './operator-handlers';
+import type { AccountsDeps } from './deps';
+import { resumeErasures } from './erasures';
 import { placeHandlers } from './place-handlers';
 import { profileHandlers } from './profile-handlers';
 
-export const accountsFeature: Feature = {
-  routes: { ...profileHandlers, ...placeHandlers, ...operatorHandlers, deleteAccount },
-  start: keepErasing,
+export const accountsFeature: Feature<AccountsDeps> = {
+  routes: { ...profileHandlers, ...placeHandlers, deleteAccount },
+  start: resumeErasures,
 };

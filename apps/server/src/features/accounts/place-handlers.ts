@@ -1,7 +1,8 @@
 import { limits, Refusal, type Stop } from '@ride/contract';
+import type { Handlers } from '../../core/feature';
 import type { Db } from '../../database/open-database';
 import { transact } from '../../database/transact';
-import type { Handlers } from '../feature';
+import type { AccountsDeps } from './deps';
 import { lockUser } from './users';
 
 const PLACE_FIELDS = ['id', 'label', 'address', 'lat', 'lng'] as const;
@@ -21,7 +22,7 @@ async function recentDropoffs(db: Db, userId: string): Promise<Stop[]> {
     .slice(0, RECENT_PLACES);
 }
 
-export const placeHandlers: Handlers = {
+export const placeHandlers: Handlers<AccountsDeps> = {
   listPlaces: async (ctx, _input, user) => ({
     saved: await ctx.db
       .selectFrom('saved_places')

@@ -2,7 +2,7 @@ import { Refusal } from '@ride/contract';
 import type { Updateable } from 'kysely';
 import type { Db } from '../../database/open-database';
 import { precompiledInsert } from '../../database/precompiled';
-import type { AccountTables, UserRow } from './tables';
+import type { AccountTables, UserRow } from '../../database/tables/accounts';
 import { searchable } from './users';
 
 type Person = Pick<UserRow, 'id' | 'searchName' | 'email' | 'phone'>;
@@ -50,7 +50,7 @@ export function addWords(db: Db, people: Person[]): Promise<void> {
 }
 
 /** Makes a change and brings the search's words in line with it, both or neither. */
-export function saveSearchably<Saved extends Person | undefined>(
+export function saveAndIndex<Saved extends Person | undefined>(
   db: Db,
   save: (trx: Db) => Promise<Saved>,
 ): Promise<Saved> {
@@ -71,7 +71,7 @@ export function changeDetails(
   userId: string,
   change: Updateable<AccountTables['users']>,
 ): Promise<UserRow> {
-  return saveSearchably(db, (trx) =>
+  return saveAndIndex(db, (trx) =>
     trx
       .updateTable('users')
       .set(change)

@@ -1,10 +1,10 @@
-import { type Account, Refusal } from '@ride/contract';
+import { type Account, type Mode, Refusal } from '@ride/contract';
 import type { SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Db } from '../../database/open-database';
 import { lockRows } from '../../database/portable';
-import { precompiled } from '../../database/precompiled';
-import type { Tables } from '../tables';
-import type { UserRow } from './tables';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { Tables } from '../../database/tables';
+import type { UserRow } from '../../database/tables/accounts';
 
 export function ratingAvg({
   ratingSum,
@@ -56,7 +56,7 @@ export function toAccount(user: AccountRow): Account {
   };
 }
 
-const selectLocked = precompiled((db, { id }: { id: string }) =>
+const selectLocked = precompiled((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('users').selectAll().where('id', '=', id).$call(lockRows(db)),
 );
 
@@ -80,3 +80,23 @@ export async function isBlocked(db: Db, userId: string): Promise<boolean> {
 export function assertProfileComplete(user: Pick<UserRow, 'name' | 'phone'>): void {
   if (user.name === null || user.phone === null) throw new Refusal('profile_incomplete');
 }
+
+export async function setBlockedAt(db: Db, userId: string, blockedAt: number | null): Promise<void> {
+  await db.updateTable('users').set({ blockedAt }).where('id', '=', userId).execute();
+}
+
+export async function setActiveMode(db: Db, userId: string, activeMode: Mode): Promise<void> {
+  await db.updateTable('users').set({ activeMode }).where('id', '=', userId).execute();
+}
+
+/** `count` is 0 where an earlier rating is changed, and `stars` is then the difference. */
+export const addToRating = precompiled(
+  (db, { id, stars, count }: Placeholders<{ id: string; stars: number; count: number }>) =>
+    db
+      .updateTable('users')
+      .set((column) => ({
+        ratingSum: column('ratingSum', '+', stars),
+        ratingCount: column('ratingCount', '+', count),
+      }))
+      .where('id', '=', id),
+);

@@ -1,5 +1,5 @@
 import { type FareFigures, fareFiguresSchema, type OperatorAction, plainMoney } from '@ride/contract';
-import type { Context } from '../../context';
+import type { Core } from '../../core/core';
 
 // An entry's `detail` is one line of text. This file writes it and reads it back.
 
@@ -7,7 +7,7 @@ const MOVES_MONEY = /^(ride\.refunded|ride\.distance_billed|balance\.waived|sett
 const AMOUNT_AND_NOTE = /^([\d.]+) ([A-Z]{3})(?:: (.+))?$/s;
 
 /** Such as `1.50 EUR: Goodwill`. */
-export function describeAmount({ city }: Context, amount: number, note?: string): string {
+export function describeAmount({ city }: Pick<Core, 'city'>, amount: number, note?: string): string {
   const money = `${plainMoney(amount, city.info.currency)} ${city.info.currency}`;
   return note ? `${money}: ${note}` : money;
 }

@@ -1,8 +1,7 @@
-import type { Feature } from '../feature';
-import { eraseNotes } from './erase-notes';
+import type { Feature } from '../../core/feature';
+import type { ActionLogDeps } from './deps';
 import { listActions } from './list-actions';
 
-export const actionLogFeature: Feature = {
+export const actionLogFeature: Feature<ActionLogDeps> = {
   routes: { listActions },
-  eraseTraces: eraseNotes,
 };

@@ -1,9 +1,10 @@
+import type { Handler } from '../../core/feature';
 import { readCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
-import type { Handler } from '../feature';
+import type { ActionLogDeps } from './deps';
 import { readDetail } from './detail';
 
 /** Names are joined in and never stored, so the log follows a change of name and a deletion. */
-export const listActions: Handler<'listActions'> = async ({ db }, { cursor }) => {
+export const listActions: Handler<'listActions', ActionLogDeps> = async ({ db }, { cursor }) => {
   let page = db.selectFrom('operator_actions').selectAll().orderBy('id', 'desc').limit(ROWS_FOR_PAGE);
   if (cursor) page = page.where('id', '<', readCursor(cursor).rank);
   const rows = await db

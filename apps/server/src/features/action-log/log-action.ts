@@ -1,4 +1,4 @@
-import type { Context } from '../../context';
+import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
 
 export interface Action {
@@ -11,7 +11,7 @@ export interface Action {
 }
 
 /** Call it in the transaction that makes the change, so that neither exists without the other. */
-export async function logAction(ctx: Context, trx: Db, action: Action): Promise<void> {
+export async function logAction(ctx: Pick<Core, 'clock'>, trx: Db, action: Action): Promise<void> {
   await trx
     .insertInto('operator_actions')
     .values({ at: ctx.clock.now(), ...action })

@@ -1,11 +1,11 @@
 import { type DriverBalance, Refusal, type RouteArgs, type RouteReply } from '@ride/contract';
-import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
 import { readCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import { transact } from '../../database/transact';
 import { describeAmount } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
 import { settleWithDriver } from '../payments/adjustments';
+import type { BackOfficeDeps } from './deps';
 
 /** Every driver who has ever earned, by id: an order that settling one of them does not disturb. */
 function readBalances(db: Db, comparison: '=' | '>', userId: string): Promise<DriverBalance[]> {
@@ -29,7 +29,7 @@ export async function listBalances(db: Db, cursor?: string): Promise<RouteReply<
 }
 
 export function recordSettlement(
-  ctx: Context,
+  ctx: BackOfficeDeps,
   { userId, note, ...payment }: RouteArgs<'recordSettlement'>,
   operatorId: string,
 ): Promise<DriverBalance> {

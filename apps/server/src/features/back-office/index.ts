@@ -1,26 +1,29 @@
 import type { RideRecord } from '@ride/contract';
-import type { Context } from '../../context';
-import type { Caller } from '../../sign-in/access';
-import type { Feature } from '../feature';
+import type { Feature } from '../../core/feature';
+import type { Caller } from '../../runtime/caller';
 import { listBalances, recordSettlement } from './balances';
+import type { BackOfficeDeps } from './deps';
+import { eraseNotes } from './erase-notes';
 import { serveLedgerCsv } from './ledger-csv';
 import { readOverview } from './overview';
 import { billDistance, clearAllFlags, endRide, refundRide, waiveBalance } from './ride-actions';
 import { listRides } from './ride-list';
 import { readRideRecord } from './ride-record';
+import { userHandlers } from './user-handlers';
 
 function thenShowRide<Input extends { rideId: string }>(
-  act: (ctx: Context, input: Input, operatorId: string) => Promise<void>,
-): (ctx: Context, input: Input, user: Caller) => Promise<RideRecord> {
+  act: (ctx: BackOfficeDeps, input: Input, operatorId: string) => Promise<void>,
+): (ctx: BackOfficeDeps, input: Input, user: Caller) => Promise<RideRecord> {
   return async (ctx, input, user) => {
     await act(ctx, input, user.id);
     return readRideRecord(ctx, input.rideId);
   };
 }
 
-/** The operator's routes that span rides, payments and safety. */
-export const backOfficeFeature: Feature = {
+/** The operator's routes that span several features. */
+export const backOfficeFeature: Feature<BackOfficeDeps> = {
   routes: {
+    ...userHandlers,
     getOverview: (ctx) => readOverview(ctx),
     listRides,
     getRideRecord: (ctx, { rideId }) => readRideRecord(ctx, rideId),
@@ -34,4 +37,5 @@ export const backOfficeFeature: Feature = {
   },
 
   http: serveLedgerCsv,
+  eraseTraces: eraseNotes,
 };

@@ -5,11 +5,11 @@ import { type Options, stringify } from 'csv-stringify/sync';
 import type { FastifyInstance } from 'fastify';
 import { sql, type SqlBool } from 'kysely';
 import type { z } from 'zod';
-import type { Context } from '../../context';
 import { inBatches } from '../../database/batches';
 import { parseInput } from '../../http/parse-input';
+import { dayIn, startOfDay } from '../../shared/city-days';
 import { logAction } from '../action-log/log-action';
-import { dayIn, startOfDay } from '../payments/city-days';
+import type { BackOfficeDeps } from './deps';
 
 const ROWS_AT_ONCE = 100;
 
@@ -37,12 +37,12 @@ const format: Options = {
 };
 
 /** A spreadsheet that is set to split at semicolons or tabs starts a cell in the middle of our text. */
-function defuse(text: string | null): string | undefined {
+function escapeFormulas(text: string | null): string | undefined {
   return text?.replace(/[;\t\r\n](?=[\s"]*[=+\-@＝＋－＠])/g, "$&'");
 }
 
 async function* ledgerCsv(
-  { db, city }: Context,
+  { db, city }: BackOfficeDeps,
   { from, to }: z.output<typeof ledgerDaysSchema>,
 ): AsyncGenerator<string> {
   const { currency, timeZone } = city.info;
@@ -68,15 +68,15 @@ async function* ledgerCsv(
       day: dayIn(timeZone, row.at),
       amount: plainMoney(row.amount, currency),
       currency,
-      driverName: defuse(row.driverName),
-      note: defuse(row.note),
+      driverName: escapeFormulas(row.driverName),
+      note: escapeFormulas(row.note),
     }));
     yield stringify(records, format);
     await yieldToOthers();
   }
 }
 
-export function serveLedgerCsv(app: FastifyInstance, ctx: Context): void {
+export function serveLedgerCsv(app: FastifyInstance, ctx: BackOfficeDeps): void {
   const { path, access } = fileRoutes.getLedgerCsv;
   app.get(path, { onRequest: app.guard(access) }, async (request, reply) => {
     const days = parseInput(ledgerDaysSchema, request.query);

@@ -1,6 +1,6 @@
 import { type RouteReply, vehicleTypes } from '@ride/contract';
-import type { Context } from '../../context';
 import { SOS_RANK } from '../safety/reports';
+import type { BackOfficeDeps } from './deps';
 import { queuedRides } from './ride-list';
 
 const COUNT_LIMIT = 100;
@@ -9,7 +9,10 @@ async function countOf(query: { limit(rows: number): { execute(): Promise<unknow
   return (await query.limit(COUNT_LIMIT).execute()).length;
 }
 
-export async function readOverview({ db, fareBook }: Context): Promise<RouteReply<'getOverview'>> {
+export async function readOverview({
+  db,
+  fareBook,
+}: Pick<BackOfficeDeps, 'db' | 'fareBook'>): Promise<RouteReply<'getOverview'>> {
   const openReports = db.selectFrom('safety_reports').select('id').where('status', '=', 'open');
   return {
     pendingDrivers: await countOf(

@@ -1,6 +1,6 @@
 import { isActive, rideFlagSchema, type RouteArgs } from '@ride/contract';
-import type { Context } from '../../context';
 import { transact } from '../../database/transact';
+import { findActiveRide } from '../../shared/ride-queries';
 import { describeAmount } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
 import { refund, waive } from '../payments/adjustments';
@@ -9,10 +9,15 @@ import { markBilled } from '../rides/billable';
 import { cancelAsOperator } from '../rides/cancel-ride';
 import { changeRide } from '../rides/change-ride';
 import { completeAsOperator } from '../rides/complete-trip';
-import { findActiveRide, findRide, lockRide } from '../rides/ride-rows';
-import { clearFlags, leaveRefundQueue } from './flags';
+import { clearFlags, leaveRefundQueue } from '../rides/flags';
+import { findRide, lockRide } from '../rides/ride-rows';
+import type { BackOfficeDeps } from './deps';
 
-export function refundRide(ctx: Context, input: RouteArgs<'refundRide'>, operatorId: string): Promise<void> {
+export function refundRide(
+  ctx: BackOfficeDeps,
+  input: RouteArgs<'refundRide'>,
+  operatorId: string,
+): Promise<void> {
   const { rideId, amount, reason, key } = input;
   return transact(ctx, async (tx) => {
     const { riderId } = await lockRide(tx, rideId);
@@ -24,7 +29,7 @@ export function refundRide(ctx: Context, input: RouteArgs<'refundRide'>, operato
 }
 
 export function waiveBalance(
-  ctx: Context,
+  ctx: BackOfficeDeps,
   { rideId, reason }: RouteArgs<'waiveBalance'>,
   operatorId: string,
 ): Promise<void> {
@@ -44,7 +49,7 @@ export function waiveBalance(
 }
 
 export function billDistance(
-  ctx: Context,
+  ctx: BackOfficeDeps,
   { rideId }: RouteArgs<'billDistance'>,
   operatorId: string,
 ): Promise<void> {
@@ -57,7 +62,7 @@ export function billDistance(
 }
 
 export function endRide(
-  ctx: Context,
+  ctx: BackOfficeDeps,
   { rideId, outcome, reason }: RouteArgs<'endRide'>,
   operatorId: string,
 ): Promise<void> {
@@ -71,7 +76,7 @@ export function endRide(
 }
 
 export function clearAllFlags(
-  ctx: Context,
+  ctx: BackOfficeDeps,
   { rideId }: RouteArgs<'clearFlags'>,
   operatorId: string,
 ): Promise<void> {

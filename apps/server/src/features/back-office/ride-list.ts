@@ -1,19 +1,18 @@
 import { type RideRow as ListedRide, type RouteArgs, type RouteReply, toE164 } from '@ride/contract';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
-import { rideRoles } from '../rides/history';
-import { rideIsActive } from '../rides/ride-rows';
+import type { Tables } from '../../database/tables';
+import type { RideFlagRow } from '../../database/tables/rides';
+import { rideIsActive, rideRoles } from '../../shared/ride-queries';
+import { openFlags } from '../rides/flags';
 import { tripListItem } from '../rides/ride-view';
-import type { RideFlagRow } from '../rides/tables';
-import type { Tables } from '../tables';
-import { openFlags } from './flags';
+import type { BackOfficeDeps } from './deps';
 
 type Queue = RouteArgs<'listRides'>['queue'];
 
 /** A ride's place in a list: when it was requested, or when it joined the queue. */
-interface Place {
+interface ListEntry {
   id: string;
   rank: number;
 }
@@ -24,7 +23,7 @@ const USERS_PER_SEARCH = 10;
 export function queuedRides(
   db: Db,
   queue: RideFlagRow['queue'],
-): SelectQueryBuilder<Tables, 'ride_flags', Place> {
+): SelectQueryBuilder<Tables, 'ride_flags', ListEntry> {
   return db
     .selectFrom('ride_flags')
     .select(['rideId as id', 'raisedAt as rank'])
@@ -38,7 +37,7 @@ export function queuedRides(
     );
 }
 
-function newestRides(db: Db, queue: Queue, cursor?: string): SelectQueryBuilder<Tables, 'rides', Place> {
+function newestRides(db: Db, queue: Queue, cursor?: string): SelectQueryBuilder<Tables, 'rides', ListEntry> {
   const rides = db
     .selectFrom('rides')
     .select(['id', 'requestedAt as rank'])
@@ -65,7 +64,12 @@ function newestRides(db: Db, queue: Queue, cursor?: string): SelectQueryBuilder<
 }
 
 /** One short read along each index that could hold a match, merged. */
-async function search(ctx: Context, text: string, queue: Queue, cursor?: string): Promise<Place[]> {
+async function search(
+  ctx: BackOfficeDeps,
+  text: string,
+  queue: Queue,
+  cursor?: string,
+): Promise<ListEntry[]> {
   const phone = toE164(text, ctx.city.info.country);
   const lowerCase = text.toLowerCase();
   const users = await ctx.db
@@ -80,12 +84,15 @@ async function search(ctx: Context, text: string, queue: Queue, cursor?: string)
     ...users.flatMap((user) => rideRoles.map((role) => rides.where(role, '=', user.id))),
   ];
   const found = (await Promise.all(reads.map((read) => read.execute()))).flat();
-  return [...new Map(found.map((place) => [place.id, place])).values()].sort(
+  return [...new Map(found.map((entry) => [entry.id, entry])).values()].sort(
     (a, b) => b.rank - a.rank || (a.id < b.id ? 1 : -1),
   );
 }
 
-function findPlaces(ctx: Context, { query, queue, cursor }: RouteArgs<'listRides'>): Promise<Place[]> {
+function findEntries(
+  ctx: BackOfficeDeps,
+  { query, queue, cursor }: RouteArgs<'listRides'>,
+): Promise<ListEntry[]> {
   if (query) return search(ctx, query, queue, cursor);
   if (queue === 'all' || queue === 'active') return newestRides(ctx.db, queue, cursor).execute();
   return queuedRides(ctx.db, queue)
@@ -117,10 +124,10 @@ async function describe(db: Db, ids: string[]): Promise<ListedRide[]> {
 }
 
 export async function listRides(
-  ctx: Context,
+  ctx: BackOfficeDeps,
   input: RouteArgs<'listRides'>,
 ): Promise<RouteReply<'listRides'>> {
-  const { items, nextCursor } = toPage(await findPlaces(ctx, input), ({ rank, id }) => [rank, id]);
+  const { items, nextCursor } = toPage(await findEntries(ctx, input), ({ rank, id }) => [rank, id]);
   const ids = items.map(({ id }) => id);
   return { items: await describe(ctx.db, ids), nextCursor };
 }

@@ -1,13 +1,13 @@
 import type { RideRecord } from '@ride/contract';
-import type { Context } from '../../context';
 import { readRideMoney } from '../payments/ride-money';
 import { billableOf } from '../rides/billable';
+import { openFlags } from '../rides/flags';
 import { fareFacts } from '../rides/receipt';
 import { findRide } from '../rides/ride-rows';
 import { viewRide } from '../rides/ride-view';
-import { openFlags } from './flags';
+import type { BackOfficeDeps } from './deps';
 
-export async function readRideRecord(ctx: Context, rideId: string): Promise<RideRecord> {
+export async function readRideRecord(ctx: BackOfficeDeps, rideId: string): Promise<RideRecord> {
   const { db } = ctx;
   const ride = await findRide(db, rideId);
   const { summary, refundable, payments } = await readRideMoney(db, rideId);

@@ -1,15 +1,16 @@
-import type { Feature } from '../feature';
+import type { Feature } from '../../core/feature';
+import type { CityDeps } from './deps';
 import { assertSameCity } from './same-city';
 import { mountTiles } from './tile-route';
 
-export const cityFeature: Feature = {
+export const cityFeature: Feature<CityDeps> = {
   routes: {
     getCity(ctx) {
       const { name, country, currency, timeZone, emergencyNumber, centre, bounds, credit } = ctx.city.info;
       return {
         ...{ name, country, currency, timeZone, emergencyNumber, centre, bounds, credit },
-        demo: ctx.features.some((feature) => feature.routes?.getDemo),
-        cardsAccepted: Boolean(ctx.gateway),
+        demo: ctx.isDemo,
+        cardsAccepted: ctx.acceptsCards,
       };
     },
 

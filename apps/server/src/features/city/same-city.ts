@@ -1,13 +1,13 @@
 import { metresBetween } from '@ride/contract';
 import { databasePlace } from '../../config/config';
 import { SetupError } from '../../config/setup-error';
-import type { Context } from '../../context';
+import type { CityDeps } from './deps';
 
 /** A newer map of the same city may be cut smaller, and leave the latest pickup out. */
 const SAME_CITY_M = 50_000;
 
 /** Balances and the ledger name no currency, so in another city they would be read as that city's money. */
-export async function assertSameCity({ db, city, config }: Context): Promise<void> {
+export async function assertSameCity({ db, city, config }: CityDeps): Promise<void> {
   const latest = await db
     .selectFrom('rides')
     .select(['currency', 'pickupLat as lat', 'pickupLng as lng'])

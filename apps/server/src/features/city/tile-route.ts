@@ -3,9 +3,9 @@ import { gunzipSync } from 'node:zlib';
 import { fileRoutes } from '@ride/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import type { Context } from '../../context';
 import { parseInput } from '../../http/parse-input';
 import { requestRates } from '../../http/server-limits';
+import type { CityDeps } from './deps';
 
 const index = z
   .string()
@@ -16,7 +16,7 @@ const tileAddress = z.object({ z: index, x: index, y: index });
 /** A day, so that a newly imported map shows by the next. */
 const CACHING = 'public, max-age=86400, stale-while-revalidate=604800';
 
-export function mountTiles(app: FastifyInstance, ctx: Context): void {
+export function mountTiles(app: FastifyInstance, ctx: CityDeps): void {
   const { access, path } = fileRoutes.getTile;
   app.get(
     path,

@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type DriverApplication, photoKinds, Refusal } from '@ride/contract';
+import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
 import { transact } from '../../database/transact';
+import { findActiveRide } from '../../shared/ride-queries';
 import { assertProfileComplete, lockUser } from '../accounts/users';
-import type { Handler } from '../feature';
-import { findActiveRide } from '../rides/ride-rows';
-import { announceDriver } from './bar-driver';
+import { announceDriver } from './availability';
+import type { DriversDeps } from './deps';
 import { enrolDriver } from './enrol-driver';
 import { findDriverProfile, toDriverProfile } from './profiles';
 
@@ -20,7 +21,7 @@ async function assertOwnPhotos(db: Db, userId: string, photos: DriverApplication
 }
 
 /** Any change, of the vehicle or of a document, needs a new approval. */
-export const applyToDrive: Handler<'applyToDrive'> = (ctx, application, { id: userId }) =>
+export const applyToDrive: Handler<'applyToDrive', DriversDeps> = (ctx, application, { id: userId }) =>
   transact(ctx, async (tx) => {
     assertProfileComplete(await lockUser(tx.db, userId));
     const earlier = await findDriverProfile(tx.db, userId);
@@ -38,6 +39,6 @@ export const applyToDrive: Handler<'applyToDrive'> = (ctx, application, { id: us
       .where('userId', '=', userId)
       .where('id', 'not in', Object.values(application.photos))
       .execute();
-    announceDriver(ctx, tx, driver, { barred: earlier?.status === 'approved' });
+    announceDriver(ctx, tx, driver, { wentOffline: earlier?.status === 'approved' });
     return toDriverProfile(driver);
   });

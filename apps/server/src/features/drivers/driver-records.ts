@@ -1,7 +1,7 @@
 import type { DriverRecord } from '@ride/contract';
 import type { Db } from '../../database/open-database';
+import type { DriverRow } from '../../database/tables/drivers';
 import { toDriverProfile } from './profiles';
-import type { DriverRow } from './tables';
 
 /** What an operator needs in order to decide on each driver. */
 export async function toDriverRecords(db: Db, drivers: DriverRow[]): Promise<DriverRecord[]> {

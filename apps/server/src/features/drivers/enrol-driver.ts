@@ -1,12 +1,12 @@
 import { createHmac } from 'node:crypto';
 import { comparableCode, type DriverApplication } from '@ride/contract';
-import type { Context } from '../../context';
+import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
-import type { DriverRow } from './tables';
+import type { DriverRow } from '../../database/tables/drivers';
 
 /** Stores an application, in place of any earlier one. The demo and tests store theirs as approved. */
 export function enrolDriver(
-  ctx: Context,
+  ctx: Pick<Core, 'clock' | 'secret'>,
   db: Db,
   userId: string,
   application: DriverApplication,

@@ -1,10 +1,11 @@
-import type { Feature } from '../feature';
+import type { Feature } from '../../core/feature';
 import { applyToDrive } from './apply-to-drive';
+import type { DriversDeps } from './deps';
 import { mountPhotoRoutes } from './photo-routes';
 import { findDriverProfile } from './profiles';
 import { reviewHandlers } from './review-handlers';
 
-export const driversFeature: Feature = {
+export const driversFeature: Feature<DriversDeps> = {
   routes: {
     getDriverProfile: async (ctx, _input, user) => ({ profile: await findDriverProfile(ctx.db, user.id) }),
     applyToDrive,
@@ -21,7 +22,7 @@ export const driversFeature: Feature = {
       .returning(['status', 'licenceHash'])
       .executeTakeFirst();
     if (!driver) return;
-    tx.afterCommit(() => ctx.bus.publish('driver.barred', { userId }));
+    tx.afterCommit(() => ctx.onDriverOffline(userId));
     if (driver.status !== 'suspended') return;
     await tx.db
       .insertInto('suspended_licences')

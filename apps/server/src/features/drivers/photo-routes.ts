@@ -1,9 +1,9 @@
 import multipart from '@fastify/multipart';
 import { fileRoutes, idSchema, limits, photoKindSchema, Refusal } from '@ride/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Context } from '../../context';
 import { requestRates } from '../../http/server-limits';
 import { errorCode } from '../../runtime/error-code';
+import type { DriversDeps } from './deps';
 import { readPhoto, storePhoto } from './photos';
 
 /** Room for the form around the photo. */
@@ -23,7 +23,7 @@ async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
   throw Refusal.ofField('photo', 'required');
 }
 
-export async function mountPhotoRoutes(app: FastifyInstance, ctx: Context): Promise<void> {
+export async function mountPhotoRoutes(app: FastifyInstance, ctx: DriversDeps): Promise<void> {
   const { uploadPhoto, getPhoto } = fileRoutes;
   await app.register(multipart, {
     limits: { fileSize: limits.photoBytes, files: 1, fields: 4, fieldSize: 1024 },

@@ -1,10 +1,10 @@
 import { type PhotoKind, Refusal } from '@ride/contract';
-import type { Context } from '../../context';
 import { transact } from '../../database/transact';
-import type { Caller } from '../../sign-in/access';
+import type { Caller } from '../../runtime/caller';
+import { findActiveRide } from '../../shared/ride-queries';
 import { lockUser } from '../accounts/users';
-import { findActiveRide } from '../rides/ride-rows';
 import { cleanPhoto } from './clean-photo';
+import type { DriversDeps } from './deps';
 import { findDriverProfile } from './profiles';
 
 /** Of each kind, beside the one in the application. A phone's draft may name any of the latest few. */
@@ -12,7 +12,7 @@ const DRAFTS_KEPT = 3;
 
 /** Returns the photo's id. */
 export async function storePhoto(
-  ctx: Context,
+  ctx: DriversDeps,
   userId: string,
   kind: PhotoKind,
   bytes: Buffer,
@@ -37,7 +37,7 @@ export async function storePhoto(
 }
 
 /** A photo that the viewer may not see is not found, like one that doesn't exist. */
-export async function readPhoto(ctx: Context, photoId: string, viewer: Caller): Promise<Buffer> {
+export async function readPhoto(ctx: DriversDeps, photoId: string, viewer: Caller): Promise<Buffer> {
   const photo = await ctx.db
     .selectFrom('photos')
     .select(['userId', 'jpeg'])

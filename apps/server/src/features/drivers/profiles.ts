@@ -1,7 +1,9 @@
-import type { DriverProfile } from '@ride/contract';
+import { type DriverProfile, Refusal } from '@ride/contract';
 import type { Db } from '../../database/open-database';
-import { precompiled } from '../../database/precompiled';
-import type { DriverRow } from './tables';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { DriverRow } from '../../database/tables/drivers';
+import type { Tx } from '../../database/transact';
+import { lockUser } from '../accounts/users';
 
 export function toDriverProfile(row: DriverRow): DriverProfile {
   return {
@@ -18,7 +20,7 @@ export function toDriverProfile(row: DriverRow): DriverProfile {
   };
 }
 
-const selectDriver = precompiled((db, { userId }: { userId: string }) =>
+const selectDriver = precompiled((db, { userId }: Placeholders<{ userId: string }>) =>
   db.selectFrom('driver_profiles').selectAll().where('userId', '=', userId),
 );
 
@@ -29,4 +31,11 @@ export async function findDriver(db: Db, userId: string): Promise<DriverRow | un
 export async function findDriverProfile(db: Db, userId: string): Promise<DriverProfile | null> {
   const row = await findDriver(db, userId);
   return row ? toDriverProfile(row) : null;
+}
+
+export async function lockDriver(tx: Tx, userId: string): Promise<DriverRow> {
+  await lockUser(tx.db, userId);
+  const driver = await findDriver(tx.db, userId);
+  if (!driver) throw new Refusal('not_a_driver');
+  return driver;
 }

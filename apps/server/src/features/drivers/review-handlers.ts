@@ -1,13 +1,16 @@
 import { type DriverRecord, type DriverStatus, Refusal } from '@ride/contract';
-import type { Context } from '../../context';
+import type { Core } from '../../core/core';
+import type { Handlers } from '../../core/feature';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import { isUniqueViolation } from '../../database/portable';
 import { transact } from '../../database/transact';
-import type { Caller } from '../../sign-in/access';
+import type { Caller } from '../../runtime/caller';
+import type { Redactor } from '../accounts/mentions';
+import { redactColumn } from '../accounts/redact-column';
 import { lockUser } from '../accounts/users';
 import { logAction } from '../action-log/log-action';
-import type { Handlers } from '../feature';
-import { announceDriver } from './bar-driver';
+import { announceDriver } from './availability';
+import type { DriversDeps } from './deps';
 import { toDriverRecords } from './driver-records';
 import { findDriver } from './profiles';
 
@@ -20,13 +23,13 @@ const DECISIONS = {
 
 /** The same decision twice has no second effect. One made on an outdated view is refused. */
 async function decide(
-  ctx: Context,
+  ctx: DriversDeps,
   decision: keyof typeof DECISIONS,
   { userId, reason, appliedAt }: { userId: string; reason?: string; appliedAt?: number },
   operator: Caller,
 ): Promise<DriverRecord> {
   const { from, to } = DECISIONS[decision];
-  const barred = to === 'suspended';
+  const wentOffline = to === 'suspended';
   const decided = await transact(ctx, async (tx) => {
     await lockUser(tx.db, userId);
     const driver = await findDriver(tx.db, userId);
@@ -41,14 +44,14 @@ async function decide(
         status: to,
         rejectReason: reason ?? null,
         online: false,
-        offlineReason: barred ? 'suspended' : null,
+        offlineReason: wentOffline ? 'suspended' : null,
       })
       .where('userId', '=', userId)
       .returningAll()
       .executeTakeFirstOrThrow();
     const action = `driver.${decision}`;
     await logAction(ctx, tx.db, { operatorId: operator.id, action, targetId: userId, detail: reason });
-    announceDriver(ctx, tx, changed, { barred });
+    announceDriver(ctx, tx, changed, { wentOffline });
     return changed;
   }).catch((error: unknown) => {
     throw isUniqueViolation(error) ? new Refusal('plate_taken') : error;
@@ -56,7 +59,7 @@ async function decide(
   return (await toDriverRecords(ctx.db, [decided]))[0];
 }
 
-export const reviewHandlers: Handlers = {
+export const reviewHandlers: Handlers<DriversDeps> = {
   async listDrivers(ctx, { status, cursor }) {
     // Those who have waited longest come first.
     const order = status === 'pending' ? 'asc' : 'desc';
@@ -84,3 +87,11 @@ export const reviewHandlers: Handlers = {
   suspendDriver: (ctx, input, operator) => decide(ctx, 'suspended', input, operator),
   reinstateDriver: (ctx, input, operator) => decide(ctx, 'reinstated', input, operator),
 };
+
+export function redactRejectReasons(ctx: Pick<Core, 'clock' | 'db'>, redact: Redactor): AsyncGenerator<void> {
+  return redactColumn(
+    ctx,
+    { table: 'driver_profiles', key: 'userId', before: '', text: 'rejectReason' },
+    redact,
+  );
+}

@@ -1,11 +1,12 @@
 import { vehicleTypes } from '@ride/contract';
+import type { Feature } from '../../core/feature';
 import { transact } from '../../database/transact';
 import { describeFares } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
-import type { Feature } from '../feature';
+import type { FaresDeps } from './deps';
 import { createQuote } from './quotes';
 
-export const faresFeature: Feature = {
+export const faresFeature: Feature<FaresDeps> = {
   routes: {
     createQuote,
 
@@ -27,8 +28,7 @@ export const faresFeature: Feature = {
           detail: describeFares(figures),
         });
       });
-      ctx.bus.publish('fares.changed', {});
-      await ctx.fareBook.load();
+      await ctx.fareBook.refresh();
       return { ...table, confirmed: true };
     },
   },

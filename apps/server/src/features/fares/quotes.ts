@@ -15,13 +15,13 @@ import {
   type VehicleType,
   vehicleTypes,
 } from '@ride/contract';
-import type { Context } from '../../context';
-import { nearestByRoad, WIDEST_RADIUS_M } from '../dispatch/nearest-by-road';
-import type { Handler } from '../feature';
-import type { LiveRide } from '../rides/live-rides';
-import { routeIfAny } from '../rides/planned-trip';
-import { ratesOf } from '../rides/ride-rows';
-import { seal, unseal } from './sealed';
+import type { Core } from '../../core/core';
+import type { Handler } from '../../core/feature';
+import { ratesOf } from '../../shared/rates';
+import { nearestByRoad, routeIfAny, WIDEST_RADIUS_M } from '../../shared/routing';
+import type { LiveRide } from '../tracking/live-rides';
+import type { FaresDeps } from './deps';
+import { signToken, verifyToken } from './signed-token';
 
 const SHORTEST_TRIP_M = 25;
 /** How many of the nearest drivers are routed for a pickup ETA. */
@@ -41,21 +41,21 @@ export interface QuoteTerms {
   prices: Partial<Record<VehicleType, LockedPrice>>;
 }
 
-export function readQuote(ctx: Context, quoteId: string, riderId: string): QuoteTerms {
-  return unseal(ctx, `quote:${riderId}`, quoteId);
+export function readQuote(ctx: Pick<Core, 'clock' | 'secret'>, quoteId: string, riderId: string): QuoteTerms {
+  return verifyToken(ctx, `quote:${riderId}`, quoteId);
 }
 
-export function assertWorthRiding(pickup: LatLng, dropoff: LatLng): void {
+export function assertLongEnough(pickup: LatLng, dropoff: LatLng): void {
   if (metresBetween(pickup, dropoff) < SHORTEST_TRIP_M) throw new Refusal('trip_too_short');
 }
 
 function quoteVehicle(
-  ctx: Context,
+  ctx: FaresDeps,
   askerId: string,
   vehicleType: VehicleType,
   { pickup, dropoff }: { pickup: Stop; dropoff: Stop },
 ): VehicleQuote | null {
-  const trip = routeIfAny(ctx, vehicleType, pickup, dropoff);
+  const trip = routeIfAny(ctx.city, vehicleType, pickup, dropoff);
   if (!trip) return null;
   const table = ctx.fareBook.tableFor(vehicleType);
   const { liveRides, fleet } = ctx;
@@ -69,7 +69,7 @@ function quoteVehicle(
   const surgeBp = surgeBpFor(openRequests, idleDrivers, table.surgeCap);
   const fare = priceTrip(table, trip, surgeBp);
   const near = markers.nearest(pickup, ETA_DRIVERS, WIDEST_RADIUS_M, (marker) => marker !== ownMarker);
-  const nearest = nearestByRoad(ctx, vehicleType, near, pickup);
+  const nearest = nearestByRoad(ctx.city, vehicleType, near, pickup);
   return {
     distanceM: trip.distanceM,
     durationS: trip.durationS,
@@ -86,15 +86,15 @@ function quoteVehicle(
   };
 }
 
-function ownRequest(ctx: Context, askerId: string): LiveRide | undefined {
+function ownRequest(ctx: FaresDeps, askerId: string): LiveRide | undefined {
   const ride = ctx.liveRides.of(askerId);
   return ride?.riderId === askerId ? ride : undefined;
 }
 
-export const createQuote: Handler<'createQuote'> = async (ctx, stops, user) => {
+export const createQuote: Handler<'createQuote', FaresDeps> = async (ctx, stops, user) => {
   const { pickup, dropoff } = stops;
   if (!ctx.city.contains(pickup) || !ctx.city.contains(dropoff)) throw new Refusal('outside_city');
-  assertWorthRiding(pickup, dropoff);
+  assertLongEnough(pickup, dropoff);
   const balanceDue = await ctx.payments.balanceDue(user.id);
   const options = vehicleTypes.flatMap((vehicleType) => quoteVehicle(ctx, user.id, vehicleType, stops) ?? []);
   if (options.length === 0) throw new Refusal('no_route');
@@ -107,7 +107,7 @@ export const createQuote: Handler<'createQuote'> = async (ctx, stops, user) => {
   const serverTime = ctx.clock.now();
   const expiresAt = serverTime + timing.quoteMs;
   const terms: QuoteTerms = { expiresAt, pickup, dropoff, balanceDue, prices };
-  const id = seal(ctx, `quote:${user.id}`, terms);
+  const id = signToken(ctx, `quote:${user.id}`, terms);
   return {
     id,
     serverTime,

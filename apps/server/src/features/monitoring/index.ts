@@ -1,26 +1,26 @@
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics } from 'prom-client';
-import type { Context } from '../../context';
+import type { Feature } from '../../core/feature';
 import { assertBearer } from '../../http/guard';
 import { readOverview } from '../back-office/overview';
-import type { Feature } from '../feature';
+import type { MonitoringDeps } from './deps';
 import { findProblems, freeDiskBytes } from './health';
 
-function serveMetrics(app: FastifyInstance, ctx: Context, token: string): void {
+function serveMetrics(app: FastifyInstance, ctx: MonitoringDeps, token: string): void {
   const { metrics } = ctx;
   collectDefaultMetrics({ register: metrics.registry });
-  metrics.watch(
+  metrics.gauge(
     'ride_health_problems',
     'Problems that /health names',
     async () => (await findProblems(ctx)).length,
   );
-  metrics.watch(
+  metrics.gauge(
     'ride_open_sos',
     'SOS reports that no operator has closed',
     async () => (await readOverview(ctx)).openSos,
   );
   if (!ctx.config.databaseUrl)
-    metrics.watch('ride_disk_free_bytes', 'Room left for the data', () => freeDiskBytes(ctx));
+    metrics.gauge('ride_disk_free_bytes', 'Room left for the data', () => freeDiskBytes(ctx));
 
   app.get('/metrics', async ({ headers }, reply) => {
     assertBearer(headers, token);
@@ -28,7 +28,7 @@ function serveMetrics(app: FastifyInstance, ctx: Context, token: string): void {
   });
 }
 
-export const monitoringFeature: Feature = {
+export const monitoringFeature: Feature<MonitoringDeps> = {
   http(app, ctx) {
     app.get('/health', async (_request, reply) => {
       const problems = await findProblems(ctx);

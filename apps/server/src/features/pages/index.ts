@@ -3,8 +3,8 @@ import path from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { Context } from '../../context';
-import type { Feature } from '../feature';
+import type { Feature } from '../../core/feature';
+import type { PagesDeps } from './deps';
 
 type Policy = Record<string, string[]>;
 type FileRequest = { Params: { '*': string } };
@@ -34,13 +34,13 @@ const HASHED_FILE = /^(assets|_expo\/static)\//;
 /** Serves one built folder, with its security headers. Returns the function that sends a file of it. */
 async function serveFolder(
   app: FastifyInstance,
-  ctx: Context,
+  ctx: PagesDeps,
   root: string,
   policy: Policy,
 ): Promise<(reply: FastifyReply, file?: string) => FastifyReply> {
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: policy },
-    strictTransportSecurity: ctx.origin.startsWith('https:') && { includeSubDomains: false },
+    strictTransportSecurity: ctx.site.origin.startsWith('https:') && { includeSubDomains: false },
     // The app must keep hold of the windows that it opens for signing in and adding a card.
     crossOriginOpenerPolicy: false,
   });
@@ -61,7 +61,7 @@ async function serveFolder(
   };
 }
 
-export const pagesFeature: Feature = {
+export const pagesFeature: Feature<PagesDeps> = {
   async http(root, ctx) {
     await root.register(async (app) => {
       const send = await serveFolder(app, ctx, ctx.config.appDir, APP_POLICY);

@@ -1,7 +1,11 @@
 import { Refusal } from '@ride/contract';
-import type { Context } from '../../context';
+import type { Core } from '../../core/core';
+import type { Db } from '../../database/open-database';
 import type { Tx } from '../../database/transact';
+import type { Redactor } from '../accounts/mentions';
+import { redactColumn } from '../accounts/redact-column';
 import { addClaims, takeDue } from './claims';
+import type { PaymentsDeps } from './deps';
 import { lockPayer, post, sumOf } from './ledger';
 import { callAfterCommit } from './operations';
 import { refundableOf } from './ride-money';
@@ -33,7 +37,7 @@ async function openAdjustment(
  * operator's own hand if it was cash. The driver keeps their payout. False for a repeated key.
  */
 export async function refund(
-  ctx: Context,
+  ctx: PaymentsDeps,
   tx: Tx,
   request: ByOperator & { rideId: string; riderId: string; amount: number; key: string },
 ): Promise<boolean> {
@@ -71,7 +75,7 @@ export async function refund(
 
 /** Writes off all that the rider owes. Returns how much, and the rides that it was owed for. */
 export async function waive(
-  ctx: Context,
+  ctx: PaymentsDeps,
   tx: Tx,
   request: ByOperator & { riderId: string },
 ): Promise<{ amount: number; rideIds: string[] }> {
@@ -89,7 +93,7 @@ export async function waive(
 
 /** Records money that changed hands outside the service. False for a repeated key. */
 export async function settleWithDriver(
-  ctx: Context,
+  ctx: PaymentsDeps,
   tx: Tx,
   request: ByOperator & { driverId: string; direction: 'paid' | 'received'; amount: number; key: string },
 ): Promise<boolean> {
@@ -99,4 +103,22 @@ export async function settleWithDriver(
   const amounts = direction === 'paid' ? { paid_to_driver: amount } : { received_from_driver: amount };
   await post(tx, { at: ctx.clock.now(), driverId, adjustmentId }, amounts);
   return true;
+}
+
+/** The books keep a refund's or a waiver's note under the rider, though it may be about the driver. */
+export async function eraseAdjustmentNotes(db: Db, rideIds: string[], notes: string[]): Promise<void> {
+  if (notes.length === 0) return;
+  await db
+    .updateTable('adjustments')
+    .set({ note: null })
+    .where('userId', 'in', db.selectFrom('rides').select('riderId').where('id', 'in', rideIds))
+    .where('note', 'in', notes)
+    .execute();
+}
+
+export function redactAdjustmentNotes(
+  ctx: Pick<Core, 'clock' | 'db'>,
+  redact: Redactor,
+): AsyncGenerator<void> {
+  return redactColumn(ctx, { table: 'adjustments', key: 'id', before: '', text: 'note' }, redact);
 }

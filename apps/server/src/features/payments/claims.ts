@@ -1,6 +1,6 @@
 import { precompiledInsert } from '../../database/precompiled';
+import type { Claim } from '../../database/tables/payments';
 import type { Tx } from '../../database/transact';
-import type { Claim } from './tables';
 
 /** Money owed for one ride. It keeps that ride's id even when it is paid with a later one. */
 export interface Share {

@@ -1,15 +1,15 @@
 import { type Earning, splitFare } from '@ride/contract';
 import type { Insertable } from 'kysely';
-import type { Context } from '../../context';
-import { precompiled } from '../../database/precompiled';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { PaymentTables } from '../../database/tables/payments';
 import type { Tx } from '../../database/transact';
-import { dayIn } from './city-days';
+import { dayIn } from '../../shared/city-days';
 import { addClaims, type Share, splitShares, takeDue } from './claims';
+import type { PaymentsDeps } from './deps';
 import { lockPayer, post, sumOf } from './ledger';
 import { callAfterCommit, type Intent, intentOnHold } from './operations';
 import type { PayableRide, RideOutcome } from './ride-payments';
 import { release } from './settle-operation';
-import type { PaymentTables } from './tables';
 
 interface Price {
   kind: Earning['kind'];
@@ -19,11 +19,12 @@ interface Price {
   billedBefore?: number;
 }
 
-const closeHold = precompiled((db, { rideId, closedAt }: { rideId: string; closedAt: number }) =>
-  db.updateTable('holds').set({ closedAt }).where('rideId', '=', rideId).returningAll(),
+const closeHold = precompiled(
+  (db, { rideId, closedAt }: Placeholders<{ rideId: string; closedAt: number }>) =>
+    db.updateTable('holds').set({ closedAt }).where('rideId', '=', rideId).returningAll(),
 );
 
-const addEarning = precompiled((db, earning: Insertable<PaymentTables['earnings']>) =>
+const addEarning = precompiled((db, earning: Placeholders<Insertable<PaymentTables['earnings']>>) =>
   db
     .insertInto('earnings')
     .values(earning)
@@ -44,7 +45,7 @@ function priceOf(outcome: RideOutcome): Price | null {
 }
 
 export async function recordOutcome(
-  ctx: Context,
+  ctx: PaymentsDeps,
   tx: Tx,
   ride: PayableRide,
   outcome: RideOutcome,
@@ -73,7 +74,12 @@ export async function recordOutcome(
 }
 
 /** Bills more for a ride that has ended: to its card if it had one, and otherwise to the rider's balance. */
-export async function billAfterwards(ctx: Context, tx: Tx, ride: PayableRide, amount: number): Promise<void> {
+export async function billAfterwards(
+  ctx: PaymentsDeps,
+  tx: Tx,
+  ride: PayableRide,
+  amount: number,
+): Promise<void> {
   await lockPayer(tx, ride.riderId);
   const earned = await tx.db
     .selectFrom('earnings')
@@ -88,7 +94,7 @@ export async function billAfterwards(ctx: Context, tx: Tx, ride: PayableRide, am
 
 /** The driver earns their share at once. Whether the rider pays is the operator's risk. */
 async function bookEarning(
-  ctx: Context,
+  ctx: PaymentsDeps,
   tx: Tx,
   { id: rideId, riderId, driverId, commissionBp }: PayableRide,
   { kind, amount: fare, at, billedBefore = 0 }: Price,
@@ -104,12 +110,12 @@ async function bookEarning(
   await addEarning(tx.db, { rideId, driverId, kind, at, day, fare, commission, payout });
 }
 
-async function collectByCard(ctx: Context, tx: Tx, shares: Share[], intent: Intent): Promise<void> {
+async function collectByCard(ctx: PaymentsDeps, tx: Tx, shares: Share[], intent: Intent): Promise<void> {
   const operation = await callAfterCommit(ctx, tx, intent);
   await addClaims(tx, shares, { riderId: intent.riderId, state: 'collecting', operationId: operation.id });
 }
 
-async function chargeCard(ctx: Context, tx: Tx, ride: PayableRide, shares: Share[]): Promise<void> {
+async function chargeCard(ctx: PaymentsDeps, tx: Tx, ride: PayableRide, shares: Share[]): Promise<void> {
   if (shares.length === 0) return;
   const card = await tx.db
     .selectFrom('holds')
@@ -122,14 +128,14 @@ async function chargeCard(ctx: Context, tx: Tx, ride: PayableRide, shares: Share
   await collectByCard(ctx, tx, shares, { kind: 'charge', ...card, amount: sumOf(shares), riderId, rideId });
 }
 
-async function collectCash(ctx: Context, tx: Tx, ride: PayableRide, shares: Share[]): Promise<void> {
+async function collectCash(ctx: PaymentsDeps, tx: Tx, ride: PayableRide, shares: Share[]): Promise<void> {
   const { id: rideId, riderId, driverId } = ride;
   await addClaims(tx, shares, { riderId, state: 'paid_in_cash', cashRideId: rideId });
   await post(tx, { at: ctx.clock.now(), rideId, riderId, driverId }, { cash_payment: sumOf(shares) });
 }
 
 async function leaveDue(
-  ctx: Context,
+  ctx: PaymentsDeps,
   tx: Tx,
   { id: rideId, riderId }: PayableRide,
   shares: Share[],

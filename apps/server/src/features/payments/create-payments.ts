@@ -1,11 +1,11 @@
-import type { Context } from '../../context';
 import { recordOutcome } from './collect';
+import type { PaymentsDeps } from './deps';
 import { attachHold, holdCard } from './holds';
 import { balanceOf } from './ledger';
 import { readRideMoney } from './ride-money';
 import type { RidePayments } from './ride-payments';
 
-export function createPayments(ctx: Context): RidePayments {
+export function createPayments(ctx: PaymentsDeps): RidePayments {
   return {
     balanceDue: (riderId) => balanceOf(ctx.db, 'rider', riderId),
     holdCard: (request) => holdCard(ctx, request),

@@ -1,13 +1,13 @@
 import type { Earnings, RouteReply } from '@ride/contract';
-import type { Context } from '../../context';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
-import { dayIn, weekOf } from './city-days';
+import { dayIn, weekOf } from '../../shared/city-days';
+import type { PaymentsDeps } from './deps';
 import { balanceOf } from './ledger';
 
 type Total = Earnings['today'];
 
 /** A cancel fee adds to the payout, and is not counted as a ride. */
-export async function readEarnings(ctx: Context, driverId: string, date?: string): Promise<Earnings> {
+export async function readEarnings(ctx: PaymentsDeps, driverId: string, date?: string): Promise<Earnings> {
   const { timeZone, currency } = ctx.city.info;
   const today = dayIn(timeZone, ctx.clock.now());
   const dates = weekOf(date ?? today);
@@ -42,7 +42,7 @@ export async function readEarnings(ctx: Context, driverId: string, date?: string
 }
 
 export async function listEarnings(
-  ctx: Context,
+  ctx: PaymentsDeps,
   driverId: string,
   cursor?: string,
 ): Promise<RouteReply<'listEarnings'>> {
@@ -55,7 +55,7 @@ export async function listEarnings(
       // As in the ride's own view, a driver who left it doesn't learn a changed drop-off.
       eb
         .case()
-        .when(eb('formerDriverId', '=', driverId).and('maxFare', 'is', null))
+        .when(eb('formerDriverId', '=', driverId).and('dropoffChanged', '=', true))
         .then(eb.ref('pickupAddress'))
         .else(eb.ref('dropoffAddress'))
         .end()

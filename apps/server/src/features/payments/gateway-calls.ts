@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import type { Context } from '../../context';
-import { answerWithin } from '../../runtime/answer-within';
+import type { Operation } from '../../database/tables/payments';
+import { withTimeout } from '../../runtime/with-timeout';
+import type { PaymentsDeps } from './deps';
 import type { GatewayAnswer, PaymentGateway } from './gateway';
 import { isCardBusy, LEASE_MS } from './operations';
 import { settleOperation } from './settle-operation';
-import type { Operation } from './tables';
 
 /** Under the app's 8 s, so that a rider who is waiting hears of it. */
 export const RIDER_WAIT_MS = 6000;
@@ -37,7 +37,12 @@ function send(gateway: PaymentGateway, operation: Operation, currency: string): 
 
 /** Makes recorded calls to the gateway, and repeats each until its answer is known. */
 export class GatewayCalls {
-  constructor(private readonly ctx: Context) {}
+  private readonly ctx: PaymentsDeps;
+
+  constructor(deps: Omit<PaymentsDeps, 'gatewayCalls'>) {
+    // Booking one answer may need another call, such as a void after a failed capture.
+    this.ctx = { ...deps, gatewayCalls: this };
+  }
 
   async attempt(
     operation: Operation,
@@ -83,7 +88,7 @@ export class GatewayCalls {
     try {
       if (!gateway) throw new Error('No payment gateway is configured.');
       const call = send(gateway, operation, city.info.currency);
-      const answer = gatewayAnswerSchema.parse(await answerWithin(this.ctx, waitMs, call));
+      const answer = gatewayAnswerSchema.parse(await withTimeout(this.ctx.clock, waitMs, call));
       if (answer.status === 'declined')
         log.info({ kind, key, reason: answer.reason }, 'The gateway declined');
       return answer;

@@ -1,52 +1,56 @@
 import { Refusal } from '@ride/contract';
-import type { Context } from '../../context';
-import { precompiled, precompiledInsert } from '../../database/precompiled';
+import { type Placeholders, precompiled, precompiledInsert } from '../../database/precompiled';
+import type { Operation } from '../../database/tables/payments';
 import { transact, type Tx } from '../../database/transact';
+import type { PaymentsDeps } from './deps';
 import { RIDER_WAIT_MS } from './gateway-calls';
 import { lockPayer } from './ledger';
 import { recordIntent } from './operations';
 import type { CardHold, HoldRequest } from './ride-payments';
 import { release } from './settle-operation';
-import type { Operation } from './tables';
 
 /** Long enough for a rider to tap Book again after a lost reply. */
 const ABANDON_MS = 60_000;
 const ABANDONED_AT_ONCE = 100;
 
-const selectCard = precompiled((db, { cardId, riderId }: Pick<HoldRequest, 'cardId' | 'riderId'>) =>
-  db
-    .selectFrom('cards')
-    .select(['providerRef', 'brand', 'last4'])
-    .where('id', '=', cardId)
-    .where('userId', '=', riderId),
+const selectCard = precompiled(
+  (db, { cardId, riderId }: Placeholders<Pick<HoldRequest, 'cardId' | 'riderId'>>) =>
+    db
+      .selectFrom('cards')
+      .select(['providerRef', 'brand', 'last4'])
+      .where('id', '=', cardId)
+      .where('userId', '=', riderId),
 );
 
-const selectOpenHold = precompiled((db, { cardId, bookingKey, amount }: Omit<HoldRequest, 'riderId'>) =>
-  db
-    .selectFrom('holds')
-    .select(['id', 'rideId'])
-    .where('cardId', '=', cardId)
-    .where('closedAt', 'is', null)
-    .where('bookingKey', '=', bookingKey)
-    .where('amount', '=', amount),
+const selectOpenHold = precompiled(
+  (db, { cardId, bookingKey, amount }: Placeholders<Omit<HoldRequest, 'riderId'>>) =>
+    db
+      .selectFrom('holds')
+      .select(['id', 'rideId'])
+      .where('cardId', '=', cardId)
+      .where('closedAt', 'is', null)
+      .where('bookingKey', '=', bookingKey)
+      .where('amount', '=', amount),
 );
 
 const insertHolds = precompiledInsert('holds');
 
-const giveHoldToRide = precompiled((db, { holdId, rideId }: { holdId: string; rideId: string }) =>
-  db
-    .updateTable('holds')
-    .set({ rideId, abandonAt: null })
-    .where('id', '=', holdId)
-    .where('abandonAt', 'is not', null)
-    .returning('id'),
+const giveHoldToRide = precompiled(
+  (db, { holdId, rideId }: Placeholders<{ holdId: string; rideId: string }>) =>
+    db
+      .updateTable('holds')
+      .set({ rideId, abandonAt: null })
+      .where('id', '=', holdId)
+      .where('abandonAt', 'is not', null)
+      .returning('id'),
 );
 
-const giveCallsToRide = precompiled((db, { holdId, rideId }: { holdId: string; rideId: string }) =>
-  db.updateTable('payment_operations').set({ rideId }).where('holdId', '=', holdId),
+const giveCallsToRide = precompiled(
+  (db, { holdId, rideId }: Placeholders<{ holdId: string; rideId: string }>) =>
+    db.updateTable('payment_operations').set({ rideId }).where('holdId', '=', holdId),
 );
 
-export async function holdCard(ctx: Context, request: HoldRequest): Promise<CardHold> {
+export async function holdCard(ctx: PaymentsDeps, request: HoldRequest): Promise<CardHold> {
   if (!ctx.gateway) throw new Refusal('cards_unavailable');
   const { hold, authorisation } = await transact(ctx, (tx) => findOrOpenHold(ctx, tx, request));
   if (authorisation.state === 'succeeded') return hold;
@@ -56,7 +60,7 @@ export async function holdCard(ctx: Context, request: HoldRequest): Promise<Card
 }
 
 async function findOrOpenHold(
-  ctx: Context,
+  ctx: PaymentsDeps,
   tx: Tx,
   { riderId, bookingKey, cardId, amount: asked }: HoldRequest,
 ): Promise<{ hold: CardHold; authorisation: Operation }> {
@@ -89,7 +93,7 @@ export async function attachHold({ db }: Tx, holdId: string, rideId: string): Pr
 }
 
 /** Voids holds whose ride never appeared. One still unanswered is voided when its answer comes. */
-export async function abandonHolds(ctx: Context): Promise<void> {
+export async function abandonHolds(ctx: PaymentsDeps): Promise<void> {
   const now = ctx.clock.now();
   const overdue = await ctx.db
     .selectFrom('holds')

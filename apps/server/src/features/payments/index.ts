@@ -1,7 +1,7 @@
-import type { Feature } from '../feature';
+import type { Feature } from '../../core/feature';
+import type { PaymentsDeps } from './deps';
 import { listEarnings, readEarnings } from './earnings';
 import { abandonHolds } from './holds';
-import { loadGateway } from './load-gateway';
 import { serveCardAddedPage } from './pages/card-added';
 import {
   deleteCard,
@@ -14,7 +14,7 @@ import {
 
 const SWEEP_MS = 5000;
 
-export const paymentsFeature: Feature = {
+export const paymentsFeature: Feature<PaymentsDeps> = {
   routes: {
     getWallet: (ctx, _input, user) => readWallet(ctx, user.id),
     startCardSetup: (ctx, { returnTo }, user) => startCardSetup(ctx, user.id, returnTo),
@@ -36,13 +36,12 @@ export const paymentsFeature: Feature = {
 
   http: serveCardAddedPage,
 
-  async start(ctx) {
-    if (ctx.config.paymentGateway) ctx.gateway = await loadGateway(ctx.config.paymentGateway);
+  start(ctx) {
     ctx.clock.every(SWEEP_MS, async () => {
       await abandonHolds(ctx);
       await ctx.gatewayCalls.retryDue();
     });
-    ctx.metrics.watch(
+    ctx.metrics.gauge(
       'ride_payments_pending',
       'Calls to the gateway whose answer is not known yet',
       async () => {

@@ -1,8 +1,8 @@
 import type { Db } from '../../database/open-database';
-import { precompiled, precompiledInsert } from '../../database/precompiled';
+import { type Placeholders, precompiled, precompiledInsert } from '../../database/precompiled';
+import type { LedgerAccount } from '../../database/tables/payments';
 import type { Tx } from '../../database/transact';
 import { lockUserRow } from '../accounts/users';
-import type { LedgerAccount } from './tables';
 
 /** Every kind of entry, with the account that it debits and the one that it credits. */
 const entryKinds = {
@@ -36,7 +36,7 @@ interface Holder {
 
 const insertEntries = precompiledInsert('ledger');
 
-const addToBalance = precompiled((db, change: Holder & { amount: number }) =>
+const addToBalance = precompiled((db, change: Placeholders<Holder & { amount: number }>) =>
   db
     .insertInto('balances')
     .values(change)
@@ -47,7 +47,7 @@ const addToBalance = precompiled((db, change: Holder & { amount: number }) =>
     ),
 );
 
-const selectBalance = precompiled((db, { account, userId }: Holder) =>
+const selectBalance = precompiled((db, { account, userId }: Placeholders<Holder>) =>
   db.selectFrom('balances').select('amount').where('account', '=', account).where('userId', '=', userId),
 );
 

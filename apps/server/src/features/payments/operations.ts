@@ -1,8 +1,8 @@
 import type { Insertable } from 'kysely';
-import type { Context } from '../../context';
-import { precompiled } from '../../database/precompiled';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { Hold, Operation, PaymentTables } from '../../database/tables/payments';
 import type { Tx } from '../../database/transact';
-import type { Hold, Operation, PaymentTables } from './tables';
+import type { PaymentsDeps } from './deps';
 
 /** How long the server that is making a call has it to itself. */
 export const LEASE_MS = 30_000;
@@ -10,12 +10,13 @@ export const LEASE_MS = 30_000;
 export type Intent = Pick<Operation, 'kind' | 'targetRef' | 'amount' | 'riderId'> &
   Partial<Pick<Operation, 'rideId' | 'cardId' | 'holdId' | 'claimId' | 'adjustmentId'>>;
 
-const insertOperation = precompiled((db, operation: Insertable<PaymentTables['payment_operations']>) =>
-  db.insertInto('payment_operations').values(operation).returningAll(),
+const insertOperation = precompiled(
+  (db, operation: Placeholders<Insertable<PaymentTables['payment_operations']>>) =>
+    db.insertInto('payment_operations').values(operation).returningAll(),
 );
 
 /** Records a call that the caller will make. Should this server die first, another makes it. */
-export async function recordIntent(ctx: Context, { db }: Tx, intent: Intent): Promise<Operation> {
+export async function recordIntent(ctx: PaymentsDeps, { db }: Tx, intent: Intent): Promise<Operation> {
   const now = ctx.clock.now();
   const [operation] = await insertOperation(db, {
     ...intent,
@@ -29,7 +30,7 @@ export async function recordIntent(ctx: Context, { db }: Tx, intent: Intent): Pr
 }
 
 /** Records a call, and makes it once the transaction has committed. */
-export async function callAfterCommit(ctx: Context, tx: Tx, intent: Intent): Promise<Operation> {
+export async function callAfterCommit(ctx: PaymentsDeps, tx: Tx, intent: Intent): Promise<Operation> {
   const operation = await recordIntent(ctx, tx, intent);
   tx.afterCommit(() => ctx.gatewayCalls.attempt(operation));
   return operation;

@@ -1,7 +1,7 @@
 import type { PaymentSummary, RideRecord } from '@ride/contract';
 import type { Db } from '../../database/open-database';
+import type { Claim, Operation } from '../../database/tables/payments';
 import { sumOf } from './ledger';
-import type { Claim, Operation } from './tables';
 
 export interface RideMoney {
   summary: PaymentSummary;

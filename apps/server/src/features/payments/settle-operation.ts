@@ -1,13 +1,13 @@
-import type { Context } from '../../context';
-import { precompiled } from '../../database/precompiled';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { Claim, Hold, Operation } from '../../database/tables/payments';
 import { transact, type Tx } from '../../database/transact';
+import type { PaymentsDeps } from './deps';
 import type { GatewayAnswer } from './gateway';
 import { type EntryFacts, lockPayer, post } from './ledger';
 import { callAfterCommit, intentOnHold } from './operations';
-import type { Claim, Hold, Operation } from './tables';
 
 const recordAnswer = precompiled(
-  (db, { id, state, resultRef }: Pick<Operation, 'id' | 'state' | 'resultRef'>) =>
+  (db, { id, state, resultRef }: Placeholders<Pick<Operation, 'id' | 'state' | 'resultRef'>>) =>
     db
       .updateTable('payment_operations')
       .set({ state, resultRef, retryAt: null })
@@ -16,12 +16,13 @@ const recordAnswer = precompiled(
       .returningAll(),
 );
 
-const updateHold = precompiled((db, { holdId, ...patch }: Pick<Operation, 'holdId'> & Partial<Hold>) =>
-  db.updateTable('holds').set(patch).where('id', '=', holdId).returningAll(),
+const updateHold = precompiled(
+  (db, { holdId, ...patch }: Placeholders<Pick<Operation, 'holdId'> & Partial<Hold>>) =>
+    db.updateTable('holds').set(patch).where('id', '=', holdId).returningAll(),
 );
 
 const settleClaims = precompiled(
-  (db, { riderId, operationId, state }: Pick<Claim, 'riderId' | 'operationId' | 'state'>) =>
+  (db, { riderId, operationId, state }: Placeholders<Pick<Claim, 'riderId' | 'operationId' | 'state'>>) =>
     db
       .updateTable('claims')
       .set({ state })
@@ -31,7 +32,7 @@ const settleClaims = precompiled(
 );
 
 /** Books the gateway's answer. Only the first of several servers that got it has any effect. */
-export function settleOperation(ctx: Context, pending: Operation, answer: GatewayAnswer): Promise<void> {
+export function settleOperation(ctx: PaymentsDeps, pending: Operation, answer: GatewayAnswer): Promise<void> {
   const resultRef = answer.status === 'approved' ? answer.ref : null;
   return transact(ctx, async (tx) => {
     await lockPayer(tx, pending.riderId);
@@ -41,7 +42,7 @@ export function settleOperation(ctx: Context, pending: Operation, answer: Gatewa
   });
 }
 
-type Consequence = (ctx: Context, tx: Tx, operation: Operation) => Promise<void>;
+type Consequence = (ctx: PaymentsDeps, tx: Tx, operation: Operation) => Promise<void>;
 
 const consequences: Partial<Record<Operation['kind'], Consequence>> = {
   async authorise(ctx, tx, { holdId, resultRef }) {
@@ -69,29 +70,23 @@ const consequences: Partial<Record<Operation['kind'], Consequence>> = {
       .set((eb) => ({ refunded: eb('refunded', '-', amount) }))
       .where('id', '=', claimId)
       .execute();
-    // The rider still waits for this money, so a ride that was in the refund queue goes back there.
-    await tx.db
-      .updateTable('ride_flags')
-      .set({ clearedAt: null })
-      .where('rideId', '=', operation.rideId)
-      .where('queue', '=', 'refunds')
-      .execute();
+    if (operation.rideId) await ctx.onRefundFailed(tx, operation.rideId);
   },
 };
 
 /** Voids a hold, if the gateway has granted it. */
-export async function release(ctx: Context, tx: Tx, hold: Hold): Promise<void> {
+export async function release(ctx: PaymentsDeps, tx: Tx, hold: Hold): Promise<void> {
   if (hold.holdRef !== null)
     await callAfterCommit(ctx, tx, intentOnHold(hold, hold.holdRef, 'void', hold.amount));
 }
 
-async function bookPayment(ctx: Context, tx: Tx, operation: Operation): Promise<void> {
+async function bookPayment(ctx: PaymentsDeps, tx: Tx, operation: Operation): Promise<void> {
   const { id, state, amount, riderId } = operation;
   const paid = state === 'succeeded';
   await settleClaims(tx.db, { riderId, operationId: id, state: paid ? 'paid_by_card' : 'due' });
   await post(tx, factsOf(ctx, operation), paid ? { card_payment: amount } : { unpaid: amount });
 }
 
-function factsOf(ctx: Context, { rideId, riderId, adjustmentId }: Operation): EntryFacts {
+function factsOf(ctx: PaymentsDeps, { rideId, riderId, adjustmentId }: Operation): EntryFacts {
   return { at: ctx.clock.now(), rideId, riderId, adjustmentId };
 }

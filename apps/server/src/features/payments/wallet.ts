@@ -1,9 +1,9 @@
 import { limits, Refusal, type RouteReply, type Wallet } from '@ride/contract';
 import { z } from 'zod';
-import type { Context } from '../../context';
-import { answerWithin } from '../../runtime/answer-within';
 import type { Db } from '../../database/open-database';
 import { transact, type Tx } from '../../database/transact';
+import { withTimeout } from '../../runtime/with-timeout';
+import type { PaymentsDeps } from './deps';
 import type { PaymentGateway } from './gateway';
 import { RIDER_WAIT_MS } from './gateway-calls';
 import { balanceOf, lockPayer } from './ledger';
@@ -32,21 +32,21 @@ function cardsOf(db: Db, userId: string): Promise<Wallet['cards']> {
     .execute();
 }
 
-export async function readWallet({ db, gateway }: Context, userId: string): Promise<Wallet> {
+export async function readWallet({ db, gateway }: PaymentsDeps, userId: string): Promise<Wallet> {
   return {
     cards: gateway ? await cardsOf(db, userId) : [],
     balanceDue: await balanceOf(db, 'rider', userId),
   };
 }
 
-async function askGateway<T>(
-  ctx: Context,
+async function callGateway<T>(
+  ctx: PaymentsDeps,
   schema: z.ZodType<T>,
   call: (gateway: PaymentGateway) => Promise<T>,
 ): Promise<T> {
   if (!ctx.gateway) throw new Refusal('cards_unavailable');
   try {
-    return schema.parse(await answerWithin(ctx, RIDER_WAIT_MS, call(ctx.gateway)));
+    return schema.parse(await withTimeout(ctx.clock, RIDER_WAIT_MS, call(ctx.gateway)));
   } catch (error) {
     ctx.log.warn({ reason: error instanceof Error ? error.message : 'not an Error' }, 'A card setup failed');
     throw new Refusal('card_unconfirmed');
@@ -54,14 +54,14 @@ async function askGateway<T>(
 }
 
 export async function startCardSetup(
-  ctx: Context,
+  ctx: PaymentsDeps,
   userId: string,
   returnTo: 'phone' | 'web',
 ): Promise<RouteReply<'startCardSetup'>> {
   if ((await cardsOf(ctx.db, userId)).length >= limits.cards) throw new Refusal('too_many_cards');
   const id = ctx.random.id();
-  const returnUrl = returnTo === 'phone' ? CARD_ADDED_LINK : `${ctx.origin}${CARD_ADDED_PATH}`;
-  const { setupRef, url } = await askGateway(ctx, gatewaySetupSchema, (gateway) =>
+  const returnUrl = returnTo === 'phone' ? CARD_ADDED_LINK : `${ctx.site.origin}${CARD_ADDED_PATH}`;
+  const { setupRef, url } = await callGateway(ctx, gatewaySetupSchema, (gateway) =>
     gateway.startCardSetup({ key: id, returnUrl }),
   );
   await ctx.db
@@ -72,7 +72,11 @@ export async function startCardSetup(
 }
 
 /** The saved card's id, or null while the gateway has none. Asking again saves nothing twice. */
-export async function finishCardSetup(ctx: Context, userId: string, setupId: string): Promise<string | null> {
+export async function finishCardSetup(
+  ctx: PaymentsDeps,
+  userId: string,
+  setupId: string,
+): Promise<string | null> {
   const findSetup = (db: Db): Promise<{ setupRef: string; cardId: string | null }> =>
     db
       .selectFrom('card_setups')
@@ -83,7 +87,7 @@ export async function finishCardSetup(ctx: Context, userId: string, setupId: str
 
   const { setupRef, cardId: savedId } = await findSetup(ctx.db);
   if (savedId) return savedId;
-  const card = await askGateway(ctx, gatewayCardSchema.nullable(), (gateway) =>
+  const card = await callGateway(ctx, gatewayCardSchema.nullable(), (gateway) =>
     gateway.readCardSetup(setupRef),
   );
   if (!card) return null;
@@ -120,14 +124,14 @@ async function markDefault({ db }: Tx, userId: string, cardId: string): Promise<
     .execute();
 }
 
-export function setDefaultCard(ctx: Context, userId: string, cardId: string): Promise<void> {
+export function setDefaultCard(ctx: PaymentsDeps, userId: string, cardId: string): Promise<void> {
   return transact(ctx, async (tx) => {
     await lockCards(tx, userId, cardId);
     await markDefault(tx, userId, cardId);
   });
 }
 
-async function dropCard(ctx: Context, tx: Tx, riderId: string, cardId: string): Promise<void> {
+async function dropCard(ctx: PaymentsDeps, tx: Tx, riderId: string, cardId: string): Promise<void> {
   const { providerRef } = await tx.db
     .deleteFrom('cards')
     .where('id', '=', cardId)
@@ -136,7 +140,7 @@ async function dropCard(ctx: Context, tx: Tx, riderId: string, cardId: string): 
   await callAfterCommit(ctx, tx, { kind: 'forget', targetRef: providerRef, amount: 0, riderId, cardId });
 }
 
-export function deleteCard(ctx: Context, userId: string, cardId: string): Promise<void> {
+export function deleteCard(ctx: PaymentsDeps, userId: string, cardId: string): Promise<void> {
   return transact(ctx, async (tx) => {
     const others = (await lockCards(tx, userId, cardId)).filter(({ id }) => id !== cardId);
     if (await isCardBusy(tx.db, cardId)) throw new Refusal('card_in_use');
@@ -147,7 +151,7 @@ export function deleteCard(ctx: Context, userId: string, cardId: string): Promis
 }
 
 /** Cards and operators' notes go. Amounts stay. */
-export async function erasePayer(ctx: Context, tx: Tx, userId: string): Promise<void> {
+export async function erasePayer(ctx: PaymentsDeps, tx: Tx, userId: string): Promise<void> {
   for (const { id } of await cardsOf(tx.db, userId)) await dropCard(ctx, tx, userId, id);
   await tx.db.deleteFrom('card_setups').where('userId', '=', userId).execute();
   await tx.db.updateTable('adjustments').set({ note: null }).where('userId', '=', userId).execute();

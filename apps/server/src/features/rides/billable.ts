@@ -1,8 +1,8 @@
 import { isActive, Refusal } from '@ride/contract';
-import type { Context } from '../../context';
+import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
 import { changeRide } from './change-ride';
-import type { RideRow } from './tables';
+import type { RidesDeps } from './deps';
 
 export interface Billable {
   driverId: string;
@@ -21,7 +21,7 @@ export function billableOf(ride: RideRow): Billable | null {
 
 /** Adds that stretch to what the ride costs. The caller collects `amount` in the same transaction. */
 export async function markBilled(
-  ctx: Context,
+  ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
   operatorId: string,

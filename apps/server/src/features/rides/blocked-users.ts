@@ -1,14 +1,15 @@
 import { isActive } from '@ride/contract';
-import type { Context } from '../../context';
 import type { Tx } from '../../database/transact';
+import { findActiveRide } from '../../shared/ride-queries';
 import { cancel, dropDriver } from './cancel-ride';
-import { findActiveRide, lockRide } from './ride-rows';
+import type { RidesDeps } from './deps';
+import { lockRide } from './ride-rows';
 
 /**
  * A blocked account can't go on with its ride, so the other side is let go, free.
  * A trip that has started is left for its driver or an operator to end.
  */
-export async function takeOffRide(ctx: Context, tx: Tx, userId: string): Promise<void> {
+export async function takeOffRide(ctx: RidesDeps, tx: Tx, userId: string): Promise<void> {
   const active = await findActiveRide(tx.db, userId);
   const ride = active && (await lockRide(tx, active.id));
   if (!ride || !isActive(ride.status) || ride.status === 'in_progress') return;

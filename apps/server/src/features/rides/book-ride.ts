@@ -8,19 +8,20 @@ import {
   timing,
 } from '@ride/contract';
 import type { Insertable } from 'kysely';
-import type { Context } from '../../context';
+import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
-import { precompiled } from '../../database/precompiled';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
+import { findActiveRide, findRideOrOffer } from '../../shared/ride-queries';
 import { assertProfileComplete, lockUser } from '../accounts/users';
-import { dropOffer } from '../dispatch/end-offer';
 import { readQuote } from '../fares/quotes';
-import type { Handler } from '../feature';
 import { announceRide } from './change-ride';
+import type { RidesDeps } from './deps';
+import { dropOffer } from './dispatch/end-offer';
 import { plannedColumns } from './planned-trip';
-import { dropoffColumns, findActiveRide, findEngagement, lockRide, pickupColumns } from './ride-rows';
+import { dropoffColumns, lockRide, pickupColumns } from './ride-rows';
 import { viewRide } from './ride-view';
-import type { RideRow } from './tables';
 
 type Booking = RouteArgs<'bookRide'>;
 type NullableColumn = { [Name in keyof RideRow]: null extends RideRow[Name] ? Name : never }[keyof RideRow];
@@ -33,13 +34,13 @@ export function freshSearch(now: number, pin: string): Search {
   return { searchEndsAt, dueAt: searchEndsAt, offersMade: 0, pin, ...freshPinGuard };
 }
 
-const selectBooked = precompiled((db, { riderId, key }: { riderId: string; key: string }) =>
+const selectBooked = precompiled((db, { riderId, key }: Placeholders<{ riderId: string; key: string }>) =>
   db.selectFrom('rides').selectAll().where('riderId', '=', riderId).where('bookingKey', '=', key),
 );
-const selectProfile = precompiled((db, { id }: { id: string }) =>
+const selectProfile = precompiled((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('users').select(['name', 'phone']).where('id', '=', id),
 );
-const insertRide = precompiled((db, ride: Insertable<RideRow>) =>
+const insertRide = precompiled((db, ride: Placeholders<Insertable<RideRow>>) =>
   db.insertInto('rides').values(ride).returningAll(),
 );
 
@@ -49,7 +50,7 @@ async function findBooked(db: Db, riderId: string, key: string): Promise<RideRow
 
 /** Freezes the quote onto a ride. */
 async function draftRide(
-  ctx: Context,
+  ctx: RidesDeps,
   riderId: string,
   { quoteId, vehicleType, payment, key }: Booking,
 ): Promise<Draft> {
@@ -75,6 +76,7 @@ async function draftRide(
     commissionBp,
     estFare,
     maxFare: fareCap(estFare),
+    dropoffChanged: false,
     cancelCharge: 0,
     formerCharge: 0,
     balanceDue: balanceDue && Math.min(balanceDue, await ctx.payments.balanceDue(riderId)),
@@ -83,11 +85,11 @@ async function draftRide(
 }
 
 /** A driver who books a ride gives up the offer that they hold. */
-async function freeForBooking(ctx: Context, tx: Tx, userId: string): Promise<void> {
-  const engagement = await findEngagement(tx.db, userId);
-  if (!engagement) return;
-  if (engagement.offeredDriverId === userId) {
-    await dropOffer(ctx, tx, await lockRide(tx, engagement.id), userId);
+async function freeForBooking(ctx: RidesDeps, tx: Tx, userId: string): Promise<void> {
+  const current = await findRideOrOffer(tx.db, userId);
+  if (!current) return;
+  if (current.offeredDriverId === userId) {
+    await dropOffer(ctx, tx, await lockRide(tx, current.id), userId);
   }
   if (await findActiveRide(tx.db, userId)) throw new Refusal('ride_active');
 }
@@ -100,7 +102,7 @@ async function assertMayBook(db: Db, riderId: string, key: string): Promise<void
   if (active && active.bookingKey !== key) throw new Refusal('ride_active');
 }
 
-async function createRide(ctx: Context, riderId: string, booking: Booking): Promise<RideRow> {
+async function createRide(ctx: RidesDeps, riderId: string, booking: Booking): Promise<RideRow> {
   const { payment, key: bookingKey } = booking;
   const draft = await draftRide(ctx, riderId, booking);
   const amount = draft.estFare + draft.balanceDue;
@@ -133,7 +135,7 @@ async function createRide(ctx: Context, riderId: string, booking: Booking): Prom
 }
 
 /** The same key gives the same ride, even after its quote has expired. */
-export const bookRide: Handler<'bookRide'> = async (ctx, booking, user) => {
+export const bookRide: Handler<'bookRide', RidesDeps> = async (ctx, booking, user) => {
   const ride = (await findBooked(ctx.db, user.id, booking.key)) ?? (await createRide(ctx, user.id, booking));
   return viewRide(ctx, ride, 'rider');
 };

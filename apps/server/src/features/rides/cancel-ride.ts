@@ -10,17 +10,17 @@ import {
   stepForDriverCancel,
   timing,
 } from '@ride/contract';
-import type { Context } from '../../context';
+import type { Handler } from '../../core/feature';
+import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
 import { isBlocked } from '../accounts/users';
-import { closeOffer } from '../dispatch/end-offer';
-import type { Handler } from '../feature';
 import { endRide, type RideEvent } from './change-ride';
+import type { RidesDeps } from './deps';
+import { closeOffer } from './dispatch/end-offer';
 import { raiseFlag } from './flags';
 import { actualColumns, type DrivenTrip, measureTrip } from './measure-trip';
 import { assertSide } from './ride-rows';
 import { searchAgain } from './search-again';
-import type { RideRow } from './tables';
 import { applyTap, type TapScope } from './taps';
 
 export interface Cancellation {
@@ -31,7 +31,7 @@ export interface Cancellation {
 }
 
 /** Flags a trip that is cut short, and measures what was driven. Null before Start. */
-async function cutShort(ctx: Context, tx: Tx, ride: RideRow): Promise<DrivenTrip | null> {
+async function cutShort(ctx: RidesDeps, tx: Tx, ride: RideRow): Promise<DrivenTrip | null> {
   if (ride.status !== 'in_progress') return null;
   await raiseFlag(ctx, tx, ride.id, 'cancelled_after_start');
   return measureTrip(ctx, tx.db, ride, ctx.clock.now());
@@ -41,7 +41,7 @@ function fareOf(ride: RideRow, driven: DrivenTrip): number {
   return priceTrip(ride, driven, ride.surgeBp, ride.maxFare).total;
 }
 
-export async function cancel(ctx: Context, tx: Tx, ride: RideRow, how: Cancellation): Promise<RideRow> {
+export async function cancel(ctx: RidesDeps, tx: Tx, ride: RideRow, how: Cancellation): Promise<RideRow> {
   const { by, reason, fee, source } = how;
   const status = statusAfter(ride.status, 'cancel');
   const at = ctx.clock.now();
@@ -61,7 +61,7 @@ export async function cancel(ctx: Context, tx: Tx, ride: RideRow, how: Cancellat
 
 /** The driver leaves. The first time the ride searches again; the second time, or with a blocked rider, it ends, free. */
 export async function dropDriver(
-  ctx: Context,
+  ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
   how: Omit<Cancellation, 'fee'>,
@@ -80,8 +80,8 @@ interface RiderCancel {
   receivedAt: number;
 }
 
-function reasonsToRefund(
-  ctx: Context,
+function refundFlagsFor(
+  ctx: RidesDeps,
   ride: RideRow,
   { reason, tapAgeMs, receivedAt }: RiderCancel,
 ): RideFlag[] {
@@ -96,7 +96,7 @@ function reasonsToRefund(
 }
 
 async function cancelAsRider(
-  ctx: Context,
+  ctx: RidesDeps,
   { tx, ride, by: source }: TapScope,
   tap: RiderCancel,
 ): Promise<RideRow> {
@@ -107,15 +107,14 @@ async function cancelAsRider(
   const fee = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt);
   const cancelled = await cancel(ctx, tx, ride, { by: 'rider', reason, fee, source });
   if (fee > 0) {
-    for (const flag of reasonsToRefund(ctx, ride, tap)) await raiseFlag(ctx, tx, ride.id, flag);
+    for (const flag of refundFlagsFor(ctx, ride, tap)) await raiseFlag(ctx, tx, ride.id, flag);
   }
-  if (reason === 'driver_mismatch' && ride.driverId)
-    await ctx.safety.reportMismatch(tx, ride.id, ride.riderId);
+  if (reason === 'driver_mismatch' && ride.driverId) await ctx.onDriverMismatch(tx, ride.id, ride.riderId);
   return cancelled;
 }
 
 async function cancelAsDriver(
-  ctx: Context,
+  ctx: RidesDeps,
   { tx, ride, side, by: source }: TapScope,
   reason: CancelReason | null,
 ): Promise<RideRow> {
@@ -127,7 +126,7 @@ async function cancelAsDriver(
   return dropDriver(ctx, tx, ride, { by: 'driver', reason, source });
 }
 
-export const cancelRide: Handler<'cancelRide'> = async (ctx, tap, user) => {
+export const cancelRide: Handler<'cancelRide', RidesDeps> = async (ctx, tap, user) => {
   const receivedAt = ctx.clock.now();
   const reason = tap.reason ?? null;
   return applyTap(ctx, tap, user.id, (scope) =>
@@ -138,6 +137,11 @@ export const cancelRide: Handler<'cancelRide'> = async (ctx, tap, user) => {
 };
 
 /** Free for the rider. */
-export function cancelAsOperator(ctx: Context, tx: Tx, ride: RideRow, operatorId: string): Promise<RideRow> {
+export function cancelAsOperator(
+  ctx: RidesDeps,
+  tx: Tx,
+  ride: RideRow,
+  operatorId: string,
+): Promise<RideRow> {
   return cancel(ctx, tx, ride, { by: 'operator', reason: null, fee: 0, source: { actorId: operatorId } });
 }

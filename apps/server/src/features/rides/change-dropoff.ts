@@ -9,18 +9,19 @@ import {
   timing,
   type TripSize,
 } from '@ride/contract';
-import type { Context } from '../../context';
+import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
+import type { RideRow } from '../../database/tables/rides';
 import { transact } from '../../database/transact';
-import { assertWorthRiding } from '../fares/quotes';
-import { seal, unseal } from '../fares/sealed';
-import type { Handler } from '../feature';
+import { toDrawnTrip } from '../../shared/routing';
+import { assertLongEnough } from '../fares/quotes';
+import { signToken, verifyToken } from '../fares/signed-token';
 import { changeRide } from './change-ride';
+import type { RidesDeps } from './deps';
 import { measureTrip } from './measure-trip';
-import { drawn, plannedColumns } from './planned-trip';
+import { plannedColumns } from './planned-trip';
 import { assertSide, dropoffColumns, findRide, lockRide, pickupOf, sideOf } from './ride-rows';
 import { viewRide } from './ride-view';
-import type { RideRow } from './tables';
 
 interface DropoffTerms extends TripSize {
   expiresAt: number;
@@ -36,10 +37,10 @@ function assertMayChange(ride: RideRow, userId: string): void {
 }
 
 /** What has been driven so far, and the route on from there. */
-async function wholeTrip(ctx: Context, db: Db, ride: RideRow, dropoff: Stop): Promise<DrawnTrip> {
+async function wholeTrip(ctx: RidesDeps, db: Db, ride: RideRow, dropoff: Stop): Promise<DrawnTrip> {
   if (ride.status !== 'in_progress') {
-    assertWorthRiding(pickupOf(ride), dropoff);
-    return drawn(ctx.city.route(ride.vehicleType, pickupOf(ride), dropoff));
+    assertLongEnough(pickupOf(ride), dropoff);
+    return toDrawnTrip(ctx.city.route(ride.vehicleType, pickupOf(ride), dropoff));
   }
   const driven = await measureTrip(ctx, db, ride, ctx.clock.now());
   const ahead = ctx.city.route(ride.vehicleType, driven.end, dropoff);
@@ -50,20 +51,20 @@ async function wholeTrip(ctx: Context, db: Db, ride: RideRow, dropoff: Stop): Pr
   };
 }
 
-export const quoteDropoff: Handler<'quoteDropoff'> = async (ctx, { rideId, dropoff }, user) => {
+export const quoteDropoff: Handler<'quoteDropoff', RidesDeps> = async (ctx, { rideId, dropoff }, user) => {
   const ride = await findRide(ctx.db, rideId);
   assertMayChange(ride, user.id);
   const { polyline, ...size } = await wholeTrip(ctx, ctx.db, ride, dropoff);
   const terms: DropoffTerms = { ...size, dropoff, expiresAt: ctx.clock.now() + timing.quoteMs };
-  const id = seal(ctx, purposeFor(ride), terms);
+  const id = signToken(ctx, purposeFor(ride), terms);
   return { ...terms, id, polyline, fare: priceTrip(ride, size, ride.surgeBp) };
 };
 
-export const changeDropoff: Handler<'changeDropoff'> = async (ctx, { rideId, quoteId }, user) => {
+export const changeDropoff: Handler<'changeDropoff', RidesDeps> = async (ctx, { rideId, quoteId }, user) => {
   const changed = await transact(ctx, async (tx) => {
     const ride = await lockRide(tx, rideId);
     assertMayChange(ride, user.id);
-    const { dropoff, distanceM, durationS } = unseal<DropoffTerms>(ctx, purposeFor(ride), quoteId);
+    const { dropoff, distanceM, durationS } = verifyToken<DropoffTerms>(ctx, purposeFor(ride), quoteId);
     const estFare = priceTrip(ride, { distanceM, durationS }, ride.surgeBp).total;
     const isRepeat = ride.dropoffLat === dropoff.lat && ride.dropoffLng === dropoff.lng;
     if (isRepeat) return ride;
@@ -73,6 +74,7 @@ export const changeDropoff: Handler<'changeDropoff'> = async (ctx, { rideId, quo
       ...plannedColumns({ distanceM, durationS, polyline }),
       estFare,
       maxFare: null,
+      dropoffChanged: true,
     };
     return changeRide(ctx, tx, ride, patch, { event: 'dropoff_changed', actorId: user.id });
   });

@@ -1,11 +1,11 @@
 import { isActive } from '@ride/contract';
-import type { Context } from '../../context';
-import { precompiled, precompiledInsert } from '../../database/precompiled';
+import { type Placeholders, precompiled, precompiledInsert } from '../../database/precompiled';
+import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
 import type { RideOutcome } from '../payments/ride-payments';
-import { toLiveRide } from './live-rides';
+import { toLiveRide } from '../tracking/live-rides';
+import type { RidesDeps } from './deps';
 import { readPeople, toRide } from './ride-view';
-import type { RideRow } from './tables';
 
 export type RidePatch = Partial<Omit<RideRow, 'id' | 'version'>>;
 
@@ -18,10 +18,11 @@ export interface RideEvent {
 }
 
 /** The columns of a ride that is not searching. */
-export const searchOver = { searchEndsAt: null, dueAt: null, offeredDriverId: null } as const;
+export const notSearching = { searchEndsAt: null, dueAt: null, offeredDriverId: null } as const;
 
-const updateRide = precompiled((db, { id, ...change }: RidePatch & Pick<RideRow, 'id' | 'version'>) =>
-  db.updateTable('rides').set(change).where('id', '=', id),
+const updateRide = precompiled(
+  (db, { id, ...change }: Placeholders<RidePatch & Pick<RideRow, 'id' | 'version'>>) =>
+    db.updateTable('rides').set(change).where('id', '=', id),
 );
 const insertEvents = precompiledInsert('ride_events');
 
@@ -31,18 +32,18 @@ async function update(tx: Tx, ride: RideRow, patch: RidePatch): Promise<RideRow>
   return { ...ride, ...change };
 }
 
-/** Every server learns of the change. This one also takes the next step. */
-function spread(ctx: Context, tx: Tx, ride: RideRow, before: RideRow | null): void {
+/** After the commit, updates every server's memory. This one also sends the route and goes on with the search. */
+function propagate(ctx: RidesDeps, tx: Tx, ride: RideRow, before: RideRow | null): void {
   tx.afterCommit(() => {
-    ctx.bus.publish('ride.changed', toLiveRide(ride));
+    ctx.liveRides.update(toLiveRide(ride));
     if (isActive(ride.status)) ctx.tracker.announceLeg(ride.id);
-    ctx.dispatcher.follow(ride, before);
+    ctx.dispatcher.afterChange(ride, before);
   });
 }
 
 /** Writes the timeline, and tells both sides once the transaction commits. */
 export async function announceRide(
-  ctx: Context,
+  ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
   before: RideRow | null,
@@ -61,12 +62,12 @@ export async function announceRide(
       if (userId) ctx.realtime.toUser(userId, 'ride.status', toRide(ride, side, people, ctx.clock.now()));
     }
   });
-  spread(ctx, tx, ride, before);
+  propagate(ctx, tx, ride, before);
 }
 
 /** Changes a ride that `tx` has locked. */
 export async function changeRide(
-  ctx: Context,
+  ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
   patch: RidePatch,
@@ -78,15 +79,25 @@ export async function changeRide(
 }
 
 /** The same, for what the rider is not shown: offers coming and going. */
-export async function changeSearch(ctx: Context, tx: Tx, ride: RideRow, patch: RidePatch): Promise<RideRow> {
+export async function changeSearch(
+  ctx: RidesDeps,
+  tx: Tx,
+  ride: RideRow,
+  patch: RidePatch,
+): Promise<RideRow> {
   const changed = await update(tx, ride, patch);
-  spread(ctx, tx, changed, ride);
+  propagate(ctx, tx, changed, ride);
   return changed;
+}
+
+/** Changes a locked ride that has ended, and tells nobody: news of it would only disturb both sides. */
+export async function changeEndedRide(tx: Tx, ride: RideRow, patch: RidePatch): Promise<void> {
+  await tx.db.updateTable('rides').set(patch).where('id', '=', ride.id).execute();
 }
 
 /** The one way a ride ends, so that its money is always settled with it. */
 export async function endRide(
-  ctx: Context,
+  ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
   outcome: RideOutcome,
@@ -94,5 +105,5 @@ export async function endRide(
   event: RideEvent,
 ): Promise<RideRow> {
   const { balanceCollected } = await ctx.payments.recordOutcome(tx, ride, outcome);
-  return changeRide(ctx, tx, ride, { ...patch, ...searchOver, balanceDue: balanceCollected }, event);
+  return changeRide(ctx, tx, ride, { ...patch, ...notSearching, balanceDue: balanceCollected }, event);
 }

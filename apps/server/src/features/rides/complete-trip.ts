@@ -1,13 +1,14 @@
 import { fareCap, limits, priceTrip, statusAfter } from '@ride/contract';
-import type { Context } from '../../context';
+import type { Handler } from '../../core/feature';
+import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
-import type { Handler } from '../feature';
+import { routeIfAny } from '../../shared/routing';
 import { endRide, type RideEvent } from './change-ride';
+import type { RidesDeps } from './deps';
 import { raiseFlag } from './flags';
 import { actualColumns, type DrivenTrip, isRecent, measureTrip, positionAt, startOf } from './measure-trip';
-import { plannedOf, routeIfAny } from './planned-trip';
+import { plannedOf } from './planned-trip';
 import { assertSide, dropoffOf } from './ride-rows';
-import type { RideRow } from './tables';
 import { applyTap, checkAtStop, type StopCheck } from './taps';
 
 const atDropoff: StopCheck = {
@@ -17,13 +18,13 @@ const atDropoff: StopCheck = {
 };
 
 /** For a trip whose end nobody saw: the route to the drop-off, and no more time than that route takes. */
-function assumedTrip(ctx: Context, ride: RideRow, seen: DrivenTrip): DrivenTrip {
-  const route = routeIfAny(ctx, ride.vehicleType, startOf(ride), dropoffOf(ride)) ?? plannedOf(ride);
+function assumedTrip(ctx: RidesDeps, ride: RideRow, seen: DrivenTrip): DrivenTrip {
+  const route = routeIfAny(ctx.city, ride.vehicleType, startOf(ride), dropoffOf(ride)) ?? plannedOf(ride);
   return { ...route, durationS: Math.min(seen.durationS, route.durationS), trusted: false, end: seen.end };
 }
 
 async function complete(
-  ctx: Context,
+  ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
   { trip, at }: { trip: DrivenTrip; at: number },
@@ -37,7 +38,7 @@ async function complete(
   return endRide(ctx, tx, ride, { kind: status, fare, at }, patch, { event: status, ...by });
 }
 
-export const completeTrip: Handler<'completeTrip'> = async (ctx, tap, user) => {
+export const completeTrip: Handler<'completeTrip', RidesDeps> = async (ctx, tap, user) => {
   const tappedAt = ctx.clock.now() - tap.tapAgeMs;
   return applyTap(ctx, tap, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;
@@ -54,7 +55,7 @@ export const completeTrip: Handler<'completeTrip'> = async (ctx, tap, user) => {
 
 /** Ends a trip for a driver who can't. */
 export async function completeAsOperator(
-  ctx: Context,
+  ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
   operatorId: string,

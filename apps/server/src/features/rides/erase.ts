@@ -1,26 +1,25 @@
 import { Refusal } from '@ride/contract';
 import { type RawBuilder, sql } from 'kysely';
-import type { Context } from '../../context';
+import type { Erasure } from '../../core/erasure';
 import { transact, type Tx } from '../../database/transact';
-import type { Erasure } from '../accounts/erasures';
-import { mentionBlanker } from '../accounts/mentions';
-import { blankMentionsInComments } from './blank-mentions';
-import { allRidesOf } from './history';
-import { findActiveRide } from './ride-rows';
+import { allRidesOf, findActiveRide } from '../../shared/ride-queries';
+import { mentionRedactor } from '../accounts/mentions';
+import type { RidesDeps } from './deps';
+import { redactComments } from './redact-comments';
 
 const RIDES_AT_ONCE = 20;
 
 /** To two decimals, about a kilometre. */
 const coarse = (column: string): RawBuilder<number> => sql`round(${sql.ref(column)} * 100) / 100`;
 
-export async function refuseDuringRide(_ctx: Context, { db }: Tx, userId: string): Promise<void> {
+export async function refuseDuringRide(_ctx: RidesDeps, { db }: Tx, userId: string): Promise<void> {
   if (await findActiveRide(db, userId)) throw new Refusal('ride_active');
 }
 
 /** Amounts stay for accounting. What says where the user went, or what they drove, goes. */
-export async function* eraseRides(ctx: Context, { userId, identity }: Erasure): AsyncGenerator<void> {
+export async function* eraseRides(ctx: RidesDeps, { userId, identity }: Erasure): AsyncGenerator<void> {
   const area = ctx.city.info.name;
-  const blank = mentionBlanker(identity, ctx.city.info.country);
+  const redact = mentionRedactor(identity, ctx.city.info.country);
   const erased = {
     riderId: {
       pickupAddress: area,
@@ -42,7 +41,7 @@ export async function* eraseRides(ctx: Context, { userId, identity }: Erasure): 
   };
   for await (const { role, rideIds } of allRidesOf(ctx.db, userId, RIDES_AT_ONCE)) {
     await transact(ctx, async ({ db }) => {
-      await blankMentionsInComments(db, rideIds, blank);
+      await redactComments(db, rideIds, redact);
       if (role === 'formerDriverId') return;
       await db.updateTable('rides').set(erased[role]).where('id', 'in', rideIds).execute();
       await db

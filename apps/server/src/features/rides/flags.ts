@@ -1,10 +1,11 @@
 import { refundFlags, type RideFlag } from '@ride/contract';
-import type { Context } from '../../context';
-import { precompiled } from '../../database/precompiled';
+import type { Core } from '../../core/core';
+import type { Db } from '../../database/open-database';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { RideFlagRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
-import type { RideFlagRow } from './tables';
 
-const openFlag = precompiled((db, row: RideFlagRow) =>
+const openFlag = precompiled((db, row: Placeholders<RideFlagRow>) =>
   db
     .insertInto('ride_flags')
     .values(row)
@@ -16,8 +17,52 @@ const openFlag = precompiled((db, row: RideFlagRow) =>
     ),
 );
 
-/** Puts a ride before the operators. A flag that was cleared opens again. */
-export async function raiseFlag(ctx: Context, tx: Tx, rideId: string, flag: RideFlag): Promise<void> {
+/** Adds a ride to an operators' queue. A flag that was cleared opens again. */
+export async function raiseFlag(
+  ctx: Pick<Core, 'clock'>,
+  tx: Tx,
+  rideId: string,
+  flag: RideFlag,
+): Promise<void> {
   const queue = refundFlags.some((refundFlag) => refundFlag === flag) ? 'refunds' : 'flagged';
   await openFlag(tx.db, { rideId, flag, queue, raisedAt: ctx.clock.now(), clearedAt: null });
+}
+
+export async function openFlags(db: Db, rideIds: string[]): Promise<RideFlagRow[]> {
+  const flags = await db
+    .selectFrom('ride_flags')
+    .selectAll()
+    .where('rideId', 'in', rideIds)
+    .orderBy('raisedAt')
+    .orderBy('flag')
+    .execute();
+  return flags.filter(({ clearedAt }) => clearedAt === null);
+}
+
+export async function clearFlags(
+  ctx: Pick<Core, 'clock'>,
+  { db }: Tx,
+  rideIds: string[],
+  flags: readonly RideFlag[],
+): Promise<void> {
+  await db
+    .updateTable('ride_flags')
+    .set((eb) => ({ clearedAt: eb.fn.coalesce('clearedAt', eb.val(ctx.clock.now())) }))
+    .where('rideId', 'in', rideIds)
+    .where('flag', 'in', flags)
+    .execute();
+}
+
+export function leaveRefundQueue(ctx: Pick<Core, 'clock'>, tx: Tx, rideIds: string[]): Promise<void> {
+  return clearFlags(ctx, tx, rideIds, refundFlags);
+}
+
+/** After a refund has failed: a ride that was in the refund queue goes back there. */
+export async function returnToRefundQueue({ db }: Tx, rideId: string): Promise<void> {
+  await db
+    .updateTable('ride_flags')
+    .set({ clearedAt: null })
+    .where('rideId', '=', rideId)
+    .where('queue', '=', 'refunds')
+    .execute();
 }

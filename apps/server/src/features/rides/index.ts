@@ -1,8 +1,10 @@
-import type { Feature } from '../feature';
+import type { Feature } from '../../core/feature';
 import { bookRide } from './book-ride';
 import { cancelRide } from './cancel-ride';
 import { changeDropoff, quoteDropoff } from './change-dropoff';
 import { completeTrip } from './complete-trip';
+import type { RidesDeps } from './deps';
+import { acceptOffer, declineOffer } from './dispatch/answer-offer';
 import { eraseRides, refuseDuringRide } from './erase';
 import { listTrips } from './history';
 import { rateRide } from './ratings';
@@ -12,7 +14,7 @@ import { viewRide } from './ride-view';
 import { takeSnapshot } from './snapshot';
 import { markArrived, startTrip } from './start-trip';
 
-export const ridesFeature: Feature = {
+export const ridesFeature: Feature<RidesDeps> = {
   routes: {
     getSnapshot: (ctx, _input, user) => takeSnapshot(ctx, user.id),
     async getRide(ctx, { rideId }, user) {
@@ -29,13 +31,15 @@ export const ridesFeature: Feature = {
     completeTrip,
     cancelRide,
     rateRide,
+    acceptOffer,
+    declineOffer,
   },
 
   async connected(ctx, user, emit) {
     emit('snapshot', await takeSnapshot(ctx, user.id));
   },
 
-  start: (ctx) => ctx.liveRides.start(),
+  start: (ctx) => ctx.dispatcher.start(),
   erase: refuseDuringRide,
   eraseTraces: eraseRides,
 };

@@ -1,11 +1,11 @@
 import { type DrawnTrip, encodeLine, isRefusal, type LatLng, metresBetween } from '@ride/contract';
-import type { Context } from '../../context';
 import type { Db } from '../../database/open-database';
-import { isWorse } from '../tracking/fleet';
+import type { RideRow } from '../../database/tables/rides';
+import { routeIfAny } from '../../shared/routing';
+import { isTooInaccurate } from '../tracking/fleet';
 import { readTrack, type StoredFix } from '../tracking/ping-storage';
-import { routeIfAny } from './planned-trip';
+import type { RidesDeps } from './deps';
 import { dropoffOf, pickupOf } from './ride-rows';
-import type { RideRow } from './tables';
 
 /** A position this old still says where the driver is. */
 const RECENT_MS = 30_000;
@@ -25,7 +25,12 @@ export function isRecent(position: Position, at: number): boolean {
 }
 
 /** Where the ride's driver was last seen, up to a moment. Another server may have stored a later fix. */
-export async function positionAt(ctx: Context, db: Db, ride: RideRow, at: number): Promise<Position | null> {
+export async function positionAt(
+  ctx: RidesDeps,
+  db: Db,
+  ride: RideRow,
+  at: number,
+): Promise<Position | null> {
   const driver = ride.driverId && ctx.fleet.get(ride.driverId);
   const latest = driver ? { lat: driver.lat, lng: driver.lng, at: driver.at } : null;
   const until = at + TRANSIT_MS;
@@ -33,7 +38,7 @@ export async function positionAt(ctx: Context, db: Db, ride: RideRow, at: number
   const since = Math.max(ride.acceptedAt ?? at, known ? known.at + 1 : 0);
   const track = await readTrack(db, ride, since, until);
   const isUsable = (fix: StoredFix): boolean =>
-    ctx.city.contains(fix) && !(known && isWorse(fix, fix.at, known));
+    ctx.city.contains(fix) && !(known && isTooInaccurate(fix, fix.at, known));
   return track.findLast(isUsable) ?? latest;
 }
 
@@ -42,17 +47,17 @@ function nearestTo(stop: LatLng, fixes: StoredFix[]): StoredFix {
 }
 
 /** A faked track has false fixes at its ends too, so each end is the fix there that best fits the booking. */
-function routeBetweenEnds(ctx: Context, ride: RideRow, track: StoredFix[]): DrawnTrip & { end: Position } {
+function routeBetweenEnds(ctx: RidesDeps, ride: RideRow, track: StoredFix[]): DrawnTrip & { end: Position } {
   const [first, last] = [track[0], track[track.length - 1]];
   const early = track.filter((fix) => fix.at - first.at <= RECENT_MS / 3);
   const late = track.filter((fix) => last.at - fix.at <= RECENT_MS / 3);
   const [start, end] = [nearestTo(pickupOf(ride), early), nearestTo(dropoffOf(ride), late)];
-  const route = routeIfAny(ctx, ride.vehicleType, start, end);
+  const route = routeIfAny(ctx.city, ride.vehicleType, start, end);
   return { ...(route ?? { distanceM: 0, durationS: 0, polyline: encodeLine([start]) }), end };
 }
 
 async function matchToRoads(
-  ctx: Context,
+  ctx: RidesDeps,
   ride: RideRow,
   track: StoredFix[],
 ): Promise<Omit<DrivenTrip, 'durationS'>> {
@@ -74,7 +79,7 @@ export function startOf(ride: RideRow): LatLng {
 }
 
 /** What was driven from Start until `endAt`. */
-export async function measureTrip(ctx: Context, db: Db, ride: RideRow, endAt: number): Promise<DrivenTrip> {
+export async function measureTrip(ctx: RidesDeps, db: Db, ride: RideRow, endAt: number): Promise<DrivenTrip> {
   const startedAt = ride.startedAt ?? endAt;
   const fixes = await readTrack(db, ride, startedAt, endAt + TRANSIT_MS);
   const start = { ...startOf(ride), at: startedAt, accuracyM: START_ACCURACY_M };

@@ -1,24 +1,27 @@
 import { type Rating, Refusal, timing } from '@ride/contract';
+import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
-import { precompiled } from '../../database/precompiled';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { RatingRow } from '../../database/tables/rides';
 import { transact } from '../../database/transact';
-import type { Handler } from '../feature';
+import { addToRating } from '../accounts/users';
+import type { RidesDeps } from './deps';
 import { lockRide, sideOf } from './ride-rows';
-import type { RatingRow } from './tables';
 
 function toRating({ stars, comment, createdAt }: Pick<RatingRow, 'stars' | 'comment' | 'createdAt'>): Rating {
   return { stars, comment, editableUntil: createdAt + timing.ratingEditMs };
 }
 
-const selectRating = precompiled((db, { rideId, fromUserId }: Pick<RatingRow, 'rideId' | 'fromUserId'>) =>
-  db
-    .selectFrom('ratings')
-    .select(['stars', 'comment', 'createdAt'])
-    .where('fromUserId', '=', fromUserId)
-    .where('rideId', '=', rideId),
+const selectRating = precompiled(
+  (db, { rideId, fromUserId }: Placeholders<Pick<RatingRow, 'rideId' | 'fromUserId'>>) =>
+    db
+      .selectFrom('ratings')
+      .select(['stars', 'comment', 'createdAt'])
+      .where('fromUserId', '=', fromUserId)
+      .where('rideId', '=', rideId),
 );
 
-const saveRating = precompiled((db, rating: RatingRow) =>
+const saveRating = precompiled((db, rating: Placeholders<RatingRow>) =>
   db
     .insertInto('ratings')
     .values(rating)
@@ -30,22 +33,12 @@ const saveRating = precompiled((db, rating: RatingRow) =>
     .returningAll(),
 );
 
-const addToAverage = precompiled((db, { id, stars, count }: { id: string; stars: number; count: number }) =>
-  db
-    .updateTable('users')
-    .set((column) => ({
-      ratingSum: column('ratingSum', '+', stars),
-      ratingCount: column('ratingCount', '+', count),
-    }))
-    .where('id', '=', id),
-);
-
 export async function findRating(db: Db, rideId: string, fromUserId: string): Promise<Rating | null> {
   const [row] = await selectRating(db, { rideId, fromUserId });
   return row ? toRating(row) : null;
 }
 
-export const rateRide: Handler<'rateRide'> = (ctx, { rideId, stars, comment }, user) =>
+export const rateRide: Handler<'rateRide', RidesDeps> = (ctx, { rideId, stars, comment }, user) =>
   transact(ctx, async (tx) => {
     const ride = await lockRide(tx, rideId);
     const side = sideOf(ride, user.id);
@@ -64,6 +57,6 @@ export const rateRide: Handler<'rateRide'> = (ctx, { rideId, stars, comment }, u
       createdAt: now,
       ...opinion,
     });
-    await addToAverage(tx.db, { id: toUserId, stars: stars - (earlier?.stars ?? 0), count: earlier ? 0 : 1 });
+    await addToRating(tx.db, { id: toUserId, stars: stars - (earlier?.stars ?? 0), count: earlier ? 0 : 1 });
     return toRating(saved);
   });

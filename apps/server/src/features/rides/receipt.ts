@@ -1,9 +1,10 @@
 import { priceTrip, type Receipt, splitFare } from '@ride/contract';
-import type { Handler } from '../feature';
+import type { Handler } from '../../core/feature';
+import type { RideRow } from '../../database/tables/rides';
+import type { RidesDeps } from './deps';
 import { findRating } from './ratings';
 import { findRide, sideOf } from './ride-rows';
 import { driverTakings, rowFor, viewRide } from './ride-view';
-import type { RideRow } from './tables';
 
 function actualOf(ride: RideRow): Receipt['actual'] {
   if (ride.actualDistanceM === null) return null;
@@ -24,7 +25,7 @@ export function fareFacts(ride: RideRow): Pick<Receipt, 'final' | 'actual' | 'co
   };
 }
 
-export const getReceipt: Handler<'getReceipt'> = async (ctx, { rideId }, user) => {
+export const getReceipt: Handler<'getReceipt', RidesDeps> = async (ctx, { rideId }, user) => {
   const ride = await findRide(ctx.db, rideId);
   const side = sideOf(ride, user.id);
   const { final, actual, commission } = fareFacts(rowFor(ride, side));

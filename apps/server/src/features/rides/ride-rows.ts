@@ -1,32 +1,21 @@
-import { activeStatuses, type Rates, Refusal, type Stop } from '@ride/contract';
-import { sql, type SqlBool } from 'kysely';
+import { Refusal, type Stop } from '@ride/contract';
 import type { Db } from '../../database/open-database';
 import { lockRows } from '../../database/portable';
-import { precompiled } from '../../database/precompiled';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
-import type { RideRow } from './tables';
 
 export type Side = 'rider' | 'driver' | 'former_driver';
 
-/** Written with literals, or the databases would not match it to their partial indexes. */
-export const rideIsActive = sql<SqlBool>`rides.status in (${sql.join(activeStatuses.map((status) => sql.lit(status)))})`;
-
 const notFound = (): Refusal => new Refusal('not_found');
 
-const selectRide = precompiled((db, { id }: { id: string }) =>
+const selectRide = precompiled((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('rides').selectAll().where('id', '=', id),
 );
 
-const selectLocked = precompiled((db, { id }: { id: string }) =>
+const selectLocked = precompiled((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('rides').selectAll().where('id', '=', id).$call(lockRows(db)),
 );
-
-const selectEngagement = precompiled((db, { userId }: { userId: string }) => {
-  const active = db.selectFrom('rides').selectAll().where(rideIsActive);
-  return active
-    .where('riderId', '=', userId)
-    .unionAll(active.where(sql`coalesce("driverId", "offeredDriverId")`, '=', userId));
-});
 
 function onlyRide([ride]: RideRow[]): RideRow {
   if (!ride) throw notFound();
@@ -40,16 +29,6 @@ export async function findRide(db: Db, id: string): Promise<RideRow> {
 /** Every change to a ride, its offers or its ratings holds this lock. */
 export async function lockRide({ db }: Tx, id: string): Promise<RideRow> {
   return onlyRide(await selectLocked(db, { id }));
-}
-
-/** The active ride that a user is taking, driving or being offered. */
-export async function findEngagement(db: Db, userId: string): Promise<RideRow | undefined> {
-  return (await selectEngagement(db, { userId })).at(0);
-}
-
-export async function findActiveRide(db: Db, userId: string): Promise<RideRow | undefined> {
-  const ride = await findEngagement(db, userId);
-  return ride?.offeredDriverId === userId ? undefined : ride;
 }
 
 /** To anyone else, the ride does not exist. */
@@ -82,8 +61,4 @@ export function pickupColumns({ address, lat, lng }: Stop): PickupColumns {
 
 export function dropoffColumns({ address, lat, lng }: Stop): DropoffColumns {
   return { dropoffAddress: address, dropoffLat: lat, dropoffLng: lng };
-}
-
-export function ratesOf({ base, perKm, perMin, minimum, cancelFee }: Rates): Rates {
-  return { base, perKm, perMin, minimum, cancelFee };
 }

@@ -1,20 +1,23 @@
-import { freshPinGuard, isActive, priceTrip, type Ride, splitFare, type TripListItem } from '@ride/contract';
-import type { Context } from '../../context';
+import { isActive, priceTrip, type Ride, splitFare, type TripListItem } from '@ride/contract';
 import type { Db } from '../../database/open-database';
-import { precompiled } from '../../database/precompiled';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { RideRow } from '../../database/tables/rides';
+import { ratesOf } from '../../shared/rates';
 import { ratingAvg } from '../accounts/users';
-import { plannedColumns, plannedOf } from './planned-trip';
-import { dropoffColumns, dropoffOf, pickupOf, ratesOf, type Side } from './ride-rows';
-import type { RideRow } from './tables';
+import type { RidesDeps } from './deps';
+import { formerDriverRow } from './former-driver-row';
+import { plannedOf } from './planned-trip';
+import { dropoffOf, pickupOf, type Side } from './ride-rows';
 
 export type Viewer = Side | 'operator';
 export type People = Map<string, Ride['rider']>;
 
-const selectPeople = precompiled((db, { riderId, driverId }: Pick<RideRow, 'riderId' | 'driverId'>) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'name', 'ratingSum', 'ratingCount'])
-    .where('id', 'in', [riderId, driverId]),
+const selectPeople = precompiled(
+  (db, { riderId, driverId }: Placeholders<Pick<RideRow, 'riderId' | 'driverId'>>) =>
+    db
+      .selectFrom('users')
+      .select(['id', 'name', 'ratingSum', 'ratingCount'])
+      .where('id', 'in', [riderId, driverId]),
 );
 
 export async function readPeople(db: Db, { riderId, driverId }: RideRow): Promise<People> {
@@ -22,40 +25,8 @@ export async function readPeople(db: Db, { riderId, driverId }: RideRow): Promis
   return new Map(rows.map((row) => [row.id, { name: row.name ?? '', ratingAvg: ratingAvg(row) }]));
 }
 
-/** A drop-off that the rider changed may be one that the driver who left was never meant to know. */
-function withoutNewDropoff(ride: RideRow): Partial<RideRow> {
-  const wasChanged = ride.maxFare === null;
-  if (!wasChanged) return {};
-  return {
-    ...dropoffColumns(pickupOf(ride)),
-    ...plannedColumns({ distanceM: 0, durationS: 0, polyline: '' }),
-  };
-}
-
-/** For the driver who left it, the ride ended there. Nothing of the next driver's trip shows. */
 export function rowFor(ride: RideRow, viewer: Viewer): RideRow {
-  if (viewer !== 'former_driver') return ride;
-  return {
-    ...ride,
-    ...freshPinGuard,
-    ...withoutNewDropoff(ride),
-    status: 'cancelled',
-    cancelledBy: 'driver',
-    cancelledAt: ride.formerCancelledAt,
-    cancelReason: ride.formerCancelReason,
-    cancelCharge: ride.formerCharge,
-    balanceDue: 0,
-    finalFare: null,
-    driverId: null,
-    driverShareToken: null,
-    searchEndsAt: null,
-    acceptedAt: null,
-    promisedPickupAt: null,
-    arrivedAt: null,
-    startedAt: null,
-    completedAt: null,
-    actualDistanceM: null,
-  };
+  return viewer === 'former_driver' ? formerDriverRow(ride) : ride;
 }
 
 /** What the current driver's share is taken from: expected while the ride runs, then final. */
@@ -131,6 +102,6 @@ export function toRide(stored: RideRow, viewer: Viewer, people: People, now: num
   };
 }
 
-export async function viewRide(ctx: Context, ride: RideRow, viewer: Viewer): Promise<Ride> {
+export async function viewRide(ctx: RidesDeps, ride: RideRow, viewer: Viewer): Promise<Ride> {
   return toRide(ride, viewer, await readPeople(ctx.db, ride), ctx.clock.now());
 }

@@ -1,12 +1,13 @@
 import { type CancelReason, fareCap, type LatLng, priceTrip, stopAt } from '@ride/contract';
-import type { Context } from '../../context';
+import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
+import { routeIfAny } from '../../shared/routing';
 import { freshSearch } from './book-ride';
 import { changeRide, type RideEvent, type RidePatch } from './change-ride';
+import type { RidesDeps } from './deps';
 import type { DrivenTrip } from './measure-trip';
-import { plannedColumns, routeIfAny } from './planned-trip';
+import { plannedColumns } from './planned-trip';
 import { dropoffOf, pickupColumns } from './ride-rows';
-import type { RideRow } from './tables';
 
 const noDriver = {
   driverId: null,
@@ -23,8 +24,8 @@ const noDriver = {
 } as const;
 
 /** The rest of the trip from where it stopped, at an estimate that is never higher. */
-function restOfTrip(ctx: Context, ride: RideRow, { lat, lng }: LatLng): RidePatch {
-  const route = routeIfAny(ctx, ride.vehicleType, { lat, lng }, dropoffOf(ride));
+function restOfTrip(ctx: RidesDeps, ride: RideRow, { lat, lng }: LatLng): RidePatch {
+  const route = routeIfAny(ctx.city, ride.vehicleType, { lat, lng }, dropoffOf(ride));
   if (!route) return {};
   const estFare = priceTrip(ride, route, ride.surgeBp, ride.estFare).total;
   return {
@@ -36,14 +37,14 @@ function restOfTrip(ctx: Context, ride: RideRow, { lat, lng }: LatLng): RidePatc
 }
 
 /** The driver who left may know the old PIN. */
-function anotherPin(ctx: Context, oldPin: string): string {
+function anotherPin(ctx: RidesDeps, oldPin: string): string {
   const pin = ctx.random.pin();
   return pin === oldPin ? anotherPin(ctx, oldPin) : pin;
 }
 
 /** Takes the driver off a ride and starts its search afresh. `driven` is null before Start. */
 export function searchAgain(
-  ctx: Context,
+  ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
   { reason, source }: { reason: CancelReason | null; source: Pick<RideEvent, 'actorId' | 'tapKey'> },

@@ -1,6 +1,7 @@
 import { limits, statusAfter, tryPin } from '@ride/contract';
-import type { Handler } from '../feature';
+import type { Handler } from '../../core/feature';
 import { changeRide } from './change-ride';
+import type { RidesDeps } from './deps';
 import { isRecent, positionAt } from './measure-trip';
 import { assertSide, pickupOf } from './ride-rows';
 import { applyTap, checkAtStop, type StopCheck } from './taps';
@@ -11,7 +12,7 @@ const atPickup: StopCheck = {
   flag: 'far_arrival',
 };
 
-export const markArrived: Handler<'markArrived'> = async (ctx, tap, user) => {
+export const markArrived: Handler<'markArrived', RidesDeps> = async (ctx, tap, user) => {
   const tappedAt = ctx.clock.now() - tap.tapAgeMs;
   return applyTap(ctx, tap, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;
@@ -24,12 +25,12 @@ export const markArrived: Handler<'markArrived'> = async (ctx, tap, user) => {
   });
 };
 
-export const startTrip: Handler<'startTrip'> = async (ctx, tap, user) => {
+export const startTrip: Handler<'startTrip', RidesDeps> = async (ctx, tap, user) => {
   const tappedAt = ctx.clock.now() - tap.tapAgeMs;
   return applyTap(ctx, tap, user.id, async ({ tx, ride, side, by }) => {
     assertSide(side, 'driver');
     const status = statusAfter(ride.status, 'start');
-    // The lock goes by the present, or a claimed age would get around it.
+    // The PIN lockout uses the server's time, or a false `tapAgeMs` would get around it.
     const { guard, refusal } = tryPin(ride, tap.pin === ride.pin, ctx.clock.now());
     if (refusal) {
       const wasLocked = guard.pinLockedUntil !== null && guard.pinLockedUntil === ride.pinLockedUntil;

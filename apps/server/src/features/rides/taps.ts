@@ -1,11 +1,11 @@
 import { type LatLng, metresBetween, Refusal, type Ride, type RideFlag } from '@ride/contract';
-import type { Context } from '../../context';
-import { precompiled } from '../../database/precompiled';
+import { type Placeholders, precompiled } from '../../database/precompiled';
+import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
+import type { RidesDeps } from './deps';
 import { raiseFlag } from './flags';
 import { lockRide, type Side, sideOf } from './ride-rows';
 import { viewRide } from './ride-view';
-import type { RideRow } from './tables';
 
 export interface Tap {
   rideId: string;
@@ -24,7 +24,7 @@ export interface TapScope {
 type PinRefusal = 'wrong_pin' | 'pin_locked';
 export type TapResult = RideRow | PinRefusal;
 
-const selectTapped = precompiled((db, tap: TapScope['by'] & { rideId: string }) =>
+const selectTapped = precompiled((db, tap: Placeholders<TapScope['by'] & { rideId: string }>) =>
   db
     .selectFrom('ride_events')
     .select('event')
@@ -41,7 +41,7 @@ async function earlierResult({ tx, ride, by }: TapScope): Promise<TapResult | un
 
 /** Applies a tap once, with the ride locked. The same key again gets the ride as it is now. */
 export async function applyTap(
-  ctx: Context,
+  ctx: RidesDeps,
   { rideId, key }: Tap,
   userId: string,
   apply: (scope: TapScope) => Promise<TapResult>,
@@ -63,7 +63,7 @@ export interface StopCheck {
 
 /** Far from the stop, the driver must confirm, and the ride is flagged. */
 export async function checkAtStop(
-  ctx: Context,
+  ctx: RidesDeps,
   { tx, ride }: TapScope,
   check: StopCheck,
   { position, stop, confirmed }: { position: LatLng | null; stop: LatLng; confirmed: boolean },

@@ -1,19 +1,19 @@
-import type { Context } from '../../context';
+import type { Erasure } from '../../core/erasure';
 import { inBatches } from '../../database/batches';
 import { lockRows } from '../../database/portable';
 import { transact, type Tx } from '../../database/transact';
-import type { Erasure } from '../accounts/erasures';
-import { tellingParts } from '../accounts/identity';
-import { type Blanker, mentionBlanker } from '../accounts/mentions';
+import { rideRoles } from '../../shared/ride-queries';
+import { uniqueIdentifiers } from '../accounts/identity';
+import { mentionRedactor, type Redactor } from '../accounts/mentions';
 import { lockUserRow } from '../accounts/users';
-import { rideRoles } from '../rides/history';
+import type { SafetyDeps } from './deps';
 
 // An open report stays whole, for the operator who is dealing with it.
 
 const REPORTS_AT_ONCE = 100;
 
 /** A deleted user's own words and position. */
-export async function blankClosedReports({ db }: Tx, reporterId: string): Promise<void> {
+export async function clearClosedReports({ db }: Tx, reporterId: string): Promise<void> {
   await db
     .updateTable('safety_reports')
     .set({ text: '', lat: null, lng: null })
@@ -22,7 +22,7 @@ export async function blankClosedReports({ db }: Tx, reporterId: string): Promis
     .execute();
 }
 
-async function blankReport({ db }: Tx, id: string, blank: Blanker): Promise<void> {
+async function redactReport({ db }: Tx, id: string, redact: Redactor): Promise<void> {
   const { status, text, textOnceClosed } = await db
     .selectFrom('safety_reports')
     .selectAll()
@@ -31,19 +31,16 @@ async function blankReport({ db }: Tx, id: string, blank: Blanker): Promise<void
     .executeTakeFirstOrThrow();
   await db
     .updateTable('safety_reports')
-    .set(status === 'open' ? { textOnceClosed: blank(textOnceClosed ?? text) } : { text: blank(text) })
+    .set(status === 'open' ? { textOnceClosed: redact(textOnceClosed ?? text) } : { text: redact(text) })
     .where('id', '=', id)
     .execute();
 }
 
 /** A report need not be about a ride, so every one is read. */
-export async function* blankMentionsInReports(
-  ctx: Context,
-  { userId, identity }: Erasure,
-): AsyncGenerator<void> {
+export async function* redactReports(ctx: SafetyDeps, { userId, identity }: Erasure): AsyncGenerator<void> {
   const { country } = ctx.city.info;
-  const onTheirRide = mentionBlanker(identity, country);
-  const elsewhere = mentionBlanker(await tellingParts(ctx.db, identity), country);
+  const onTheirRide = mentionRedactor(identity, country);
+  const elsewhere = mentionRedactor(await uniqueIdentifiers(ctx.db, identity), country);
   const batches = inBatches(REPORTS_AT_ONCE, (last?: { id: string }) =>
     ctx.db
       .selectFrom('safety_reports as report')
@@ -54,8 +51,9 @@ export async function* blankMentionsInReports(
   );
   for await (const reports of batches) {
     for (const report of reports) {
-      const blank = rideRoles.some((role) => report[role] === userId) ? onTheirRide : elsewhere;
-      if (blank(report.text) !== report.text) await transact(ctx, (tx) => blankReport(tx, report.id, blank));
+      const redact = rideRoles.some((role) => report[role] === userId) ? onTheirRide : elsewhere;
+      if (redact(report.text) !== report.text)
+        await transact(ctx, (tx) => redactReport(tx, report.id, redact));
     }
     yield;
   }
@@ -70,5 +68,5 @@ export async function eraseOnClosing(tx: Tx, id: string, reporterId: string): Pr
     .execute();
   // Waits for a deletion that is under way, which still sees the report as open.
   const reporter = await lockUserRow(tx.db, reporterId);
-  if (reporter?.deletedAt) await blankClosedReports(tx, reporterId);
+  if (reporter?.deletedAt) await clearClosedReports(tx, reporterId);
 }

@@ -1,13 +1,14 @@
 import { Refusal } from '@ride/contract';
+import type { Feature } from '../../core/feature';
 import { transact } from '../../database/transact';
-import type { Feature } from '../feature';
 import { findRide, lockRide, sideOf } from '../rides/ride-rows';
-import { blankClosedReports, blankMentionsInReports } from './erase-reports';
+import type { SafetyDeps } from './deps';
+import { clearClosedReports, redactReports } from './erase-reports';
 import { findCallRoute, serveCallHook } from './masked-calls';
 import { listReports, openReport, setReportStatus } from './reports';
 import { openLink, readSharedTrip, revokeLink } from './trip-links';
 
-export const safetyFeature: Feature = {
+export const safetyFeature: Feature<SafetyDeps> = {
   routes: {
     async shareTrip(ctx, { rideId }, user) {
       const url = await transact(ctx, async (tx) => openLink(ctx, tx, await lockRide(tx, rideId), user.id));
@@ -52,6 +53,6 @@ export const safetyFeature: Feature = {
   },
 
   http: serveCallHook,
-  erase: (_ctx, tx, userId) => blankClosedReports(tx, userId),
-  eraseTraces: blankMentionsInReports,
+  erase: (_ctx, tx, userId) => clearClosedReports(tx, userId),
+  eraseTraces: redactReports,
 };

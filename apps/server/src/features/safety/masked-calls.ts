@@ -3,21 +3,22 @@ import formbody from '@fastify/formbody';
 import { hasDriver, Refusal, toE164 } from '@ride/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import type { Context } from '../../context';
 import { assertBearer } from '../../http/guard';
 import { parseInput } from '../../http/parse-input';
-import { findActiveRide, findRide, sideOf } from '../rides/ride-rows';
+import { findActiveRide } from '../../shared/ride-queries';
+import { findRide, sideOf } from '../rides/ride-rows';
+import type { SafetyDeps } from './deps';
 
 const CALL_HOOK_PATH = '/hooks/calls';
 const callSchema = z.object({ from: z.string('required').max(40), to: z.string('required').max(40) });
 
 /** A ride keeps one number for both sides, so that a missed call can be returned. Nothing is stored. */
-function proxyNumberOf({ config: { callNumbers } }: Context, rideId: string): string | undefined {
+function proxyNumberOf({ config: { callNumbers } }: SafetyDeps, rideId: string): string | undefined {
   const spread = createHash('sha256').update(rideId).digest().readUInt32BE();
   return callNumbers?.[spread % callNumbers.length];
 }
 
-export async function findCallRoute(ctx: Context, rideId: string, userId: string): Promise<string> {
+export async function findCallRoute(ctx: SafetyDeps, rideId: string, userId: string): Promise<string> {
   const ride = await findRide(ctx.db, rideId);
   const number = proxyNumberOf(ctx, rideId);
   if (sideOf(ride, userId) === 'former_driver' || !hasDriver(ride.status) || !number) {
@@ -26,7 +27,7 @@ export async function findCallRoute(ctx: Context, rideId: string, userId: string
   return number;
 }
 
-async function phoneToConnect(ctx: Context, from: string, dialled: string): Promise<string | null> {
+async function phoneToConnect(ctx: SafetyDeps, from: string, dialled: string): Promise<string | null> {
   const callers = await ctx.db.selectFrom('users').select('id').where('phone', '=', from).execute();
   const others: string[] = [];
   for (const { id } of callers) {
@@ -41,7 +42,7 @@ async function phoneToConnect(ctx: Context, from: string, dialled: string): Prom
 }
 
 /** The operator's phone system asks here whom an incoming call is for. */
-export async function serveCallHook(app: FastifyInstance, ctx: Context): Promise<void> {
+export async function serveCallHook(app: FastifyInstance, ctx: SafetyDeps): Promise<void> {
   const { callHookToken } = ctx.config;
   if (!callHookToken) return;
   await app.register(formbody);

@@ -1,13 +1,14 @@
 import { type LatLng, Refusal, type RouteReply, type SafetyReport } from '@ride/contract';
 import type { SelectQueryBuilder } from 'kysely';
-import type { Context } from '../../context';
+import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
+import type { Tables } from '../../database/tables';
+import type { SafetyTables } from '../../database/tables/safety';
 import { transact, type Tx } from '../../database/transact';
 import { logAction } from '../action-log/log-action';
-import type { Tables } from '../tables';
+import type { SafetyDeps } from './deps';
 import { eraseOnClosing } from './erase-reports';
-import type { SafetyTables } from './tables';
 
 /** Above any time, so every SOS outranks every other report. */
 export const SOS_RANK = 1e14;
@@ -16,6 +17,8 @@ export interface NewReport extends Pick<SafetyReport, 'reporterId' | 'rideId' | 
   key: string;
   position?: LatLng | null;
 }
+
+type ReportDeps = Pick<Core, 'clock' | 'random' | 'realtime'>;
 
 type Row = SafetyTables['safety_reports'] & { name: string | null; phone: string | null };
 
@@ -42,7 +45,11 @@ async function findReport(db: Db, id: string): Promise<SafetyReport> {
 }
 
 /** Returns the report's id. A repeated key gives the first report, and alerts nobody again. */
-export async function openReport(ctx: Context, tx: Tx, { position, ...report }: NewReport): Promise<string> {
+export async function openReport(
+  ctx: ReportDeps,
+  tx: Tx,
+  { position, ...report }: NewReport,
+): Promise<string> {
   const createdAt = ctx.clock.now();
   const rank = createdAt + (report.category === 'sos' ? SOS_RANK : 0);
   const newId = ctx.random.id();
@@ -57,6 +64,22 @@ export async function openReport(ctx: Context, tx: Tx, { position, ...report }: 
     tx.afterCommit(() => ctx.realtime.toOperators('report.raised', raised));
   }
   return id;
+}
+
+export async function reportMismatch(
+  ctx: ReportDeps,
+  tx: Tx,
+  rideId: string,
+  reporterId: string,
+): Promise<void> {
+  const text = 'The rider cancelled because the driver or the vehicle did not match.';
+  await openReport(ctx, tx, {
+    reporterId,
+    rideId,
+    category: 'driver_mismatch',
+    text,
+    key: `cancel:${rideId}`,
+  });
 }
 
 export async function listReports(
@@ -76,7 +99,7 @@ export async function listReports(
 }
 
 export function setReportStatus(
-  ctx: Context,
+  ctx: SafetyDeps,
   operatorId: string,
   id: string,
   status: SafetyReport['status'],

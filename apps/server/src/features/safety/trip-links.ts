@@ -1,10 +1,10 @@
 import { isActive, Refusal, type SharedTrip } from '@ride/contract';
-import type { Context } from '../../context';
+import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
-import { changeRide } from '../rides/change-ride';
+import { changeEndedRide, changeRide } from '../rides/change-ride';
 import { lockRide, sideOf } from '../rides/ride-rows';
 import { viewRide } from '../rides/ride-view';
-import type { RideRow } from '../rides/tables';
+import type { SafetyDeps } from './deps';
 
 /** Long enough for whoever was following to see that the trip ended well. */
 const LINK_OUTLIVES_RIDE_MS = 24 * 60 * 60 * 1000;
@@ -12,43 +12,46 @@ const LINK_OUTLIVES_RIDE_MS = 24 * 60 * 60 * 1000;
 const tokenColumns = { rider: 'riderShareToken', driver: 'driverShareToken' } as const;
 
 /** The user's link to a locked ride, made if need be. Null once their part in the ride is over. */
-export async function openLink(ctx: Context, tx: Tx, ride: RideRow, userId: string): Promise<string | null> {
+export async function openLink(
+  ctx: SafetyDeps,
+  tx: Tx,
+  ride: RideRow,
+  userId: string,
+): Promise<string | null> {
   const side = sideOf(ride, userId);
   if (side === 'former_driver' || !isActive(ride.status)) return null;
   const column = tokenColumns[side];
   const token = ride[column] ?? ctx.random.token();
   if (!ride[column])
     await changeRide(ctx, tx, ride, { [column]: token }, { event: 'shared', detail: side, actorId: userId });
-  return `${ctx.origin}/trip/${token}`;
+  return `${ctx.site.origin}/trip/${token}`;
 }
 
-export function revokeLink(ctx: Context, rideId: string, userId: string): Promise<void> {
+export function revokeLink(ctx: SafetyDeps, rideId: string, userId: string): Promise<void> {
   return transact(ctx, async (tx) => {
     const ride = await lockRide(tx, rideId);
     const side = sideOf(ride, userId);
     if (side === 'former_driver' || !ride[tokenColumns[side]]) return;
     const patch = { [tokenColumns[side]]: null };
-    // News of a ride that is over would only disturb both sides.
-    if (!isActive(ride.status))
-      await tx.db.updateTable('rides').set(patch).where('id', '=', rideId).execute();
+    if (!isActive(ride.status)) await changeEndedRide(tx, ride, patch);
     else await changeRide(ctx, tx, ride, patch, { event: 'unshared', detail: side, actorId: userId });
   });
 }
 
-function hasLapsed(ride: RideRow, now: number): boolean {
+function hasExpired(ride: RideRow, now: number): boolean {
   return (
     !isActive(ride.status) &&
     now > (ride.completedAt ?? ride.cancelledAt ?? ride.requestedAt) + LINK_OUTLIVES_RIDE_MS
   );
 }
 
-export async function readSharedTrip(ctx: Context, token: string): Promise<SharedTrip> {
+export async function readSharedTrip(ctx: SafetyDeps, token: string): Promise<SharedTrip> {
   const row = await ctx.db
     .selectFrom('rides')
     .selectAll()
     .where((eb) => eb.or([eb('riderShareToken', '=', token), eb('driverShareToken', '=', token)]))
     .executeTakeFirst();
-  if (!row || hasLapsed(row, ctx.clock.now())) throw new Refusal('not_found');
+  if (!row || hasExpired(row, ctx.clock.now())) throw new Refusal('not_found');
 
   const { serverTime, status, vehicleType, rider, driver, pickup, dropoff } = await viewRide(
     ctx,

@@ -1,8 +1,9 @@
 import { bearing, type Fix, type LatLng, metresBetween, timing, type VehicleType } from '@ride/contract';
-import type { Context } from '../../context';
-import { peopleIn } from '../rides/live-rides';
+import type { Core } from '../../core/core';
+import type { DriverRow } from '../../database/tables/drivers';
+import { PointGrid } from '../../shared/point-grid';
+import { type LiveRides, peopleIn } from './live-rides';
 import { Markers } from './markers';
-import { PointGrid } from './point-grid';
 
 /** A fix rougher than this does not replace a position from the last half minute. */
 const ROUGH_FIX_M = 150;
@@ -10,7 +11,7 @@ const GOOD_FIX_LASTS_MS = 30_000;
 /** A shorter move is jitter, and says nothing about the heading. */
 const HEADING_MOVE_M = 8;
 
-export interface Sighting extends LatLng {
+export interface DriverPosition extends LatLng {
   id: string;
   heading: number;
   /** When the position was taken. */
@@ -19,30 +20,36 @@ export interface Sighting extends LatLng {
   seenAt: number;
 }
 
-export interface Presence extends Sighting {
+export interface Presence extends DriverPosition {
   vehicleType: VehicleType;
   online: boolean;
 }
 
 export interface FleetDriver extends Presence {
   /** Counts changes of `online`, so that a slow read of the database can't undo one. */
-  toggles: number;
+  onlineVersion: number;
   /** The `seenAt` that the database has. */
   savedAt: number;
 }
 
 /** Field by field, so that every driver has one shape and the grid's loops stay fast. */
 function toFleetDriver({ id, vehicleType, online, lat, lng, heading, at, seenAt }: Presence): FleetDriver {
-  return { id, vehicleType, online, lat, lng, heading, at, seenAt, toggles: 0, savedAt: 0 };
+  return { id, vehicleType, online, lat, lng, heading, at, seenAt, onlineVersion: 0, savedAt: 0 };
 }
 
 /** Phones without a position report latitude 0, longitude 0. */
-export const isNowhere = ({ lat, lng }: LatLng): boolean => Math.abs(lat) < 0.001 && Math.abs(lng) < 0.001;
+export const isNullIsland = ({ lat, lng }: LatLng): boolean => Math.abs(lat) < 0.001 && Math.abs(lng) < 0.001;
 
 /** Whether a fix, taken at a moment, is too rough to replace a position that is known. */
-export function isWorse({ accuracyM }: Pick<Fix, 'accuracyM'>, at: number, known: { at: number }): boolean {
+export function isTooInaccurate(
+  { accuracyM }: Pick<Fix, 'accuracyM'>,
+  at: number,
+  known: { at: number },
+): boolean {
   return accuracyM > ROUGH_FIX_M && at - known.at < GOOD_FIX_LASTS_MS;
 }
+
+type FleetDeps = Pick<Core, 'city' | 'clock' | 'realtime'> & { liveRides: LiveRides };
 
 /** Where every working driver is: those online, and those who went offline during a ride. */
 export class Fleet {
@@ -51,7 +58,7 @@ export class Fleet {
   readonly markers: Markers;
   private readonly drivers = new Map<string, FleetDriver>();
 
-  constructor(private readonly ctx: Context) {
+  constructor(private readonly ctx: FleetDeps) {
     this.idle = { bike: new PointGrid(ctx.city.info.centre), car: new PointGrid(ctx.city.info.centre) };
     this.markers = new Markers(ctx.city.info.centre);
     ctx.liveRides.onChange((_rideId, ride, before) => {
@@ -86,35 +93,35 @@ export class Fleet {
     if (isIdle) {
       grid.place(driver);
       this.markers.place(driver);
-    } else if (wasIdle) this.withdraw(driver);
+    } else if (wasIdle) this.removeFromIdle(driver);
     return isIdle && !wasIdle;
   }
 
-  /** Takes in a driver as the database has them. */
-  admit(presence: Presence): FleetDriver {
+  /** Adds or updates a driver as the database has them. */
+  upsert(presence: Presence): FleetDriver {
     const driver = this.drivers.get(presence.id) ?? toFleetDriver(presence);
     this.drivers.set(driver.id, driver);
-    if (driver.vehicleType !== presence.vehicleType) this.withdraw(driver);
+    if (driver.vehicleType !== presence.vehicleType) this.removeFromIdle(driver);
     driver.vehicleType = presence.vehicleType;
     driver.online = presence.online;
-    driver.toggles++;
+    driver.onlineVersion++;
     driver.savedAt = Math.max(driver.savedAt, presence.seenAt);
-    this.sight(driver, presence);
+    this.updatePosition(driver, presence);
     return driver;
   }
 
   setOffline(id: string): void {
     const driver = this.drivers.get(id);
-    if (driver) this.admit({ ...driver, online: false, seenAt: driver.savedAt });
+    if (driver) this.upsert({ ...driver, online: false, seenAt: driver.savedAt });
   }
 
-  forget(driver: FleetDriver): void {
-    this.withdraw(driver);
+  remove(driver: FleetDriver): void {
+    this.removeFromIdle(driver);
     this.drivers.delete(driver.id);
   }
 
-  /** Takes in what another server, or the database, knows. True if the position is newer. */
-  sight(driver: FleetDriver, { lat, lng, heading, at, seenAt }: Sighting): boolean {
+  /** Applies a position from another server or the database. True if it is newer than the known one. */
+  updatePosition(driver: FleetDriver, { lat, lng, heading, at, seenAt }: DriverPosition): boolean {
     const isNewer = at >= driver.at;
     if (isNewer) Object.assign(driver, { lat, lng, heading, at });
     driver.seenAt = Math.max(driver.seenAt, seenAt);
@@ -124,7 +131,7 @@ export class Fleet {
 
   /** Moves a driver to a fix, unless it is older or worse than what is known. */
   move(driver: FleetDriver, fix: Fix, at: number): boolean {
-    if (at < driver.at || isWorse(fix, at, driver) || isNowhere(fix)) return false;
+    if (at < driver.at || isTooInaccurate(fix, at, driver) || isNullIsland(fix)) return false;
     if (fix.heading !== null) driver.heading = fix.heading % 360;
     else if (metresBetween(driver, fix) >= HEADING_MOVE_M) driver.heading = bearing(driver, fix);
     driver.lat = fix.lat;
@@ -133,8 +140,33 @@ export class Fleet {
     return true;
   }
 
-  private withdraw(driver: FleetDriver): void {
+  private removeFromIdle(driver: FleetDriver): void {
     this.idle[driver.vehicleType].remove(driver);
     this.markers.remove(driver);
   }
+}
+
+export const presenceColumns = [
+  'userId',
+  'vehicleType',
+  'online',
+  'lastLat',
+  'lastLng',
+  'lastSeenAt',
+] as const;
+
+/** A stored position counts as taken when the driver was last heard from. */
+export function toPresence(row: Pick<DriverRow, (typeof presenceColumns)[number]>): Presence {
+  const { userId: id, vehicleType, online } = row;
+  const seenAt = row.lastSeenAt ?? 0;
+  return {
+    id,
+    vehicleType,
+    online,
+    lat: row.lastLat ?? 0,
+    lng: row.lastLng ?? 0,
+    heading: 0,
+    at: seenAt,
+    seenAt,
+  };
 }

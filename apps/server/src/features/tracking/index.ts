@@ -1,27 +1,20 @@
-import type { Feature } from '../feature';
+import type { Feature } from '../../core/feature';
+import type { TrackingDeps } from './deps';
 import { listNearby } from './nearby';
-import { erasePings, keepPurging } from './ping-storage';
-import { receivePing, sendPing } from './pings';
-import { goOffline, goOnline } from './presence';
-import { RollCall } from './roll-call';
+import { erasePings, startPurgingPings } from './ping-storage';
 
-export const trackingFeature: Feature = {
-  routes: { goOnline, goOffline, sendPing, listNearby },
-  events: { ping: receivePing },
-
-  /** A live socket makes a driver reachable. */
-  connected(ctx, user) {
-    const driver = ctx.fleet.get(user.id);
-    if (driver && ctx.fleet.refresh(driver)) ctx.dispatcher.findWorkFor(user.id);
-  },
+/** Where drivers are and which rides are under way, in memory, and the stored track of each ride. */
+export const trackingFeature: Feature<TrackingDeps> = {
+  routes: { listNearby },
 
   async start(ctx) {
+    await ctx.liveRides.start();
     ctx.tracker.start();
-    ctx.sightingLog.start();
-    await new RollCall(ctx).start();
-    keepPurging(ctx);
+    ctx.positionLog.start();
+    await ctx.fleetSync.start();
+    startPurgingPings(ctx);
   },
 
-  stop: (ctx) => ctx.sightingLog.stop(),
+  stop: (ctx) => ctx.positionLog.stop(),
   eraseTraces: erasePings,
 };

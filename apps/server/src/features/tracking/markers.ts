@@ -1,6 +1,6 @@
 import type { LatLng, VehicleType } from '@ride/contract';
+import { PointGrid } from '../../shared/point-grid';
 import type { FleetDriver } from './fleet';
-import { PointGrid } from './point-grid';
 
 const STEPS_PER_DEGREE = 1000;
 

@@ -1,5 +1,6 @@
 import { limits, type NearbyVehicle, vehicleTypes } from '@ride/contract';
-import type { Handler } from '../feature';
+import type { Handler } from '../../core/feature';
+import type { TrackingDeps } from './deps';
 import type { Marker } from './markers';
 
 const SHOWN_PER_TYPE = 4;
@@ -9,7 +10,7 @@ function toVehicle({ lat, lng, driver: { vehicleType, heading } }: Marker): Near
   return { vehicleType, lat, lng, heading: (Math.round(heading / HEADING_STEP) * HEADING_STEP) % 360 };
 }
 
-export const listNearby: Handler<'listNearby'> = (ctx, point, user) => {
+export const listNearby: Handler<'listNearby', TrackingDeps> = (ctx, point, user) => {
   const isOther = ({ driver }: Marker): boolean => driver.id !== user.id;
   const markers = vehicleTypes.flatMap((type) =>
     ctx.fleet.markers.grids[type].nearest(point, SHOWN_PER_TYPE, limits.matchRadiiM[0], isOther),

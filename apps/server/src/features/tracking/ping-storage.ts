@@ -1,14 +1,12 @@
 import { timing } from '@ride/contract';
-import { sql } from 'kysely';
-import type { Context } from '../../context';
+import type { Erasure } from '../../core/erasure';
 import type { Db } from '../../database/open-database';
-import { precompiled, precompiledForRows, precompiledInsert } from '../../database/precompiled';
-import { startChore } from '../../runtime/chore';
-import type { Erasure } from '../accounts/erasures';
-import { allRidesOf } from '../rides/history';
-import type { RideRow } from '../rides/tables';
-import type { Sighting } from './fleet';
-import type { PingRow } from './tables';
+import { type Placeholders, precompiled, precompiledInsert } from '../../database/precompiled';
+import type { RideRow } from '../../database/tables/rides';
+import type { PingRow } from '../../database/tables/tracking';
+import { startBackgroundJob } from '../../runtime/background-job';
+import { allRidesOf } from '../../shared/ride-queries';
+import type { TrackingDeps } from './deps';
 
 /** Each ping may lie on a page of its own, so a few hundred are already megabytes to write. */
 const DELETED_AT_ONCE = 200;
@@ -20,7 +18,7 @@ export type StoredFix = Pick<PingRow, 'at' | 'lat' | 'lng' | 'accuracyM'>;
 export const insertPings = precompiledInsert('location_pings');
 
 const selectTrack = precompiled(
-  (db, span: { rideId: string; driverId: string | null; from: number; to: number }) =>
+  (db, span: Placeholders<{ rideId: string; driverId: string | null; from: number; to: number }>) =>
     db
       .selectFrom('location_pings')
       .select(['at', 'lat', 'lng', 'accuracyM'])
@@ -41,30 +39,8 @@ export function readTrack(
   return selectTrack(db, { rideId: ride.id, driverId: ride.driverId, from, to });
 }
 
-const updateSightings = precompiledForRows((db, sightings: Sighting[]) => {
-  const rows = sightings.map(({ id, lat, lng, seenAt }) => sql`(${id}, ${lat}, ${lng}, ${seenAt})`);
-  const statement = sql`
-    with heard (id, lat, lng, "seenAt") as (values ${sql.join(rows)})
-    update driver_profiles
-    set "lastLat" = cast(heard.lat as double precision),
-      "lastLng" = cast(heard.lng as double precision),
-      "lastSeenAt" = cast(heard."seenAt" as bigint)
-    from heard
-    where "userId" = heard.id and coalesce("lastSeenAt", 0) <= cast(heard."seenAt" as bigint)
-  `;
-  return { compile: () => statement.compile(db) };
-});
-
-/** In the order of their ids, so that two servers' batches can't deadlock. */
-export function saveSightings(db: Db, sightings: Sighting[]): Promise<void> {
-  return updateSightings(
-    db,
-    sightings.toSorted((a, b) => (a.id < b.id ? -1 : 1)),
-  );
-}
-
 /** Ids rise with time, so the oldest pings are found without an index on their time. */
-async function purgeChunk(ctx: Context): Promise<number> {
+async function purgeChunk(ctx: TrackingDeps): Promise<number> {
   const oldest = ctx.db
     .selectFrom('location_pings')
     .select(['id', 'at'])
@@ -81,12 +57,12 @@ async function purgeChunk(ctx: Context): Promise<number> {
   return Number(numDeletedRows);
 }
 
-export function keepPurging(ctx: Context): void {
-  startChore(ctx.clock, PURGE_EVERY_MS, async () => (await purgeChunk(ctx)) > DELETED_AT_ONCE / 2);
+export function startPurgingPings(ctx: TrackingDeps): void {
+  startBackgroundJob(ctx.clock, PURGE_EVERY_MS, async () => (await purgeChunk(ctx)) > DELETED_AT_ONCE / 2);
 }
 
 /** The user's own pings, and those of the rides that they took. */
-export async function* erasePings({ db, pingLog }: Context, { userId }: Erasure): AsyncGenerator<void> {
+export async function* erasePings({ db, pingLog }: TrackingDeps, { userId }: Erasure): AsyncGenerator<void> {
   for await (const { role, rideIds } of allRidesOf(db, userId, RIDES_AT_ONCE)) {
     const isRider = role === 'riderId';
     pingLog.discard((ping) => (isRider ? rideIds.includes(ping.rideId) : ping.driverId === userId));

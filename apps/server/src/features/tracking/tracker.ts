@@ -7,10 +7,11 @@ import {
   metresBetween,
   type Snapshot,
 } from '@ride/contract';
-import type { Context } from '../../context';
-import type { LiveRide } from '../rides/live-rides';
-import { routeIfAny } from '../rides/planned-trip';
-import type { FleetDriver } from './fleet';
+import type { Core } from '../../core/core';
+import { Topic } from '../../runtime/bus';
+import { routeIfAny } from '../../shared/routing';
+import type { Fleet, FleetDriver } from './fleet';
+import type { LiveRide, LiveRides } from './live-rides';
 
 const OFF_ROUTE_M = 40;
 /** The stretch of the route around the last position that is searched first. */
@@ -43,8 +44,8 @@ function leadsTo(leg: Leg | undefined, name: Leg['name'], target: LatLng): leg i
   return leg?.name === name && leg.target.lat === target.lat && leg.target.lng === target.lng;
 }
 
-/** Moves the driver's mark along the line. False if they have left it. */
-function keepsTo(leg: Leg, position: LatLng): boolean {
+/** Updates how far along the route the driver is. False if they have left it. */
+function snapToRoute(leg: Leg, position: LatLng): boolean {
   if (!leg.line) return false;
   let spot = leg.line.locate(position, leg.alongM - BEHIND_M, leg.alongM + AHEAD_M);
   if (spot.offM > OFF_ROUTE_M / 4) {
@@ -70,11 +71,15 @@ function locationOn({ route, line, alongM }: Leg, rideId: string, driver: FleetD
   };
 }
 
+const legPlanned = new Topic<PlannedLeg>('leg.planned');
+
+type TrackerDeps = Pick<Core, 'bus' | 'city' | 'realtime'> & { liveRides: LiveRides; fleet: Fleet };
+
 /** The road ahead of each driver on a ride, and the ETA along it. A restart plans each again. */
 export class Tracker {
   private readonly legs = new Map<string, Leg>();
 
-  constructor(private readonly ctx: Context) {
+  constructor(private readonly ctx: TrackerDeps) {
     ctx.liveRides.onChange((rideId, ride) => {
       if (!ride?.driverId) return void this.legs.delete(rideId);
       const leg = unplannedLeg(ride);
@@ -83,23 +88,14 @@ export class Tracker {
   }
 
   start(): void {
-    this.ctx.bus.subscribe('leg.planned', ({ route, from, target }) => {
-      const leg = this.legs.get(route.rideId);
-      if (!leadsTo(leg, route.leg, target)) return;
-      Object.assign(leg, {
-        route,
-        plannedFrom: from,
-        line: MeasuredLine.fromPolyline(route.polyline),
-        alongM: 0,
-      });
-    });
+    this.ctx.bus.subscribe(legPlanned, (planned) => this.setRoute(planned));
   }
 
   whereIs(rideId: string): Pick<Snapshot, 'route' | 'location'> {
     const [ride, driver, leg] = this.partsOf(rideId);
     if (!ride || !driver || !leg) return { route: null, location: null };
     if (!leg.plannedFrom) this.plan(ride, driver, leg);
-    else keepsTo(leg, driver);
+    else snapToRoute(leg, driver);
     return { route: leg.route, location: locationOn(leg, rideId, driver) };
   }
 
@@ -113,7 +109,7 @@ export class Tracker {
   relay(ride: LiveRide, driver: FleetDriver): void {
     const leg = this.legs.get(ride.id);
     if (!leg) return;
-    if (!keepsTo(leg, driver)) {
+    if (!snapToRoute(leg, driver)) {
       // A driver who waits away from any road would otherwise get the same route on every ping.
       const hasMoved = !leg.plannedFrom || metresBetween(leg.plannedFrom, driver) > OFF_ROUTE_M;
       if (hasMoved) this.plan(ride, driver, leg);
@@ -126,13 +122,26 @@ export class Tracker {
     return ride?.driverId ? [ride, this.ctx.fleet.get(ride.driverId), this.legs.get(rideId)] : [];
   }
 
+  private setRoute({ route, from, target }: PlannedLeg): void {
+    const leg = this.legs.get(route.rideId);
+    if (!leadsTo(leg, route.leg, target)) return;
+    Object.assign(leg, {
+      route,
+      plannedFrom: from,
+      line: MeasuredLine.fromPolyline(route.polyline),
+      alongM: 0,
+    });
+  }
+
   private plan(ride: LiveRide, driver: FleetDriver, leg: Leg): void {
     const from = { lat: driver.lat, lng: driver.lng };
     leg.plannedFrom = from;
-    const trip = routeIfAny(this.ctx, ride.vehicleType, from, leg.target);
+    const trip = routeIfAny(this.ctx.city, ride.vehicleType, from, leg.target);
     if (!trip) return;
     const route = { ...trip, rideId: ride.id, leg: leg.name };
-    this.ctx.bus.publish('leg.planned', { route, from, target: leg.target });
+    const planned = { route, from, target: leg.target };
+    this.setRoute(planned);
+    this.ctx.bus.publish(legPlanned, planned);
     for (const userId of [ride.riderId, driver.id]) this.ctx.realtime.toUser(userId, 'ride.route', route);
   }
 }

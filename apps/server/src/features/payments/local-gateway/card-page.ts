@@ -2,7 +2,7 @@ import formbody from '@fastify/formbody';
 import { idSchema } from '@ride/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import type { Context } from '../../../context';
+import type { Core } from '../../../core/core';
 import { type Language, languageOf, messageHtml, sendPage } from '../pages/send-page';
 import { CARD_PAGE_PATH, enterTestCard } from './local-gateway';
 import { findTestCard, testCards } from './test-cards';
@@ -42,7 +42,7 @@ function formHtml(language: Language, refused: string | null): string {
 }
 
 /** The gateway's own page. It is no part of the API, and keeps only a card's brand and last four digits. */
-export async function serveCardPage(app: FastifyInstance, { db }: Context): Promise<void> {
+export async function serveCardPage(app: FastifyInstance, { db }: Pick<Core, 'db'>): Promise<void> {
   await app.register(formbody);
   app.route({
     method: ['GET', 'POST'],

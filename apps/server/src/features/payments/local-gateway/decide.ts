@@ -1,5 +1,5 @@
+import type { LocalCall, LocalCard } from '../../../database/tables/local-gateway';
 import { sumOf } from '../ledger';
-import type { LocalCall, LocalCard } from './tables';
 
 export type LocalRequest = Omit<LocalCall, 'cardRef' | 'declinedFor'>;
 

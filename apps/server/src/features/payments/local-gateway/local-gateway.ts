@@ -1,32 +1,32 @@
-import type { Foundation } from '../../../context';
+import type { Core } from '../../../core/core';
 import type { Db } from '../../../database/open-database';
 import { lockRows } from '../../../database/portable';
-import { precompiled, precompiledInsert } from '../../../database/precompiled';
+import { type Placeholders, precompiled, precompiledInsert } from '../../../database/precompiled';
+import type { LocalCall } from '../../../database/tables/local-gateway';
 import { transact } from '../../../database/transact';
 import type { GatewayAnswer, PaymentGateway } from '../gateway';
 import { type LocalRequest, reasonToDecline } from './decide';
-import type { LocalCall } from './tables';
 import type { TestCard } from './test-cards';
 
 export const CARD_PAGE_PATH = '/test-gateway/cards';
 
-type Host = Pick<Foundation, 'db' | 'clock' | 'random' | 'origin'>;
+type LocalGatewayDeps = Pick<Core, 'db' | 'clock' | 'random' | 'site'>;
 
 /** A card processor for the demo and tests. It has a real one's limits, and moves no money. */
-export function createLocalGateway(host: Host): PaymentGateway {
+export function createLocalGateway(ctx: LocalGatewayDeps): PaymentGateway {
   return {
     async startCardSetup({ key, returnUrl }) {
-      const { ref } = await host.db
+      const { ref } = await ctx.db
         .insertInto('local_gateway_cards')
-        .values({ ref: host.random.token(), setupKey: key, returnUrl, forgotten: false })
+        .values({ ref: ctx.random.token(), setupKey: key, returnUrl, forgotten: false })
         .onConflict((conflict) => conflict.column('setupKey').doUpdateSet({ setupKey: key }))
         .returning('ref')
         .executeTakeFirstOrThrow();
-      return { setupRef: ref, url: `${host.origin}${CARD_PAGE_PATH}/${ref}` };
+      return { setupRef: ref, url: `${ctx.site.origin}${CARD_PAGE_PATH}/${ref}` };
     },
 
     async readCardSetup(ref) {
-      const card = await host.db
+      const card = await ctx.db
         .selectFrom('local_gateway_cards')
         .selectAll()
         .where('ref', '=', ref)
@@ -35,7 +35,7 @@ export function createLocalGateway(host: Host): PaymentGateway {
     },
 
     async forgetCard({ cardRef }) {
-      await host.db
+      await ctx.db
         .updateTable('local_gateway_cards')
         .set({ forgotten: true, brand: null, last4: null })
         .where('ref', '=', cardRef)
@@ -43,12 +43,12 @@ export function createLocalGateway(host: Host): PaymentGateway {
       return { status: 'approved', ref: cardRef };
     },
 
-    authorise: ({ cardRef, ...rest }) => answer(host, { kind: 'authorise', targetRef: cardRef, ...rest }),
-    charge: ({ cardRef, ...rest }) => answer(host, { kind: 'charge', targetRef: cardRef, ...rest }),
-    capture: ({ holdRef, ...rest }) => answer(host, { kind: 'capture', targetRef: holdRef, ...rest }),
-    refund: ({ paymentRef, ...rest }) => answer(host, { kind: 'refund', targetRef: paymentRef, ...rest }),
+    authorise: ({ cardRef, ...rest }) => answer(ctx, { kind: 'authorise', targetRef: cardRef, ...rest }),
+    charge: ({ cardRef, ...rest }) => answer(ctx, { kind: 'charge', targetRef: cardRef, ...rest }),
+    capture: ({ holdRef, ...rest }) => answer(ctx, { kind: 'capture', targetRef: holdRef, ...rest }),
+    refund: ({ paymentRef, ...rest }) => answer(ctx, { kind: 'refund', targetRef: paymentRef, ...rest }),
     void: ({ holdRef, key }) =>
-      answer(host, { kind: 'void', targetRef: holdRef, key, amount: 0, currency: null }),
+      answer(ctx, { kind: 'void', targetRef: holdRef, key, amount: 0, currency: null }),
   };
 }
 
@@ -62,8 +62,8 @@ export async function enterTestCard(db: Db, ref: string, { kind, brand, number }
     .execute();
 }
 
-async function answer(host: Host, request: LocalRequest): Promise<GatewayAnswer> {
-  const { call, answerIsLost } = await transact(host, ({ db }) => carryOut(db, request));
+async function answer(ctx: LocalGatewayDeps, request: LocalRequest): Promise<GatewayAnswer> {
+  const { call, answerIsLost } = await transact(ctx, ({ db }) => carryOut(db, request));
   if (answerIsLost) throw new Error('The gateway timed out.');
   if (call.kind !== request.kind || call.targetRef !== request.targetRef || call.amount !== request.amount) {
     throw new Error('This key was used for a different request.');
@@ -73,11 +73,11 @@ async function answer(host: Host, request: LocalRequest): Promise<GatewayAnswer>
     : { status: 'approved', ref: call.key };
 }
 
-const selectCall = precompiled((db, { key }: { key: string }) =>
+const selectCall = precompiled((db, { key }: Placeholders<{ key: string }>) =>
   db.selectFrom('local_gateway_calls').selectAll().where('key', '=', key),
 );
 
-const selectApproved = precompiled((db, { targetRef }: { targetRef: string }) =>
+const selectApproved = precompiled((db, { targetRef }: Placeholders<{ targetRef: string }>) =>
   db
     .selectFrom('local_gateway_calls')
     .selectAll()
@@ -86,7 +86,7 @@ const selectApproved = precompiled((db, { targetRef }: { targetRef: string }) =>
 );
 
 /** Calls on one card take turns. */
-const lockCard = precompiled((db, { ref }: { ref: string }) =>
+const lockCard = precompiled((db, { ref }: Placeholders<{ ref: string }>) =>
   db.selectFrom('local_gateway_cards').selectAll().where('ref', '=', ref).$call(lockRows(db)),
 );
 

@@ -1,0 +1,26 @@
+import type { AccountTables } from './accounts';
+import type { ActionLogTables } from './action-log';
+import type { SharedSecretTables } from './cluster';
+import type { DriverTables } from './drivers';
+import type { FareTables } from './fares';
+import type { LocalGatewayTables } from './local-gateway';
+import type { PaymentTables } from './payments';
+import type { RideTables } from './rides';
+import type { SafetyTables } from './safety';
+import type { SignInTables } from './sign-in';
+import type { TrackingTables } from './tracking';
+
+/** Each file of this folder declares the tables of the feature that it is named after, which alone writes them. */
+// prettier-ignore
+export type Tables = SignInTables
+  & SharedSecretTables
+  & AccountTables
+  & DriverTables
+  & FareTables
+  & RideTables
+  
+  & TrackingTables
+  & PaymentTables
+  & LocalGatewayTables
+  & SafetyTables
+  & ActionLogTables;

@@ -1,0 +1,130 @@
+import type { CancelReason, Rates, Ride, RideFlag, RideStatus, VehicleType } from '@ride/contract';
+import type { Generated } from 'kysely';
+
+export interface RideRow extends Rates {
+  id: string;
+  version: number;
+  status: RideStatus;
+  vehicleType: VehicleType;
+  riderId: string;
+  bookingKey: string;
+
+  pickupAddress: string;
+  pickupLat: number;
+  pickupLng: number;
+  dropoffAddress: string;
+  dropoffLat: number;
+  dropoffLng: number;
+  /** The rider has changed the drop-off since booking. */
+  dropoffChanged: boolean;
+  plannedDistanceM: number;
+  plannedDurationS: number;
+  plannedPolyline: string;
+
+  currency: string;
+  surgeBp: number;
+  commissionBp: number;
+  estFare: number;
+  /** Null when the fare has no cap. */
+  maxFare: number | null;
+  finalFare: number | null;
+  cancelCharge: number;
+  /** What the distance of a trip cancelled after its start would add, until an operator bills it. */
+  unbilledFare: number | null;
+  balanceDue: number;
+  paymentMethod: Ride['paymentMethod'];
+  cardBrand: string | null;
+  cardLast4: string | null;
+
+  searchEndsAt: number | null;
+  offersMade: number;
+  offeredDriverId: string | null;
+  /** When the pending offer expires, or else the search ends. Null outside a search. */
+  dueAt: number | null;
+
+  driverId: string | null;
+  /** The vehicle and the selfie as they were at the match. */
+  driverMake: string | null;
+  driverPlate: string | null;
+  driverPhotoId: string | null;
+  pin: string;
+  pinAttemptsLeft: number;
+  pinLockedUntil: number | null;
+  riderShareToken: string | null;
+  driverShareToken: string | null;
+
+  requestedAt: number;
+  acceptedAt: number | null;
+  promisedPickupAt: number | null;
+  arrivedAt: number | null;
+  startedAt: number | null;
+  startLat: number | null;
+  startLng: number | null;
+  completedAt: number | null;
+  cancelledAt: number | null;
+  cancelledBy: Ride['cancelledBy'];
+  cancelReason: CancelReason | null;
+
+  actualDistanceM: number | null;
+  actualDurationS: number | null;
+  actualPolyline: string | null;
+  actualTrusted: boolean | null;
+
+  /** The driver whose cancel sent the ride back to searching, which happens once at most. */
+  formerDriverId: string | null;
+  formerCancelledAt: number | null;
+  formerCancelReason: CancelReason | null;
+  /** The fare for what that driver drove, before and after an operator bills it. */
+  formerUnbilledFare: number | null;
+  formerCharge: number;
+}
+
+export interface RideEventTable {
+  id: Generated<number>;
+  rideId: string;
+  at: number;
+  event: string;
+  detail: string | null;
+  actorId: string | null;
+  /** The idempotency key of the tap that caused it. */
+  tapKey: string | null;
+}
+
+export interface RideFlagRow {
+  rideId: string;
+  flag: RideFlag;
+  queue: 'flagged' | 'refunds';
+  raisedAt: number;
+  clearedAt: number | null;
+}
+
+export interface RatingRow {
+  rideId: string;
+  fromUserId: string;
+  toUserId: string;
+  stars: number;
+  comment: string | null;
+  createdAt: number;
+}
+
+export interface OfferRow {
+  id: string;
+  rideId: string;
+  driverId: string;
+  sentAt: number;
+  expiresAt: number;
+  /** An offer that is withdrawn counts as expired. */
+  response: 'pending' | 'accepted' | 'declined' | 'expired';
+  pickupDistanceM: number;
+  pickupDurationS: number;
+  /** Emptied once the offer is answered, since it shows where the driver was. */
+  pickupPolyline: string;
+}
+
+export interface RideTables {
+  rides: RideRow;
+  ride_events: RideEventTable;
+  ride_flags: RideFlagRow;
+  ride_offers: OfferRow;
+  ratings: RatingRow;
+}

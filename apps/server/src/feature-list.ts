@@ -1,0 +1,40 @@
+import { clusterFeature } from './cluster';
+import type { Context } from './context';
+import type { Feature } from './core/feature';
+import { accountsFeature } from './features/accounts';
+import { actionLogFeature } from './features/action-log';
+import { backOfficeFeature } from './features/back-office';
+import { cityFeature } from './features/city';
+import { driversFeature } from './features/drivers';
+import { faresFeature } from './features/fares';
+import { monitoringFeature } from './features/monitoring';
+import { pagesFeature } from './features/pages';
+import { paymentsFeature } from './features/payments';
+import { presenceFeature } from './features/presence';
+import { ridesFeature } from './features/rides';
+import { safetyFeature } from './features/safety';
+import { signInFeature } from './features/sign-in';
+import { trackingFeature } from './features/tracking';
+
+/**
+ * Started in this order. A feature may import only those before it: the lint reads this list to hold that.
+ * Where one must call a later one, its `deps.ts` names a callback, and `create-context.ts` supplies it.
+ */
+// prettier-ignore
+export const features: Feature<Context>[] = [
+  clusterFeature,
+  cityFeature,
+  signInFeature,
+  accountsFeature,
+  actionLogFeature,
+  driversFeature,
+  paymentsFeature,
+  trackingFeature,
+  faresFeature,
+  ridesFeature,
+  presenceFeature,
+  safetyFeature,
+  backOfficeFeature,
+  monitoringFeature,
+  pagesFeature,
+];

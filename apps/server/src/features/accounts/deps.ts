@@ -1,0 +1,12 @@
+import type { Core } from '../../core/core';
+import type { Erasure } from '../../core/erasure';
+import type { Tx } from '../../database/transact';
+import type { Access } from '../sign-in/access';
+
+export interface AccountsDeps extends Pick<Core, 'city' | 'clock' | 'db' | 'log' | 'random'> {
+  access: Access;
+  /** Runs every feature's `erase`. */
+  eraseUser: (tx: Tx, userId: string) => Promise<void>;
+  /** Runs every feature's `eraseTraces`. */
+  eraseTraces: (erasure: Erasure) => AsyncGenerator<void>;
+}

@@ -1,0 +1,51 @@
+import { Refusal, type UserRecord } from '@ride/contract';
+import type { Handlers } from '../../core/feature';
+import { transact } from '../../database/transact';
+import { findUsers } from '../accounts/find-users';
+import { type AccountRow, getAccountRow, lockUser, setBlockedAt, toAccount } from '../accounts/users';
+import { logAction } from '../action-log/log-action';
+import { forceOffline } from '../drivers/availability';
+import { takeOffRide } from '../rides/blocked-users';
+import { issueResetLink } from '../sign-in/credentials';
+import type { BackOfficeDeps } from './deps';
+
+const toUserRecord = (row: AccountRow): UserRecord => ({
+  ...toAccount(row),
+  blocked: row.blockedAt !== null,
+});
+
+export const userHandlers: Handlers<BackOfficeDeps> = {
+  async listUsers(ctx, { query = '', cursor }) {
+    const { items, nextCursor } = await findUsers(ctx, query, cursor);
+    return { items: items.map(toUserRecord), nextCursor };
+  },
+
+  setUserBlocked: (ctx, { userId, blocked }, operator) =>
+    transact(ctx, async (tx) => {
+      if (userId === operator.id) throw new Refusal('forbidden', { message: 'You can’t block yourself.' });
+      const { blockedAt } = await lockUser(tx.db, userId);
+      if (blocked !== (blockedAt !== null)) {
+        await setBlockedAt(tx.db, userId, blocked ? ctx.clock.now() : null);
+        if (blocked) {
+          await forceOffline(ctx, tx, userId);
+          await takeOffRide(ctx, tx, userId);
+        }
+        const action = blocked ? 'user.blocked' : 'user.unblocked';
+        await logAction(ctx, tx.db, { operatorId: operator.id, action, targetId: userId });
+        tx.afterCommit(() => ctx.access.invalidate(userId));
+      }
+      return toUserRecord(await getAccountRow(tx.db, userId));
+    }),
+
+  issueResetLink: (ctx, { userId }, operator) =>
+    transact(ctx, async ({ db }) => {
+      const { authSubject } = await lockUser(db, userId);
+      if (!authSubject) throw new Refusal('not_found');
+      await logAction(ctx, db, {
+        operatorId: operator.id,
+        action: 'user.reset_link_issued',
+        targetId: userId,
+      });
+      return { url: await issueResetLink(db, ctx.site.origin, authSubject) };
+    }),
+};

@@ -1,0 +1,15 @@
+import type { Core } from '../../core/core';
+import type { Tx } from '../../database/transact';
+import type { PaymentGateway } from './gateway';
+import type { GatewayCalls } from './gateway-calls';
+
+export interface PaymentsDeps extends Pick<
+  Core,
+  'city' | 'clock' | 'db' | 'log' | 'metrics' | 'random' | 'site'
+> {
+  /** Null means cash only. */
+  gateway: PaymentGateway | null;
+  gatewayCalls: GatewayCalls;
+  /** In the transaction that books the gateway's refusal. */
+  onRefundFailed: (tx: Tx, rideId: string) => Promise<void>;
+}

@@ -1,0 +1,84 @@
+import { freshPinGuard, priceTrip } from '@ride/contract';
+import type { RideRow } from '../../database/tables/rides';
+import { ratesOf } from '../../shared/rates';
+import { plannedColumns, type PlannedColumns, plannedOf } from './planned-trip';
+import { type DropoffColumns, dropoffColumns, dropoffOf, pickupColumns, pickupOf } from './ride-rows';
+
+/** What stands in for the columns that are about the rider's secrets or the next driver's trip. */
+const hidden = {
+  ...freshPinGuard,
+  bookingKey: '',
+  pin: '',
+  offersMade: 0,
+  balanceDue: 0,
+  finalFare: null,
+  unbilledFare: null,
+  cardBrand: null,
+  cardLast4: null,
+  searchEndsAt: null,
+  offeredDriverId: null,
+  dueAt: null,
+  driverId: null,
+  driverMake: null,
+  driverPlate: null,
+  driverPhotoId: null,
+  riderShareToken: null,
+  driverShareToken: null,
+  acceptedAt: null,
+  promisedPickupAt: null,
+  arrivedAt: null,
+  startedAt: null,
+  startLat: null,
+  startLng: null,
+  completedAt: null,
+  actualDistanceM: null,
+  actualDurationS: null,
+  actualPolyline: null,
+  actualTrusted: null,
+  formerUnbilledFare: null,
+} satisfies Partial<RideRow>;
+
+type Destination = DropoffColumns & PlannedColumns & Pick<RideRow, 'estFare' | 'maxFare'>;
+
+/** A changed drop-off may be one that this driver was never meant to know, so the trip ends at the pickup. */
+function destinationOf(ride: RideRow): Destination {
+  if (ride.dropoffChanged) {
+    const noTrip = { distanceM: 0, durationS: 0, polyline: '' };
+    const estFare = priceTrip(ride, noTrip, ride.surgeBp).total;
+    return { ...dropoffColumns(pickupOf(ride)), ...plannedColumns(noTrip), estFare, maxFare: null };
+  }
+  const { estFare, maxFare } = ride;
+  return { ...dropoffColumns(dropoffOf(ride)), ...plannedColumns(plannedOf(ride)), estFare, maxFare };
+}
+
+/**
+ * A ride as the driver who left it may see it: it ended there. The stored row is never spread into this one,
+ * so a new column is a type error until it is allowed here or added to `hidden`.
+ */
+export function formerDriverRow(ride: RideRow): RideRow {
+  return {
+    id: ride.id,
+    version: ride.version,
+    vehicleType: ride.vehicleType,
+    riderId: ride.riderId,
+    requestedAt: ride.requestedAt,
+    currency: ride.currency,
+    surgeBp: ride.surgeBp,
+    commissionBp: ride.commissionBp,
+    paymentMethod: ride.paymentMethod,
+    dropoffChanged: ride.dropoffChanged,
+    formerDriverId: ride.formerDriverId,
+    formerCancelledAt: ride.formerCancelledAt,
+    formerCancelReason: ride.formerCancelReason,
+    formerCharge: ride.formerCharge,
+    status: 'cancelled',
+    cancelledBy: 'driver',
+    cancelledAt: ride.formerCancelledAt,
+    cancelReason: ride.formerCancelReason,
+    cancelCharge: ride.formerCharge,
+    ...pickupColumns(pickupOf(ride)),
+    ...destinationOf(ride),
+    ...ratesOf(ride),
+    ...hidden,
+  };
+}

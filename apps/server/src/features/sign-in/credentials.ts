@@ -1,0 +1,98 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { hashPassword } from 'better-auth/crypto';
+import type { Db } from '../../database/open-database';
+import { hashToken } from '../../runtime/hash-token';
+
+// better-auth stamps and checks its rows by the system's clock, so this folder does the same.
+
+export const PASSWORD_LENGTH = { min: 8, max: 128 };
+export const RESET_LINK_LIFETIME_S = 60 * 60;
+export const ACCESS_TOKEN_LIFETIME_S = 60 * 60;
+export const REFRESH_TOKEN_LIFETIME_S = 90 * 24 * 60 * 60;
+const PURGED_AT_ONCE = 50;
+
+export const isoNow = (offsetS = 0): string => new Date(Date.now() + offsetS * 1000).toISOString();
+
+/** Makes a sign-in for an address that is taken on trust, and returns its subject. */
+export async function ensureSubject(db: Db, email: string): Promise<string> {
+  const now = isoNow();
+  const { id } = await db
+    .insertInto('auth_users')
+    .values({ id: randomUUID(), name: '', email, emailVerified: true, createdAt: now, updatedAt: now })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ emailVerified: true }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** With null, the account has no password until a reset link sets one. */
+export async function replacePassword(db: Db, subject: string, password: string | null): Promise<void> {
+  const hash = password === null ? null : await hashPassword(password);
+  await db.deleteFrom('auth_accounts').where('userId', '=', subject).execute();
+  if (hash === null) return;
+  const now = isoNow();
+  await db
+    .insertInto('auth_accounts')
+    .values({
+      id: randomUUID(),
+      accountId: subject,
+      providerId: 'credential',
+      userId: subject,
+      password: hash,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .execute();
+}
+
+export const resetLink = (origin: string, token: string): string => `${origin}/reset-password?token=${token}`;
+
+/** A link that sets a new password once, as the one in a reset mail does. */
+export async function issueResetLink(db: Db, origin: string, subject: string): Promise<string> {
+  const token = randomBytes(24).toString('base64url');
+  const now = isoNow();
+  await db
+    .insertInto('auth_verifications')
+    .values({
+      id: randomUUID(),
+      identifier: hashToken(`reset-password:${token}`),
+      value: subject,
+      expiresAt: isoNow(RESET_LINK_LIFETIME_S),
+      createdAt: now,
+      updatedAt: now,
+    })
+    .execute();
+  return resetLink(origin, token);
+}
+
+/** Signs the person out on every device, and voids their reset links. */
+export async function endAllSignIns(db: Db, subject: string): Promise<void> {
+  for (const table of ['oauthAccessToken', 'oauthRefreshToken', 'auth_sessions'] as const) {
+    await db.deleteFrom(table).where('userId', '=', subject).execute();
+  }
+  await db.deleteFrom('auth_verifications').where('value', '=', subject).execute();
+}
+
+/** Signs one device out. */
+export async function endSignIn(db: Db, signInId: string): Promise<void> {
+  for (const table of ['oauthRefreshToken', 'oauthAccessToken'] as const) {
+    await db.deleteFrom(table).where('authorizationCodeId', '=', signInId).execute();
+  }
+  await db.deleteFrom('auth_sessions').where('id', '=', signInId).execute();
+}
+
+export async function eraseSubject(db: Db, subject: string): Promise<void> {
+  await endAllSignIns(db, subject);
+  await db.deleteFrom('auth_users').where('id', '=', subject).execute();
+}
+
+/** Deletes a few, and says whether more may be left. */
+export async function purgeExpiredSignIns(db: Db): Promise<boolean> {
+  const tables = ['oauthAccessToken', 'oauthRefreshToken', 'auth_sessions', 'auth_verifications'] as const;
+  for (const table of tables) {
+    const expired = db.selectFrom(table).select('id').where('expiresAt', '<', isoNow()).limit(PURGED_AT_ONCE);
+    const { numDeletedRows } = await db.deleteFrom(table).where('id', 'in', expired).executeTakeFirst();
+    if (Number(numDeletedRows) === PURGED_AT_ONCE) return true;
+  }
+  return false;
+}

@@ -1,0 +1,46 @@
+import type { City, Route } from '@ride/city';
+import {
+  type DrawnTrip,
+  isRefusal,
+  type LatLng,
+  limits,
+  metresBetween,
+  type VehicleType,
+} from '@ride/contract';
+
+export const WIDEST_RADIUS_M = Math.max(...limits.matchRadiiM);
+
+/** Of these drivers, the one with the shortest drive to a pickup, from the tightest radius that holds one. */
+export function nearestByRoad<Driver extends LatLng>(
+  city: City,
+  vehicleType: VehicleType,
+  drivers: Driver[],
+  pickup: LatLng,
+): { driver: Driver; durationS: number } | undefined {
+  if (drivers.length === 0) return undefined;
+  const drives = city.table(vehicleType, drivers, pickup);
+  for (const radiusM of limits.matchRadiiM) {
+    let best: { driver: Driver; durationS: number } | undefined;
+    for (const [i, driver] of drivers.entries()) {
+      const durationS = drives[i]?.durationS ?? Infinity;
+      const isBetter = durationS < (best?.durationS ?? Infinity);
+      if (isBetter && metresBetween(driver, pickup) <= radiusM) best = { driver, durationS };
+    }
+    if (best) return best;
+  }
+  return undefined;
+}
+
+export function toDrawnTrip(route: Route): DrawnTrip {
+  return { distanceM: route.distanceM, durationS: route.durationS, polyline: route.polyline() };
+}
+
+/** For routes from a driver's position, which may be anywhere. Null where there is none. */
+export function routeIfAny(city: City, vehicle: VehicleType, from: LatLng, to: LatLng): DrawnTrip | null {
+  try {
+    return toDrawnTrip(city.route(vehicle, from, to));
+  } catch (error) {
+    if (isRefusal(error, 'outside_city', 'no_route')) return null;
+    throw error;
+  }
+}

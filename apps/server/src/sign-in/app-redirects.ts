@@ -1,9 +1,0 @@
-import { oauth } from '@ride/contract';
-import type { Context } from '../context';
-
-/** The only addresses that an authorisation code is sent to. They are compared whole. */
-export function appRedirects({ origin, config }: Context): string[] {
-  const origins = [origin, origin.replace(/^http:\/\/localhost(?=:|$)/, 'http://127.0.0.1')];
-  if (config.devOrigin) origins.push(config.devOrigin);
-  return [oauth.phoneRedirect, ...origins.map((each) => each + oauth.webRedirectPath)];
-}

@@ -1,58 +1,10 @@
-import { FakeServer } from '@ride/client/testing';
 import { fareCap, timing } from '@ride/contract';
 import { describe, expect, test } from 'vitest';
-import { ManualTime } from '../src';
-import { fixAt, hospital, refused, startRideServer, station, tapOn } from '@ride/test-kit/ride-steps';
+import { fixAt, refused, station, tapOn } from '@ride/test-kit/ride-steps';
+import { bookIn, worlds } from './contract-worlds';
 
-async function realWorld() {
-  const server = await startRideServer();
-  return {
-    rider: async () => (await server.rider()).api,
-    driver: async (status = 'approved') => (await server.driver({ status })).api,
-    advance: (ms) => server.advance(ms),
-  };
-}
-
-async function fakeWorld() {
-  const time = new ManualTime(Date.parse('2026-03-04T10:00:00Z'));
-  let timers = [];
-  const server = new FakeServer({
-    now: () => time.now(),
-    after: (ms, run) => timers.push({ at: time.now() + ms, run }),
-  });
-  return {
-    rider: async () => server.addUser().api,
-    driver: async (status = 'approved') => server.addDriver({ status }).api,
-    async advance(ms) {
-      await time.advance(ms);
-      const due = timers.filter(({ at }) => at <= time.now());
-      timers = timers.filter(({ at }) => at > time.now());
-      for (const { run } of due) run();
-    },
-  };
-}
-
-describe.each([
-  ['the real server', realWorld],
-  ['the fake', fakeWorld],
-])('%s', (_, makeWorld) => {
-  async function booked({ withDriver = true } = {}) {
-    const world = await makeWorld();
-    const [rider, driver] = [await world.rider(), await world.driver()];
-    if (withDriver) await driver.goOnline({ fix: fixAt(station) });
-    const quote = await rider.createQuote({ pickup: station, dropoff: hospital });
-    const booking = {
-      quoteId: quote.id,
-      vehicleType: 'car',
-      payment: { method: 'cash' },
-      key: 'booking-key-1',
-    };
-    const ride = await rider.bookRide(booking);
-    await world.advance(0);
-    const current = () => rider.getRide({ rideId: ride.id });
-    const accept = async () => driver.acceptOffer({ offerId: (await driver.getSnapshot()).offer.id });
-    return { world, rider, driver, quote, booking, ride, current, accept };
-  }
+describe.each(worlds)('%s', (_, makeWorld) => {
+  const booked = (options?) => bookIn(makeWorld, options);
 
   test('quotes both vehicles and books once at the quoted price', async () => {
     const { rider, quote, booking, ride } = await booked();

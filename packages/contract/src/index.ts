@@ -24,6 +24,7 @@ export * from './rules/messages';
 export * from './rules/money';
 export * from './rules/phone-number';
 export * from './rules/ride-states';
+export * from './rules/ride-transitions';
 export * from './rules/unserved-areas';
 export * from './rules/wall-clock';
 export * from './sign-in';

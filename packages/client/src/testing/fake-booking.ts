@@ -1,8 +1,8 @@
 import {
   fareCap,
-  freshPinGuard,
   limits,
   metresBetween,
+  newSearch,
   priceTrip,
   ratesSchema,
   Refusal,
@@ -78,7 +78,6 @@ function requestedRide(
       maxFare,
       balanceDue,
       card,
-      ...freshPinGuard,
     },
     ...{
       driver: null,
@@ -99,10 +98,9 @@ function requestedRide(
     estimate: fare,
     cancelCharge: 0,
     paymentMethod: card ? 'card' : 'cash',
-    pin: newPin(state),
+    ...newSearch(now, newPin(state)),
     shared: false,
     searchedAgain: false,
-    searchEndsAt: now + timing.searchMs,
     requestedAt: now,
   };
 }
@@ -145,6 +143,7 @@ export const fakeBooking: FakeHandlers<'listNearby' | 'createQuote' | 'bookRide'
       ride: requestedRide(state, quote, option, user, card && { brand: card.brand, last4: card.last4 }),
       riderId,
       commissionBp: state.fareTables[vehicleType].commissionBp,
+      track: [],
       offeredTo: [],
       offersMade: 0,
       formerViews: new Map(),

@@ -1,5 +1,11 @@
-import { metresBetween, withinBounds } from '@ride/contract';
-import type { FakeHandlers } from './fake-state';
+import { type FoundPlace, type LatLng, metresBetween, withinBounds } from '@ride/contract';
+import type { FakeHandlers, FakeState } from './fake-state';
+
+export function placeAt(state: FakeState, { lat, lng }: LatLng): FoundPlace {
+  const away = (place: LatLng): number => metresBetween(place, { lat, lng });
+  const [nearest] = [...state.places].sort((a, b) => away(a) - away(b));
+  return { ...nearest, lat, lng };
+}
 
 export const fakeCity: FakeHandlers<'getCity' | 'searchPlaces' | 'namePoint'> = {
   getCity: (state) => state.city,
@@ -8,8 +14,8 @@ export const fakeCity: FakeHandlers<'getCity' | 'searchPlaces' | 'namePoint'> = 
       ({ name, address }) => query && `${name} ${address}`.toLowerCase().includes(query.toLowerCase()),
     ),
   }),
-  namePoint(state, point) {
-    const [nearest] = [...state.places].sort((a, b) => metresBetween(a, point) - metresBetween(b, point));
-    return { place: { ...nearest, ...point }, inServiceArea: withinBounds(point, state.city.bounds) };
-  },
+  namePoint: (state, point) => ({
+    place: placeAt(state, point),
+    inServiceArea: withinBounds(point, state.city.bounds),
+  }),
 };

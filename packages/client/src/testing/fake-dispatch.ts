@@ -1,8 +1,8 @@
 import {
+  afterSearchExpires,
   limits,
   mayOffer,
   metresBetween,
-  statusAfter,
   timing,
   type LatLng,
   type ServerEventPayload,
@@ -33,7 +33,7 @@ export function beginSearch(state: FakeState, held: FakeRide): void {
     if (held.ride.status !== 'requested' || held.ride.searchEndsAt !== searchEndsAt) return;
     withdrawOffer(state, held, 'expired');
     held.payment.released = held.payment.held;
-    changeRide(state, held, { status: statusAfter(held.ride.status, 'giveUp') });
+    changeRide(state, held, afterSearchExpires(held.ride));
   });
   makeOffers(state);
 }

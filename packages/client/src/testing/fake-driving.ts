@@ -1,7 +1,7 @@
 import {
+  afterAccept,
   assertMayGoOnline,
   Refusal,
-  statusAfter,
   timing,
   type DriverProfile,
   type Fix,
@@ -23,13 +23,14 @@ export function changeDriver(
   return user.driver;
 }
 
-function hear(state: FakeState, user: FakeUser, fix: Fix | undefined): void {
+function hear(state: FakeState, user: FakeUser, fixes: Fix[]): void {
   const now = state.clock.now();
   user.lastPingAt = now;
   state.clock.after(timing.autoOfflineMs, () => {
     if (user.lastPingAt === now && user.driver?.online)
       changeDriver(state, user, { online: false, offlineReason: 'silence' });
   });
+  const fix = fixes.at(-1);
   if (!fix) return;
   user.position = {
     lat: fix.lat,
@@ -38,7 +39,9 @@ function hear(state: FakeState, user: FakeUser, fix: Fix | undefined): void {
     at: now - fix.ageMs,
   };
   const held = state.activeRideOf(user.account.id);
-  if (held?.driverId === user.account.id) relayPosition(state, held);
+  if (held?.driverId !== user.account.id) return;
+  if (held.ride.status === 'in_progress') held.track.push(...fixes);
+  relayPosition(state, held);
 }
 
 export const fakeDriving: FakeHandlers<
@@ -63,7 +66,7 @@ export const fakeDriving: FakeHandlers<
 
   goOnline(state, { fix }, user) {
     assertMayGoOnline(user.driver?.status);
-    hear(state, user, fix);
+    hear(state, user, [fix]);
     return changeDriver(state, user, { online: true, offlineReason: null });
   },
 
@@ -73,7 +76,7 @@ export const fakeDriving: FakeHandlers<
   },
 
   sendPing(state, { fixes }, user) {
-    hear(state, user, fixes.at(-1));
+    hear(state, user, fixes);
     makeOffers(state);
     const { serverTime, offer, ride } = snapshotOf(state, user);
     return { serverTime, offer, ride, online: user.driver?.online ?? false };
@@ -82,17 +85,13 @@ export const fakeDriving: FakeHandlers<
   acceptOffer(state, { offerId }, { account, driver }) {
     const held = state.offerTo(account.id);
     if (held?.offer?.card.id !== offerId) throw new Refusal('offer_gone');
-    const now = state.clock.now();
-    const promisedPickupAt = now + held.offer.card.toPickup.durationS * 1000;
+    const change = afterAccept(held.ride, state.clock.now(), held.offer.card.toPickup.durationS);
     const { make, plate, photos } = found(driver);
     withdrawOffer(state, held, 'answered');
     held.driverId = account.id;
     changeRide(state, held, {
-      status: statusAfter(held.ride.status, 'accept'),
+      ...change,
       driver: { name: account.name ?? '', ratingAvg: account.ratingAvg, photoId: photos.selfie, make, plate },
-      acceptedAt: now,
-      promisedPickupAt,
-      searchEndsAt: null,
     });
     return viewOf(state, held, account.id);
   },

@@ -22,7 +22,8 @@ export function viewOf(state: FakeState, held: FakeRide, userId: string): Ride {
 export function changeRide(state: FakeState, held: FakeRide, change: Partial<Ride>): void {
   held.ride = { ...held.ride, ...change, version: held.ride.version + 1 };
   for (const userId of sidesOf(held)) state.emit(userId, 'ride.status', viewOf(state, held, userId));
-  if (change.status || change.dropoff) planLeg(state, held);
+  const staysOnLeg = change.status === 'driver_arrived';
+  if ((change.status && !staysOnLeg) || change.dropoff) planLeg(state, held);
 }
 
 function sidesOf({ riderId, driverId }: FakeRide): string[] {

@@ -6,7 +6,7 @@ import {
   type DrawnTrip,
   type LatLng,
 } from '@ride/contract';
-import type { FakeState } from './fake-state';
+import type { FakeRide, FakeState } from './fake-state';
 
 const METRES_A_SECOND = 8;
 
@@ -14,6 +14,18 @@ const METRES_A_SECOND = 8;
 export function straightRoad(from: LatLng, to: LatLng): DrawnTrip {
   const distanceM = Math.round(metresBetween(from, to));
   return { distanceM, durationS: Math.round(distanceM / METRES_A_SECOND), polyline: encodeLine([from, to]) };
+}
+
+/** From Start until now, straight from fix to fix. */
+export function drivenSoFar(state: FakeState, { ride, track }: FakeRide): DrawnTrip & { end: LatLng } {
+  const now = state.clock.now();
+  const metres = track.slice(1).reduce((sum, point, index) => sum + metresBetween(track[index], point), 0);
+  return {
+    distanceM: Math.round(metres),
+    durationS: Math.round((now - (ride.startedAt ?? now)) / 1000),
+    polyline: encodeLine(track),
+    end: track.at(-1) ?? ride.pickup,
+  };
 }
 
 export function fakeTrip(state: FakeState, from: LatLng, to: LatLng): DrawnTrip {

@@ -54,6 +54,8 @@ export interface FakeRide {
   offer: { driverId: string; card: Offer } | null;
   /** What each driver who cancelled was left with. */
   formerViews: Map<string, Ride>;
+  /** The driver's positions since Start. */
+  track: LatLng[];
   route: LiveRoute | null;
   location: DriverLocation | null;
   final: Receipt['final'];

@@ -1,23 +1,34 @@
 import {
+  afterArrive,
+  afterCancel,
+  afterComplete,
+  afterDriverLeaves,
+  afterStart,
+  assertCancelReason,
   cancelCost,
-  freshPinGuard,
+  confirmDistance,
+  estimateForNewDropoff,
+  estimateForRest,
   isActive,
-  limits,
-  metresBetween,
+  joinTrips,
   priceTrip,
   Refusal,
-  statusAfter,
   stepForDriverCancel,
+  stopAt,
   timing,
-  tryPin,
   type CancelReason,
+  type DrawnTrip,
+  type FareTerms,
   type Mode,
+  type NewEstimate,
   type Ride,
+  type Stop,
 } from '@ride/contract';
 import { newPin } from './fake-booking';
+import { placeAt } from './fake-city';
 import { beginSearch, makeOffers, withdrawOffer } from './fake-dispatch';
 import { changeRide, viewOf } from './fake-ride-views';
-import { fakeTrip } from './fake-roads';
+import { drivenSoFar, fakeTrip, straightRoad } from './fake-roads';
 import { found, type FakeHandlers, type FakeRide, type FakeState, type FakeUser } from './fake-state';
 
 /** A ride of the user's own. Other people's rides don't exist for them. */
@@ -27,10 +38,6 @@ export function ownRide(state: FakeState, rideId: string, { account }: FakeUser,
   if (side && viewer !== side) throw new Refusal('forbidden');
   if (side === 'driver' && held.driverId !== account.id) throw new Refusal('ride_ended');
   return held;
-}
-
-function tappedAt(state: FakeState, tapAgeMs: number, stepBeforeAt: number | null): number {
-  return Math.max(state.clock.now() - tapAgeMs, stepBeforeAt ?? 0);
 }
 
 function collect(state: FakeState, held: FakeRide, amount: number): void {
@@ -45,20 +52,36 @@ function collect(state: FakeState, held: FakeRide, amount: number): void {
   }
 }
 
-function cancellation(state: FakeState, ride: Ride, by: Mode, reason: CancelReason | null): Partial<Ride> {
+function termsOf({ rates, currency, surgeBp, estimate, maxFare }: Ride): FareTerms {
+  return { ...rates, currency, surgeBp, maxFare, estFare: estimate.total };
+}
+
+function replanned(ride: Ride, planned: DrawnTrip, { estFare, maxFare }: NewEstimate): Partial<Ride> {
+  return { planned, maxFare, estimate: priceTrip(termsOf(ride), planned, ride.surgeBp, estFare) };
+}
+
+function restOfTrip(state: FakeState, held: FakeRide): Partial<Ride> {
+  const { ride } = held;
+  const { end } = drivenSoFar(state, held);
+  const rest = straightRoad(end, ride.dropoff);
   return {
-    status: statusAfter(ride.status, 'cancel'),
-    cancelledAt: state.clock.now(),
-    cancelledBy: by,
-    cancelReason: reason,
+    pickup: stopAt(placeAt(state, end)),
+    ...replanned(ride, rest, estimateForRest(termsOf(ride), rest)),
   };
 }
 
-function searchAgain(state: FakeState, held: FakeRide, driverId: string, reason: CancelReason): void {
+function wholeTrip(state: FakeState, held: FakeRide, dropoff: Stop): DrawnTrip {
+  if (held.ride.status !== 'in_progress') return fakeTrip(state, held.ride.pickup, dropoff);
+  const driven = drivenSoFar(state, held);
+  return { ...joinTrips(driven, fakeTrip(state, driven.end, dropoff)), ...state.tripSize };
+}
+
+function searchAgain(state: FakeState, held: FakeRide, driverId: string, reason: CancelReason | null): void {
+  const now = state.clock.now();
   const view = viewOf(state, held, driverId);
   const left = {
     ...view,
-    ...cancellation(state, view, 'driver', reason),
+    ...afterCancel(view, { by: 'driver', reason, fee: 0 }, now),
     version: view.version + 1,
     payout: 0,
   };
@@ -66,18 +89,10 @@ function searchAgain(state: FakeState, held: FakeRide, driverId: string, reason:
   held.driverId = null;
   state.emit(driverId, 'ride.status', left);
   changeRide(state, held, {
-    ...{
-      driver: null,
-      acceptedAt: null,
-      promisedPickupAt: null,
-      arrivedAt: null,
-      startedAt: null,
-      ...freshPinGuard,
-    },
-    status: statusAfter(view.status, 'searchAgain'),
+    ...afterDriverLeaves(held.ride, now, () => newPin(state)),
+    ...(held.ride.status === 'in_progress' && restOfTrip(state, held)),
+    driver: null,
     searchedAgain: true,
-    searchEndsAt: state.clock.now() + timing.searchMs,
-    pin: newPin(state),
   });
   beginSearch(state, held);
 }
@@ -87,70 +102,64 @@ export const fakeTripSteps: FakeHandlers<
 > = {
   markArrived(state, { rideId, confirmed, tapAgeMs }, user) {
     const held = ownRide(state, rideId, user, 'driver');
-    const status = statusAfter(held.ride.status, 'arrive');
-    const isFar = metresBetween(found(user.position), held.ride.pickup) > limits.farFromPickupM;
-    if (isFar && !confirmed) throw new Refusal('far_from_pickup');
-    changeRide(state, held, { status, arrivedAt: tappedAt(state, tapAgeMs, held.ride.acceptedAt) });
+    const change = afterArrive(held.ride, state.clock.now() - tapAgeMs);
+    confirmDistance('pickup', { position: user.position, stop: held.ride.pickup, confirmed });
+    changeRide(state, held, change);
     return viewOf(state, held, user.account.id);
   },
 
   startTrip(state, { rideId, pin, tapAgeMs }, user) {
     const held = ownRide(state, rideId, user, 'driver');
-    const startedAt = tappedAt(state, tapAgeMs, held.ride.arrivedAt);
-    const status = statusAfter(held.ride.status, 'start');
-    const { guard, refusal } = tryPin(held.ride, pin === held.ride.pin, state.clock.now());
-    changeRide(state, held, refusal ? guard : { ...guard, status, startedAt });
+    const now = state.clock.now();
+    const { change, refusal } = afterStart(held.ride, pin, now - tapAgeMs, now);
+    if (change) changeRide(state, held, change);
     if (refusal) throw new Refusal(refusal);
+    held.track = [user.position ?? held.ride.pickup];
     return viewOf(state, held, user.account.id);
   },
 
   completeTrip(state, { rideId, confirmed, tapAgeMs }, user) {
     const held = ownRide(state, rideId, user, 'driver');
     const { ride } = held;
-    const status = statusAfter(ride.status, 'complete');
-    const isFar = metresBetween(found(user.position), ride.dropoff) > limits.farFromDropoffM;
-    if (isFar && !confirmed) throw new Refusal('far_from_dropoff');
+    const change = afterComplete(ride, state.clock.now() - tapAgeMs);
+    confirmDistance('dropoff', { position: user.position, stop: ride.dropoff, confirmed });
     held.actual = { ...ride.planned, ...state.drivenSize, trusted: true };
-    held.final = priceTrip(ride.rates, held.actual, ride.surgeBp, ride.maxFare);
+    held.final = priceTrip(termsOf(ride), held.actual, ride.surgeBp, ride.maxFare);
     collect(state, held, held.final.total + ride.balanceDue);
     state.user(held.riderId).balanceDue -= ride.balanceDue;
-    changeRide(state, held, {
-      status,
-      finalFare: held.final.total,
-      completedAt: tappedAt(state, tapAgeMs, ride.startedAt),
-    });
+    changeRide(state, held, { ...change, finalFare: held.final.total });
     makeOffers(state);
     return viewOf(state, held, user.account.id);
   },
 
-  cancelRide(state, { rideId, reason }, user) {
+  cancelRide(state, { rideId, reason = null }, user) {
     const userId = user.account.id;
+    const now = state.clock.now();
     const held = ownRide(state, rideId, user);
     const ride = viewOf(state, held, userId);
-    const cancelled = cancellation(state, ride, ride.viewer, reason ?? null);
-    if (ride.viewer === 'driver' && !reason) throw Refusal.ofField('reason', 'required');
-    if (ride.viewer === 'driver' && reason && stepForDriverCancel(ride.searchedAgain) === 'searchAgain') {
+    const by = ride.viewer;
+    assertCancelReason(by, reason);
+    const fee = by === 'rider' ? cancelCost(ride.acceptedAt, ride.rates.cancelFee, now) : 0;
+    const change = afterCancel(ride, { by, reason, fee }, now);
+    if (by === 'driver' && stepForDriverCancel(ride.searchedAgain) === 'searchAgain') {
       searchAgain(state, held, userId, reason);
     } else {
-      const cancelCharge =
-        ride.viewer === 'rider' ? cancelCost(ride.acceptedAt, ride.rates.cancelFee, state.clock.now()) : 0;
       withdrawOffer(state, held, 'cancelled');
-      collect(state, held, cancelCharge);
-      changeRide(state, held, { ...cancelled, cancelCharge });
+      collect(state, held, fee);
+      changeRide(state, held, change);
       makeOffers(state);
     }
     return viewOf(state, held, userId);
   },
 
   quoteDropoff(state, { rideId, dropoff }, user) {
-    const { ride } = ownRide(state, rideId, user, 'rider');
-    if (!isActive(ride.status)) throw new Refusal('ride_ended');
-    const trip = fakeTrip(state, ride.pickup, dropoff);
-    const fare = priceTrip(ride.rates, trip, ride.surgeBp);
+    const held = ownRide(state, rideId, user, 'rider');
+    if (!isActive(held.ride.status)) throw new Refusal('ride_ended');
+    const trip = wholeTrip(state, held, dropoff);
     const quote = {
       ...trip,
       dropoff,
-      fare,
+      fare: priceTrip(termsOf(held.ride), trip, held.ride.surgeBp),
       id: state.newId('quote'),
       expiresAt: state.clock.now() + timing.quoteMs,
     };
@@ -160,15 +169,15 @@ export const fakeTripSteps: FakeHandlers<
 
   changeDropoff(state, { rideId, quoteId }, user) {
     const held = ownRide(state, rideId, user, 'rider');
+    const { ride } = held;
     const quote = state.dropoffQuotes.get(quoteId);
-    if (!isActive(held.ride.status)) throw new Refusal('ride_ended');
+    if (!isActive(ride.status)) throw new Refusal('ride_ended');
     if (!quote || quote.expiresAt < state.clock.now()) throw new Refusal('quote_expired');
-    const { dropoff, fare, distanceM, durationS, polyline } = quote;
+    const { dropoff, distanceM, durationS, polyline } = quote;
+    const planned = { distanceM, durationS, polyline };
     changeRide(state, held, {
       dropoff,
-      estimate: fare,
-      maxFare: null,
-      planned: { distanceM, durationS, polyline },
+      ...replanned(ride, planned, estimateForNewDropoff(termsOf(ride), planned)),
     });
     return viewOf(state, held, user.account.id);
   },

@@ -1,7 +1,7 @@
 import type { CancelReason } from '@ride/contract';
 
 import { toastFailure } from '@/components/common/toasts';
-import { sendTap, usePendingTaps } from '@/services/tap-queue';
+import { sendTap, usePendingTaps } from '@/services/outbox/taps';
 
 /** Sends the rider's cancel, or queues it while offline. */
 export function useCancelRide(rideId: string): { cancel: (reason?: CancelReason) => void; pending: boolean } {

@@ -5,6 +5,7 @@ import { dismissConfirm } from '@/components/common/confirm-dialog';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { ErrorState, LoadingState } from '@/components/common/states';
+import { SosSheetHost } from '@/components/safety/sos-sheet';
 import { useDemoPosition } from '@/hooks/use-demo-position';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
@@ -84,6 +85,7 @@ function Screens({ stage }: { stage: Stage }): ReactElement {
         <MainStack stage={stage} />
       </NavigationContainer>
       {stage === 'ready' && <SessionEffects />}
+      {stage === 'ready' && <SosSheetHost />}
     </StatusBanners>
   );
 }

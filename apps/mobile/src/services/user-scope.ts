@@ -4,18 +4,20 @@ import type { StoreApi } from 'zustand';
 import { useApplicationDraft } from '@/stores/application-draft';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
+import { useSos } from '@/stores/sos';
 import { useTripDraft } from '@/stores/trip-draft';
 
-import { setCrashReportUser } from './crash-reports';
+import { reportCrash, setCrashReportUser } from './crash-reports';
 import { deviceStorage } from './device-storage';
 import { usePhotoUploads } from './driver/application-photos';
 import { startDuty } from './driver/duty';
 import { useUnsentFixes } from './driver/fix-buffer';
 import { startLiveSync } from './live-sync';
+import { importOldQueues } from './outbox/import-old-queues';
+import { startOutbox } from './outbox/outbox';
+import { useOutbox } from './outbox/store';
 import { queryClient } from './queries';
 import { startRideAlerts } from './ride-alerts';
-import { startSosQueue, useUnsentSos } from './sos-queue';
-import { startTapQueue, useTaps } from './tap-queue';
 
 /** Restores part of a store and keeps it on the device. Returns a function that empties both. */
 async function persistStore<State>(
@@ -52,8 +54,8 @@ export async function enterUserScope(userId: string): Promise<() => void> {
     await persistStore(useLive, `live.${userId}`, ({ ride, route, location, driverProfile }) =>
       ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },
     ),
-    await persistStore(useTaps, `taps.${userId}`, (state) => state),
-    await persistStore(useUnsentSos, `sos.${userId}`, (state) => state),
+    await persistStore(useOutbox, `outbox.${userId}`, (state) => state),
+    await persistStore(useSos, `last-sos.${userId}`, ({ delivered }) => ({ delivered })),
     await persistStore(useUnsentFixes, `fixes.${userId}`, (state) =>
       drivenRide(useLive.getState()) ? state : {},
     ),
@@ -62,12 +64,9 @@ export async function enterUserScope(userId: string): Promise<() => void> {
       vehicleType,
       bookingKey,
     })),
-    startSosQueue(),
-    startRideAlerts(),
-    startDuty(),
-    startLiveSync(),
-    startTapQueue(),
   ];
+  await importOldQueues(userId).catch(reportCrash);
+  stops.push(startRideAlerts(), startDuty(), startLiveSync(), startOutbox());
   return () => {
     for (const stop of stops.reverse()) stop();
     queryClient.clear();

@@ -204,7 +204,7 @@ describe('taps without a connection', () => {
     expect(screen.queryByText(/did not reach us/)).toBeNull();
   });
 
-  test('a wrong PIN drops the Complete behind it', async () => {
+  test('a wrong PIN holds back the Complete behind it', async () => {
     const { ride } = await driveTo('driver_arrived');
     await setNetwork('down');
     await enterPin(wrongFor(ride().pin));

@@ -5,9 +5,10 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { navigationRef } from '@/navigation/follow-ride';
+import { type Tap, useOutbox } from '@/services/outbox/store';
+import { sendTap } from '@/services/outbox/taps';
 import { pushService } from '@/services/push-service';
 import { serverNow } from '@/services/server-time';
-import { sendTap, type Tap, useTaps } from '@/services/tap-queue';
 
 import {
   launchApp,
@@ -24,7 +25,7 @@ import { matchedRide } from '../support/rides';
 
 const shown = () => navigationRef.getCurrentRoute()!.name;
 const banner = () => screen.queryByTestId('offline-banner');
-const pending = () => useTaps.getState().pending.map(({ kind }) => kind);
+const pending = () => useOutbox.getState().entries.map(({ kind }) => kind);
 
 async function queue(rideId: string, ...taps: Tap[]) {
   for (const one of taps) expect(await meanwhile(() => sendTap(rideId, one))).toEqual({ state: 'queued' });
@@ -162,18 +163,21 @@ describe('taps made offline', () => {
     expect(sent.tapAgeMs).toBeGreaterThan(20_000);
   });
 
-  test('are dropped behind one that is refused, with the reason', async () => {
+  test('are held back behind one that is refused, with the reason', async () => {
     const { rideId, pin, status } = await offlineDriver();
     await queue(
       rideId,
       { kind: 'arrive' },
       { kind: 'start', pin: pin === '0000' ? '1111' : '0000' },
-      { kind: 'complete' },
+      { kind: 'complete', confirmed: true },
     );
     await setNetwork('up');
     await pass(2000);
-    expect([status(), pending()]).toEqual(['driver_arrived', []]);
+    expect([status(), pending()]).toEqual(['driver_arrived', ['complete']]);
     expect(screen.getByText(/“Start” did not go through. That PIN is wrong/)).toBeOnTheScreen();
+
+    await meanwhile(() => sendTap(rideId, { kind: 'start', pin }));
+    expect([status(), pending()]).toEqual(['completed', []]);
   });
 
   test('are discarded with an error after two minutes', async () => {
@@ -185,4 +189,21 @@ describe('taps made offline', () => {
     await pass(3000);
     expect([status(), pending()]).toEqual(['matched', []]);
   });
+});
+
+test('a tap and an SOS that release 0.2.0 left queued are sent, once each', async () => {
+  const { driver, rideId, status } = await matchedRide();
+  const { id } = await driver.api.getAccount();
+  const arrived = { kind: 'arrive', confirmed: true, rideId, key: 'old-tap-key', at: Date.now() - 5000 };
+  const sos = { rideId, key: 'old-sos-key', position: { lat: 53.56, lng: 13.26 } };
+  phone.storage.set(`taps.${id}`, JSON.stringify({ pending: [arrived] }));
+  phone.storage.set(`sos.${id}`, JSON.stringify({ reports: [sos] }));
+  phone.position = null;
+  await launchApp(driver);
+  await restartApp();
+
+  expect(status()).toBe('driver_arrived');
+  const sent = (name) => phone.server.calls.filter((call) => call.name === name).map(({ input }) => input);
+  expect(sent('markArrived')).toMatchObject([{ key: 'old-tap-key' }]);
+  expect(sent('raiseSos')).toMatchObject([sos]);
 });

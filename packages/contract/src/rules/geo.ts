@@ -56,3 +56,15 @@ export function encodeLine(points: readonly LatLng[]): string {
 export function decodeLine(polyline: string): LatLng[] {
   return decode(polyline).map(([lat, lng]) => ({ lat, lng }));
 }
+
+/** `at` is when it was measured, on the server's clock. */
+export type TimedPoint = LatLng & { at: number };
+
+/** A person may have left the vehicle, so their own position wins unless it is this much older. */
+const OWN_PREFERRED_MS = 5000;
+
+/** Where an SOS says that a person is: the fresher of their own position and that of the vehicle they are in. */
+export function sosPosition(own: TimedPoint | null, vehicle: TimedPoint | null): TimedPoint | null {
+  const best = own && (!vehicle || vehicle.at - own.at <= OWN_PREFERRED_MS) ? own : vehicle;
+  return best && { lat: best.lat, lng: best.lng, at: best.at };
+}

@@ -142,12 +142,13 @@ export const driver: typeof english = {
     start: 'Fahrt starten',
     complete: 'Fahrt abschließen',
     cash: 'Am Ziel etwa %{amount} bar kassieren.',
+    cashOffline: 'Kassiere %{amount} bar. Eine Differenz zum Endpreis rechnen wir mit dem Fahrgast ab.',
     cashWithBalance: 'Etwa %{amount} bar kassieren, davon %{owed} aus früheren Fahrten.',
     card: 'Mit Karte bezahlt. Nichts kassieren.',
     dropoffChanged: 'Der Fahrgast hat das Ziel geändert',
     pending: 'Ausstehend: %{taps}. Wir versuchen es noch %{time}.',
     unsent: 'Warten auf Verbindung',
-    dropped: '„%{tap}“ kam nicht bei uns an. Bitte tippe noch einmal.',
+    dropped: '„%{tap}“ kam nicht bei uns an. Tippe noch einmal, es gilt dann ab %{time}.',
     far: {
       arrive: {
         title: 'Du bist noch nicht am Abholort',
@@ -165,6 +166,7 @@ export const driver: typeof english = {
   pin: {
     label: 'PIN des Fahrgasts',
     ask: 'Frag nach der 4-stelligen PIN',
+    unchecked: 'Die PIN %{pin} ist noch nicht geprüft.',
     incomplete: 'Gib alle 4 Ziffern der PIN ein.',
     wrong: { one: 'Falsche PIN. Noch 1 Versuch.', other: 'Falsche PIN. Noch %{count} Versuche.' },
     locked: 'Dreimal falsch. Neuer Versuch in %{seconds} s.',

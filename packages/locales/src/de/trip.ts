@@ -96,6 +96,10 @@ export const trip: typeof english = {
     action: 'SOS',
     title: 'Notfall',
     help: 'Das öffnet die Telefon-App mit der %{number} und sendet deinen Standort an den Betreiber.',
+    helpOldPosition:
+      'Das öffnet die Telefon-App mit der %{number} und alarmiert den Betreiber. Dein letzter bekannter Standort ist %{age} alt.',
+    helpNoPosition:
+      'Das öffnet die Telefon-App mit der %{number} und alarmiert den Betreiber. Dein Telefon hat keinen Standort. Sag also selbst, wo du bist.',
     hold: 'Halten, um %{number} anzurufen',
     cannotHold: 'Ich kann die Taste nicht halten',
     confirm: 'Jetzt %{number} anrufen',
@@ -105,7 +109,8 @@ export const trip: typeof english = {
     text: 'SMS an meinen Notfallkontakt',
     message: 'Ich brauche Hilfe auf meiner Fahrt.',
     messageLink: 'Hier live verfolgen: %{url}',
-    messagePlace: 'Mein Standort: %{lat}, %{lng}',
+    messagePlace: 'Mein Standort um %{time}: %{lat}, %{lng}',
+    messageOldPlace: 'Mein letzter bekannter Standort, vor %{age} (%{time}): %{lat}, %{lng}',
     noContact: 'Du hast keinen Notfallkontakt. Du kannst ihn unter Konto eintragen.',
     noDialler: 'Der Anruf wurde nicht gestartet. Versuch es noch einmal oder wähle %{number} selbst.',
     noTexting: 'Dieses Gerät kann keine SMS senden.',

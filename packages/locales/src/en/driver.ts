@@ -136,12 +136,13 @@ export const driver = {
     start: 'Start trip',
     complete: 'Complete trip',
     cash: 'Collect about %{amount} in cash at the end.',
+    cashOffline: 'Collect %{amount} in cash. We settle any difference to the final fare with the rider.',
     cashWithBalance: 'Collect about %{amount} in cash, with %{owed} owed from earlier rides.',
     card: 'Paid by card. Collect no cash.',
     dropoffChanged: 'The rider changed the drop-off',
     pending: 'Pending: %{taps}. We keep trying for %{time}.',
     unsent: 'Waiting for a connection',
-    dropped: '“%{tap}” did not reach us. Please tap it again.',
+    dropped: '“%{tap}” did not reach us. Tap it again, and it still counts from %{time}.',
     far: {
       arrive: {
         title: 'You are not at the pickup yet',
@@ -159,6 +160,7 @@ export const driver = {
   pin: {
     label: 'Rider’s PIN',
     ask: 'Ask for their 4-digit PIN',
+    unchecked: 'The PIN %{pin} has not been checked yet.',
     incomplete: 'Enter all 4 digits of the PIN.',
     wrong: { one: 'Wrong PIN. 1 try left.', other: 'Wrong PIN. %{count} tries left.' },
     locked: 'Three wrong PINs. Try again in %{seconds} s.',

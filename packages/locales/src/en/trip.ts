@@ -91,6 +91,10 @@ export const trip = {
     action: 'SOS',
     title: 'Emergency',
     help: 'This opens your phone’s dialler on %{number} and sends your position to the operator.',
+    helpOldPosition:
+      'This opens your phone’s dialler on %{number} and alerts the operator. Your last known position is %{age} old.',
+    helpNoPosition:
+      'This opens your phone’s dialler on %{number} and alerts the operator. Your phone has no position, so be ready to say where you are.',
     hold: 'Hold to call %{number}',
     cannotHold: 'I can’t hold the button',
     confirm: 'Call %{number} now',
@@ -100,7 +104,8 @@ export const trip = {
     text: 'Text my emergency contact',
     message: 'I need help during my ride.',
     messageLink: 'Follow it here: %{url}',
-    messagePlace: 'My position: %{lat}, %{lng}',
+    messagePlace: 'My position at %{time}: %{lat}, %{lng}',
+    messageOldPlace: 'My last known position, %{age} ago (%{time}): %{lat}, %{lng}',
     noContact: 'You have no emergency contact. You can add one under Account.',
     noDialler: 'The call was not started. Try again, or dial %{number} yourself.',
     noTexting: 'This device can’t send texts.',

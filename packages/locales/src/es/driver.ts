@@ -141,12 +141,14 @@ export const driver: typeof english = {
     start: 'Iniciar viaje',
     complete: 'Terminar viaje',
     cash: 'Cobra unos %{amount} en efectivo al final.',
+    cashOffline:
+      'Cobra %{amount} en efectivo. Ajustaremos con el pasajero cualquier diferencia con la tarifa final.',
     cashWithBalance: 'Cobra unos %{amount} en efectivo, incluidos %{owed} de viajes anteriores.',
     card: 'Paga con tarjeta. No cobres efectivo.',
     dropoffChanged: 'El pasajero cambió el destino',
     pending: 'Pendiente: %{taps}. Seguimos intentando durante %{time}.',
     unsent: 'Esperando conexión',
-    dropped: 'No nos llegó «%{tap}». Tócalo de nuevo.',
+    dropped: 'No nos llegó «%{tap}». Tócalo de nuevo y contará desde las %{time}.',
     far: {
       arrive: {
         title: 'Aún no estás en la recogida',
@@ -164,6 +166,7 @@ export const driver: typeof english = {
   pin: {
     label: 'PIN del pasajero',
     ask: 'Pídele su PIN de 4 dígitos',
+    unchecked: 'El PIN %{pin} aún no se ha comprobado.',
     incomplete: 'Escribe los 4 dígitos del PIN.',
     wrong: { one: 'PIN incorrecto. Queda 1 intento.', other: 'PIN incorrecto. Quedan %{count} intentos.' },
     locked: 'Tres PIN incorrectos. Inténtalo en %{seconds} s.',

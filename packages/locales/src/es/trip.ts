@@ -95,6 +95,10 @@ export const trip: typeof english = {
     action: 'SOS',
     title: 'Emergencia',
     help: 'Esto abre el marcador de tu teléfono con el %{number} y envía tu posición al operador.',
+    helpOldPosition:
+      'Esto abre el teléfono con el %{number} y avisa al operador. Tu última posición conocida es de hace %{age}.',
+    helpNoPosition:
+      'Esto abre el teléfono con el %{number} y avisa al operador. Tu teléfono no tiene posición, así que prepárate para decir dónde estás.',
     hold: 'Mantén para llamar al %{number}',
     cannotHold: 'No puedo mantener el botón',
     confirm: 'Llamar al %{number} ahora',
@@ -104,7 +108,8 @@ export const trip: typeof english = {
     text: 'Avisar a mi contacto de emergencia',
     message: 'Necesito ayuda en mi viaje.',
     messageLink: 'Síguelo aquí: %{url}',
-    messagePlace: 'Mi posición: %{lat}, %{lng}',
+    messagePlace: 'Mi posición a las %{time}: %{lat}, %{lng}',
+    messageOldPlace: 'Mi última posición conocida, hace %{age} (%{time}): %{lat}, %{lng}',
     noContact: 'No tienes contacto de emergencia. Puedes agregar uno en Cuenta.',
     noDialler: 'La llamada no se inició. Inténtalo de nuevo o marca tú el %{number}.',
     noTexting: 'Este dispositivo no puede enviar mensajes de texto.',

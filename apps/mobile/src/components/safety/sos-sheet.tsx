@@ -1,52 +1,86 @@
-import { useMutation } from '@tanstack/react-query';
+import { type TimedPoint, timing } from '@ride/contract';
 import { openURL } from 'expo-linking';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
-import { useCity, useAccount } from '@/hooks/use-account';
+import { useAccount, useCity } from '@/hooks/use-account';
+import { useFormat } from '@/hooks/use-format';
+import { useServerNow } from '@/hooks/use-server-now';
 import { useTranslation } from '@/hooks/use-translation';
-import type { Translate } from '@/locales/i18n';
-import { ownPoint, reportSos, stopAwaitingSos, useUnsentSos } from '@/services/sos-queue';
+import { sendSos, useHasUnsentSos } from '@/services/outbox/sos';
+import { useLive } from '@/stores/live';
+import { closeSos, freshestPosition, useSos } from '@/stores/sos';
 import { errorMessage } from '@/utils/error-message';
 
 import { HoldButton } from './hold-button';
 
-function textLink(contact: string, tripUrl: string | null | undefined, t: Translate): string {
-  const point = ownPoint();
-  const body = [
-    t('trip.sos.message'),
-    tripUrl && t('trip.sos.messageLink', { url: tripUrl }),
-    point && t('trip.sos.messagePlace', { lat: point.lat.toFixed(5), lng: point.lng.toFixed(5) }),
-  ];
+function smsUrl(contact: string, sentences: (string | null | undefined)[]): string {
+  const body = encodeURIComponent(sentences.filter(Boolean).join(' '));
   // iOS starts a text's body with & where everyone else has ?.
-  return `sms:${contact}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(body.filter(Boolean).join(' '))}`;
+  return `sms:${contact}${Platform.OS === 'ios' ? '&' : '?'}body=${body}`;
 }
 
-export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => void }): ReactElement {
+/** The freshest position, which is kept when the ride ends and the vehicle's is cleared. */
+function useLastPosition(rideId: string): { position: TimedPoint | null; ageMs: number } {
+  const now = useServerNow();
+  const [kept, setKept] = useState<TimedPoint | null>(null);
+  const position = freshestPosition(rideId, kept);
+  if (position?.at !== kept?.at) setKept(position);
+  return { position, ageMs: position ? now - position.at : 0 };
+}
+
+function SosSheet({ rideId }: { rideId: string }): ReactElement {
   const t = useTranslation();
+  const format = useFormat();
   const number = useCity().emergencyNumber;
   const contact = useAccount().emergencyContact;
   const [byTap, setByTap] = useState(false);
+  const [hasRaised, setHasRaised] = useState(false);
   const [deviceProblem, setDeviceProblem] = useState<string>();
-  const report = useMutation({ mutationFn: () => reportSos(rideId) });
-  const unsent = useUnsentSos(({ reports }) => reports.some((waiting) => waiting.rideId === rideId));
-  useEffect(() => () => stopAwaitingSos(rideId), [rideId]);
+  const { position, ageMs } = useLastPosition(rideId);
+  const unsent = useHasUnsentSos(rideId);
+  const delivered = useSos((state) => (state.delivered?.rideId === rideId ? state.delivered : null));
+  const refusal = useSos((state) => state.refusal);
+  const isLinkOpen = useLive(({ ride }) => ride?.id === rideId && ride.shared);
+  const isRaised = hasRaised || unsent || delivered !== null;
+  const isStale = ageMs > timing.reachableMs;
 
   function dial(): void {
-    if (report.isIdle) report.mutate();
+    // Once for each opening of the sheet, which brings an earlier report up to date.
+    if (!hasRaised) sendSos(rideId, position);
+    setHasRaised(true);
     openURL(`tel:${number}`).catch(() => setDeviceProblem(t('trip.sos.noDialler', { number })));
   }
 
   function text(to: string): void {
-    openURL(textLink(to, report.data?.tripUrl, t)).catch(() => setDeviceProblem(t('trip.sos.noTexting')));
+    const url = isLinkOpen ? delivered?.tripUrl : null;
+    const sentences = [
+      t('trip.sos.message'),
+      url && t('trip.sos.messageLink', { url }),
+      position &&
+        t(isStale ? 'trip.sos.messageOldPlace' : 'trip.sos.messagePlace', {
+          lat: position.lat.toFixed(5),
+          lng: position.lng.toFixed(5),
+          time: format.clock(position.at),
+          age: format.duration(ageMs / 1000),
+        }),
+    ];
+    openURL(smsUrl(to, sentences)).catch(() => setDeviceProblem(t('trip.sos.noTexting')));
+  }
+
+  function help(): string {
+    if (isRaised) return t('trip.sos.callYourself', { number });
+    if (!position) return t('trip.sos.helpNoPosition', { number });
+    const age = format.duration(ageMs / 1000);
+    return t(isStale ? 'trip.sos.helpOldPosition' : 'trip.sos.help', { number, age });
   }
 
   const footer =
-    report.isIdle && !byTap ? (
+    !isRaised && !byTap ? (
       <>
         <HoldButton label={t('trip.sos.hold', { number })} onHeld={dial} />
         <PillButton kind="link" label={t('trip.sos.cannotHold')} onPress={() => setByTap(true)} />
@@ -61,8 +95,8 @@ export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => v
           onPress={dial}
         />
         {/* Keeps the call button from landing under the finger that asked for it. */}
-        {report.isIdle && <PillButton kind="link" label={t('common.cancel')} onPress={onClose} />}
-        {!report.isIdle && contact && (
+        {!isRaised && <PillButton kind="link" label={t('common.cancel')} onPress={closeSos} />}
+        {isRaised && contact && (
           <PillButton
             kind="outline"
             icon="message-text-outline"
@@ -74,17 +108,23 @@ export function SosSheet({ rideId, onClose }: { rideId: string; onClose: () => v
     );
 
   return (
-    <ModalSheet title={t('trip.sos.title')} onClose={onClose} footer={footer}>
-      <AppText>{t(report.isIdle ? 'trip.sos.help' : 'trip.sos.callYourself', { number })}</AppText>
+    <ModalSheet title={t('trip.sos.title')} onClose={closeSos} footer={footer}>
+      <AppText>{help()}</AppText>
       {deviceProblem && <Notice kind="danger" text={deviceProblem} />}
       {unsent && <Notice icon="progress-upload" text={t('trip.sos.sending')} />}
-      {report.isSuccess && <Notice kind="success" text={t('trip.sos.sent')} />}
-      {report.isError && <Notice kind="danger" text={errorMessage(report.error, t)} />}
-      {!report.isIdle && !contact && (
+      {delivered && !unsent && <Notice kind="success" text={t('trip.sos.sent')} />}
+      {refusal && <Notice kind="danger" text={errorMessage(refusal, t)} />}
+      {isRaised && !contact && (
         <AppText kind="small" tone="quiet">
           {t('trip.sos.noContact')}
         </AppText>
       )}
     </ModalSheet>
   );
+}
+
+/** Outside the navigator, so that the sheet stays open whatever becomes of the ride and its screen. */
+export function SosSheetHost(): ReactElement | null {
+  const rideId = useSos((state) => state.openFor);
+  return rideId ? <SosSheet key={rideId} rideId={rideId} /> : null;
 }

@@ -31,7 +31,7 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
   const [recentred, setRecentred] = useState(0);
   const [panned, setPanned] = useState<string>();
   const cameraKey = `${steps.step} ${recentred}`;
-  const carrying = steps.step === 'complete';
+  const { carrying } = steps;
   // Until the server has received Start, it has sent no route to the drop-off.
   const planned =
     carrying && ride.status !== 'in_progress' ? [{ polyline: ride.planned.polyline }] : undefined;

@@ -19,13 +19,16 @@ import { PinCells, pinLength } from './pin-cells';
 interface Props {
   ride: Ride;
   busy: boolean;
+  /** The PIN of a Start that expired unsent. The rider may no longer be there to ask. */
+  unsentPin: string;
   onStart: (pin: string) => Promise<boolean>;
 }
 
 /** The rider's PIN and the Start button. The tries and the lock are the server's, so a restart changes neither. */
-export function StartStep({ ride, busy, onStart }: Props): ReactElement {
+export function StartStep({ ride, busy, unsentPin, onStart }: Props): ReactElement {
   const t = useTranslation();
-  const [pin, setPin] = useState('');
+  const [typed, setPin] = useState<string>();
+  const pin = typed ?? unsentPin;
   const [tooShort, setTooShort] = useState(false);
   const lockedFor = useSecondsLeft(ride.pinLockedUntil);
   const locked = lockedFor > 0;
@@ -46,6 +49,7 @@ export function StartStep({ ride, busy, onStart }: Props): ReactElement {
       announce(t('driver.pin.incomplete'));
       return setTooShort(true);
     }
+    setPin(pin);
     if (await onStart(pin)) return;
     setPin('');
     announce(t('problems.refusal.wrong_pin'));
@@ -73,8 +77,8 @@ export function StartStep({ ride, busy, onStart }: Props): ReactElement {
           wrong={problem !== undefined && (tooShort || pin === '')}
           locked={locked}
           busy={busy}
-          onChange={(typed) => {
-            setPin(typed);
+          onChange={(digits) => {
+            setPin(digits);
             setTooShort(false);
           }}
         />

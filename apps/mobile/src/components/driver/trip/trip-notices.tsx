@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/common/notice';
 import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
-import type { PendingTap } from '@/services/tap-queue';
+import type { DiscardedTap, TapEntry } from '@/services/outbox/store';
 
 import { useSecondsLeft } from '../use-seconds-left';
 
@@ -27,15 +27,22 @@ export function PaymentNotice({ ride }: { ride: Ride }): ReactElement {
   );
 }
 
-export function QueuedNotice({ taps }: { taps: PendingTap[] }): ReactElement {
+export function QueuedNotice({ taps }: { taps: TapEntry[] }): ReactElement {
   const t = useTranslation();
   const format = useFormat();
   const seconds = useSecondsLeft(taps[0].at + timing.tapQueueMs);
-  const names = taps.map(({ kind }) => t(`common.taps.${kind}`)).join(', ');
-  return (
-    <Notice
-      icon="cloud-clock-outline"
-      text={t('driver.trip.pending', { taps: names, time: format.stopwatch(seconds * 1000) })}
-    />
-  );
+  const names = [...taps]
+    .sort((a, b) => a.firstAt - b.firstAt)
+    .map(({ kind }) => t(`common.taps.${kind}`))
+    .join(', ');
+  const pending = t('driver.trip.pending', { taps: names, time: format.stopwatch(seconds * 1000) });
+  const start = taps.find((tap) => tap.kind === 'start');
+  const text = start ? `${pending} ${t('driver.pin.unchecked', { pin: start.pin })}` : pending;
+  return <Notice icon="cloud-clock-outline" text={text} />;
+}
+
+export function ExpiredNotice({ tap: { kind, firstAt } }: { tap: DiscardedTap }): ReactElement {
+  const t = useTranslation();
+  const values = { tap: t(`common.taps.${kind}`), time: useFormat().clock(firstAt) };
+  return <Notice kind="danger" text={t('driver.trip.dropped', values)} />;
 }

@@ -12,8 +12,10 @@ import { DriverCancelSheet } from './cancel-sheet';
 import { NextStop } from './next-stop';
 import { RiderRow } from './rider-row';
 import { StartStep } from './start-step';
-import { PaymentNotice, QueuedNotice } from './trip-notices';
+import { ExpiredNotice, PaymentNotice, QueuedNotice } from './trip-notices';
 import type { TripSteps } from './use-trip-steps';
+
+const statusAtStep = { arrive: 'matched', start: 'driver_arrived', complete: 'in_progress' } as const;
 
 interface Props {
   ride: Ride;
@@ -26,14 +28,19 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
   const t = useTranslation();
   const locationProblem = useLocationProblem();
   const [cancelling, setCancelling] = useState(false);
-  const { step, busy, queued, ending, dropped } = steps;
-  const end = step === 'complete' ? 'dropoff' : 'pickup';
-  const waitingSince = step === 'start' ? (ride.arrivedAt ?? queued[0].at) : null;
+  const { step, carrying, busy, queued, ending, expired } = steps;
+  const end = carrying ? 'dropoff' : 'pickup';
+  const waitingSince = step === 'start' && !carrying ? (ride.arrivedAt ?? queued[0].firstAt) : null;
+
+  const statusOnceSent = carrying ? 'in_progress' : statusAtStep[step];
 
   function mainAction(): ReactElement {
     if (ending)
       return <PillButton size="large" icon="clock-outline" label={t('driver.trip.unsent')} disabled />;
-    if (step === 'start') return <StartStep ride={ride} busy={busy} onStart={steps.start} />;
+    if (step === 'start') {
+      const unsentPin = expired?.kind === 'start' ? expired.pin : '';
+      return <StartStep ride={ride} busy={busy} unsentPin={unsentPin} onStart={steps.start} />;
+    }
     return (
       <PillButton
         size="large"
@@ -55,9 +62,7 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
         footer={
           <>
             {queued.length > 0 && <QueuedNotice taps={queued} />}
-            {dropped && (
-              <Notice kind="danger" text={t('driver.trip.dropped', { tap: t(`common.taps.${dropped}`) })} />
-            )}
+            {expired && <ExpiredNotice tap={expired} />}
             {mainAction()}
           </>
         }
@@ -72,7 +77,7 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
       </MapPanel>
       {cancelling && (
         <DriverCancelSheet
-          status={ride.status}
+          status={statusOnceSent}
           onClose={() => setCancelling(false)}
           onConfirm={(reason) => {
             setCancelling(false);

@@ -5,7 +5,8 @@ import { askToConfirm, dismissConfirm } from '@/components/common/confirm-dialog
 import { toastFailure } from '@/components/common/toasts';
 import { t } from '@/locales/i18n';
 import { recentFix } from '@/services/driver/fresh-fix';
-import { type PendingTap, sendTap, type Tap, usePendingTaps } from '@/services/tap-queue';
+import type { DiscardedTap, Tap, TapEntry } from '@/services/outbox/store';
+import { forgetTap, sendTap, useDiscardedTaps, usePendingTaps } from '@/services/outbox/taps';
 
 export type TripStep = 'arrive' | 'start' | 'complete';
 
@@ -17,24 +18,30 @@ const stops = {
 export interface TripSteps {
   /** What the large button does. Taps that wait for a connection count, so that a trip can go on without one. */
   step: TripStep;
+  /** The rider is on board, even if Start has to be sent again. */
+  carrying: boolean;
   /** A tap is on its way. */
   busy: boolean;
   /** Taps that wait for a connection, oldest first. */
-  queued: PendingTap[];
+  queued: TapEntry[];
   /** Complete or Cancel is among them, so nothing is left to tap. */
   ending: boolean;
-  /** A tap that waited, and was then discarded or refused. */
-  dropped: Tap['kind'] | undefined;
+  /** A tap that expired in the outbox, and has to be made again. */
+  expired: DiscardedTap | undefined;
   reachStop: (kind: keyof typeof stops) => Promise<void>;
   /** Resolves to false if the PIN was refused. */
   start: (pin: string) => Promise<boolean>;
   cancel: (reason: CancelReason) => Promise<void>;
 }
 
-function stepOf({ status }: Ride, queued: PendingTap[]): TripStep {
-  const has = (kind: Tap['kind']): boolean => queued.some((tap) => tap.kind === kind);
-  if (status === 'in_progress' || has('start')) return 'complete';
-  return status === 'driver_arrived' || has('arrive') ? 'start' : 'arrive';
+function has(taps: Tap[], kind: Tap['kind']): boolean {
+  return taps.some((tap) => tap.kind === kind);
+}
+
+/** The first step that is neither done nor queued. Taps behind it wait for it. */
+function stepOf({ status }: Ride, queued: TapEntry[]): TripStep {
+  if (status === 'matched' && !has(queued, 'arrive')) return 'arrive';
+  return status === 'in_progress' || has(queued, 'start') ? 'complete' : 'start';
 }
 
 function confirmFar(kind: keyof typeof stops): Promise<boolean> {
@@ -48,19 +55,18 @@ function confirmFar(kind: keyof typeof stops): Promise<boolean> {
 
 export function useTripSteps(ride: Ride): TripSteps {
   const [sending, setSending] = useState<Tap['kind']>();
-  const [everQueued, setEverQueued] = useState<Tap['kind'][]>([]);
   const queued = usePendingTaps(ride.id).filter((tap) => tap.kind !== sending);
+  const discarded = useDiscardedTaps(ride.id);
+  const expired = discarded.filter(({ cause }) => cause === 'expired');
   const step = stepOf(ride, queued);
 
   // A question about this ride makes no sense once it has ended.
   useEffect(() => dismissConfirm, []);
 
   async function send(tap: Tap): Promise<Refusal | null> {
-    if (queued.length === 0) setEverQueued([]);
     setSending(tap.kind);
     const outcome = await sendTap(ride.id, tap);
     setSending(undefined);
-    if (outcome.state === 'queued') setEverQueued((kinds) => [...kinds, tap.kind]);
     if (outcome.state !== 'refused') return null;
     const { refusal } = outcome;
     // The screen shows these errors inline.
@@ -69,22 +75,34 @@ export function useTripSteps(ride: Ride): TripSteps {
     return refusal;
   }
 
-  // Check the distance on the phone when possible: offline, the server's refusal would come too late.
-  async function reachStop(kind: keyof typeof stops): Promise<void> {
+  /** Whether the tap goes out as confirmed. Null if the driver takes it back. */
+  async function checkDistance(kind: keyof typeof stops): Promise<boolean | null> {
+    // A repeat is judged by where the driver was at the first tap.
+    const first = discarded.find((tap) => tap.kind === kind);
+    if (first) return 'confirmed' in first && first.confirmed === true;
+    // Ask on the phone when possible: offline, the server's refusal would come too late.
     const fix = recentFix();
+    if (!fix) return false;
     const { stop, farM } = stops[kind];
-    if (fix && metresBetween(fix, ride[stop]) > farM && !(await confirmFar(kind))) return;
-    const refusal = await send({ kind, confirmed: fix !== null });
-    if (isRefusal(refusal, 'far_from_pickup', 'far_from_dropoff') && (await confirmFar(kind)))
-      await send({ kind, confirmed: true });
+    return metresBetween(fix, ride[stop]) <= farM || (await confirmFar(kind)) || null;
+  }
+
+  async function reachStop(kind: keyof typeof stops): Promise<void> {
+    const confirmed = await checkDistance(kind);
+    if (confirmed === null) return;
+    const refusal = await send({ kind, confirmed });
+    if (!isRefusal(refusal, 'far_from_pickup', 'far_from_dropoff')) return;
+    if (await confirmFar(kind)) await send({ kind, confirmed: true });
+    else forgetTap(ride.id, kind);
   }
 
   return {
     step,
+    carrying: step === 'complete' || has(queued, 'start') || has(expired, 'start'),
     busy: sending !== undefined,
     queued,
-    ending: queued.some(({ kind }) => kind === 'complete' || kind === 'cancel'),
-    dropped: queued.length === 0 ? everQueued.find((kind) => kind === step || kind === 'cancel') : undefined,
+    ending: has(queued, 'cancel') || (step === 'complete' && has(queued, 'complete')),
+    expired: expired.find(({ kind }) => kind === 'cancel' || (kind === step && kind !== sending)),
     reachStop,
     start: async (pin) => (await send({ kind: 'start', pin })) === null,
     cancel: async (reason) => void (await send({ kind: 'cancel', reason })),

@@ -26,6 +26,9 @@ export async function writeServiceWorker(folder: string): Promise<void> {
           precacheFallback: { fallbackURL: 'index.html' },
           plugins: [
             {
+              // A dead connection can hang for minutes.
+              requestWillFetch: async ({ request }) =>
+                new Request(request, { signal: AbortSignal.timeout(8000) }),
               // A proxy answers for a server that is down.
               fetchDidSucceed: async ({ response }) =>
                 response.status >= 500 ? Promise.reject(new Error(response.statusText)) : response,

@@ -6,6 +6,8 @@ export const pages: typeof english = {
   mapLabel: 'Karte',
   noMap: 'Dieser Browser kann die Karte nicht anzeigen.',
   unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
+  notFound: 'Diese Seite gibt es nicht',
+  notFoundText: 'Der Link ist vielleicht falsch geschrieben oder veraltet.',
   refusals: {
     INVALID_EMAIL_OR_PASSWORD: 'E-Mail oder Passwort ist falsch.',
     INVALID_EMAIL: 'Gib eine E-Mail-Adresse ein, etwa name@example.com.',
@@ -18,6 +20,11 @@ export const pages: typeof english = {
     RESET_PASSWORD_DISABLED: 'Bitte den Betreiber um einen Link für ein neues Passwort.',
     SIGN_IN_EXPIRED: 'Diese Anmeldung ist abgelaufen. Geh zurück zur App und beginne neu.',
     TOO_MANY_ATTEMPTS: 'Zu viele Versuche. Warte ein paar Minuten und versuche es erneut.',
+    EMAIL_NOT_ASCII:
+      'Buchstaben wie ö oder ñ können wir vor dem @ nicht verwenden. Nimm eine Adresse, die dort nur a bis z enthält.',
+    MAIL_FAILED:
+      'Wir konnten die E-Mail nicht senden, weil unser Mailserver nicht funktioniert. Versuche es in ein paar Minuten erneut oder wende dich an den Betreiber.',
+    MAIL_REFUSED: 'E-Mails an diese Adresse wurden abgelehnt. Prüfe die Schreibweise oder nimm eine andere.',
     NOT_AN_OPERATOR: 'Dieses Konto ist kein Betreiberkonto.',
   },
   account: {
@@ -51,6 +58,8 @@ export const pages: typeof english = {
     savePassword: 'Passwort speichern',
     passwordSaved: 'Dein Passwort ist geändert',
     whereToSignIn: 'Zum Mitfahren oder Fahren geh zurück zur App und melde dich dort an.',
+    openApp: 'App öffnen',
+    newLink: 'Wähle in der App „Anmelden“ und dann „Passwort vergessen?“.',
     toConsole: 'Für Betreiber: Konsole öffnen',
   },
   start: {

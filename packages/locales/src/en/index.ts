@@ -4,11 +4,13 @@ import { booking } from './booking';
 import { cards } from './cards';
 import { common } from './common';
 import { driver } from './driver';
+import { mail } from './mail';
 import { map } from './map';
 import { messages } from './messages';
 import { pages } from './pages';
 import { pickup } from './pickup';
 import { problems } from './problems';
+import { service } from './service';
 import { trip } from './trip';
 
 export default {
@@ -18,10 +20,12 @@ export default {
   cards,
   common,
   driver,
+  mail,
   map,
   messages,
   pages,
   pickup,
   problems,
+  service,
   trip,
 };

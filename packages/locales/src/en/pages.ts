@@ -4,6 +4,8 @@ export const pages = {
   mapLabel: 'Map',
   noMap: "This browser can't show the map.",
   unreachable: "We can't reach the server. Check your connection and try again.",
+  notFound: 'There is no such page',
+  notFoundText: 'The link may be mistyped or out of date.',
   refusals: {
     INVALID_EMAIL_OR_PASSWORD: 'The email or the password is wrong.',
     INVALID_EMAIL: 'Enter an email address, such as name@example.com.',
@@ -16,6 +18,11 @@ export const pages = {
     RESET_PASSWORD_DISABLED: 'Ask the operator of the service for a link to set a new password.',
     SIGN_IN_EXPIRED: 'This sign-in has expired. Go back to the app and start again.',
     TOO_MANY_ATTEMPTS: 'Too many attempts. Wait a few minutes and try again.',
+    EMAIL_NOT_ASCII:
+      'We can’t use letters such as ö or ñ before the @. Use an address with only a to z there.',
+    MAIL_FAILED:
+      'We could not send the email, as our mail server is not working. Try again in a few minutes, or contact the operator.',
+    MAIL_REFUSED: 'Mail to this address was refused. Check its spelling, or use another.',
     NOT_AN_OPERATOR: 'This account is not an operator.',
   },
   account: {
@@ -49,6 +56,8 @@ export const pages = {
     savePassword: 'Save password',
     passwordSaved: 'Your password is changed',
     whereToSignIn: 'To ride or drive, go back to the app and sign in there.',
+    openApp: 'Open the app',
+    newLink: 'In the app, choose “Sign in”, then “Forgot password?”.',
     toConsole: 'Operators: open the console',
   },
   start: {

@@ -5,11 +5,13 @@ import { booking } from './booking';
 import { cards } from './cards';
 import { common } from './common';
 import { driver } from './driver';
+import { mail } from './mail';
 import { map } from './map';
 import { messages } from './messages';
 import { pages } from './pages';
 import { pickup } from './pickup';
 import { problems } from './problems';
+import { service } from './service';
 import { trip } from './trip';
 
 export default {
@@ -19,10 +21,12 @@ export default {
   cards,
   common,
   driver,
+  mail,
   map,
   messages,
   pages,
   pickup,
   problems,
+  service,
   trip,
 };

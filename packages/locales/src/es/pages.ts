@@ -6,6 +6,8 @@ export const pages: typeof english = {
   mapLabel: 'Mapa',
   noMap: 'Este navegador no puede mostrar el mapa.',
   unreachable: 'No podemos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
+  notFound: 'Esta página no existe',
+  notFoundText: 'Puede que el enlace esté mal escrito o ya no sea válido.',
   refusals: {
     INVALID_EMAIL_OR_PASSWORD: 'El correo o la contraseña son incorrectos.',
     INVALID_EMAIL: 'Escribe un correo, como nombre@example.com.',
@@ -18,6 +20,11 @@ export const pages: typeof english = {
     RESET_PASSWORD_DISABLED: 'Pídele al operador del servicio un enlace para crear una contraseña nueva.',
     SIGN_IN_EXPIRED: 'Este inicio de sesión venció. Vuelve a la app y empieza de nuevo.',
     TOO_MANY_ATTEMPTS: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
+    EMAIL_NOT_ASCII:
+      'No podemos usar letras como ñ o á antes de la @. Usa un correo que ahí solo tenga letras de la a a la z.',
+    MAIL_FAILED:
+      'No pudimos enviar el correo porque nuestro servidor de correo no funciona. Inténtalo en unos minutos o comunícate con el operador.',
+    MAIL_REFUSED: 'El envío a esta dirección fue rechazado. Revisa cómo está escrita o usa otra.',
     NOT_AN_OPERATOR: 'Esta cuenta no es de un operador.',
   },
   account: {
@@ -51,6 +58,8 @@ export const pages: typeof english = {
     savePassword: 'Guardar contraseña',
     passwordSaved: 'Tu contraseña cambió',
     whereToSignIn: 'Para viajar o conducir, vuelve a la app e inicia sesión allí.',
+    openApp: 'Abrir la app',
+    newLink: 'En la app, elige «Iniciar sesión» y luego «¿Olvidaste tu contraseña?».',
     toConsole: 'Operadores: abrir la consola',
   },
   start: {

@@ -7,7 +7,35 @@ export interface RouteCost {
   durationS: number;
 }
 
+/** Where a rider wants to get in or out. An address that names a street nearby puts the stop on that street. */
+export type Waypoint = LatLng & { address?: string };
+
+export interface RouteOptions {
+  /** When the drive sets off, in epoch milliseconds. Now by default. */
+  at?: number;
+  /** These mark an end that is no stop but a vehicle's position, which may be on any road. */
+  fromVehicle?: boolean;
+  toVehicle?: boolean;
+}
+
+export interface Closure {
+  /** The stretch of street, which is closed in both directions. */
+  polyline: string;
+  /** Epoch milliseconds; null until it is reopened. */
+  endsAt: number | null;
+}
+
+export interface StreetStretch {
+  polyline: string;
+  lengthM: number;
+  /** In the order that the stretch meets them. */
+  names: string[];
+}
+
 export interface Route extends RouteCost {
+  /** Where the vehicle sets off and where it stops. */
+  start: LatLng;
+  end: LatLng;
   /** The encoded line to draw. Worked out on demand, since many callers need only the cost. */
   polyline(): string;
 }
@@ -28,10 +56,21 @@ export interface MeasuredTrack {
 export interface Roads {
   /** Whether a point lies in the service area. */
   contains(point: LatLng): boolean;
-  /** Throws a `Refusal`: `outside_city` or `no_route`. */
-  route(vehicle: VehicleType, from: LatLng, to: LatLng): Route;
-  /** The drive from each source to one target; null where there is none. */
-  table(vehicle: VehicleType, sources: readonly LatLng[], to: LatLng): (RouteCost | null)[];
+  /** The drive between two stops. Throws a `Refusal`: `outside_city`, `far_from_road` or `no_route`. */
+  route(vehicle: VehicleType, from: Waypoint, to: Waypoint, options?: RouteOptions): Route;
+  /** The drive from each vehicle's position to one stop; null where there is none. */
+  table(
+    vehicle: VehicleType,
+    sources: readonly LatLng[],
+    to: Waypoint,
+    options?: { at?: number },
+  ): (RouteCost | null)[];
+  /** Where the vehicle that gets closest would stop; null if that is too far to walk. */
+  nearestStop(point: Waypoint, options?: { at?: number }): LatLng | null;
+  /** Replaces the closures that routes and stops avoid. */
+  setClosures(closures: readonly Closure[]): void;
+  /** Whole blocks of street, from the first point past the others. Throws `far_from_road` or `no_route`. */
+  stretchThrough(points: readonly LatLng[]): StreetStretch;
   /** Throws a `Refusal` (`no_route`) when no ping is usable. */
   measure(vehicle: VehicleType, pings: readonly TrackPing[]): MeasuredTrack;
   /** The same in short steps, between which the city may be used for anything else. */

@@ -20,7 +20,7 @@ export async function openCity(dir: string): Promise<City> {
   return {
     info: { ...settings, bounds: data.bounds, credit: CREDIT },
     notices,
-    ...openRoads(data.roads, data.bounds, trafficFactor),
+    ...openRoads(data.roads, data.bounds, { ...settings, trafficFactor }),
     search: (query, options) => places().search(query, options),
     reverse: (point) => places().reverse(point),
     tile: (z, x, y) => (tiles ??= openTiles(data.tiles)).tile(z, x, y),

@@ -1,13 +1,16 @@
-import { Refusal, shifted, type VehicleType } from '@ride/contract';
+import { Refusal, metresBetween, shifted, type VehicleType, vehicleTypes } from '@ride/contract';
 import type { Roads } from './city';
 import { buildNetwork } from './network/build-network';
 import type { Network } from './network/network';
+import type { Region } from './network/time-conditions';
 import { buildTurnGraph, type TurnGraph } from './network/turn-graph';
 import type { OsmExtract } from './osm/extract';
 import { contractGraph } from './routing/contract-graph';
 import type { Hierarchy } from './routing/hierarchy';
 import { RoadIndex } from './routing/road-index';
+import { RoadRules } from './routing/road-rules';
 import { Router } from './routing/router';
+import { stretchThrough } from './routing/stretches';
 import { measureTrack } from './tracks/measure-track';
 
 export type RoadData = { network: Network } & Record<VehicleType, { graph: TurnGraph; hierarchy: Hierarchy }>;
@@ -29,10 +32,19 @@ export function buildRoads(
   return { network: survey.network, car: prepare('car'), bike: prepare('bike') };
 }
 
-export function openRoads(data: RoadData, bounds: OsmExtract['bounds'], trafficFactor: number): Roads {
+export function openRoads(
+  data: RoadData,
+  bounds: OsmExtract['bounds'],
+  { trafficFactor, ...region }: Region & { trafficFactor: number },
+): Roads {
   const roadIndex = new RoadIndex(data.network);
+  const rules = new RoadRules(
+    roadIndex,
+    [...data.car.graph.timedRules, ...data.bike.graph.timedRules],
+    region,
+  );
   const routerFor = ({ graph, hierarchy }: RoadData[VehicleType]): Router =>
-    new Router(data.network, roadIndex, graph, hierarchy, trafficFactor);
+    new Router(data.network, roadIndex, graph, hierarchy, rules, trafficFactor);
   const routers = { car: routerFor(data.car), bike: routerFor(data.bike) };
 
   const least = shifted({ lng: bounds[0], lat: bounds[1] }, -AREA_MARGIN_M, -AREA_MARGIN_M);
@@ -46,16 +58,27 @@ export function openRoads(data: RoadData, bounds: OsmExtract['bounds'], trafficF
 
   return {
     contains,
-    route(vehicle, from, to) {
+    route(vehicle, from, to, { at = Date.now(), ...ends } = {}) {
       if (!contains(from) || !contains(to)) throw new Refusal('outside_city');
-      return routers[vehicle].route(from, to);
+      return routers[vehicle].route(from, to, at, ends);
     },
-    table(vehicle, sources, to) {
+    table(vehicle, sources, to, { at = Date.now() } = {}) {
       if (!contains(to)) return sources.map(() => null);
       return routers[vehicle].table(
         sources.map((source) => (contains(source) ? source : undefined)),
         to,
+        at,
       );
+    },
+    nearestStop(point, { at = Date.now() } = {}) {
+      if (!contains(point)) return null;
+      const stops = vehicleTypes.flatMap((vehicle) => routers[vehicle].stopFor(point, at) ?? []);
+      return stops.sort((a, b) => metresBetween(a, point) - metresBetween(b, point))[0] ?? null;
+    },
+    setClosures: (closures) => rules.setClosures(closures),
+    stretchThrough(points) {
+      if (!points.every(contains)) throw new Refusal('outside_city');
+      return stretchThrough(roadIndex, points);
     },
     measureInSteps,
     measure(vehicle, pings) {

@@ -30,6 +30,10 @@ export const timing = {
 export const limits = {
   matchRadiiM: [5000, 8000],
   surgeRadiusM: 3000,
+  /** The furthest that a pickup or drop-off may be from where a vehicle can stop. */
+  walkM: 500,
+  closureLengthM: 5000,
+  closures: 200,
   farFromPickupM: 200,
   farFromDropoffM: 500,
   offersPerSearch: 5,

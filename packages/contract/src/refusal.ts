@@ -17,6 +17,10 @@ export const refusals = {
 
   outside_city: [422, 'That place is outside our service area.'],
   no_route: [422, 'We could not find a road between those places.'],
+  far_from_road: [422, 'That place is too far from any road where a driver can stop. Move the pin closer.'],
+  no_street_there: [422, 'There is no street for cars or motorbikes there. Zoom in and choose again.'],
+  stretch_too_long: [422, 'No stretch of 5 km or less joins those points. Close them one by one.'],
+  too_many_closures: [409, 'No more streets can be closed. Reopen one first.'],
   trip_too_short: [422, 'The pickup and the drop-off are the same place.'],
   quote_expired: [409, 'That price has expired. Check the new one before you book.'],
 

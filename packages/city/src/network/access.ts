@@ -11,6 +11,7 @@ interface VehicleTraits {
   modes: readonly string[];
   heightM: number;
   widthM: number;
+  lengthM: number;
   tonnes: number;
   passableBarriers: ReadonlySet<string>;
 }
@@ -25,13 +26,15 @@ const VEHICLES: Record<VehicleType, VehicleTraits> = {
     modes: ['motorcar', 'motor_vehicle', 'vehicle'],
     heightM: 2,
     widthM: 1.9,
+    lengthM: 4.8,
     tonnes: 2,
     passableBarriers: new Set(OPENINGS),
   },
   bike: {
     modes: ['motorcycle', 'motor_vehicle', 'vehicle'],
-    heightM: 1.8,
+    heightM: 1.6,
     widthM: 0.9,
+    lengthM: 2.2,
     tonnes: 0.4,
     passableBarriers: new Set([...OPENINGS, 'bus_trap', 'sump_buster']),
   },
@@ -41,6 +44,16 @@ const GRANTED = new Set(['yes', 'permissive', 'designated', 'official']);
 const LOCAL = new Set(['destination', 'private', 'customers', 'delivery', 'permit', 'residents']);
 const DENIED = new Set(['no', 'agricultural', 'forestry', 'emergency', 'psv', 'bus', 'military']);
 const NEVER_DRIVEN = new Set(['steps', 'construction', 'proposed', 'abandoned', 'platform', 'elevator']);
+/** Built for vehicles, so that `access=yes` means them too. On a footway it means people on foot. */
+const UNCLASSED_ROADS = new Set(['track', 'road']);
+/** The ramps of a motorroad are mapped as trunk links, mostly without its tag. */
+const NO_STOPPING = new Set<string | undefined>(['motorway', 'motorway_link', 'trunk_link']);
+
+/** A vehicle's `weight` in tonnes, or its `length`, `width` or `height` in metres. */
+export function sizeOf(vehicle: VehicleType, measure: string): number {
+  const { tonnes, lengthM, widthM, heightM } = VEHICLES[vehicle];
+  return { length: lengthM, width: widthM, height: heightM }[measure] ?? tonnes;
+}
 
 export function modesOf(vehicle: VehicleType): readonly string[] {
   return VEHICLES[vehicle].modes;
@@ -112,7 +125,11 @@ function isUnusable(tags: Tags): boolean {
 export function wayAccess(tags: Tags, vehicle: VehicleType, direction: Direction): Access {
   const { highway } = tags;
   if (highway === undefined || NEVER_DRIVEN.has(highway)) return 'closed';
-  const stated = statedAccess(mostSpecific(tags, KEYS[vehicle][direction]));
+  const isForVehicles = isRoadClass(highway) || UNCLASSED_ROADS.has(highway);
+  const keys = KEYS[vehicle][direction];
+  const stated = statedAccess(
+    mostSpecific(tags, isForVehicles ? keys : keys.filter((key) => !key.startsWith('access'))),
+  );
   // Tracks, paths and pedestrian streets count only where a tag opens them.
   if (!isRoadClass(highway) && stated !== 'open') return 'closed';
   if (isUnusable(tags) || tooLarge(tags, VEHICLES[vehicle])) return 'closed';
@@ -125,13 +142,21 @@ export function isPrivateYard(tags: Tags, vehicle: VehicleType): boolean {
   return tags.highway === 'service' && mostSpecific(tags, KEYS[vehicle].node) === 'private';
 }
 
-export function nodeBlocks(tags: Tags, vehicle: VehicleType): boolean {
-  const stated = statedAccess(mostSpecific(tags, KEYS[vehicle].node));
-  if (stated) return stated === 'closed';
-  if (tags.barrier === undefined) return false;
-  if (tooLarge(tags, VEHICLES[vehicle])) return true;
+function canBePassed(tags: Tags, barrier: string, vehicle: VehicleType): boolean {
   const flatKerb =
-    tags.barrier === 'kerb' &&
-    (tags.kerb === 'lowered' || tags.kerb === 'flush' || tags.highway === 'crossing');
-  return !(VEHICLES[vehicle].passableBarriers.has(tags.barrier) || tags.bollard === 'rising' || flatKerb);
+    barrier === 'kerb' && (tags.kerb === 'lowered' || tags.kerb === 'flush' || tags.highway === 'crossing');
+  return VEHICLES[vehicle].passableBarriers.has(barrier) || tags.bollard === 'rising' || flatKerb;
+}
+
+/** Permission doesn't move a block or raise a bar, though a tag that names the vehicle says that it fits. */
+export function nodeAccess(tags: Tags, vehicle: VehicleType): Access {
+  const stated = statedAccess(mostSpecific(tags, KEYS[vehicle].node)) ?? 'open';
+  if (tags.barrier === undefined) return stated === 'closed' ? 'closed' : 'open';
+  if (tags.locked === 'yes' || tooLarge(tags, VEHICLES[vehicle])) return 'closed';
+  if (canBePassed(tags, tags.barrier, vehicle)) return stated;
+  return statedAccess(mostSpecific(tags, modesOf(vehicle))) === 'open' ? 'open' : 'closed';
+}
+
+export function forbidsStopping({ highway, motorroad, tunnel }: Tags): boolean {
+  return NO_STOPPING.has(highway) || motorroad === 'yes' || (tunnel !== undefined && tunnel !== 'no');
 }

@@ -1,8 +1,9 @@
-import { metresBetween, type LatLng } from '@ride/contract';
+import { metresBetween, type LatLng, vehicleTypes } from '@ride/contract';
 import Flatbush from 'flatbush';
 import { CityError } from '../city-error';
 import type { OsmExtract, OsmWay, Tags } from '../osm/extract';
-import { nodeBlocks, wayAccess } from './access';
+import { forbidsStopping, nodeAccess, wayAccess } from './access';
+import { tagVariants } from './conditional-tags';
 import { groupByKey } from './group-by-key';
 import { MICRODEGREES, type Network } from './network';
 
@@ -27,10 +28,25 @@ const LONGEST_SEGMENT_M = 20_000;
 const INDEX_NODE_SIZE = 8;
 
 function isDrivable({ tags }: OsmWay): boolean {
-  return (['car', 'bike'] as const).some(
-    (vehicle) =>
-      wayAccess(tags, vehicle, 'forward') !== 'closed' || wayAccess(tags, vehicle, 'backward') !== 'closed',
+  if (tags.highway === undefined) return false;
+  return vehicleTypes.some((vehicle) =>
+    tagVariants(tags, vehicle).variants.some(
+      (each) =>
+        wayAccess(each, vehicle, 'forward') !== 'closed' || wayAccess(each, vehicle, 'backward') !== 'closed',
+    ),
   );
+}
+
+function isObstacle(tags: Tags): boolean {
+  return vehicleTypes.some((vehicle) =>
+    tagVariants(tags, vehicle).variants.some((each) => nodeAccess(each, vehicle) !== 'open'),
+  );
+}
+
+function indexNames(ways: readonly OsmWay[]): Pick<Network, 'roadNames' | 'names'> {
+  const names = [...new Set(['', ...ways.map(({ tags }) => tags.name ?? '')])];
+  const places = new Map(names.map((name, place) => [name, place]));
+  return { names, roadNames: Int32Array.from(ways, ({ tags }) => places.get(tags.name ?? '') ?? 0) };
 }
 
 /** A way breaks where a node is missing: joining its neighbours would invent a road. */
@@ -83,9 +99,7 @@ export function buildNetwork(extract: OsmExtract): SurveyedNetwork {
   const nodeTags = new Map(extract.nodes.filter(({ id }) => uses.has(id)).map(({ id, tags }) => [id, tags]));
   const cutsRoad = (id: number): boolean => {
     const tags = nodeTags.get(id);
-    return (
-      uses.get(id) !== 1 || (tags !== undefined && (nodeBlocks(tags, 'car') || nodeBlocks(tags, 'bike')))
-    );
+    return uses.get(id) !== 1 || (tags !== undefined && isObstacle(tags));
   };
 
   const junctions = new Map<number, number>();
@@ -135,6 +149,8 @@ export function buildNetwork(extract: OsmExtract): SurveyedNetwork {
     firstExit,
     exits,
     ...indexSegments(lats, lngs, firstPoint),
+    noStopping: Uint8Array.from(ways, ({ tags }) => Number(forbidsStopping(tags))),
+    ...indexNames(ways),
   };
   return { network, ways, signals: Uint8Array.from(signals), junctions, junctionTags };
 }

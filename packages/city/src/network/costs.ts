@@ -22,7 +22,7 @@ export interface Turn {
 
 export const SIGNAL_WAIT_S = 2;
 const SHARPEST_TURN_S = 7.5;
-const U_TURN_S = 20;
+export const U_TURN_S = 20;
 const ONCOMING_BIAS = 1.075;
 const MINOR_SERVICES = new Set(['alley', 'parking', 'parking_aisle', 'driveway', 'drive-through']);
 

@@ -1,3 +1,5 @@
+import type { LatLng } from '@ride/contract';
+
 /** Coordinates are stored as whole millionths of a degree. */
 export const MICRODEGREES = 1e6;
 
@@ -23,6 +25,11 @@ export type Network = {
   segmentIndex: Uint8Array;
   segmentPoints: Int32Array;
   segmentRoads: Int32Array;
+  /** For each road, 1 if nobody may get in or out there. */
+  noStopping: Uint8Array;
+  /** For each road, where its name is in `names`. The first is empty. */
+  roadNames: Int32Array;
+  names: string[];
 };
 
 /** A spot on a link. */
@@ -34,6 +41,18 @@ export interface Spot {
 
 export function linkLength({ marks, firstPoint }: Network, link: number): number {
   return marks[firstPoint[(link >> 1) + 1] - 1];
+}
+
+export function pointAt(network: Network, { link, alongM }: Spot): LatLng {
+  const { lats, lngs, marks, firstPoint } = network;
+  const markM = link & 1 ? linkLength(network, link) - alongM : alongM;
+  let i = firstPoint[link >> 1];
+  while (i + 2 < firstPoint[(link >> 1) + 1] && marks[i + 1] < markM) i++;
+  const share = (markM - marks[i]) / (marks[i + 1] - marks[i] || 1);
+  return {
+    lat: Math.round(lats[i] + share * (lats[i + 1] - lats[i])) / MICRODEGREES,
+    lng: Math.round(lngs[i] + share * (lngs[i + 1] - lngs[i])) / MICRODEGREES,
+  };
 }
 
 export function linksFrom({ firstExit, exits }: Network, junction: number): Int32Array {

@@ -1,18 +1,19 @@
 import type { VehicleType } from '@ride/contract';
-import type { OsmRelation } from '../osm/extract';
+import type { OsmRelation, Tags } from '../osm/extract';
 import { modesOf } from './access';
 import type { SurveyedNetwork } from './build-network';
+import { tagVariants } from './conditional-tags';
 import { linksAfter, linksFrom } from './network';
+import type { TimedRule } from './timed-rules';
 
 /** Bounds the walk along a broken relation. */
 const LONGEST_VIA = 40;
 
-function ruleFor({ tags }: OsmRelation, vehicle: VehicleType): string | undefined {
-  if (!tags.type?.startsWith('restriction')) return undefined;
+function ruleFor(tags: Tags, vehicle: VehicleType): string | undefined {
   const modes = modesOf(vehicle);
   if (tags.except?.split(';').some((mode) => modes.includes(mode.trim()))) return undefined;
   const forVehicle = modes.map((mode) => tags[`restriction:${mode}`]).find(Boolean);
-  const forAll = ['restriction', ...modes.map((mode) => `restriction:${mode}`)].includes(tags.type);
+  const forAll = ['restriction', ...modes.map((mode) => `restriction:${mode}`)].includes(tags.type ?? '');
   const rule = forVehicle ?? (forAll ? tags.restriction : undefined);
   return rule?.endsWith('_on_red') ? undefined : rule;
 }
@@ -50,39 +51,56 @@ function describedRuns(
   return from.flatMap((id) => linksOfWay.get(id) ?? []).flatMap((link) => extend([link]));
 }
 
-/** Every run of links that the map's turn restrictions forbid a vehicle to drive in one go. */
-export function forbiddenRuns(
+function runsForbiddenBy(
+  rule: string,
+  described: number[][],
+  { ways, network }: SurveyedNetwork,
+): number[][] {
+  const runs = described.filter((run) => {
+    // Where a way carries on through the via node, "from it to itself" must not also mean straight on.
+    const staysOnWay = run.length === 2 && ways[run[0] >> 1] === ways[run[1] >> 1];
+    return !staysOnWay || rule.endsWith('u_turn') === (run[1] === (run[0] ^ 1));
+  });
+  if (rule.startsWith('no_')) return runs;
+  if (!rule.startsWith('only_')) return [];
+  // "Only" forbids every way of leaving the run.
+  return runs.flatMap((run) =>
+    run
+      .slice(0, -1)
+      .flatMap((link, step) =>
+        [...linksAfter(network, link)]
+          .map((exit) => [...run.slice(0, step + 1), exit])
+          .filter((start) => !runs.some((allowed) => start.every((each, i) => allowed[i] === each))),
+      ),
+  );
+}
+
+/** The runs of links that one turn restriction forbids a vehicle to drive in one go. */
+export interface Restriction {
+  conditions: string[];
+  /** For each of the relation's variants (see `TagVariants`). */
+  runs: number[][][];
+}
+
+export function turnRestrictions(
   relations: readonly OsmRelation[],
   survey: SurveyedNetwork,
   vehicle: VehicleType,
   isOpen: (link: number) => boolean,
-): number[][] {
+): Restriction[] {
   const linksOfWay = new Map<number, number[]>();
   survey.ways.forEach(({ id }, road) =>
     linksOfWay.set(id, [...(linksOfWay.get(id) ?? []), 2 * road, 2 * road + 1]),
   );
 
-  return relations.flatMap((relation) => {
-    const rule = ruleFor(relation, vehicle);
-    if (rule === undefined) return [];
-    const runs = describedRuns(relation, survey, linksOfWay).filter((run) => {
-      // Where a way carries on through the via node, "from it to itself" must not also mean straight on.
-      const staysOnWay = run.length === 2 && survey.ways[run[0] >> 1] === survey.ways[run[1] >> 1];
-      return run.every(isOpen) && (!staysOnWay || rule.endsWith('u_turn') === (run[1] === (run[0] ^ 1)));
+  return relations
+    .filter(({ tags }) => tags.type?.startsWith('restriction'))
+    .map((relation) => {
+      const described = describedRuns(relation, survey, linksOfWay).filter((run) => run.every(isOpen));
+      const { conditions, variants } = tagVariants(relation.tags, vehicle);
+      const runs = variants.map((tags) => runsForbiddenBy(ruleFor(tags, vehicle) ?? '', described, survey));
+      return { conditions, runs };
     });
-    if (rule.startsWith('no_')) return runs;
-    if (!rule.startsWith('only_')) return [];
-    // "Only" forbids every way of leaving the run.
-    return runs.flatMap((run) =>
-      run
-        .slice(0, -1)
-        .flatMap((link, step) =>
-          [...linksAfter(survey.network, link)]
-            .map((exit) => [...run.slice(0, step + 1), exit])
-            .filter((start) => !runs.some((allowed) => start.every((each, i) => allowed[i] === each))),
-        ),
-    );
-  });
 }
 
 /**
@@ -99,9 +117,12 @@ export class RestrictionStates {
 
   constructor(
     private readonly linkCount: number,
-    runs: readonly number[][],
+    private readonly restrictions: readonly Restriction[],
   ) {
-    this.forbidden = new Set(runs.map(String));
+    const runs = restrictions.flatMap((each) => each.runs.flat());
+    this.forbidden = new Set(
+      restrictions.flatMap((each) => (each.conditions.length === 0 ? each.runs[0].map(String) : [])),
+    );
     this.runStarts = new Set(runs.map((run) => run[0]));
     for (const run of runs) {
       for (let length = 2; length < run.length; length++) {
@@ -112,6 +133,20 @@ export class RestrictionStates {
         this.copiedLinks.push(run[length - 1]);
       }
     }
+  }
+
+  /** The restrictions that hold only at times, which `after` leaves out. */
+  timedRules(): TimedRule[] {
+    const lastTurn = (run: number[]): [number, number] => [
+      this.copies.get(String(run.slice(0, -1))) ?? run[0],
+      run[run.length - 1],
+    ];
+    return this.restrictions
+      .filter(({ conditions }) => conditions.length > 0)
+      .map(({ conditions, runs }) => ({
+        conditions,
+        limits: runs.map((each) => (each.length > 0 ? { bannedTurns: each.map(lastTurn) } : {})),
+      }));
   }
 
   linkOf(state: number): number {

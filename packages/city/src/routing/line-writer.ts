@@ -1,4 +1,4 @@
-import { linkLength, MICRODEGREES, type Network } from '../network/network';
+import { MICRODEGREES, pointAt, type Network } from '../network/network';
 
 const UNITS_PER_STEP = MICRODEGREES / 1e5;
 const MOST_BYTES_PER_POINT = 12;
@@ -44,12 +44,8 @@ export class LineWriter {
   }
 
   private addSpot(link: number, alongM: number): void {
-    const { lats, lngs, marks, firstPoint } = this.network;
-    const markM = link & 1 ? linkLength(this.network, link) - alongM : alongM;
-    let i = firstPoint[link >> 1];
-    while (i + 2 < firstPoint[(link >> 1) + 1] && marks[i + 1] < markM) i++;
-    const share = (markM - marks[i]) / (marks[i + 1] - marks[i] || 1);
-    this.addPoint(lats[i] + share * (lats[i + 1] - lats[i]), lngs[i] + share * (lngs[i + 1] - lngs[i]));
+    const { lat, lng } = pointAt(this.network, { link, alongM });
+    this.addPoint(Math.round(lat * MICRODEGREES), Math.round(lng * MICRODEGREES));
   }
 
   private addPoint(latUnits: number, lngUnits: number): void {

@@ -13,18 +13,20 @@ export interface Path {
   /** The link after the start's, or -1 if the path never leaves that one. */
   secondLink: number;
   arcs: number[];
+  /** In place of the two above, for a path that the hierarchy doesn't hold. */
+  links?: number[];
 }
 
 /** Finds one vehicle's best paths between spots. */
 export class PathFinder {
   private readonly search: HierarchySearch;
   private readonly copiesOfLink = new Map<number, number[]>();
-  private goals: readonly Spot[] = [];
+  goals: readonly Spot[] = [];
 
   constructor(
     private readonly network: Network,
     private readonly graph: TurnGraph,
-    private readonly hierarchy: Hierarchy,
+    readonly hierarchy: Hierarchy,
   ) {
     this.search = new HierarchySearch(hierarchy);
     graph.copiedLinks.forEach((link, copy) => {
@@ -65,7 +67,7 @@ export class PathFinder {
         directGoal = goal;
       }
       for (let turn = firstTurn[start.link]; turn < firstTurn[start.link + 1]; turn++) {
-        const onward = this.search.effortFrom(this.hierarchy.nodeOfState[turnStates[turn]]);
+        const onward = this.effortFrom(turnStates[turn]);
         const effort = linkEfforts[start.link] - behind + turnEfforts[turn] + onward;
         if (effort >= least) continue;
         least = effort;
@@ -80,18 +82,24 @@ export class PathFinder {
       : this.pathBy(bestStart, bestTurn, least);
   }
 
-  linksOf({ start, secondLink, arcs }: Path): number[] {
+  /** The least effort from the start of a state's link to a goal, or `UNREACHED`. */
+  effortFrom(state: number): number {
+    return this.search.effortFrom(this.hierarchy.nodeOfState[state]);
+  }
+
+  linksOf({ start, secondLink, arcs, links: unpacked }: Path): number[] {
+    if (unpacked) return unpacked;
     const links = secondLink < 0 ? [start.link] : [start.link, secondLink];
     for (const arc of arcs) unpackArc(this.hierarchy.arcParts, arc, links);
     return links;
   }
 
-  private costUpTo({ link, alongM }: Spot, linkCosts: Int32Array): number {
+  costUpTo({ link, alongM }: Spot, linkCosts: Int32Array): number {
     return Math.round((linkCosts[link] * alongM) / (linkLength(this.network, link) || 1));
   }
 
   /** A path that counts only the two spots' distances into their links. */
-  private pathAlong(start: Spot, end: Spot, effort: number, arcs: number[]): Path {
+  pathAlong(start: Spot, end: Spot, effort: number, arcs: number[]): Path {
     const { linkDurations } = this.graph;
     const milliseconds = this.costUpTo(end, linkDurations) - this.costUpTo(start, linkDurations);
     return { start, end, effort, milliseconds, metres: end.alongM - start.alongM, secondLink: -1, arcs };

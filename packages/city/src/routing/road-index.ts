@@ -29,7 +29,7 @@ export function spotOn(network: Network, link: number, { markM }: RoadContact): 
 export class RoadIndex {
   private readonly segments: Flatbush;
 
-  constructor(private readonly network: Network) {
+  constructor(readonly network: Network) {
     this.segments = Flatbush.from(network.segmentIndex.buffer, network.segmentIndex.byteOffset);
   }
 
@@ -67,26 +67,36 @@ export class RoadIndex {
   snap(point: LatLng, linkComponents: Int32Array, limitM: number, component = 0): Spot[] {
     for (let reachM = FIRST_REACH_M; ; reachM *= 3) {
       const contacts = this.within(point, Math.min(reachM, limitM));
-      let nearest: RoadContact | undefined;
-      for (const contact of contacts) {
-        if (nearest && contact.offM >= nearest.offM) continue;
-        if (
-          fits(linkComponents[2 * contact.road], component) ||
-          fits(linkComponents[2 * contact.road + 1], component)
-        )
-          nearest = contact;
-      }
-      if (!nearest && reachM < limitM) continue;
-      const spots: Spot[] = [];
-      for (const contact of contacts) {
-        if (!nearest || Math.abs(contact.eastM - nearest.eastM) > SAME_SPOT_M) continue;
-        if (Math.abs(contact.northM - nearest.northM) > SAME_SPOT_M) continue;
-        if (contact !== nearest && contact.road === nearest.road) continue;
-        for (let link = 2 * contact.road; link < 2 * contact.road + 2; link++) {
-          if (fits(linkComponents[link], component)) spots.push(spotOn(this.network, link, contact));
-        }
-      }
-      return spots;
+      const spots = this.nearestSpots(contacts, linkComponents, component);
+      if (spots.length > 0 || reachM >= limitM) return spots;
     }
+  }
+
+  /** The same among these contacts. Other roads count only where they meet one that is `wanted`. */
+  nearestSpots(
+    contacts: readonly RoadContact[],
+    linkComponents: Int32Array,
+    component: number,
+    wanted?: (road: number) => boolean,
+  ): Spot[] {
+    let nearest: RoadContact | undefined;
+    for (const contact of contacts) {
+      const { road, offM } = contact;
+      if (nearest && offM >= nearest.offM) continue;
+      const usable =
+        fits(linkComponents[2 * road], component) || fits(linkComponents[2 * road + 1], component);
+      if (usable && (!wanted || wanted(road))) nearest = contact;
+    }
+    const spots: Spot[] = [];
+    if (!nearest) return spots;
+    for (const contact of contacts) {
+      if (Math.abs(contact.eastM - nearest.eastM) > SAME_SPOT_M) continue;
+      if (Math.abs(contact.northM - nearest.northM) > SAME_SPOT_M) continue;
+      if (contact !== nearest && contact.road === nearest.road) continue;
+      for (let link = 2 * contact.road; link < 2 * contact.road + 2; link++) {
+        if (fits(linkComponents[link], component)) spots.push(spotOn(this.network, link, contact));
+      }
+    }
+    return spots;
   }
 }

@@ -1,73 +1,147 @@
-import { Refusal, type LatLng } from '@ride/contract';
-import type { Route, RouteCost } from '../city';
-import type { Network, Spot } from '../network/network';
+import { type LatLng, limits, Refusal } from '@ride/contract';
+import type { Route, RouteCost, RouteOptions, Waypoint } from '../city';
+import { type Network, pointAt, type Spot } from '../network/network';
+import { limitsInForce } from '../network/timed-rules';
 import type { TurnGraph } from '../network/turn-graph';
+import { DetourSearch } from './detour-search';
 import type { Hierarchy } from './hierarchy';
+import { LimitedGraph } from './limited-graph';
 import { LineWriter } from './line-writer';
 import { PathFinder, type Path } from './path-finder';
 import type { RoadIndex } from './road-index';
+import { NO_RULES, type RoadRules, type RulesInForce } from './road-rules';
+import { StopFinder } from './stop-finder';
 
-/** The furthest that a point may be from a road. */
+/** The furthest that a vehicle's position may be from a road. */
 const SNAP_LIMIT_M = 1500;
 /** When the nearest roads to two ends don't join, how far to look for one that does. */
 const REJOIN_LIMIT_M = 250;
+/** A server needs one at a time. Learning from past trips jumps between hours. */
+const GRAPHS_KEPT = 4;
+
+/** One end of a route, and where it meets the roads. */
+interface End {
+  point: Waypoint;
+  isVehicle: boolean;
+  spots: Spot[];
+}
 
 /** One vehicle's routes between points. */
 export class Router {
+  /** Knows nothing of closures and timed rules. */
   readonly paths: PathFinder;
   private readonly lines: LineWriter;
+  private readonly stops: StopFinder;
+  private detours: DetourSearch | undefined;
+  private readonly limitedGraphs = new Map<string, LimitedGraph>();
+  private latest: { rules: RulesInForce; limited: LimitedGraph } | undefined;
 
   constructor(
     readonly network: Network,
     readonly roadIndex: RoadIndex,
     readonly graph: TurnGraph,
     hierarchy: Hierarchy,
+    private readonly rules: RoadRules,
     private readonly trafficFactor: number,
   ) {
     this.paths = new PathFinder(network, graph, hierarchy);
     this.lines = new LineWriter(network);
+    this.stops = new StopFinder(roadIndex);
   }
 
-  route(from: LatLng, to: LatLng): Route {
-    const [path] = this.pathsTo([from], to);
+  route(from: Waypoint, to: Waypoint, at: number, options: RouteOptions): Route {
+    return this.routeUnder(this.rules.at(at), from, to, options);
+  }
+
+  /** Between two positions of a past drive, which today's closures didn't stop. */
+  routeBetweenFixes(from: LatLng, to: LatLng): Pick<Route, 'distanceM' | 'polyline'> {
+    return this.routeUnder(NO_RULES, from, to, { fromVehicle: true, toVehicle: true });
+  }
+
+  private routeUnder(
+    rules: RulesInForce,
+    from: Waypoint,
+    to: Waypoint,
+    { fromVehicle = false, toVehicle = false }: RouteOptions,
+  ): Route {
+    const limited = this.graphUnder(rules);
+    const ends = [this.endAt(from, fromVehicle, limited), this.endAt(to, toVehicle, limited)];
+    const lost = ends.find(({ spots }) => spots.length === 0);
+    if (lost) throw new Refusal(lost.isVehicle ? 'no_route' : 'far_from_road');
+    this.paths.aimAt(ends[1].spots);
+    const path = this.pathBetween(ends[0], ends[1], limited);
     if (!path) throw new Refusal('no_route');
     const { distanceM, durationS } = this.costOf(path);
     const polyline = (): string =>
       this.lines.add(this.paths.linksOf(path), path.start.alongM, path.end.alongM).finish();
-    return { distanceM, durationS, polyline };
+    const [start, end] = [pointAt(this.network, path.start), pointAt(this.network, path.end)];
+    return { distanceM, durationS, start, end, polyline };
   }
 
-  table(sources: readonly (LatLng | undefined)[], to: LatLng): (RouteCost | null)[] {
-    return this.pathsTo(sources, to).map((path) => (path ? this.costOf(path) : null));
-  }
-
-  private pathsTo(sources: readonly (LatLng | undefined)[], to: LatLng): (Path | undefined)[] {
-    const goals = this.snap(to, SNAP_LIMIT_M);
-    if (goals.length === 0) return sources.map(() => undefined);
-    this.paths.aimAt(goals);
+  table(sources: readonly (LatLng | undefined)[], to: Waypoint, at: number): (RouteCost | null)[] {
+    const limited = this.graphUnder(this.rules.at(at));
+    const goal = this.endAt(to, false, limited);
+    if (goal.spots.length === 0) return sources.map(() => null);
+    this.paths.aimAt(goal.spots);
     return sources.map((from) => {
-      if (!from) return undefined;
-      const starts = this.snap(from, SNAP_LIMIT_M);
-      if (starts.length === 0) return undefined;
-      return this.paths.pathFrom(starts) ?? this.rejoin(from, starts, to, goals);
+      const path = from && this.pathBetween(this.endAt(from, true, limited), goal, limited);
+      return path ? this.costOf(path) : null;
     });
   }
 
+  stopFor(point: Waypoint, at: number): LatLng | undefined {
+    const spot = this.endAt(point, false, this.graphUnder(this.rules.at(at))).spots.at(0);
+    return spot && pointAt(this.network, spot);
+  }
+
+  private graphUnder(rules: RulesInForce): LimitedGraph {
+    if (this.latest?.rules === rules) return this.latest.limited;
+    const { key, conditions, closedLinks } = rules;
+    const { network, graph, limitedGraphs } = this;
+    const limited =
+      limitedGraphs.get(key) ??
+      new LimitedGraph(network, graph, this.paths.hierarchy, [
+        ...(conditions ? limitsInForce(graph.timedRules, conditions) : []),
+        ...(closedLinks.length > 0 ? [{ closedLinks }] : []),
+      ]);
+    limitedGraphs.set(key, limited);
+    for (const old of [...limitedGraphs.keys()].slice(0, -GRAPHS_KEPT)) limitedGraphs.delete(old);
+    this.latest = { rules, limited };
+    return limited;
+  }
+
+  /** The path finder must be aimed at `to`, and is left so. */
+  private pathBetween(from: End, to: End, limited: LimitedGraph): Path | undefined {
+    if (from.spots.length === 0) return undefined;
+    return this.pathFrom(from.spots, limited) ?? this.rejoin(from, to, limited);
+  }
+
+  private pathFrom(starts: Spot[], limited: LimitedGraph): Path | undefined {
+    const path = this.paths.pathFrom(starts);
+    if (!path || limited.allows(path)) return path;
+    return (this.detours ??= new DetourSearch(this.network, this.paths)).pathFrom(starts, limited);
+  }
+
   /** Moves one end onto the other's part of the network, if that is close by. */
-  private rejoin(from: LatLng, starts: Spot[], to: LatLng, goals: Spot[]): Path | undefined {
-    const otherStarts = this.snap(from, REJOIN_LIMIT_M, goals[0]);
-    if (otherStarts.length > 0) return this.paths.pathFrom(otherStarts);
-    const otherGoals = this.snap(to, REJOIN_LIMIT_M, starts[0]);
+  private rejoin(from: End, to: End, limited: LimitedGraph): Path | undefined {
+    const otherStarts = this.endAt(from.point, from.isVehicle, limited, to).spots;
+    if (otherStarts.length > 0) return this.pathFrom(otherStarts, limited);
+    const otherGoals = this.endAt(to.point, to.isVehicle, limited, from).spots;
     if (otherGoals.length === 0) return undefined;
     this.paths.aimAt(otherGoals);
-    const path = this.paths.pathFrom(starts);
-    this.paths.aimAt(goals);
+    const path = this.pathFrom(from.spots, limited);
+    this.paths.aimAt(to.spots);
     return path;
   }
 
-  private snap(point: LatLng, limitM: number, joinedTo?: Spot): Spot[] {
-    const { linkComponents } = this.graph;
-    return this.roadIndex.snap(point, linkComponents, limitM, joinedTo ? linkComponents[joinedTo.link] : 0);
+  private endAt(point: Waypoint, isVehicle: boolean, limited: LimitedGraph, joinedTo?: End): End {
+    const { linkComponents } = limited.graph;
+    const component = joinedTo ? linkComponents[joinedTo.spots[0].link] : 0;
+    const limitM = joinedTo ? REJOIN_LIMIT_M : isVehicle ? SNAP_LIMIT_M : limits.walkM;
+    const spots = isVehicle
+      ? this.roadIndex.snap(point, linkComponents, limitM, component)
+      : this.stops.spotsFor(point, limited.stopComponents, limitM, component);
+    return { point, isVehicle, spots };
   }
 
   private costOf({ metres, milliseconds }: Path): RouteCost {

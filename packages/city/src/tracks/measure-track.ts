@@ -52,6 +52,6 @@ export function* measureTrack(router: Router, pings: readonly TrackPing[]): Gene
       return { distanceM: Math.round(totalM), polyline: lineOf(router, drive), trusted: true };
     }
   }
-  const route = router.route(plausible[0], plausible[plausible.length - 1]);
+  const route = router.routeBetweenFixes(plausible[0], plausible[plausible.length - 1]);
   return { distanceM: route.distanceM, polyline: route.polyline(), trusted: false };
 }

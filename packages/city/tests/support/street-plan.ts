@@ -14,6 +14,7 @@ export interface Plan {
   origin?: LatLng;
   drivesOnLeft?: boolean;
   trafficFactor?: number;
+  country?: string;
 }
 
 export function planExtract({
@@ -55,19 +56,27 @@ export function planExtract({
   return { ...map, bounds: mapBounds(map) } satisfies OsmExtract;
 }
 
+export function openPlanRoads(
+  extract: OsmExtract,
+  { drivesOnLeft = false, trafficFactor = 1, country = 'DE' }: Partial<Plan> = {},
+) {
+  return openRoads(buildRoads(extract, drivesOnLeft), extract.bounds, {
+    trafficFactor,
+    country,
+    timeZone: 'Europe/Berlin',
+  });
+}
+
 export function streetPlan(plan: Plan) {
   const extract = planExtract(plan);
-  const roads = openRoads(
-    buildRoads(extract, plan.drivesOnLeft ?? false),
-    extract.bounds,
-    plan.trafficFactor ?? 1,
-  );
+  const roads = openPlanRoads(extract, plan);
   const at = (letter: string) => extract.position(letter.charCodeAt(0))!;
-  const route = ([from, to]: string, vehicle: VehicleType = 'car') => roads.route(vehicle, at(from), at(to));
+  const route = ([from, to]: string, vehicle: VehicleType = 'car', when?: number) =>
+    roads.route(vehicle, at(from), at(to), { at: when });
   const letters = plan.drawing.match(/[a-z]/gi)!;
   /** The letters that the route between two letters passes. */
-  const passes = (ends: string, vehicle?: VehicleType) =>
-    decodeLine(route(ends, vehicle).polyline())
+  const passes = (ends: string, vehicle?: VehicleType, when?: number) =>
+    decodeLine(route(ends, vehicle, when).polyline())
       .map((point) => letters.find((letter) => metresBetween(point, at(letter)) < 2) ?? '?')
       .join('');
   return { roads, at, route, passes };

@@ -15,6 +15,12 @@ export const problems: typeof english = {
     too_many_places: 'Mehr Orte kannst du nicht speichern. Lösche zuerst einen.',
     outside_city: 'Dieser Ort liegt außerhalb unseres Gebiets.',
     no_route: 'Wir haben keine Straße zwischen diesen Orten gefunden.',
+    far_from_road:
+      'Dieser Ort liegt zu weit von einer Straße, an der ein Fahrer halten kann. Setze die Markierung näher heran.',
+    no_street_there:
+      'Dort ist keine Straße für Autos oder Motorräder. Vergrößere die Karte und wähle erneut.',
+    stretch_too_long: 'Kein Abschnitt von höchstens 5 km verbindet diese Punkte. Sperre sie einzeln.',
+    too_many_closures: 'Mehr Straßen lassen sich nicht sperren. Gib zuerst eine frei.',
     trip_too_short: 'Abholort und Ziel sind derselbe Ort.',
     quote_expired: 'Dieser Preis ist abgelaufen. Prüfe vor der Buchung den neuen.',
     cards_unavailable: 'Dieser Dienst nimmt nur Bargeld.',

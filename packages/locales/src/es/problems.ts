@@ -15,6 +15,11 @@ export const problems: typeof english = {
     too_many_places: 'Ya guardaste el máximo de lugares. Elimina uno primero.',
     outside_city: 'Ese lugar está fuera de nuestra zona de servicio.',
     no_route: 'No encontramos un camino entre esos lugares.',
+    far_from_road:
+      'Ese lugar está demasiado lejos de una calle donde un conductor pueda detenerse. Acerca el marcador.',
+    no_street_there: 'Ahí no hay una calle para autos o motos. Acerca el mapa y elige de nuevo.',
+    stretch_too_long: 'Ningún tramo de 5 km o menos une esos puntos. Ciérralos uno por uno.',
+    too_many_closures: 'No se pueden cerrar más calles. Reabre una primero.',
     trip_too_short: 'La recogida y el destino son el mismo lugar.',
     quote_expired: 'Ese precio venció. Revisa el nuevo antes de pedir.',
     cards_unavailable: 'Este servicio solo acepta efectivo.',

@@ -26,6 +26,6 @@ export function closeSos(): void {
 export function freshestPosition(rideId: string, earlier: TimedPoint | null): TimedPoint | null {
   const { ride, location } = useLive.getState();
   const isInVehicle = ride?.id === rideId && ride.status === 'in_progress';
-  const now = sosPosition(usePosition.getState().fix, isInVehicle ? location : null);
-  return sosPosition(now, earlier);
+  const own = sosPosition(usePosition.getState().fix, earlier);
+  return sosPosition(own, isInVehicle ? location : null);
 }

@@ -1,12 +1,4 @@
-import {
-  fareCap,
-  freshPinGuard,
-  type PinGuard,
-  priceTrip,
-  Refusal,
-  type RouteArgs,
-  timing,
-} from '@ride/contract';
+import { fareCap, newSearch, type NewSearch, priceTrip, Refusal, type RouteArgs } from '@ride/contract';
 import type { Insertable } from 'kysely';
 import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
@@ -25,13 +17,12 @@ import { viewRide } from './ride-view';
 
 type Booking = RouteArgs<'bookRide'>;
 type NullableColumn = { [Name in keyof RideRow]: null extends RideRow[Name] ? Name : never }[keyof RideRow];
-type Search = Pick<RideRow, 'searchEndsAt' | 'dueAt' | 'offersMade' | 'pin'> & PinGuard;
+type Search = NewSearch & Pick<RideRow, 'dueAt' | 'offersMade'>;
 type Draft = Omit<RideRow, NullableColumn | keyof Search | 'requestedAt'> & { maxFare: number };
 
 /** The columns that start a search, at booking and again after a driver cancels. */
-export function freshSearch(now: number, pin: string): Search {
-  const searchEndsAt = now + timing.searchMs;
-  return { searchEndsAt, dueAt: searchEndsAt, offersMade: 0, pin, ...freshPinGuard };
+export function searchColumns(search: NewSearch): Search {
+  return { ...search, dueAt: search.searchEndsAt, offersMade: 0 };
 }
 
 const selectBooked = precompiled((db, { riderId, key }: Placeholders<{ riderId: string; key: string }>) =>
@@ -123,7 +114,7 @@ async function createRide(ctx: RidesDeps, riderId: string, booking: Booking): Pr
     const now = ctx.clock.now();
     const [ride] = await insertRide(tx.db, {
       ...draft,
-      ...freshSearch(now, ctx.random.pin()),
+      ...searchColumns(newSearch(now, ctx.random.pin())),
       requestedAt: now,
       cardBrand: hold?.card.brand,
       cardLast4: hold?.card.last4,

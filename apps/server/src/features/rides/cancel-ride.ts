@@ -1,12 +1,10 @@
 import {
+  afterCancel,
+  assertCancelReason,
   cancelCost,
   type CancelReason,
-  driverCancelReasons,
-  priceTrip,
-  Refusal,
+  meteredFare,
   type RideFlag,
-  riderCancelReasons,
-  statusAfter,
   stepForDriverCancel,
   timing,
 } from '@ride/contract';
@@ -37,26 +35,22 @@ async function cutShort(ctx: RidesDeps, tx: Tx, ride: RideRow): Promise<DrivenTr
   return measureTrip(ctx, tx.db, ride, ctx.clock.now());
 }
 
-function fareOf(ride: RideRow, driven: DrivenTrip): number {
-  return priceTrip(ride, driven, ride.surgeBp, ride.maxFare).total;
-}
-
 export async function cancel(ctx: RidesDeps, tx: Tx, ride: RideRow, how: Cancellation): Promise<RideRow> {
   const { by, reason, fee, source } = how;
-  const status = statusAfter(ride.status, 'cancel');
   const at = ctx.clock.now();
+  const change = afterCancel(ride, how, at);
   await closeOffer(ctx, tx, ride, 'cancelled');
   const driven = await cutShort(ctx, tx, ride);
   const patch = {
-    status,
-    cancelledAt: at,
-    cancelledBy: by,
-    cancelReason: reason,
-    cancelCharge: fee,
-    ...(driven && { ...actualColumns(driven), unbilledFare: Math.max(0, fareOf(ride, driven) - fee) }),
+    ...change,
+    ...(driven && { ...actualColumns(driven), unbilledFare: Math.max(0, meteredFare(ride, driven) - fee) }),
   };
   const detail = reason ? `by the ${by}: ${reason}` : `by the ${by}`;
-  return endRide(ctx, tx, ride, { kind: 'cancelled', fee, at }, patch, { event: status, detail, ...source });
+  return endRide(ctx, tx, ride, { kind: 'cancelled', fee, at }, patch, {
+    event: change.status,
+    detail,
+    ...source,
+  });
 }
 
 /** The driver leaves. The first time the ride searches again; the second time, or with a blocked rider, it ends, free. */
@@ -69,9 +63,7 @@ export async function dropDriver(
   const step = stepForDriverCancel(ride.formerDriverId !== null);
   if (step === 'cancel' || (await isBlocked(tx.db, ride.riderId)))
     return cancel(ctx, tx, ride, { ...how, fee: 0 });
-  statusAfter(ride.status, step);
-  const driven = await cutShort(ctx, tx, ride);
-  return searchAgain(ctx, tx, ride, how, driven && { ...driven, fare: fareOf(ride, driven) });
+  return searchAgain(ctx, tx, ride, how, await cutShort(ctx, tx, ride));
 }
 
 interface RiderCancel {
@@ -101,9 +93,7 @@ async function cancelAsRider(
   tap: RiderCancel,
 ): Promise<RideRow> {
   const { reason, receivedAt } = tap;
-  if (reason && !riderCancelReasons.some((allowed) => allowed === reason)) {
-    throw Refusal.ofField('reason', 'invalid');
-  }
+  assertCancelReason('rider', reason);
   const fee = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt);
   const cancelled = await cancel(ctx, tx, ride, { by: 'rider', reason, fee, source });
   if (fee > 0) {
@@ -119,9 +109,7 @@ async function cancelAsDriver(
   reason: CancelReason | null,
 ): Promise<RideRow> {
   assertSide(side, 'driver');
-  if (!driverCancelReasons.some((allowed) => allowed === reason)) {
-    throw Refusal.ofField('reason', reason ? 'invalid' : 'required');
-  }
+  assertCancelReason('driver', reason);
   if (reason === 'rider_no_show') await raiseFlag(ctx, tx, ride.id, 'rider_no_show');
   return dropDriver(ctx, tx, ride, { by: 'driver', reason, source });
 }

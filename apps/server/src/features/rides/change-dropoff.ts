@@ -1,8 +1,8 @@
 import {
-  decodeLine,
   type DrawnTrip,
-  encodeLine,
+  estimateForNewDropoff,
   isActive,
+  joinTrips,
   priceTrip,
   Refusal,
   type Stop,
@@ -43,12 +43,7 @@ async function wholeTrip(ctx: RidesDeps, db: Db, ride: RideRow, dropoff: Stop): 
     return toDrawnTrip(ctx.city.route(ride.vehicleType, pickupOf(ride), dropoff));
   }
   const driven = await measureTrip(ctx, db, ride, ctx.clock.now());
-  const ahead = ctx.city.route(ride.vehicleType, driven.end, dropoff);
-  return {
-    distanceM: driven.distanceM + ahead.distanceM,
-    durationS: driven.durationS + ahead.durationS,
-    polyline: encodeLine([...decodeLine(driven.polyline), ...decodeLine(ahead.polyline())]),
-  };
+  return joinTrips(driven, toDrawnTrip(ctx.city.route(ride.vehicleType, driven.end, dropoff)));
 }
 
 export const quoteDropoff: Handler<'quoteDropoff', RidesDeps> = async (ctx, { rideId, dropoff }, user) => {
@@ -65,15 +60,13 @@ export const changeDropoff: Handler<'changeDropoff', RidesDeps> = async (ctx, { 
     const ride = await lockRide(tx, rideId);
     assertMayChange(ride, user.id);
     const { dropoff, distanceM, durationS } = verifyToken<DropoffTerms>(ctx, purposeFor(ride), quoteId);
-    const estFare = priceTrip(ride, { distanceM, durationS }, ride.surgeBp).total;
     const isRepeat = ride.dropoffLat === dropoff.lat && ride.dropoffLng === dropoff.lng;
     if (isRepeat) return ride;
     const { polyline } = await wholeTrip(ctx, tx.db, ride, dropoff);
     const patch = {
       ...dropoffColumns(dropoff),
       ...plannedColumns({ distanceM, durationS, polyline }),
-      estFare,
-      maxFare: null,
+      ...estimateForNewDropoff(ride, { distanceM, durationS }),
       dropoffChanged: true,
     };
     return changeRide(ctx, tx, ride, patch, { event: 'dropoff_changed', actorId: user.id });

@@ -1,8 +1,15 @@
-import { type CancelReason, fareCap, type LatLng, priceTrip, stopAt } from '@ride/contract';
+import {
+  afterDriverLeaves,
+  type CancelReason,
+  estimateForRest,
+  type LatLng,
+  meteredFare,
+  stopAt,
+} from '@ride/contract';
 import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
 import { routeIfAny } from '../../shared/routing';
-import { freshSearch } from './book-ride';
+import { searchColumns } from './book-ride';
 import { changeRide, type RideEvent, type RidePatch } from './change-ride';
 import type { RidesDeps } from './deps';
 import type { DrivenTrip } from './measure-trip';
@@ -15,10 +22,6 @@ const noDriver = {
   driverPlate: null,
   driverPhotoId: null,
   driverShareToken: null,
-  acceptedAt: null,
-  promisedPickupAt: null,
-  arrivedAt: null,
-  startedAt: null,
   startLat: null,
   startLng: null,
 } as const;
@@ -27,19 +30,11 @@ const noDriver = {
 function restOfTrip(ctx: RidesDeps, ride: RideRow, { lat, lng }: LatLng): RidePatch {
   const route = routeIfAny(ctx.city, ride.vehicleType, { lat, lng }, dropoffOf(ride));
   if (!route) return {};
-  const estFare = priceTrip(ride, route, ride.surgeBp, ride.estFare).total;
   return {
     ...pickupColumns(stopAt(ctx.city.reverse({ lat, lng }))),
     ...plannedColumns(route),
-    estFare,
-    maxFare: ride.maxFare === null ? null : fareCap(estFare),
+    ...estimateForRest(ride, route),
   };
-}
-
-/** The driver who left may know the old PIN. */
-function anotherPin(ctx: RidesDeps, oldPin: string): string {
-  const pin = ctx.random.pin();
-  return pin === oldPin ? anotherPin(ctx, oldPin) : pin;
 }
 
 /** Takes the driver off a ride and starts its search afresh. `driven` is null before Start. */
@@ -48,18 +43,19 @@ export function searchAgain(
   tx: Tx,
   ride: RideRow,
   { reason, source }: { reason: CancelReason | null; source: Pick<RideEvent, 'actorId' | 'tapKey'> },
-  driven: (DrivenTrip & { fare: number }) | null,
+  driven: DrivenTrip | null,
 ): Promise<RideRow> {
   const now = ctx.clock.now();
+  const change = afterDriverLeaves(ride, now, () => ctx.random.pin());
   const patch: RidePatch = {
-    status: 'requested',
     ...noDriver,
-    ...freshSearch(now, anotherPin(ctx, ride.pin)),
+    ...change,
+    ...searchColumns(change),
     ...(driven && restOfTrip(ctx, ride, driven.end)),
     formerDriverId: ride.driverId,
     formerCancelledAt: now,
     formerCancelReason: reason,
-    formerUnbilledFare: driven?.fare ?? null,
+    formerUnbilledFare: driven && meteredFare(ride, driven),
   };
   const detail = [reason, driven && `after ${driven.distanceM} m`].filter(Boolean).join(', ') || undefined;
   return changeRide(ctx, tx, ride, patch, { event: 'driver_cancelled', detail, ...source });

@@ -1,4 +1,4 @@
-import { type LatLng, metresBetween, Refusal, type Ride, type RideFlag } from '@ride/contract';
+import { confirmDistance, type LatLng, Refusal, type Ride } from '@ride/contract';
 import { type Placeholders, precompiled } from '../../database/precompiled';
 import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
@@ -55,20 +55,14 @@ export async function applyTap(
   return viewRide(ctx, result, sideOf(result, userId));
 }
 
-export interface StopCheck {
-  withinM: number;
-  refusal: 'far_from_pickup' | 'far_from_dropoff';
-  flag: RideFlag;
-}
+const farFlags = { pickup: 'far_arrival', dropoff: 'far_completion' } as const;
 
 /** Far from the stop, the driver must confirm, and the ride is flagged. */
 export async function checkAtStop(
   ctx: RidesDeps,
   { tx, ride }: TapScope,
-  check: StopCheck,
-  { position, stop, confirmed }: { position: LatLng | null; stop: LatLng; confirmed: boolean },
+  leg: 'pickup' | 'dropoff',
+  tap: { position: LatLng | null; stop: LatLng; confirmed: boolean },
 ): Promise<void> {
-  if (position && metresBetween(position, stop) <= check.withinM) return;
-  if (!confirmed) throw new Refusal(check.refusal);
-  await raiseFlag(ctx, tx, ride.id, check.flag);
+  if (confirmDistance(leg, tap).isFar) await raiseFlag(ctx, tx, ride.id, farFlags[leg]);
 }

@@ -1,4 +1,4 @@
-import { hasDriver, Refusal, statusAfter } from '@ride/contract';
+import { afterAccept, hasDriver, Refusal } from '@ride/contract';
 import type { Handler } from '../../../core/feature';
 import { type Placeholders, precompiled } from '../../../database/precompiled';
 import type { OfferRow, RideRow } from '../../../database/tables/rides';
@@ -34,18 +34,15 @@ export const acceptOffer: Handler<'acceptOffer', RidesDeps> = async (ctx, { offe
     if (driver?.status !== 'approved' || !driver.online) throw new Refusal('offer_gone');
 
     await closeOffer(ctx, tx, ride, 'accepted');
-    const status = statusAfter(ride.status, 'accept');
     const patch = {
       ...notSearching,
-      status,
+      ...afterAccept(ride, now, offer.pickupDurationS),
       driverId: user.id,
       driverMake: driver.make,
       driverPlate: driver.plate,
       driverPhotoId: driver.selfiePhotoId,
-      acceptedAt: now,
-      promisedPickupAt: now + offer.pickupDurationS * 1000,
     };
-    return changeRide(ctx, tx, ride, patch, { event: status, actorId: user.id });
+    return changeRide(ctx, tx, ride, patch, { event: patch.status, actorId: user.id });
   });
   return viewRide(ctx, matched, 'driver');
 };

@@ -1,4 +1,4 @@
-import { statusAfter } from '@ride/contract';
+import { afterSearchExpires } from '@ride/contract';
 import { type Placeholders, precompiled } from '../../../database/precompiled';
 import type { OfferRow, RideRow } from '../../../database/tables/rides';
 import { transact, type Tx } from '../../../database/transact';
@@ -64,7 +64,7 @@ export function expireIfDue(ctx: RidesDeps, rideId: string): Promise<void> {
     if (isDue() && ride.offeredDriverId)
       ride = await dropOffer(ctx, tx, ride, ride.offeredDriverId, 'expired');
     if (!isDue()) return;
-    const status = statusAfter(ride.status, 'giveUp');
-    await endRide(ctx, tx, ride, { kind: 'no_driver' }, { status }, { event: status });
+    const change = afterSearchExpires(ride);
+    await endRide(ctx, tx, ride, { kind: 'no_driver' }, change, { event: change.status });
   });
 }

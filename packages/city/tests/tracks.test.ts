@@ -26,7 +26,9 @@ function expectMeasured(pings: TrackPing[], drivenM: number, tolerance: number) 
 function expectRouted(pings: TrackPing[], from = STATION, to = MALL) {
   const { distanceM, trusted } = city.measure('car', pings);
   expect(trusted).toBe(false);
-  expect(Math.abs(distanceM / city.route('car', from, to).distanceM - 1)).toBeLessThan(0.03);
+  expect(
+    Math.abs(distanceM / city.route('car', from, to, { fromVehicle: true, toVehicle: true }).distanceM - 1),
+  ).toBeLessThan(0.03);
 }
 
 test('two long tracks that are measured in turns, step by step, come out as each does alone', () => {

@@ -1,8 +1,8 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { cityMapStyle } from '@ride/client/map-style';
-import { decodeLine } from '@ride/contract';
-import { type GeoJSONSource, LngLatBounds, Map as MapLibreMap, Marker } from 'maplibre-gl';
+import { decodeLine, type LatLng } from '@ride/contract';
+import { type GeoJSONSource, LngLatBounds, Map as MapLibreMap, Marker, NavigationControl } from 'maplibre-gl';
 
 import { messages } from '../locales';
 import type { RouteMapProps } from './route-map';
@@ -13,6 +13,9 @@ export interface RouteCanvas {
 }
 
 const PINS = ['pickup', 'dropoff', 'position'] as const;
+/** Each layer's colour, from the bottom up. */
+const LINE_COLOURS = { closed: '--danger', route: '--gold' };
+const DISTRICT_ZOOM = 14;
 
 function createPin(name: string): Marker {
   const element = document.createElement('div');
@@ -38,20 +41,38 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
   let drawing: RouteMapProps = {};
   let isFramed = false;
   let isFollowing = true;
+  let centredOn: LatLng | undefined;
+  const zoomButtons = new NavigationControl({ showCompass: false });
+
+  function drawLines(source: keyof typeof LINE_COLOURS, polylines: readonly string[]): void {
+    const coordinates = polylines
+      .map((polyline) => decodeLine(polyline).map(({ lat, lng }) => [lng, lat]))
+      .filter((line) => line.length > 1);
+    map.getSource<GeoJSONSource>(source)?.setData({ type: 'MultiLineString', coordinates });
+  }
+
+  function pick({ lat, lng }: LatLng): void {
+    if (!drawing.onPick) return;
+    isFollowing = false;
+    drawing.onPick({ lat, lng });
+  }
 
   function draw(): void {
-    const line = decodeLine(drawing.polyline ?? '');
-    const coordinates = line.length > 1 ? [line.map(({ lat, lng }) => [lng, lat])] : [];
-    map.getSource<GeoJSONSource>('route')?.setData({ type: 'MultiLineString', coordinates });
+    drawLines('route', [drawing.polyline ?? '']);
+    drawLines('closed', drawing.closedStreets ?? []);
 
     const bounds = new LngLatBounds();
-    for (const point of line) bounds.extend(point);
+    for (const point of decodeLine(drawing.polyline ?? '')) bounds.extend(point);
     for (const { name, marker } of pins) {
       const point = drawing[name];
       if (point) {
         marker.setLngLat(point).addTo(map);
         bounds.extend(point);
       } else marker.remove();
+    }
+    if (drawing.centre && centredOn !== drawing.centre) {
+      centredOn = drawing.centre;
+      map.jumpTo({ center: centredOn, zoom: Math.max(DISTRICT_ZOOM, map.getZoom()) });
     }
     if (!isFollowing || bounds.isEmpty()) return;
     map.fitBounds(bounds, { padding: 56, maxZoom: 16, linear: true, animate: isFramed });
@@ -64,24 +85,29 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
   });
   map.on('wheel', () => (isFollowing = false));
   map.on('resize', draw);
+  map.on('click', ({ lngLat }) => pick(lngLat));
+  map.getCanvas().addEventListener('keydown', ({ key }) => key === 'Enter' && pick(map.getCenter()));
   // A whole new style, since only then does `style.load` put the route back.
   const restyle = (): void => void map.setStyle(currentStyle(), { diff: false });
   prefersDark.addEventListener('change', restyle);
   map.on('style.load', () => {
-    map.addSource('route', { type: 'geojson', data: { type: 'MultiLineString', coordinates: [] } });
-    map.addLayer({
-      id: 'route',
-      type: 'line',
-      source: 'route',
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': getComputedStyle(container).getPropertyValue('--gold'), 'line-width': 5 },
-    });
+    for (const [id, colour] of Object.entries(LINE_COLOURS)) {
+      map.addSource(id, { type: 'geojson', data: { type: 'MultiLineString', coordinates: [] } });
+      map.addLayer({
+        id,
+        type: 'line',
+        source: id,
+        layout: { 'line-cap': 'round', 'line-join': 'round' },
+        paint: { 'line-color': getComputedStyle(container).getPropertyValue(colour), 'line-width': 5 },
+      });
+    }
     draw();
   });
 
   return {
     show(next) {
       drawing = next;
+      if (next.onPick && !map.hasControl(zoomButtons)) map.addControl(zoomButtons);
       draw();
     },
     close() {

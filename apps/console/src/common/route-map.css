@@ -5,6 +5,24 @@
   background: var(--page);
 }
 
+.route-map[data-picking] {
+  height: min(56vh, 520px);
+}
+
+.route-map[data-picking] .maplibregl-canvas {
+  cursor: crosshair;
+}
+
+/* The point that Enter picks. */
+.route-map[data-picking]:has(.maplibregl-canvas:focus-visible)::after {
+  content: '';
+  position: absolute;
+  inset: calc(50% - 10px);
+  border: 3px solid var(--gold);
+  border-radius: 50%;
+  pointer-events: none;
+}
+
 .route-map-missing {
   padding: 24px;
   text-align: center;

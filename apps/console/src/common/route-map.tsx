@@ -11,10 +11,16 @@ export interface RouteMapProps {
   pickup?: LatLng | null;
   dropoff?: LatLng | null;
   position?: LatLng | null;
+  /** Encoded lines, drawn in red. */
+  closedStreets?: readonly string[];
+  /** The map jumps here at first, and whenever this is another object. */
+  centre?: LatLng;
+  /** Lets the user choose points: by a click, or with Enter for the middle of the map. */
+  onPick?(point: LatLng): void;
 }
 
 /** A route, its ends and the vehicle, kept in view until the user moves the map. */
-export function RouteMap({ polyline, pickup, dropoff, position }: RouteMapProps): ReactElement {
+export function RouteMap(props: RouteMapProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const [canvas, setCanvas] = useState<RouteCanvas | null>(null);
   const [failed, setFailed] = useState(false);
@@ -35,11 +41,10 @@ export function RouteMap({ polyline, pickup, dropoff, position }: RouteMapProps)
     };
   }, []);
 
-  useEffect(
-    () => canvas?.show({ polyline, pickup, dropoff, position }),
-    [canvas, polyline, pickup, dropoff, position],
-  );
+  useEffect(() => canvas?.show(props), [canvas, props]);
 
   if (failed) return <p className="route-map-missing quiet">{messages.noMap}</p>;
-  return <div ref={container} className="route-map" data-testid="route-map" />;
+  return (
+    <div ref={container} className="route-map" data-picking={props.onPick && ''} data-testid="route-map" />
+  );
 }

@@ -49,7 +49,7 @@ export async function importedCity(name: string): Promise<BenchCity> {
 }
 
 /** The lines of `<name>.<kind>.jsonl` under `CITY_DATA`; none if there is no such file. */
-export function references<Line>(name: string, kind: 'routes' | 'searches' | 'trips'): Line[] {
+export function references<Line>(name: string, kind: 'routes' | 'searches' | 'typed' | 'trips'): Line[] {
   const file = cityDataFiles(`.${kind}.jsonl`).get(name);
   const lines = file ? readFileSync(file, 'utf8').split('\n') : [];
   return lines.filter((line) => line.trim() !== '').map((line) => JSON.parse(line) as Line);

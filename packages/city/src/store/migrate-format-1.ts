@@ -5,6 +5,8 @@ type Format1 = CityData;
 
 /** What such a folder lacks, in the operator's words. The server lists these at its start. */
 export const NEEDS_FRESH_IMPORT = [
+  'stops that keep off motorways and tunnels, and the rules of gates and hours',
+  'the entrances of large places, and houses that the map gives by interpolation lines or street relations',
   'a copy of the map, from which later releases rebuild the city themselves',
 ];
 

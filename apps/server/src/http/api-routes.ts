@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Handlers } from '../core/feature';
 import { callRoute } from './call-route';
 import type { HttpDeps } from './deps';
-import { describeApi } from './openapi';
+import { serveOpenApi } from './openapi';
 import { requestRates } from './server-limits';
 
 function bodyOf({ body = {} }: FastifyRequest): object {
@@ -11,13 +11,13 @@ function bodyOf({ body = {} }: FastifyRequest): object {
   throw Refusal.ofIssues([{ path: [], message: 'Send a JSON object.' }]);
 }
 
-export function mountApi<Deps extends HttpDeps>(
+export async function mountApi<Deps extends HttpDeps>(
   app: FastifyInstance,
   ctx: Deps,
   handlers: Handlers<Deps>,
-): void {
-  const served = Object.keys(handlers) as RouteName[];
-  for (const name of served) {
+): Promise<void> {
+  await serveOpenApi(app);
+  for (const name of Object.keys(handlers) as RouteName[]) {
     const { access, method, path } = routes[name];
     const seconds = ctx.metrics.requestSeconds.labels(name);
     app.route({
@@ -42,7 +42,4 @@ export function mountApi<Deps extends HttpDeps>(
       },
     });
   }
-
-  let document: object | undefined;
-  app.get('/v1/openapi.json', async () => (document ??= describeApi(served)));
 }

@@ -50,7 +50,7 @@ export async function createApp<Deps extends HttpDeps>(
     done(isRefused ? new Refusal('unavailable') : undefined);
   });
   addGuard(app, ctx);
-  mountApi(app, ctx, collectHandlers(features));
+  await mountApi(app, ctx, collectHandlers(features));
   for (const feature of features) {
     // Each in a scope of its own, so that the body parsers and hooks it adds stay with its routes.
     if (feature.http) await app.register(async (scope) => feature.http?.(scope, ctx));

@@ -1,127 +1,99 @@
+import swagger from '@fastify/swagger';
 import {
   fileRoutes,
   hasBody,
+  ledgerDaysSchema,
   oauth,
   pathParameters,
   refusalBodySchema,
   type RouteAccess,
-  type RouteName,
   routes,
 } from '@ride/contract';
+import type { FastifyInstance, FastifySchema, RouteOptions } from 'fastify';
+import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-type Operation = { method: string; path: string; access: RouteAccess } & Record<string, unknown>;
+type Spec = (typeof routes)[keyof typeof routes];
 
-function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
-  const { $schema, ...rest } = z.toJSONSchema(schema, { io, unrepresentable: 'any' });
-  return rest;
-}
+const schemaRegistry = z.registry<{ id?: string }>().add(refusalBodySchema, { id: 'Refusal' });
 
-const asJson = (schema: object): object => ({ 'application/json': { schema } });
-const refused = { description: 'A refusal', content: asJson({ $ref: '#/components/schemas/Refusal' }) };
+const replyOf = (description: string, schema: z.ZodType, type = 'application/json'): object => ({
+  description,
+  content: { [type]: { schema } },
+});
+const fileReply = (type: string): object => ({ 200: replyOf('Done', z.file(), type) });
 
-function jsonOperation(name: RouteName): Operation {
-  const { access, method, path, summary, input, reply } = routes[name];
-  const { properties = {}, required = [] } = jsonSchema(input, 'input');
-  const inPath = pathParameters(path);
-  const inBody = hasBody(method) ? Object.keys(properties).filter((key) => !inPath.includes(key)) : [];
-  const body = {
-    type: 'object',
-    properties: Object.fromEntries(inBody.map((key) => [key, properties[key]])),
-    required: required.filter((key) => inBody.includes(key)),
-  };
-  return {
-    method,
-    path,
-    access,
-    operationId: name,
-    summary,
-    parameters: Object.entries(properties)
-      .filter(([key]) => !inBody.includes(key))
-      .map(([key, schema]) => ({
-        name: key,
-        in: inPath.includes(key) ? 'path' : 'query',
-        required: required.includes(key),
-        schema,
-      })),
-    requestBody: inBody.length > 0 ? { required: true, content: asJson(body) } : undefined,
-    responses: {
-      200: { description: 'Done', content: asJson(jsonSchema(reply, 'output')) },
-      default: refused,
-    },
-  };
-}
-
-const photoForm = { type: 'object', properties: { photo: { type: 'string', format: 'binary' } } };
-const FILE_DETAILS: Record<
-  keyof typeof fileRoutes,
-  { summary: string; type: string; body?: object; days?: string[] }
-> = {
+const FILE_SCHEMAS: Record<keyof typeof fileRoutes, FastifySchema & { response: object }> = {
   uploadPhoto: {
     summary: 'Upload a document photo. Replies with its id',
-    type: 'application/json',
-    body: { required: true, content: { 'multipart/form-data': { schema: photoForm } } },
+    consumes: ['multipart/form-data'],
+    body: z.object({ photo: z.file() }),
+    response: { 200: replyOf('Done', z.object({ id: z.string() })) },
   },
-  getPhoto: { summary: 'A document photo', type: 'image/jpeg' },
-  getTile: { summary: 'A vector map tile', type: 'application/x-protobuf' },
+  getPhoto: { summary: 'A document photo', response: fileReply('image/jpeg') },
+  getTile: { summary: 'A vector map tile', response: fileReply('application/x-protobuf') },
   getLedgerCsv: {
     summary: 'The ledger, or its entries of some days',
-    type: 'text/csv',
-    days: ['from', 'to'],
+    querystring: ledgerDaysSchema,
+    response: fileReply('text/csv'),
   },
 };
 
-function fileOperation(name: keyof typeof fileRoutes): Operation {
-  const { summary, type, body, days = [] } = FILE_DETAILS[name];
+/** The contract has one input for a route. HTTP splits it among the path and the query or body. */
+function jsonSchemaOf({ method, path, summary, input, reply }: Spec): FastifySchema & { response: object } {
+  const fields = Object.entries(input.shape);
+  const isInPath = ([name]: [string, unknown]): boolean => pathParameters(path).includes(name);
+  const objectOf = (entries: typeof fields): z.ZodObject | undefined =>
+    entries.length > 0 ? z.object(Object.fromEntries(entries)) : undefined;
   return {
-    ...fileRoutes[name],
-    operationId: name,
     summary,
-    parameters: [
-      ...pathParameters(fileRoutes[name].path).map((key) => ({
-        name: key,
-        in: 'path',
-        required: true,
-        schema: { type: 'string' },
-      })),
-      ...days.map((key) => ({
-        name: key,
-        in: 'query',
-        required: false,
-        schema: { type: 'string', format: 'date' },
-      })),
-    ],
-    requestBody: body,
-    responses: { 200: { description: 'Done', content: { [type]: {} } }, default: refused },
+    params: objectOf(fields.filter(isInPath)),
+    [hasBody(method) ? 'body' : 'querystring']: objectOf(fields.filter((field) => !isInPath(field))),
+    response: { 200: replyOf('Done', reply) },
   };
 }
 
-/** The OpenAPI document of the routes that this server has. */
-export function describeApi(served: readonly RouteName[]): object {
-  const files = Object.keys(fileRoutes) as (keyof typeof fileRoutes)[];
-  const paths: Record<string, Record<string, object>> = {};
-  for (const { method, path, access, ...rest } of [
-    ...served.map(jsonOperation),
-    ...files.map(fileOperation),
-  ]) {
-    (paths[path.replace(/:(\w+)/g, '{$1}')] ??= {})[method.toLowerCase()] = {
-      ...rest,
-      tags: [access],
-      security: access === 'public' ? [] : [{ signIn: oauth.scopes }],
-    };
-  }
+function operation(
+  operationId: string,
+  access: RouteAccess,
+  schema: FastifySchema & { response: object },
+): FastifySchema {
+  return {
+    ...schema,
+    operationId,
+    tags: [access],
+    security: access === 'public' ? [] : [{ signIn: oauth.scopes }],
+    response: { ...schema.response, default: replyOf('A refusal', refusalBodySchema) },
+  };
+}
+
+/** Routes carry no schema of their own, because `callRoute` checks their input. Those outside the contract are hidden. */
+function schemaOf({ method, url }: RouteOptions): FastifySchema {
+  const isThis = (spec: { method: string; path: string }): boolean =>
+    spec.method === method && spec.path === url;
+  for (const [name, spec] of Object.entries(routes))
+    if (isThis(spec)) return operation(name, spec.access, jsonSchemaOf(spec));
+  for (const name of Object.keys(fileRoutes) as (keyof typeof fileRoutes)[])
+    if (isThis(fileRoutes[name])) return operation(name, fileRoutes[name].access, FILE_SCHEMAS[name]);
+  return { hide: true };
+}
+
+/** Serves the OpenAPI document of the routes that are added after this. It is built when first asked for. */
+export async function serveOpenApi(app: FastifyInstance): Promise<void> {
+  const toJsonSchema = createJsonSchemaTransform({ schemaRegistry });
   const authorizationCode = {
     authorizationUrl: oauth.authorizePath,
     tokenUrl: oauth.tokenPath,
     scopes: Object.fromEntries(oauth.scopes.map((scope) => [scope, scope])),
   };
-  return {
-    openapi: '3.1.0',
-    info: { title: 'Bike Car Ride', version: '1' },
-    paths,
-    components: {
-      schemas: { Refusal: jsonSchema(refusalBodySchema, 'output') },
-      securitySchemes: { signIn: { type: 'oauth2', flows: { authorizationCode } } },
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Bike Car Ride', version: '1' },
+      components: { securitySchemes: { signIn: { type: 'oauth2', flows: { authorizationCode } } } },
     },
-  };
+    transform: (input) => toJsonSchema({ ...input, schema: schemaOf(input.route) }),
+    transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
+  });
+  app.get('/v1/openapi.json', async () => app.swagger());
 }

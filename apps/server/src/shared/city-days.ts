@@ -1,39 +1,34 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
-/** Every zone is a whole number of these from UTC. */
-const QUARTER_HOUR_MS = 15 * 60 * 1000;
-const FURTHEST_AHEAD_MS = 56 * QUARTER_HOUR_MS;
-const formats = new Map<string, Intl.DateTimeFormat>();
+import { addDays } from 'date-fns/addDays';
+import { clamp } from 'date-fns/clamp';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
-/** The date in a time zone, as YYYY-MM-DD. The server's own zone plays no part. */
+const HOUR_MS = 60 * 60 * 1000;
+/** A date that was typed may lie in a year that the library can't convert. Nothing is stored for those. */
+const KNOWN_YEARS = { start: parseISO('1970-01-01'), end: parseISO('9999-01-01') };
+
+const toDay = (date: Date): string => formatISO(date, { representation: 'date' });
+
+/** The date in a time zone, as YYYY-MM-DD.  */
 export function dayIn(timeZone: string, at: number): string {
-  let format = formats.get(timeZone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-    formats.set(timeZone, format);
-  }
-  const [month, day, year] = format.format(at).split('/');
-  return `${year}-${month}-${day}`;
+  return toDay(toZonedTime(at, timeZone));
 }
 
 /** The first moment of a date in a time zone, or of the date so many days later. */
 export function startOfDay(timeZone: string, day: string, daysLater = 0): number {
-  const midnight = Date.parse(day) + daysLater * DAY_MS;
-  let at = midnight - FURTHEST_AHEAD_MS;
-  while (at < midnight + DAY_MS && Date.parse(dayIn(timeZone, at)) < midnight) at += QUARTER_HOUR_MS;
-  return at;
+  const wanted = toDay(clamp(addDays(parseISO(day), daysLater), KNOWN_YEARS));
+  const midnight = fromZonedTime(`${wanted}T00:00`, timeZone).getTime();
+  // Where clocks change at midnight, it is skipped or comes twice.
+  if (dayIn(timeZone, midnight) !== wanted) return midnight + HOUR_MS;
+  return dayIn(timeZone, midnight - 1) === wanted ? midnight - HOUR_MS : midnight;
 }
 
-/** Monday to Sunday. Dates are counted in UTC, where every day is equally long. */
+/** Monday to Sunday. */
 export function weekOf(day: string): string[] {
-  const midnight = new Date(day);
-  const monday = midnight.getTime() - ((midnight.getUTCDay() + 6) % 7) * DAY_MS;
-  return Array.from(
-    { length: 7 },
-    (_, index) => new Date(monday + index * DAY_MS).toISOString().split('T')[0],
-  );
+  const monday = startOfISOWeek(parseISO(day));
+  return eachDayOfInterval({ start: monday, end: addDays(monday, 6) }).map(toDay);
 }

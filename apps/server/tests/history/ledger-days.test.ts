@@ -8,6 +8,8 @@ test.each([
   ['Europe/Berlin', '2026-03-30', '2026-03-29T22:00:00.000Z'],
   ['Asia/Kathmandu', '2026-03-04', '2026-03-03T18:15:00.000Z'],
   ['Pacific/Kiritimati', '2026-03-04', '2026-03-03T10:00:00.000Z'],
+  ['America/Havana', '2026-11-01', '2026-11-01T04:00:00.000Z'],
+  ['Atlantic/Azores', '2026-10-25', '2026-10-25T00:00:00.000Z'],
   ['America/Santiago', '2026-09-06', '2026-09-06T04:00:00.000Z'],
 ])('in %s, %s starts at %s', (timeZone, day, start) => {
   expect(new Date(startOfDay(timeZone, day)).toISOString()).toBe(start);

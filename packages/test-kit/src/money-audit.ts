@@ -63,7 +63,9 @@ export async function findMoneyFaults(
   );
   const claimed = tally(
     claims.flatMap(({ state, riderId, rideId, amount }) =>
-      [state, `${state} ${riderId}`, rideId].map((key) => [key, amount] as const),
+      [state, `${state} ${riderId}`, ...(state === 'credit' ? [] : [rideId])].map(
+        (key) => [key, amount] as const,
+      ),
     ),
   );
   const sharedOut = tally(earnings.map(({ rideId, payout, commission }) => [rideId, payout + commission]));
@@ -72,6 +74,7 @@ export async function findMoneyFaults(
   same('Entries that are not whole', ledger.filter(({ amount }) => !Number.isSafeInteger(amount)).length, 0);
   same('Being collected', total('collecting'), claimed('collecting'));
   same('Waived', total('waived'), claimed('waived'));
+  same('Riders’ credit', 0 - total('rider_credit'), claimed('credit'));
   same('Owed by riders', sum(balancesOf('rider')), total('rider'));
   for (const { userId, amount } of balancesOf('rider')) {
     same(`Balance of rider ${userId}`, amount, total(`rider ${userId}`));

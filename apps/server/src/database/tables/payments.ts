@@ -64,9 +64,10 @@ interface ClaimsTable {
   riderId: string;
   rideId: string;
   amount: number;
-  state: 'collecting' | 'paid_by_card' | 'paid_in_cash' | 'due' | 'waived';
+  /** `credit` is cash paid beyond a ride's price. It becomes `paid_in_cash` of the ride that uses it. */
+  state: 'collecting' | 'paid_by_card' | 'paid_in_cash' | 'due' | 'waived' | 'credit';
   operationId: number | null;
-  /** The ride on which the cash changed hands, which may be a later one. */
+  /** The ride on which the cash changed hands, which may be another one. */
   cashRideId: string | null;
   /** Includes refunds that the gateway has yet to confirm. */
   refunded: Generated<number>;
@@ -81,7 +82,15 @@ interface AdjustmentsTable {
 }
 
 export type LedgerAccount =
-  'rider' | 'driver' | 'collecting' | 'gateway' | 'bank' | 'commission' | 'refunds' | 'waived';
+  | 'rider'
+  | 'driver'
+  | 'collecting'
+  | 'gateway'
+  | 'bank'
+  | 'commission'
+  | 'refunds'
+  | 'waived'
+  | 'rider_credit';
 
 interface LedgerTable {
   id: Generated<number>;

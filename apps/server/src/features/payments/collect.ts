@@ -5,6 +5,7 @@ import type { PaymentTables } from '../../database/tables/payments';
 import type { Tx } from '../../database/transact';
 import { dayIn } from '../../shared/city-days';
 import { addClaims, type Share, splitShares, takeDue } from './claims';
+import { spendCredit } from './credit';
 import type { PaymentsDeps } from './deps';
 import { lockPayer, post, sumOf } from './ledger';
 import { callAfterCommit, type Intent, intentOnHold } from './operations';
@@ -57,9 +58,9 @@ export async function recordOutcome(
   const hold = (await closeHold(tx.db, { rideId, closedAt: ctx.clock.now() })).at(0);
 
   const earlier = completed ? await takeDue(tx, riderId, ride.balanceDue) : [];
-  const balanceCollected = sumOf(earlier);
-  if (price) await bookEarning(ctx, tx, ride, price, balanceCollected);
-  const owed = [{ rideId, amount: price?.amount ?? 0 }, ...earlier];
+  if (price) await bookEarning(ctx, tx, ride, price, sumOf(earlier));
+  const own = { rideId, amount: price?.amount ?? 0 };
+  const owed = completed ? await spendCredit(tx, ride, [own, ...earlier], ctx.clock.now()) : [own];
 
   if (hold?.holdRef) {
     const [covered, extra] = splitShares(owed, hold.amount);
@@ -70,7 +71,7 @@ export async function recordOutcome(
     const [shares] = splitShares(owed, Infinity);
     await (completed ? collectCash : leaveDue)(ctx, tx, ride, shares);
   }
-  return { balanceCollected };
+  return { balanceCollected: sumOf(owed) - own.amount };
 }
 
 /** Bills more for a ride that has ended: to its card if it had one, and otherwise to the rider's balance. */

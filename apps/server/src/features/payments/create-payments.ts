@@ -1,4 +1,5 @@
 import { recordOutcome } from './collect';
+import { correctCash } from './correct-cash';
 import type { PaymentsDeps } from './deps';
 import { attachHold, holdCard } from './holds';
 import { balanceOf } from './ledger';
@@ -11,6 +12,7 @@ export function createPayments(ctx: PaymentsDeps): RidePayments {
     holdCard: (request) => holdCard(ctx, request),
     attachHold,
     recordOutcome: (tx, ride, outcome) => recordOutcome(ctx, tx, ride, outcome),
+    correctCash: (tx, ride, difference) => correctCash(ctx, tx, ride, difference),
     summary: async (rideId) => (await readRideMoney(ctx.db, rideId)).summary,
   };
 }

@@ -41,8 +41,10 @@ export interface RidePayments {
   attachHold(tx: Tx, holdId: string, rideId: string): Promise<void>;
   /**
    * Once, in the transaction that ends the ride. The gateway is called after the commit.
-   * Returns the earlier balance that was collected with it, which is 0 unless it was completed.
+   * Returns the earlier balance that was collected with it, less the credit that it used. 0 unless it was completed.
    */
   recordOutcome(tx: Tx, ride: PayableRide, outcome: RideOutcome): Promise<{ balanceCollected: number }>;
+  /** For a completed cash ride: what the driver took beyond what was booked. Less is a debt, more is credit. */
+  correctCash(tx: Tx, ride: PayableRide, difference: number): Promise<void>;
   summary(rideId: string): Promise<PaymentSummary>;
 }

@@ -26,13 +26,20 @@ export interface Cancellation {
   reason: CancelReason | null;
   fee: number;
   source: Pick<RideEvent, 'actorId' | 'tapKey'>;
+  /** When the driver first tapped, if the cancel waited offline. The trip is measured up to then. */
+  tappedAt?: number;
 }
 
 /** Flags a trip that is cut short, and measures what was driven. Null before Start. */
-async function cutShort(ctx: RidesDeps, tx: Tx, ride: RideRow): Promise<DrivenTrip | null> {
+async function cutShort(
+  ctx: RidesDeps,
+  tx: Tx,
+  ride: RideRow,
+  tappedAt = ctx.clock.now(),
+): Promise<DrivenTrip | null> {
   if (ride.status !== 'in_progress') return null;
   await raiseFlag(ctx, tx, ride.id, 'cancelled_after_start');
-  return measureTrip(ctx, tx.db, ride, ctx.clock.now());
+  return measureTrip(ctx, tx.db, ride, Math.max(tappedAt, ride.startedAt ?? tappedAt));
 }
 
 export async function cancel(ctx: RidesDeps, tx: Tx, ride: RideRow, how: Cancellation): Promise<RideRow> {
@@ -40,7 +47,7 @@ export async function cancel(ctx: RidesDeps, tx: Tx, ride: RideRow, how: Cancell
   const at = ctx.clock.now();
   const change = afterCancel(ride, how, at);
   await closeOffer(ctx, tx, ride, 'cancelled');
-  const driven = await cutShort(ctx, tx, ride);
+  const driven = await cutShort(ctx, tx, ride, how.tappedAt);
   const patch = {
     ...change,
     ...(driven && { ...actualColumns(driven), unbilledFare: Math.max(0, meteredFare(ride, driven) - fee) }),
@@ -63,7 +70,7 @@ export async function dropDriver(
   const step = stepForDriverCancel(ride.formerDriverId !== null);
   if (step === 'cancel' || (await isBlocked(tx.db, ride.riderId)))
     return cancel(ctx, tx, ride, { ...how, fee: 0 });
-  return searchAgain(ctx, tx, ride, how, await cutShort(ctx, tx, ride));
+  return searchAgain(ctx, tx, ride, how, await cutShort(ctx, tx, ride, how.tappedAt));
 }
 
 interface RiderCancel {
@@ -80,7 +87,9 @@ function refundFlagsFor(
   const flags: RideFlag[] = [];
   // A driver who is still on the way is late by what they have yet to drive, too.
   const arrivesAt = ride.arrivedAt ?? receivedAt + (ctx.tracker.whereIs(ride.id).location?.etaS ?? 0) * 1000;
-  const wasFreeWhenTapped = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt - tapAgeMs) === 0;
+  // No tap is older than its ride, so such an age counts as the longest that a tap can wait.
+  const ageMs = receivedAt - tapAgeMs < ride.requestedAt ? Math.min(tapAgeMs, timing.tapQueueMs) : tapAgeMs;
+  const wasFreeWhenTapped = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt - ageMs) === 0;
   if (wasFreeWhenTapped) flags.push('cancelled_offline_in_time');
   if (arrivesAt - (ride.promisedPickupAt ?? arrivesAt) >= timing.latePickupMs) flags.push('driver_late');
   if (reason === 'driver_mismatch') flags.push('driver_mismatch');
@@ -107,11 +116,12 @@ async function cancelAsDriver(
   ctx: RidesDeps,
   { tx, ride, side, by: source }: TapScope,
   reason: CancelReason | null,
+  tappedAt: number,
 ): Promise<RideRow> {
   assertSide(side, 'driver');
   assertCancelReason('driver', reason);
   if (reason === 'rider_no_show') await raiseFlag(ctx, tx, ride.id, 'rider_no_show');
-  return dropDriver(ctx, tx, ride, { by: 'driver', reason, source });
+  return dropDriver(ctx, tx, ride, { by: 'driver', reason, source, tappedAt });
 }
 
 export const cancelRide: Handler<'cancelRide', RidesDeps> = async (ctx, tap, user) => {
@@ -120,7 +130,7 @@ export const cancelRide: Handler<'cancelRide', RidesDeps> = async (ctx, tap, use
   return applyTap(ctx, tap, user.id, (scope) =>
     scope.side === 'rider'
       ? cancelAsRider(ctx, scope, { reason, tapAgeMs: tap.tapAgeMs, receivedAt })
-      : cancelAsDriver(ctx, scope, reason),
+      : cancelAsDriver(ctx, scope, reason, receivedAt - tap.tapAgeMs),
   );
 };
 

@@ -1,18 +1,29 @@
 import type { CityInfo, FoundPlace, LatLng, VehicleType } from '@ride/contract';
+import type { Drive, DriverSample, DriveSample, Unusable } from './travel-times/drive';
+import type { SpeedModel } from './travel-times/speed-model';
 
 export interface RouteCost {
   /** Whole metres. */
   distanceM: number;
-  /** Whole seconds, with the city's traffic factor applied. */
+  /** Whole seconds that the drive is expected to take, setting off and stopping included. */
   durationS: number;
 }
 
 /** Where a rider wants to get in or out. An address that names a street nearby puts the stop on that street. */
 export type Waypoint = LatLng & { address?: string };
 
-export interface RouteOptions {
+export interface Traffic {
   /** When the drive sets off, in epoch milliseconds. Now by default. */
   at?: number;
+  /** By default, those in the city's folder. */
+  speeds?: SpeedModel;
+  /** How many times as long as usual every drive takes at that moment. */
+  slowdown?: number;
+}
+
+export interface RouteOptions extends Traffic {
+  /** A trip by default. */
+  leg?: Drive['leg'];
   /** These mark an end that is no stop but a vehicle's position, which may be on any road. */
   fromVehicle?: boolean;
   toVehicle?: boolean;
@@ -36,6 +47,12 @@ export interface Route extends RouteCost {
   /** Where the vehicle sets off and where it stops. */
   start: LatLng;
   end: LatLng;
+  /** Whole seconds on empty roads, as other routers give them. */
+  freeFlowS: number;
+  /** Whether `durationS` allows for heavier traffic than usual. */
+  busyHour: boolean;
+  /** The seconds left to a vehicle under way, at even steps of the route's length. */
+  schedule(): number[];
   /** The encoded line to draw. Worked out on demand, since many callers need only the cost. */
   polyline(): string;
 }
@@ -63,7 +80,7 @@ export interface Roads {
     vehicle: VehicleType,
     sources: readonly LatLng[],
     to: Waypoint,
-    options?: { at?: number },
+    traffic?: Traffic,
   ): (RouteCost | null)[];
   /** Where the vehicle that gets closest would stop; null if that is too far to walk. */
   nearestStop(point: Waypoint, options?: { at?: number }): LatLng | null;
@@ -77,6 +94,17 @@ export interface Roads {
   measureInSteps(vehicle: VehicleType, pings: readonly TrackPing[]): Generator<void, MeasuredTrack>;
 }
 
+/** Long work comes in short steps, between which the city may be used for anything else. */
+export interface SpeedLearning {
+  /** What `city learn` has left in the city's folder. */
+  speeds: SpeedModel;
+  sampleDrive(drive: Drive): Generator<void, DriveSample | Unusable>;
+  /** The speeds after one more batch of drives. */
+  learnSpeeds(prior: SpeedModel, batch: readonly DriverSample[]): Generator<void, SpeedModel>;
+  /** How many times as long as these speeds expect the latest drives took. */
+  slowdownOf(speeds: SpeedModel, recent: readonly DriverSample[]): number;
+}
+
 export interface Gazetteer {
   search(query: string, options?: { near?: LatLng; limit?: number }): FoundPlace[];
   /** Names any point. The result keeps the point's own coordinates. */
@@ -88,7 +116,7 @@ export interface Tiles {
   tile(z: number, x: number, y: number): Uint8Array | null;
 }
 
-export interface City extends Roads, Gazetteer, Tiles {
+export interface City extends Roads, SpeedLearning, Gazetteer, Tiles {
   info: CityInfo;
   /** What the operator should be told when the city is opened, such as what only a fresh import can add. */
   notices: readonly string[];

@@ -4,6 +4,7 @@ import { openGazetteer } from './places';
 import { openRoads } from './roads';
 import { readSettings } from './settings/city-settings';
 import { SETTINGS_FILE } from './store/city-folder';
+import { readSpeeds } from './store/learned-speeds';
 import { loadCityData } from './store/load-city-data';
 import { openTiles } from './tiles';
 
@@ -13,6 +14,12 @@ const CREDIT = '© OpenStreetMap contributors';
 export async function openCity(dir: string): Promise<City> {
   const { data, notices } = await loadCityData(dir);
   const { trafficFactor, ...settings } = await readSettings(join(dir, SETTINGS_FILE));
+  if (trafficFactor !== 1) {
+    notices.push(
+      `trafficFactor in ${SETTINGS_FILE} is ${trafficFactor}, so times are that multiple of free flow until trips ` +
+        'teach better ones. Set it to 1 to start from times that allow for junctions and busy hours.',
+    );
+  }
   // Opened on first use: a process that only routes never pays for them.
   let gazetteer: Gazetteer | undefined;
   let tiles: Tiles | undefined;
@@ -20,7 +27,7 @@ export async function openCity(dir: string): Promise<City> {
   return {
     info: { ...settings, bounds: data.bounds, credit: CREDIT },
     notices,
-    ...openRoads(data.roads, data.bounds, { ...settings, trafficFactor }),
+    ...openRoads(data.roads, data.bounds, { ...settings, trafficFactor }, await readSpeeds(dir)),
     search: (query, options) => places().search(query, options),
     reverse: (point) => places().reverse(point),
     tile: (z, x, y) => (tiles ??= openTiles(data.tiles)).tile(z, x, y),

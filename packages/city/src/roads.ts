@@ -1,5 +1,6 @@
 import { Refusal, metresBetween, shifted, type VehicleType, vehicleTypes } from '@ride/contract';
-import type { Roads } from './city';
+import type { Roads, SpeedLearning } from './city';
+import { finishSteps } from './finish-steps';
 import { buildNetwork } from './network/build-network';
 import type { Network } from './network/network';
 import type { Region } from './network/time-conditions';
@@ -11,7 +12,14 @@ import { RoadIndex } from './routing/road-index';
 import { RoadRules } from './routing/road-rules';
 import { Router } from './routing/router';
 import { stretchThrough } from './routing/stretches';
+import { inOrder } from './tracks/clean-track';
 import { measureTrack } from './tracks/measure-track';
+import { sampleDrive } from './travel-times/drive-sample';
+import { learnSpeeds } from './travel-times/learn-speeds';
+import { TravelTimes } from './travel-times/path-timer';
+import { slowdownOf } from './travel-times/slowdown';
+import { SpeedModel } from './travel-times/speed-model';
+import { WeekClock } from './travel-times/week-clock';
 
 export type RoadData = { network: Network } & Record<VehicleType, { graph: TurnGraph; hierarchy: Hierarchy }>;
 
@@ -36,16 +44,20 @@ export function openRoads(
   data: RoadData,
   bounds: OsmExtract['bounds'],
   { trafficFactor, ...region }: Region & { trafficFactor: number },
-): Roads {
+  speeds = SpeedModel.empty,
+): Roads & SpeedLearning {
   const roadIndex = new RoadIndex(data.network);
   const rules = new RoadRules(
     roadIndex,
     [...data.car.graph.timedRules, ...data.bike.graph.timedRules],
     region,
   );
-  const routerFor = ({ graph, hierarchy }: RoadData[VehicleType]): Router =>
-    new Router(data.network, roadIndex, graph, hierarchy, rules, trafficFactor);
-  const routers = { car: routerFor(data.car), bike: routerFor(data.bike) };
+  const clock = new WeekClock(region);
+  const routerFor = (vehicle: VehicleType): Router => {
+    const times = new TravelTimes(vehicle, data.network, data[vehicle], { clock, speeds, trafficFactor });
+    return new Router(data.network, roadIndex, data[vehicle].graph, data[vehicle].hierarchy, rules, times);
+  };
+  const routers = { car: routerFor('car'), bike: routerFor('bike') };
 
   const least = shifted({ lng: bounds[0], lat: bounds[1] }, -AREA_MARGIN_M, -AREA_MARGIN_M);
   const most = shifted({ lng: bounds[2], lat: bounds[3] }, AREA_MARGIN_M, AREA_MARGIN_M);
@@ -58,16 +70,17 @@ export function openRoads(
 
   return {
     contains,
-    route(vehicle, from, to, { at = Date.now(), ...ends } = {}) {
+    route(vehicle, from, to, options = {}) {
       if (!contains(from) || !contains(to)) throw new Refusal('outside_city');
-      return routers[vehicle].route(from, to, at, ends);
+      return routers[vehicle].route(from, to, options.at ?? Date.now(), options);
     },
-    table(vehicle, sources, to, { at = Date.now() } = {}) {
+    table(vehicle, sources, to, traffic = {}) {
       if (!contains(to)) return sources.map(() => null);
       return routers[vehicle].table(
         sources.map((source) => (contains(source) ? source : undefined)),
         to,
-        at,
+        traffic.at ?? Date.now(),
+        traffic,
       );
     },
     nearestStop(point, { at = Date.now() } = {}) {
@@ -81,9 +94,15 @@ export function openRoads(
       return stretchThrough(roadIndex, points);
     },
     measureInSteps,
-    measure(vehicle, pings) {
-      const steps = measureInSteps(vehicle, pings);
-      for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
+    measure: (vehicle, pings) => finishSteps(measureInSteps(vehicle, pings)),
+    speeds,
+    *sampleDrive(drive) {
+      const pings = inOrder(drive.pings);
+      const ends = [...pings.slice(0, 1), ...pings.slice(-1)];
+      if (!ends.every(contains)) return 'outside_city';
+      return yield* sampleDrive(routers[drive.vehicle], { ...drive, pings: pings.filter(contains) });
     },
+    learnSpeeds: (prior, batch) => learnSpeeds(prior, clock, batch),
+    slowdownOf: (model, recent) => slowdownOf(model, clock, recent),
   };
 }

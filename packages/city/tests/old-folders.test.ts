@@ -6,7 +6,7 @@ import { OLD_TOWN_TRIP, oldCityFolder } from './support/old-city-folder';
 
 test('a folder of 0.2.0 routes, finds places and draws its map as it did', async () => {
   const city = await openCity(await oldCityFolder());
-  expect(city.route('car', ...OLD_TOWN_TRIP)).toMatchObject({ distanceM: 848, durationS: 134 });
+  expect(city.route('car', ...OLD_TOWN_TRIP)).toMatchObject({ distanceM: 848, freeFlowS: 134 });
   expect(city.route('bike', ...OLD_TOWN_TRIP).distanceM).toBe(848);
   expect(city.search('Marienkirche')[0]).toMatchObject({ name: 'Konzertkirche (Marienkirche)' });
   expect(city.reverse(OLD_TOWN_TRIP[1]).name).toBe('Stargarder Straße 18');

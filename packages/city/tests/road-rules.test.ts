@@ -76,16 +76,16 @@ describe('way tags', () => {
     [{ 'maxspeed:forward': '100', 'maxspeed:backward': '10' }, 80],
     [{ highway: 'primary', surface: 'cobblestone' }, 30],
   ])('%j is driven at %d km/h', (tags, speed) => {
-    const { distanceM, durationS } = streetPlan({ drawing: `a${' '.repeat(99)}b`, ways: { ab: tags } }).route(
+    const { distanceM, freeFlowS } = streetPlan({ drawing: `a${' '.repeat(99)}b`, ways: { ab: tags } }).route(
       'ab',
     );
     expect(distanceM).toBe(5000);
-    expect(durationS).toBeCloseTo((5000 * 3.6) / speed, -0.5);
+    expect(freeFlowS).toBeCloseTo((5000 * 3.6) / speed, -0.5);
   });
 
-  test('the traffic factor stretches the time and nothing else', () => {
+  test('a traffic factor multiplies free flow, in place of the default', () => {
     const plan = { drawing: 'a         b', ways: { ab: {} } };
-    expect(streetPlan(plan).route('ab')).toMatchObject({ distanceM: 500, durationS: 72 });
+    expect(streetPlan(plan).route('ab')).toMatchObject({ distanceM: 500, freeFlowS: 72 });
     expect(streetPlan({ ...plan, trafficFactor: 1.5 }).route('ab')).toMatchObject({
       distanceM: 500,
       durationS: 108,
@@ -119,7 +119,7 @@ describe('node tags', () => {
 
   test('traffic lights add a wait', () => {
     expect(
-      block({}, { highway: 'traffic_signals' }).route('st').durationS - block().route('st').durationS,
+      block({}, { highway: 'traffic_signals' }).route('st').freeFlowS - block().route('st').freeFlowS,
     ).toBe(2);
   });
 });
@@ -129,7 +129,7 @@ describe('turn costs', () => {
 
   test('a turn across the traffic takes longest, on whichever side that is', () => {
     const seconds = (drivesOnLeft: boolean) =>
-      ['sn', 'se', 'sw'].map((ends) => streetPlan({ ...crossing, drivesOnLeft }).route(ends).durationS);
+      ['sn', 'se', 'sw'].map((ends) => streetPlan({ ...crossing, drivesOnLeft }).route(ends).freeFlowS);
     const [straight, right, left] = seconds(false);
     expect(straight).toBeLessThan(right);
     expect(right).toBeLessThan(left);
@@ -168,7 +168,7 @@ describe('ends', () => {
     expect(() => route('ad')).toThrow(expect.objectContaining({ code: 'no_route' }));
     expect(roads.table('car', [at('a'), at('c')], at('d'))).toEqual([
       null,
-      { distanceM: 100, durationS: 14 },
+      { distanceM: 100, durationS: route('cd').durationS },
     ]);
   });
 

@@ -1,8 +1,9 @@
 import { type LatLng, limits, Refusal } from '@ride/contract';
-import type { Route, RouteCost, RouteOptions, Waypoint } from '../city';
+import type { Route, RouteCost, RouteOptions, Traffic, Waypoint } from '../city';
 import { type Network, pointAt, type Spot } from '../network/network';
 import { limitsInForce } from '../network/timed-rules';
 import type { TurnGraph } from '../network/turn-graph';
+import type { PathTimer, TravelTimes } from '../travel-times/path-timer';
 import { DetourSearch } from './detour-search';
 import type { Hierarchy } from './hierarchy';
 import { LimitedGraph } from './limited-graph';
@@ -26,6 +27,10 @@ interface End {
   spots: Spot[];
 }
 
+function costOf(path: Path, timer: PathTimer): RouteCost {
+  return { distanceM: Math.round(path.metres), durationS: Math.round(timer.durationS(path)) };
+}
+
 /** One vehicle's routes between points. */
 export class Router {
   /** Knows nothing of closures and timed rules. */
@@ -42,7 +47,7 @@ export class Router {
     readonly graph: TurnGraph,
     hierarchy: Hierarchy,
     private readonly rules: RoadRules,
-    private readonly trafficFactor: number,
+    readonly times: TravelTimes,
   ) {
     this.paths = new PathFinder(network, graph, hierarchy);
     this.lines = new LineWriter(network);
@@ -50,42 +55,55 @@ export class Router {
   }
 
   route(from: Waypoint, to: Waypoint, at: number, options: RouteOptions): Route {
-    return this.routeUnder(this.rules.at(at), from, to, options);
-  }
-
-  /** Between two positions of a past drive, which today's closures didn't stop. */
-  routeBetweenFixes(from: LatLng, to: LatLng): Pick<Route, 'distanceM' | 'polyline'> {
-    return this.routeUnder(NO_RULES, from, to, { fromVehicle: true, toVehicle: true });
-  }
-
-  private routeUnder(
-    rules: RulesInForce,
-    from: Waypoint,
-    to: Waypoint,
-    { fromVehicle = false, toVehicle = false }: RouteOptions,
-  ): Route {
-    const limited = this.graphUnder(rules);
+    const limited = this.graphUnder(this.rules.at(at));
+    const { fromVehicle = false, toVehicle = false } = options;
     const ends = [this.endAt(from, fromVehicle, limited), this.endAt(to, toVehicle, limited)];
     const lost = ends.find(({ spots }) => spots.length === 0);
     if (lost) throw new Refusal(lost.isVehicle ? 'no_route' : 'far_from_road');
     this.paths.aimAt(ends[1].spots);
     const path = this.pathBetween(ends[0], ends[1], limited);
     if (!path) throw new Refusal('no_route');
-    const { distanceM, durationS } = this.costOf(path);
-    const polyline = (): string =>
-      this.lines.add(this.paths.linksOf(path), path.start.alongM, path.end.alongM).finish();
-    const [start, end] = [pointAt(this.network, path.start), pointAt(this.network, path.end)];
-    return { distanceM, durationS, start, end, polyline };
+    const timer = this.times.timerAt(at, options);
+    const { distanceM, durationS } = costOf(path, timer);
+    return {
+      distanceM,
+      durationS,
+      freeFlowS: Math.round(path.milliseconds / 1000),
+      busyHour: timer.isBusyHour,
+      start: pointAt(this.network, path.start),
+      end: pointAt(this.network, path.end),
+      polyline: () => this.lineOf(path),
+      schedule: () => timer.schedule(path, this.paths.linksOf(path)),
+    };
   }
 
-  table(sources: readonly (LatLng | undefined)[], to: Waypoint, at: number): (RouteCost | null)[] {
+  /** Between two positions of a past drive, which today's closures didn't stop. */
+  pathBetweenFixes(from: LatLng, to: LatLng): Path | undefined {
+    const limited = this.graphUnder(NO_RULES);
+    const [start, end] = [this.endAt(from, true, limited), this.endAt(to, true, limited)];
+    if (end.spots.length === 0) return undefined;
+    this.paths.aimAt(end.spots);
+    return this.pathBetween(start, end, limited);
+  }
+
+  lineOf(path: Path): string {
+    return this.lines.add(this.paths.linksOf(path), path.start.alongM, path.end.alongM).finish();
+  }
+
+  table(
+    sources: readonly (LatLng | undefined)[],
+    to: Waypoint,
+    at: number,
+    traffic: Traffic,
+  ): (RouteCost | null)[] {
     const limited = this.graphUnder(this.rules.at(at));
     const goal = this.endAt(to, false, limited);
     if (goal.spots.length === 0) return sources.map(() => null);
     this.paths.aimAt(goal.spots);
+    const timer = this.times.timerAt(at, { ...traffic, leg: 'pickup' });
     return sources.map((from) => {
       const path = from && this.pathBetween(this.endAt(from, true, limited), goal, limited);
-      return path ? this.costOf(path) : null;
+      return path ? costOf(path, timer) : null;
     });
   }
 
@@ -142,12 +160,5 @@ export class Router {
       ? this.roadIndex.snap(point, linkComponents, limitM, component)
       : this.stops.spotsFor(point, limited.stopComponents, limitM, component);
     return { point, isVehicle, spots };
-  }
-
-  private costOf({ metres, milliseconds }: Path): RouteCost {
-    return {
-      distanceM: Math.round(metres),
-      durationS: Math.round((milliseconds * this.trafficFactor) / 1000),
-    };
   }
 }

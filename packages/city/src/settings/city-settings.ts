@@ -32,7 +32,7 @@ const settingsSchema = z.strictObject({
     .transform((number) => number.replace(/[\s-]/g, ''))
     .pipe(z.string().regex(/^\+?\d{2,15}$/, 'must be digits, such as 112')),
   centre: z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) }),
-  /** Multiplies every driving time. 1 is free-flowing traffic. */
+  /** Unless it is 1, this multiple of free flow stands in for the default times. */
   trafficFactor: z.number('must be a number from 0.5 to 5').min(0.5).max(5).default(1),
 });
 const choicesSchema = settingsSchema

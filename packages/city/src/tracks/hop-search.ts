@@ -23,7 +23,7 @@ export function linksOfHop(last: Hop): number[] {
   return links.reverse();
 }
 
-/** Dijkstra's algorithm over the few links between two sightings. */
+/** Dijkstra's algorithm over the few links between two observations. */
 export class HopSearch {
   private readonly heap = new MinHeap();
   /** Where each link's shortest hop is in `settled`. What earlier searches left here is known by not fitting. */

@@ -3,13 +3,13 @@ import { linkLength, type Spot } from '../network/network';
 import type { Path } from '../routing/path-finder';
 import type { Router } from '../routing/router';
 import { TOP_SPEED_MPS } from './clean-track';
-import { guessesFor, LEAST_REACH_M, type Guess } from './guesses';
+import { candidatesFor, LEAST_REACH_M, type Candidate } from './candidates';
 import { HopSearch, U_TURN_PENALTY_M, type Hop } from './hop-search';
-import type { Sighting } from './sightings';
+import type { Observation } from './observations';
 
-/** A guess at where a sighting was, with the likeliest drive that leads there. */
+/** A candidate for where an observation was, with the likeliest drive that leads there. */
 export interface Match {
-  sighting: Sighting;
+  observation: Observation;
   spot: Spot;
   cost: number;
   previous: Match | undefined;
@@ -19,7 +19,7 @@ export interface Match {
   metres: number;
 }
 
-/** Sightings further apart than this have a gap between them, which is filled with the best route. */
+/** Observations further apart than this have a gap between them, which is filled with the best route. */
 const GAP_M = 200;
 /** A hop's length and the straight line usually differ by this much. */
 const DETOUR_SCALE_M = 12;
@@ -28,13 +28,13 @@ const COST_PER_SECOND = 0.1;
 /** Caps that for roads that the vehicle shuns. */
 const SLOWEST_MPS = 4;
 /** Nobody crosses a gap more than this many times as fast as the route's estimate. */
-const MOST_HASTE = 3;
+const MOST_SPEEDUP = 3;
 const SLACK_S = 20;
 const OFF_ROAD_COST = 30;
 /** Matches this much worse than the best are not followed. */
 const BEAM = 12;
 /** A few milliseconds of work. */
-const SIGHTINGS_PER_STEP = 100;
+const OBSERVATIONS_PER_STEP = 100;
 
 const likeliest = (matches: readonly Match[]): Match => matches.reduce((a, b) => (b.cost < a.cost ? b : a));
 
@@ -44,12 +44,12 @@ function withUTurns(matches: readonly Match[]): Match[] {
     const previous = matches[i ^ 1];
     const cost = previous.cost + U_TURN_PENALTY_M / DETOUR_SCALE_M;
     if (cost >= match.cost) return match;
-    return { sighting: match.sighting, spot: match.spot, cost, previous, way: 'turned', metres: 0 };
+    return { observation: match.observation, spot: match.spot, cost, previous, way: 'turned', metres: 0 };
   });
 }
 
 function offer(match: Match, previous: Match, way: Hop | Path, metres: number, wayCost: number): void {
-  const seconds = match.sighting.arrivedAt - previous.sighting.leftAt;
+  const seconds = match.observation.arrivedAt - previous.observation.leftAt;
   if (previous.cost + wayCost >= match.cost || metres > TOP_SPEED_MPS * seconds + 2 * LEAST_REACH_M) return;
   match.cost = previous.cost + wayCost;
   match.previous = previous;
@@ -61,13 +61,13 @@ function offer(match: Match, previous: Match, way: Hop | Path, metres: number, w
 function stillToWin(
   start: Match,
   matches: readonly Match[],
-  guesses: readonly Guess[],
+  candidates: readonly Candidate[],
 ): { links: number[]; spareCost: number } {
-  const best = matches.reduce((least, { cost }, i) => Math.min(least, cost + guesses[i].cost), Infinity);
+  const best = matches.reduce((least, { cost }, i) => Math.min(least, cost + candidates[i].cost), Infinity);
   const links: number[] = [];
   let spareCost = 0;
   matches.forEach(({ cost, spot }, i) => {
-    const spare = Math.min(cost, best + BEAM - guesses[i].cost) - start.cost;
+    const spare = Math.min(cost, best + BEAM - candidates[i].cost) - start.cost;
     if (spare > 0) links.push(spot.link);
     spareCost = Math.max(spareCost, spare);
   });
@@ -83,12 +83,12 @@ class TrackMatcher {
     this.hopSearch = new HopSearch(router.network, router.graph);
   }
 
-  advance(sighting: Sighting, guesses: readonly Guess[]): void {
+  advance(observation: Observation, candidates: readonly Candidate[]): void {
     const previous = this.latest.length > 0 ? likeliest(this.latest) : undefined;
-    const metres = previous ? metresBetween(previous.sighting, sighting) : 0;
+    const metres = previous ? metresBetween(previous.observation, observation) : 0;
     const cost = previous ? previous.cost + OFF_ROAD_COST : 0;
-    const matches = guesses.map(({ spot }): Match => ({
-      sighting,
+    const matches = candidates.map(({ spot }): Match => ({
+      observation,
       spot,
       cost,
       previous,
@@ -98,9 +98,9 @@ class TrackMatcher {
     if (previous) {
       const starts = withUTurns(this.latest).filter((start) => start.cost <= previous.cost + BEAM);
       if (metres > GAP_M) this.offerRoutes(starts, matches);
-      else this.offerHops(starts, matches, guesses, metres);
+      else this.offerHops(starts, matches, candidates, metres);
     }
-    matches.forEach((match, i) => (match.cost += guesses[i].cost));
+    matches.forEach((match, i) => (match.cost += candidates[i].cost));
     this.latest = matches;
   }
 
@@ -114,14 +114,14 @@ class TrackMatcher {
   private offerHops(
     starts: readonly Match[],
     matches: readonly Match[],
-    guesses: readonly Guess[],
+    candidates: readonly Candidate[],
     straightM: number,
   ): void {
     const { network, graph } = this.router;
     const longestM = 1.5 * straightM + 1.5 * U_TURN_PENALTY_M;
     // The likeliest go first, so that the others need look only for what they could still better.
     for (const start of starts.toSorted((a, b) => a.cost - b.cost)) {
-      const { links, spareCost } = stillToWin(start, matches, guesses);
+      const { links, spareCost } = stillToWin(start, matches, candidates);
       if (links.length === 0) continue;
       this.hopSearch.explore(start.spot, Math.min(longestM, straightM + spareCost * DETOUR_SCALE_M), links);
       for (const match of matches) {
@@ -143,8 +143,8 @@ class TrackMatcher {
       paths.aimAt([match.spot]);
       return starts.flatMap((start) => {
         const path = paths.pathFrom([start.spot]);
-        const seconds = match.sighting.arrivedAt - start.sighting.leftAt;
-        return path && path.milliseconds / 1000 <= MOST_HASTE * seconds + SLACK_S
+        const seconds = match.observation.arrivedAt - start.observation.leftAt;
+        return path && path.milliseconds / 1000 <= MOST_SPEEDUP * seconds + SLACK_S
           ? [{ start, match, path }]
           : [];
       });
@@ -156,13 +156,13 @@ class TrackMatcher {
   }
 }
 
-/** The likeliest drive past the sightings, in order. Those far from any road are left out. */
-export function* matchTrack(router: Router, sightings: readonly Sighting[]): Generator<void, Match[]> {
+/** The likeliest drive past the observations, in order. Those far from any road are left out. */
+export function* matchTrack(router: Router, observations: readonly Observation[]): Generator<void, Match[]> {
   const matcher = new TrackMatcher(router);
-  for (const [index, sighting] of sightings.entries()) {
-    if (index > 0 && index % SIGHTINGS_PER_STEP === 0) yield;
-    const guesses = guessesFor(router, sighting);
-    if (guesses.length > 0) matcher.advance(sighting, guesses);
+  for (const [index, observation] of observations.entries()) {
+    if (index > 0 && index % OBSERVATIONS_PER_STEP === 0) yield;
+    const candidates = candidatesFor(router, observation);
+    if (candidates.length > 0) matcher.advance(observation, candidates);
   }
   return matcher.drive();
 }

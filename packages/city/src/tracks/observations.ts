@@ -3,7 +3,7 @@ import type { TrackPing } from '../city';
 import { noiseOf } from './clean-track';
 
 /** One place where the vehicle was, from one ping or from many that are too close to tell apart. */
-export interface Sighting extends LatLng {
+export interface Observation extends LatLng {
   noiseM: number;
   arrivedAt: number;
   leftAt: number;
@@ -14,7 +14,7 @@ const RADIUS_PER_NOISE = 1.5;
 /** A vehicle that stays this long is standing, and its fixes wander further than those of one passing. */
 const STANDING_S = 20;
 
-const sightingOf = (ping: TrackPing): Sighting => ({
+const observationOf = (ping: TrackPing): Observation => ({
   lat: ping.lat,
   lng: ping.lng,
   noiseM: noiseOf(ping),
@@ -22,14 +22,14 @@ const sightingOf = (ping: TrackPing): Sighting => ({
   leftAt: ping.t,
 });
 
-const isStanding = ({ arrivedAt, leftAt }: Sighting): boolean => leftAt - arrivedAt >= STANDING_S;
+const isStanding = ({ arrivedAt, leftAt }: Observation): boolean => leftAt - arrivedAt >= STANDING_S;
 
 /** Averages pings that lie within their noise of each other, so that jitter at a stop adds no distance. */
-export function sightingsOf(pings: readonly TrackPing[]): Sighting[] {
-  const sightings: Sighting[] = [];
+export function observationsOf(pings: readonly TrackPing[]): Observation[] {
+  const observations: Observation[] = [];
   let merged = 0;
   pings.forEach((ping, i) => {
-    const last = sightings.at(-1);
+    const last = observations.at(-1);
     const radiusM =
       Math.max(LEAST_RADIUS_M, RADIUS_PER_NOISE * noiseOf(ping)) * (last && isStanding(last) ? 2 : 1);
     // Averaging a moving end would shorten the trip.
@@ -37,9 +37,9 @@ export function sightingsOf(pings: readonly TrackPing[]): Sighting[] {
     if (last && !keepsEnd && metresBetween(last, ping) <= radiusM) {
       Object.assign(last, pointBetween(last, ping, 1 / ++merged), { leftAt: ping.t });
     } else {
-      sightings.push(sightingOf(ping));
+      observations.push(observationOf(ping));
       merged = 1;
     }
   });
-  return sightings;
+  return observations;
 }

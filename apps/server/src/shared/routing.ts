@@ -1,4 +1,4 @@
-import type { City, Route } from '@ride/city';
+import type { City, Route, RouteOptions } from '@ride/city';
 import {
   type DrawnTrip,
   isRefusal,
@@ -35,12 +35,18 @@ export function toDrawnTrip(route: Route): DrawnTrip {
   return { distanceM: route.distanceM, durationS: route.durationS, polyline: route.polyline() };
 }
 
-/** For routes from a driver's position, which may be anywhere. Null where there is none. */
-export function routeIfAny(city: City, vehicle: VehicleType, from: LatLng, to: LatLng): DrawnTrip | null {
+/** From a driver's position, which may be anywhere, unless the options say otherwise. Null where there is none. */
+export function routeIfAny(
+  city: City,
+  vehicle: VehicleType,
+  from: LatLng,
+  to: LatLng,
+  options?: RouteOptions,
+): DrawnTrip | null {
   try {
-    return toDrawnTrip(city.route(vehicle, from, to));
+    return toDrawnTrip(city.route(vehicle, from, to, { fromVehicle: true, ...options }));
   } catch (error) {
-    if (isRefusal(error, 'outside_city', 'no_route')) return null;
+    if (isRefusal(error, 'outside_city', 'far_from_road', 'no_route')) return null;
     throw error;
   }
 }

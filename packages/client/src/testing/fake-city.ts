@@ -17,5 +17,6 @@ export const fakeCity: FakeHandlers<'getCity' | 'searchPlaces' | 'namePoint'> = 
   namePoint: (state, point) => ({
     place: placeAt(state, point),
     inServiceArea: withinBounds(point, state.city.bounds),
+    stopPoint: withinBounds(point, state.city.bounds) ? point : null,
   }),
 };

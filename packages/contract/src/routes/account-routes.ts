@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { accountSchema, modeSchema, typedProfileSchema } from '../models/account';
-import { emptySchema, idSchema, paragraphSchema, queryPointSchema } from '../models/basics';
+import { emptySchema, idSchema, paragraphSchema, pointSchema, queryPointSchema } from '../models/basics';
 import { serviceInfoSchema } from '../models/city';
 import { walletSchema } from '../models/payment';
 import { foundPlaceSchema, savedPlaceSchema, stopSchema } from '../models/place';
@@ -30,7 +30,12 @@ export const cityRoutes = {
     'GET /city/reverse',
     'Name a point',
     queryPointSchema,
-    z.object({ place: foundPlaceSchema, inServiceArea: z.boolean() }),
+    z.object({
+      place: foundPlaceSchema,
+      inServiceArea: z.boolean(),
+      /** Where a vehicle would stop for it; null if that is too far to walk. */
+      stopPoint: pointSchema.nullable(),
+    }),
   ),
 };
 

@@ -1,6 +1,6 @@
 import type { Core } from '../../core/core';
 
-export interface CityDeps extends Pick<Core, 'city' | 'config' | 'db'> {
+export interface CityDeps extends Pick<Core, 'city' | 'clock' | 'config' | 'db'> {
   isDemo: boolean;
   acceptsCards: boolean;
 }

@@ -1,3 +1,4 @@
+import { stopAt } from '@ride/contract';
 import type { Feature } from '../../core/feature';
 import type { CityDeps } from './deps';
 import { assertSameCity } from './same-city';
@@ -19,7 +20,11 @@ export const cityFeature: Feature<CityDeps> = {
       return { places: ctx.city.search(query, { near }) };
     },
 
-    namePoint: (ctx, point) => ({ place: ctx.city.reverse(point), inServiceArea: ctx.city.contains(point) }),
+    namePoint({ city, clock }, point) {
+      const place = city.reverse(point);
+      const stopPoint = city.nearestStop(stopAt(place), { at: clock.now() });
+      return { place, inServiceArea: city.contains(point), stopPoint };
+    },
   },
 
   http: mountTiles,

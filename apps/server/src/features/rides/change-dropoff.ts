@@ -3,6 +3,8 @@ import {
   estimateForNewDropoff,
   isActive,
   joinTrips,
+  type LatLng,
+  metresBetween,
   priceTrip,
   Refusal,
   type Stop,
@@ -20,8 +22,10 @@ import { changeRide } from './change-ride';
 import type { RidesDeps } from './deps';
 import { measureTrip } from './measure-trip';
 import { plannedColumns } from './planned-trip';
-import { assertSide, dropoffColumns, findRide, lockRide, pickupOf, sideOf } from './ride-rows';
+import { assertSide, dropoffColumns, dropoffOf, findRide, lockRide, pickupOf, sideOf } from './ride-rows';
 import { viewRide } from './ride-view';
+
+const SAME_STOP_M = 1;
 
 interface DropoffTerms extends TripSize {
   expiresAt: number;
@@ -36,20 +40,29 @@ function assertMayChange(ride: RideRow, userId: string): void {
   if (!isActive(ride.status)) throw new Refusal('ride_ended');
 }
 
-/** What has been driven so far, and the route on from there. */
-async function wholeTrip(ctx: RidesDeps, db: Db, ride: RideRow, dropoff: Stop): Promise<DrawnTrip> {
+/** What has been driven so far, the route on from there, and where that stops. */
+async function wholeTrip(
+  ctx: RidesDeps,
+  db: Db,
+  ride: RideRow,
+  dropoff: Stop,
+): Promise<DrawnTrip & { end: LatLng }> {
+  const at = ctx.clock.now();
   if (ride.status !== 'in_progress') {
     assertLongEnough(pickupOf(ride), dropoff);
-    return toDrawnTrip(ctx.city.route(ride.vehicleType, pickupOf(ride), dropoff));
+    const route = ctx.city.route(ride.vehicleType, pickupOf(ride), dropoff, { at });
+    return { ...toDrawnTrip(route), end: route.end };
   }
-  const driven = await measureTrip(ctx, db, ride, ctx.clock.now());
-  return joinTrips(driven, toDrawnTrip(ctx.city.route(ride.vehicleType, driven.end, dropoff)));
+  const driven = await measureTrip(ctx, db, ride, at);
+  const ahead = ctx.city.route(ride.vehicleType, driven.end, dropoff, { at, fromVehicle: true });
+  return { ...joinTrips(driven, toDrawnTrip(ahead)), end: ahead.end };
 }
 
 export const quoteDropoff: Handler<'quoteDropoff', RidesDeps> = async (ctx, { rideId, dropoff }, user) => {
   const ride = await findRide(ctx.db, rideId);
   assertMayChange(ride, user.id);
-  const { polyline, ...size } = await wholeTrip(ctx, ctx.db, ride, dropoff);
+  const { polyline, distanceM, durationS } = await wholeTrip(ctx, ctx.db, ride, dropoff);
+  const size = { distanceM, durationS };
   const terms: DropoffTerms = { ...size, dropoff, expiresAt: ctx.clock.now() + timing.quoteMs };
   const id = signToken(ctx, purposeFor(ride), terms);
   return { ...terms, id, polyline, fare: priceTrip(ride, size, ride.surgeBp) };
@@ -60,11 +73,11 @@ export const changeDropoff: Handler<'changeDropoff', RidesDeps> = async (ctx, { 
     const ride = await lockRide(tx, rideId);
     assertMayChange(ride, user.id);
     const { dropoff, distanceM, durationS } = verifyToken<DropoffTerms>(ctx, purposeFor(ride), quoteId);
-    const isRepeat = ride.dropoffLat === dropoff.lat && ride.dropoffLng === dropoff.lng;
+    const { polyline, end } = await wholeTrip(ctx, tx.db, ride, dropoff);
+    const isRepeat = [dropoff, end].some((point) => metresBetween(point, dropoffOf(ride)) < SAME_STOP_M);
     if (isRepeat) return ride;
-    const { polyline } = await wholeTrip(ctx, tx.db, ride, dropoff);
     const patch = {
-      ...dropoffColumns(dropoff),
+      ...dropoffColumns({ ...dropoff, ...end }),
       ...plannedColumns({ distanceM, durationS, polyline }),
       ...estimateForNewDropoff(ride, { distanceM, durationS }),
       dropoffChanged: true,

@@ -52,7 +52,7 @@ function routeBetweenEnds(ctx: RidesDeps, ride: RideRow, track: StoredFix[]): Dr
   const early = track.filter((fix) => fix.at - first.at <= RECENT_MS / 3);
   const late = track.filter((fix) => last.at - fix.at <= RECENT_MS / 3);
   const [start, end] = [nearestTo(pickupOf(ride), early), nearestTo(dropoffOf(ride), late)];
-  const route = routeIfAny(ctx.city, ride.vehicleType, start, end);
+  const route = routeIfAny(ctx.city, ride.vehicleType, start, end, { toVehicle: true });
   return { ...(route ?? { distanceM: 0, durationS: 0, polyline: encodeLine([start]) }), end };
 }
 

@@ -26,6 +26,8 @@ interface Leg {
   route: LiveRoute | null;
   line: MeasuredLine | null;
   alongM: number;
+  /** A street was closed or reopened since the route was planned. */
+  isStale: boolean;
 }
 
 export interface PlannedLeg {
@@ -37,7 +39,7 @@ export interface PlannedLeg {
 function unplannedLeg(ride: LiveRide): Leg {
   const name = legOf(ride.status);
   const target = { lat: ride[`${name}Lat`], lng: ride[`${name}Lng`] };
-  return { name, target, plannedFrom: null, route: null, line: null, alongM: 0 };
+  return { name, target, plannedFrom: null, route: null, line: null, alongM: 0, isStale: false };
 }
 
 function leadsTo(leg: Leg | undefined, name: Leg['name'], target: LatLng): leg is Leg {
@@ -109,12 +111,17 @@ export class Tracker {
   relay(ride: LiveRide, driver: FleetDriver): void {
     const leg = this.legs.get(ride.id);
     if (!leg) return;
-    if (!snapToRoute(leg, driver)) {
+    if (!snapToRoute(leg, driver) || leg.isStale) {
       // A driver who waits away from any road would otherwise get the same route on every ping.
       const hasMoved = !leg.plannedFrom || metresBetween(leg.plannedFrom, driver) > OFF_ROUTE_M;
-      if (hasMoved) this.plan(ride, driver, leg);
+      if (hasMoved || leg.isStale) this.plan(ride, driver, leg);
     }
     this.ctx.realtime.toUser(ride.riderId, 'driver.location', locationOn(leg, ride.id, driver));
+  }
+
+  /** Each at its driver's next ping, which spreads the work. */
+  replanAll(): void {
+    for (const leg of this.legs.values()) leg.isStale = true;
   }
 
   private partsOf(rideId: string): [LiveRide?, FleetDriver?, Leg?] {
@@ -130,12 +137,14 @@ export class Tracker {
       plannedFrom: from,
       line: MeasuredLine.fromPolyline(route.polyline),
       alongM: 0,
+      isStale: false,
     });
   }
 
   private plan(ride: LiveRide, driver: FleetDriver, leg: Leg): void {
     const from = { lat: driver.lat, lng: driver.lng };
     leg.plannedFrom = from;
+    leg.isStale = false;
     const trip = routeIfAny(this.ctx.city, ride.vehicleType, from, leg.target);
     if (!trip) return;
     const route = { ...trip, rideId: ride.id, leg: leg.name };

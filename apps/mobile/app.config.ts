@@ -1,9 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import colours from '@ride/client/colours.json';
 import type { ExpoConfig } from 'expo/config';
 
-const navy = '#09111C';
+const navy = colours.dark.page;
 const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
 
 /** Also the app's URL scheme, so it keeps to what both stores and a URL allow. */
@@ -107,7 +108,10 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-localization',
     'expo-web-browser',
-    ['expo-notifications', { icon: './assets/mark.png', color: '#C29D59', sounds: ['./assets/ring.wav'] }],
+    [
+      'expo-notifications',
+      { icon: './assets/mark.png', color: colours.light.gold, sounds: ['./assets/ring.wav'] },
+    ],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

@@ -1,4 +1,5 @@
 import './fonts.css';
+import './palette';
 import './theme.css';
 
 import { QueryClientProvider } from '@tanstack/react-query';

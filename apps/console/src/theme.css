@@ -1,33 +1,4 @@
-:root {
-  color-scheme: light dark;
-  --page: #f7f7f7;
-  --card: #ffffff;
-  --hairline: #e5e7eb;
-  --edge: #8a8f98;
-  --text: #212121;
-  --quiet: #666666;
-  --gold: #c29d59;
-  --on-gold: #1a1a1a;
-  --gold-tint: rgb(194 157 89 / 15%);
-  --gold-text: #7f6128;
-  --success: #2e7d32;
-  --danger: #c62828;
-  --navy: #09111c;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --page: #09111c;
-    --card: #0e1b2b;
-    --hairline: #30363d;
-    --edge: #66717f;
-    --text: #ffffff;
-    --quiet: #b0b0b0;
-    --gold-text: #c29d59;
-    --success: #66bb6a;
-    --danger: #ef5350;
-  }
-}
+/* The colours are set by palette.ts. */
 
 *,
 *::before,
@@ -101,7 +72,7 @@ textarea {
   min-width: 0;
   min-height: 48px;
   padding: 10px 20px;
-  border: 1px solid var(--edge);
+  border: 1px solid var(--outline);
   border-radius: 24px;
   background: var(--card);
   color: var(--text);
@@ -160,7 +131,7 @@ input:focus-visible {
 }
 
 .button.outline {
-  border-color: var(--edge);
+  border-color: var(--outline);
   background: none;
   color: var(--text);
 }

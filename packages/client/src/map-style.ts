@@ -4,54 +4,9 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import { type MapColours, mapColours } from './palette';
 
-const light = {
-  ground: '#ECEBE6',
-  built: '#E6E4DF',
-  grass: '#E0E8D7',
-  park: '#D4E3CA',
-  wood: '#D3E1CB',
-  sand: '#F0EAD6',
-  water: '#BFD7E6',
-  building: '#DCD9D2',
-  buildingEdge: '#D5D1C9',
-  street: '#FFFFFF',
-  mainRoad: '#FFFFFF',
-  streetEdge: '#D2CFC7',
-  mainRoadEdge: '#BEBAB1',
-  path: '#D3D0C7',
-  rail: '#C3C2C2',
-  text: '#3D4148',
-  quietText: '#5D6168',
-  waterText: '#3D6079',
-  parkText: '#48663F',
-};
-
-const dark: typeof light = {
-  ground: '#182535',
-  built: '#1B293B',
-  grass: '#192B35',
-  park: '#1A3337',
-  wood: '#193034',
-  sand: '#28313A',
-  water: '#0E2F4D',
-  building: '#223247',
-  buildingEdge: '#273950',
-  street: '#32445C',
-  mainRoad: '#445974',
-  streetEdge: '#182535',
-  mainRoadEdge: '#131E2C',
-  path: '#2D3F55',
-  rail: '#3B4B63',
-  text: '#D3DAE4',
-  quietText: '#9AA8BA',
-  waterText: '#79A5C9',
-  parkText: '#7FAB98',
-};
-
-/** Muted, so that the route and the pins stand out. Google's map on phones takes the same colours. */
-export const mapColours = { light, dark };
-export type MapColours = typeof light;
+export { type MapColours, mapColours };
 
 export interface MapStyleOptions {
   /** The server that has the tiles, such as `https://ride.example.org`. */

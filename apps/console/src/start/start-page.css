@@ -7,7 +7,7 @@
 .start-hero {
   padding: 32px 0 88px;
   background: var(--navy);
-  color: #ffffff;
+  color: var(--text);
 }
 
 .start-hero .start-column {
@@ -31,7 +31,7 @@
 
 .start-pitch > p {
   max-width: 30em;
-  color: #b0b0b0;
+  color: var(--quiet);
   font-size: 1.125rem;
 }
 

@@ -30,7 +30,7 @@ export function StartPage(): ReactElement {
 
   return (
     <>
-      <header className="start-hero">
+      <header className="start-hero dark">
         <div className="start-column">
           <div className="start-pitch">
             <div className="start-brand">

@@ -14,8 +14,17 @@ export function StreetPicture(): ReactElement {
           stroke="var(--gold)"
           strokeWidth={5}
         />
-        <circle cx={70} cy={210} r={9} fill="#66bb6a" stroke="#fff" strokeWidth={4} />
-        <rect x={342} y={41} width={18} height={18} rx={4} fill="#ef5350" stroke="#fff" strokeWidth={4} />
+        <circle cx={70} cy={210} r={9} fill="var(--success)" stroke="#fff" strokeWidth={4} />
+        <rect
+          x={342}
+          y={41}
+          width={18}
+          height={18}
+          rx={4}
+          fill="var(--danger)"
+          stroke="#fff"
+          strokeWidth={4}
+        />
         <circle cx={220} cy={130} r={34} fill="var(--gold-tint)" />
         <rect x={198} y={119} width={44} height={22} rx={8} fill="#fff" />
         <path d="M226 122l7 1.5q2.5 6.5 0 13l-7 1.5zM208 123l-4 1v12l4 1z" fill="var(--navy)" />

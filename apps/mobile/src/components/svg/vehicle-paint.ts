@@ -1,3 +1,5 @@
+import { palettes } from '@/constants/theme';
+
 /** Pearl bodies with dark outlines and glass read on both the light and the dark theme. */
 export const vehiclePaint = {
   body: '#FAFBFC',
@@ -8,7 +10,7 @@ export const vehiclePaint = {
   tyre: '#141A22',
   tyreEdge: '#4B5666',
   metal: '#9AA4B1',
-  gold: '#C29D59',
+  gold: palettes.light.gold,
   goldShade: '#9C7A3C',
   headlight: '#FFE9B0',
   tailLight: '#D8453F',

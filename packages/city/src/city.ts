@@ -1,4 +1,4 @@
-import type { CityInfo, FoundPlace, LatLng, VehicleType } from '@ride/contract';
+import type { CityInfo, FoundPlace, LatLng, OperatorPlace, VehicleType } from '@ride/contract';
 import type { Drive, DriverSample, DriveSample, Unusable } from './travel-times/drive';
 import type { SpeedModel } from './travel-times/speed-model';
 
@@ -106,9 +106,16 @@ export interface SpeedLearning {
 }
 
 export interface Gazetteer {
-  search(query: string, options?: { near?: LatLng; limit?: number }): FoundPlace[];
+  /**
+   * Takes a name, an address, a crossing or a pasted position.
+   * Pass the same array of `operatorPlaces` until they change, since its index is kept.
+   */
+  search(
+    query: string,
+    options?: { near?: LatLng; limit?: number; operatorPlaces?: readonly OperatorPlace[] },
+  ): FoundPlace[];
   /** Names any point. The result keeps the point's own coordinates. */
-  reverse(point: LatLng): FoundPlace;
+  reverse(point: LatLng, operatorPlaces?: readonly OperatorPlace[]): FoundPlace;
 }
 
 export interface Tiles {

@@ -3,6 +3,7 @@ export type * from './city';
 export { CityError } from './city-error';
 export { importCity, type ImportReport } from './import-city';
 export { openCity } from './open-city';
+export { searchHint } from './places/pasted';
 export type { CitySettings } from './settings/city-settings';
 export { writeSpeeds } from './store/learned-speeds';
 export type * from './travel-times/drive';

@@ -29,7 +29,7 @@ export async function openCity(dir: string): Promise<City> {
     notices,
     ...openRoads(data.roads, data.bounds, { ...settings, trafficFactor }, await readSpeeds(dir)),
     search: (query, options) => places().search(query, options),
-    reverse: (point) => places().reverse(point),
+    reverse: (point, operatorPlaces) => places().reverse(point, operatorPlaces),
     tile: (z, x, y) => (tiles ??= openTiles(data.tiles)).tile(z, x, y),
   };
 }

@@ -4,9 +4,11 @@ import { meanPoint } from '../osm/shapes';
 import { categoryOf, type Category } from './categories';
 import { streetAddress, type Directory, type Entry } from './directory';
 import { Localities } from './localities';
+import { PickupPoints } from './pickup-points';
 import { groupBy } from './point-index';
 import { namesOf, sitesOf, type Site } from './sites';
 import { StreetFinder } from './street-finder';
+import { withStreetTags } from './street-tags';
 import { streetEntries } from './streets';
 import { keyOf, wordsOf } from './words';
 
@@ -31,8 +33,10 @@ function middleOfCity(entries: readonly Entry[], [west, south, east, north]: Osm
   return meanPoint(entries);
 }
 
-export function buildDirectory(extract: OsmExtract): Directory {
+export function buildDirectory(map: OsmExtract): Directory {
+  const extract = withStreetTags(map);
   const sites = sitesOf(extract);
+  const pickupPoints = new PickupPoints(sites);
   const localities = new Localities(sites);
   const streets = streetEntries(extract, sites, localities);
   const finder = new StreetFinder(streets);
@@ -63,6 +67,7 @@ export function buildDirectory(extract: OsmExtract): Directory {
         address,
         lat,
         lng,
+        pickup: pickupPoints.of(group),
         fame,
         names: namesOf(
           name,

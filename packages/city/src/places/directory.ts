@@ -8,6 +8,14 @@ export interface House extends LatLng {
   locality: string;
 }
 
+/** An `addr:interpolation` line: the numbers from `first` to `last` lie evenly along it. */
+export interface NumberRange {
+  first: number;
+  last: number;
+  step: number;
+  line: string;
+}
+
 /** A street, district or named place. */
 export interface Entry extends LatLng {
   name: string;
@@ -20,7 +28,10 @@ export interface Entry extends LatLng {
   kindWords: string[];
   /** Words for where it is, which only narrow a search down. */
   areaWords: string[];
+  /** A large place's terminal, taxi rank or entrance. */
+  pickup?: LatLng;
   houses?: House[];
+  ranges?: NumberRange[];
   /** A street's encoded lines. */
   lines?: string[];
 }

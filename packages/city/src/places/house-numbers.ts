@@ -1,17 +1,34 @@
-import type { House } from './directory';
+import { MeasuredLine, metresBetween, pointBetween, type LatLng } from '@ride/contract';
+import { nearestOf } from '../osm/shapes';
+import type { Entry, House } from './directory';
+import { ontoStreet } from './street-lines';
 
 const MOST_HOUSES = 4;
+const LONGEST_RANGE = 30;
 const IN_NUMBER_ORDER = new Intl.Collator('en', { numeric: true });
 
-function costOf(house: House, typedWords: readonly string[]): number {
-  const [number, typed] = [house.key, typedWords.join(' ')];
-  if (number === typed) return 0;
-  const wanted = parseInt(typed, 10);
-  if (parseInt(number, 10) === wanted) return 0.6;
-  // "12-16" takes in 14 and 16.
-  const [low, high] = number.split(' ').map(Number);
-  if (typedWords.length === 1 && low < wanted && wanted <= high && (wanted - low) % 2 === 0) return 0.7;
-  return number.startsWith(typed) ? 0.9 : Infinity;
+/** Neighbours further apart than this may have a bend between them. */
+const STRAIGHT_M = 100;
+/** Up to this cost, a house is the one that was typed. Beyond it, its number only resembles that. */
+export const SAME_HOUSE_COST = 1;
+
+function costOf({ key }: House, typedWords: readonly string[], typed: string): number {
+  if (key === typed) return 0;
+  // "12/3" is a flat in number 12.
+  if (typed.startsWith(`${key} `)) return SAME_HOUSE_COST;
+  const [low, wanted] = [parseInt(key, 10), Number(typed)];
+  // "12-16" takes in 12, 14 and 16.
+  const high = key.includes(' ') ? Number(key.split(' ')[1]) : NaN;
+  if (
+    low < high &&
+    high - low <= LONGEST_RANGE &&
+    low <= wanted &&
+    wanted <= high &&
+    (wanted - low) % 2 === 0
+  )
+    return 0.3;
+  if (low === parseInt(typedWords[0], 10)) return 1.2;
+  return key.startsWith(typed) ? 1.4 : Infinity;
 }
 
 /** The houses that a typed number may mean: itself, its lettered neighbours, and numbers that start so. */
@@ -19,9 +36,51 @@ export function housesNumbered(
   houses: readonly House[],
   typedWords: readonly string[],
 ): { house: House; cost: number }[] {
+  const typed = typedWords.join(' ');
   return houses
-    .map((house) => ({ house, cost: costOf(house, typedWords) }))
+    .map((house) => ({ house, cost: costOf(house, typedWords, typed) }))
     .filter(({ cost }) => cost < Infinity)
     .sort((a, b) => a.cost - b.cost || IN_NUMBER_ORDER.compare(a.house.key, b.house.key))
     .slice(0, MOST_HOUSES);
+}
+
+/** Where the map's interpolation lines put a number. */
+export function interpolate({ ranges = [] }: Entry, number: number): LatLng | undefined {
+  const range = ranges.find(
+    ({ first, last, step }) => (number - first) * (last - number) >= 0 && (number - first) % step === 0,
+  );
+  if (!range) return undefined;
+  const line = MeasuredLine.fromPolyline(range.line);
+  return line.pointAt((line.lengthM * (number - range.first)) / (range.last - range.first));
+}
+
+function between(street: Entry, houses: readonly House[], number: number): LatLng | undefined {
+  const numberOf = ({ key }: House): number => parseInt(key, 10);
+  const low = Math.max(...houses.map(numberOf).filter((each) => each <= number));
+  const high = Math.min(...houses.map(numberOf).filter((each) => each >= number));
+  const from = houses.find((house) => numberOf(house) === low);
+  if (!from || high === Infinity) return undefined;
+  const to = nearestOf(
+    houses.filter((house) => numberOf(house) === high),
+    from,
+  );
+  const point = pointBetween(from, to, (number - low) / (high - low || 1));
+  return metresBetween(from, to) > STRAIGHT_M ? ontoStreet(street, point) : point;
+}
+
+/**
+ * Where a number that the map lacks probably is: between its neighbours, on its own side of the street if
+ * that has any, or else by the nearest number. Undefined on a street without numbers.
+ */
+export function estimateFromNeighbours(street: Entry, number: number): LatLng | undefined {
+  const houses = (street.houses ?? []).filter(({ key }) => /^\d/.test(key));
+  if (houses.length === 0) return undefined;
+  const gap = ({ key }: House): number => Math.abs(parseInt(key, 10) - number);
+  const sameSide = houses.filter((house) => gap(house) % 2 === 0);
+  const nearness = (house: House): number => gap(house) + (gap(house) % 2) * 4;
+  return (
+    between(street, sameSide, number) ??
+    between(street, houses, number) ??
+    houses.reduce((best, house) => (nearness(house) < nearness(best) ? house : best))
+  );
 }

@@ -1,7 +1,10 @@
+import type { OperatorPlace } from '@ride/contract';
 import type { Gazetteer } from '../city';
 import type { OsmExtract } from '../osm/extract';
 import { buildDirectory } from './build-directory';
 import type { Directory } from './directory';
+import { OperatorPlaces } from './operator-places';
+import { readPasted } from './pasted';
 import { PlaceSearch } from './place-search';
 import { ReverseGeocoder } from './reverse-geocoder';
 
@@ -17,8 +20,26 @@ export function openGazetteer(bytes: Uint8Array): Gazetteer {
   const directory = JSON.parse(new TextDecoder().decode(bytes)) as Directory;
   let search: PlaceSearch | undefined;
   let geocoder: ReverseGeocoder | undefined;
+  const onMap = (): ReverseGeocoder => (geocoder ??= new ReverseGeocoder(directory));
+
+  const indexes = new WeakMap<readonly OperatorPlace[], OperatorPlaces>();
+  function indexOf(places: readonly OperatorPlace[] = []): OperatorPlaces | undefined {
+    if (places.length > 0 && !indexes.has(places))
+      indexes.set(places, new OperatorPlaces(places, directory.entries, (place) => onMap().addressAt(place)));
+    return indexes.get(places);
+  }
+
+  const reverse: Gazetteer['reverse'] = (point, operatorPlaces) =>
+    onMap().reverse(point, indexOf(operatorPlaces)?.entries);
   return {
-    search: (query, options) => (search ??= new PlaceSearch(directory)).search(query, options),
-    reverse: (point) => (geocoder ??= new ReverseGeocoder(directory)).reverse(point),
+    search(query, { operatorPlaces, ...options } = {}) {
+      const pasted = readPasted(query, directory.centre);
+      if ('point' in pasted) return [reverse(pasted.point, operatorPlaces)];
+      return (search ??= new PlaceSearch(directory)).search(pasted.text, {
+        ...options,
+        own: indexOf(operatorPlaces),
+      });
+    },
+    reverse,
   };
 }

@@ -1,8 +1,11 @@
-import type { Label, Readings } from './vocabulary';
-import { isNumber, NUMBER_SIGNS } from './words';
+import type { Label } from './labels';
+import type { Readings } from './vocabulary';
 
 export interface TypedWord {
   text: string;
+  isNumber: boolean;
+  /** Only announces a house number, as in "Nr. 5". */
+  isNumberSign: boolean;
   alone: Readings;
   /** Read together with the next word: "Einstein Str." for Einsteinstraße. */
   withNext?: Readings;
@@ -11,26 +14,27 @@ export interface TypedWord {
 export interface Fit {
   /** Zero for the main name, typed in full and in order. */
   cost: number;
+  /** Whether every word of the name was typed. */
+  isWhole: boolean;
   /** The typed numbers that the name doesn't account for. */
   numberWords: string[];
 }
 
+export const STRAY_WORD_COST = 2.6;
 const COST = {
   kindWord: 0.2,
   areaWord: 0.5,
-  strayWord: 2.6,
   outOfOrder: 0.15,
+  /** "Calle 15 20" is not number 15 of Calle 20. */
+  numberInsideName: 1,
   untypedWords: 0.7,
-  otherName: 0.15,
 };
 
-function cheapest(words: readonly string[], readings: Readings, typed: string): number {
+const NO_SPAN = { cost: Infinity, mask: 0, isJoined: false };
+
+function cheapest(terms: readonly number[], readings: Readings): number {
   let best = Infinity;
-  for (const word of words) {
-    // A house number is not the start of a postcode.
-    if (typed !== word && isNumber(word) && typed.length < 4) continue;
-    best = Math.min(best, readings.get(word) ?? Infinity);
-  }
+  for (const term of terms) best = Math.min(best, readings.costOf(term));
   return best;
 }
 
@@ -38,49 +42,59 @@ function cheapest(words: readonly string[], readings: Readings, typed: string): 
 export function fitLabel(label: Label, typed: readonly TypedWord[]): Fit | undefined {
   const { entry, spans } = label;
   const numberWords: string[] = [];
-  let cost = label.isMainName ? 0 : COST.otherName;
+  const mostStrays = typed.length / 3 + 0.4;
+  let { cost } = label;
   let used = 0;
   let namedByKind = false;
+  let numberAfterName = false;
   let strays = 0;
 
   for (let i = 0; i < typed.length; i++) {
-    const { text, alone, withNext } = typed[i];
-    let best = { cost: Infinity, mask: 0, joined: false };
-    for (const { text: term, mask, lastWordStart } of spans) {
+    const { text, isNumber, isNumberSign, alone, withNext } = typed[i];
+    let best = NO_SPAN;
+    for (const { term, mask, lastWordStart } of spans) {
       if (mask & used) continue;
       const order = mask < used ? COST.outOfOrder : 0;
-      const single = text.length > lastWordStart ? (alone.get(term) ?? Infinity) + order : Infinity;
-      if (single < best.cost) best = { cost: single, mask, joined: false };
-      const joined = lastWordStart === 0 ? (withNext?.get(term) ?? Infinity) + order : Infinity;
+      const single = text.length > lastWordStart ? alone.costOf(term) + order : Infinity;
+      if (single < best.cost) best = { cost: single, mask, isJoined: false };
       // Joining accounts for two typed words, so it wins against a like reading of one.
-      if (joined - 0.3 < best.cost) best = { cost: joined - 0.3, mask, joined: true };
+      const joined = withNext && lastWordStart === 0 ? withNext.costOf(term) + order - 0.3 : Infinity;
+      if (joined < best.cost) best = { cost: joined, mask, isJoined: true };
     }
-    const asKind = text.length > 2 ? cheapest(entry.kindWords, alone, text) * 1.5 + COST.kindWord : Infinity;
-    const asArea = cheapest(entry.areaWords, alone, text) + COST.areaWord;
+    const asKind = text.length > 2 ? cheapest(label.kindTerms, alone) * 1.5 + COST.kindWord : Infinity;
+    const inArea = cheapest(label.areaTerms, alone);
+    // A house number is not the start of a postcode.
+    const asArea = isNumber && text.length < 5 && inArea > 0 ? Infinity : inArea + COST.areaWord;
 
     if (best.cost < Infinity && best.cost <= Math.min(asKind + 0.3, asArea + 0.7)) {
-      cost += best.cost + (best.joined ? 0.35 : 0);
+      cost += best.cost + (best.isJoined ? 0.35 : 0) + (numberAfterName ? COST.numberInsideName : 0);
       used |= best.mask;
-      if (best.joined) i++;
-    } else if (entry.houses && isNumber(text) && (text.length < 4 || asArea === Infinity)) {
+      numberAfterName = false;
+      if (best.isJoined) i++;
+    } else if (entry.houses && isNumber && (text.length < 4 || asArea === Infinity)) {
       numberWords.push(text);
+      numberAfterName = used !== 0;
     } else if (asKind < Infinity && asKind <= asArea) {
       cost += asKind;
       namedByKind = true;
     } else if (asArea < Infinity) {
       cost += asArea;
-    } else if (!NUMBER_SIGNS.has(text)) {
-      cost += COST.strayWord;
-      if (++strays > typed.length / 3 + 0.4) return undefined;
+    } else if (!isNumberSign) {
+      cost += STRAY_WORD_COST;
+      if (++strays > mostStrays) return undefined;
     }
   }
 
-  if (used === 0) return namedByKind ? { cost: cost + 0.1, numberWords } : undefined;
+  if (used === 0) return namedByKind ? { cost: cost + 0.1, isWhole: false, numberWords } : undefined;
   let covered = 0;
   for (let bits = used; bits; bits >>= 1) covered += bits & 1;
   const startsElsewhere = used & 1 ? 0 : COST.outOfOrder;
   const untyped = COST.untypedWords * (1 - covered / label.wordCount) + startsElsewhere;
   // "Hotel" describes the Hotel am Ring no worse than a hotel with any other name.
   const isKind = typed.length === 1 && entry.kindWords.includes(typed[0].text);
-  return { cost: cost + (isKind ? Math.min(untyped, COST.kindWord) : untyped), numberWords };
+  return {
+    cost: cost + (isKind ? Math.min(untyped, COST.kindWord) : untyped),
+    isWhole: covered === label.wordCount,
+    numberWords,
+  };
 }

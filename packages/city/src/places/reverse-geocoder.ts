@@ -1,9 +1,11 @@
 import { metresBetween, type FoundPlace, type LatLng } from '@ride/contract';
+import { nearestOf } from '../osm/shapes';
 import type { Directory, Entry, House } from './directory';
 import { foundEntry, foundHouse } from './found-place';
 import { PointIndex } from './point-index';
 import { StreetFinder } from './street-finder';
 
+const OPERATOR_PLACE_REACH_M = 25;
 const HOUSE_REACH_M = 50;
 const STREET_REACH_M = 250;
 const ON_STREET_M = 12;
@@ -22,15 +24,25 @@ export class ReverseGeocoder {
     const { entries } = directory;
     const houses = entries.flatMap((street) => street.houses?.map((house) => ({ street, house })) ?? []);
     this.places = new PointIndex(
-      entries.filter(({ kind }) => kind !== 'street'),
+      entries
+        .filter(({ kind }) => kind !== 'street')
+        .flatMap((entry) => (entry.pickup ? [entry, { ...entry, ...entry.pickup }] : [entry])),
       (entry) => [entry],
     );
     this.houses = new PointIndex(houses, ({ house }) => [house]);
     this.streets = new StreetFinder(entries);
   }
 
-  reverse({ lat, lng }: LatLng): FoundPlace {
-    return { ...this.name({ lat, lng }), lat, lng };
+  reverse({ lat, lng }: LatLng, operatorPlaces: readonly Entry[] = []): FoundPlace {
+    const point = { lat, lng };
+    const own = operatorPlaces.filter((place) => metresBetween(place, point) <= OPERATOR_PLACE_REACH_M);
+    return { ...(own.length > 0 ? foundEntry(nearestOf(own, point)) : this.name(point)), ...point };
+  }
+
+  /** The street that a point is by, and its town. */
+  addressAt(point: LatLng): string {
+    const street = this.streets.nearest(point, STREET_REACH_M)?.street;
+    return [street?.name, street?.address].filter(Boolean).join(', ');
   }
 
   private name(point: LatLng): Omit<FoundPlace, 'lat' | 'lng'> {

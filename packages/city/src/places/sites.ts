@@ -1,25 +1,36 @@
 import { type LatLng, withinBounds } from '@ride/contract';
 import type { OsmExtract, Tags } from '../osm/extract';
-import { multipolygonsOf, isClosed, knownPoints, meanPoint, middleOf } from '../osm/shapes';
+import { multipolygonsOf, isClosed, knownPoints, meanPoint, middleOf, type Area } from '../osm/shapes';
+import { isAccessPoint } from './pickup-points';
 import { inLatinLetters, wordsOf } from './words';
 
-/** Anything on the map with a name or a house number, reduced to a point. */
+/** Anything on the map with a name or a house number, and any way into a place, reduced to a point. */
 export interface Site extends LatLng {
   tags: Tags;
+  /** Missing for a place that is mapped as a point. */
+  outline?: LatLng[];
 }
 
 const OTHER_NAMES = /^(name:[a-z]{2,3}|(alt|short|official|loc|int|old)_name|iata)$/;
 /** A big city's own name comes in hundreds of languages. */
 const MOST_NAMES = 24;
 
+function longestRing({ polygons }: Area): LatLng[] {
+  return polygons
+    .map(([outer]) => outer)
+    .reduce((longest, ring) => (ring.length > longest.length ? ring : longest));
+}
+
 export function sitesOf(extract: OsmExtract): Site[] {
-  const wanted = (tags: Tags): boolean => Boolean(tags.name ?? tags['addr:housenumber']);
+  const wanted = (tags: Tags): boolean =>
+    Boolean(tags.name ?? tags['addr:housenumber']) || isAccessPoint(tags);
   const sites: Site[] = extract.nodes.filter((node) => wanted(node.tags));
-  for (const area of multipolygonsOf(extract, wanted)) sites.push({ ...middleOf(area), tags: area.tags });
+  for (const area of multipolygonsOf(extract, wanted))
+    sites.push({ ...middleOf(area), tags: area.tags, outline: longestRing(area) });
   for (const way of extract.ways) {
     if (!wanted(way.tags) || (way.tags.highway && !isClosed(way.nodeIds))) continue;
     const points = knownPoints(extract, [...new Set(way.nodeIds)]);
-    if (points.length > 0) sites.push({ ...meanPoint(points), tags: way.tags });
+    if (points.length > 0) sites.push({ ...meanPoint(points), tags: way.tags, outline: points });
   }
   return sites.filter((site) => withinBounds(site, extract.bounds));
 }

@@ -1,8 +1,9 @@
 import { encodeLine, type LatLng, MeasuredLine, withinBounds } from '@ride/contract';
 import type { OsmExtract, Tags } from '../osm/extract';
 import { meanPoint, nearestOf, unbrokenRuns } from '../osm/shapes';
-import type { Entry, House } from './directory';
+import type { Entry, House, NumberRange } from './directory';
 import type { Localities } from './localities';
+import { numberRanges } from './number-ranges';
 import { clusters, groupBy } from './point-index';
 import { namesOf, type Site } from './sites';
 import { keyOf, wordsOf } from './words';
@@ -58,7 +59,11 @@ function housesOf(pieces: readonly Piece[], localities: Localities): House[] {
   );
 }
 
-function streetOf(pieces: readonly Piece[], localities: Localities): Entry {
+function streetOf(
+  pieces: readonly Piece[],
+  ranges: ReadonlyMap<Tags, NumberRange[]>,
+  localities: Localities,
+): Entry {
   const stretches = pieces.filter((piece) => !piece.isHouse);
   const houses = housesOf(
     pieces.filter((piece) => piece.isHouse),
@@ -87,12 +92,14 @@ function streetOf(pieces: readonly Piece[], localities: Localities): Entry {
     kindWords: [],
     areaWords: [...new Set([address, ...houses.map((house) => house.locality)])].flatMap(wordsOf),
     houses,
+    ranges: pieces.flatMap(({ tags }) => ranges.get(tags) ?? []),
     lines: stretches.map(({ points }) => encodeLine(points)),
   };
 }
 
 export function streetEntries(extract: OsmExtract, sites: readonly Site[], localities: Localities): Entry[] {
+  const ranges = numberRanges(extract);
   return groupBy(piecesOf(extract, sites), ({ street }) => keyOf(street))
     .flatMap((sameName) => clusters(sameName, ({ points }) => points, STREET_GAP_M))
-    .map((pieces) => streetOf(pieces, localities));
+    .map((pieces) => streetOf(pieces, ranges, localities));
 }

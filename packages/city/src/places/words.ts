@@ -24,20 +24,38 @@ const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c2\u064b-\u065f]|[
 const WORD =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]\p{M}*|(?:(?![\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}])[\p{L}\p{M}\p{N}])+/gu;
 
-/** Splits text into words that are the same however they were typed: Mühle, MUEHLE and muhle. */
-export function wordsOf(text: string): string[] {
-  const folded = text
+/** Spells text one way however it was typed: Mühle, MUEHLE and muhle. Punctuation stays. */
+export function fold(text: string): string {
+  return text
     .replace(/['’‘`´ʼ]/g, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .replace(/[ßæœøłđðþħıςةى]/g, (letter) => PLAIN_LETTERS[letter])
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/([aou])e+/g, '$1')
+    .replace(/([aou])e+/g, '$1');
+}
+
+/** A pattern for any of some comma-separated phrases, as whole words of folded text. */
+export function anyOf(phrases: string): string {
+  const longestFirst = fold(phrases)
+    .split(/\s*,\s*/)
+    .sort((a, b) => b.length - a.length);
+  return `(?<![\\p{L}\\d])(?:${longestFirst.join('|')})(?!\\p{L})`;
+}
+
+export function wordsOf(text: string): string[] {
+  const folded = fold(text)
     // "Hauptstr12" is two words, and "12 a" is one.
     .replace(/(\p{L}{3})(\d)/gu, '$1 $2')
     .replace(/(\d) ([a-zа-я])(?![\p{L}\p{N}.])/gu, '$1$2');
   return folded.match(WORD) ?? [];
+}
+
+const MOST_TYPED_WORDS = 14;
+
+export function typedWords(text: string): string[] {
+  return wordsOf(text).slice(0, MOST_TYPED_WORDS);
 }
 
 /** One key for all spellings of a name. */
@@ -56,7 +74,7 @@ export function isNumber(word: string): boolean {
   return /^\d/.test(word);
 }
 
-// A short form that starts its word, like "Str." or "Av.", needs no entry.
+// A short form that starts its word, like "Av.", is understood without an entry, if less surely.
 const SHORT_FORMS = new Map(
   Object.entries({
     st: 'street saint sankt strasse',
@@ -66,7 +84,18 @@ const SHORT_FORMS = new Map(
     ln: 'lane',
     ct: 'court',
     hwy: 'highway',
+    pkwy: 'parkway',
     mt: 'mount',
+    n: 'north',
+    s: 'south',
+    e: 'east',
+    w: 'west',
+    ne: 'northeast',
+    nw: 'northwest',
+    se: 'southeast',
+    sw: 'southwest',
+    ave: 'avenue',
+    str: 'strasse',
     ctr: 'centre center',
     center: 'centre',
     centre: 'center',

@@ -1,2 +1,7 @@
+export * from './phone';
+export * from './road-movement';
+export * from './simulated-driver';
+export * from './simulated-rider';
 export * from './simulation';
+export * from './straight-movement';
 export type { Town, WaitingDriver } from './town';

@@ -1,105 +1,105 @@
-import type { RideApi } from '@ride/client';
-import { legOf, type Offer, type Ride, timing, type VehicleType } from '@ride/contract';
-import { pointAround, quoteIfAny, type Town } from './town';
-import { Vehicle } from './vehicle';
+import { type CancelReason, type Fix, metresBetween, type Offer, type Ride } from '@ride/contract';
+import type { Phone } from './phone';
+import type { Town } from './town';
 
-/** Faster than traffic, so that nobody waits long for a demo. */
-const RIDE_SPEED_MPS = 25;
-const CRUISE_SPEED_MPS = 8;
-const CRUISE_RADIUS_M = 1500;
-/** Long enough for the rider to read the plate and the PIN. */
-const BOARDING_MS = 8000;
-/** A process that was suspended must not leap ahead when it wakes. */
-const LONGEST_TURN_MS = 2 * timing.tripPingMs;
+/** How a driver's vehicle gets about. */
+export interface Movement {
+  /** Goes one turn further, towards the ride's next stop if there is a ride, and says where that is. */
+  move(phone: Phone): Promise<Fix>;
+  isAtStop(ride: Ride): boolean;
+}
 
-/** Decides each turn from what the server says, so a restart or a lost reply needs no recovery. */
+/** The choices that tell one driver from another. Each defaults to that of an honest driver who takes every request. */
+export interface DriverBehaviour {
+  /** Runs first, and may make any call. True uses up the turn. */
+  interrupt(phone: Phone): boolean | Promise<boolean>;
+  /** How often a driver who stands still pings. One who moves pings every turn. */
+  idlePingMs: number;
+  /** What the phone sends, given where the vehicle really is. */
+  reportedFixes(fix: Fix, ride: Ride | null): Fix[];
+  answer(offer: Offer): 'accept' | 'decline' | 'wait';
+  /** True keeps the driver where they are for this turn, with no tap. */
+  waits(ride: Ride): boolean;
+  cancelReason(ride: Ride): CancelReason | null;
+  enteredPin(heard: string, ride: Ride): string;
+  afterTrip(ride: Ride, phone: Phone): unknown;
+}
+
+const honestDriver: DriverBehaviour = {
+  interrupt: () => false,
+  idlePingMs: 0,
+  reportedFixes: (fix) => [fix],
+  answer: () => 'accept',
+  waits: () => false,
+  cancelReason: () => null,
+  enteredPin: (heard) => heard,
+  afterTrip: () => undefined,
+};
+
+/** Decides each turn from what the server has said, so a restart or a lost reply needs no recovery. */
 export class SimulatedDriver {
-  private vehicle: Vehicle | null = null;
-  private movedAt = 0;
-  /** The ride and status whose road the vehicle is on. Null while cruising. */
-  private leg: string | null = null;
-  private offerSeen: string | null = null;
+  private readonly behaviour: DriverBehaviour;
+  private lastPing: { fix: Fix; at: number } | null = null;
 
   constructor(
-    private readonly api: RideApi,
-    private readonly vehicleType: VehicleType,
-    private readonly town: Town,
-    private readonly leavesAlone: (rideId: string) => boolean,
-  ) {}
+    readonly phone: Phone,
+    private readonly town: Pick<Town, 'now' | 'hearPin'>,
+    private readonly movement: Movement,
+    behaviour: Partial<DriverBehaviour> = {},
+  ) {
+    this.behaviour = { ...honestDriver, ...behaviour };
+  }
 
-  async takeTurn(): Promise<void> {
-    const vehicle = (this.vehicle ??= await this.findVehicle());
+  /** Resolves to false if the driver has nothing to do until time passes or news comes. */
+  async takeTurn(): Promise<boolean> {
+    const { phone, behaviour, lastPing } = this;
+    if (await behaviour.interrupt(phone)) return false;
+    const isWaiting = phone.activeRide !== null && behaviour.waits(phone.activeRide);
+    await this.report(isWaiting && lastPing ? lastPing.fix : await this.movement.move(phone));
+    if (phone.activeRide) return !isWaiting && this.serve(phone.activeRide);
+    return phone.offer !== null && this.answer(phone.offer);
+  }
+
+  private async report(fix: Fix): Promise<void> {
+    const { phone, behaviour, lastPing } = this;
     const now = this.town.now();
-    const seconds = Math.min(now - this.movedAt, LONGEST_TURN_MS) / 1000;
-    this.movedAt = now;
-    vehicle.advance(seconds * (this.leg ? RIDE_SPEED_MPS : CRUISE_SPEED_MPS));
-
-    const { online, offer, ride } = await this.api.sendPing({ fixes: [vehicle.fix()] });
-    if (ride) return this.serve(vehicle, ride);
-    if (offer) return this.consider(vehicle, offer);
-    await this.cruise(vehicle);
-    if (!online) await this.api.goOnline({ fix: vehicle.fix() });
-  }
-
-  /** Where a ride under way was last seen, or else somewhere near the centre. */
-  private async findVehicle(): Promise<Vehicle> {
-    const { ride, location } = await this.api.getSnapshot();
-    const { lat, lng } = location ?? ride?.pickup ?? pointAround(this.town, this.town.centre, 200, 1000);
-    const vehicle = new Vehicle({ lat, lng });
-    if (!ride) await this.cruise(vehicle);
-    return vehicle;
-  }
-
-  private async cruise(vehicle: Vehicle): Promise<void> {
-    if (this.leg) vehicle.park();
-    this.leg = null;
-    if (vehicle.hasRoadAhead) return;
-    const target = pointAround(this.town, this.town.centre, 0, CRUISE_RADIUS_M);
-    const address = 'Cruising';
-    const quote = await quoteIfAny(this.api, { ...vehicle.position, address }, { ...target, address });
-    const option = quote?.options.find(({ vehicleType }) => vehicleType === this.vehicleType);
-    if (option) vehicle.follow(option.polyline);
-  }
-
-  private async consider(vehicle: Vehicle, offer: Offer): Promise<void> {
-    if (this.leavesAlone(offer.rideId)) {
-      await this.api.declineOffer({ offerId: offer.id });
-    } else if (this.offerSeen === offer.id) {
-      await this.serve(vehicle, await this.api.acceptOffer({ offerId: offer.id }));
-    } else {
-      this.offerSeen = offer.id;
-      vehicle.park();
-    }
-  }
-
-  private async serve(vehicle: Vehicle, ride: Ride): Promise<void> {
-    const tap = { rideId: ride.id, key: crypto.randomUUID() };
-    if (ride.status === 'driver_arrived') {
-      if (ride.serverTime - (ride.arrivedAt ?? 0) < BOARDING_MS) return;
-      const pin = await this.town.hearPin(ride.id);
-      if (pin) await this.serve(vehicle, await this.api.startTrip({ ...tap, pin }));
+    if (lastPing && metresBetween(lastPing.fix, fix) === 0 && now - lastPing.at < behaviour.idlePingMs)
       return;
-    }
+    this.lastPing = { fix, at: now };
+    const fixes = behaviour.reportedFixes(fix, phone.activeRide);
+    const reply = await phone.ping(fixes);
+    if (reply?.online === false) await phone.call('goOnline', { fix: fixes.at(-1) ?? fix });
+  }
 
-    // The drop-off is part of the leg, since the rider may change it on the way.
-    const leg = [ride.id, ride.status, ride.dropoff.lat, ride.dropoff.lng].join();
-    if (this.leg !== leg) {
-      vehicle.park();
-      const { route } = await this.api.getSnapshot();
-      if (route?.leg !== legOf(ride.status)) return;
-      vehicle.follow(route.polyline);
-      this.leg = leg;
-      return;
-    }
-    if (vehicle.hasRoadAhead) return;
+  private async answer(offer: Offer): Promise<boolean> {
+    const { phone } = this;
+    const answer = this.behaviour.answer(offer);
+    if (answer === 'wait') return false;
+    phone.offer = null;
+    if (answer === 'decline') await phone.call('declineOffer', { offerId: offer.id });
+    else phone.update(await phone.call('acceptOffer', { offerId: offer.id }));
+    return true;
+  }
 
+  private async serve(ride: Ride): Promise<boolean> {
+    const { phone, behaviour } = this;
+    const reason = behaviour.cancelReason(ride);
+    if (reason) await phone.tap('cancelRide', ride, { reason });
+    else if (ride.status === 'driver_arrived') return this.start(ride);
+    else if (this.movement.isAtStop(ride)) await this.endLeg(ride);
+    return true;
+  }
+
+  private async start(ride: Ride): Promise<boolean> {
+    const heard = await this.town.hearPin(ride.id);
+    if (heard) await this.phone.tap('startTrip', ride, { pin: this.behaviour.enteredPin(heard, ride) });
+    return heard !== null;
+  }
+
+  private async endLeg(ride: Ride): Promise<void> {
+    const { phone } = this;
     // The road may end well short of a stop that is in a park or a pedestrian zone.
-    const atStop = { ...tap, confirmed: true };
-    if (ride.status === 'matched') {
-      await this.api.markArrived(atStop);
-    } else {
-      await this.api.completeTrip(atStop);
-      await this.api.rateRide({ rideId: ride.id, stars: 5 });
-    }
+    await phone.tap(ride.status === 'matched' ? 'markArrived' : 'completeTrip', ride, { confirmed: true });
+    if (phone.ride?.status === 'completed') await this.behaviour.afterTrip(phone.ride, phone);
   }
 }

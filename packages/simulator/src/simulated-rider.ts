@@ -1,64 +1,87 @@
-import type { RideApi } from '@ride/client';
-import { isActive } from '@ride/contract';
-import { nameStop, pointAround, quoteIfAny, type Town, type WaitingDriver } from './town';
+import type { PaymentChoice, Quote, Ride, Stop, VehicleQuote } from '@ride/contract';
+import type { Phone } from './phone';
 
-const TRIP_CROW_FLIES_M = [500, 900] as const;
-const LONGEST_TRIP_M = 2000;
-const TRIES_PER_TURN = 4;
+export interface TripPlan {
+  pickup: Stop;
+  dropoff: Stop;
+  /** Undefined turns the quote down. */
+  choose(options: Quote['options']): VehicleQuote | undefined;
+  /** Cash, if left out. */
+  payment?: PaymentChoice;
+}
+
+/** The choices that tell one rider from another. By default a rider books only when told to, and sees the ride through. */
+export interface RiderBehaviour {
+  /** Runs first, and may make any call. True uses up the turn. */
+  interrupt(phone: Phone): boolean | Promise<boolean>;
+  /** Asked on each turn without a ride. */
+  nextTrip(): TripPlan | null;
+  newDropoff(ride: Ride): Stop | null;
+  cancels(ride: Ride): boolean;
+  /** Runs once for each ride, however it ended. */
+  afterRide(ride: Ride, phone: Phone): unknown;
+}
+
+const patientRider: RiderBehaviour = {
+  interrupt: () => false,
+  nextTrip: () => null,
+  newDropoff: () => null,
+  cancels: () => false,
+  afterRide: () => undefined,
+};
 
 export class SimulatedRider {
-  rideId: string | null = null;
-  /** The person beside whom this rider last booked. */
-  bookedFor: string | null = null;
-  private hasLookedBack = false;
+  private readonly behaviour: RiderBehaviour;
+  private lastEndedId: string | null = null;
 
   constructor(
-    private readonly api: RideApi,
-    private readonly town: Town,
-  ) {}
-
-  get isFree(): boolean {
-    return this.hasLookedBack && this.rideId === null;
+    readonly phone: Phone,
+    behaviour: Partial<RiderBehaviour> = {},
+  ) {
+    this.behaviour = { ...patientRider, ...behaviour };
   }
 
-  /** Follows the ride, also one from before a restart, and rates it at its end. */
-  async takeTurn(): Promise<void> {
-    if (!this.hasLookedBack) {
-      this.rideId = (await this.api.getSnapshot()).ride?.id ?? null;
-      this.hasLookedBack = true;
+  /** Resolves to false if the rider has nothing to do until time passes or news comes. */
+  async takeTurn(): Promise<boolean> {
+    const { phone, behaviour } = this;
+    if (await behaviour.interrupt(phone)) return false;
+    if (phone.activeRide) return this.follow(phone.activeRide);
+    if (phone.ride && phone.ride.id !== this.lastEndedId) {
+      this.lastEndedId = phone.ride.id;
+      await behaviour.afterRide(phone.ride, phone);
     }
-    if (this.rideId === null) return;
-    const { id: rideId, status } = await this.api.getRide({ rideId: this.rideId });
-    if (isActive(status)) return;
-    this.rideId = this.bookedFor = null;
-    if (status === 'completed') await this.api.rateRide({ rideId, stars: 5 });
+    const plan = behaviour.nextTrip();
+    return plan !== null && this.book(plan);
   }
 
-  async giveUpSearch(): Promise<void> {
-    const { rideId } = this;
-    if (rideId === null || (await this.api.getRide({ rideId })).status !== 'requested') return;
-    await this.api.cancelRide({ rideId, key: crypto.randomUUID() });
-    this.rideId = this.bookedFor = null;
+  /** Resolves to whether the rider knows that they have a ride. */
+  async book({ pickup, dropoff, choose, payment = { method: 'cash' } }: TripPlan): Promise<boolean> {
+    const { phone } = this;
+    const quote = await phone.call('createQuote', { pickup, dropoff });
+    const option = quote && choose(quote.options);
+    if (!quote || !option) return false;
+    const { vehicleType } = option;
+    const ride = await phone.call('bookRide', {
+      quoteId: quote.id,
+      vehicleType,
+      payment,
+      key: phone.newKey(),
+    });
+    phone.update(ride);
+    return ride !== undefined;
   }
 
-  async bookBeside(driver: WaitingDriver): Promise<void> {
-    const { api, town } = this;
-    const { vehicleType } = driver;
-    const pickup = await nameStop(api, pointAround(town, driver, 40, 90));
-    for (let tries = 0; tries < TRIES_PER_TURN; tries++) {
-      const dropoff = await nameStop(api, pointAround(town, pickup, ...TRIP_CROW_FLIES_M));
-      const quote = await quoteIfAny(api, pickup, dropoff);
-      const option = quote?.options.find((each) => each.vehicleType === vehicleType);
-      if (!quote || !option || option.distanceM > LONGEST_TRIP_M) continue;
+  private async follow(ride: Ride): Promise<boolean> {
+    const dropoff = this.behaviour.newDropoff(ride);
+    if (dropoff) await this.changeDropoff(ride.id, dropoff);
+    else if (this.behaviour.cancels(ride)) await this.phone.tap('cancelRide', ride);
+    else return false;
+    return true;
+  }
 
-      // If the reply is lost, the next turn asks the server whether there is a ride.
-      this.hasLookedBack = false;
-      this.bookedFor = driver.id;
-      const key = crypto.randomUUID();
-      const ride = await api.bookRide({ quoteId: quote.id, vehicleType, payment: { method: 'cash' }, key });
-      this.rideId = ride.id;
-      this.hasLookedBack = true;
-      return;
-    }
+  private async changeDropoff(rideId: string, dropoff: Stop): Promise<void> {
+    const { phone } = this;
+    const quote = await phone.call('quoteDropoff', { rideId, dropoff });
+    if (quote) phone.update(await phone.call('changeDropoff', { rideId, quoteId: quote.id }));
   }
 }

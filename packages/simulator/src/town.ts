@@ -1,13 +1,4 @@
-import type { RideApi } from '@ride/client';
-import {
-  isRefusal,
-  type LatLng,
-  type Quote,
-  shifted,
-  type Stop,
-  stopAt,
-  type VehicleType,
-} from '@ride/contract';
+import { type LatLng, shifted, type VehicleType } from '@ride/contract';
 
 /** A person who is online with no ride and no offer. */
 export interface WaitingDriver extends LatLng {
@@ -26,23 +17,13 @@ export interface Town {
   waitingDrivers(): WaitingDriver[];
 }
 
-export function pointAround(town: Town, from: LatLng, nearestM: number, farthestM: number): LatLng {
+export function pointAround(
+  town: Pick<Town, 'random'>,
+  from: LatLng,
+  nearestM: number,
+  farthestM: number,
+): LatLng {
   const distanceM = nearestM + town.random() * (farthestM - nearestM);
   const angle = town.random() * 2 * Math.PI;
   return shifted(from, distanceM * Math.cos(angle), distanceM * Math.sin(angle));
-}
-
-export async function nameStop(api: RideApi, { lat, lng }: LatLng): Promise<Stop> {
-  const { place } = await api.namePoint({ lat, lng });
-  return stopAt({ ...place, lat, lng });
-}
-
-/** Null when the server has no such trip, as for a point in the lake. */
-export async function quoteIfAny(api: RideApi, pickup: Stop, dropoff: Stop): Promise<Quote | null> {
-  try {
-    return await api.createQuote({ pickup, dropoff });
-  } catch (error) {
-    if (isRefusal(error)) return null;
-    throw error;
-  }
 }

@@ -1,6 +1,6 @@
 import { type Fix, type LatLng, MeasuredLine } from '@ride/contract';
 
-const ACCURACY_M = 5;
+export const GPS_ACCURACY_M = 5;
 
 /** A position that moves along one road at a time. */
 export class Vehicle {
@@ -34,6 +34,6 @@ export class Vehicle {
   }
 
   fix(): Fix {
-    return { ...this.position, heading: this.heading, accuracyM: ACCURACY_M, ageMs: 0 };
+    return { ...this.position, heading: this.heading, accuracyM: GPS_ACCURACY_M, ageMs: 0 };
   }
 }

@@ -1,4 +1,6 @@
-import { isActive, metresBetween, newerRide, pointBetween, shifted } from '@ride/contract';
+import { shifted } from '@ride/contract';
+import { Phone, SimulatedDriver, SimulatedRider, StraightMovement } from '@ride/simulator';
+import { applicationOf } from '@ride/test-kit/sample-application';
 import { createAccount, enrolDriver, testCards } from '../../src';
 import { enterTestCard } from '../../src/features/payments/local-gateway';
 
@@ -10,7 +12,50 @@ const somewhere = (world, near = world.ctx.city.info.centre) => ({
   ...shifted(near, world.below(1200) - 600, world.below(1200) - 600),
 });
 
-async function addPerson(world, number, role) {
+/** A phone on the faulty network, which also checks that nothing private reaches it. */
+class FaultyPhone extends Phone {
+  keys = 0;
+
+  constructor(
+    readonly world,
+    readonly caller,
+    readonly role,
+    readonly number,
+  ) {
+    super();
+  }
+
+  call(name, input) {
+    return this.world.call(this, name, input);
+  }
+
+  newKey() {
+    return `key-${this.number}-${++this.keys}-tap`;
+  }
+
+  inspect(message) {
+    const { world, role, number } = this;
+    const text = JSON.stringify(message);
+    if (role !== 'operator' && text.includes(PHONE_PREFIX))
+      world.broken.push(`A phone number reached ${role} ${number}`);
+    if (role === 'driver' && text.includes('"pin":"')) world.broken.push(`A PIN reached driver ${number}`);
+    return message;
+  }
+
+  hear(event, payload) {
+    if (event === 'ride.status') this.update(payload);
+    if (event === 'snapshot') this.update(payload.ride);
+    if (event === 'offer') this.update(null, payload);
+  }
+
+  /** What the app does when its socket comes back. */
+  async resync() {
+    await this.refresh();
+    await this.world.connect(this);
+  }
+}
+
+async function addPhone(world, number, role) {
   const profile = { name: `${role} ${number}`, phone: PHONE_PREFIX + String(number).padStart(5, '0') };
   const isOperator = role === 'operator';
   const { id } = await createAccount(world.ctx, {
@@ -18,144 +63,89 @@ async function addPerson(world, number, role) {
     profile,
     operator: isOperator,
   });
-  let keys = 0;
-  const person = {
-    caller: { id, isOperator, signInId: id },
-    ride: null,
-    offer: null,
-    newKey: () => `key-${number}-${++keys}-tap`,
-    get active() {
-      return person.ride && isActive(person.ride.status) ? person.ride : null;
-    },
-    inspect(message) {
-      const text = JSON.stringify(message);
-      if (!isOperator && text.includes(PHONE_PREFIX))
-        world.broken.push(`A phone number reached ${role} ${number}`);
-      if (role === 'driver' && text.includes('"pin":"')) world.broken.push(`A PIN reached driver ${number}`);
-      return message;
-    },
-    hear(event, payload) {
-      if (event === 'ride.status') person.keep(payload);
-      if (event === 'snapshot') person.keep(payload.ride);
-      if (event === 'offer') person.offer = payload;
-    },
-    keep(ride) {
-      if (ride) person.ride = newerRide(person.ride, ride);
-    },
-    /** What the app does when its socket comes back. */
-    async resync() {
-      if (person.active) person.keep(await world.call(person, 'getRide', { rideId: person.active.id }));
-      await world.connect(person);
-    },
-    async tap(name, more = {}) {
-      person.keep(await world.call(person, name, { rideId: person.ride.id, key: person.newKey(), ...more }));
-    },
-  };
-  await world.connect(person);
-  return person;
+  const phone = new FaultyPhone(world, { id, isOperator, signInId: id }, role, number);
+  await world.connect(phone);
+  return phone;
 }
 
 export async function addRider(world, number) {
-  const rider = await addPerson(world, number, 'rider');
-  const { setupId, url } = await world.call(rider, 'startCardSetup', { returnTo: 'web' });
+  const phone = await addPhone(world, number, 'rider');
+  const { setupId, url } = await phone.call('startCardSetup', { returnTo: 'web' });
   await enterTestCard(world.ctx.db, url.split('/').at(-1), testCards[number % testCards.length]);
-  const { addedCardId: cardId } = await world.call(rider, 'finishCardSetup', { setupId });
+  const { addedCardId: cardId } = await phone.call('finishCardSetup', { setupId });
 
-  async function changeDropoff({ id: rideId, pickup }) {
-    const quote = await world.call(rider, 'quoteDropoff', { rideId, dropoff: somewhere(world, pickup) });
-    if (!quote) return;
-    world.changedDropoff.add(rideId);
-    rider.keep(await world.call(rider, 'changeDropoff', { rideId, quoteId: quote.id }));
-  }
-
-  rider.act = async () => {
-    if (rider.active && world.fault(1)) return changeDropoff(rider.active);
-    if (rider.active) return world.fault(2) && rider.tap('cancelRide');
-    if (!world.faulty) return;
-    const pickup = somewhere(world);
-    const quote = await world.call(rider, 'createQuote', { pickup, dropoff: somewhere(world, pickup) });
-    if (!quote) return;
-    rider.earlierRideId = rider.ride?.id;
-    const payment = world.chance(70) ? { method: 'card', cardId } : { method: 'cash' };
-    const { vehicleType } = world.pick(quote.options);
-    rider.keep(
-      await world.call(rider, 'bookRide', { quoteId: quote.id, vehicleType, payment, key: rider.newKey() }),
-    );
-  };
-  return rider;
+  return new SimulatedRider(phone, {
+    nextTrip() {
+      if (!world.faulty) return null;
+      const pickup = somewhere(world);
+      const payment = world.chance(70) ? { method: 'card', cardId } : { method: 'cash' };
+      return { pickup, dropoff: somewhere(world, pickup), choose: world.pick, payment };
+    },
+    newDropoff({ id, pickup }) {
+      if (!world.fault(1)) return null;
+      world.changedDropoff.add(id);
+      return somewhere(world, pickup);
+    },
+    cancels: () => world.fault(2),
+    afterRide: ({ id }) => (phone.earlierRideId = id),
+  });
 }
 
-/** `askPin` is the rider saying it aloud. */
-export async function addDriver(world, number, askPin) {
-  const driver = await addPerson(world, number, 'driver');
-  const photos = { licence: 'none', registration: 'none', selfie: 'none' };
-  const application = {
-    vehicleType: number % 2 ? 'bike' : 'car',
-    make: 'Any',
-    plate: `B ${number}`,
-    licenceNo: `L${number}`,
-    photos,
-  };
-  await enrolDriver(world.ctx, world.ctx.db, driver.caller.id, application, { status: 'approved' });
-  let position = somewhere(world);
+/** `hearPin` is the rider saying it aloud. */
+export async function addDriver(world, number, hearPin) {
+  const phone = await addPhone(world, number, 'driver');
+  const application = applicationOf(number % 2 ? 'bike' : 'car', `B ${number}`);
+  await enrolDriver(world.ctx, world.ctx.db, phone.caller.id, application, { status: 'approved' });
+  const now = () => world.time.now();
   let silentUntil = 0;
 
-  async function drive(ride) {
-    const target = ride.status === 'in_progress' ? ride.dropoff : ride.pickup;
-    const share = Math.min(1, METRES_A_STEP / metresBetween(position, target));
-    position = pointBetween(position, target, share);
-    if (world.fault(1)) return driver.tap('cancelRide', { reason: 'vehicle_problem' });
-    if (share < 1) return;
-    if (ride.status === 'matched') return driver.tap('markArrived', { confirmed: true });
-    if (ride.status === 'in_progress') return driver.tap('completeTrip', { confirmed: true });
-    const pin = askPin(ride.id);
-    if (pin && !world.fault(15)) {
-      world.toldPin.add(ride.id);
-      return driver.tap('startTrip', { pin });
-    }
-    if (pin) await driver.tap('startTrip', { pin: pin === '0000' ? '1111' : '0000' });
-  }
-
-  driver.act = async () => {
-    if (world.fault(1)) silentUntil = world.time.now() + world.below(100_000);
-    if (world.time.now() < silentUntil) return;
-    if (world.fault(1)) return world.call(driver, 'goOffline');
-    const fix = { lat: position.lat, lng: position.lng, heading: null, accuracyM: 8, ageMs: 0 };
-    const reply = await world.call(driver, 'sendPing', { fixes: [fix] });
-    driver.keep(reply?.ride);
-    if (reply && !reply.online) await world.call(driver, 'goOnline', { fix });
-    if (driver.active) return drive(driver.active);
-    const offerId = (reply?.offer ?? driver.offer)?.id;
-    driver.offer = null;
-    if (offerId && world.chance(15)) await world.call(driver, 'declineOffer', { offerId });
-    else if (offerId) driver.keep(await world.call(driver, 'acceptOffer', { offerId }));
-  };
-  return driver;
+  return new SimulatedDriver(
+    phone,
+    { now, hearPin },
+    new StraightMovement(somewhere(world), () => METRES_A_STEP),
+    {
+      async interrupt() {
+        if (world.fault(1)) silentUntil = now() + world.below(100_000);
+        if (now() < silentUntil) return true;
+        const goesOffline = world.fault(1);
+        if (goesOffline) await phone.call('goOffline');
+        return goesOffline;
+      },
+      answer: () => (world.chance(15) ? 'decline' : 'accept'),
+      cancelReason: () => (world.fault(1) ? 'vehicle_problem' : null),
+      enteredPin(heard, ride) {
+        if (world.fault(15)) return heard === '0000' ? '1111' : '0000';
+        world.toldPin.add(ride.id);
+        return heard;
+      },
+    },
+  );
 }
 
+const OPERATOR_ACTIONS = [
+  'refundRide',
+  'refundRide',
+  'refundRide',
+  'waiveBalance',
+  'billDistance',
+  'endRide',
+];
+
 export async function addOperator(world, number, riders) {
-  const operator = await addPerson(world, number, 'operator');
-  operator.act = async () => {
-    const rider = world.pick(riders);
+  const phone = await addPhone(world, number, 'operator');
+  async function takeTurn() {
+    const rider = world.pick(riders).phone;
     const rideId = world.chance(50) ? rider.ride?.id : rider.earlierRideId;
     if (!rideId || !world.fault(30)) return;
-    const action = world.pick([
-      'refundRide',
-      'refundRide',
-      'refundRide',
-      'waiveBalance',
-      'billDistance',
-      'endRide',
-    ]);
     const outcome = world.pick(['complete', 'cancel']);
     const amount = 1 + world.below(600);
-    await world.call(operator, action, {
+    await phone.call(world.pick(OPERATOR_ACTIONS), {
       rideId,
       reason: 'Simulated',
       amount,
       outcome,
-      key: operator.newKey(),
+      key: phone.newKey(),
     });
-  };
-  return operator;
+  }
+  return { phone, takeTurn };
 }

@@ -15,13 +15,13 @@ function countRows({ ctx }, table, narrow = (query) => query) {
   return rows.executeTakeFirst().then((result) => result.rows);
 }
 
-async function checkClientsAgree(world, people) {
-  for (const person of people) {
-    await person.resync();
-    if (!person.ride) continue;
-    const { status } = await world.call(person, 'getRide', { rideId: person.ride.id });
-    if (status !== person.ride.status)
-      world.broken.push(`A client holds ${person.ride.id} as ${person.ride.status}, not ${status}`);
+async function checkClientsAgree(world, phones) {
+  for (const phone of phones) {
+    await phone.resync();
+    if (!phone.ride) continue;
+    const { status } = await world.call(phone, 'getRide', { rideId: phone.ride.id });
+    if (status !== phone.ride.status)
+      world.broken.push(`A client holds ${phone.ride.id} as ${phone.ride.status}, not ${status}`);
   }
 }
 
@@ -30,38 +30,41 @@ export async function simulate({ seed, rides, sabotage = {} }) {
   const world = await startFaultyWorld(seed, sabotage);
   Object.assign(world, { toldPin: new Set(), changedDropoff: new Set() });
   const riders = [];
-  const askPin = (rideId) => riders.find(({ ride }) => ride?.id === rideId)?.ride.pin;
+  const hearPin = async (rideId) =>
+    riders.find(({ phone }) => phone.ride?.id === rideId)?.phone.ride.pin ?? null;
   let peopleMade = 0;
   const others = [await addOperator(world, ++peopleMade, riders)];
   while (riders.length < 12) riders.push(await addRider(world, ++peopleMade));
-  while (others.length < 13) others.push(await addDriver(world, ++peopleMade, askPin));
+  while (others.length < 13) others.push(await addDriver(world, ++peopleMade, hearPin));
   const people = () => [...riders, ...others];
+  const phones = () => people().map(({ phone }) => phone);
   const check = await watchRules(world);
   await sabotage.database?.(world.ctx.db);
   const tally = { restarts: 0, crashes: 0 };
 
   async function replaceIdleRider() {
     const place = world.below(riders.length);
-    if (riders[place].active) return;
+    const { phone } = riders[place];
+    if (phone.activeRide) return;
     world.faulty = false;
     // They may have a ride whose booking's reply was lost, and its driver would wait for their PIN for good.
-    await riders[place].resync();
-    if (!riders[place].active) {
-      world.disconnect(riders[place]);
+    await phone.resync();
+    if (!phone.activeRide) {
+      world.disconnect(phone);
       riders[place] = await addRider(world, ++peopleMade);
     }
     world.faulty = true;
   }
 
   async function step(resyncPercent) {
-    for (const person of people()) if (world.chance(resyncPercent)) await person.resync();
+    for (const phone of phones()) if (world.chance(resyncPercent)) await phone.resync();
     const crashes = world.fault(2);
-    await Promise.all([...people().map((person) => person.act()), crashes && world.crashSoon()]);
+    await Promise.all([...people().map((person) => person.takeTurn()), crashes && world.crashSoon()]);
     const stops = !crashes && world.fault(1);
     if (stops) await world.stop();
     if (crashes || stops) {
       tally[crashes ? 'crashes' : 'restarts']++;
-      await world.startAgain(people());
+      await world.startAgain(phones());
     }
     await world.step(STEP_MS);
     return check();
@@ -83,7 +86,7 @@ export async function simulate({ seed, rides, sabotage = {} }) {
     if (active + (await pending()) + (await openHolds()) === 0) break;
   }
   if (world.broken.length === 0) {
-    await checkClientsAgree(world, people());
+    await checkClientsAgree(world, phones());
     world.broken.push(...(await findMoneyFaults(world.ctx.db, { settled: true })));
   }
 

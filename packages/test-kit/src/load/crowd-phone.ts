@@ -1,11 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApi, type LiveLink, openLiveLink, type RideApi, Unreachable } from '@ride/client';
 import {
   type Fix,
-  isActive,
   isRefusal,
-  newerRide,
   type Offer,
   type Ride,
   type RouteInput,
@@ -13,6 +10,7 @@ import {
   type RouteReply,
   routes,
 } from '@ride/contract';
+import { Phone } from '@ride/simulator';
 import { connectionAs } from '../connection';
 import type { SeededUser } from './population';
 import type { Acknowledged, Scene } from './scene';
@@ -20,12 +18,8 @@ import type { Acknowledged, Scene } from './scene';
 const RETRY_MS = 100;
 const LONGEST_WAIT_MS = 1000;
 
-type TapName = 'markArrived' | 'startTrip' | 'completeTrip' | 'cancelRide';
-
-/** One user's app: what it knows of their ride, and calls that are tried until a server answers. */
-export class CrowdPhone {
-  ride: Ride | null = null;
-  offer: Offer | null = null;
+/** A phone with a socket, whose calls are tried until a server answers, and recorded when it says yes. */
+export class CrowdPhone extends Phone {
   private readonly apis: RideApi[];
   private link?: LiveLink;
   private readonly waiting = new Set<() => void>();
@@ -36,33 +30,29 @@ export class CrowdPhone {
     private readonly user: SeededUser,
     private server: number,
   ) {
+    super();
     this.apis = scene.urls.map((baseUrl) => createApi(connectionAs(baseUrl, this.user.token)));
     this.connect();
-  }
-
-  get activeRide(): Ride | null {
-    return this.ride && isActive(this.ride.status) ? this.ride : null;
   }
 
   private connect(): void {
     const baseUrl = this.scene.urls[this.server % this.scene.urls.length];
     this.link?.close();
     this.link = openLiveLink(connectionAs(baseUrl, this.user.token), {
-      snapshot: ({ ride, offer }) => this.learn(ride, offer),
-      offer: (offer) => this.learn(null, offer),
-      'ride.status': (ride) => this.learn(ride),
+      snapshot: ({ ride, offer }) => this.update(ride, offer),
+      offer: (offer) => this.update(null, offer),
+      'ride.status': (ride) => this.update(ride),
     });
   }
 
-  learn(ride: Ride | null | undefined, offer?: Offer | null): void {
-    if (ride) this.ride = newerRide(this.ride, ride);
-    if (offer) this.offer = offer;
+  override update(ride: Ride | null | undefined, offer?: Offer | null): void {
+    super.update(ride, offer);
     if (ride?.viewer === 'rider' && this.activeRide) this.scene.riderOf.set(this.activeRide.id, this);
     for (const wake of this.waiting) wake();
   }
 
-  /** Resolves to true on news. After a second without any, it asks about its ride and resolves to false. */
-  async waitForNews(): Promise<boolean> {
+  /** Resolves on news. After a second without any, it asks about its ride. */
+  async waitForNews(): Promise<void> {
     const hasNews = await new Promise<boolean>((resolve) => {
       const wake = (isNews = true): void => {
         clearTimeout(timer);
@@ -74,15 +64,10 @@ export class CrowdPhone {
     });
     this.scene.over.throwIfAborted();
     if (!hasNews) await this.refresh();
-    return hasNews;
-  }
-
-  async refresh(): Promise<void> {
-    if (this.activeRide) this.learn(await this.call('getRide', { rideId: this.activeRide.id }));
   }
 
   /** Undefined if it was refused for good. A server that is away gets the very same request again. */
-  private async insist<Reply>(
+  private async retry<Reply>(
     name: RouteName | 'ping',
     send: () => Promise<Reply>,
   ): Promise<Reply | undefined> {
@@ -120,41 +105,30 @@ export class CrowdPhone {
   ): Promise<RouteReply<Name> | undefined> {
     const startedAt = performance.now();
     type Send = (input: RouteInput<Name>) => Promise<RouteReply<Name>>;
-    const reply = await this.insist(name, () => (this.api[name] as unknown as Send)(input));
+    const reply = await this.retry(name, () => (this.api[name] as unknown as Send)(input));
     if (reply && routes[name].method !== 'GET') this.record({ name, input, reply }, startedAt);
     return reply;
   }
 
-  async tap<Name extends TapName>(
-    name: Name,
-    ride: Ride,
-    more: Partial<RouteInput<Name>> = {},
-  ): Promise<void> {
-    const input = { rideId: ride.id, key: randomUUID(), ...more } as RouteInput<Name>;
-    const reply = await this.call(name, input);
-    if (reply) this.learn(reply as Ride);
-    else await this.refresh();
-  }
-
-  /** Over the socket, or as the app does without one. Resolves to whether the driver is online. */
-  async ping(fix: Fix): Promise<boolean> {
+  /** Over the socket, or as the app does without one. */
+  override async ping(fixes: Fix[]): Promise<{ online: boolean } | undefined> {
     const startedAt = performance.now();
     const { activeRide } = this;
-    const ping = { fixes: [fix] };
-    const reply = await this.insist('ping', async () => {
+    const ping = { fixes };
+    const reply = await this.retry('ping', async () => {
       if (this.link?.connected) return this.link.ping(ping);
       const { online, ride, offer } = await this.api.sendPing(ping);
-      this.learn(ride, offer);
+      this.update(ride, offer);
       return { online };
     });
     if (reply && activeRide?.status === 'in_progress') {
       this.record({ name: 'tripPing', input: { ...ping, rideId: activeRide.id }, reply }, startedAt);
     }
-    return reply?.online ?? false;
+    return reply;
   }
 
   close(): void {
     this.link?.close();
-    this.learn(null);
+    this.update(null);
   }
 }

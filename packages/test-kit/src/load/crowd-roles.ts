@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type LatLng, pointBetween, type Ride, timing, type VehicleType } from '@ride/contract';
+import { metresBetween, type Ride, timing, type VehicleType } from '@ride/contract';
 import { testCards } from '@ride/server';
-import { fixAt } from '../fix-at';
+import { SimulatedDriver, SimulatedRider, StraightMovement } from '@ride/simulator';
 import type { CrowdPhone } from './crowd-phone';
 import type { SeededRider } from './population';
 import type { Scene } from './scene';
 
-/** A rider cancels after this many seconds of searching. */
-const PATIENCE_S = 5;
+/** A rider cancels after searching for this long, and sooner once the crowd is leaving. */
+const PATIENCE_MS = 5000;
+const CLOSING_PATIENCE_MS = 1000;
 const PAUSE_MS = 100;
-const SHARES_OF_TRIP = [0.3, 0.6, 1];
+const PINGS_PER_TRIP = 3;
 
 async function addCard(phone: CrowdPhone): Promise<void> {
   const setup = await phone.call('startCardSetup', { returnTo: 'web' });
@@ -21,7 +22,13 @@ async function addCard(phone: CrowdPhone): Promise<void> {
   await phone.call('finishCardSetup', { setupId: setup.setupId });
 }
 
-async function afterRide(scene: Scene, phone: CrowdPhone, { id: rideId, dropoff }: Ride): Promise<void> {
+async function afterRide(
+  scene: Scene,
+  phone: CrowdPhone,
+  { id: rideId, status, dropoff }: Ride,
+): Promise<void> {
+  scene.riderOf.delete(rideId);
+  if (status !== 'completed') return;
   scene.completedRides++;
   await phone.call('rateRide', { rideId, stars: 1 + (scene.completedRides % 5) });
   if (scene.sometimes(4)) scene.toRefund.push(rideId);
@@ -32,15 +39,9 @@ async function afterRide(scene: Scene, phone: CrowdPhone, { id: rideId, dropoff 
   }
 }
 
-async function sitThrough(scene: Scene, phone: CrowdPhone): Promise<void> {
-  let willCancel = scene.sometimes(8);
-  for (let quietS = 0, ride = phone.activeRide; ride; ride = phone.activeRide) {
-    const hasGivenUp = ride.status === 'requested' && quietS >= (scene.closing ? 1 : PATIENCE_S);
-    if ((hasGivenUp && !scene.patient) || (willCancel && ride.status !== 'requested')) {
-      willCancel = false;
-      await phone.tap('cancelRide', ride);
-    } else if (!(await phone.waitForNews())) quietS++;
-  }
+function hasGivenUp({ patient, closing }: Scene, { searchEndsAt }: Ride): boolean {
+  const searchedMs = Date.now() - (searchEndsAt ?? Infinity) + timing.searchMs;
+  return !patient && searchedMs >= (closing ? CLOSING_PATIENCE_MS : PATIENCE_MS);
 }
 
 /** Books one ride after another, by card and in cash in turn. */
@@ -50,60 +51,48 @@ export async function keepRiding(
   { cardId }: SeededRider,
   vehicleType: VehicleType,
 ): Promise<void> {
-  for (let turn = 0; !scene.closing; turn++) {
-    const quote = await phone.call('createQuote', scene.trip());
-    const payment = turn % 2 ? ({ method: 'cash' } as const) : ({ method: 'card', cardId } as const);
-    const booked =
-      quote && (await phone.call('bookRide', { quoteId: quote.id, vehicleType, payment, key: randomUUID() }));
-    if (!booked) await sleep(PAUSE_MS);
-    phone.learn(booked);
-    await sitThrough(scene, phone);
-    if (!booked || phone.ride?.id !== booked.id) continue;
-    scene.riderOf.delete(booked.id);
-    if (phone.ride.status === 'completed') await afterRide(scene, phone, phone.ride);
+  let trips = 0;
+  let willCancel = false;
+  const rider = new SimulatedRider(phone, {
+    nextTrip() {
+      if (scene.closing) return null;
+      willCancel = scene.sometimes(8);
+      return {
+        ...scene.trip(),
+        choose: (options) => options.find((option) => option.vehicleType === vehicleType),
+        payment: trips++ % 2 ? { method: 'cash' } : { method: 'card', cardId },
+      };
+    },
+    cancels: (ride) => (ride.status === 'requested' ? hasGivenUp(scene, ride) : willCancel),
+    afterRide: (ride) => afterRide(scene, phone, ride),
+  });
+  for (;;) {
+    if (await rider.takeTurn()) continue;
+    if (phone.activeRide) await phone.waitForNews();
+    else if (scene.closing) return;
+    else await sleep(PAUSE_MS);
   }
 }
 
-async function startWithPin(scene: Scene, phone: CrowdPhone, ride: Ride): Promise<void> {
-  const rider = scene.riderOf.get(ride.id);
-  if (rider?.ride?.version !== ride.version) await rider?.refresh();
-  const pin = rider?.ride?.id === ride.id && rider.ride.pin;
-  if (pin) await phone.tap('startTrip', ride, { pin });
-  else await phone.waitForNews();
+/** The rider's phone may not have heard of the match yet, and then holds no PIN or an earlier driver's. */
+async function hearPin(scene: Scene, phone: CrowdPhone, rideId: string): Promise<string | null> {
+  const rider = scene.riderOf.get(rideId);
+  if (rider?.ride?.version !== phone.ride?.version) await rider?.refresh();
+  return rider?.ride?.id === rideId ? rider.ride.pin : null;
 }
 
-/** Takes a ride one step on, and returns where that leaves the driver. */
-async function advance(scene: Scene, phone: CrowdPhone, ride: Ride): Promise<LatLng> {
-  const { pickup, dropoff, status } = ride;
-  if (status === 'in_progress') {
-    for (const share of SHARES_OF_TRIP) await phone.ping(fixAt(pointBetween(pickup, dropoff, share)));
-    await phone.tap('completeTrip', ride, { confirmed: true });
-    return dropoff;
-  }
-  if (status === 'driver_arrived') await startWithPin(scene, phone, ride);
-  else if (scene.sometimes(15)) await phone.tap('cancelRide', ride, { reason: 'vehicle_problem' });
-  else {
-    await phone.ping(fixAt(pickup));
-    await phone.tap('markArrived', ride, { confirmed: true });
-  }
-  return pickup;
-}
-
-/** Takes what is offered, and jumps from stop to stop instead of driving. Ends only with the scene. */
+/** Takes what is offered, and jumps along instead of driving. Ends only with the scene. */
 export async function keepDriving(scene: Scene, phone: CrowdPhone): Promise<void> {
-  let position = scene.somewhere();
-  for (let pingAt = 0; ;) {
-    const { activeRide, offer } = phone;
-    if (!activeRide) phone.offer = null;
-    if (activeRide) position = await advance(scene, phone, activeRide);
-    else if (offer && scene.sometimes(15)) await phone.call('declineOffer', { offerId: offer.id });
-    else if (offer) phone.learn(await phone.call('acceptOffer', { offerId: offer.id }));
-    else if (Date.now() < pingAt) await phone.waitForNews();
-    else {
-      pingAt = Date.now() + timing.idlePingMs;
-      if (!(await phone.ping(fixAt(position)))) await phone.call('goOnline', { fix: fixAt(position) });
-    }
-  }
+  const town = { now: Date.now, hearPin: (rideId: string) => hearPin(scene, phone, rideId) };
+  const movement = new StraightMovement(scene.somewhere(), ({ status, pickup, dropoff }) =>
+    status === 'in_progress' ? metresBetween(pickup, dropoff) / PINGS_PER_TRIP + 1 : Infinity,
+  );
+  const driver = new SimulatedDriver(phone, town, movement, {
+    idlePingMs: timing.idlePingMs,
+    answer: () => (scene.sometimes(15) ? 'decline' : 'accept'),
+    cancelReason: ({ status }) => (status === 'matched' && scene.sometimes(15) ? 'vehicle_problem' : null),
+  });
+  for (;;) if (!(await driver.takeTurn())) await phone.waitForNews();
 }
 
 export async function keepRefunding(scene: Scene, phone: CrowdPhone): Promise<void> {

@@ -25,7 +25,7 @@ export interface Crowd extends Readonly<Tally> {
   abandon(): Promise<void>;
 }
 
-function setScene(
+function createScene(
   { urls, people, variety = false, patient = false }: CrowdOptions,
   over: AbortSignal,
 ): Scene {
@@ -55,7 +55,7 @@ function setScene(
 export function startCrowd(options: CrowdOptions): Crowd {
   const { riders, drivers, operator } = options.people;
   const end = new AbortController();
-  const scene = setScene(options, end.signal);
+  const scene = createScene(options, end.signal);
   const limit = setTimeout(
     () => end.abort(new Error('The crowd ran out of time.')),
     options.limitMs ?? 240_000,

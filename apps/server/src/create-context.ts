@@ -7,11 +7,11 @@ import type { Core } from './core/core';
 import type { Feature } from './core/feature';
 import { features } from './feature-list';
 import { ensureUser } from './features/accounts/create-account';
-import { FareBook } from './features/fares/fare-book';
 import { createPayments } from './features/payments/create-payments';
 import type { PaymentGateway } from './features/payments/gateway';
 import { GatewayCalls } from './features/payments/gateway-calls';
 import { loadGateway } from './features/payments/load-gateway';
+import { RideOptions } from './features/ride-options/ride-options';
 import type { RidesDeps } from './features/rides/deps';
 import { Dispatcher } from './features/rides/dispatch/dispatcher';
 import { withdrawOfferFrom } from './features/rides/dispatch/end-offer';
@@ -88,6 +88,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
     fleet,
     liveRides,
     payments,
+    rideOptions: new RideOptions(core),
     tracker,
     onDriverMismatch: (tx, rideId, riderId) => reportMismatch(core, tx, rideId, riderId),
   };
@@ -105,14 +106,19 @@ export async function createContext(config: Config, city: City, overrides: Overr
     fleetSync,
     pingLog: new PingLog({ ...core, liveRides }),
     positionLog: new PositionLog({ ...core, fleet }),
-    fareBook: new FareBook(core),
     dispatcher: new Dispatcher({ ...core, ...rides }),
 
     // Calls from a feature to later ones.
     snapshotOf: (userId) => takeSnapshot(ctx, userId),
     onDriverOffline(userId) {
-      fleetSync.setOffline(userId);
+      fleetSync.update(userId, { online: false });
       return withdrawOfferFrom(ctx, userId);
+    },
+    async onDriverOptionsChanged(userId, optionIds) {
+      fleetSync.update(userId, { optionIds });
+      const offered = liveRides.of(userId);
+      if (offered && !optionIds.includes(offered.optionId)) await withdrawOfferFrom(ctx, userId);
+      ctx.dispatcher.findWorkFor(userId);
     },
     async eraseUser(tx, userId) {
       for (const feature of allFeatures) await feature.erase?.(ctx, tx, userId);

@@ -11,6 +11,7 @@ import { monitoringFeature } from './features/monitoring';
 import { pagesFeature } from './features/pages';
 import { paymentsFeature } from './features/payments';
 import { presenceFeature } from './features/presence';
+import { rideOptionsFeature } from './features/ride-options';
 import { ridesFeature } from './features/rides';
 import { safetyFeature } from './features/safety';
 import { signInFeature } from './features/sign-in';
@@ -27,6 +28,7 @@ export const features: Feature<Context>[] = [
   signInFeature,
   accountsFeature,
   actionLogFeature,
+  rideOptionsFeature,
   driversFeature,
   paymentsFeature,
   trackingFeature,

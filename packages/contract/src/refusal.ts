@@ -24,6 +24,9 @@ export const refusals = {
   trip_too_short: [422, 'The pickup and the drop-off are the same place.'],
   quote_expired: [409, 'That price has expired. Check the new one before you book.'],
 
+  too_many_options: [409, 'There are as many ride options as a service can have. Edit one that is off.'],
+  last_option: [409, 'This is the only option that riders can book. Switch another on first.'],
+
   cards_unavailable: [409, 'This service takes cash only.'],
   card_declined: [402, 'Your card was declined. Pay with cash or another card.'],
   card_unconfirmed: [402, 'We could not confirm your card. Try again, or pay with cash or another card.'],

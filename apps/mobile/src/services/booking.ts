@@ -1,4 +1,4 @@
-import { isActive, isRefusal, type PaymentChoice, type VehicleType } from '@ride/contract';
+import { isActive, isRefusal, type PaymentChoice } from '@ride/contract';
 import { randomUUID } from 'expo-crypto';
 
 import { applyRide } from '@/stores/live';
@@ -10,7 +10,7 @@ import { resync } from './live-sync';
 
 export interface BookingOrder {
   quoteId: string;
-  vehicleType: VehicleType;
+  optionId: string;
   payment: PaymentChoice;
 }
 

@@ -6,6 +6,7 @@ import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 import { useSos } from '@/stores/sos';
 import { useTripDraft } from '@/stores/trip-draft';
+import { upgradeLive } from '@/stores/upgrade-live';
 
 import { reportCrash, setCrashReportUser } from './crash-reports';
 import { deviceStorage } from './device-storage';
@@ -24,6 +25,7 @@ async function persistStore<State>(
   store: StoreApi<State>,
   key: string,
   pick: (state: State) => Partial<State>,
+  upgrade = (stored: Partial<State>): Partial<State> => stored,
 ): Promise<() => void> {
   // A copy that can't be read or written costs only what a restart would have brought back.
   const ignore = (): void => undefined;
@@ -31,7 +33,7 @@ async function persistStore<State>(
   store.setState(store.getInitialState());
   await deviceStorage
     .getItem(key)
-    .then((stored) => stored && store.setState(JSON.parse(stored) as Partial<State>))
+    .then((stored) => stored && store.setState(upgrade(JSON.parse(stored) as Partial<State>)))
     .catch(ignore);
   let written: string | undefined;
   const stop = store.subscribe((state) => {
@@ -51,8 +53,12 @@ export async function enterUserScope(userId: string): Promise<() => void> {
   setCrashReportUser(userId);
   usePhotoUploads.setState({}, true);
   const stops = [
-    await persistStore(useLive, `live.${userId}`, ({ ride, route, location, driverProfile }) =>
-      ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },
+    await persistStore(
+      useLive,
+      `live.${userId}`,
+      ({ ride, route, location, driverProfile }) =>
+        ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },
+      upgradeLive,
     ),
     await persistStore(useOutbox, `outbox.${userId}`, (state) => state),
     await persistStore(useSos, `last-sos.${userId}`, ({ delivered }) => ({ delivered })),
@@ -60,8 +66,9 @@ export async function enterUserScope(userId: string): Promise<() => void> {
       drivenRide(useLive.getState()) ? state : {},
     ),
     await persistStore(useApplicationDraft, `application.${userId}`, (state) => state),
-    await persistStore(useTripDraft, `trip.${userId}`, ({ vehicleType, bookingKey }) => ({
+    await persistStore(useTripDraft, `trip.${userId}`, ({ vehicleType, optionId, bookingKey }) => ({
       vehicleType,
+      optionId,
       bookingKey,
     })),
   ];

@@ -10,6 +10,8 @@ export interface TripDraft {
   pickup: Stop | null;
   dropoff: Stop | null;
   vehicleType: VehicleType;
+  /** Null, or one that is no longer offered, means the first option of that vehicle type. */
+  optionId: string | null;
   /** Null until the rider picks one; the wallet's default then applies. */
   payment: PaymentChoice | null;
   /** The key of a booking whose answer never came. */
@@ -20,6 +22,7 @@ export const useTripDraft = create<TripDraft>(() => ({
   pickup: null,
   dropoff: null,
   vehicleType: 'bike',
+  optionId: null,
   payment: null,
   bookingKey: null,
 }));
@@ -29,6 +32,6 @@ export function setTripEnd(end: TripEnd, stop: Stop | null): void {
 }
 
 /** Copies an earlier ride's stops and vehicle into the draft. */
-export function draftFromRide({ pickup, dropoff, vehicleType }: Ride): void {
-  useTripDraft.setState({ pickup, dropoff, vehicleType });
+export function draftFromRide({ pickup, dropoff, vehicleType, optionId }: Ride): void {
+  useTripDraft.setState({ pickup, dropoff, vehicleType, optionId });
 }

@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs';
-import { vehicleTypes } from '@ride/contract';
 import { databasePlace } from '../config/config';
 import type { Context } from '../context';
 
 /** What a new service's operator has yet to do. */
-export async function stepsLeft({ db, config, city, fareBook, site }: Context): Promise<string[]> {
+export async function stepsLeft({ db, config, city, rideOptions, site }: Context): Promise<string[]> {
   const operator = await db
     .selectFrom('users')
     .select('id')
@@ -17,7 +16,7 @@ export async function stepsLeft({ db, config, city, fareBook, site }: Context): 
       `There are no pages in ${unbuilt.join(' or ')}. In a checkout, run "npm run build".`,
     !operator &&
       `There is no operator ${databasePlace(config)} yet. Run "bike-car-ride operator add EMAIL" with the same --data or DATABASE_URL.`,
-    vehicleTypes.some((type) => !fareBook.tableFor(type).confirmed) &&
+    !rideOptions.areFaresConfirmed &&
       `The fares in ${city.info.currency} are not confirmed, so riders pay the starting figures. Set them at ${site.origin}/console/fares`,
   ].filter((step) => typeof step === 'string');
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { RouteName } from '@ride/contract';
+import { type RouteName, standardOptions } from '@ride/contract';
 import { draftApplication } from '@ride/test-kit/applications';
 import { addCard } from '@ride/test-kit/cards';
 import { bookingFor, fixAt, hospital, market, station } from '@ride/test-kit/ride-steps';
@@ -129,6 +129,12 @@ export const apiTable: Record<RouteName, Row> = {
   issueResetLink: operators(onDriver()),
   listFareTables: operators(),
   saveFareTable: operators(given({ ...rates, vehicleType: 'bike', surgeCap: 2, commissionBp: 1500 })),
+  listRideOptions: anyUser(),
+  listRideOptionRecords: operators(),
+  saveRideOption: operators(given({ ...standardOptions.car, optionId: 'van', seats: 6, enabled: true })),
+  saveOptionFares: operators(given({ ...rates, optionId: 'bike', surgeCap: 2, commissionBp: 1500 })),
+  allowOptions: operators(onDriver({ optionIds: ['car'] })),
+  takeOptions: anyDriver(given({ optionIds: ['car'] }), undefined, 'not_a_driver'),
   listRides: operators(({ rideId }) => ({ query: rideId }), 'matched'),
   getRideRecord: operators(onRide(), 'matched'),
   refundRide: operators(onRide({ amount: 1, ...reason }), 'completed'),

@@ -1,52 +1,52 @@
 import {
   fareCap,
+  findOption,
   limits,
   metresBetween,
   newSearch,
   priceTrip,
   ratesSchema,
   Refusal,
-  seatsOf,
   surgeBpFor,
   timing,
   vehicleTypes,
   type Quote,
   type Ride,
   type RouteArgs,
-  type VehicleQuote,
-  type VehicleType,
+  type QuotedOption,
+  type RideOption,
 } from '@ride/contract';
 import { beginSearch, idleDrivers } from './fake-dispatch';
 import { changeRide, viewOf } from './fake-ride-views';
 import { fakeTrip, straightRoad } from './fake-roads';
 import { found, type FakeHandlers, type FakeRide, type FakeState, type FakeUser } from './fake-state';
 
-function quoteVehicle(
+function quoteOption(
   state: FakeState,
   { pickup, dropoff }: RouteArgs<'createQuote'>,
-  vehicleType: VehicleType,
-): VehicleQuote {
-  const table = state.fareTables[vehicleType];
+  option: RideOption,
+): QuotedOption {
+  const { optionId } = option;
+  const table = state.fareTables[optionId];
   const trip = fakeTrip(state, pickup, dropoff);
   const demand = state.demand ?? {
-    idleDrivers: idleDrivers(state, pickup, vehicleType, limits.surgeRadiusM).length,
+    idleDrivers: idleDrivers(state, pickup, optionId, limits.surgeRadiusM).length,
     openRequests: [...state.rides.values()].filter(
       ({ ride }) =>
         ride.status === 'requested' &&
-        ride.vehicleType === vehicleType &&
+        ride.optionId === optionId &&
         metresBetween(ride.pickup, pickup) <= limits.surgeRadiusM,
     ).length,
   };
   const surgeBp = surgeBpFor(demand.openRequests, demand.idleDrivers, table.surgeCap);
   const fare = priceTrip(table, trip, surgeBp);
-  const nearest = idleDrivers(state, pickup, vehicleType)[0]?.position;
+  const nearest = idleDrivers(state, pickup, optionId)[0]?.position;
   return {
     ...trip,
     ...demand,
-    vehicleType,
+    ...option,
     fare,
     surgeBp,
-    seats: seatsOf[vehicleType],
     pickupEtaS: nearest ? straightRoad(nearest, pickup).durationS : null,
     maxFare: fareCap(fare.total),
     rates: ratesSchema.parse(table),
@@ -60,12 +60,24 @@ export function newPin(state: FakeState): string {
 function requestedRide(
   state: FakeState,
   quote: Quote,
-  option: VehicleQuote,
+  option: QuotedOption,
   user: FakeUser,
   card: Ride['card'],
 ): Ride {
   const now = state.clock.now();
-  const { vehicleType, distanceM, durationS, polyline, rates, surgeBp, fare, maxFare } = option;
+  const {
+    vehicleType,
+    optionId,
+    names,
+    drawing,
+    distanceM,
+    durationS,
+    polyline,
+    rates,
+    surgeBp,
+    fare,
+    maxFare,
+  } = option;
   const { pickup, dropoff, currency, balanceDue } = quote;
   return {
     ...{
@@ -88,6 +100,8 @@ function requestedRide(
       arrivedAt: null,
     },
     ...{ startedAt: null, completedAt: null, cancelledAt: null, cancelledBy: null, cancelReason: null },
+    optionId,
+    option: { names, drawing },
     id: state.newId('ride'),
     version: 0,
     serverTime: now,
@@ -105,11 +119,19 @@ function requestedRide(
   };
 }
 
-export const fakeBooking: FakeHandlers<'listNearby' | 'createQuote' | 'bookRide'> = {
+export const fakeBooking: FakeHandlers<'listRideOptions' | 'listNearby' | 'createQuote' | 'bookRide'> = {
+  listRideOptions: ({ options }) => ({ options }),
+
   listNearby: (state, near) => ({
     vehicles: idleDrivers(state, near).map(({ driver, position }) => {
       const { lat, lng, heading } = found(position);
       return { vehicleType: found(driver).vehicleType, lat, lng, heading };
+    }),
+    pickupEtas: vehicleTypes.map((vehicleType) => {
+      const nearest = idleDrivers(state, near).find(
+        ({ driver }) => driver?.vehicleType === vehicleType,
+      )?.position;
+      return { vehicleType, etaS: nearest ? straightRoad(nearest, near).durationS : null };
     }),
   }),
 
@@ -122,13 +144,14 @@ export const fakeBooking: FakeHandlers<'listNearby' | 'createQuote' | 'bookRide'
       id: state.newId('quote'),
       expiresAt: serverTime + timing.quoteMs,
       currency: state.city.currency,
-      options: vehicleTypes.map((vehicleType) => quoteVehicle(state, stops, vehicleType)),
+      options: state.options.map((option) => quoteOption(state, stops, option)),
+      unroutable: [],
     };
     state.quotes.set(quote.id, quote);
     return quote;
   },
 
-  bookRide(state, { quoteId, vehicleType, payment }, user) {
+  bookRide(state, { quoteId, payment, ...choice }, user) {
     const riderId = user.account.id;
     const quote = state.quotes.get(quoteId);
     if (!user.account.name) throw new Refusal('profile_incomplete');
@@ -137,12 +160,12 @@ export const fakeBooking: FakeHandlers<'listNearby' | 'createQuote' | 'bookRide'
     const card = payment.method === 'card' ? found(user.cards.find(({ id }) => id === payment.cardId)) : null;
     if (card?.declines) throw new Refusal('card_declined');
 
-    const option = found(quote.options.find((quoted) => quoted.vehicleType === vehicleType));
+    const option = found(findOption(quote.options, choice));
     const held: FakeRide = {
       ...{ driverId: null, offer: null, route: null, location: null, final: null, actual: null },
       ride: requestedRide(state, quote, option, user, card && { brand: card.brand, last4: card.last4 }),
       riderId,
-      commissionBp: state.fareTables[vehicleType].commissionBp,
+      commissionBp: state.fareTables[option.optionId].commissionBp,
       track: [],
       offeredTo: [],
       offersMade: 0,

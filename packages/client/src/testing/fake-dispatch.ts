@@ -6,7 +6,6 @@ import {
   timing,
   type LatLng,
   type ServerEventPayload,
-  type VehicleType,
 } from '@ride/contract';
 import { changeRide, fareShares } from './fake-ride-views';
 import { straightRoad } from './fake-roads';
@@ -16,13 +15,13 @@ import { found, type FakeRide, type FakeState, type FakeUser } from './fake-stat
 export function idleDrivers(
   state: FakeState,
   near: LatLng,
-  vehicleType?: VehicleType,
+  optionId?: string,
   withinM: number = limits.matchRadiiM[1],
 ): FakeUser[] {
   const away = (user: FakeUser): number => (user.position ? metresBetween(user.position, near) : Infinity);
   return [...state.users.values()]
     .filter(({ driver, account }) => driver?.online && !state.activeRideOf(account.id))
-    .filter((user) => away(user) <= withinM && (!vehicleType || user.driver?.vehicleType === vehicleType))
+    .filter((user) => away(user) <= withinM && (!optionId || user.driver?.takenOptionIds.includes(optionId)))
     .sort((a, b) => away(a) - away(b));
 }
 
@@ -49,14 +48,14 @@ export function withdrawOffer(
 
 export function makeOffers(state: FakeState): void {
   for (const held of state.rides.values()) {
-    const { status, searchEndsAt, pickup, vehicleType } = held.ride;
+    const { status, searchEndsAt, pickup, optionId } = held.ride;
     if (
       status !== 'requested' ||
       held.offer ||
       !mayOffer(held.offersMade, searchEndsAt ?? 0, state.clock.now())
     )
       continue;
-    const driver = idleDrivers(state, pickup, vehicleType).find(
+    const driver = idleDrivers(state, pickup, optionId).find(
       ({ account }) => !held.offeredTo.includes(account.id) && !state.offerTo(account.id),
     );
     if (driver) sendOffer(state, held, driver);
@@ -67,6 +66,8 @@ function sendOffer(state: FakeState, held: FakeRide, { account, position }: Fake
   const {
     id: rideId,
     vehicleType,
+    optionId,
+    option,
     pickup,
     dropoff,
     planned,
@@ -78,7 +79,18 @@ function sendOffer(state: FakeState, held: FakeRide, { account, position }: Fake
   } = held.ride;
   const serverTime = state.clock.now();
   const card = {
-    ...{ rideId, serverTime, vehicleType, pickup, dropoff, currency, surgeBp, paymentMethod },
+    ...{
+      rideId,
+      serverTime,
+      vehicleType,
+      optionId,
+      option,
+      pickup,
+      dropoff,
+      currency,
+      surgeBp,
+      paymentMethod,
+    },
     id: state.newId('offer'),
     expiresAt: serverTime + timing.offerMs,
     toPickup: straightRoad(found(position), pickup),

@@ -45,9 +45,24 @@ function hear(state: FakeState, user: FakeUser, fixes: Fix[]): void {
 }
 
 export const fakeDriving: FakeHandlers<
-  'getDriverProfile' | 'applyToDrive' | 'goOnline' | 'goOffline' | 'sendPing' | 'acceptOffer' | 'declineOffer'
+  | 'getDriverProfile'
+  | 'applyToDrive'
+  | 'takeOptions'
+  | 'goOnline'
+  | 'goOffline'
+  | 'sendPing'
+  | 'acceptOffer'
+  | 'declineOffer'
 > = {
   getDriverProfile: (_state, _, { driver }) => ({ profile: driver }),
+
+  takeOptions(state, { optionIds }, user) {
+    const { allowedOptionIds } = found(user.driver);
+    if (optionIds.some((id) => !allowedOptionIds.includes(id))) throw Refusal.ofField('optionIds', 'invalid');
+    return changeDriver(state, user, {
+      takenOptionIds: allowedOptionIds.filter((id) => optionIds.includes(id)),
+    });
+  },
 
   applyToDrive(state, application, user) {
     if (!user.account.name) throw new Refusal('profile_incomplete');
@@ -55,6 +70,8 @@ export const fakeDriving: FakeHandlers<
     if (state.activeRideOf(user.account.id)) throw new Refusal('ride_active');
     user.driver = {
       ...application,
+      allowedOptionIds: [application.vehicleType],
+      takenOptionIds: [application.vehicleType],
       status: 'pending',
       rejectReason: null,
       online: false,

@@ -24,6 +24,8 @@ function earningsOf(state: FakeState, { account }: FakeUser): Earning[] {
         completedAt,
         cancelledAt,
         vehicleType,
+        optionId,
+        option,
         paymentMethod,
         pickup,
         dropoff,
@@ -31,6 +33,8 @@ function earningsOf(state: FakeState, { account }: FakeUser): Earning[] {
       return {
         ...fareShares(held),
         vehicleType,
+        optionId,
+        option,
         paymentMethod,
         rideId: id,
         kind: finalFare === null ? 'cancel_fee' : 'fare',

@@ -110,7 +110,10 @@ export class FakeServer {
     });
     const now = this.state.clock.now();
     person.user.position = onlineAt ? { lat: onlineAt.lat, lng: onlineAt.lng, heading: 0, at: now } : null;
+    const allowedOptionIds = profile.allowedOptionIds ?? [profile.vehicleType ?? 'car'];
     person.user.driver = {
+      allowedOptionIds,
+      takenOptionIds: allowedOptionIds,
       status: 'approved',
       vehicleType: 'car',
       make: 'Toyota Corolla',

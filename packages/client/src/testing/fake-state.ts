@@ -1,6 +1,7 @@
 import {
   isActive,
   Refusal,
+  standardOptions,
   startingFareTable,
   type Account,
   type DriverLocation,
@@ -16,6 +17,7 @@ import {
   type Rating,
   type Receipt,
   type Ride,
+  type RideOption,
   type RouteArgs,
   type RouteName,
   type RouteReply,
@@ -25,7 +27,6 @@ import {
   type ServerEventPayload,
   type ServiceInfo,
   type TripSize,
-  type VehicleType,
 } from '@ride/contract';
 
 export interface FakeClock {
@@ -90,7 +91,9 @@ export class FakeState {
     demo: false,
     cardsAccepted: true,
   };
-  fareTables: Record<VehicleType, FareTable> = {
+  options: RideOption[] = Object.values(standardOptions);
+  /** By option id. */
+  fareTables: Record<string, FareTable> = {
     bike: startingFareTable('bike', 'EUR'),
     car: startingFareTable('car', 'EUR'),
   };

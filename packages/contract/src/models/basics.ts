@@ -20,7 +20,6 @@ export const queryPointSchema = z.object({
 export const vehicleTypes = ['bike', 'car'] as const;
 export const vehicleTypeSchema = z.enum(vehicleTypes);
 export type VehicleType = z.infer<typeof vehicleTypeSchema>;
-export const seatsOf: Record<VehicleType, number> = { bike: 1, car: 4 };
 
 // Control characters, lone surrogates and the direction marks that pasting brings along.
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/gu;

@@ -35,6 +35,9 @@ export function comparableCode(code: string): string {
 export const driverProfileSchema = z.object({
   status: driverStatusSchema,
   vehicleType: vehicleTypeSchema,
+  /** The ride options that an operator lets this vehicle serve, and those of them that the driver takes. */
+  allowedOptionIds: z.array(idSchema),
+  takenOptionIds: z.array(idSchema),
   make: z.string(),
   plate: z.string(),
   licenceNo: z.string(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { amountSchema, instantSchema, vehicleTypeSchema } from './basics';
 import { stopSchema } from './place';
+import { rideOptionSchema } from './ride-option';
 
 const rateSchema = z
   .int()
@@ -44,9 +45,8 @@ export type TripSize = z.infer<typeof tripSizeSchema>;
 export const drawnTripSchema = tripSizeSchema.extend({ polyline: z.string() });
 export type DrawnTrip = z.infer<typeof drawnTripSchema>;
 
-const vehicleQuoteSchema = drawnTripSchema.extend({
-  vehicleType: vehicleTypeSchema,
-  seats: z.int(),
+const quotedOptionSchema = drawnTripSchema.extend({
+  ...rideOptionSchema.shape,
   /** The nearest idle driver's drive to the pickup; null when nobody is in reach. */
   pickupEtaS: z.int().nullable(),
   fare: fareBreakdownSchema,
@@ -57,7 +57,7 @@ const vehicleQuoteSchema = drawnTripSchema.extend({
   openRequests: z.int(),
   idleDrivers: z.int(),
 });
-export type VehicleQuote = z.infer<typeof vehicleQuoteSchema>;
+export type QuotedOption = z.infer<typeof quotedOptionSchema>;
 
 export const quoteIdSchema = z.string().min(1).max(8000);
 
@@ -70,8 +70,10 @@ export const quoteSchema = z.object({
   currency: z.string(),
   /** Owed from earlier rides, and collected with this one, outside its fare and cap. */
   balanceDue: amountSchema,
-  /** A vehicle that has no route is left out. */
-  options: z.array(vehicleQuoteSchema),
+  /** Bikes, then cars, and the standard option first among its type. */
+  options: z.array(quotedOptionSchema),
+  /** Vehicles that have no road for this trip. Their options are left out. */
+  unroutable: z.array(vehicleTypeSchema),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 

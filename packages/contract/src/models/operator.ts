@@ -4,6 +4,7 @@ import { amountSchema, idSchema, instantSchema } from './basics';
 import { driverProfileSchema, driverStatusSchema } from './driver';
 import { fareTableSchema } from './fare';
 import { receiptSchema, tripListItemSchema } from './ride';
+import { rideOptionSchema } from './ride-option';
 
 export const driverRecordSchema = driverProfileSchema.extend({
   userId: idSchema,
@@ -25,6 +26,12 @@ export type UserRecord = z.infer<typeof userRecordSchema>;
 /** `confirmed` is false until an operator has saved the table. */
 export const fareTableRecordSchema = fareTableSchema.extend({ confirmed: z.boolean() });
 export type FareTableRecord = z.infer<typeof fareTableRecordSchema>;
+
+export const rideOptionRecordSchema = rideOptionSchema.extend({
+  enabled: z.boolean(),
+  fares: fareTableRecordSchema,
+});
+export type RideOptionRecord = z.infer<typeof rideOptionRecordSchema>;
 
 /** Reasons to look at a ride. */
 const reviewFlags = [

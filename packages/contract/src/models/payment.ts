@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { amountSchema, idSchema, instantSchema, vehicleTypeSchema } from './basics';
+import { optionLabelSchema } from './ride-option';
 
 export const cardFaceSchema = z.object({ brand: z.string(), last4: z.string() });
 export const savedCardSchema = cardFaceSchema.extend({ id: idSchema, isDefault: z.boolean() });
@@ -46,6 +47,8 @@ export const earningSchema = z.object({
   kind: z.enum(['fare', 'cancel_fee']),
   at: instantSchema,
   vehicleType: vehicleTypeSchema,
+  optionId: idSchema,
+  option: optionLabelSchema,
   pickupAddress: z.string(),
   dropoffAddress: z.string(),
   paymentMethod: paymentMethodSchema,

@@ -4,6 +4,7 @@ import { amountSchema, idSchema, instantSchema, pointSchema, vehicleTypeSchema }
 import { drawnTripSchema, fareBreakdownSchema, ratesSchema, tripSizeSchema } from './fare';
 import { cardFaceSchema, paymentMethodSchema, paymentSummarySchema } from './payment';
 import { stopSchema } from './place';
+import { optionLabelSchema } from './ride-option';
 
 export const rideStatusSchema = z.enum([
   'requested',
@@ -54,6 +55,8 @@ export const rideSchema = z.object({
   viewer: modeSchema,
   status: rideStatusSchema,
   vehicleType: vehicleTypeSchema,
+  optionId: idSchema,
+  option: optionLabelSchema,
   pickup: stopSchema,
   dropoff: stopSchema,
   /** The route that the estimate rests on. */
@@ -105,6 +108,8 @@ export const tripListItemSchema = rideSchema.pick({
   viewer: true,
   status: true,
   vehicleType: true,
+  optionId: true,
+  option: true,
   pickup: true,
   dropoff: true,
   currency: true,
@@ -121,6 +126,8 @@ export const offerSchema = z.object({
   serverTime: instantSchema,
   expiresAt: instantSchema,
   vehicleType: vehicleTypeSchema,
+  optionId: idSchema,
+  option: optionLabelSchema,
   pickup: stopSchema,
   dropoff: stopSchema,
   toPickup: drawnTripSchema,

@@ -22,6 +22,7 @@ import {
   rideRowSchema,
   userRecordSchema,
 } from '../models/operator';
+import { optionIdsSchema } from '../models/ride-option';
 import { safetyReportSchema } from '../models/safety';
 import { route } from './define';
 
@@ -59,7 +60,7 @@ export const operatorRoutes = {
     'operator',
     'POST /operator/drivers/:userId/approve',
     'Approve the application that was sent at `appliedAt`',
-    userId.extend({ appliedAt: instantSchema }),
+    userId.extend({ appliedAt: instantSchema, optionIds: optionIdsSchema.optional() }),
     driverRecordSchema,
   ),
   rejectDriver: route(
@@ -109,14 +110,14 @@ export const operatorRoutes = {
   listFareTables: route(
     'operator',
     'GET /operator/fares',
-    'The fare tables',
+    "The standard options' fare tables",
     emptySchema,
     z.object({ tables: z.array(fareTableRecordSchema) }),
   ),
   saveFareTable: route(
     'operator',
     'PUT /operator/fares/:vehicleType',
-    'Save and confirm a fare table',
+    "Save and confirm a standard option's fare table",
     fareTableSchema.omit({ currency: true }),
     fareTableRecordSchema,
   ),

@@ -58,22 +58,27 @@ export const rideRoutes = {
     'GET /nearby',
     'A few idle vehicles, coarsely placed',
     queryPointSchema,
-    z.object({ vehicles: z.array(nearbyVehicleSchema) }),
+    z.object({
+      vehicles: z.array(nearbyVehicleSchema),
+      /** For each vehicle type that is on offer; null when nobody is in reach. */
+      pickupEtas: z.array(z.object({ vehicleType: vehicleTypeSchema, etaS: z.int().nullable() })),
+    }),
   ),
   createQuote: route(
     'user',
     'POST /quotes',
-    'Price a trip by bike and by car',
+    'Price a trip in every ride option',
     z.object({ pickup: stopSchema, dropoff: stopSchema }),
     quoteSchema,
   ),
   bookRide: route(
     'user',
     'POST /rides',
-    'Book at a quoted price',
+    'Book at a quoted price. Name an option, or a vehicle type for its standard one',
     z.object({
       quoteId: quoteIdSchema,
-      vehicleType: vehicleTypeSchema,
+      optionId: idSchema.optional(),
+      vehicleType: vehicleTypeSchema.optional(),
       payment: paymentChoiceSchema,
       key: idempotencyKeySchema,
     }),

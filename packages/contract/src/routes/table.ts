@@ -3,6 +3,7 @@ import { accountRoutes, cityRoutes, walletRoutes } from './account-routes';
 import { demoRoutes } from './demo-routes';
 import { driverRoutes } from './driver-routes';
 import { operatorRoutes } from './operator-routes';
+import { optionRoutes } from './option-routes';
 import { rideRoutes, safetyRoutes } from './ride-routes';
 
 /** Every JSON route of the API. The server, the client, the fake and the OpenAPI document all read this. */
@@ -14,6 +15,7 @@ export const routes = {
   ...safetyRoutes,
   ...driverRoutes,
   ...operatorRoutes,
+  ...optionRoutes,
   ...demoRoutes,
 };
 

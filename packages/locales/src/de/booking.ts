@@ -6,7 +6,6 @@ export const booking: typeof english = {
     whereTo: 'Wohin?',
     recentre: 'Meinen Standort zeigen',
     changePickup: 'Abholort: %{address}. Ändern',
-    driversNear: 'Fahrer sind in der Nähe',
     noDriversNear: 'Gerade keine Fahrer in der Nähe',
     searchPickup: 'Abholort suchen',
     savePlace: 'Ort speichern',
@@ -57,6 +56,8 @@ export const booking: typeof english = {
     noRoute: '%{vehicle}: keine Straße für diese Fahrt.',
     cheaper: 'Günstiger',
     quicker: 'Schneller',
+    cheapest: 'Am günstigsten',
+    quickest: 'Am schnellsten',
     surgeShort: 'Hohe Nachfrage: Preis ×%{factor}.',
     noDriverHelp:
       '%{vehicle}: Kein Fahrer ist in der Nähe. Du kannst trotzdem buchen: Wir suchen 2 Minuten, und ohne Fahrer zahlst du nichts.',

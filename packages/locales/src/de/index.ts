@@ -8,6 +8,7 @@ import { driver } from './driver';
 import { mail } from './mail';
 import { map } from './map';
 import { messages } from './messages';
+import { options } from './options';
 import { pages } from './pages';
 import { pickup } from './pickup';
 import { problems } from './problems';
@@ -24,6 +25,7 @@ export default {
   mail,
   map,
   messages,
+  options,
   pages,
   pickup,
   problems,

@@ -23,6 +23,8 @@ export const problems: typeof english = {
     too_many_closures: 'Mehr Straßen lassen sich nicht sperren. Gib zuerst eine frei.',
     trip_too_short: 'Abholort und Ziel sind derselbe Ort.',
     quote_expired: 'Dieser Preis ist abgelaufen. Prüfe vor der Buchung den neuen.',
+    too_many_options: 'Mehr Fahrtoptionen sind nicht möglich. Bearbeite eine ausgeschaltete.',
+    last_option: 'Das ist die einzige buchbare Option. Schalte zuerst eine andere ein.',
     cards_unavailable: 'Dieser Dienst nimmt nur Bargeld.',
     card_declined: 'Deine Karte wurde abgelehnt. Zahle bar oder mit einer anderen Karte.',
     card_unconfirmed:

@@ -4,7 +4,6 @@ export const booking = {
     whereTo: 'Where to?',
     recentre: 'Show my position',
     changePickup: 'Pickup: %{address}. Change',
-    driversNear: 'Drivers are close by',
     noDriversNear: 'No drivers close by right now',
     searchPickup: 'Search for a pickup',
     savePlace: 'Save a place',
@@ -55,6 +54,8 @@ export const booking = {
     noRoute: '%{vehicle}: no road for this trip.',
     cheaper: 'Cheaper',
     quicker: 'Quicker',
+    cheapest: 'Cheapest',
+    quickest: 'Quickest',
     surgeShort: 'Busy right now: this fare is ×%{factor}.',
     noDriverHelp:
       '%{vehicle}: no driver is near. You can still book: we search for 2 minutes, and you pay nothing if nobody comes.',

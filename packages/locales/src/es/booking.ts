@@ -6,7 +6,6 @@ export const booking: typeof english = {
     whereTo: '¿A dónde vas?',
     recentre: 'Mostrar mi posición',
     changePickup: 'Recogida: %{address}. Cambiar',
-    driversNear: 'Hay conductores cerca',
     noDriversNear: 'No hay conductores cerca ahora',
     searchPickup: 'Buscar dónde recogerte',
     savePlace: 'Guardar un lugar',
@@ -57,6 +56,8 @@ export const booking: typeof english = {
     noRoute: '%{vehicle}: no hay camino para este viaje.',
     cheaper: 'Más barato',
     quicker: 'Más rápido',
+    cheapest: 'El más barato',
+    quickest: 'El más rápido',
     surgeShort: 'Hay mucha demanda: esta tarifa es ×%{factor}.',
     noDriverHelp:
       '%{vehicle}: no hay conductores cerca. Puedes pedir igual: buscamos 2 minutos y no pagas nada si nadie llega.',

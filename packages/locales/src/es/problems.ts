@@ -22,6 +22,8 @@ export const problems: typeof english = {
     too_many_closures: 'No se pueden cerrar más calles. Reabre una primero.',
     trip_too_short: 'La recogida y el destino son el mismo lugar.',
     quote_expired: 'Ese precio venció. Revisa el nuevo antes de pedir.',
+    too_many_options: 'No caben más opciones de viaje. Edita una que esté apagada.',
+    last_option: 'Es la única opción que se puede pedir. Activa otra primero.',
     cards_unavailable: 'Este servicio solo acepta efectivo.',
     card_declined: 'Tu tarjeta fue rechazada. Paga en efectivo o con otra tarjeta.',
     card_unconfirmed:

@@ -9,18 +9,24 @@ import { Facts } from '../parts/facts';
 import { Tag } from '../parts/tag';
 import { accountPath, UserLink } from '../parts/user-link';
 import { operatorApi } from '../server-data';
+import { describeOptions, DriverOptionsButton, useOptionsFor } from './driver-options';
 
 function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
   const { userId, appliedAt, status } = driver;
   const name = nameOrDeleted(driver.name);
+  const hasChoice = useOptionsFor(driver).length > 1;
   return (
     <div className="op-actions">
       {status === 'pending' && (
         <>
-          <ChangeButton
+          <DriverOptionsButton
             primary
             label="Approve"
-            send={() => operatorApi.approveDriver({ userId, appliedAt })}
+            driver={driver}
+            title={`Approve ${name}?`}
+            effect={`They can go online at once, with plate ${driver.plate}.`}
+            confirm="Approve driver"
+            send={(optionIds) => operatorApi.approveDriver({ userId, appliedAt, optionIds })}
           />
           <ReasonButton
             danger
@@ -31,6 +37,16 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
             send={(reason) => operatorApi.rejectDriver({ userId, reason })}
           />
         </>
+      )}
+      {status === 'approved' && hasChoice && (
+        <DriverOptionsButton
+          label="Ride options"
+          driver={driver}
+          title={`Ride options of ${name}`}
+          effect="They choose in the app which of these to take."
+          confirm="Save options"
+          send={(optionIds) => operatorApi.allowOptions({ userId, optionIds })}
+        />
       )}
       {status === 'approved' && (
         <ReasonButton
@@ -53,6 +69,7 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
 
 export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement {
   const { dateTime } = useCityFormats();
+  const options = useOptionsFor(driver);
   const name = nameOrDeleted(driver.name);
   return (
     <article className="card op-driver" aria-label={name}>
@@ -64,6 +81,7 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
           of={{
             Status: humanize(driver.status),
             Vehicle: `${humanize(driver.vehicleType)} · ${driver.make}`,
+            'Ride options': driver.status !== 'pending' && describeOptions(driver, options),
             Plate: <span className="op-plate">{driver.plate}</span>,
             'Licence number': driver.licenceNo,
             Email: driver.email,

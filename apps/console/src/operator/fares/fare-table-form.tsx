@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NO_SURGE_BP, priceTrip, splitFare, type FareFigures, type FareTableRecord } from '@ride/contract';
+import { NO_SURGE_BP, priceTrip, splitFare, type FareFigures, type RideOptionRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useCityFormats } from '../city-formats';
 import { Facts } from '../parts/facts';
 import { FormField } from '../parts/form-field';
 import { Problem } from '../parts/problem';
-import { Tag } from '../parts/tag';
 import { useAskBeforeLosing } from '../parts/typed-text';
 import { operatorApi, useChange } from '../server-data';
-import { humanize } from '../labels';
+import { optionName } from './ride-options';
 import { asTypedFares, rateLabels, typedFaresSchema } from './typed-fares';
 
 const SAMPLE_TRIP = { distanceM: 5000, durationS: 900 };
@@ -32,8 +31,10 @@ function SampleFare({ settings }: { settings: FareFigures }): ReactElement {
   );
 }
 
-export function FareTableForm({ table }: { table: FareTableRecord }): ReactElement {
-  const { vehicleType, currency } = table;
+export function FareTableForm({ option }: { option: RideOptionRecord }): ReactElement {
+  const { optionId, fares: table } = option;
+  const { currency } = table;
+  const name = optionName(option);
   const schema = typedFaresSchema(currency);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -43,7 +44,7 @@ export function FareTableForm({ table }: { table: FareTableRecord }): ReactEleme
   const { isDirty } = form.formState;
   useAskBeforeLosing(isDirty);
   const typed = schema.safeParse(useWatch({ control: form.control }));
-  const save = useChange((settings: FareFigures) => operatorApi.saveFareTable({ vehicleType, ...settings }));
+  const save = useChange((settings: FareFigures) => operatorApi.saveOptionFares({ optionId, ...settings }));
   // What was typed during a save would be replaced by the reply.
   const field = { inputMode: 'decimal', readOnly: save.isPending } as const;
   const submit = form.handleSubmit((settings) =>
@@ -51,15 +52,7 @@ export function FareTableForm({ table }: { table: FareTableRecord }): ReactEleme
   );
 
   return (
-    <form
-      className="card op-stack"
-      aria-label={`${humanize(vehicleType)} fares`}
-      noValidate
-      onSubmit={submit}
-    >
-      <h2>
-        {humanize(vehicleType)} {!table.confirmed && <Tag>Not confirmed</Tag>}
-      </h2>
+    <form className="op-stack" aria-label={`${name} fares`} noValidate onSubmit={submit}>
       {!table.confirmed && currency !== 'EUR' && (
         <p className="notice">
           These figures suit euros. Riders pay them in {currency} until you save your own.
@@ -67,8 +60,8 @@ export function FareTableForm({ table }: { table: FareTableRecord }): ReactEleme
       )}
       <div className="op-fields">
         <FormProvider {...form}>
-          {Object.entries(rateLabels).map(([name, label]) => (
-            <FormField key={name} name={name} label={`${label} (${currency})`} {...field} />
+          {Object.entries(rateLabels).map(([rate, label]) => (
+            <FormField key={rate} name={rate} label={`${label} (${currency})`} {...field} />
           ))}
           <FormField name="surgeCap" label="Top surge (×)" {...field} />
           <FormField name="commission" label="Commission (%)" {...field} />
@@ -83,7 +76,7 @@ export function FareTableForm({ table }: { table: FareTableRecord }): ReactEleme
       <Problem error={save.error} />
       <div className="op-actions">
         <button className="button" disabled={save.isPending}>
-          {table.confirmed ? 'Save' : 'Confirm'} {vehicleType} fares
+          {table.confirmed ? 'Save' : 'Confirm'} {name} fares
         </button>
         <span className="quiet" role="status">
           {isDirty ? 'Not saved yet' : save.isSuccess && 'Saved'}

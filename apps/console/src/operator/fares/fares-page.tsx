@@ -2,25 +2,31 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
-import { operatorApi, operatorQuery } from '../server-data';
-import { FareTableForm } from './fare-table-form';
+import { AddOptionButton } from './option-buttons';
+import { OptionCard } from './option-card';
+import { rideOptionsQuery } from './ride-options';
 
 export function FaresPage(): ReactElement {
   // Never from the cache: a form that starts from old figures would save them back.
   const fares = useQuery({
-    ...operatorQuery('fares'),
-    queryFn: () => operatorApi.listFareTables(),
+    ...rideOptionsQuery,
+    queryKey: [...rideOptionsQuery.queryKey, 'form'],
     gcTime: 0,
   });
   return (
     <>
-      <PageHead title="Fares" />
-      <p className="quiet">New quotes use a table as soon as you save it. Booked rides keep their rates.</p>
+      <PageHead title="Fares">
+        <AddOptionButton />
+      </PageHead>
+      <p className="quiet">
+        New quotes use a table as soon as you save it. Booked rides keep their rates. Which vehicles may serve
+        an option is set on each driver’s page.
+      </p>
       <Loaded query={fares}>
-        {({ tables }) => (
+        {({ options }) => (
           <div className="op-split">
-            {tables.map((table) => (
-              <FareTableForm key={table.vehicleType} table={table} />
+            {options.map((option) => (
+              <OptionCard key={option.optionId} option={option} />
             ))}
           </div>
         )}

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
 import { humanize } from '../labels';
+import { optionName, useRideOptions } from '../fares/ride-options';
 import { UserLink } from '../parts/user-link';
 
 /** What follows the operator's name. */
@@ -14,7 +15,12 @@ const deeds: Partial<Record<string, string>> = {
   'user.blocked': 'blocked {person}',
   'user.unblocked': 'unblocked {person}',
   'user.reset_link_issued': 'issued a password reset link for {person}',
-  'fares.saved': 'saved the {vehicle} fares',
+  'fares.saved': 'saved the {option} fares',
+  'option.added': 'added the ride option {option}',
+  'option.changed': 'changed the ride option {option}',
+  'option.enabled': 'switched {option} on',
+  'option.disabled': 'switched {option} off',
+  'driver.options_set': 'set the ride options of {person}',
   'ride.refunded': 'refunded {amount} to {person} for {ride}',
   'balance.waived': 'waived {amount} that {person} owed, on {ride}',
   'ride.distance_billed': 'billed {person} {amount} for the distance driven on {ride}',
@@ -41,12 +47,13 @@ function FaresLine({ fares }: { fares: FareFigures }): ReactElement {
 
 export function ActionSentence({ entry }: { entry: OperatorAction }): ReactElement {
   const { action, person, money, fares, note } = entry;
+  const option = useRideOptions().find(({ optionId }) => optionId === entry.targetId);
   const personName = person?.name ?? person?.email;
   const parts: Partial<Record<string, ReactNode>> = {
     '{person}': personName ? <UserLink id={person?.id ?? null} name={personName} /> : 'a deleted account',
     '{ride}': <Link to={`/console/rides/${entry.rideId}`}>a ride</Link>,
     '{amount}': money ? formatMoney(money.amount, money.currency, 'en') : 'an amount',
-    '{vehicle}': entry.targetId,
+    '{option}': option ? optionName(option) : entry.targetId,
   };
   const words = (deeds[action] ?? humanize(action).toLowerCase()).split(/(\{\w+\})/);
   return (

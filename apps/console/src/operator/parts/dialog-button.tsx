@@ -8,6 +8,7 @@ import { FormField } from './form-field';
 interface Labelled {
   /** On the button that opens the dialog. */
   label: string;
+  primary?: boolean;
 }
 
 const OpenDialogContext = createContext<((request: ChangeRequest<unknown>) => void) | null>(null);
@@ -26,11 +27,19 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
 }
 
 /** A button that asks for the fields in `children` before it changes anything. */
-export function DialogButton<Values>({ label, ...request }: ChangeRequest<Values> & Labelled): ReactElement {
+export function DialogButton<Values>({
+  label,
+  primary,
+  ...request
+}: ChangeRequest<Values> & Labelled): ReactElement {
   const openDialog = use(OpenDialogContext);
   if (!openDialog) throw new Error('DialogButton needs a DialogHost.');
   return (
-    <button type="button" className="button outline" onClick={() => openDialog(request)}>
+    <button
+      type="button"
+      className={primary ? 'button' : 'button outline'}
+      onClick={() => openDialog(request)}
+    >
       {label}
     </button>
   );

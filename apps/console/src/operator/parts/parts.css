@@ -127,3 +127,32 @@
     gap: 0;
   }
 }
+.op-checkboxes {
+  padding: 0;
+  border: 0;
+}
+.op-checkboxes legend {
+  padding: 0 0 6px;
+  font-weight: 500;
+}
+.op-checkboxes label {
+  display: flex;
+  min-height: 44px;
+  align-items: center;
+  gap: 12px;
+  font-size: 1rem;
+  font-weight: 400;
+}
+.op-checkboxes input {
+  width: 24px;
+  height: 24px;
+  flex: none;
+}
+.op-dialog:has(.op-option-fields) {
+  width: min(640px, 100% - 32px);
+}
+@media (min-width: 560px) {
+  .op-fields.op-option-fields {
+    grid-template-columns: 2fr 3fr;
+  }
+}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
 import { RouteMap } from '../../common/route-map';
 import { useCityFormats } from '../city-formats';
+import { optionName } from '../fares/ride-options';
 import { Facts } from '../parts/facts';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
@@ -38,7 +39,7 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
             To: ride.dropoff.address,
             Rider: <UserLink id={record.riderId} name={ride.rider.name} />,
             Driver: driver && <UserLink asDriver id={record.driverId} name={driver.name} />,
-            Vehicle: [humanize(ride.vehicleType), driver?.make, driver?.plate].filter(Boolean).join(' · '),
+            Vehicle: [optionName(ride.option), driver?.make, driver?.plate].filter(Boolean).join(' · '),
             Planned: tripLength(ride.planned),
             Driven:
               actual && `${tripLength(actual)}${actual.trusted ? '' : ' (routed, as the GPS was too poor)'}`,

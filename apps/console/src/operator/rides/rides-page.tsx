@@ -2,6 +2,7 @@ import { isActive } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
+import { optionName } from '../fares/ride-options';
 import { DataTable } from '../parts/data-table';
 import { FilterTabs, SearchForm, useSearchText, useShownTab } from '../parts/filters';
 import { PageHead } from '../parts/page-head';
@@ -59,7 +60,7 @@ export function RidesPage({ overview }: { overview: Overview }): ReactElement {
                 <>
                   {nameOrDeleted(ride.riderName)}
                   <small>
-                    {humanize(ride.vehicleType)}
+                    {optionName(ride.option)}
                     {ride.driverName && ` · ${ride.driverName}`}
                   </small>
                 </>

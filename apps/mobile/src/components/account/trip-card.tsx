@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { VehicleType } from '@ride/contract';
+import type { Drawing, VehicleType } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { useFormat } from '@/hooks/use-format';
 interface Props {
   rideId: string;
   vehicleType: VehicleType;
+  drawing: Drawing;
   at: number;
   detail: string;
   amount?: string;
@@ -27,6 +28,7 @@ interface Props {
 export function TripCard({
   rideId,
   vehicleType,
+  drawing,
   at,
   detail,
   amount,
@@ -40,7 +42,7 @@ export function TripCard({
   return (
     <Card onPress={onPress ?? (() => navigation.navigate('Receipt', { rideId }))}>
       <View style={styles.top}>
-        <VehicleSideView vehicleType={vehicleType} width={48} />
+        <VehicleSideView vehicleType={vehicleType} drawing={drawing} width={48} />
         <View style={styles.words}>
           <AppText weight="medium">{format.dateTime(at)}</AppText>
           <AppText kind="small" tone="quiet">

@@ -1,4 +1,4 @@
-import { isRefusal, type Quote, type VehicleQuote } from '@ride/contract';
+import { isRefusal, type Quote, type QuotedOption } from '@ride/contract';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ import { PaymentSheet } from './payment-sheet';
 
 interface Props {
   quoting: UseQueryResult<Quote>;
-  option: VehicleQuote | undefined;
+  option: QuotedOption | undefined;
   /** The button's label, from the fare once it is known. */
   label: (fare: string | undefined) => string;
 }
@@ -69,7 +69,7 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
   const quote = quoting.data;
   const money = (amount: number): string => format.money(amount, quote?.currency);
   const toPay = quote && option && option.fare.total + quote.balanceDue;
-  const change = usePriceChange(JSON.stringify([quote?.pickup, quote?.dropoff, option?.vehicleType]), toPay);
+  const change = usePriceChange(JSON.stringify([quote?.pickup, quote?.dropoff, option?.optionId]), toPay);
   const booking = useMutation({
     mutationFn: placeBooking,
     onError(error) {
@@ -81,8 +81,7 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
   const failure = samePayment && option ? booking.error : null;
   const outdated = quoting.isError || (quoting.isFetching && isRefusal(failure, 'quote_expired'));
   const shownAsPriceChange = change.before !== undefined && isRefusal(failure, 'quote_expired');
-  const order = quote &&
-    option && { quoteId: quote.id, vehicleType: option.vehicleType, payment: payment.choice };
+  const order = quote && option && { quoteId: quote.id, optionId: option.optionId, payment: payment.choice };
   const method = payment.card ? cardName(payment.card, t) : t('common.cash');
 
   return (

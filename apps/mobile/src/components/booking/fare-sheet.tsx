@@ -1,4 +1,4 @@
-import { NO_SURGE_BP, type Quote, type VehicleQuote } from '@ride/contract';
+import { NO_SURGE_BP, type Quote, type QuotedOption } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { IconDisc, type IconName } from '@/components/common/icon';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { AmountLine } from './amount-line';
@@ -29,17 +30,25 @@ function Term({ icon, title, body }: { icon: IconName; title: string; body: stri
 
 interface Props {
   quote: Quote;
-  option: VehicleQuote;
+  option: QuotedOption;
   onClose: () => void;
 }
 
 /** Everything that a ride can cost, before it is booked. */
 export function FareSheet({ quote, option, onClose }: Props): ReactElement {
   const t = useTranslation();
+  const optionText = useOptionText();
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, quote.currency);
   return (
-    <ModalSheet title={t(`booking.fare.title.${option.vehicleType}`)} onClose={onClose}>
+    <ModalSheet
+      title={
+        optionText.isPlain(option.optionId, option)
+          ? t(`booking.fare.title.${option.vehicleType}`)
+          : t('options.fareTitle', { name: optionText.name(option.optionId, option) })
+      }
+      onClose={onClose}
+    >
       <Card>
         <FareLines
           {...option}

@@ -13,13 +13,15 @@ interface Props {
   icon?: IconName;
   /** When set, the control is a radio button. */
   selected?: boolean;
+  /** For choices of which several may be selected. */
+  role?: 'checkbox';
 }
 
-export function Chip({ label, onPress, icon, selected }: Props): ReactElement {
+export function Chip({ label, onPress, icon, selected, role }: Props): ReactElement {
   const palette = usePalette();
   return (
     <Pressable
-      role={selected === undefined ? 'button' : 'radio'}
+      role={role ?? (selected === undefined ? 'button' : 'radio')}
       aria-label={label}
       aria-checked={selected}
       onPress={onPress}

@@ -12,6 +12,7 @@ import { CityMap, useMapAvailable } from '@/components/map/city-map';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Translate } from '@/locales/i18n';
 
@@ -52,6 +53,7 @@ function headlineAmountOf(ride: Ride, t: Translate): { amount: number; note: str
 /** The path, the amount and both addresses. */
 export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt }): ReactElement {
   const t = useTranslation();
+  const optionText = useOptionText();
   const format = useFormat();
   const mapAvailable = useMapAvailable();
   const lead = headlineAmountOf(ride, t);
@@ -77,7 +79,7 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
         <View style={styles.row}>
           <Tag label={outcomeOf(ride, t)} tone={ride.status === 'completed' ? 'success' : 'quiet'} />
           <AppText kind="small" tone="quiet">
-            {format.dateTime(ride.requestedAt)}
+            {optionText.name(ride.optionId, ride.option)} · {format.dateTime(ride.requestedAt)}
           </AppText>
         </View>
         {!isActive(ride.status) && (
@@ -86,7 +88,9 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
               <HeadlineAmount amount={amount} testID="receipt-total" />
               <AppText tone="quiet">{lead.note}</AppText>
             </View>
-            {amount.length <= SHORT_AMOUNT && <VehicleSideView vehicleType={ride.vehicleType} width={80} />}
+            {amount.length <= SHORT_AMOUNT && (
+              <VehicleSideView vehicleType={ride.vehicleType} drawing={ride.option.drawing} width={80} />
+            )}
           </View>
         )}
         <Divider />

@@ -16,7 +16,7 @@ export function FareSummary({ ride }: { ride: Ride }): ReactElement {
   const method = ride.card ? cardName(ride.card, t) : t('common.cash');
   return (
     <View style={styles.row}>
-      <VehicleSideView vehicleType={ride.vehicleType} width={52} />
+      <VehicleSideView vehicleType={ride.vehicleType} drawing={ride.option.drawing} width={52} />
       <View style={styles.words}>
         <AppText weight="medium">{method}</AppText>
         <AppText kind="small" tone="quiet">

@@ -23,7 +23,7 @@ export function NoDriverPanel({
   const t = useTranslation();
   const navigation = useNavigation();
   const quoting = useQuote({ pickup: ride.pickup, dropoff: ride.dropoff });
-  const option = quoting.data?.options.find(({ vehicleType }) => vehicleType === ride.vehicleType);
+  const option = quoting.data?.options.find(({ optionId }) => optionId === ride.optionId);
 
   function seeOptions(): void {
     draftFromRide(ride);

@@ -7,6 +7,7 @@ import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 import { useServerNow } from '@/hooks/use-server-now';
+import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 
 const longWaitMs = 40_000;
@@ -14,6 +15,7 @@ const longWaitMs = 40_000;
 /** What the search is doing, and a bar for its 120 s. */
 export function SearchProgress({ ride }: { ride: Ride }): ReactElement {
   const t = useTranslation();
+  const optionText = useOptionText();
   const format = useFormat();
   const palette = usePalette();
   const now = useServerNow(250);
@@ -24,7 +26,9 @@ export function SearchProgress({ ride }: { ride: Ride }): ReactElement {
     <>
       <View>
         <AppText kind="title" role="heading">
-          {t(`trip.searching.title.${ride.vehicleType}`)}
+          {optionText.isPlain(ride.optionId, ride.option)
+            ? t(`trip.searching.title.${ride.vehicleType}`)
+            : t('options.searching', { name: optionText.name(ride.optionId, ride.option) })}
         </AppText>
         <AppText kind="small" tone="quiet">
           {t(`trip.searching.${ride.searchedAgain ? 'again' : asking}`)}

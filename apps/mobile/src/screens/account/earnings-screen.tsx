@@ -8,11 +8,13 @@ import { TripCard } from '@/components/account/trip-card';
 import { Page } from '@/components/common/page';
 import { EmptyState } from '@/components/common/states';
 import { useFormat } from '@/hooks/use-format';
+import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 import { queries } from '@/services/queries';
 
 function PaidRide({ earning }: { earning: Earning }): ReactElement {
   const t = useTranslation();
+  const optionText = useOptionText();
   const format = useFormat();
   const source =
     earning.kind === 'fare'
@@ -22,8 +24,9 @@ function PaidRide({ earning }: { earning: Earning }): ReactElement {
     <TripCard
       rideId={earning.rideId}
       vehicleType={earning.vehicleType}
+      drawing={earning.option.drawing}
       at={earning.at}
-      detail={`${source} · ${t(`common.${earning.paymentMethod}`)}`}
+      detail={`${optionText.name(earning.optionId, earning.option)} · ${source} · ${t(`common.${earning.paymentMethod}`)}`}
       amount={format.money(earning.payout)}
       amountNote={t('trip.receipt.payout')}
       pickup={earning.pickupAddress}

@@ -1,4 +1,4 @@
-import { NO_SURGE_BP } from '@ride/contract';
+import { findOption, NO_SURGE_BP, type QuotedOption } from '@ride/contract';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { Checkout } from '@/components/booking/checkout';
 import { MapTopBar } from '@/components/booking/map-top-bar';
 import { PickupNotice } from '@/components/booking/pickup-notice';
 import { QuoteProblem } from '@/components/booking/quote-problem';
-import { VehicleChoice, VehicleChoiceSkeleton } from '@/components/booking/vehicle-choice';
+import { OptionChoice, OptionChoiceSkeleton } from '@/components/booking/option-choice';
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { Icon } from '@/components/common/icon';
@@ -23,6 +23,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useMapFrame } from '@/hooks/use-map-frame';
 import { useNearby } from '@/hooks/use-nearby';
 import { useQuote } from '@/hooks/use-quote';
+import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useOnline } from '@/stores/connectivity';
@@ -30,12 +31,13 @@ import { useTripDraft } from '@/stores/trip-draft';
 
 export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): ReactElement {
   const t = useTranslation();
+  const optionText = useOptionText();
   const format = useFormat();
   const city = useCity();
   const frame = useMapFrame();
   // Large text needs the room more than the map does.
   const largeText = useWindowDimensions().fontScale > 1;
-  const { pickup: chosenPickup, dropoff, vehicleType } = useTripDraft();
+  const { pickup: chosenPickup, dropoff, vehicleType, optionId } = useTripDraft();
   const here = useCurrentLocation();
   // Frozen, since a pickup that followed the GPS would keep changing the price.
   const [frozenPosition, setFrozenPosition] = useState(here.stop);
@@ -46,7 +48,11 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   const online = useOnline();
   // Offline, the last fares stay under the banner. Otherwise a failed refresh replaces them with its error.
   const quote = quoting.isError && online ? undefined : quoting.data;
-  const option = quote?.options.find((offered) => offered.vehicleType === vehicleType) ?? quote?.options[0];
+  const options = quote?.options ?? [];
+  const option =
+    options.find((offered) => offered.optionId === optionId) ??
+    findOption(options, { vehicleType }) ??
+    options.at(0);
   const nearby = useNearby(pickup ?? city.centre)?.filter(
     (vehicle) => vehicle.vehicleType === option?.vehicleType,
   );
@@ -56,11 +62,17 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   };
   const changePlaces = (): void => navigation.popTo('Search', { editing: pickup ? 'dropoff' : 'pickup' });
 
+  function bookLabel(chosen: QuotedOption, amount: string): string {
+    return optionText.isPlain(chosen.optionId, chosen)
+      ? t(`booking.options.bookFor.${chosen.vehicleType}`, { amount })
+      : t('options.bookFor', { name: optionText.name(chosen.optionId, chosen), amount });
+  }
+
   function fares(): ReactElement {
-    if (quote && option) return <VehicleChoice quote={quote} chosen={option} />;
+    if (quote && option) return <OptionChoice quote={quote} chosen={option} />;
     if (quoting.isError)
       return <QuoteProblem error={quoting.error} onRetry={quoting.refetch} onChangePlaces={changePlaces} />;
-    if (pickup || here.state === 'locating') return <VehicleChoiceSkeleton />;
+    if (pickup || here.state === 'locating') return <OptionChoiceSkeleton />;
     return (
       <>
         <PickupNotice here={here} />
@@ -127,11 +139,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
           <Checkout
             quoting={quoting}
             option={option}
-            label={(amount) =>
-              option && amount
-                ? t(`booking.options.bookFor.${option.vehicleType}`, { amount })
-                : t('booking.options.book')
-            }
+            label={(amount) => (option && amount ? bookLabel(option, amount) : t('booking.options.book'))}
           />
         }
       >
@@ -144,7 +152,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
         )}
         {option?.pickupEtaS === null && (
           <AppText kind="small" tone="quiet">
-            {t('booking.options.noDriverHelp', { vehicle: t(`common.vehicle.${option.vehicleType}`) })}
+            {t('booking.options.noDriverHelp', { vehicle: optionText.name(option.optionId, option) })}
           </AppText>
         )}
       </MapPanel>

@@ -11,12 +11,12 @@ import { MapPanel } from '@/components/common/map-panel';
 import { NearbyMap } from '@/components/home/nearby-map';
 import { PlaceChips } from '@/components/home/place-chips';
 import { SearchPill } from '@/components/home/search-pill';
+import { WhatsNear } from '@/components/home/whats-near';
 import { useMapAvailable } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
 import { useCity, useAccount } from '@/hooks/use-account';
 import { useCurrentLocation, useSteadyPosition } from '@/hooks/use-current-location';
 import { useMapFrame } from '@/hooks/use-map-frame';
-import { useAnyNearby } from '@/hooks/use-nearby';
 import { useTranslation } from '@/hooks/use-translation';
 import { useActiveRide } from '@/stores/live';
 import { setTripEnd, type TripEnd, useTripDraft } from '@/stores/trip-draft';
@@ -33,7 +33,6 @@ export function RiderHomeScreen(): ReactElement {
   const pickup = chosenPickup ?? here.stop;
   const ownCentre = here.state === 'outside' ? null : position;
   const centre = chosenPickup ?? ownCentre ?? city.centre;
-  const anyNearby = useAnyNearby(centre);
   // Without a map there is nothing to recentre, but a chosen pickup can still be given up.
   const mayReturn = (useMapAvailable() || chosenPickup !== null) && ownCentre !== null;
   const needsPickup = !pickup && here.state !== 'locating';
@@ -88,13 +87,7 @@ export function RiderHomeScreen(): ReactElement {
             <AppText kind="title" role="heading" numberOfLines={1}>
               {t('booking.home.greeting', { name: firstName })}
             </AppText>
-            {!needsPickup && (
-              <AppText kind="small" tone="quiet">
-                {anyNearby === undefined
-                  ? city.name
-                  : t(anyNearby ? 'booking.home.driversNear' : 'booking.home.noDriversNear')}
-              </AppText>
-            )}
+            {!needsPickup && <WhatsNear point={centre} />}
           </View>
         }
         footer={

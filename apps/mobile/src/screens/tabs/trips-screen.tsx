@@ -9,20 +9,23 @@ import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { EmptyState } from '@/components/common/states';
 import { useFormat } from '@/hooks/use-format';
+import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 import { showRide } from '@/navigation/follow-ride';
 import { queries } from '@/services/queries';
 
 function Trip({ trip }: { trip: TripListItem }): ReactElement {
   const t = useTranslation();
+  const optionText = useOptionText();
   const format = useFormat();
   const amount = trip.finalFare ?? trip.cancelCharge;
   const drove = trip.viewer === 'driver';
-  const how = t(drove ? 'account.trips.drove' : `common.vehicle.${trip.vehicleType}`);
+  const how = drove ? t('account.trips.drove') : optionText.name(trip.optionId, trip.option);
   return (
     <TripCard
       rideId={trip.id}
       vehicleType={trip.vehicleType}
+      drawing={trip.option.drawing}
       at={trip.requestedAt}
       detail={`${how} · ${t(`common.status.${trip.status}`)}`}
       amount={amount > 0 ? format.money(amount, trip.currency) : undefined}

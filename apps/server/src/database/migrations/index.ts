@@ -14,6 +14,7 @@ import { sharedSecretMigration } from './090-shared-secret';
 import { historyMigration } from './091-history';
 import { textOnceClosedMigration } from './092-text-once-closed';
 import { dropoffChangedMigration } from './100-dropoff-changed';
+import { rideOptionsMigration } from './110-ride-options';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '091-history': historyMigration,
   '092-text-once-closed': textOnceClosedMigration,
   '100-dropoff-changed': dropoffChangedMigration,
+  '110-ride-options': rideOptionsMigration,
 };

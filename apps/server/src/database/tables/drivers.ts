@@ -6,6 +6,10 @@ export interface DriverTables {
     userId: string;
     status: DriverStatus;
     vehicleType: VehicleType;
+    /** Option ids, with spaces between. Null is the vehicle's standard option alone. */
+    allowedOptions: string | null;
+    /** Those of them that the driver has turned off. */
+    skippedOptions: string | null;
     make: string;
     plate: string;
     /** The plate as it is compared. */

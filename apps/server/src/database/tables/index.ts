@@ -2,9 +2,9 @@ import type { AccountTables } from './accounts';
 import type { ActionLogTables } from './action-log';
 import type { SharedSecretTables } from './cluster';
 import type { DriverTables } from './drivers';
-import type { FareTables } from './fares';
 import type { LocalGatewayTables } from './local-gateway';
 import type { PaymentTables } from './payments';
+import type { RideOptionTables } from './ride-options';
 import type { RideTables } from './rides';
 import type { SafetyTables } from './safety';
 import type { SignInTables } from './sign-in';
@@ -16,7 +16,7 @@ export type Tables = SignInTables
   & SharedSecretTables
   & AccountTables
   & DriverTables
-  & FareTables
+  & RideOptionTables
   & RideTables
   
   & TrackingTables

@@ -6,6 +6,9 @@ export interface RideRow extends Rates {
   version: number;
   status: RideStatus;
   vehicleType: VehicleType;
+  optionId: string;
+  /** JSON: the option's names and drawing at booking. */
+  optionLabel: string | null;
   riderId: string;
   bookingKey: string;
 

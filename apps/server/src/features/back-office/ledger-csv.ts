@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { fileRoutes, ledgerDaysSchema, plainMoney } from '@ride/contract';
+import { fileRoutes, inLanguage, ledgerDaysSchema, plainMoney } from '@ride/contract';
 import { type Options, stringify } from 'csv-stringify/sync';
 import type { FastifyInstance } from 'fastify';
 import { sql, type SqlBool } from 'kysely';
@@ -8,6 +8,7 @@ import type { z } from 'zod';
 import { inBatches } from '../../database/batches';
 import { parseInput } from '../../http/parse-input';
 import { dayIn, startOfDay } from '../../shared/city-days';
+import { optionLabelOf } from '../../shared/booked-option';
 import { logAction } from '../action-log/log-action';
 import type { BackOfficeDeps } from './deps';
 
@@ -28,6 +29,8 @@ const columns = [
   'driverName',
   'operatorId',
   'note',
+  'optionId',
+  'option',
 ];
 const format: Options = {
   columns,
@@ -50,9 +53,11 @@ async function* ledgerCsv(
   const entries = db
     .selectFrom('ledger')
     .leftJoin('adjustments', 'adjustments.id', 'adjustmentId')
-    .leftJoin('users as driver', 'driver.id', 'driverId')
+    .leftJoin('users as driver', 'driver.id', 'ledger.driverId')
+    .leftJoin('rides', 'rides.id', 'ledger.rideId')
     .selectAll('ledger')
     .select(['driver.name as driverName', 'operatorId', 'note'])
+    .select(['vehicleType', 'optionId', 'optionLabel'])
     .where('at', '<', to ? startOfDay(timeZone, to, 1) : Number.MAX_SAFE_INTEGER)
     .orderBy('at')
     .orderBy('ledger.id');
@@ -69,6 +74,9 @@ async function* ledgerCsv(
       amount: plainMoney(row.amount, currency),
       currency,
       driverName: escapeFormulas(row.driverName),
+      option:
+        row.vehicleType &&
+        escapeFormulas(inLanguage(optionLabelOf({ ...row, vehicleType: row.vehicleType }).names, 'en')),
       note: escapeFormulas(row.note),
     }));
     yield stringify(records, format);

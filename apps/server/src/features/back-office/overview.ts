@@ -1,4 +1,4 @@
-import { type RouteReply, vehicleTypes } from '@ride/contract';
+import type { RouteReply } from '@ride/contract';
 import { SOS_RANK } from '../safety/reports';
 import type { BackOfficeDeps } from './deps';
 import { queuedRides } from './ride-list';
@@ -11,8 +11,8 @@ async function countOf(query: { limit(rows: number): { execute(): Promise<unknow
 
 export async function readOverview({
   db,
-  fareBook,
-}: Pick<BackOfficeDeps, 'db' | 'fareBook'>): Promise<RouteReply<'getOverview'>> {
+  rideOptions,
+}: Pick<BackOfficeDeps, 'db' | 'rideOptions'>): Promise<RouteReply<'getOverview'>> {
   const openReports = db.selectFrom('safety_reports').select('id').where('status', '=', 'open');
   return {
     pendingDrivers: await countOf(
@@ -22,6 +22,6 @@ export async function readOverview({
     openSos: await countOf(openReports.where('rank', '>=', SOS_RANK)),
     flaggedRides: await countOf(queuedRides(db, 'flagged')),
     feesToRefund: await countOf(queuedRides(db, 'refunds')),
-    faresConfirmed: vehicleTypes.every((type) => fareBook.tableFor(type).confirmed),
+    faresConfirmed: rideOptions.areFaresConfirmed,
   };
 }

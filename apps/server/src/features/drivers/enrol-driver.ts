@@ -16,6 +16,9 @@ export function enrolDriver(
   const fields = {
     status,
     vehicleType,
+    // What the last vehicle was allowed says nothing of this one.
+    allowedOptions: null,
+    skippedOptions: null,
     make,
     plate,
     plateKey: comparableCode(plate),

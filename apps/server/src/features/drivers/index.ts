@@ -1,6 +1,7 @@
 import type { Feature } from '../../core/feature';
 import { applyToDrive } from './apply-to-drive';
 import type { DriversDeps } from './deps';
+import { optionHandlers } from './driver-options';
 import { mountPhotoRoutes } from './photo-routes';
 import { findDriverProfile } from './profiles';
 import { reviewHandlers } from './review-handlers';
@@ -10,6 +11,7 @@ export const driversFeature: Feature<DriversDeps> = {
     getDriverProfile: async (ctx, _input, user) => ({ profile: await findDriverProfile(ctx.db, user.id) }),
     applyToDrive,
     ...reviewHandlers,
+    ...optionHandlers,
   },
 
   http: mountPhotoRoutes,

@@ -1,14 +1,26 @@
-import { type DriverProfile, Refusal } from '@ride/contract';
+import { type DriverProfile, Refusal, takenOptionIds } from '@ride/contract';
 import type { Db } from '../../database/open-database';
 import { type Placeholders, precompiled } from '../../database/precompiled';
 import type { DriverRow } from '../../database/tables/drivers';
 import type { Tx } from '../../database/transact';
 import { lockUser } from '../accounts/users';
 
+type OptionColumns = Pick<DriverRow, 'vehicleType' | 'allowedOptions' | 'skippedOptions'>;
+
+export function allowedOptionsOf(row: OptionColumns): string[] {
+  return (row.allowedOptions ?? row.vehicleType).split(' ');
+}
+
+export function takenOptionsOf(row: OptionColumns): string[] {
+  return takenOptionIds(allowedOptionsOf(row), row.skippedOptions?.split(' ') ?? []);
+}
+
 export function toDriverProfile(row: DriverRow): DriverProfile {
   return {
     status: row.status,
     vehicleType: row.vehicleType,
+    allowedOptionIds: allowedOptionsOf(row),
+    takenOptionIds: takenOptionsOf(row),
     make: row.make,
     plate: row.plate,
     licenceNo: row.licenceNo,

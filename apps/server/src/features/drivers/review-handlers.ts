@@ -11,6 +11,7 @@ import { lockUser } from '../accounts/users';
 import { logAction } from '../action-log/log-action';
 import { announceDriver } from './availability';
 import type { DriversDeps } from './deps';
+import { allowedOptionsColumn } from './driver-options';
 import { toDriverRecords } from './driver-records';
 import { findDriver } from './profiles';
 
@@ -25,7 +26,12 @@ const DECISIONS = {
 async function decide(
   ctx: DriversDeps,
   decision: keyof typeof DECISIONS,
-  { userId, reason, appliedAt }: { userId: string; reason?: string; appliedAt?: number },
+  {
+    userId,
+    reason,
+    appliedAt,
+    optionIds,
+  }: { userId: string; reason?: string; appliedAt?: number; optionIds?: string[] },
   operator: Caller,
 ): Promise<DriverRecord> {
   const { from, to } = DECISIONS[decision];
@@ -43,6 +49,7 @@ async function decide(
       .set({
         status: to,
         rejectReason: reason ?? null,
+        allowedOptions: optionIds && allowedOptionsColumn(ctx, driver, optionIds),
         online: false,
         offlineReason: wentOffline ? 'suspended' : null,
       })

@@ -1,33 +1,38 @@
 import {
+  type DrawnTrip,
   fareCap,
+  findOption,
   type LatLng,
   limits,
   metresBetween,
+  type OptionLabel,
   priceTrip,
+  type QuotedOption,
   type Rates,
   Refusal,
-  seatsOf,
+  type RideOptionRecord,
   type Stop,
   surgeBpFor,
   timing,
   type TripSize,
-  type VehicleQuote,
   type VehicleType,
   vehicleTypes,
 } from '@ride/contract';
 import type { Core } from '../../core/core';
 import type { Handler } from '../../core/feature';
 import { ratesOf } from '../../shared/rates';
-import { nearestByRoad, routeIfAny, WIDEST_RADIUS_M } from '../../shared/routing';
+import { nearestByRoad, routeIfAny } from '../../shared/routing';
+import { toRideOption } from '../ride-options/ride-options';
 import type { LiveRide } from '../tracking/live-rides';
 import type { FaresDeps } from './deps';
+import { markersNear } from './nearby';
 import { signToken, verifyToken } from './signed-token';
 
 const SHORTEST_TRIP_M = 25;
-/** How many of the nearest drivers are routed for a pickup ETA. */
-const ETA_DRIVERS = 10;
 
 interface LockedPrice extends TripSize {
+  optionId: string;
+  vehicleType: VehicleType;
   rates: Rates;
   surgeBp: number;
   commissionBp: number;
@@ -38,51 +43,63 @@ export interface QuoteTerms {
   pickup: Stop;
   dropoff: Stop;
   balanceDue: number;
-  prices: Partial<Record<VehicleType, LockedPrice>>;
+  prices: LockedPrice[];
 }
 
+// Not `quote:`, whose terms had another shape: such a token counts as expired.
+const purposeFor = (riderId: string): string => `options-quote:${riderId}`;
+
 export function readQuote(ctx: Pick<Core, 'clock' | 'secret'>, quoteId: string, riderId: string): QuoteTerms {
-  return verifyToken(ctx, `quote:${riderId}`, quoteId);
+  return verifyToken(ctx, purposeFor(riderId), quoteId);
+}
+
+/** The option that a booking names, at its quoted price. */
+export function chosenOption(
+  ctx: Pick<FaresDeps, 'rideOptions'>,
+  { prices }: QuoteTerms,
+  choice: { optionId?: string; vehicleType?: VehicleType },
+): { price: LockedPrice; label: OptionLabel } {
+  if (!choice.optionId && !choice.vehicleType) throw Refusal.ofField('optionId', 'required');
+  const price = findOption(prices, choice);
+  if (!price) throw choice.optionId ? Refusal.ofField('optionId', 'invalid') : new Refusal('no_route');
+  const option = ctx.rideOptions.find(price.optionId);
+  // Switched off since the quote. A new one shows what is left.
+  if (!option?.enabled) throw new Refusal('quote_expired');
+  return { price, label: { names: option.names, drawing: option.drawing } };
 }
 
 export function assertLongEnough(pickup: LatLng, dropoff: LatLng): void {
   if (metresBetween(pickup, dropoff) < SHORTEST_TRIP_M) throw new Refusal('trip_too_short');
 }
 
-function quoteVehicle(
+function quoteOption(
   ctx: FaresDeps,
   askerId: string,
-  vehicleType: VehicleType,
-  { pickup, dropoff }: { pickup: Stop; dropoff: Stop },
-): VehicleQuote | null {
-  const trip = routeIfAny(ctx.city, vehicleType, pickup, dropoff);
-  if (!trip) return null;
-  const table = ctx.fareBook.tableFor(vehicleType);
-  const { liveRides, fleet } = ctx;
-  const openRequests = liveRides.requests[vehicleType].count(
-    pickup,
-    limits.surgeRadiusM,
-    ownRequest(ctx, askerId),
-  );
-  const [markers, ownMarker] = [fleet.markers.grids[vehicleType], fleet.markers.of(askerId)];
-  const idleDrivers = markers.count(pickup, limits.surgeRadiusM, ownMarker);
-  const surgeBp = surgeBpFor(openRequests, idleDrivers, table.surgeCap);
-  const fare = priceTrip(table, trip, surgeBp);
-  const near = markers.nearest(pickup, ETA_DRIVERS, WIDEST_RADIUS_M, (marker) => marker !== ownMarker);
-  const nearest = nearestByRoad(ctx.city, vehicleType, near, pickup);
+  option: RideOptionRecord,
+  pickup: Stop,
+  trip: DrawnTrip,
+): QuotedOption {
+  const { optionId, vehicleType, fares } = option;
+  const { markers } = ctx.fleet;
+  const openRequests = ctx.liveRides.requests
+    .of(optionId)
+    .count(pickup, limits.surgeRadiusM, ownRequest(ctx, askerId));
+  const idleDrivers = markers.grids.of(optionId).count(pickup, limits.surgeRadiusM, markers.of(askerId));
+  const surgeBp = surgeBpFor(openRequests, idleDrivers, fares.surgeCap);
+  const fare = priceTrip(fares, trip, surgeBp);
+  const nearest = nearestByRoad(ctx.city, vehicleType, markersNear(ctx, askerId, pickup, [option]), pickup);
   return {
     distanceM: trip.distanceM,
     durationS: trip.durationS,
     polyline: trip.polyline,
-    vehicleType,
-    seats: seatsOf[vehicleType],
     pickupEtaS: nearest?.durationS ?? null,
     fare,
     maxFare: fareCap(fare.total),
-    rates: ratesOf(table),
+    rates: ratesOf(fares),
     surgeBp,
     openRequests,
     idleDrivers,
+    ...toRideOption(option),
   };
 }
 
@@ -96,18 +113,38 @@ export const createQuote: Handler<'createQuote', FaresDeps> = async (ctx, stops,
   if (!ctx.city.contains(pickup) || !ctx.city.contains(dropoff)) throw new Refusal('outside_city');
   assertLongEnough(pickup, dropoff);
   const balanceDue = await ctx.payments.balanceDue(user.id);
-  const options = vehicleTypes.flatMap((vehicleType) => quoteVehicle(ctx, user.id, vehicleType, stops) ?? []);
+  const options: QuotedOption[] = [];
+  const prices: LockedPrice[] = [];
+  const unroutable: VehicleType[] = [];
+  for (const vehicleType of vehicleTypes) {
+    const offered = ctx.rideOptions.offered.filter((option) => option.vehicleType === vehicleType);
+    if (offered.length === 0) continue;
+    const trip = routeIfAny(ctx.city, vehicleType, pickup, dropoff);
+    if (!trip) {
+      unroutable.push(vehicleType);
+      continue;
+    }
+    for (const option of offered) {
+      const quoted = quoteOption(ctx, user.id, option, pickup, trip);
+      const { optionId, distanceM, durationS, rates, surgeBp } = quoted;
+      options.push(quoted);
+      prices.push({
+        optionId,
+        vehicleType,
+        distanceM,
+        durationS,
+        rates,
+        surgeBp,
+        commissionBp: option.fares.commissionBp,
+      });
+    }
+  }
   if (options.length === 0) throw new Refusal('no_route');
 
-  const prices: QuoteTerms['prices'] = {};
-  for (const { vehicleType, distanceM, durationS, rates, surgeBp } of options) {
-    const { commissionBp } = ctx.fareBook.tableFor(vehicleType);
-    prices[vehicleType] = { distanceM, durationS, rates, surgeBp, commissionBp };
-  }
   const serverTime = ctx.clock.now();
   const expiresAt = serverTime + timing.quoteMs;
   const terms: QuoteTerms = { expiresAt, pickup, dropoff, balanceDue, prices };
-  const id = signToken(ctx, `quote:${user.id}`, terms);
+  const id = signToken(ctx, purposeFor(user.id), terms);
   return {
     id,
     serverTime,
@@ -117,5 +154,6 @@ export const createQuote: Handler<'createQuote', FaresDeps> = async (ctx, stops,
     currency: ctx.city.info.currency,
     balanceDue,
     options,
+    unroutable,
   };
 };

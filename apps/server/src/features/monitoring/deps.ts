@@ -1,9 +1,9 @@
 import type { Core } from '../../core/core';
-import type { FareBook } from '../fares/fare-book';
+import type { RideOptions } from '../ride-options/ride-options';
 
 export interface MonitoringDeps extends Pick<
   Core,
   'clock' | 'config' | 'db' | 'log' | 'metrics' | 'recovery'
 > {
-  fareBook: FareBook;
+  rideOptions: RideOptions;
 }

@@ -1,5 +1,6 @@
 import type { Earnings, RouteReply } from '@ride/contract';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
+import { optionLabelOf } from '../../shared/booked-option';
 import { dayIn, weekOf } from '../../shared/city-days';
 import type { PaymentsDeps } from './deps';
 import { balanceOf } from './ledger';
@@ -50,7 +51,7 @@ export async function listEarnings(
     .selectFrom('earnings')
     .innerJoin('rides', 'rides.id', 'earnings.rideId')
     .select(['rideId', 'kind', 'at', 'fare', 'commission', 'payout'])
-    .select(['vehicleType', 'pickupAddress', 'paymentMethod'])
+    .select(['vehicleType', 'optionId', 'optionLabel', 'pickupAddress', 'paymentMethod'])
     .select((eb) =>
       // As in the ride's own view, a driver who left it doesn't learn a changed drop-off.
       eb
@@ -67,5 +68,9 @@ export async function listEarnings(
     .orderBy('rideId', 'desc')
     .limit(ROWS_FOR_PAGE)
     .execute();
-  return toPage(rows, ({ at, rideId }) => [at, rideId]);
+  const earnings = rows.map(({ optionLabel, ...row }) => ({
+    ...row,
+    option: optionLabelOf({ ...row, optionLabel }),
+  }));
+  return toPage(earnings, ({ at, rideId }) => [at, rideId]);
 }

@@ -7,7 +7,7 @@ import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
 import { findActiveRide, findRideOrOffer } from '../../shared/ride-queries';
 import { assertProfileComplete, lockUser } from '../accounts/users';
-import { readQuote } from '../fares/quotes';
+import { chosenOption, readQuote } from '../fares/quotes';
 import { announceRide } from './change-ride';
 import type { RidesDeps } from './deps';
 import { dropOffer } from './dispatch/end-offer';
@@ -18,7 +18,10 @@ import { viewRide } from './ride-view';
 type Booking = RouteArgs<'bookRide'>;
 type NullableColumn = { [Name in keyof RideRow]: null extends RideRow[Name] ? Name : never }[keyof RideRow];
 type Search = NewSearch & Pick<RideRow, 'dueAt' | 'offersMade'>;
-type Draft = Omit<RideRow, NullableColumn | keyof Search | 'requestedAt'> & { maxFare: number };
+type Draft = Omit<RideRow, NullableColumn | keyof Search | 'requestedAt'> & {
+  maxFare: number;
+  optionLabel: string;
+};
 
 /** The columns that start a search, at booking and again after a driver cancels. */
 export function searchColumns(search: NewSearch): Search {
@@ -43,12 +46,12 @@ async function findBooked(db: Db, riderId: string, key: string): Promise<RideRow
 async function draftRide(
   ctx: RidesDeps,
   riderId: string,
-  { quoteId, vehicleType, payment, key }: Booking,
+  { quoteId, payment, key, ...choice }: Booking,
 ): Promise<Draft> {
-  const { pickup, dropoff, balanceDue, prices } = readQuote(ctx, quoteId, riderId);
-  const price = prices[vehicleType];
-  if (!price) throw new Refusal('no_route');
-  const { rates, surgeBp, commissionBp, distanceM, durationS } = price;
+  const terms = readQuote(ctx, quoteId, riderId);
+  const { pickup, dropoff, balanceDue } = terms;
+  const { price, label } = chosenOption(ctx, terms, choice);
+  const { optionId, vehicleType, rates, surgeBp, commissionBp, distanceM, durationS } = price;
   const estFare = priceTrip(rates, price, surgeBp).total;
   const polyline = ctx.city.route(vehicleType, pickup, dropoff).polyline();
   return {
@@ -56,6 +59,8 @@ async function draftRide(
     version: 1,
     status: 'requested',
     vehicleType,
+    optionId,
+    optionLabel: JSON.stringify(label),
     riderId,
     bookingKey: key,
     ...pickupColumns(pickup),

@@ -1,6 +1,7 @@
 import type { Core } from '../../core/core';
 import type { Tx } from '../../database/transact';
 import type { RidePayments } from '../payments/ride-payments';
+import type { RideOptions } from '../ride-options/ride-options';
 import type { Fleet } from '../tracking/fleet';
 import type { LiveRides } from '../tracking/live-rides';
 import type { Tracker } from '../tracking/tracker';
@@ -9,6 +10,7 @@ import type { Dispatcher } from './dispatch/dispatcher';
 export interface RidesDeps extends Pick<Core, 'city' | 'clock' | 'db' | 'random' | 'realtime' | 'secret'> {
   dispatcher: Dispatcher;
   fleet: Fleet;
+  rideOptions: RideOptions;
   liveRides: LiveRides;
   payments: RidePayments;
   tracker: Tracker;

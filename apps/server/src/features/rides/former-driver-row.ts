@@ -60,6 +60,8 @@ export function formerDriverRow(ride: RideRow): RideRow {
     id: ride.id,
     version: ride.version,
     vehicleType: ride.vehicleType,
+    optionId: ride.optionId,
+    optionLabel: ride.optionLabel,
     riderId: ride.riderId,
     requestedAt: ride.requestedAt,
     currency: ride.currency,

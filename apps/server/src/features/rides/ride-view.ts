@@ -2,6 +2,7 @@ import { isActive, priceTrip, type Ride, splitFare, type TripListItem } from '@r
 import type { Db } from '../../database/open-database';
 import { type Placeholders, precompiled } from '../../database/precompiled';
 import type { RideRow } from '../../database/tables/rides';
+import { optionLabelOf } from '../../shared/booked-option';
 import { ratesOf } from '../../shared/rates';
 import { ratingAvg } from '../accounts/users';
 import type { RidesDeps } from './deps';
@@ -43,6 +44,8 @@ export function tripListItem(stored: RideRow, viewer: Viewer): TripListItem {
     viewer: drives(viewer) ? 'driver' : 'rider',
     status: ride.status,
     vehicleType: ride.vehicleType,
+    optionId: ride.optionId,
+    option: optionLabelOf(ride),
     pickup: pickupOf(ride),
     dropoff: dropoffOf(ride),
     currency: ride.currency,

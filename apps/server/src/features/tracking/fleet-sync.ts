@@ -3,12 +3,12 @@ import type { Core } from '../../core/core';
 import { inBackgroundBatches } from '../../database/batches';
 import { Topic } from '../../runtime/bus';
 import { rideIsActive } from '../../shared/ride-queries';
-import { type Fleet, type Presence, presenceColumns, toPresence } from './fleet';
+import { type Fleet, type Presence, type PresenceChange, presenceColumns, toPresence } from './fleet';
 
 const RELOAD_MS = 15_000;
 
 const driverOnline = new Topic<Presence>('driver.online');
-const driverOffline = new Topic<{ userId: string }>('driver.offline');
+const driverChanged = new Topic<{ userId: string; change: PresenceChange }>('driver.changed');
 
 type FleetSyncDeps = Pick<Core, 'bus' | 'clock' | 'db' | 'metrics' | 'recovery'> & { fleet: Fleet };
 
@@ -19,12 +19,11 @@ export class FleetSync {
   async start(): Promise<void> {
     const { bus, clock, fleet, metrics, recovery } = this.ctx;
     bus.subscribe(driverOnline, (presence) => fleet.upsert(presence));
-    bus.subscribe(driverOffline, ({ userId }) => fleet.setOffline(userId));
+    bus.subscribe(driverChanged, ({ userId, change }) => fleet.update(userId, change));
     recovery.onCatchUp(() => this.reload());
     await this.reload();
     clock.every(RELOAD_MS, () => this.reload());
-    const { bike, car } = fleet.idle;
-    metrics.gauge('ride_idle_drivers', 'Drivers who can take a request', () => bike.size + car.size);
+    metrics.gauge('ride_idle_drivers', 'Drivers who can take a request', () => fleet.markers.size);
   }
 
   /** After the commit. */
@@ -34,9 +33,9 @@ export class FleetSync {
   }
 
   /** After the commit. */
-  setOffline(userId: string): void {
-    this.ctx.bus.publish(driverOffline, { userId });
-    this.ctx.fleet.setOffline(userId);
+  update(userId: string, change: PresenceChange): void {
+    this.ctx.bus.publish(driverChanged, { userId, change });
+    this.ctx.fleet.update(userId, change);
   }
 
   /** Loads the fleet at the start, and later makes up for messages that were lost. */
@@ -46,8 +45,13 @@ export class FleetSync {
     const isUntouched = (id: string): boolean => fleet.get(id)?.onlineVersion === versionsBefore.get(id);
     const applyRow = (row: Parameters<typeof toPresence>[0]): void => {
       const known = fleet.get(row.userId);
-      const isNewer = !known || known.online !== row.online || known.seenAt < (row.lastSeenAt ?? 0);
-      if (isNewer && isUntouched(row.userId)) fleet.upsert(toPresence(row));
+      const stored = toPresence(row);
+      const isNewer =
+        !known ||
+        known.online !== stored.online ||
+        known.seenAt < stored.seenAt ||
+        String(known.optionIds) !== String(stored.optionIds);
+      if (isNewer && isUntouched(row.userId)) fleet.upsert(stored);
       versionsBefore.delete(row.userId);
     };
     const profiles = db.selectFrom('driver_profiles').select(presenceColumns);
@@ -58,6 +62,6 @@ export class FleetSync {
     for await (const rows of batches) rows.forEach(applyRow);
     const driving = db.selectFrom('rides').select('driverId').where(rideIsActive);
     (await profiles.where('online', '=', false).where('userId', 'in', driving).execute()).forEach(applyRow);
-    for (const id of versionsBefore.keys()) if (isUntouched(id)) fleet.setOffline(id);
+    for (const id of versionsBefore.keys()) if (isUntouched(id)) fleet.update(id, { online: false });
   }
 }

@@ -1,7 +1,8 @@
 import { bearing, type Fix, type LatLng, metresBetween, timing, type VehicleType } from '@ride/contract';
 import type { Core } from '../../core/core';
 import type { DriverRow } from '../../database/tables/drivers';
-import { PointGrid } from '../../shared/point-grid';
+import { OptionGrids } from '../../shared/option-grids';
+import { takenOptionsOf } from '../drivers/profiles';
 import { type LiveRides, peopleIn } from './live-rides';
 import { Markers } from './markers';
 
@@ -22,8 +23,12 @@ export interface DriverPosition extends LatLng {
 
 export interface Presence extends DriverPosition {
   vehicleType: VehicleType;
+  /** The ride options that the driver takes. */
+  optionIds: string[];
   online: boolean;
 }
+
+export type PresenceChange = Partial<Pick<Presence, 'online' | 'optionIds'>>;
 
 export interface FleetDriver extends Presence {
   /** Counts changes of `online`, so that a slow read of the database can't undo one. */
@@ -33,8 +38,18 @@ export interface FleetDriver extends Presence {
 }
 
 /** Field by field, so that every driver has one shape and the grid's loops stay fast. */
-function toFleetDriver({ id, vehicleType, online, lat, lng, heading, at, seenAt }: Presence): FleetDriver {
-  return { id, vehicleType, online, lat, lng, heading, at, seenAt, onlineVersion: 0, savedAt: 0 };
+function toFleetDriver({
+  id,
+  vehicleType,
+  optionIds,
+  online,
+  lat,
+  lng,
+  heading,
+  at,
+  seenAt,
+}: Presence): FleetDriver {
+  return { id, vehicleType, optionIds, online, lat, lng, heading, at, seenAt, onlineVersion: 0, savedAt: 0 };
 }
 
 /** Phones without a position report latitude 0, longitude 0. */
@@ -54,12 +69,12 @@ type FleetDeps = Pick<Core, 'city' | 'clock' | 'realtime'> & { liveRides: LiveRi
 /** Where every working driver is: those online, and those who went offline during a ride. */
 export class Fleet {
   /** Online, reachable, in the city and on no ride. A driver with an offer still counts. */
-  readonly idle: Record<VehicleType, PointGrid<FleetDriver>>;
+  readonly idle: OptionGrids<FleetDriver>;
   readonly markers: Markers;
   private readonly drivers = new Map<string, FleetDriver>();
 
   constructor(private readonly ctx: FleetDeps) {
-    this.idle = { bike: new PointGrid(ctx.city.info.centre), car: new PointGrid(ctx.city.info.centre) };
+    this.idle = new OptionGrids(ctx.city.info.centre);
     this.markers = new Markers(ctx.city.info.centre);
     ctx.liveRides.onChange((_rideId, ride, before) => {
       for (const id of [...peopleIn(before), ...peopleIn(ride)]) {
@@ -87,11 +102,10 @@ export class Fleet {
 
   /** Call it after anything that `isIdle` reads has changed. True if the driver has just become idle. */
   refresh(driver: FleetDriver): boolean {
-    const grid = this.idle[driver.vehicleType];
-    const wasIdle = grid.has(driver);
+    const wasIdle = this.markers.of(driver.id) !== undefined;
     const isIdle = this.isIdle(driver);
     if (isIdle) {
-      grid.place(driver);
+      this.idle.place(driver, driver.optionIds);
       this.markers.place(driver);
     } else if (wasIdle) this.removeFromIdle(driver);
     return isIdle && !wasIdle;
@@ -101,7 +115,8 @@ export class Fleet {
   upsert(presence: Presence): FleetDriver {
     const driver = this.drivers.get(presence.id) ?? toFleetDriver(presence);
     this.drivers.set(driver.id, driver);
-    if (driver.vehicleType !== presence.vehicleType) this.removeFromIdle(driver);
+    this.removeFromIdle(driver);
+    driver.optionIds = presence.optionIds;
     driver.vehicleType = presence.vehicleType;
     driver.online = presence.online;
     driver.onlineVersion++;
@@ -110,9 +125,9 @@ export class Fleet {
     return driver;
   }
 
-  setOffline(id: string): void {
+  update(id: string, change: PresenceChange): void {
     const driver = this.drivers.get(id);
-    if (driver) this.upsert({ ...driver, online: false, seenAt: driver.savedAt });
+    if (driver) this.upsert({ ...driver, ...change, seenAt: driver.savedAt });
   }
 
   remove(driver: FleetDriver): void {
@@ -141,7 +156,7 @@ export class Fleet {
   }
 
   private removeFromIdle(driver: FleetDriver): void {
-    this.idle[driver.vehicleType].remove(driver);
+    this.idle.remove(driver);
     this.markers.remove(driver);
   }
 }
@@ -149,6 +164,8 @@ export class Fleet {
 export const presenceColumns = [
   'userId',
   'vehicleType',
+  'allowedOptions',
+  'skippedOptions',
   'online',
   'lastLat',
   'lastLng',
@@ -162,6 +179,7 @@ export function toPresence(row: Pick<DriverRow, (typeof presenceColumns)[number]
   return {
     id,
     vehicleType,
+    optionIds: takenOptionsOf(row),
     online,
     lat: row.lastLat ?? 0,
     lng: row.lastLng ?? 0,

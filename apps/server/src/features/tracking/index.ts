@@ -1,12 +1,9 @@
 import type { Feature } from '../../core/feature';
 import type { TrackingDeps } from './deps';
-import { listNearby } from './nearby';
 import { erasePings, startPurgingPings } from './ping-storage';
 
 /** Where drivers are and which rides are under way, in memory, and the stored track of each ride. */
 export const trackingFeature: Feature<TrackingDeps> = {
-  routes: { listNearby },
-
   async start(ctx) {
     await ctx.liveRides.start();
     ctx.tracker.start();

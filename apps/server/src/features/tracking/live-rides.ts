@@ -1,11 +1,11 @@
-import { isActive, type LatLng, type VehicleType } from '@ride/contract';
+import { isActive, type LatLng } from '@ride/contract';
 import { LRUCache } from 'lru-cache';
 import type { Core } from '../../core/core';
 import { inBackgroundBatches } from '../../database/batches';
 import { pastCursor } from '../../database/paging';
 import type { RideRow } from '../../database/tables/rides';
 import { Topic } from '../../runtime/bus';
-import { PointGrid } from '../../shared/point-grid';
+import { OptionGrids } from '../../shared/option-grids';
 import { rideIsActive } from '../../shared/ride-queries';
 
 const RELOAD_MS = 15_000;
@@ -15,6 +15,7 @@ const liveColumns = [
   'version',
   'status',
   'vehicleType',
+  'optionId',
   'riderId',
   'driverId',
   'offeredDriverId',
@@ -50,7 +51,7 @@ type LiveRidesDeps = Pick<Core, 'bus' | 'city' | 'clock' | 'db' | 'metrics' | 'r
 
 /** This server's copy of the active rides. Changes are applied as they commit, and the database corrects it. */
 export class LiveRides {
-  readonly requests: Record<VehicleType, PointGrid<LiveRide>>;
+  readonly requests: OptionGrids<LiveRide>;
   private readonly byId = new Map<string, LiveRide>();
   private readonly byUser = new Map<string, LiveRide>();
   /** So that a late message does not bring one back. */
@@ -58,7 +59,7 @@ export class LiveRides {
   private readonly listeners: Listener[] = [];
 
   constructor(private readonly ctx: LiveRidesDeps) {
-    this.requests = { bike: new PointGrid(ctx.city.info.centre), car: new PointGrid(ctx.city.info.centre) };
+    this.requests = new OptionGrids(ctx.city.info.centre);
   }
 
   async start(): Promise<void> {
@@ -102,13 +103,13 @@ export class LiveRides {
   private replace(rideId: string, ride: LiveRide | undefined): void {
     const before = this.byId.get(rideId);
     if (before) {
-      this.requests[before.vehicleType].remove(before);
+      this.requests.of(before.optionId).remove(before);
       for (const id of peopleIn(before)) if (this.byUser.get(id) === before) this.byUser.delete(id);
     }
     if (ride) {
       this.byId.set(rideId, ride);
       for (const id of peopleIn(ride)) this.byUser.set(id, ride);
-      if (ride.status === 'requested') this.requests[ride.vehicleType].place(ride);
+      if (ride.status === 'requested') this.requests.of(ride.optionId).place(ride);
     } else {
       this.byId.delete(rideId);
       this.ended.set(rideId, true);

@@ -1,5 +1,5 @@
-import type { LatLng, VehicleType } from '@ride/contract';
-import { PointGrid } from '../../shared/point-grid';
+import type { LatLng } from '@ride/contract';
+import { OptionGrids } from '../../shared/option-grids';
 import type { FleetDriver } from './fleet';
 
 const STEPS_PER_DEGREE = 1000;
@@ -16,11 +16,15 @@ export interface Marker extends LatLng {
  * several points, even a count or a rounded ETA would give away an exact position that went into it.
  */
 export class Markers {
-  readonly grids: Record<VehicleType, PointGrid<Marker>>;
+  readonly grids: OptionGrids<Marker>;
   private readonly byDriver = new Map<string, Marker>();
 
   constructor(centre: LatLng) {
-    this.grids = { bike: new PointGrid(centre), car: new PointGrid(centre) };
+    this.grids = new OptionGrids(centre);
+  }
+
+  get size(): number {
+    return this.byDriver.size;
   }
 
   of(driverId: string): Marker | undefined {
@@ -32,12 +36,12 @@ export class Markers {
     marker.lat = coarse(driver.lat);
     marker.lng = coarse(driver.lng);
     this.byDriver.set(driver.id, marker);
-    this.grids[driver.vehicleType].place(marker);
+    this.grids.place(marker, driver.optionIds);
   }
 
   remove(driver: FleetDriver): void {
     const marker = this.of(driver.id);
-    if (marker) this.grids[driver.vehicleType].remove(marker);
+    if (marker) this.grids.remove(marker);
     this.byDriver.delete(driver.id);
   }
 }

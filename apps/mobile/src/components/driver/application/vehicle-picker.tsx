@@ -1,4 +1,4 @@
-import { seatsOf, vehicleTypes } from '@ride/contract';
+import { standardOptions, vehicleTypes } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -39,7 +39,7 @@ export function VehiclePicker({ control }: { control: DetailsControl }): ReactEl
             <VehicleSideView vehicleType={type} width={100} />
             <AppText kind="heading">{t(`common.vehicle.${type}`)}</AppText>
             <AppText kind="small" tone="quiet" centered>
-              {t('driver.apply.seats', { count: seatsOf[type] })}
+              {t('driver.apply.seats', { count: standardOptions[type].seats })}
             </AppText>
             {type === value && (
               <View style={styles.tick}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DriverProfile } from '@ride/contract';
+import { type DriverProfile, isStandardOption } from '@ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,7 @@ import { statusStyles } from '../status-styles';
 import { CancelledNotice, useJustCancelled } from './cancelled-notice';
 import { OnlineSwitch } from './online-switch';
 import { ScanningBar } from './scanning-bar';
+import { TakenOptions } from './taken-options';
 import { useOnlineToggle } from './use-online-toggle';
 
 interface Props {
@@ -48,6 +49,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
   const cancelled = useJustCancelled();
   const { onToggle, busy, problem } = useOnlineToggle(profile);
   const approved = status === 'approved';
+  const hasOwnOptions = approved && profile.allowedOptionIds.some((id) => !isStandardOption(id));
 
   const notes = [
     !approved && (
@@ -69,6 +71,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
       <Notice key="silence" icon="signal-off" text={t('driver.home.silenced')} />
     ),
     cancelled && <CancelledNotice key="cancelled" ride={cancelled} />,
+    hasOwnOptions && <TakenOptions key="options" profile={profile} />,
   ].filter(Boolean);
 
   return (

@@ -13,6 +13,7 @@ import { StarAverage } from '@/components/common/stars';
 import { Tag } from '@/components/common/tag';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { CountdownRing } from './countdown-ring';
@@ -27,6 +28,7 @@ interface Props {
 
 export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
   const t = useTranslation();
+  const optionText = useOptionText();
   const format = useFormat();
   const { accept, decline, accepting, connected } = useOfferAnswer(offer);
   const { toPickup, trip, currency, surgeBp } = offer;
@@ -49,7 +51,7 @@ export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
           <View style={styles.top}>
             <View style={styles.money}>
               <View role="heading" aria-label={t('driver.request.title')} style={styles.tags}>
-                <Tag label={t(`common.vehicle.${offer.vehicleType}`)} />
+                <Tag label={optionText.name(offer.optionId, offer.option)} />
                 <Tag label={t(`common.${offer.paymentMethod}`)} />
                 {surgeBp > NO_SURGE_BP && (
                   <Tag

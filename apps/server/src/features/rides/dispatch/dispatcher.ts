@@ -72,7 +72,7 @@ export class Dispatcher {
       if (!this.isFree(driver)) return;
       const ride = this.ctx.liveRides.get(rideId);
       const isInReach =
-        ride?.vehicleType === driver.vehicleType && metresBetween(ride, driver) <= WIDEST_RADIUS_M;
+        ride && driver.optionIds.includes(ride.optionId) && metresBetween(ride, driver) <= WIDEST_RADIUS_M;
       if (isInReach) this.advance(rideId);
     }
   }
@@ -110,7 +110,7 @@ export class Dispatcher {
     for (;;) {
       const ride = ctx.liveRides.get(rideId);
       if (!ride || !awaitsOffer(ride, ctx.clock.now())) return;
-      const near = ctx.fleet.idle[ride.vehicleType].nearest(ride, SHORTLIST, WIDEST_RADIUS_M, isEligible);
+      const near = ctx.fleet.idle.of(ride.optionId).nearest(ride, SHORTLIST, WIDEST_RADIUS_M, isEligible);
       const driver = nearestByRoad(ctx.city, ride.vehicleType, near, ride)?.driver;
       if (!driver) return;
       passedOver.add(driver.id);

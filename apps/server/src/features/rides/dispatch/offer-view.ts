@@ -3,6 +3,7 @@ import type { Db } from '../../../database/open-database';
 import { type Placeholders, precompiled } from '../../../database/precompiled';
 import type { OfferRow, RideRow } from '../../../database/tables/rides';
 import type { RidesDeps } from '../deps';
+import { optionLabelOf } from '../../../shared/booked-option';
 import { plannedOf } from '../planned-trip';
 import { dropoffOf, pickupOf } from '../ride-rows';
 import { readPeople } from '../ride-view';
@@ -15,6 +16,8 @@ export async function viewOffer(ctx: RidesDeps, db: Db, offer: OfferRow, ride: R
     serverTime: ctx.clock.now(),
     expiresAt: offer.expiresAt,
     vehicleType: ride.vehicleType,
+    optionId: ride.optionId,
+    option: optionLabelOf(ride),
     pickup: pickupOf(ride),
     dropoff: dropoffOf(ride),
     toPickup: {

@@ -4,7 +4,7 @@ import type { OfferRow, RideRow } from '../../../database/tables/rides';
 import { transact, type Tx } from '../../../database/transact';
 import { findRideOrOffer } from '../../../shared/ride-queries';
 import { lockUserRow } from '../../accounts/users';
-import { findDriver } from '../../drivers/profiles';
+import { findDriver, takenOptionsOf } from '../../drivers/profiles';
 import { toLiveRide } from '../../tracking/live-rides';
 import { changeSearch } from '../change-ride';
 import type { RidesDeps } from '../deps';
@@ -29,7 +29,9 @@ async function claimDriver({ db }: Tx, driverId: string, ride: RideRow): Promise
   await lockUserRow(db, driverId);
   const profile = await findDriver(db, driverId);
   const isWorking = profile?.status === 'approved' && profile.online;
-  return isWorking && profile.vehicleType === ride.vehicleType && !(await findRideOrOffer(db, driverId));
+  return (
+    isWorking && takenOptionsOf(profile).includes(ride.optionId) && !(await findRideOrOffer(db, driverId))
+  );
 }
 
 export function placeOffer(

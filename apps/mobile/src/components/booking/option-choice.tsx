@@ -1,7 +1,7 @@
 import { vehicleTypes } from '@ride/contract';
-import type { Quote, VehicleQuote } from '@ride/contract';
+import type { Quote, QuotedOption } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/common/notice';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
@@ -9,13 +9,13 @@ import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
 import { useTripDraft } from '@/stores/trip-draft';
+import { tagsOf } from '@/utils/option-tags';
 
-import { VehicleCard } from './vehicle-card';
-
-const minutesToArrive = ({ pickupEtaS, durationS }: VehicleQuote): number =>
-  pickupEtaS === null ? Infinity : Math.round((pickupEtaS + durationS) / 60);
+import { OptionCard } from './option-card';
 
 const lowScreenHeight = 660;
+/** Of the screen's width, so that a third card peeks in and shows that the row scrolls. */
+const cardShare = 0.4;
 
 /** On a low screen, one card above the other would leave no map once a notice shows. */
 function useSideBySide(): boolean {
@@ -23,52 +23,60 @@ function useSideBySide(): boolean {
   return height < lowScreenHeight && fontScale <= 1.2;
 }
 
-/** A tag is shown only when the option is strictly better than the other. */
-function tagsOf(option: VehicleQuote, options: VehicleQuote[]): ('cheaper' | 'quicker')[] {
-  const competitor = options.find((other) => other !== option);
-  if (!competitor) return [];
-  return [
-    ...(option.fare.total < competitor.fare.total ? (['cheaper'] as const) : []),
-    ...(minutesToArrive(option) < minutesToArrive(competitor) ? (['quicker'] as const) : []),
-  ];
-}
-
-export function VehicleChoice({ quote, chosen }: { quote: Quote; chosen: VehicleQuote }): ReactElement {
+export function OptionChoice({ quote, chosen }: { quote: Quote; chosen: QuotedOption }): ReactElement {
   const t = useTranslation();
-  const sideBySide = useSideBySide() && quote.options.length > 1;
-  return (
+  const { width } = useWindowDimensions();
+  const { options } = quote;
+  const sideBySide = useSideBySide() && options.length > 1;
+  const scrolls = sideBySide && options.length > 2;
+  const cards = (
     <View
       role="radiogroup"
       aria-label={t('booking.options.title')}
       style={[styles.cards, sideBySide && styles.row]}
     >
-      {vehicleTypes.map((vehicleType) => {
-        const option = quote.options.find((offered) => offered.vehicleType === vehicleType);
-        if (!option)
-          return (
-            <Notice
-              key={vehicleType}
-              text={t('booking.options.noRoute', { vehicle: t(`common.vehicle.${vehicleType}`) })}
-            />
-          );
-        return (
-          <VehicleCard
-            key={vehicleType}
+      {options.map((option) => (
+        <View
+          key={option.optionId}
+          style={sideBySide && [styles.row, scrolls ? { minWidth: width * cardShare } : styles.fill]}
+        >
+          <OptionCard
             option={option}
             currency={quote.currency}
-            tags={tagsOf(option, quote.options)}
+            tags={tagsOf(option, options)}
             compact={sideBySide}
             selected={option === chosen}
-            onPress={() => useTripDraft.setState({ vehicleType })}
+            onPress={() =>
+              useTripDraft.setState({ vehicleType: option.vehicleType, optionId: option.optionId })
+            }
           />
-        );
-      })}
+        </View>
+      ))}
     </View>
+  );
+  return (
+    <>
+      {scrolls ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.toEdges}
+          contentContainerStyle={styles.inset}
+        >
+          {cards}
+        </ScrollView>
+      ) : (
+        cards
+      )}
+      {quote.unroutable.map((type) => (
+        <Notice key={type} text={t('booking.options.noRoute', { vehicle: t(`common.vehicle.${type}`) })} />
+      ))}
+    </>
   );
 }
 
 /** The cards' outlines while the fares are worked out, so that the panel keeps its height. */
-export function VehicleChoiceSkeleton(): ReactElement {
+export function OptionChoiceSkeleton(): ReactElement {
   const t = useTranslation();
   const palette = usePalette();
   const sideBySide = useSideBySide();
@@ -94,6 +102,9 @@ export function VehicleChoiceSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   cards: { gap: space.md + 2, paddingTop: space.md },
   row: { flexDirection: 'row', gap: space.sm },
+  fill: { flex: 1 },
+  toEdges: { marginHorizontal: -space.lg },
+  inset: { paddingHorizontal: space.lg },
   half: { flex: 1, height: 84, gap: 0, justifyContent: 'center' },
   ghost: {
     height: 74,

@@ -1,4 +1,4 @@
-import { NO_SURGE_BP, type VehicleQuote } from '@ride/contract';
+import { NO_SURGE_BP, type QuotedOption } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -8,28 +8,32 @@ import { Tag } from '@/components/common/tag';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useOptionText } from '@/hooks/use-option-text';
 import { usePalette } from '@/hooks/use-palette';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useTranslation } from '@/hooks/use-translation';
+import type { OptionTag } from '@/utils/option-tags';
 
 interface Props {
-  option: VehicleQuote;
+  option: QuotedOption;
   currency: string;
-  tags: ('cheaper' | 'quicker')[];
+  tags: OptionTag[];
   selected: boolean;
-  /** Half as wide, to stand beside the other vehicle. */
+  /** Half as wide, to stand in a row. */
   compact: boolean;
   onPress: () => void;
 }
 
-export function VehicleCard({ option, currency, tags, selected, compact, onPress }: Props): ReactElement {
-  const { vehicleType, seats, pickupEtaS, durationS, fare, surgeBp } = option;
+export function OptionCard({ option, currency, tags, selected, compact, onPress }: Props): ReactElement {
+  const { optionId, vehicleType, drawing, seats, pickupEtaS, durationS, fare, surgeBp } = option;
   const t = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const now = useServerNow(15_000);
   const tile = useWindowDimensions().width < 360 ? 48 : 64;
-  const name = t(`common.vehicle.${vehicleType}`);
+  const text = useOptionText();
+  const name = text.name(optionId, option);
+  const description = text.description(option);
   const price = format.money(fare.total, currency);
   const times =
     pickupEtaS === null
@@ -43,9 +47,16 @@ export function VehicleCard({ option, currency, tags, selected, compact, onPress
     <Pressable
       role="radio"
       aria-checked={selected}
-      aria-label={[name, price, t('booking.options.seats', { count: seats }), ...times, ...tagLabels].join(
-        ', ',
-      )}
+      aria-label={[
+        name,
+        price,
+        t('booking.options.seats', { count: seats }),
+        ...times,
+        ...tagLabels,
+        description,
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       style={({ pressed }) => [
         styles.card,
@@ -57,13 +68,19 @@ export function VehicleCard({ option, currency, tags, selected, compact, onPress
       ]}
     >
       {!compact && (
-        <View style={[styles.tile, { width: tile, backgroundColor: selected ? palette.card : palette.page }]}>
-          <VehicleSideView vehicleType={vehicleType} width={tile - space.sm} />
+        <View
+          style={[
+            styles.tile,
+            { width: tile, backgroundColor: selected ? palette.card : palette.page },
+            pickupEtaS === null && styles.away,
+          ]}
+        >
+          <VehicleSideView vehicleType={vehicleType} drawing={drawing} width={tile - space.sm} />
         </View>
       )}
       <View style={styles.words}>
         <View style={styles.row}>
-          <AppText kind="heading" weight="semibold">
+          <AppText kind="heading" weight="semibold" style={styles.name}>
             {name}
           </AppText>
           <View style={styles.seats}>
@@ -78,8 +95,8 @@ export function VehicleCard({ option, currency, tags, selected, compact, onPress
               {price}
             </AppText>
             {compact && (
-              <View style={styles.drawing}>
-                <VehicleSideView vehicleType={vehicleType} width={36} />
+              <View style={[styles.drawing, pickupEtaS === null && styles.away]}>
+                <VehicleSideView vehicleType={vehicleType} drawing={drawing} width={36} />
               </View>
             )}
           </View>
@@ -87,10 +104,11 @@ export function VehicleCard({ option, currency, tags, selected, compact, onPress
         <AppText kind={compact ? 'caption' : 'small'} tone="quiet">
           {compact ? times[0] : times.join(' · ')}
         </AppText>
+        {!compact && selected && description !== '' && <AppText kind="small">{description}</AppText>}
       </View>
       {tagLabels.length > 0 && (
         <View style={[styles.tag, compact && styles.tagOfHalf, { backgroundColor: palette.card }]}>
-          <Tag label={tagLabels.join(' · ')} tone={tags[0] === 'cheaper' ? 'success' : 'goldText'} />
+          <Tag label={tagLabels.join(' · ')} tone={tags[0].startsWith('cheap') ? 'success' : 'goldText'} />
         </View>
       )}
     </Pressable>
@@ -109,8 +127,10 @@ const styles = StyleSheet.create({
   },
   half: { flex: 1, paddingLeft: space.md, paddingRight: space.sm },
   tile: { height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
+  away: { opacity: 0.5 },
   words: { flex: 1, gap: 2 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { flexShrink: 1 },
   seats: { flexDirection: 'row', alignItems: 'center' },
   price: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
   ownLine: { width: '100%' },

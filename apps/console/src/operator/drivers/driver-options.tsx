@@ -1,0 +1,53 @@
+import type { DriverRecord, RideOptionRecord } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { optionName, useRideOptions } from '../fares/ride-options';
+import { CheckboxesField } from '../parts/choice-fields';
+import type { Question } from '../parts/change-dialog';
+import { DialogButton } from '../parts/dialog-button';
+
+const schema = z.object({ optionIds: z.array(z.string()).min(1, 'Tick at least one.') });
+
+export function useOptionsFor({ vehicleType }: DriverRecord): RideOptionRecord[] {
+  return useRideOptions().filter((option) => option.vehicleType === vehicleType);
+}
+
+/** Such as "Car, XL (not taking)". */
+export function describeOptions(driver: DriverRecord, options: RideOptionRecord[]): string {
+  return options
+    .filter(({ optionId }) => driver.allowedOptionIds.includes(optionId))
+    .map(
+      (option) =>
+        optionName(option) + (driver.takenOptionIds.includes(option.optionId) ? '' : ' (not taking)'),
+    )
+    .join(', ');
+}
+
+interface Props extends Question {
+  label: string;
+  primary?: boolean;
+  driver: DriverRecord;
+  send(optionIds: string[]): Promise<unknown>;
+}
+
+/** Asks which ride options a driver's vehicle may serve. */
+export function DriverOptionsButton({ driver, send, ...question }: Props): ReactElement {
+  const choices = useOptionsFor(driver).map((option) => [
+    option.optionId,
+    `${optionName(option)} (${option.seats === 1 ? '1 seat' : `${option.seats} seats`})`,
+  ]);
+  return (
+    <DialogButton
+      {...question}
+      schema={schema}
+      initial={{ optionIds: driver.allowedOptionIds }}
+      send={({ optionIds }) => send(optionIds)}
+    >
+      <CheckboxesField
+        name="optionIds"
+        label={`${driver.make} may serve`}
+        choices={Object.fromEntries(choices)}
+      />
+    </DialogButton>
+  );
+}

@@ -1,0 +1,30 @@
+import { inLanguage, type RideOptionRecord } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { humanize } from '../labels';
+import { Tag } from '../parts/tag';
+import { FareTableForm } from './fare-table-form';
+import { OptionButtons } from './option-buttons';
+import { optionName } from './ride-options';
+
+export function OptionCard({ option }: { option: RideOptionRecord }): ReactElement {
+  const { vehicleType, seats, descriptions, enabled, fares } = option;
+  const facts = [
+    humanize(vehicleType),
+    seats === 1 ? '1 seat' : `${seats} seats`,
+    inLanguage(descriptions, 'en'),
+  ];
+  return (
+    <section className="card op-stack" aria-label={optionName(option)}>
+      <header className="op-head">
+        <div>
+          <h2>
+            {optionName(option)} {!enabled && <Tag>Off</Tag>} {!fares.confirmed && <Tag>Not confirmed</Tag>}
+          </h2>
+          <p className="quiet">{facts.filter(Boolean).join(' · ')}</p>
+        </div>
+        <OptionButtons option={option} />
+      </header>
+      <FareTableForm option={option} />
+    </section>
+  );
+}

@@ -1,0 +1,29 @@
+import { type DriverProfile, type Ride, standardOptions } from '@ride/contract';
+
+interface StoredLive {
+  ride?: Ride | null;
+  driverProfile?: DriverProfile | null;
+}
+
+function upgradeRide(ride: Ride): Ride {
+  const { optionId, names, drawing } = standardOptions[ride.vehicleType];
+  const added: Partial<Ride> = { optionId, option: { names, drawing } };
+  return { ...added, ...ride };
+}
+
+function upgradeProfile(profile: DriverProfile): DriverProfile {
+  const added: Partial<DriverProfile> = {
+    allowedOptionIds: [profile.vehicleType],
+    takenOptionIds: [profile.vehicleType],
+  };
+  return { ...added, ...profile };
+}
+
+/** Gives what an earlier release kept on the phone the fields that came since, until the server is reached. */
+export function upgradeLive({ ride, driverProfile, ...rest }: StoredLive): StoredLive {
+  return {
+    ...rest,
+    ride: ride ? upgradeRide(ride) : null,
+    driverProfile: driverProfile ? upgradeProfile(driverProfile) : null,
+  };
+}

@@ -1,11 +1,11 @@
-import type { PaymentChoice, Quote, Ride, Stop, VehicleQuote } from '@ride/contract';
+import type { PaymentChoice, Quote, Ride, Stop, QuotedOption } from '@ride/contract';
 import type { Phone } from './phone';
 
 export interface TripPlan {
   pickup: Stop;
   dropoff: Stop;
   /** Undefined turns the quote down. */
-  choose(options: Quote['options']): VehicleQuote | undefined;
+  choose(options: Quote['options']): QuotedOption | undefined;
   /** Cash, if left out. */
   payment?: PaymentChoice;
 }

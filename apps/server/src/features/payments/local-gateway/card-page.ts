@@ -1,12 +1,13 @@
 import formbody from '@fastify/formbody';
 import { idSchema } from '@ride/contract';
+import { loadStrings, type Strings } from '@ride/locales';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Core } from '../../../core/core';
-import { type Language, languageOf, messageHtml, sendPage } from '../pages/send-page';
+import { languageOf } from '../../../http/reader-language';
+import { messageHtml, sendPage } from '../pages/send-page';
 import { CARD_PAGE_PATH, enterTestCard } from './local-gateway';
 import { findTestCard, testCards } from './test-cards';
-import { words } from './words';
 
 const paramsSchema = z.object({ ref: idSchema }).catch({ ref: '' });
 const formSchema = z
@@ -14,8 +15,7 @@ const formSchema = z
   .partial()
   .catch({});
 
-function formHtml(language: Language, refused: string | null): string {
-  const text = words[language];
+function formHtml(text: Strings['cards'], refused: string | null): string {
   const choices = testCards.map(
     ({ number, brand, kind }) => `<button class="choice" name="number" value="${number}">
       <span>${number}</span> <small>${brand} · ${text.behaviours[kind]}</small></button>`,
@@ -50,7 +50,8 @@ export async function serveCardPage(app: FastifyInstance, { db }: Pick<Core, 'db
     onRequest: app.guard('public'),
     async handler(request, reply) {
       const language = languageOf(request);
-      const { title, goneTitle, goneText } = words[language];
+      const { cards } = await loadStrings(language);
+      const { title, goneTitle, goneText } = cards;
       const { ref } = paramsSchema.parse(request.params);
       const setup = await db
         .selectFrom('local_gateway_cards')
@@ -61,9 +62,9 @@ export async function serveCardPage(app: FastifyInstance, { db }: Pick<Core, 'db
 
       const { number = '', cancel } = formSchema.parse(request.body);
       if (setup.kind !== null || cancel) return reply.redirect(setup.returnUrl, 303);
-      if (request.method !== 'POST') return sendPage(reply, language, title, formHtml(language, null));
+      if (request.method !== 'POST') return sendPage(reply, language, title, formHtml(cards, null));
       const card = findTestCard(number);
-      if (!card) return sendPage(reply.code(422), language, title, formHtml(language, number));
+      if (!card) return sendPage(reply.code(422), language, title, formHtml(cards, number));
       await enterTestCard(db, ref, card);
       return reply.redirect(setup.returnUrl, 303);
     },

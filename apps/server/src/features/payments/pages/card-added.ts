@@ -1,19 +1,16 @@
+import { loadStrings } from '@ride/locales';
 import type { FastifyInstance } from 'fastify';
-import { languageOf, messageHtml, sendPage } from './send-page';
+import { languageOf } from '../../../http/reader-language';
+import { messageHtml, sendPage } from './send-page';
 
 export const CARD_ADDED_PATH = '/card-added';
 const SCRIPT_PATH = `${CARD_ADDED_PATH}/close.js`;
 
-const words = {
-  en: { title: 'Back to the app', text: 'You can close this window.' },
-  de: { title: 'Zurück zur App', text: 'Du kannst dieses Fenster schließen.' },
-};
-
 /** Where any gateway's card page ends on the web. It closes the window that the app opened. */
 export function serveCardAddedPage(app: FastifyInstance): void {
-  app.get(CARD_ADDED_PATH, (request, reply) => {
+  app.get(CARD_ADDED_PATH, async (request, reply) => {
     const language = languageOf(request);
-    const { title, text } = words[language];
+    const { addedTitle: title, addedText: text } = (await loadStrings(language)).cards;
     return sendPage(
       reply,
       language,

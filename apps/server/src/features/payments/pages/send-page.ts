@@ -1,17 +1,10 @@
 import { createHash } from 'node:crypto';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Language } from '@ride/locales';
+import type { FastifyReply } from 'fastify';
 import { stylesheet } from './stylesheet';
-
-export type Language = 'en' | 'de';
 
 const styleHash = createHash('sha256').update(stylesheet).digest('base64');
 const policy = `default-src 'none'; style-src 'self' 'sha256-${styleHash}'; font-src 'self'; script-src 'self'; base-uri 'none'; frame-ancestors 'none'`;
-
-/** The first of the browser's languages that we have. */
-export function languageOf(request: FastifyRequest): Language {
-  const wanted = /(?:^|,)\s*(en|de)\b/i.exec(request.headers['accept-language'] ?? '');
-  return wanted?.[1].toLowerCase() === 'de' ? 'de' : 'en';
-}
 
 /** `title` and `body` are HTML. */
 export function sendPage(reply: FastifyReply, language: Language, title: string, body: string): FastifyReply {

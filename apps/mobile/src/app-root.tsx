@@ -15,6 +15,7 @@ import { ConfirmDialogHost } from '@/components/common/confirm-dialog';
 import { ErrorBoundary } from '@/components/common/error-boundary';
 import { iconFont } from '@/components/common/icon';
 import { ToastHost } from '@/components/common/toasts';
+import { TapShield } from '@/components/common/touchable';
 import { buildSettings } from '@/constants/build-settings';
 import { columnWidth, softShadow } from '@/constants/theme';
 import { usePalette, useScheme } from '@/hooks/use-palette';
@@ -81,12 +82,13 @@ export function AppRoot(): ReactElement {
           </KeyboardAvoidingView>
         </QueryClientProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   column: {
     ...softShadow,
     alignSelf: 'center',

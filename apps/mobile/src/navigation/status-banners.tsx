@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { useBannersHeight } from '@/components/common/toasts';
+import { Touchable } from '@/components/common/touchable';
 import { RequestBanner } from '@/components/driver/request-banner';
 import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -61,7 +62,7 @@ export function StatusBanners({ current, children }: Props): ReactElement {
           />
         )}
         {away && (
-          <Pressable
+          <Touchable
             role="button"
             aria-label={`${t('common.backToRide')}: ${t(`common.status.${ride.status}`)}`}
             onPress={showRide}
@@ -77,7 +78,7 @@ export function StatusBanners({ current, children }: Props): ReactElement {
               {t('common.backToRide')}
             </AppText>
             <Icon name="chevron-right" tone="onGold" />
-          </Pressable>
+          </Touchable>
         )}
       </View>
       <SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>

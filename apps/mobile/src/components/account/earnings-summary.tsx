@@ -91,12 +91,14 @@ export function EarningsSummary(): ReactElement | null {
           <RoundButton
             kind="bare"
             icon="chevron-left"
+            repeatable
             label={t('account.earnings.earlier')}
             onPress={() => setMondays([...mondays, weekBefore])}
           />
           <RoundButton
             kind="bare"
             icon="chevron-right"
+            repeatable
             label={t('account.earnings.later')}
             onPress={() => setMondays(mondays.slice(0, -1))}
             disabled={mondays.length === 0}

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+
+import { Touchable } from './touchable';
 
 export function Card({ onPress, style, ...rest }: ViewProps & { onPress?: () => void }): ReactElement {
   const look = [styles.card, { backgroundColor: usePalette().card }, style];
   if (!onPress) return <View style={look} {...rest} />;
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={onPress}
       style={({ pressed }) => [look, pressed && pressedStyle]}

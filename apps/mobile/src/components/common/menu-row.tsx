@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Icon, IconDisc, type IconName } from './icon';
+import { Touchable } from './touchable';
 
 interface Props {
   label: string;
@@ -59,7 +60,7 @@ export function MenuRow({
       ]}
     >
       {onPress ? (
-        <Pressable
+        <Touchable
           role={isChoice ? 'radio' : 'button'}
           aria-checked={selected}
           disabled={disabled}
@@ -67,7 +68,7 @@ export function MenuRow({
           style={({ pressed }) => [styles.main, (pressed || disabled) && pressedStyle]}
         >
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
         <View style={styles.main}>{content}</View>
       )}

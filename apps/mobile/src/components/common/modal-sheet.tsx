@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { useTranslation } from '@/hooks/use-translation';
 
 import { AppText } from './app-text';
 import { RoundButton } from './round-button';
+import { TapShield, Touchable } from './touchable';
 
 interface Props {
   title: string;
@@ -32,7 +33,7 @@ export function ModalSheet({ title, onClose, children, footer }: Props): ReactEl
     >
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.scrim }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+          <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
           <View
             onAccessibilityEscape={onClose}
             style={[
@@ -60,13 +61,14 @@ export function ModalSheet({ title, onClose, children, footer }: Props): ReactEl
             {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   // A browser's focus trap starts here, and would draw its ring around the whole screen.
   outside: { flexGrow: 1, minHeight: 64, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: {

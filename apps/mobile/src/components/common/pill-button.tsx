@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { pressedStyle, radius, space, type Tone, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { Touchable, type TouchableProps } from './touchable';
 
 const kinds = {
   primary: { fill: 'gold', ink: 'onGold' },
@@ -31,7 +25,7 @@ interface Paint {
 
 const heights = { small: touchSize, regular: 52, large: 64 };
 
-interface Props extends Omit<PressableProps, 'children' | 'style'> {
+interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   kind?: keyof typeof kinds;
   size?: keyof typeof heights;
@@ -56,7 +50,7 @@ export function PillButton({
     ? { fill: own.fill && 'hairline', edge: own.edge && 'hairline', ink: 'quiet' }
     : own;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -85,7 +79,7 @@ export function PillButton({
       >
         {label}
       </AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 

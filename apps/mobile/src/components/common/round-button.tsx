@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { pressedStyle, radius, softShadow, space, type Tone, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { Touchable, type TouchableProps } from './touchable';
 
 const kinds: Record<'floating' | 'tinted' | 'danger' | 'bare', { fill?: Tone; ink: Tone }> = {
   floating: { fill: 'card', ink: 'text' },
@@ -21,7 +15,7 @@ const kinds: Record<'floating' | 'tinted' | 'danger' | 'bare', { fill?: Tone; in
   bare: { ink: 'text' },
 };
 
-interface Props extends Omit<PressableProps, 'children' | 'style'> {
+interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   icon: IconName;
   label: string;
   kind?: keyof typeof kinds;
@@ -42,7 +36,7 @@ export function RoundButton({
   const { fill, ink } = kinds[kind];
   const size = kind === 'bare' ? touchSize : 48;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       style={({ pressed }) => [styles.button, (pressed || rest.disabled) && pressedStyle, style]}
@@ -63,7 +57,7 @@ export function RoundButton({
           {label}
         </AppText>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 

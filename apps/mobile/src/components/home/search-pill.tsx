@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -10,7 +11,7 @@ import { usePalette } from '@/hooks/use-palette';
 export function SearchPill({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const palette = usePalette();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -27,7 +28,7 @@ export function SearchPill({ label, onPress }: { label: string; onPress: () => v
       <View style={[styles.go, { backgroundColor: palette.gold }]}>
         <Icon name="arrow-right" tone="onGold" />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { PlaceKind, Stop } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon, IconDisc, type IconName } from '@/components/common/icon';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, space, touchSize } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
@@ -44,7 +45,7 @@ export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Pro
     .join(' · ');
   return (
     <View style={styles.row}>
-      <Pressable
+      <Touchable
         role="button"
         onPress={onPress}
         style={({ pressed }) => [styles.main, pressed && pressedStyle]}
@@ -60,16 +61,16 @@ export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Pro
             </AppText>
           )}
         </View>
-      </Pressable>
+      </Touchable>
       {onSave && (
-        <Pressable
+        <Touchable
           role="button"
           aria-label={t('booking.search.save', { name })}
           onPress={onSave}
           style={({ pressed }) => [styles.save, pressed && pressedStyle]}
         >
           <Icon name="star-plus-outline" tone="quiet" />
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, softShadow, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
@@ -25,7 +26,7 @@ export function EarningsPill({ top }: { top: number }): ReactElement {
     rides: t('driver.home.rides', { count: data.today.rides }),
   };
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={today ? t('driver.home.earnings', today) : t('driver.home.earningsUnknown')}
       onPress={() => navigation.navigate('Earnings')}
@@ -46,7 +47,7 @@ export function EarningsPill({ top }: { top: number }): ReactElement {
         </AppText>
       )}
       <Icon name="chevron-right" size={20} tone="goldText" />
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
@@ -28,7 +29,7 @@ export function OnlineSwitch({ online, ready, busy, onToggle }: Props): ReactEle
   const restingKnob = inviting ? palette.onGold : palette.quiet;
   const knobInk = inviting ? 'gold' : 'inverse';
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={t('driver.home.toggle')}
       aria-checked={online}
@@ -54,7 +55,7 @@ export function OnlineSwitch({ online, ready, busy, onToggle }: Props): ReactEle
         {t(online ? 'driver.home.goOffline' : 'driver.home.goOnline')}
       </AppText>
       <View style={styles.balance} />
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,7 @@
 import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fareStepOf } from '@ride/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { bundledMapFile, importCity, openCity, type ImportReport } from '../src';
 import { mapBounds } from '../src/osm/map-bounds';
@@ -79,6 +80,14 @@ test('an edited traffic factor takes effect without an import', async () => {
   const { durationS, freeFlowS } = city.route('car', ...TRIP);
   expect(durationS / freeFlowS).toBeCloseTo(2, 1);
   expect(city.notices).toEqual([expect.stringContaining('trafficFactor')]);
+});
+
+test('a city may name its smallest coin, within the decimals of its currency', async () => {
+  expect(fareStepOf((await openCity(await withSettings({ currency: 'COP' }))).info)).toBe(5000);
+  expect(fareStepOf((await openCity(await withSettings({ smallestCoin: 0.1 }))).info)).toBe(10);
+  await expect(openCity(await withSettings({ smallestCoin: 0.005 }))).rejects.toThrow(
+    /smallestCoin.*decimals/,
+  );
 });
 
 test('a folder that is missing, damaged, of another format or wrongly set up says so', async () => {

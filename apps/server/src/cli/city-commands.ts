@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { type City, type CitySettings, importCity, openCity } from '@ride/city';
-import { type LatLng, Refusal, type VehicleType } from '@ride/contract';
+import { fareStepOf, formatMoney, type LatLng, Refusal, type VehicleType } from '@ride/contract';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 import { loadConfig } from '../config/config';
@@ -23,6 +23,7 @@ const SETTING_LABELS: Record<keyof CitySettings, string> = {
   name: 'Name',
   country: 'Country',
   currency: 'Currency',
+  smallestCoin: 'Smallest coin',
   timeZone: 'Time zone',
   emergencyNumber: 'Emergency number',
   centre: 'Centre',
@@ -40,6 +41,12 @@ function parseCentre(text: string): LatLng {
   return centre.data;
 }
 
+function parseCoin(text: string): number {
+  if (/^[1-9]\d{0,2}[.,]000$/.test(text.trim()))
+    throw new InvalidArgumentError('Leave out the thousands separator.');
+  return Number(text.replace(',', '.'));
+}
+
 async function runImport(
   file: string,
   { out, ...choices }: Partial<CitySettings> & { out: string },
@@ -48,9 +55,15 @@ async function runImport(
     console.error(`${step}…`),
   );
   console.log(`Imported ${roadCount.toLocaleString('en')} stretches of road into ${out}.`);
-  const shown = { ...settings, centre: `${settings.centre.lat}, ${settings.centre.lng}` };
+  const shown = {
+    ...settings,
+    smallestCoin: formatMoney(fareStepOf(settings), settings.currency, 'en'),
+    centre: `${settings.centre.lat}, ${settings.centre.lng}`,
+  };
   for (const [key, label] of Object.entries(SETTING_LABELS) as [keyof CitySettings, string][]) {
-    console.log(`  ${label.padEnd(17)} ${shown[key]}${inferred.includes(key) ? ' (default)' : ''}`);
+    console.log(
+      `  ${label.padEnd(17)} ${shown[key]}${inferred.includes(key) || !(key in settings) ? ' (default)' : ''}`,
+    );
   }
   if (inferred.length > 0) {
     console.log(
@@ -128,6 +141,7 @@ export function cityCommand(): Command {
     .option('--name <name>', "the city's name")
     .option('--country <code>', 'such as DE')
     .option('--currency <code>', 'such as EUR')
+    .option('--smallest-coin <amount>', 'what fares are rounded down to, such as 50 or 0.05', parseCoin)
     .option('--time-zone <zone>', 'such as Europe/Berlin')
     .option('--emergency-number <digits>', 'the number that SOS dials')
     .option('--centre <lat,lng>', 'where the map opens', parseCentre)

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { decimalsOf } from '@ride/contract';
 import { z } from 'zod';
 import { CityError } from '../city-error';
 
@@ -26,6 +27,8 @@ const settingsSchema = z.strictObject({
     (currency) => Intl.supportedValuesOf('currency').includes(currency),
     'must be a three-letter currency code such as EUR',
   ),
+  /** What fares are rounded down to, as written on the coin: 50 or 0.05. By default, the currency's. */
+  smallestCoin: z.number('must be a number, such as 50 or 0.05').positive().max(1_000_000).optional(),
   timeZone,
   emergencyNumber: z
     .string()
@@ -38,6 +41,12 @@ const settingsSchema = z.strictObject({
 const choicesSchema = settingsSchema
   .extend({ trafficFactor: settingsSchema.shape.trafficFactor.unwrap() })
   .partial();
+
+const wholeSettingsSchema = settingsSchema.refine(
+  ({ currency, smallestCoin }) =>
+    smallestCoin === undefined || Number(smallestCoin.toFixed(decimalsOf(currency))) === smallestCoin,
+  { path: ['smallestCoin'], error: 'has more decimals than the currency' },
+);
 
 export type CitySettings = z.output<typeof settingsSchema>;
 
@@ -54,6 +63,10 @@ export function checkChoices(choices: Partial<CitySettings>): Partial<CitySettin
   return checked(choicesSchema, Object.fromEntries(given), 'Wrong city settings');
 }
 
+export function checkSettings(settings: CitySettings): CitySettings {
+  return checked(wholeSettingsSchema, settings, 'Wrong city settings');
+}
+
 export async function readSettings(path: string): Promise<CitySettings> {
   let value: unknown;
   try {
@@ -61,5 +74,5 @@ export async function readSettings(path: string): Promise<CitySettings> {
   } catch (cause) {
     throw new CityError(`Can't read ${path}: ${(cause as Error).message}`, { cause });
   }
-  return checked(settingsSchema, value, `Wrong settings in ${path}`);
+  return checked(wholeSettingsSchema, value, `Wrong settings in ${path}`);
 }

@@ -5,7 +5,7 @@ import { getCountryForTimezone } from 'countries-and-timezones';
 import currencies from 'country-to-currency';
 import { CityError } from '../city-error';
 import type { OsmExtract, OsmNode } from '../osm/extract';
-import type { CitySettings } from './city-settings';
+import { checkSettings, type CitySettings } from './city-settings';
 import { emergencyNumberOf } from './country-facts';
 
 const PLACE_RANKS = ['village', 'town', 'city'];
@@ -57,14 +57,15 @@ export function inferSettings(
   const currency = chosen.currency ?? currencyOf[country];
   if (!currency) throw new CityError(`The currency of ${country} is not known. Name it with --currency.`);
   const fileTitle = basename(file).replace(/(-latest)?(\.osm)?\.pbf$/i, '') || 'City';
-  return {
+  return checkSettings({
     name:
       chosen.name ?? (settlement?.tags.name ?? fileTitle[0].toUpperCase() + fileTitle.slice(1)).slice(0, 100),
     country,
     currency,
+    ...(chosen.smallestCoin !== undefined && { smallestCoin: chosen.smallestCoin }),
     timeZone: chosen.timeZone ?? localZone,
     emergencyNumber: chosen.emergencyNumber ?? emergencyNumberOf(country),
     centre: { lat, lng },
     trafficFactor: chosen.trafficFactor ?? 1,
-  };
+  });
 }

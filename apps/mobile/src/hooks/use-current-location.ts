@@ -6,6 +6,8 @@ import { create } from 'zustand';
 import { api } from '@/services/api';
 import { usePosition } from '@/stores/position';
 
+import { usePositionDoubt } from './use-position-doubt';
+
 /** GPS wanders by about this much, which must not rename the pickup. */
 const wanderM = 25;
 /** While a walking rider's new address loads, the last one serves up to this far away. */
@@ -14,7 +16,7 @@ const timeoutMs = 10_000;
 const renameAfterMs = 5000;
 
 export type CurrentLocation =
-  | { state: 'locating' | 'denied' | 'unknown' | 'unnamed' | 'outside'; stop: null }
+  | { state: 'locating' | 'denied' | 'unknown' | 'unnamed' | 'outside' | 'vague' | 'old'; stop: null }
   | { state: 'ready'; stop: Stop };
 
 const useAnchor = create<{ point: LatLng | null }>(() => ({ point: null }));
@@ -30,14 +32,20 @@ export function useSteadyPosition(): LatLng | null {
   return useAnchor((state) => state.point);
 }
 
+interface NamedPoint {
+  stop: Stop;
+  inServiceArea: boolean;
+  stopPoint: LatLng | null;
+}
+
 /** A point as a stop with its address. The stop keeps the point itself, not the address's. */
-export function useNamedPoint(point: LatLng | null): UseQueryResult<{ stop: Stop; inServiceArea: boolean }> {
+export function useNamedPoint(point: LatLng | null): UseQueryResult<NamedPoint> {
   return useQuery({
     queryKey: ['point-name', point],
     queryFn: point
       ? async ({ signal }) => {
-          const { place, inServiceArea } = await api.namePoint(point, { signal });
-          return { stop: stopAt({ ...place, ...point }), inServiceArea };
+          const { place, ...rest } = await api.namePoint(point, { signal });
+          return { stop: stopAt({ ...place, ...point }), ...rest };
         }
       : skipToken,
     placeholderData: (last) =>
@@ -51,6 +59,7 @@ export function useNamedPoint(point: LatLng | null): UseQueryResult<{ stop: Stop
 export function useCurrentLocation(): CurrentLocation {
   const point = useSteadyPosition();
   const denied = usePosition((state) => state.permission === 'denied');
+  const doubt = usePositionDoubt();
   const failed = usePosition((state) => state.failed);
   const { data, errorUpdateCount } = useNamedPoint(point);
   const [waitedLong, setWaitedLong] = useState(false);
@@ -59,8 +68,9 @@ export function useCurrentLocation(): CurrentLocation {
     return () => clearTimeout(timer);
   }, []);
 
-  if (data)
-    return data.inServiceArea ? { state: 'ready', stop: data.stop } : { state: 'outside', stop: null };
+  if (data && !data.inServiceArea) return { state: 'outside', stop: null };
+  if (doubt) return { state: doubt, stop: null };
+  if (data) return { state: 'ready', stop: data.stop };
   if (denied) return { state: 'denied', stop: null };
   if (point) return { state: errorUpdateCount > 0 ? 'unnamed' : 'locating', stop: null };
   return { state: failed || waitedLong ? 'unknown' : 'locating', stop: null };

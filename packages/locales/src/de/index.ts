@@ -13,6 +13,7 @@ import { pages } from './pages';
 import { pickup } from './pickup';
 import { problems } from './problems';
 import { service } from './service';
+import { stops } from './stops';
 import { trip } from './trip';
 
 export default {
@@ -30,5 +31,6 @@ export default {
   pickup,
   problems,
   service,
+  stops,
   trip,
 };

@@ -17,7 +17,7 @@ export function QuoteProblem({
   onChangePlaces: () => void;
 }): ReactElement {
   const t = useTranslation();
-  const aboutPlaces = isRefusal(error, 'outside_city', 'no_route', 'trip_too_short');
+  const aboutPlaces = isRefusal(error, 'outside_city', 'far_from_road', 'no_route', 'trip_too_short');
   return (
     <>
       <Notice kind="danger" text={errorMessage(error, t)} />

@@ -15,6 +15,7 @@ import { StillLine } from './route-strokes';
 import type { MapSize } from './surface-props';
 import { TrackedMarker } from './tracked-marker';
 import { useCamera } from './use-camera';
+import { WalkingLine } from './walking-line';
 
 const NO_PADDING = { top: 0, bottom: 0 };
 
@@ -41,10 +42,14 @@ function DrawnMap(props: CityMapProps & { onFail(): void }): ReactElement {
         onReady={camera.onReady}
         onFail={props.onFail}
         onGesture={camera.onGesture}
+        onMoveStart={() => props.onMoveStart?.()}
         onRest={(centre) => props.onCentreChange?.(centre)}
       >
         {lines?.map((line, index) => (
           <StillLine key={index} {...line} />
+        ))}
+        {props.walks?.map((walk) => (
+          <WalkingLine key={walk.end} walk={walk} ringAt={centrePin ? 'stopPoint' : 'place'} />
         ))}
         {nearby && <NearbyMarkers vehicles={nearby} />}
         {ownPosition && (

@@ -26,7 +26,12 @@ export function zoomAcross(degreesOfLongitude: number, widthPx: number): number 
 }
 
 /** The closest view that shows every point clear of the cards and the panel. */
-export function viewpointAround(points: readonly LatLng[], size: MapSize, padding: MapPadding): Viewpoint {
+export function viewpointAround(
+  points: readonly LatLng[],
+  size: MapSize,
+  padding: MapPadding,
+  closestZoom = CLOSEST_FRAME_ZOOM,
+): Viewpoint {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of points.map(project))
     [left, top, right, bottom] = [
@@ -42,7 +47,7 @@ export function viewpointAround(points: readonly LatLng[], size: MapSize, paddin
     size.height - padding.top - padding.bottom - MARGIN.top - MARGIN.bottom,
   );
   const fitting = Math.log2(Math.min(width / (right - left), height / (bottom - top)) / WORLD_PX);
-  const zoom = Math.max(ZOOM_RANGE.least, Math.min(CLOSEST_FRAME_ZOOM, fitting));
+  const zoom = Math.max(ZOOM_RANGE.least, Math.min(closestZoom, fitting));
   const y = (top + bottom) / 2 - (MARGIN.top - MARGIN.bottom) / 2 / (WORLD_PX * 2 ** zoom);
   return {
     centre: { lat: (Math.atan(Math.sinh(-y * 2 * Math.PI)) * 180) / Math.PI, lng: (left + right) * 180 },

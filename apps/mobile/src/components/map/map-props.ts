@@ -1,11 +1,13 @@
 import type { LatLng, NearbyVehicle, VehicleType } from '@ride/contract';
 
+import type { Walk } from '@/utils/walks';
+
 export type MapCamera = {
   /** A new key applies the camera again, also after the user has panned away. */
   key?: string | number;
 } & (
   | { centre: LatLng; /** On MapLibre's scale; 15 shows a few blocks. */ zoom?: number }
-  | { frame: readonly LatLng[] }
+  | { frame: readonly LatLng[]; /** Leaves the lines out of the frame. */ isCloseUp?: boolean }
 );
 
 /** How much of each edge lies under cards and panels. The camera and the credit keep clear of it. */
@@ -45,6 +47,7 @@ export interface CityMapProps {
   pickup?: LatLng | null;
   dropoff?: LatLng | null;
   lines?: readonly MapLine[];
+  walks?: readonly Walk[];
   nearby?: readonly NearbyVehicle[];
   pulseAt?: LatLng | null;
   tracked?: TrackedVehicle | null;
@@ -53,6 +56,8 @@ export interface CityMapProps {
   /** False for a picture inside a scrolling page. */
   interactive?: boolean;
   onUserPan?: () => void;
+  /** Each time that the map begins to move, whoever moves it. */
+  onMoveStart?: () => void;
   /** The centre of the uncovered area, each time that the map comes to rest. */
   onCentreChange?: (centre: LatLng) => void;
 }

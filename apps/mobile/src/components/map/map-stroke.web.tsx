@@ -4,7 +4,7 @@ import { useEffect, useId } from 'react';
 import { useLoadedMap } from './maplibre-context';
 import type { StrokeProps } from './surface-props';
 
-export function MapStroke({ points, colour, width, isEdge }: StrokeProps): null {
+export function MapStroke({ points, colour, width, isEdge, isDotted }: StrokeProps): null {
   const { map, isRemoved } = useLoadedMap();
   const id = `${isEdge ? 'edge' : 'stroke'}:${useId()}`;
 
@@ -17,14 +17,14 @@ export function MapStroke({ points, colour, width, isEdge }: StrokeProps): null 
         type: 'line',
         source: id,
         layout: { 'line-cap': 'round', 'line-join': 'round' },
-        paint: { 'line-color': colour, 'line-width': width },
+        paint: { 'line-color': colour, 'line-width': width, ...(isDotted && { 'line-dasharray': [0, 2] }) },
       },
       lowestStroke,
     );
     return () => {
       if (!isRemoved()) map.removeLayer(id).removeSource(id);
     };
-  }, [map, isRemoved, id, colour, width]);
+  }, [map, isRemoved, id, colour, width, isDotted]);
 
   useEffect(() => {
     const coordinates = points.length > 1 ? [points.map(({ lat, lng }) => [lng, lat])] : [];

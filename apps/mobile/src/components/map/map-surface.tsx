@@ -64,7 +64,10 @@ export function MapSurface(props: SurfaceProps): ReactElement {
         showsIndoors={false}
         moveOnMarkerPress={false}
         onMapReady={becomeReady}
-        onRegionChangeStart={(_region, { isGesture }) => isGesture && onGesture()}
+        onRegionChangeStart={(_region, { isGesture }) => {
+          if (isGesture) onGesture();
+          props.onMoveStart();
+        }}
         onRegionChange={pulseAt ? (region) => setShown(viewpointOf(region)) : undefined}
         onRegionChangeComplete={(region) => {
           setShown(viewpointOf(region));

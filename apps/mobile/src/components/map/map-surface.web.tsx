@@ -69,6 +69,7 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       };
 
       opened.on('movestart', onGestureStart);
+      opened.on('movestart', () => latest().onMoveStart());
       opened.on('wheel', onGestureStart);
       opened.on('moveend', () => {
         const { size, padding: covered, onRest } = latest();

@@ -29,6 +29,7 @@ export interface SurfaceProps {
   onReady(surface: SurfaceHandle): void;
   onFail(): void;
   onGesture(): void;
+  onMoveStart(): void;
   onRest(centre: LatLng): void;
   children: ReactNode;
 }
@@ -50,4 +51,5 @@ export interface StrokeProps {
   width: number;
   /** A stroke's darker edge lies under every stroke, so that two of them join without a seam. */
   isEdge?: boolean;
+  isDotted?: boolean;
 }

@@ -16,6 +16,7 @@ interface CameraControl {
   onCourse(points: readonly LatLng[]): void;
 }
 
+const CLOSE_UP_ZOOM = 17;
 const MOVE_MS = 600;
 const FOLLOW_MS = 1400;
 const NOWHERE: Viewpoint = { centre: { lat: 0, lng: 0 }, zoom: ZOOM_RANGE.least };
@@ -25,6 +26,7 @@ function viewpointOf(
   course: readonly LatLng[],
 ): Viewpoint | undefined {
   if ('centre' in camera) return { centre: camera.centre, zoom: camera.zoom ?? STREET_ZOOM };
+  if (camera.isCloseUp) return viewpointAround(camera.frame, size, padding, CLOSE_UP_ZOOM);
   const points = [...camera.frame, ...lines.flatMap(({ polyline }) => decodeLine(polyline)), ...course];
   return points.length > 0 ? viewpointAround(points, size, padding) : undefined;
 }

@@ -6,6 +6,7 @@ import type { AccountsDeps } from './features/accounts/deps';
 import type { CityDeps } from './features/city/deps';
 import type { DriversDeps } from './features/drivers/deps';
 import type { FaresDeps } from './features/fares/deps';
+import type { OperatorPlacesDeps } from './features/operator-places/deps';
 import type { PaymentsDeps } from './features/payments/deps';
 import type { RidesDeps } from './features/rides/deps';
 import type { Access } from './features/sign-in/access';
@@ -21,6 +22,7 @@ export interface Context extends
   CityDeps,
   SignInDeps,
   AccountsDeps,
+  OperatorPlacesDeps,
   DriversDeps,
   PaymentsDeps,
   TrackingDeps,

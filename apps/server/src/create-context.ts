@@ -7,6 +7,7 @@ import type { Core } from './core/core';
 import type { Feature } from './core/feature';
 import { features } from './feature-list';
 import { ensureUser } from './features/accounts/create-account';
+import { cacheOperatorPlaces } from './features/operator-places/cache';
 import { createPayments } from './features/payments/create-payments';
 import type { PaymentGateway } from './features/payments/gateway';
 import { GatewayCalls } from './features/payments/gateway-calls';
@@ -102,6 +103,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
     isDemo: allFeatures.some((feature) => feature.routes?.getDemo),
     acceptsCards: gateway !== null,
     access,
+    operatorPlaces: cacheOperatorPlaces(core),
     gatewayCalls,
     fleetSync,
     pingLog: new PingLog({ ...core, liveRides }),

@@ -8,6 +8,7 @@ import { cityFeature } from './features/city';
 import { driversFeature } from './features/drivers';
 import { faresFeature } from './features/fares';
 import { monitoringFeature } from './features/monitoring';
+import { operatorPlacesFeature } from './features/operator-places';
 import { pagesFeature } from './features/pages';
 import { paymentsFeature } from './features/payments';
 import { presenceFeature } from './features/presence';
@@ -28,6 +29,7 @@ export const features: Feature<Context>[] = [
   signInFeature,
   accountsFeature,
   actionLogFeature,
+  operatorPlacesFeature,
   rideOptionsFeature,
   driversFeature,
   paymentsFeature,

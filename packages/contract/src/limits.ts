@@ -41,7 +41,9 @@ export const limits = {
   nameLength: 80,
   labelLength: 40,
   addressLength: 300,
+  /** A map link may be this long. */
   queryLength: 1500,
+  listFilterLength: 120,
   commentLength: 500,
   noteLength: 140,
   messageLength: 300,
@@ -51,6 +53,8 @@ export const limits = {
   unservedAreas: 12,
   reportLength: 2000,
   savedPlaces: 50,
+  operatorPlaces: 500,
+  otherNames: 10,
   cards: 10,
   rideOptions: 12,
   optionNameLength: 20,

@@ -11,10 +11,15 @@ export interface CityFormats {
   clockTime(at: number): string;
 }
 
+export function useCity(): CityInfo {
+  const city = use(CityContext);
+  if (!city) throw new Error('useCity needs a CityContext.');
+  return city;
+}
+
 /** Money in the city's currency and times in its zone, wherever the operator sits. */
 export function useCityFormats(): CityFormats {
-  const city = use(CityContext);
-  if (!city) throw new Error('useCityFormats needs a CityContext.');
+  const city = useCity();
   return {
     currency: city.currency,
     money: (minorUnits) => formatMoney(minorUnits, city.currency, 'en'),

@@ -28,6 +28,7 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
     { path: 'rides', label: 'Rides', waiting: overview.flaggedRides + overview.feesToRefund },
     { path: 'users', label: 'Users' },
     { path: 'fares', label: 'Fares' },
+    { path: 'places', label: 'Places' },
     { path: 'balances', label: 'Balances' },
     { path: 'log', label: 'Action log' },
   ];

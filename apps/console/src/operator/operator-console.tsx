@@ -12,6 +12,7 @@ import { OperatorSignIn, SessionEnded } from './operator-sign-in';
 import { DialogHost } from './parts/dialog-button';
 import { Loaded } from './parts/loaded';
 import { TypedTextGuard } from './parts/typed-text';
+import { PlacesPage } from './places/places-page';
 import { ReportsPage } from './reports-page';
 import { RidePage } from './rides/ride-page';
 import { RidesPage } from './rides/rides-page';
@@ -30,6 +31,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
         <Route path="rides/:rideId" element={<RidePage />} />
         <Route path="users" element={<UsersPage />} />
         <Route path="fares" element={<FaresPage />} />
+        <Route path="places" element={<PlacesPage />} />
         <Route path="balances" element={<BalancesPage />} />
         <Route path="log" element={<ActionLogPage />} />
         <Route path="*" element={<Navigate to="/console/drivers" replace />} />

@@ -65,6 +65,7 @@ export const apiTable: Record<RouteName, Row> = {
   addPlace: anyUser(given({ ...market, label: 'Gym' })),
   renamePlace: itsRider(place),
   deletePlace: itsRider(place, 'idle', 'nothing'),
+  removeRecentPlace: anyUser(given({ address: 'Nowhere 1' })),
 
   getWallet: anyUser(),
   startCardSetup: anyUser(given({ returnTo: 'web' })),
@@ -135,6 +136,9 @@ export const apiTable: Record<RouteName, Row> = {
   saveOptionFares: operators(given({ ...rates, optionId: 'bike', surgeCap: 2, commissionBp: 1500 })),
   allowOptions: operators(onDriver({ optionIds: ['car'] })),
   takeOptions: anyDriver(given({ optionIds: ['car'] }), undefined, 'not_a_driver'),
+  listOperatorPlaces: operators(),
+  saveOperatorPlace: operators(given({ ...point, placeId: 'rank', name: 'Taxi rank' })),
+  deleteOperatorPlace: operators(given({ placeId: 'rank' })),
   listRides: operators(({ rideId }) => ({ query: rideId }), 'matched'),
   getRideRecord: operators(onRide(), 'matched'),
   refundRide: operators(onRide({ amount: 1, ...reason }), 'completed'),

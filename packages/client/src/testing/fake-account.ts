@@ -1,6 +1,11 @@
 import { profileSchemaFor, Refusal } from '@ride/contract';
 import { changeDriver } from './fake-driving';
-import { found, type FakeHandlers } from './fake-state';
+import { found, type FakeHandlers, type FakeState, type FakeUser } from './fake-state';
+
+function hideRidesTo(state: FakeState, user: FakeUser, address: string | undefined): void {
+  for (const { ride } of state.ridesOf(user.account.id))
+    if (ride.dropoff.address === address) user.hiddenRides.push(ride.id);
+}
 
 export const fakeAccount: FakeHandlers<
   | 'getAccount'
@@ -11,6 +16,7 @@ export const fakeAccount: FakeHandlers<
   | 'addPlace'
   | 'renamePlace'
   | 'deletePlace'
+  | 'removeRecentPlace'
 > = {
   getAccount: (_state, _, { account }) => account,
   saveProfile(state, typed, { account }) {
@@ -29,8 +35,12 @@ export const fakeAccount: FakeHandlers<
     return {};
   },
 
-  listPlaces(state, _, { account, places }) {
-    const taken = state.ridesOf(account.id).filter(({ riderId, final }) => riderId === account.id && final);
+  listPlaces(state, _, { account, places, hiddenRides }) {
+    const taken = state
+      .ridesOf(account.id)
+      .filter(
+        ({ riderId, final, ride }) => riderId === account.id && final && !hiddenRides.includes(ride.id),
+      );
     return {
       saved: places,
       recent: [...new Map(taken.map(({ ride }) => [ride.dropoff.address, ride.dropoff])).values()],
@@ -43,7 +53,12 @@ export const fakeAccount: FakeHandlers<
   },
   renamePlace: (_state, { placeId, label }, { places }) =>
     Object.assign(found(places.find(({ id }) => id === placeId)), { label }),
-  deletePlace(_state, { placeId }, user) {
+  removeRecentPlace(state, { address }, user) {
+    hideRidesTo(state, user, address);
+    return {};
+  },
+  deletePlace(state, { placeId }, user) {
+    hideRidesTo(state, user, user.places.find(({ id }) => id === placeId)?.address);
     user.places = user.places.filter(({ id }) => id !== placeId);
     return {};
   },

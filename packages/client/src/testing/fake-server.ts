@@ -72,7 +72,15 @@ export class FakeServer {
   addUser(account: Partial<Account> = {}): FakePerson {
     const id = this.state.newId('user');
     const user: FakeUser = {
-      ...{ places: [], cards: [], balanceDue: 0, driver: null, position: null, lastPingAt: 0 },
+      ...{
+        places: [],
+        hiddenRides: [],
+        cards: [],
+        balanceDue: 0,
+        driver: null,
+        position: null,
+        lastPingAt: 0,
+      },
       account: {
         id,
         email: `${id}@example.org`,

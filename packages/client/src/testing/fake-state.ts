@@ -37,6 +37,8 @@ export interface FakeClock {
 export interface FakeUser {
   account: Account;
   places: SavedPlace[];
+  /** The rides whose drop-offs are not listed as recent. */
+  hiddenRides: string[];
   cards: (SavedCard & { declines: boolean })[];
   balanceDue: number;
   driver: DriverProfile | null;

@@ -55,7 +55,7 @@ export type SearchReply = z.infer<typeof searchReplySchema>;
 export const operatorPlaceSchema = pointSchema.extend({
   id: idSchema,
   name: lineSchema(limits.nameLength),
-  otherNames: z.array(lineSchema(limits.nameLength)).max(10, 'too_long').default([]),
+  otherNames: z.array(lineSchema(limits.nameLength)).max(limits.otherNames, 'too_long').default([]),
 });
 export type OperatorPlace = z.infer<typeof operatorPlaceSchema>;
 

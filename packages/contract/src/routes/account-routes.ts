@@ -4,7 +4,7 @@ import { accountSchema, modeSchema, typedProfileSchema } from '../models/account
 import { emptySchema, idSchema, paragraphSchema, pointSchema, queryPointSchema } from '../models/basics';
 import { serviceInfoSchema } from '../models/city';
 import { walletSchema } from '../models/payment';
-import { foundPlaceSchema, savedPlaceSchema, stopSchema } from '../models/place';
+import { foundPlaceSchema, savedPlaceSchema, searchReplySchema, stopSchema } from '../models/place';
 import { route } from './define';
 
 const placeId = z.object({ placeId: idSchema });
@@ -21,9 +21,9 @@ export const cityRoutes = {
   searchPlaces: route(
     'user',
     'GET /city/search',
-    'Find addresses and places, near a point if given',
+    'Find a name, address, crossing or pasted position, near a point if given',
     queryPointSchema.partial().extend({ query: paragraphSchema(limits.queryLength) }),
-    z.object({ places: z.array(foundPlaceSchema) }),
+    searchReplySchema,
   ),
   namePoint: route(
     'user',
@@ -80,6 +80,13 @@ export const accountRoutes = {
     savedPlaceSchema,
   ),
   deletePlace: route('user', 'DELETE /me/places/:placeId', 'Delete a saved place', placeId, emptySchema),
+  removeRecentPlace: route(
+    'user',
+    'POST /me/recent-places/remove',
+    'Take an address off the recent drop-offs, until the next ride there',
+    stopSchema.pick({ address: true }),
+    emptySchema,
+  ),
 };
 
 export const walletRoutes = {

@@ -29,7 +29,7 @@ import { route } from './define';
 const userId = z.object({ userId: idSchema });
 const rideId = z.object({ rideId: idSchema });
 const reason = lineSchema(limits.commentLength);
-const search = cursorSchema.extend({ query: paragraphSchema(limits.queryLength).optional() });
+const search = cursorSchema.extend({ query: paragraphSchema(limits.listFilterLength).optional() });
 const reportStatus = safetyReportSchema.shape.status;
 
 export const operatorRoutes = {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { accountRoutes, cityRoutes, walletRoutes } from './account-routes';
 import { demoRoutes } from './demo-routes';
 import { driverRoutes } from './driver-routes';
+import { operatorPlaceRoutes } from './operator-place-routes';
 import { operatorRoutes } from './operator-routes';
 import { optionRoutes } from './option-routes';
 import { rideRoutes, safetyRoutes } from './ride-routes';
@@ -15,6 +16,7 @@ export const routes = {
   ...safetyRoutes,
   ...driverRoutes,
   ...operatorRoutes,
+  ...operatorPlaceRoutes,
   ...optionRoutes,
   ...demoRoutes,
 };

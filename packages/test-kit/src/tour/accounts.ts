@@ -58,6 +58,10 @@ export async function tourAccounts(tour: Tour, operator: TourUser): Promise<void
   const { id: placeId } = await user.call('addPlace', { ...place, label: 'Gym' });
   await user.call('renamePlace', { placeId, label: 'Pool' });
   await user.call('deletePlace', { placeId });
+  await user.call('removeRecentPlace', { address: place.address });
+  await operator.call('saveOperatorPlace', { ...tour.city.info.centre, placeId, name: 'Taxi rank' });
+  await operator.call('listOperatorPlaces', {});
+  await operator.call('deleteOperatorPlace', { placeId });
 
   const cardId = await addCard(tour, user);
   await user.call('getWallet', {});

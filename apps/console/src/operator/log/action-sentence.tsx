@@ -21,6 +21,8 @@ const deeds: Partial<Record<string, string>> = {
   'option.enabled': 'switched {option} on',
   'option.disabled': 'switched {option} off',
   'driver.options_set': 'set the ride options of {person}',
+  'place.saved': 'saved a place',
+  'place.deleted': 'deleted a place',
   'ride.refunded': 'refunded {amount} to {person} for {ride}',
   'balance.waived': 'waived {amount} that {person} owed, on {ride}',
   'ride.distance_billed': 'billed {person} {amount} for the distance driven on {ride}',

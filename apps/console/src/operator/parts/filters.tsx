@@ -36,7 +36,7 @@ export function SearchForm({ label }: { label: string }): ReactElement {
     <form key={text} className="op-search" role="search" action={search}>
       <label>
         {label}
-        <input type="search" name="query" defaultValue={text} maxLength={limits.queryLength} />
+        <input type="search" name="query" defaultValue={text} maxLength={limits.listFilterLength} />
       </label>
       <button className="button outline">Search</button>
     </form>

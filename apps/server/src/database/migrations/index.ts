@@ -15,6 +15,7 @@ import { historyMigration } from './091-history';
 import { textOnceClosedMigration } from './092-text-once-closed';
 import { dropoffChangedMigration } from './100-dropoff-changed';
 import { rideOptionsMigration } from './110-ride-options';
+import { placesMigration } from './130-places';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '092-text-once-closed': textOnceClosedMigration,
   '100-dropoff-changed': dropoffChangedMigration,
   '110-ride-options': rideOptionsMigration,
+  '130-places': placesMigration,
 };

@@ -24,6 +24,8 @@ export interface AccountTables {
   user_words: { userId: string; word: string; allWords: string };
   /** Deleted users whose traces are still being removed. `identifiers` is their `Identity`, as JSON. */
   erasures: { userId: string; identifiers: string };
+  /** Rides whose drop-off the rider took off their recent places. */
+  hidden_dropoffs: { userId: string; rideId: string };
   saved_places: {
     id: string;
     userId: string;

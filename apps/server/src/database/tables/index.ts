@@ -3,6 +3,7 @@ import type { ActionLogTables } from './action-log';
 import type { SharedSecretTables } from './cluster';
 import type { DriverTables } from './drivers';
 import type { LocalGatewayTables } from './local-gateway';
+import type { OperatorPlaceTables } from './operator-places';
 import type { PaymentTables } from './payments';
 import type { RideOptionTables } from './ride-options';
 import type { RideTables } from './rides';
@@ -15,6 +16,7 @@ import type { TrackingTables } from './tracking';
 export type Tables = SignInTables
   & SharedSecretTables
   & AccountTables
+  & OperatorPlaceTables
   & DriverTables
   & RideOptionTables
   & RideTables

@@ -16,6 +16,7 @@ export const deleteAccount: Handler<'deleteAccount', AccountsDeps> = async (ctx,
     const opened = await openErasure(tx.db, userId);
     await ctx.eraseUser(tx, userId);
     await tx.db.deleteFrom('saved_places').where('userId', '=', userId).execute();
+    await tx.db.deleteFrom('hidden_dropoffs').where('userId', '=', userId).execute();
     await changeDetails(tx.db, userId, {
       authSubject: null,
       email: null,

@@ -1,26 +1,13 @@
-import { limits, Refusal, type Stop } from '@ride/contract';
+import { limits, metresBetween, Refusal } from '@ride/contract';
 import type { Handlers } from '../../core/feature';
-import type { Db } from '../../database/open-database';
 import { transact } from '../../database/transact';
 import type { AccountsDeps } from './deps';
+import { hideRecentPlaces, recentPlaces } from './recent-places';
 import { lockUser } from './users';
 
 const PLACE_FIELDS = ['id', 'label', 'address', 'lat', 'lng'] as const;
-const RECENT_PLACES = 5;
-const RIDES_TO_RECALL = 30;
-
-async function recentDropoffs(db: Db, userId: string): Promise<Stop[]> {
-  const stops = await db
-    .selectFrom('rides')
-    .select(['dropoffAddress as address', 'dropoffLat as lat', 'dropoffLng as lng'])
-    .where('riderId', '=', userId)
-    .orderBy('requestedAt', 'desc')
-    .limit(RIDES_TO_RECALL)
-    .execute();
-  return stops
-    .filter((stop, index) => stops.findIndex(({ address }) => address === stop.address) === index)
-    .slice(0, RECENT_PLACES);
-}
+/** A ride to a saved place may have ended at the kerb nearby. */
+const SAME_PLACE_M = 50;
 
 export const placeHandlers: Handlers<AccountsDeps> = {
   listPlaces: async (ctx, _input, user) => ({
@@ -30,7 +17,7 @@ export const placeHandlers: Handlers<AccountsDeps> = {
       .where('userId', '=', user.id)
       .orderBy('createdAt')
       .execute(),
-    recent: await recentDropoffs(ctx.db, user.id),
+    recent: await recentPlaces(ctx.db, user.id),
   }),
 
   addPlace: (ctx, place, user) =>
@@ -60,8 +47,28 @@ export const placeHandlers: Handlers<AccountsDeps> = {
       .returning(PLACE_FIELDS)
       .executeTakeFirstOrThrow(() => new Refusal('not_found')),
 
-  async deletePlace(ctx, { placeId }, user) {
-    await ctx.db.deleteFrom('saved_places').where('id', '=', placeId).where('userId', '=', user.id).execute();
-    return {};
-  },
+  deletePlace: (ctx, { placeId }, user) =>
+    transact(ctx, async ({ db }) => {
+      await lockUser(db, user.id);
+      const place = await db
+        .deleteFrom('saved_places')
+        .where('id', '=', placeId)
+        .where('userId', '=', user.id)
+        .returning(PLACE_FIELDS)
+        .executeTakeFirst();
+      if (place)
+        await hideRecentPlaces(
+          db,
+          user.id,
+          (stop) => stop.address === place.address || metresBetween(stop, place) < SAME_PLACE_M,
+        );
+      return {};
+    }),
+
+  removeRecentPlace: (ctx, { address }, user) =>
+    transact(ctx, async ({ db }) => {
+      await lockUser(db, user.id);
+      await hideRecentPlaces(db, user.id, (stop) => stop.address === address);
+      return {};
+    }),
 };

@@ -1,6 +1,9 @@
+import type { OperatorPlace } from '@ride/contract';
 import type { Core } from '../../core/core';
+import type { SharedCache } from '../../core/shared-cache';
 
 export interface CityDeps extends Pick<Core, 'city' | 'clock' | 'config' | 'db'> {
+  operatorPlaces: SharedCache<OperatorPlace[]>;
   isDemo: boolean;
   acceptsCards: boolean;
 }

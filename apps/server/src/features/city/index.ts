@@ -1,4 +1,5 @@
 import { stopAt } from '@ride/contract';
+import { searchHint } from '@ride/city';
 import type { Feature } from '../../core/feature';
 import type { CityDeps } from './deps';
 import { assertSameCity } from './same-city';
@@ -17,7 +18,8 @@ export const cityFeature: Feature<CityDeps> = {
 
     searchPlaces(ctx, { query, lat, lng }) {
       const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
-      return { places: ctx.city.search(query, { near }) };
+      const places = ctx.city.search(query, { near, operatorPlaces: ctx.operatorPlaces.value });
+      return { places, hint: searchHint(query, ctx.city.info.centre) };
     },
 
     namePoint({ city, clock }, point) {

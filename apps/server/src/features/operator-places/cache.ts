@@ -1,0 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { OperatorPlace } from '@ride/contract';
+import type { Core } from '../../core/core';
+import { SharedCache, type SharedCacheDeps } from '../../core/shared-cache';
+
+/** The operator's places in memory, by name, so that a search reads nothing from the database. */
+export function cacheOperatorPlaces(
+  ctx: SharedCacheDeps & Pick<Core, 'city' | 'db'>,
+): SharedCache<OperatorPlace[]> {
+  let known: OperatorPlace[] = [];
+  return new SharedCache(ctx, 'operator-places', async () => {
+    const rows = await ctx.db.selectFrom('operator_places').selectAll().orderBy('id').execute();
+    const places = rows
+      .map((row) => ({ ...row, otherNames: JSON.parse(row.otherNames) as string[] }))
+      .sort((a, b) => a.name.localeCompare(b.name));
+    // The city keeps its index for as long as it is given the same array.
+    if (!isDeepStrictEqual(places, known)) known = places;
+    return known;
+  });
+}

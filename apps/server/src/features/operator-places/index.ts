@@ -1,0 +1,54 @@
+import { limits, Refusal } from '@ride/contract';
+import type { Feature } from '../../core/feature';
+import { transact } from '../../database/transact';
+import { logAction } from '../action-log/log-action';
+import type { OperatorPlacesDeps } from './deps';
+
+export const operatorPlacesFeature: Feature<OperatorPlacesDeps> = {
+  routes: {
+    listOperatorPlaces: (ctx) => ({ places: ctx.operatorPlaces.value }),
+
+    async saveOperatorPlace(ctx, { placeId: id, ...place }, user) {
+      if (!ctx.city.contains(place)) throw new Refusal('outside_city');
+      const row = { ...place, id, otherNames: JSON.stringify(place.otherNames) };
+      await transact(ctx, async ({ db }) => {
+        const others = await db.selectFrom('operator_places').select('id').where('id', '!=', id).execute();
+        if (others.length >= limits.operatorPlaces) throw new Refusal('too_many_places');
+        await db
+          .insertInto('operator_places')
+          .values(row)
+          .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+          .execute();
+        await logAction(ctx, db, {
+          operatorId: user.id,
+          action: 'place.saved',
+          targetId: id,
+          detail: place.name,
+        });
+      });
+      await ctx.operatorPlaces.refresh();
+      return { ...place, id };
+    },
+
+    async deleteOperatorPlace(ctx, { placeId: id }, user) {
+      await transact(ctx, async ({ db }) => {
+        const place = await db
+          .deleteFrom('operator_places')
+          .where('id', '=', id)
+          .returning('name')
+          .executeTakeFirst();
+        if (place)
+          await logAction(ctx, db, {
+            operatorId: user.id,
+            action: 'place.deleted',
+            targetId: id,
+            detail: place.name,
+          });
+      });
+      await ctx.operatorPlaces.refresh();
+      return {};
+    },
+  },
+
+  start: (ctx) => ctx.operatorPlaces.start(),
+};

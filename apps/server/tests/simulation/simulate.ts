@@ -4,6 +4,8 @@ import { watchRules } from './invariants';
 import { addDriver, addOperator, addRider } from './people';
 
 const STEP_MS = 5000;
+/** So that a short run has a crash whatever its seed. */
+const FIRST_CRASH_BY_STEP = 40;
 const STEPS_TO_END_RIDES = 150;
 /** A payment that has failed often is retried rarely. */
 const STEPS_TO_SETTLE = 1500;
@@ -41,6 +43,7 @@ export async function simulate({ seed, rides, sabotage = {} }) {
   const check = await watchRules(world);
   await sabotage.database?.(world.ctx.db);
   const tally = { restarts: 0, crashes: 0 };
+  let steps = 0;
 
   async function replaceIdleRider() {
     const place = world.below(riders.length);
@@ -58,7 +61,7 @@ export async function simulate({ seed, rides, sabotage = {} }) {
 
   async function step(resyncPercent) {
     for (const phone of phones()) if (world.chance(resyncPercent)) await phone.resync();
-    const crashes = world.fault(2);
+    const crashes = world.fault(2) || (world.faulty && ++steps >= FIRST_CRASH_BY_STEP && tally.crashes === 0);
     await Promise.all([...people().map((person) => person.takeTurn()), crashes && world.crashSoon()]);
     const stops = !crashes && world.fault(1);
     if (stops) await world.stop();

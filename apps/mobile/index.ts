@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/app-root';
-import '@/services/driver/background-task';
+import '@/services/background/task';
 
 registerRootComponent(AppRoot);

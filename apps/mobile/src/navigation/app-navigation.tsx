@@ -7,6 +7,7 @@ import { PillButton } from '@/components/common/pill-button';
 import { ErrorState, LoadingState } from '@/components/common/states';
 import { SosSheetHost } from '@/components/safety/sos-sheet';
 import { useDemoPosition } from '@/hooks/use-demo-position';
+import { useDriverSignUp } from '@/hooks/use-driver-sign-up';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
 import { loadSession, signOut } from '@/services/session-flow';
@@ -39,6 +40,7 @@ function LoadingAccount(): ReactElement {
 /** What runs for as long as the main screens are shown. */
 function SessionEffects(): null {
   useDemoPosition();
+  useDriverSignUp();
   useEffect(() => followRide(), []);
   useEffect(() => {
     void startPosition();

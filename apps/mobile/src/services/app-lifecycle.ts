@@ -8,6 +8,7 @@ import { useSession } from '@/stores/session';
 
 import { api } from './api';
 import { reconnectLiveSync } from './live-sync';
+import { checkNotifications } from './push-service';
 import { suspendServerTime } from './server-time';
 import { loadSession, handleSignInLink } from './session-flow';
 import { signInBrowser } from './sign-in-browser';
@@ -42,17 +43,23 @@ function watchNetwork(): () => void {
 /** Outlives the screens, which Android may end while it keeps the process. */
 let resumeServerTime: (() => void) | undefined;
 
+/** For work in the background, between two pieces of which the phone may have slept. */
+export function catchUpAfterSleep(): void {
+  resumeServerTime?.();
+}
+
 function followAppState(state: AppStateStatus): void {
   focusManager.setFocused(state !== 'background');
   if (state === 'background') resumeServerTime = suspendServerTime();
   if (state !== 'active') return;
-  resumeServerTime?.();
+  catchUpAfterSleep();
   resumeServerTime = undefined;
   if (useSession.getState().status !== 'signed-in') return;
   reconnectLiveSync();
   void loadSession();
   // The user may be back from the system's settings.
   void startPosition(false);
+  void checkNotifications(false);
 }
 
 function watchForeground(): () => void {

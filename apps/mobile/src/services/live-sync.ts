@@ -16,10 +16,16 @@ import { api, connection } from './api';
 import { syncServerTime } from './server-time';
 
 const pollMs = 5000;
+/** Timers and fixes come a little early or late. */
+const slackMs = 500;
+/** Each try costs a TLS handshake, on a network that may block sockets for good. */
+const reviveEveryMs = 15_000;
 
 let link: LiveLink | undefined;
 /** The app may have missed an event, and polls until a snapshot arrives. */
 let needsResync = false;
+let polledAt = 0;
+let revivedAt = 0;
 
 /** Fetches the final state of a ride that the snapshot no longer lists. */
 async function fetchEndedRide(rideId: string): Promise<void> {
@@ -56,7 +62,7 @@ async function applySnapshot(snapshot: Snapshot): Promise<void> {
   await applied;
 }
 
-/** Applies an HTTP ping's reply, the only source of updates in the background. */
+/** Applies an HTTP ping's reply, the only source of updates for a driver without a socket. */
 export async function applyPingReply(reply: PingReply): Promise<void> {
   await applyRideAndOffer(reply);
   if (reply.online !== useLive.getState().driverProfile?.online) await resync();
@@ -72,6 +78,24 @@ export async function resync(): Promise<void> {
   } catch {
     needsResync = true;
   }
+}
+
+export function isSocketAlive(): boolean {
+  return link?.connected ?? false;
+}
+
+/** Some networks let requests through and block sockets. */
+export async function pollIfDue(): Promise<void> {
+  if ((isSocketAlive() && !needsResync) || Math.abs(Date.now() - polledAt) < pollMs - slackMs) return;
+  polledAt = Date.now();
+  await resync();
+}
+
+/** For the background, where the timers of the socket's own reconnecting may not run. */
+export function reviveSocket(): void {
+  if (isSocketAlive() || Math.abs(Date.now() - revivedAt) < reviveEveryMs) return;
+  revivedAt = Date.now();
+  link?.reconnect();
 }
 
 /** Throws `Unreachable` at once while the socket is down. */
@@ -106,8 +130,7 @@ export function startLiveSync(): () => void {
     'driver.profile': applyDriverProfile,
   });
   link = opened;
-  // Some networks let requests through and block sockets.
-  const poll = setInterval(() => (needsResync || !opened.connected) && void resync(), pollMs);
+  const poll = setInterval(() => void pollIfDue(), pollMs);
   return () => {
     clearInterval(poll);
     opened.close();

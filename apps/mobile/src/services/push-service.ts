@@ -1,8 +1,10 @@
+import { create } from 'zustand';
+
 import { notifier } from './notifier';
 
 export interface PushMessage {
   /** A message replaces an earlier one of the same kind. */
-  kind: 'offer' | 'ride' | 'duty';
+  kind: 'offer' | 'ride' | 'message' | 'duty' | 'reminder';
   title: string;
   body?: string;
 }
@@ -14,12 +16,21 @@ export interface PushService {
   onMessage(listener: (message: PushMessage) => void): () => void;
 }
 
+export const useNotificationsRefused = create<boolean>(() => false);
+
+/** Without a prompt, it learns of a change in the system's settings. Resolves to whether they are allowed. */
+export async function checkNotifications(prompt: boolean): Promise<boolean> {
+  const permission = await notifier.permission(prompt).catch(() => 'unasked');
+  useNotificationsRefused.setState(permission === 'denied');
+  return permission === 'granted';
+}
+
 /** No push provider: the app raises local notifications for the server's events. */
 class LocalPushService implements PushService {
   private readonly listeners = new Set<(message: PushMessage) => void>();
 
   register(): Promise<boolean> {
-    return notifier.requestPermission().catch(() => false);
+    return checkNotifications(true);
   }
 
   onMessage(listener: (message: PushMessage) => void): () => void {

@@ -5,7 +5,9 @@ import { t, type TranslationKey } from '@/locales/i18n';
 import { useLive } from '@/stores/live';
 
 import { alertUser } from './alert-user';
-import { pushService } from './push-service';
+import { keepRunning } from './background/keep-running';
+import { startReminder } from './background/reminder';
+import { checkNotifications, pushService } from './push-service';
 import { queryClient, rideDataKey } from './queries';
 
 const forDriver: Partial<Record<Ride['status'], TranslationKey>> = {
@@ -42,12 +44,10 @@ function hasChanged(ride: Ride, before: Ride | null): boolean {
   );
 }
 
-/** A haptic, a notification and an announcement for each offer and each change of state. Returns a function that stops. */
+/** A haptic, a notification and an announcement for each change of state. Returns a function that stops. */
 export function startRideAlerts(): () => void {
-  return useLive.subscribe(({ ride, offer, driverProfile }, before) => {
-    if (offer && offer.id !== before.offer?.id) {
-      alertUser({ kind: 'offer', title: t('common.news.offer'), body: offer.pickup.address }, 'Warning');
-    }
+  void checkNotifications(false);
+  const unsubscribe = useLive.subscribe(({ ride, driverProfile }, before) => {
     if (ride && hasChanged(ride, before.ride)) {
       alertRideStatus(ride);
       void queryClient.invalidateQueries({ queryKey: [rideDataKey] });
@@ -56,4 +56,7 @@ export function startRideAlerts(): () => void {
     const booked = ride?.status === 'requested' && ride.id !== before.ride?.id;
     if (booked || (driverProfile?.online && !before.driverProfile?.online)) void pushService.register();
   });
+  // These get the alerts to a locked phone. They come second, so that a ride's last alert is out before they stop.
+  const stops = [unsubscribe, keepRunning(), startReminder()];
+  return () => stops.forEach((stop) => stop());
 }

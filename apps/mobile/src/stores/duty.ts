@@ -6,11 +6,9 @@ import type { LiveState } from './live';
 export interface DutyHealth {
   /** The location source has sent nothing, even after a restart. */
   gpsSilent: boolean;
-  /** The system refused to run the location task, so pings stop when the app is left. */
-  foregroundOnly: boolean;
 }
 
-export const useDutyHealth = create<DutyHealth>(() => ({ gpsSilent: false, foregroundOnly: false }));
+export const useDutyHealth = create<DutyHealth>(() => ({ gpsSilent: false }));
 
 /** The active ride, if the user is its driver. */
 export function drivenRide({ ride }: LiveState): Ride | null {

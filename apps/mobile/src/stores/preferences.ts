@@ -7,6 +7,8 @@ import { deviceStorage } from '@/services/device-storage';
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   language: 'system' | Language;
+  /** Chosen on Welcome. It is kept here since the app may be reloaded or ended during sign-in. */
+  wantsToDrive?: boolean;
 }
 
 export const usePreferences = create<Preferences>()(

@@ -78,7 +78,9 @@ test.each([
 });
 
 test('with the app open, news sounds and covers nothing', async () => {
-  expect(await notificationHandler.handleNotification()).toMatchObject({
+  const handle = (identifier) => notificationHandler.handleNotification({ request: { identifier } });
+  expect(await handle('offer')).toMatchObject({ shouldPlaySound: false });
+  expect(await handle('ride')).toMatchObject({
     shouldPlaySound: true,
     shouldShowBanner: false,
     shouldShowList: false,

@@ -3,7 +3,7 @@ import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-
 import { AppState } from 'react-native';
 
 import { AppRoot } from '@/app-root';
-import { endSession } from '@/stores/session';
+import { endSession, useSession } from '@/stores/session';
 
 import { emit, phone, reading, stores } from './phone';
 
@@ -39,11 +39,16 @@ export async function launchApp(person?: FakePerson) {
   await pass(100);
 }
 
-/** Ends the app as the system would: only what it had stored survives. */
+/** Ends the app as the system would: only what it had stored, or left with the system, survives. */
 export async function quitApp() {
-  if (!running) return;
+  if (!running && useSession.getState().status === 'starting') return;
   running = false;
-  const kept = { storage: new Map(phone.storage), keychain: new Map(phone.keychain) };
+  const kept = {
+    storage: new Map(phone.storage),
+    keychain: new Map(phone.keychain),
+    scheduled: new Map(phone.scheduled),
+    locationTask: phone.locationTask,
+  };
   cleanup();
   endSession();
   await jest.advanceTimersByTimeAsync(0);

@@ -114,8 +114,6 @@ export const driver: typeof english = {
     silent: 'Kein GPS-Signal. Fahrgäste sehen deinen letzten Standort, während wir weiter suchen.',
     foregroundOnly:
       'Die Ortung im Hintergrund ließ sich nicht starten. Lass die App geöffnet, um Anfragen zu bekommen.',
-    serviceTitle: 'Du bist online',
-    serviceBody: 'Dein Standort wird geteilt, bis du offline gehst.',
   },
   request: {
     title: 'Fahrtanfrage',

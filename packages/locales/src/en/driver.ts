@@ -108,8 +108,6 @@ export const driver = {
     noFix: 'We can’t find your position. Check that location is on, move under open sky and try again.',
     silent: 'No GPS signal. Riders see your last known position while we keep trying.',
     foregroundOnly: 'Location could not be started in the background. Keep this app open to get requests.',
-    serviceTitle: 'You’re online',
-    serviceBody: 'Your position is shared until you go offline.',
   },
   request: {
     title: 'Ride request',

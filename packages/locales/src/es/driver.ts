@@ -113,8 +113,6 @@ export const driver: typeof english = {
     silent: 'Sin señal de GPS. Los pasajeros ven tu última posición mientras seguimos intentando.',
     foregroundOnly:
       'La ubicación no pudo iniciarse en segundo plano. Deja la app abierta para recibir solicitudes.',
-    serviceTitle: 'Estás en línea',
-    serviceBody: 'Tu posición se comparte hasta que te desconectes.',
   },
   request: {
     title: 'Solicitud de viaje',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/common/notice';
 import { OpenSettingsButton } from '@/components/common/open-settings-button';
 import { useTranslation } from '@/hooks/use-translation';
+import { useBackground } from '@/stores/background';
 import { useDutyHealth } from '@/stores/duty';
 import { usePosition } from '@/stores/position';
 
@@ -11,7 +12,8 @@ type LocationProblem = 'denied' | 'silent' | 'foregroundOnly';
 /** The most serious problem with the driver's location, if any. */
 export function useLocationProblem(): LocationProblem | null {
   const denied = usePosition(({ permission }) => permission === 'denied');
-  const { gpsSilent, foregroundOnly } = useDutyHealth();
+  const { gpsSilent } = useDutyHealth();
+  const foregroundOnly = useBackground(({ status }) => status === 'failed');
   if (denied) return 'denied';
   if (gpsSilent) return 'silent';
   return foregroundOnly ? 'foregroundOnly' : null;

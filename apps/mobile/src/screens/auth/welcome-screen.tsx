@@ -10,13 +10,19 @@ import { PillButton } from '@/components/common/pill-button';
 import { columnWidth, space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
 import { signIn } from '@/services/session-flow';
+import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
 export function WelcomeScreen(): ReactElement {
   const t = useTranslation();
   const { width, height } = useWindowDimensions();
   const notice = useSession((state) => state.notice);
-  const signingIn = useMutation({ mutationFn: signIn });
+  const signingIn = useMutation({
+    mutationFn(wantsToDrive: boolean) {
+      usePreferences.setState({ wantsToDrive });
+      return signIn();
+    },
+  });
   return (
     <Page
       footer={
@@ -27,7 +33,15 @@ export function WelcomeScreen(): ReactElement {
           <PillButton
             label={t('account.welcome.signIn')}
             busy={signingIn.isPending}
-            onPress={() => signingIn.mutate()}
+            onPress={() => signingIn.mutate(false)}
+          />
+          <PillButton
+            kind="outline"
+            size="small"
+            icon="steering"
+            label={t('account.welcome.drive')}
+            disabled={signingIn.isPending}
+            onPress={() => signingIn.mutate(true)}
           />
           <AppText kind="caption" tone="quiet" centered>
             {t('account.welcome.newHere')}

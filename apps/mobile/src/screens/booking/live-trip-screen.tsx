@@ -6,15 +6,16 @@ import { MapTopBar } from '@/components/booking/map-top-bar';
 import { StopPill } from '@/components/booking/stop-pill';
 import { Divider } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
-import { CityMap } from '@/components/map/city-map';
 import type { TrackingSource } from '@/components/map/map-props';
 import { RecentreButton } from '@/components/map/recentre-button';
+import { BackgroundNotice } from '@/components/trip/background-notice';
 import { CancelControl } from '@/components/trip/cancel-control';
 import { DriverIdentity } from '@/components/trip/driver-identity';
 import { FareSummary } from '@/components/trip/fare-summary';
 import { PinBoxes } from '@/components/trip/pin-boxes';
 import { SafetyRow } from '@/components/trip/safety-row';
 import { TripHeadline } from '@/components/trip/trip-headline';
+import { TripMap } from '@/components/trip/trip-map';
 import { useMapFrame } from '@/hooks/use-map-frame';
 import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
@@ -36,7 +37,7 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
   const riding = ride.status === 'in_progress';
   return (
     <View style={styles.screen}>
-      <CityMap
+      <TripMap
         camera={{ frame: [riding ? ride.dropoff : ride.pickup], key: `${frame.cameraKey} ${riding}` }}
         padding={frame.padding}
         pickup={riding ? null : ride.pickup}
@@ -62,6 +63,7 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         <DriverIdentity driver={ride.driver} />
         {ride.pin ? <PinBoxes pin={ride.pin} /> : <FareSummary ride={ride} />}
         <SafetyRow ride={ride} />
+        {ride.status === 'matched' && <BackgroundNotice />}
       </MapPanel>
     </View>
   );

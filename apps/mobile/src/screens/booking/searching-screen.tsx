@@ -8,6 +8,7 @@ import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { RouteLine } from '@/components/common/route-line';
 import { CityMap } from '@/components/map/city-map';
+import { BackgroundNotice } from '@/components/trip/background-notice';
 import { FareSummary } from '@/components/trip/fare-summary';
 import { NoDriverPanel } from '@/components/trip/no-driver-panel';
 import { PendingCancel } from '@/components/trip/pending-cancel';
@@ -42,6 +43,7 @@ function SearchingPanel({
       <RouteLine pickup={ride.pickup.address} dropoff={ride.dropoff.address} />
       <Divider />
       <FareSummary ride={ride} />
+      <BackgroundNotice />
     </MapPanel>
   );
 }

@@ -1,13 +1,14 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
+import { restartLocationUpdates } from '@/services/background/keep-running';
 import { isOnDuty } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 import { restartPosition, usePosition } from '@/stores/position';
 
-import { startBackgroundLocation, stopBackgroundLocation } from './background-location';
 import { startDriverAlerts } from './driver-alerts';
 import { watchGps } from './gps-watchdog';
+import { startOfferAlert } from './offer-alert';
 import { startPinger } from './pinger';
 import { startSimulatedGps } from './simulated-gps';
 
@@ -18,28 +19,23 @@ const ignore = (): void => undefined;
 function restartSources(): void {
   // Without the permission, each restart would show the system's prompt again.
   if (usePosition.getState().permission === 'granted') restartPosition();
-  startBackgroundLocation();
+  restartLocationUpdates();
 }
 
-function keepAwakeAndTrack(): void {
+function keepAwake(): void {
   // Android marks only the window that it had at the first call, and a new activity has a new one.
   deactivateKeepAwake(awakeTag).catch(ignore);
   activateKeepAwakeAsync(awakeTag).catch(ignore);
-  startBackgroundLocation();
 }
 
 function beginShift(): () => void {
-  keepAwakeAndTrack();
-  // Browsers drop the wake lock of a hidden tab, and the location task can only be started from the foreground.
-  const foreground = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && keepAwakeAndTrack(),
-  );
+  keepAwake();
+  // Browsers drop the wake lock of a hidden tab.
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && keepAwake());
   const stops = [startPinger(), watchGps(restartSources), startSimulatedGps()];
   return () => {
     foreground.remove();
     for (const stop of stops) stop();
-    stopBackgroundLocation();
     deactivateKeepAwake(awakeTag).catch(ignore);
   };
 }
@@ -55,11 +51,9 @@ export function startDuty(): () => void {
     }
   }
   follow(isOnDuty(useLive.getState()));
-  const stopFollowing = useLive.subscribe((live) => follow(isOnDuty(live)));
-  const stopAlerts = startDriverAlerts();
+  const stops = [useLive.subscribe((live) => follow(isOnDuty(live))), startDriverAlerts(), startOfferAlert()];
   return () => {
-    stopFollowing();
-    stopAlerts();
+    for (const stop of stops) stop();
     follow(false);
   };
 }

@@ -2,7 +2,7 @@ import { isRefusal, type Ping, timing } from '@ride/contract';
 import { AppState } from 'react-native';
 
 import { api } from '@/services/api';
-import { applyPingReply, pingOverSocket, resync } from '@/services/live-sync';
+import { applyPingReply, isSocketAlive, pingOverSocket, resync } from '@/services/live-sync';
 import { serverNow } from '@/services/server-time';
 import { drivenRide, isOnDuty } from '@/stores/duty';
 import { useLive } from '@/stores/live';
@@ -16,7 +16,7 @@ const slackMs = 300;
 
 // On the wall clock, because the monotonic one stands still while the phone dozes between fixes.
 let sentAt = 0;
-let unanswered = false;
+let awaiting: 'socket' | 'http' | null = null;
 
 async function overHttp(ping: Ping): Promise<void> {
   const reply = await api.sendPing(ping);
@@ -44,18 +44,25 @@ export async function pingIfDue(): Promise<void> {
   const onTrip = drivenRide(useLive.getState()) !== null;
   if (!onTrip) fixBuffer.keepNewest();
   const interval = onTrip ? timing.tripPingMs : timing.idlePingMs;
-  // The socket's own timeout never fires while timers are frozen, so the wait for an answer is bounded here.
-  if (Math.abs(Date.now() - sentAt) < (unanswered ? timing.requestTimeoutMs : interval - slackMs)) return;
-  sentAt = Date.now();
-  unanswered = true;
-  // Behind another app the socket may be dead, and only an HTTP reply brings offers and cancellations.
-  const attempt =
-    AppState.currentState === 'background'
-      ? sendBatch(overHttp)
-      : sendBatch(overSocket).catch(() => sendBatch(overHttp));
-  // What failed stays in the buffer for the next ping.
-  await attempt.catch(() => undefined);
-  unanswered = false;
+  // The socket's own timeout never fires while timers are stopped. Its ping is overdue when the next is due.
+  const isOverdue = awaiting === 'socket' && AppState.currentState === 'background';
+  if (Math.abs(Date.now() - sentAt) < (awaiting && !isOverdue ? timing.requestTimeoutMs : interval - slackMs))
+    return;
+  const thisPing = (sentAt = Date.now());
+  // A ping over HTTP costs several times the data, so it is only for when the socket fails.
+  const ways =
+    awaiting === 'socket' || !isSocketAlive() ? (['http'] as const) : (['socket', 'http'] as const);
+  for (const way of ways) {
+    awaiting = way;
+    // What failed stays in the buffer for the next ping.
+    const isSent = await sendBatch(way === 'socket' ? overSocket : overHttp).then(
+      () => true,
+      () => false,
+    );
+    if (sentAt !== thisPing) return;
+    if (isSent) break;
+  }
+  awaiting = null;
 }
 
 /** A tap waits for this, so that the server judges it, and bills the trip, on the whole track. */

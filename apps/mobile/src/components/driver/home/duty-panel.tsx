@@ -7,9 +7,11 @@ import { AppText } from '@/components/common/app-text';
 import { MapPanel } from '@/components/common/map-panel';
 import { MenuRow } from '@/components/common/menu-row';
 import { Notice } from '@/components/common/notice';
+import { NotificationsNotice } from '@/components/common/notifications-notice';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
+import { useNotificationsRefused } from '@/services/push-service';
 import { useOnline } from '@/stores/connectivity';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
@@ -46,6 +48,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
   const onTrip = useLive((live) => drivenRide(live) !== null);
   const situation = situationOf(online, useOnline(), onTrip);
   const locationProblem = useLocationProblem();
+  const notificationsRefused = useNotificationsRefused();
   const cancelled = useJustCancelled();
   const { onToggle, busy, problem } = useOnlineToggle(profile);
   const approved = status === 'approved';
@@ -67,6 +70,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
       />
     ),
     approved && locationProblem && <LocationNotice key="location" locationProblem={locationProblem} />,
+    online && notificationsRefused && <NotificationsNotice key="notifications" to="driver" />,
     approved && offlineReason === 'silence' && (
       <Notice key="silence" icon="signal-off" text={t('driver.home.silenced')} />
     ),

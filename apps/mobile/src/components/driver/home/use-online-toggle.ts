@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 
 import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
+import { acceptsBackgroundLocation } from '@/services/background/disclosure';
 import { toWireFix } from '@/services/driver/fix-buffer';
 import { freshFix } from '@/services/driver/fresh-fix';
 import { serverNow } from '@/services/server-time';
@@ -17,6 +18,7 @@ class NoPosition extends Error {}
 async function toggle({ online, status }: DriverProfile): Promise<void> {
   if (online) return applyDriverProfile(await api.goOffline());
   assertMayGoOnline(status);
+  if (!(await acceptsBackgroundLocation())) return;
   // A refused permission has a notice of its own, with the link to settings.
   if ((await startPosition()) === 'denied') return;
   const fix = await freshFix();

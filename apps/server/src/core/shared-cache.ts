@@ -15,6 +15,8 @@ export class SharedCache<Value> {
     private readonly ctx: SharedCacheDeps,
     private readonly name: string,
     private readonly read: () => Promise<Value>,
+    /** Told of each value that is loaded, changed or not. */
+    private readonly onLoad?: (value: Value) => void,
   ) {
     this.changed = new Topic(`${name}.changed`);
   }
@@ -43,6 +45,8 @@ export class SharedCache<Value> {
     const load = ++this.loadsStarted;
     const value = await this.read();
     // A slow read must not replace the result of a later one.
-    if (load > (this.loaded?.load ?? 0)) this.loaded = { value, load };
+    if (load < (this.loaded?.load ?? 0)) return;
+    this.loaded = { value, load };
+    this.onLoad?.(value);
   }
 }

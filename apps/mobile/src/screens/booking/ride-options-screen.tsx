@@ -1,5 +1,5 @@
 import { findOption, NO_SURGE_BP, type QuotedOption } from '@ride/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Checkout } from '@/components/booking/checkout';
@@ -7,6 +7,7 @@ import { MapTopBar } from '@/components/booking/map-top-bar';
 import { PickupNotice } from '@/components/booking/pickup-notice';
 import { QuoteProblem } from '@/components/booking/quote-problem';
 import { OptionChoice, OptionChoiceSkeleton } from '@/components/booking/option-choice';
+import { WalkRow } from '@/components/booking/walk-row';
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { Icon } from '@/components/common/icon';
@@ -28,6 +29,7 @@ import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useOnline } from '@/stores/connectivity';
 import { useTripDraft } from '@/stores/trip-draft';
+import { stopsOfRoute, type Walk } from '@/utils/walks';
 
 export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): ReactElement {
   const t = useTranslation();
@@ -56,11 +58,23 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   const nearby = useNearby(pickup ?? city.centre)?.filter(
     (vehicle) => vehicle.vehicleType === option?.vehicleType,
   );
+  const polyline = option?.polyline;
+  const stops = useMemo(() => stopsOfRoute({ pickup, dropoff }, polyline), [pickup, dropoff, polyline]);
+  const [closeUpEnd, setCloseUpEnd] = useState<Walk['end'] | null>(null);
+  const closeUp = stops.walks.find(({ end }) => end === closeUpEnd);
+  const framed = closeUp
+    ? [closeUp.place, closeUp.stopPoint]
+    : [pickup, dropoff].filter((stop) => stop !== null);
   const addresses = {
     pickup: pickup?.address ?? t('booking.search.useHere'),
     dropoff: dropoff?.address ?? '',
   };
   const changePlaces = (): void => navigation.popTo('Search', { editing: pickup ? 'dropoff' : 'pickup' });
+
+  function show(end: Walk['end'] | null): void {
+    setCloseUpEnd(end);
+    frame.recentre();
+  }
 
   function bookLabel(chosen: QuotedOption, amount: string): string {
     return optionText.isPlain(chosen.optionId, chosen)
@@ -89,10 +103,9 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   return (
     <View style={styles.screen}>
       <CityMap
-        camera={{ frame: [pickup, dropoff].filter((stop) => stop !== null), key: frame.cameraKey }}
+        camera={{ frame: framed, isCloseUp: closeUp !== undefined, key: frame.cameraKey }}
         padding={frame.padding}
-        pickup={pickup}
-        dropoff={dropoff}
+        {...stops}
         lines={option ? [{ polyline: option.polyline }] : []}
         nearby={nearby}
         onUserPan={frame.onUserPan}
@@ -126,12 +139,12 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
         maxShare={largeText ? 0.85 : 0.68}
         onHeightChange={frame.onPanelHeight}
         floating={
-          frame.panned && (
+          (frame.panned || closeUp) && (
             <RoundButton
               kind="floating"
               icon="fit-to-screen-outline"
               label={t('booking.options.showRoute')}
-              onPress={frame.recentre}
+              onPress={() => show(null)}
             />
           )
         }
@@ -143,6 +156,13 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
           />
         }
       >
+        {stops.walks.length > 0 && (
+          <View style={styles.walks}>
+            {stops.walks.map((walk) => (
+              <WalkRow key={walk.end} walk={walk} onPress={() => show(walk.end)} />
+            ))}
+          </View>
+        )}
         {fares()}
         {option && option.surgeBp > NO_SURGE_BP && (
           <Notice
@@ -172,6 +192,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.option,
   },
+  walks: { flexDirection: 'row', gap: space.md, marginBottom: -space.sm },
   stops: { flex: 1, gap: space.xs },
   stop: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   address: { flex: 1 },

@@ -119,7 +119,7 @@ export const createQuote: Handler<'createQuote', FaresDeps> = async (ctx, stops,
   for (const vehicleType of vehicleTypes) {
     const offered = ctx.rideOptions.offered.filter((option) => option.vehicleType === vehicleType);
     if (offered.length === 0) continue;
-    const trip = routeIfAny(ctx.city, vehicleType, pickup, dropoff);
+    const trip = routeIfAny(ctx.city, vehicleType, pickup, dropoff, { fromVehicle: false });
     if (!trip) {
       unroutable.push(vehicleType);
       continue;
@@ -139,7 +139,10 @@ export const createQuote: Handler<'createQuote', FaresDeps> = async (ctx, stops,
       });
     }
   }
-  if (options.length === 0) throw new Refusal('no_route');
+  if (options.length === 0) {
+    const isServed = (stop: Stop): boolean => ctx.city.nearestStop(stop, { at: ctx.clock.now() }) !== null;
+    throw new Refusal(isServed(pickup) && isServed(dropoff) ? 'no_route' : 'far_from_road');
+  }
 
   const serverTime = ctx.clock.now();
   const expiresAt = serverTime + timing.quoteMs;

@@ -53,7 +53,8 @@ async function draftRide(
   const { price, label } = chosenOption(ctx, terms, choice);
   const { optionId, vehicleType, rates, surgeBp, commissionBp, distanceM, durationS } = price;
   const estFare = priceTrip(rates, price, surgeBp).total;
-  const polyline = ctx.city.route(vehicleType, pickup, dropoff).polyline();
+  // The ride keeps the addresses, at the points where the vehicle stops: those are what the driver needs.
+  const route = ctx.city.route(vehicleType, pickup, dropoff);
   return {
     id: ctx.random.id(),
     version: 1,
@@ -63,9 +64,9 @@ async function draftRide(
     optionLabel: JSON.stringify(label),
     riderId,
     bookingKey: key,
-    ...pickupColumns(pickup),
-    ...dropoffColumns(dropoff),
-    ...plannedColumns({ distanceM, durationS, polyline }),
+    ...pickupColumns({ ...pickup, ...route.start }),
+    ...dropoffColumns({ ...dropoff, ...route.end }),
+    ...plannedColumns({ distanceM, durationS, polyline: route.polyline() }),
     ...rates,
     currency: ctx.city.info.currency,
     surgeBp,

@@ -34,6 +34,7 @@ describe('a grid as in Colombia', () => {
     'Cl 15 No. 20-30',
     'cll. 15 N° 20 - 30 apto 301',
     'calle 15 20 30',
+    '20-30 Calle 15',
     'Cl15#20-30, piso 2',
   ])('%s is 30 m up Calle 15 from Carrera 20, and no house on another street is offered', (query) => {
     expect(expectFirst(city, query, 'Calle 15 # 20-30', at(1130, 1100)).approximate).toBe(true);
@@ -158,6 +159,9 @@ describe('houses that the map lacks', () => {
     ],
     { 'addr:interpolation': 'odd', 'addr:street': 'Via Lunga' },
   );
+  road(map, 'Тверская улица', [7000, 1000], [7500, 1000]);
+  house(map, 'Тверская улица', '41', [7100, 1010]);
+  house(map, 'Тверская улица', '41 с1', [7300, 1010]);
   const street = road(map, 'Via XXV Aprile', [5000, 1000], [5500, 1000]);
   map.node([5400, 1010], { 'addr:housenumber': '8' });
   map.relations.push({
@@ -182,6 +186,15 @@ describe('houses that the map lacks', () => {
     ['along an interpolation line', 'Via Lunga 41', at(3400, 1020)],
   ])('an estimate lies %s', (_where, query, point) => {
     expect(expectFirst(city, query, query, point).approximate).toBe(true);
+  });
+
+  test('a building within a number is not the number', () => {
+    for (const query of ['Тверская 41с1', 'Тверская, д. 41, стр. 1, кв. 5', 'Тверская 41 строение 1'])
+      expectFirst(city, query, 'Тверская улица 41 с1', at(7300, 1010));
+    expect(city.search('Тверская 41 с2')[0]).toMatchObject({
+      name: 'Тверская улица 41 с2',
+      approximate: true,
+    });
   });
 
   test("a house has its street from a relation, and a street's number may be typed any way", () => {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { type City, type CitySettings, importCity, openCity } from '@ride/city';
+import { type City, searchHint, type CitySettings, importCity, openCity } from '@ride/city';
 import { fareStepOf, formatMoney, type LatLng, Refusal, type VehicleType } from '@ride/contract';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
@@ -113,11 +113,10 @@ function runRoute({ city: dir, vehicle }: CheckOptions): Promise<void> {
 function runSearch({ city: dir }: CheckOptions): Promise<void> {
   return answerLines(dir, (city, question) => {
     const { query, near } = searchLine.parse(question);
-    return {
-      places: city
-        .search(query, { near })
-        .map(({ name, address, lat, lng }) => ({ name, address, lat, lng })),
-    };
+    const places = city
+      .search(query, { near })
+      .map(({ name, address, lat, lng, approximate }) => ({ name, address, lat, lng, approximate }));
+    return { places, error: places.length > 0 ? undefined : searchHint(query, city.info.centre)?.message };
   });
 }
 

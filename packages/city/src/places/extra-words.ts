@@ -56,6 +56,8 @@ const tidy = (text: string): string => text.replace(/^[\s,.;:–-]+|[\s,;:–-]+
 function withoutDetails(folded: string): string {
   return (
     DETAILS.reduce((text, detail) => tidy(text.replace(detail, ',')), folded)
+      // Maps write "41 строение 1" as "41 с1".
+      .replace(/(?<=\d),? ?(с(?=тр)|к(?=орп|[. ]))\p{L}*\.? ?(?=\d)/gu, ' $1')
       // The W of "12 W 4th Ave" is not the house's letter, and U.P.T.C. is one word.
       .replace(/^(\d+) ([nsew] )/, '$1, $2')
       .replace(/(?<!\p{L})(?:\p{L}\.){2,}\p{L}(?!\p{L})/gu, (initials) => initials.replaceAll('.', ''))

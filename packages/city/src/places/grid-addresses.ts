@@ -45,7 +45,8 @@ function axisOf(words: readonly string[]): RegExp | undefined {
   return [CALLE, CARRERA].find((axis) => axis.test(words.join(' ')));
 }
 
-export function parseGridAddress(folded: string): GridAddress | undefined {
+export function parseGridAddress(typed: string): GridAddress | undefined {
+  const folded = typed.replace(/^#? ?(\d{1,3}[a-h]?-\d{1,3}),? ((?:calle|carrera) [^,]+)/, '$2 # $1');
   const match = WITH_SIGN.exec(folded) ?? WITHOUT_SIGN.exec(folded);
   if (!match) return undefined;
   const [, street, digits, letter, bis, quarterBefore, metres, quarterAfter] = match as (

@@ -12,13 +12,17 @@ const STRAIGHT_M = 100;
 /** Up to this cost, a house is the one that was typed. Beyond it, its number only resembles that. */
 export const SAME_HOUSE_COST = 1;
 
-function costOf({ key }: House, typedWords: readonly string[], typed: string): number {
-  if (key === typed) return 0;
+/** "7 к2" is "7к2". */
+const compact = (key: string): string => key.replace(/ (?=\D)/g, '');
+
+function costOf(key: string, typedWords: readonly string[], hasRanges: boolean): number {
+  const typed = typedWords.join(' ');
+  if (compact(key) === compact(typed)) return 0;
   // "12/3" is a flat in number 12.
-  if (typed.startsWith(`${key} `)) return SAME_HOUSE_COST;
+  if (compact(typed).startsWith(`${key} `)) return SAME_HOUSE_COST;
   const [low, wanted] = [parseInt(key, 10), Number(typed)];
   // "12-16" takes in 12, 14 and 16.
-  const high = key.includes(' ') ? Number(key.split(' ')[1]) : NaN;
+  const high = hasRanges && key.includes(' ') ? Number(key.split(' ')[1]) : NaN;
   if (
     low < high &&
     high - low <= LONGEST_RANGE &&
@@ -33,12 +37,13 @@ function costOf({ key }: House, typedWords: readonly string[], typed: string): n
 
 /** The houses that a typed number may mean: itself, its lettered neighbours, and numbers that start so. */
 export function housesNumbered(
-  houses: readonly House[],
+  { name, houses = [] }: Entry,
   typedWords: readonly string[],
 ): { house: House; cost: number }[] {
-  const typed = typedWords.join(' ');
+  // On Calle 15, "12-16" is one house's number.
+  const hasRanges = !/ \d+\w?$/.test(name);
   return houses
-    .map((house) => ({ house, cost: costOf(house, typedWords, typed) }))
+    .map((house) => ({ house, cost: costOf(house.key, typedWords, hasRanges) }))
     .filter(({ cost }) => cost < Infinity)
     .sort((a, b) => a.cost - b.cost || IN_NUMBER_ORDER.compare(a.house.key, b.house.key))
     .slice(0, MOST_HOUSES);

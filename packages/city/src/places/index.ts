@@ -1,4 +1,4 @@
-import type { OperatorPlace } from '@ride/contract';
+import type { LatLng, OperatorPlace } from '@ride/contract';
 import type { Gazetteer } from '../city';
 import type { OsmExtract } from '../osm/extract';
 import { buildDirectory } from './build-directory';
@@ -13,6 +13,26 @@ export function buildGazetteer(extract: OsmExtract): Uint8Array {
     typeof value === 'number' ? Number(value.toFixed(6)) : value,
   );
   return new TextEncoder().encode(json);
+}
+
+// One of each kind, and one that is not Latin-1, for which patterns are compiled apart.
+const SAMPLE_QUERIES = [
+  'near the Main Street 12, flat 3 entrance',
+  'Calle 1 # 2-3',
+  'a & s',
+  'N 1°2\'3" E 4°5\'6"',
+  'https://example.org/?q=Main+Street',
+].flatMap((query) => [query, `${query} ж`]);
+let isWarm = false;
+
+/** Patterns are compiled on first use, which would hold up some rider's search for tens of milliseconds. */
+function warmedUp(search: PlaceSearch, centre: LatLng): PlaceSearch {
+  for (const query of isWarm ? [] : [...SAMPLE_QUERIES, ...SAMPLE_QUERIES]) {
+    readPasted(query, centre);
+    search.search(query);
+  }
+  isWarm = true;
+  return search;
 }
 
 /** Each index is built when first asked, so that a command that only routes pays for neither. */
@@ -35,7 +55,7 @@ export function openGazetteer(bytes: Uint8Array): Gazetteer {
     search(query, { operatorPlaces, ...options } = {}) {
       const pasted = readPasted(query, directory.centre);
       if ('point' in pasted) return [reverse(pasted.point, operatorPlaces)];
-      return (search ??= new PlaceSearch(directory)).search(pasted.text, {
+      return (search ??= warmedUp(new PlaceSearch(directory), directory.centre)).search(pasted.text, {
         ...options,
         own: indexOf(operatorPlaces),
       });

@@ -6,6 +6,8 @@ export interface TypedWord {
   isNumber: boolean;
   /** Only announces a house number, as in "Nr. 5". */
   isNumberSign: boolean;
+  /** May go on a house number, as in "41 с2" or "12 bis". */
+  isHousePart: boolean;
   alone: Readings;
   /** Read together with the next word: "Einstein Str." for Einsteinstraße. */
   withNext?: Readings;
@@ -50,7 +52,7 @@ export function fitLabel(label: Label, typed: readonly TypedWord[]): Fit | undef
   let strays = 0;
 
   for (let i = 0; i < typed.length; i++) {
-    const { text, isNumber, isNumberSign, alone, withNext } = typed[i];
+    const { text, isNumber, isNumberSign, isHousePart, alone, withNext } = typed[i];
     let best = NO_SPAN;
     for (const { term, mask, lastWordStart } of spans) {
       if (mask & used) continue;
@@ -71,7 +73,11 @@ export function fitLabel(label: Label, typed: readonly TypedWord[]): Fit | undef
       used |= best.mask;
       numberAfterName = false;
       if (best.isJoined) i++;
-    } else if (entry.houses && isNumber && (text.length < 4 || asArea === Infinity)) {
+    } else if (
+      entry.houses &&
+      (isNumber || (isHousePart && numberWords.length > 0)) &&
+      (text.length < 4 || asArea === Infinity)
+    ) {
       numberWords.push(text);
       numberAfterName = used !== 0;
     } else if (asKind < Infinity && asKind <= asArea) {

@@ -99,6 +99,7 @@ export class NameIndex {
         text,
         isNumber: isNumber(text),
         isNumberSign: NUMBER_SIGNS.has(text),
+        isHousePart: /^(\D\d{1,2}|bis|ter)$/.test(text),
         alone: vocabulary.read(text, { isLast: i === last, typos: true, digitsInName }),
         // Two numbers in a row stay two numbers.
         withNext:

@@ -36,6 +36,8 @@ export function findNamed(context: SearchContext, folded: string): Match[] {
     cost > typedStreet.fit.cost + 0.1 &&
     entry.names[0].join('') !== typedStreet.entry.names[0].join('');
 
+  // "Calle 15" is a street's whole name, and no house's address.
+  const isName = shortlist.some(({ fit }) => fit.cost === 0 && fit.numberWords.length === 0);
   let estimates = 0;
   return shortlist.flatMap(({ entry, fit }): Match[] => {
     const { numberWords } = fit;
@@ -47,7 +49,7 @@ export function findNamed(context: SearchContext, folded: string): Match[] {
     });
     if (numberWords.length === 0) return [match(foundEntry(entry), 0)];
 
-    const houses = housesNumbered(entry.houses ?? [], numberWords);
+    const houses = housesNumbered(entry, numberWords);
     const found = houses.map(({ house, cost }) => match(foundHouse(entry, house, numberFirst), cost));
     if (houses[0]?.cost <= SAME_HOUSE_COST) return found;
     // A longer number is a postcode, and an ordinal is part of some other street's name.
@@ -55,7 +57,7 @@ export function findNamed(context: SearchContext, folded: string): Match[] {
       numberWords[0],
     );
     if (!isHouseNumber) return [...found, match(foundEntry(entry), COST.notAHouse * numberWords.length)];
-    if (++estimates > MOST_ESTIMATES) return found;
+    if (isName || ++estimates > MOST_ESTIMATES) return found;
 
     const number = parseInt(numberWords[0], 10);
     const onLine = interpolate(entry, number);

@@ -1,5 +1,5 @@
-import { stopAt } from '@ride/contract';
 import { searchHint } from '@ride/city';
+import { stopAt } from '@ride/contract';
 import type { Feature } from '../../core/feature';
 import type { CityDeps } from './deps';
 import { assertSameCity } from './same-city';
@@ -22,8 +22,8 @@ export const cityFeature: Feature<CityDeps> = {
       return { places, hint: searchHint(query, ctx.city.info.centre) };
     },
 
-    namePoint({ city, clock }, point) {
-      const place = city.reverse(point);
+    namePoint({ city, clock, operatorPlaces }, point) {
+      const place = city.reverse(point, operatorPlaces.value);
       const stopPoint = city.nearestStop(stopAt(place), { at: clock.now() });
       return { place, inServiceArea: city.contains(point), stopPoint };
     },

@@ -1,4 +1,6 @@
-import type { SafetyReport } from '@ride/contract';
+import { type SafetyReport, timing } from '@ride/contract';
+import { formatDistanceStrict } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import { RouteMap } from '../common/route-map';
@@ -20,9 +22,21 @@ interface ReportEntryProps {
   onShowMap(): void;
 }
 
+/** An old position must not pass for where the person is now. */
+function PositionAge({ at, raisedAt }: { at: number; raisedAt: number }): ReactElement {
+  const { clockTime } = useCityFormats();
+  if (raisedAt - at <= timing.reachableMs) return <>{clockTime(at)}</>;
+  if (raisedAt - at >= millisecondsInDay) return <strong>A day or more before the SOS, or not known</strong>;
+  return (
+    <strong>
+      {clockTime(at)}, {formatDistanceStrict(at, raisedAt)} before the SOS
+    </strong>
+  );
+}
+
 function ReportEntry({ report, mapShown, onShowMap }: ReportEntryProps): ReactElement {
   const { dateTime } = useCityFormats();
-  const { position, reporterPhone, rideId } = report;
+  const { position, positionAt, reporterPhone, rideId } = report;
   const open = report.status === 'open';
   const sos = report.category === 'sos';
   return (
@@ -36,6 +50,9 @@ function ReportEntry({ report, mapShown, onShowMap }: ReportEntryProps): ReactEl
             Phone: reporterPhone && <a href={`tel:${reporterPhone}`}>{reporterPhone}</a>,
             Raised: dateTime(report.createdAt),
             Position: position && `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`,
+            'Position taken': positionAt !== null && (
+              <PositionAge at={positionAt} raisedAt={report.createdAt} />
+            ),
             Ride: rideId && <Link to={`/console/rides/${rideId}`}>Open the ride</Link>,
           }}
         />

@@ -7,7 +7,7 @@ interface StoredLive {
 
 function upgradeRide(ride: Ride): Ride {
   const { optionId, names, drawing } = standardOptions[ride.vehicleType];
-  const added: Partial<Ride> = { optionId, option: { names, drawing } };
+  const added: Partial<Ride> = { optionId, option: { names, drawing }, shareUrl: null, cashCollected: null };
   return { ...added, ...ride };
 }
 

@@ -114,6 +114,8 @@ function requestedRide(
     paymentMethod: card ? 'card' : 'cash',
     ...newSearch(now, newPin(state)),
     shared: false,
+    shareUrl: null,
+    cashCollected: null,
     searchedAgain: false,
     requestedAt: now,
   };
@@ -171,7 +173,7 @@ export const fakeBooking: FakeHandlers<'listRideOptions' | 'listNearby' | 'creat
       offersMade: 0,
       formerViews: new Map(),
       ratings: new Map(),
-      sharedBy: new Set(),
+      sharedBy: new Map(),
       payment: {
         state: 'settled',
         held: card ? option.fare.total : 0,

@@ -1,4 +1,4 @@
-import { hasDriver, legOf, splitFare, type Offer, type Ride, type Snapshot } from '@ride/contract';
+import { hasDriver, isActive, legOf, splitFare, type Offer, type Ride, type Snapshot } from '@ride/contract';
 import { straightRoad } from './fake-roads';
 import { found, type FakeRide, type FakeState, type FakeUser } from './fake-state';
 
@@ -10,7 +10,9 @@ export function fareShares({ ride, commissionBp }: FakeRide): { commission: numb
 }
 
 export function viewOf(state: FakeState, held: FakeRide, userId: string): Ride {
-  const ride = { ...held.ride, serverTime: state.clock.now(), shared: held.sharedBy.has(userId) };
+  const shareUrl = held.sharedBy.get(userId) ?? null;
+  const shared = shareUrl !== null && isActive(held.ride.status);
+  const ride = { ...held.ride, serverTime: state.clock.now(), shared, shareUrl };
   if (userId === held.riderId) {
     return { ...ride, pin: ride.status === 'matched' || ride.status === 'driver_arrived' ? ride.pin : null };
   }

@@ -17,9 +17,10 @@ export const fakeSafety: FakeHandlers<
 > = {
   shareTrip(state, { rideId }, user) {
     const held = ownRide(state, rideId, user);
-    held.sharedBy.add(user.account.id);
+    const url = held.sharedBy.get(user.account.id) ?? `https://rides.example/trip/${state.newId('link')}`;
+    held.sharedBy.set(user.account.id, url);
     changeRide(state, held, {});
-    return { url: `https://rides.example/trip/link-${rideId}` };
+    return { url };
   },
   stopSharing(state, { rideId }, user) {
     const held = ownRide(state, rideId, user);

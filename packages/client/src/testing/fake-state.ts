@@ -41,6 +41,7 @@ export interface FakeUser {
   hiddenRides: string[];
   cards: (SavedCard & { declines: boolean })[];
   balanceDue: number;
+  credit?: number;
   driver: DriverProfile | null;
   position: (LatLng & { heading: number; at: number }) | null;
   lastPingAt: number;
@@ -65,7 +66,8 @@ export interface FakeRide {
   actual: Receipt['actual'];
   payment: PaymentSummary;
   ratings: Map<string, Rating>;
-  sharedBy: Set<string>;
+  /** Each user's trip link. */
+  sharedBy: Map<string, string>;
 }
 
 export type FakeHandlers<Name extends RouteName> = {

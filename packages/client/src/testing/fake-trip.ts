@@ -98,7 +98,13 @@ function searchAgain(state: FakeState, held: FakeRide, driverId: string, reason:
 }
 
 export const fakeTripSteps: FakeHandlers<
-  'markArrived' | 'startTrip' | 'completeTrip' | 'cancelRide' | 'quoteDropoff' | 'changeDropoff'
+  | 'markArrived'
+  | 'startTrip'
+  | 'completeTrip'
+  | 'recordCash'
+  | 'cancelRide'
+  | 'quoteDropoff'
+  | 'changeDropoff'
 > = {
   markArrived(state, { rideId, confirmed, tapAgeMs }, user) {
     const held = ownRide(state, rideId, user, 'driver');
@@ -129,6 +135,20 @@ export const fakeTripSteps: FakeHandlers<
     state.user(held.riderId).balanceDue -= ride.balanceDue;
     changeRide(state, held, { ...change, finalFare: held.final.total });
     makeOffers(state);
+    return viewOf(state, held, user.account.id);
+  },
+
+  recordCash(state, { rideId, amount }, user) {
+    const held = ownRide(state, rideId, user, 'driver');
+    const { finalFare, balanceDue, paymentMethod, cashCollected } = held.ride;
+    if (cashCollected === amount) return viewOf(state, held, user.account.id);
+    if (finalFare === null || paymentMethod !== 'cash' || cashCollected !== null)
+      throw new Refusal('wrong_ride_state');
+    const rider = state.user(held.riderId);
+    const difference = amount - finalFare - balanceDue;
+    if (difference < 0) rider.balanceDue -= difference;
+    else rider.credit = (rider.credit ?? 0) + difference;
+    changeRide(state, held, { cashCollected: amount });
     return viewOf(state, held, user.account.id);
   },
 

@@ -1,8 +1,8 @@
 import { Refusal, savedCardSchema, type Wallet } from '@ride/contract';
 import { found, type FakeHandlers, type FakeUser } from './fake-state';
 
-function walletOf({ cards, balanceDue }: FakeUser): Wallet {
-  return { cards: cards.map((card) => savedCardSchema.parse(card)), balanceDue };
+function walletOf({ cards, balanceDue, credit = 0 }: FakeUser): Wallet {
+  return { cards: cards.map((card) => savedCardSchema.parse(card)), balanceDue, credit };
 }
 
 export const fakeWallet: FakeHandlers<

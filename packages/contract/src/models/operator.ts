@@ -42,6 +42,8 @@ const reviewFlags = [
   'rider_no_show',
   'far_arrival',
   'far_completion',
+  'doubtful_start',
+  'cash_differs',
 ] as const;
 /** Reasons to give a cancel fee back. */
 export const refundFlags = ['cancelled_offline_in_time', 'driver_late', 'driver_mismatch'] as const;

@@ -6,7 +6,12 @@ export const cardFaceSchema = z.object({ brand: z.string(), last4: z.string() })
 export const savedCardSchema = cardFaceSchema.extend({ id: idSchema, isDefault: z.boolean() });
 export type SavedCard = z.infer<typeof savedCardSchema>;
 
-export const walletSchema = z.object({ cards: z.array(savedCardSchema), balanceDue: amountSchema });
+export const walletSchema = z.object({
+  cards: z.array(savedCardSchema),
+  balanceDue: amountSchema,
+  /** Cash paid beyond earlier fares. It comes off the next ride. */
+  credit: amountSchema,
+});
 export type Wallet = z.infer<typeof walletSchema>;
 
 export const paymentMethodSchema = z.enum(['card', 'cash']);

@@ -73,8 +73,13 @@ export const rideSchema = z.object({
   finalFare: amountSchema.nullable(),
   /** The cancel fee, or the distance that an operator billed, on a cancelled ride. */
   cancelCharge: amountSchema,
-  /** Owed from earlier rides and collected with this one. Cash to collect is `finalFare` plus this. */
+  /**
+   * Owed from earlier rides and collected with this one. Cash to collect is `finalFare` plus this.
+   * Once the ride is completed it is less any credit that was used, and so may be negative.
+   */
   balanceDue: amountSchema,
+  /** The cash that the driver took after completing offline. Any difference is the rider's debt or credit. */
+  cashCollected: amountSchema.nullable(),
   paymentMethod: paymentMethodSchema,
 
   /** For the rider only, from the match until the start. */
@@ -83,6 +88,8 @@ export const rideSchema = z.object({
   card: cardFaceSchema.nullable(),
   /** Whether the viewer has a trip link open. */
   shared: z.boolean(),
+  /** The viewer's trip link, which works for a day after the ride unless it is revoked. */
+  shareUrl: z.string().nullable(),
   /** For the driver only: expected until the ride ends, then final. */
   payout: amountSchema.nullable(),
   pinAttemptsLeft: z.int(),

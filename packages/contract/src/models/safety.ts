@@ -28,6 +28,8 @@ export const safetyReportSchema = z.object({
   category: z.enum([...reportCategories, 'sos']),
   text: z.string(),
   position: pointSchema.nullable(),
+  /** When the position was measured, which may be long before the report. */
+  positionAt: instantSchema.nullable(),
   status: z.enum(['open', 'closed']),
   createdAt: instantSchema,
 });

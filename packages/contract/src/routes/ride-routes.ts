@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { snapshotSchema } from '../events';
-import { limits, timing } from '../limits';
+import { limits } from '../limits';
 import {
+  amountSchema,
   cursorSchema,
   emptySchema,
   idempotencyKeySchema,
@@ -28,15 +29,15 @@ import { route } from './define';
 
 const rideId = z.object({ rideId: idSchema });
 
-/** A tap that may have waited offline, `tapAgeMs` ago. An age past the queue's limit counts as the limit. */
-const tap = rideId.extend({
-  key: idempotencyKeySchema,
-  tapAgeMs: z
-    .number()
-    .min(0)
-    .overwrite((age) => Math.min(Math.round(age), timing.tapQueueMs))
-    .default(0),
-});
+/** How long ago, in milliseconds. A day is longer than any ride. */
+const ageSchema = z
+  .number()
+  .min(0)
+  .overwrite((age) => Math.min(Math.round(age), 86_400_000))
+  .default(0);
+
+/** `tapAgeMs` is the age of the first tap, also when it was discarded or refused and is now repeated. */
+const tap = rideId.extend({ key: idempotencyKeySchema, tapAgeMs: ageSchema });
 /** `confirmed` is the driver's answer to being far from the stop. */
 const tapAtStop = tap.extend({ confirmed: z.boolean().default(false) });
 
@@ -134,6 +135,13 @@ export const rideRoutes = {
     tapAtStop,
     rideSchema,
   ),
+  recordCash: route(
+    'user',
+    'PUT /rides/:rideId/cash',
+    'The cash that the driver took, after completing offline',
+    rideId.extend({ amount: amountSchema.min(0) }),
+    rideSchema,
+  ),
   cancelRide: route(
     'user',
     'POST /rides/:rideId/cancel',
@@ -177,7 +185,7 @@ export const safetyRoutes = {
     'user',
     'POST /rides/:rideId/sos',
     'Raise an urgent report',
-    rideId.extend({ key: idempotencyKeySchema, position: pointSchema.nullable() }),
+    rideId.extend({ key: idempotencyKeySchema, position: pointSchema.nullable(), positionAgeMs: ageSchema }),
     z.object({ reportId: idSchema, tripUrl: z.string().nullable() }),
   ),
   sendReport: route(

@@ -8,6 +8,8 @@ const flagLabels: Record<RideFlag, string> = {
   silent_driver: 'Driver went silent',
   cancelled_after_start: 'Cancelled after the start',
   rider_no_show: 'Rider did not show',
+  doubtful_start: 'Start does not fit the track',
+  cash_differs: 'Cash taken offline differs from the fare',
   far_arrival: 'Arrived far from the pickup',
   far_completion: 'Ended far from the drop-off',
   cancelled_offline_in_time: 'Cancelled in time while offline',

@@ -14,6 +14,7 @@ const eventLabels: Partial<Record<string, string>> = {
   wrong_pin: 'Wrong PIN entered',
   pin_locked: 'Start locked after three wrong PINs',
   dropoff_changed: 'Drop-off changed',
+  cash_recorded: 'Cash taken offline recorded',
   shared: 'Trip link shared',
   unshared: 'Trip link revoked',
 };

@@ -16,6 +16,7 @@ import { textOnceClosedMigration } from './092-text-once-closed';
 import { dropoffChangedMigration } from './100-dropoff-changed';
 import { rideOptionsMigration } from './110-ride-options';
 import { placesMigration } from './130-places';
+import { lateTapsMigration } from './150-late-taps';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '100-dropoff-changed': dropoffChangedMigration,
   '110-ride-options': rideOptionsMigration,
   '130-places': placesMigration,
+  '150-late-taps': lateTapsMigration,
 };

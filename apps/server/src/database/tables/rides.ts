@@ -35,6 +35,8 @@ export interface RideRow extends Rates {
   /** What the distance of a trip cancelled after its start would add, until an operator bills it. */
   unbilledFare: number | null;
   balanceDue: number;
+  /** What the driver took in cash, if they completed the trip offline. */
+  cashCollected: number | null;
   paymentMethod: Ride['paymentMethod'];
   cardBrand: string | null;
   cardLast4: string | null;

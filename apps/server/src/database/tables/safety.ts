@@ -12,6 +12,7 @@ export interface SafetyTables {
     textOnceClosed: string | null;
     lat: number | null;
     lng: number | null;
+    positionAt: number | null;
     status: SafetyReport['status'];
     createdAt: number;
     /** Sorts SOS first and then by time, in one index. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Db } from '../../database/open-database';
 import { transact, type Tx } from '../../database/transact';
 import { withTimeout } from '../../runtime/with-timeout';
+import { creditOf } from './credit';
 import type { PaymentsDeps } from './deps';
 import type { PaymentGateway } from './gateway';
 import { RIDER_WAIT_MS } from './gateway-calls';
@@ -36,6 +37,7 @@ export async function readWallet({ db, gateway }: PaymentsDeps, userId: string):
   return {
     cards: gateway ? await cardsOf(db, userId) : [],
     balanceDue: await balanceOf(db, 'rider', userId),
+    credit: await creditOf(db, userId),
   };
 }
 

@@ -59,7 +59,7 @@ export async function announceRide(
   ] as const;
   tx.afterCommit(() => {
     for (const [userId, side] of audience) {
-      if (userId) ctx.realtime.toUser(userId, 'ride.status', toRide(ride, side, people, ctx.clock.now()));
+      if (userId) ctx.realtime.toUser(userId, 'ride.status', toRide(ctx, ride, side, people));
     }
   });
   propagate(ctx, tx, ride, before);

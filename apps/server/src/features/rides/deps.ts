@@ -7,7 +7,10 @@ import type { LiveRides } from '../tracking/live-rides';
 import type { Tracker } from '../tracking/tracker';
 import type { Dispatcher } from './dispatch/dispatcher';
 
-export interface RidesDeps extends Pick<Core, 'city' | 'clock' | 'db' | 'random' | 'realtime' | 'secret'> {
+export interface RidesDeps extends Pick<
+  Core,
+  'city' | 'clock' | 'db' | 'random' | 'realtime' | 'secret' | 'site'
+> {
   dispatcher: Dispatcher;
   fleet: Fleet;
   rideOptions: RideOptions;

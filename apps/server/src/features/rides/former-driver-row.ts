@@ -11,6 +11,7 @@ const hidden = {
   pin: '',
   offersMade: 0,
   balanceDue: 0,
+  cashCollected: null,
   finalFare: null,
   unbilledFare: null,
   cardBrand: null,

@@ -9,6 +9,7 @@ import { eraseRides, refuseDuringRide } from './erase';
 import { listTrips } from './history';
 import { rateRide } from './ratings';
 import { getReceipt } from './receipt';
+import { recordCash } from './record-cash';
 import { findRide, sideOf } from './ride-rows';
 import { viewRide } from './ride-view';
 import { takeSnapshot } from './snapshot';
@@ -29,6 +30,7 @@ export const ridesFeature: Feature<RidesDeps> = {
     markArrived,
     startTrip,
     completeTrip,
+    recordCash,
     cancelRide,
     rateRide,
     acceptOffer,

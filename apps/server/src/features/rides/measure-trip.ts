@@ -10,7 +10,7 @@ import { dropoffOf, pickupOf } from './ride-rows';
 /** A position this old still says where the driver is. */
 const RECENT_MS = 30_000;
 /** A fix's time is worked out on arrival, so it may seem a little later than the tap that followed it. */
-const TRANSIT_MS = 1000;
+export const TRANSIT_MS = 1000;
 const START_ACCURACY_M = 10;
 
 export type Position = LatLng & { at: number };

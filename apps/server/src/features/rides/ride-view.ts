@@ -9,6 +9,7 @@ import type { RidesDeps } from './deps';
 import { formerDriverRow } from './former-driver-row';
 import { plannedOf } from './planned-trip';
 import { dropoffOf, pickupOf, type Side } from './ride-rows';
+import { tripLinkOf } from './trip-link';
 
 export type Viewer = Side | 'operator';
 export type People = Map<string, Ride['rider']>;
@@ -68,14 +69,15 @@ function driverOf(ride: RideRow, people: People): Ride['driver'] {
   };
 }
 
-export function toRide(stored: RideRow, viewer: Viewer, people: People, now: number): Ride {
+export function toRide(ctx: RidesDeps, stored: RideRow, viewer: Viewer, people: People): Ride {
   const ride = rowFor(stored, viewer);
   const planned = plannedOf(ride);
   const awaitsStart = ride.status === 'matched' || ride.status === 'driver_arrived';
+  const link = tripLinkOf(ctx, ride, drives(viewer) ? 'driver' : 'rider');
   const { cardBrand: brand, cardLast4: last4 } = ride;
   return {
     version: ride.version,
-    serverTime: now,
+    serverTime: ctx.clock.now(),
     planned,
     rider: people.get(ride.riderId) ?? { name: '', ratingAvg: null },
     driver: driverOf(ride, people),
@@ -84,9 +86,11 @@ export function toRide(stored: RideRow, viewer: Viewer, people: People, now: num
     estimate: priceTrip(ride, planned, ride.surgeBp, ride.estFare),
     maxFare: ride.maxFare,
     balanceDue: ride.balanceDue,
+    cashCollected: ride.cashCollected,
     pin: viewer === 'rider' && awaitsStart ? ride.pin : null,
     card: !drives(viewer) && brand !== null && last4 !== null ? { brand, last4 } : null,
-    shared: isActive(ride.status) && (drives(viewer) ? ride.driverShareToken : ride.riderShareToken) !== null,
+    shared: isActive(ride.status) && link !== null,
+    shareUrl: viewer === 'operator' ? null : link,
     payout: viewer === 'rider' ? null : splitFare(driverTakings(ride), ride.commissionBp).payout,
     pinAttemptsLeft: ride.pinAttemptsLeft,
     pinLockedUntil: ride.pinLockedUntil,
@@ -106,5 +110,5 @@ export function toRide(stored: RideRow, viewer: Viewer, people: People, now: num
 }
 
 export async function viewRide(ctx: RidesDeps, ride: RideRow, viewer: Viewer): Promise<Ride> {
-  return toRide(ride, viewer, await readPeople(ctx.db, ride), ctx.clock.now());
+  return toRide(ctx, ride, viewer, await readPeople(ctx.db, ride));
 }

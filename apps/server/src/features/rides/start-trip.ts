@@ -1,8 +1,10 @@
 import { afterArrive, afterStart } from '@ride/contract';
 import type { Handler } from '../../core/feature';
 import { changeRide } from './change-ride';
+import { dateStart } from './date-start';
 import type { RidesDeps } from './deps';
-import { isRecent, positionAt } from './measure-trip';
+import { raiseFlag } from './flags';
+import { positionAt } from './measure-trip';
 import { assertSide, pickupOf } from './ride-rows';
 import { applyTap, checkAtStop } from './taps';
 
@@ -27,10 +29,9 @@ export const startTrip: Handler<'startTrip', RidesDeps> = async (ctx, tap, user)
       if (change) await changeRide(ctx, tx, ride, change, { event: refusal, ...by });
       return refusal;
     }
-    const at = change.startedAt;
-    const position = await positionAt(ctx, tx.db, ride, at);
-    const start = position && isRecent(position, at) ? position : pickupOf(ride);
-    const patch = { ...change, startLat: start.lat, startLng: start.lng };
+    const { at, position, isDoubtful } = await dateStart(ctx, tx.db, ride, change.startedAt);
+    if (isDoubtful) await raiseFlag(ctx, tx, ride.id, 'doubtful_start');
+    const patch = { ...change, startedAt: at, startLat: position.lat, startLng: position.lng };
     return changeRide(ctx, tx, ride, patch, { event: change.status, ...by });
   });
 };

@@ -1,4 +1,4 @@
 import type { Core } from '../../core/core';
 import type { RidesDeps } from '../rides/deps';
 
-export interface SafetyDeps extends RidesDeps, Pick<Core, 'config' | 'site'> {}
+export interface SafetyDeps extends RidesDeps, Pick<Core, 'config'> {}

@@ -1,4 +1,4 @@
-import { type LatLng, Refusal, type RouteReply, type SafetyReport } from '@ride/contract';
+import { Refusal, type RouteReply, type SafetyReport, type TimedPoint } from '@ride/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
@@ -15,7 +15,7 @@ export const SOS_RANK = 1e14;
 
 export interface NewReport extends Pick<SafetyReport, 'reporterId' | 'rideId' | 'category' | 'text'> {
   key: string;
-  position?: LatLng | null;
+  position?: TimedPoint | null;
 }
 
 type ReportDeps = Pick<Core, 'clock' | 'random' | 'realtime'>;
@@ -23,10 +23,20 @@ type ReportDeps = Pick<Core, 'clock' | 'random' | 'realtime'>;
 type Row = SafetyTables['safety_reports'] & { name: string | null; phone: string | null };
 
 function toReport(row: Row): SafetyReport {
-  const { id, rideId, reporterId, category, text, lat, lng, status, createdAt } = row;
+  const { id, rideId, reporterId, category, text, lat, lng, positionAt, status, createdAt } = row;
   const position = lat === null || lng === null ? null : { lat, lng };
   const reporter = { reporterId, reporterName: row.name, reporterPhone: row.phone };
-  return { id, rideId, ...reporter, category, text, position, status, createdAt };
+  return {
+    id,
+    rideId,
+    ...reporter,
+    category,
+    text,
+    position,
+    positionAt: position && positionAt,
+    status,
+    createdAt,
+  };
 }
 
 function selectReports(db: Db): SelectQueryBuilder<Tables, 'safety_reports' | 'users', Row> {
@@ -55,7 +65,16 @@ export async function openReport(
   const newId = ctx.random.id();
   const { id } = await tx.db
     .insertInto('safety_reports')
-    .values({ ...report, id: newId, lat: position?.lat, lng: position?.lng, status: 'open', createdAt, rank })
+    .values({
+      ...report,
+      id: newId,
+      lat: position?.lat,
+      lng: position?.lng,
+      positionAt: position?.at,
+      status: 'open',
+      createdAt,
+      rank,
+    })
     .onConflict((conflict) => conflict.columns(['reporterId', 'key']).doUpdateSet({ key: report.key }))
     .returning('id')
     .executeTakeFirstOrThrow();

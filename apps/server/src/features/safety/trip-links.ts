@@ -4,12 +4,8 @@ import { transact, type Tx } from '../../database/transact';
 import { changeEndedRide, changeRide } from '../rides/change-ride';
 import { lockRide, sideOf } from '../rides/ride-rows';
 import { viewRide } from '../rides/ride-view';
+import { hasLinkExpired, tokenColumns, tripLinkOf } from '../rides/trip-link';
 import type { SafetyDeps } from './deps';
-
-/** Long enough for whoever was following to see that the trip ended well. */
-const LINK_OUTLIVES_RIDE_MS = 24 * 60 * 60 * 1000;
-
-const tokenColumns = { rider: 'riderShareToken', driver: 'driverShareToken' } as const;
 
 /** The user's link to a locked ride, made if need be. Null once their part in the ride is over. */
 export async function openLink(
@@ -21,10 +17,11 @@ export async function openLink(
   const side = sideOf(ride, userId);
   if (side === 'former_driver' || !isActive(ride.status)) return null;
   const column = tokenColumns[side];
-  const token = ride[column] ?? ctx.random.token();
-  if (!ride[column])
-    await changeRide(ctx, tx, ride, { [column]: token }, { event: 'shared', detail: side, actorId: userId });
-  return `${ctx.site.origin}/trip/${token}`;
+  const event = { event: 'shared', detail: side, actorId: userId };
+  const shared = ride[column]
+    ? ride
+    : await changeRide(ctx, tx, ride, { [column]: ctx.random.token() }, event);
+  return tripLinkOf(ctx, shared, side);
 }
 
 export function revokeLink(ctx: SafetyDeps, rideId: string, userId: string): Promise<void> {
@@ -38,20 +35,13 @@ export function revokeLink(ctx: SafetyDeps, rideId: string, userId: string): Pro
   });
 }
 
-function hasExpired(ride: RideRow, now: number): boolean {
-  return (
-    !isActive(ride.status) &&
-    now > (ride.completedAt ?? ride.cancelledAt ?? ride.requestedAt) + LINK_OUTLIVES_RIDE_MS
-  );
-}
-
 export async function readSharedTrip(ctx: SafetyDeps, token: string): Promise<SharedTrip> {
   const row = await ctx.db
     .selectFrom('rides')
     .selectAll()
     .where((eb) => eb.or([eb('riderShareToken', '=', token), eb('driverShareToken', '=', token)]))
     .executeTakeFirst();
-  if (!row || hasExpired(row, ctx.clock.now())) throw new Refusal('not_found');
+  if (!row || hasLinkExpired(row, ctx.clock.now())) throw new Refusal('not_found');
 
   const { serverTime, status, vehicleType, rider, driver, pickup, dropoff } = await viewRide(
     ctx,

@@ -10,6 +10,7 @@ import { RouterProvider } from 'react-router/dom';
 
 import { WaitingPage } from './common/page-frame';
 import { pageQueries } from './common/page-queries';
+import { HelpPage, NotFoundPage, PrivacyPage, TermsPage } from './service/service-pages';
 import { ResetPasswordPage } from './sign-in/reset-password-page';
 import { SignInPage } from './sign-in/sign-in-page';
 import { StartPage } from './start/start-page';
@@ -25,6 +26,9 @@ const router = createBrowserRouter([
     children: [
       { path: '/sign-in', element: <SignInPage /> },
       { path: '/reset-password', element: <ResetPasswordPage /> },
+      { path: '/help', element: <HelpPage /> },
+      { path: '/terms', element: <TermsPage /> },
+      { path: '/privacy', element: <PrivacyPage /> },
       { path: '/trip/:token', element: <SharedTripPage /> },
       {
         path: '/console/*',
@@ -35,7 +39,7 @@ const router = createBrowserRouter([
         ),
       },
       { index: true, element: <StartPage /> },
-      { path: '*', element: <StartPage /> },
+      { path: '*', element: <NotFoundPage /> },
     ],
   },
 ]);

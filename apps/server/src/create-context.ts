@@ -19,6 +19,7 @@ import { withdrawOfferFrom } from './features/rides/dispatch/end-offer';
 import { returnToRefundQueue } from './features/rides/flags';
 import { takeSnapshot } from './features/rides/snapshot';
 import { reportMismatch } from './features/safety/reports';
+import { ServiceSettings } from './features/service/service-settings';
 import { Access } from './features/sign-in/access';
 import { Fleet } from './features/tracking/fleet';
 import { FleetSync } from './features/tracking/fleet-sync';
@@ -28,7 +29,7 @@ import { PositionLog } from './features/tracking/position-log';
 import { Tracker } from './features/tracking/tracker';
 import { Clock, systemTime, type TimeSource } from './runtime/clock';
 import { createLogger } from './runtime/log';
-import { createMailer, type Mailer } from './runtime/mailer';
+import { createMailer, type Mailer, MailSender } from './runtime/mailer';
 import { Metrics } from './runtime/metrics';
 import { type Random, systemRandom } from './runtime/random';
 import { Realtime } from './runtime/realtime';
@@ -70,7 +71,8 @@ export async function createContext(config: Config, city: City, overrides: Overr
   const allFeatures = [...features, ...(overrides.extraFeatures ?? [])];
 
   const signIn = {
-    mailer: overrides.mailer ?? createMailer(config),
+    service: new ServiceSettings(core),
+    mail: new MailSender(overrides.mailer ?? createMailer(config), core.log),
     ensureUser: (subject: string) => ensureUser(core, subject),
   };
   const access = new Access({ ...core, ...signIn });

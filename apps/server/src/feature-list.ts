@@ -15,6 +15,7 @@ import { presenceFeature } from './features/presence';
 import { rideOptionsFeature } from './features/ride-options';
 import { ridesFeature } from './features/rides';
 import { safetyFeature } from './features/safety';
+import { serviceFeature } from './features/service';
 import { signInFeature } from './features/sign-in';
 import { trackingFeature } from './features/tracking';
 
@@ -25,6 +26,7 @@ import { trackingFeature } from './features/tracking';
 // prettier-ignore
 export const features: Feature<Context>[] = [
   clusterFeature,
+  serviceFeature,
   cityFeature,
   signInFeature,
   accountsFeature,

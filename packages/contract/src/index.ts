@@ -12,6 +12,7 @@ export * from './models/place';
 export * from './models/ride';
 export * from './models/ride-option';
 export * from './models/safety';
+export * from './models/service';
 export * from './refusal';
 export * from './routes/define';
 export * from './routes/driver-routes';

@@ -22,6 +22,10 @@ export const refusals = {
   stretch_too_long: [422, 'No stretch of 5 km or less joins those points. Close them one by one.'],
   too_many_closures: [409, 'No more streets can be closed. Reopen one first.'],
   trip_too_short: [422, 'The pickup and the drop-off are the same place.'],
+  fares_unconfirmed: [
+    409,
+    'Booking is not open yet: the fares are still being set. Please contact the operator.',
+  ],
   quote_expired: [409, 'That price has expired. Check the new one before you book.'],
 
   too_many_options: [409, 'There are as many ride options as a service can have. Edit one that is off.'],
@@ -65,6 +69,7 @@ export const fieldProblems = {
   too_long: 'That is too long.',
   invalid: 'That is not a valid value.',
   phone_invalid: 'Enter a full phone number, with its area code.',
+  email_invalid: 'Enter an email address, such as name@example.com.',
   plate_invalid: 'Enter the plate with letters and digits only.',
   pin_invalid: 'Enter the 4 digits of the PIN.',
 } as const;

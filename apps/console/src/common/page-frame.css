@@ -20,3 +20,14 @@
   gap: 4px;
   margin: 16px 0 8px;
 }
+
+.service-footer {
+  margin-top: 8px;
+  font-size: 0.875rem;
+  text-align: center;
+}
+
+.service-footer a {
+  display: inline-block;
+  padding: 13px 10px;
+}

@@ -1,15 +1,37 @@
 import './page-frame.css';
 
+import { supportLine } from '@ride/contract';
+import { interpolate } from '@ride/locales';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
-import { messages } from '../locales';
+import { messages, strings } from '../locales';
+import { cityQuery } from './page-queries';
 
 export function Wordmark(): ReactElement {
   return (
     <p className="wordmark">
       <img src="/mark.svg" alt="" width={36} height={36} />
-      Bike Car Ride
+      {useQuery(cityQuery).data?.service.name}
     </p>
+  );
+}
+
+/** On every page, so that "contact the operator" always has its answer in view. */
+export function ServiceFooter(): ReactElement {
+  const service = useQuery(cityQuery).data?.service;
+  const contact = service && supportLine(service);
+  return (
+    <footer className="service-footer quiet">
+      {contact && <p>{interpolate(strings.service.contact, { contact })}</p>}
+      <p>
+        {(['help', 'terms', 'privacy'] as const).map((page) => (
+          <a key={page} href={`/${page}`}>
+            {strings.service[page]}
+          </a>
+        ))}
+      </p>
+    </footer>
   );
 }
 
@@ -29,6 +51,7 @@ export function NarrowPage({ title, lead, children }: FrameProps): ReactElement 
         {lead && <p className="quiet">{lead}</p>}
       </header>
       {children}
+      <ServiceFooter />
     </main>
   );
 }

@@ -13,3 +13,9 @@ export const pageQueries = new QueryClient({
 });
 
 export const demoQuery = queryOptions({ queryKey: ['demo'], queryFn: () => publicApi.getDemo({}) });
+
+export const cityQuery = queryOptions({
+  queryKey: ['city'],
+  queryFn: () => publicApi.getCity({}),
+  staleTime: Infinity,
+});

@@ -1,8 +1,9 @@
-import type { CityInfo } from '@ride/contract';
+import type { ServiceInfo } from '@ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Link, NavLink, useMatch } from 'react-router';
 import { TabAlertContext } from './parts/page-head';
 import type { Overview } from './server-data';
+import { stepsLeft, useFirstRun } from './service/first-run-list';
 import { SignOutButton } from './sign-out-button';
 import { useSosWatch } from './sos-watch';
 
@@ -13,7 +14,7 @@ function tabAlerts(openSos: number, isSignedIn: boolean): string[] {
 }
 
 interface ConsoleFrameProps {
-  city: CityInfo;
+  city: ServiceInfo;
   overview: Overview;
   isSignedIn: boolean;
   children: ReactNode;
@@ -22,6 +23,7 @@ interface ConsoleFrameProps {
 export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFrameProps): ReactElement {
   const { isLive, isMuted } = useSosWatch(overview.openSos, isSignedIn);
   const isOnFares = useMatch('/console/fares') !== null;
+  const firstRun = useFirstRun().data;
   const sections = [
     { path: 'drivers', label: 'Drivers', waiting: overview.pendingDrivers },
     { path: 'reports', label: 'Safety', waiting: overview.openReports },
@@ -30,13 +32,14 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
     { path: 'fares', label: 'Fares' },
     { path: 'places', label: 'Places' },
     { path: 'balances', label: 'Balances' },
+    { path: 'service', label: 'Service', waiting: firstRun && stepsLeft(firstRun) },
     { path: 'log', label: 'Action log' },
   ];
   return (
     <div className="op-frame">
       <aside className="op-side">
         <p className="op-city">
-          <strong>{city.name}</strong> Operator console
+          <strong>{city.service.name}</strong> Operator console, {city.name}
         </p>
         <nav aria-label="Console">
           {sections.map(({ path, label, waiting = 0 }) => (
@@ -64,6 +67,12 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
         {!isLive && (
           <p className="notice" role="status">
             Reconnecting. New safety reports may arrive late.
+          </p>
+        )}
+        {firstRun?.mail === 'failing' && (
+          <p className="op-problem" role="alert">
+            Mail is failing, so nobody can confirm an address or reset a password.
+            <Link to="/console/service">What to check</Link>
           </p>
         )}
         {!overview.faresConfirmed && !isOnFares && (

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
+import { cityQuery } from '../common/page-queries';
 import { BalancesPage } from './balances-page';
 import { CityContext } from './city-formats';
 import { ConsoleFrame } from './console-frame';
@@ -16,7 +17,8 @@ import { PlacesPage } from './places/places-page';
 import { ReportsPage } from './reports-page';
 import { RidePage } from './rides/ride-page';
 import { RidesPage } from './rides/rides-page';
-import { operatorApi, useOverview, type Overview } from './server-data';
+import { useOverview, type Overview } from './server-data';
+import { ServicePage } from './service/service-page';
 import { UsersPage } from './users-page';
 import './operator.css';
 
@@ -33,6 +35,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
         <Route path="fares" element={<FaresPage />} />
         <Route path="places" element={<PlacesPage />} />
         <Route path="balances" element={<BalancesPage />} />
+        <Route path="service" element={<ServicePage />} />
         <Route path="log" element={<ActionLogPage />} />
         <Route path="*" element={<Navigate to="/console/drivers" replace />} />
       </Routes>
@@ -42,7 +45,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
 
 /** `overview` is null while nobody is signed in. The pages outlast a session, behind a new sign-in. */
 function Session({ overview }: { overview: Overview | null }): ReactElement {
-  const city = useQuery({ queryKey: ['city'], queryFn: () => operatorApi.getCity(), staleTime: Infinity });
+  const city = useQuery(cityQuery);
   const [latest, setLatest] = useState(overview);
   if (overview && overview !== latest) setLatest(overview);
   if (!latest) return <OperatorSignIn isDemo={city.data?.demo ?? false} />;

@@ -12,16 +12,27 @@ import { Tag } from './parts/tag';
 import { driverPath } from './parts/user-link';
 import { ResetLinkButton } from './reset-link-button';
 import { operatorApi } from './server-data';
+import { useFirstRun } from './service/first-run-list';
 
 const roleLabels = { rider: 'Rider', driver: 'Driver', admin: 'Operator' };
 
-function UserActions({ user }: { user: UserRecord }): ReactElement {
+function UserActions({ user, hasMail }: { user: UserRecord; hasMail: boolean }): ReactElement {
   const userId = user.id;
   const name = user.name ?? user.email;
   return (
     <div className="op-actions">
       <Link to={`/console/rides?query=${userId}`}>Their rides</Link>
       <ResetLinkButton userId={userId} name={name} />
+      {!user.roles.includes('admin') && (!hasMail || !user.emailConfirmed) && (
+        <ConfirmButton
+          danger
+          label="Free address"
+          title={`Free ${user.email}?`}
+          effect="Its owner can then sign up with it, and gets a new account. This account is signed out. It keeps its rides and password, under a stand-in address that is shown here."
+          confirm="Free address"
+          send={() => operatorApi.freeEmail({ userId })}
+        />
+      )}
       {user.blocked ? (
         <ChangeButton label="Unblock" send={() => operatorApi.setUserBlocked({ userId, blocked: false })} />
       ) : (
@@ -40,6 +51,7 @@ function UserActions({ user }: { user: UserRecord }): ReactElement {
 
 export function UsersPage(): ReactElement {
   const { dateTime } = useCityFormats();
+  const hasMail = (useFirstRun().data?.mail ?? 'off') !== 'off';
   const query = useSearchText();
   return (
     <>
@@ -69,11 +81,11 @@ export function UsersPage(): ReactElement {
               ),
               Contact: (user) => (
                 <>
-                  {user.email}
+                  {user.email} {hasMail && !user.emailConfirmed && <Tag>Not confirmed</Tag>}
                   <small>{user.phone}</small>
                 </>
               ),
-              Actions: (user) => <UserActions user={user} />,
+              Actions: (user) => <UserActions user={user} hasMail={hasMail} />,
             }}
           />
         )}

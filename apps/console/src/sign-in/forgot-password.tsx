@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { authCall } from '../common/auth-call';
+import { authCall, signInOptionsQuery } from '../common/auth-call';
 import { NarrowPage, WaitingPage } from '../common/page-frame';
 import { messages } from '../locales';
 import { CredentialsForm, type TypedCredentials } from './credentials-form';
@@ -15,11 +15,14 @@ interface Props {
 }
 
 export function ForgotPassword({ email, onEmailChange, onBack }: Props): ReactElement {
-  const options = useQuery({ queryKey: ['sign-in-options'], queryFn: () => authCall('/auth/options') });
+  const options = useQuery(signInOptionsQuery);
   const [isSent, setIsSent] = useState(false);
 
   async function send(typed: TypedCredentials): Promise<void> {
-    await authCall('/auth/request-password-reset', { email: typed.email });
+    await authCall('/auth/request-password-reset', {
+      email: typed.email,
+      oauth_query: location.search.slice(1),
+    });
     setIsSent(true);
   }
 

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { authCall } from '../common/auth-call';
+import { authCall, AuthRefusal } from '../common/auth-call';
 import { NarrowPage } from '../common/page-frame';
 import { messages } from '../locales';
 import { CredentialsForm, type TypedCredentials } from './credentials-form';
 import { ForgotPassword } from './forgot-password';
+import { OpenAppButton } from './open-app-button';
 
 const words = messages.account;
 
@@ -22,12 +23,24 @@ export function SignInPage(): ReactElement {
   const [email, setEmail] = useState(query.get('login_hint') ?? '');
   const [mustConfirm, setMustConfirm] = useState(false);
   const [appUrl, setAppUrl] = useState<string | null>(null);
+  // An account whose confirmation could not be sent exists, and signing in to it sends another.
+  const [unmailed, setUnmailed] = useState<TypedCredentials | null>(null);
+
+  async function enter(typed: TypedCredentials): Promise<{ url?: string }> {
+    const body = { ...typed, oauth_query: location.search.slice(1) };
+    const isRetry = unmailed?.email === typed.email && unmailed.password === typed.password;
+    try {
+      return await authCall(`/auth/${isRetry ? 'sign-in' : step}/email`, body);
+    } catch (error) {
+      const code = error instanceof AuthRefusal && error.code;
+      if (isRetry && code === 'EMAIL_NOT_VERIFIED') return {};
+      setUnmailed(code === 'MAIL_FAILED' ? typed : null);
+      throw error;
+    }
+  }
 
   async function submit(typed: TypedCredentials): Promise<void> {
-    const { url } = await authCall(`/auth/${step}/email`, {
-      ...typed,
-      oauth_query: location.search.slice(1),
-    });
+    const { url } = await enter(typed);
     if (url) {
       setAppUrl(url);
       location.replace(url);
@@ -39,7 +52,11 @@ export function SignInPage(): ReactElement {
 
   if (!query.has('sig')) {
     const greeting = query.has('verified') ? words.verified : words.signIn;
-    return <NarrowPage title={query.has('error') ? words.couldNotStart : greeting} lead={words.startInApp} />;
+    return (
+      <NarrowPage title={query.has('error') ? words.couldNotStart : greeting} lead={words.startInApp}>
+        <OpenAppButton />
+      </NarrowPage>
+    );
   }
   if (appUrl) {
     return (

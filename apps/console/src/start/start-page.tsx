@@ -4,8 +4,8 @@ import { interpolate } from '@ride/locales';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { WaitingPage, Wordmark } from '../common/page-frame';
-import { publicApi } from '../common/public-api';
+import { ServiceFooter, WaitingPage, Wordmark } from '../common/page-frame';
+import { cityQuery } from '../common/page-queries';
 import { messages } from '../locales';
 import { DemoDetails } from './demo-details';
 import { StreetPicture } from './street-picture';
@@ -21,11 +21,7 @@ const demoDoors = [
 ];
 
 export function StartPage(): ReactElement {
-  const {
-    data: city,
-    isError,
-    refetch,
-  } = useQuery({ queryKey: ['start-city'], queryFn: () => publicApi.getCity({}) });
+  const { data: city, isError, refetch } = useQuery(cityQuery);
   if (!city) return <WaitingPage failed={isError} onRetry={refetch} />;
 
   return (
@@ -64,6 +60,7 @@ export function StartPage(): ReactElement {
           ))}
         </nav>
         {city.demo && <DemoDetails />}
+        <ServiceFooter />
       </main>
     </>
   );

@@ -9,6 +9,7 @@ import { setBlockedAt } from '../features/accounts/users';
 import {
   endAllSignIns,
   ensureSubject,
+  normaliseEmail,
   issueResetLink,
   PASSWORD_LENGTH,
   replacePassword,
@@ -29,7 +30,7 @@ async function addOperator(
   typed: string,
   options: { data?: string; passwordStdin?: boolean },
 ): Promise<void> {
-  const email = typed.trim().toLowerCase();
+  const email = normaliseEmail(typed);
   if (!z.email().safeParse(email).success) throw new SetupError(`"${typed}" is not an email address.`);
   const config = loadConfig({ dataDir: options.data }, process.env);
   const password = options.passwordStdin ? await readPassword() : null;

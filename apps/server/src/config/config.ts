@@ -37,6 +37,10 @@ const settings = z.object({
   authSecret: z.string().min(SECRET_LENGTH, `must have at least ${SECRET_LENGTH} characters`).optional(),
   smtpUrl: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   mailFrom: z.string().includes('@', 'must be an email address').optional(),
+  appId: z
+    .string()
+    .regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/, 'must be the phone app’s id, such as org.example.rides')
+    .optional(),
   trustedProxies: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))

@@ -4,7 +4,7 @@ import type { Handlers } from '../core/feature';
 import { callRoute } from './call-route';
 import type { HttpDeps } from './deps';
 import { serveOpenApi } from './openapi';
-import { requestRates } from './server-limits';
+import { requestRates, serverLimits } from './server-limits';
 
 function bodyOf({ body = {} }: FastifyRequest): object {
   if (typeof body === 'object' && body !== null && !Array.isArray(body)) return body;
@@ -23,6 +23,7 @@ export async function mountApi<Deps extends HttpDeps>(
     app.route({
       method,
       url: path,
+      bodyLimit: serverLimits.bodyBytesByRoute[name],
       onRequest: app.guard(access, requestRates.byRoute[name]),
       async handler(request, reply) {
         const startedAt = performance.now();

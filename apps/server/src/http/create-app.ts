@@ -32,9 +32,6 @@ export async function createApp<Deps extends HttpDeps>(
     frameworkErrors: refuse,
   });
   app.setErrorHandler(refuse);
-  app.setNotFoundHandler(() => {
-    throw new Refusal('not_found');
-  });
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('x-content-type-options', 'nosniff');
     done();

@@ -2,6 +2,8 @@ import type { RouteName } from '@ride/contract';
 
 export const serverLimits = {
   bodyBytes: 64 * 1024,
+  /** Terms and a privacy policy, at three bytes a character. */
+  bodyBytesByRoute: { saveServiceDetails: 256 * 1024 } as Partial<Record<RouteName, number>>,
   frameBytes: 64 * 1024,
   socketsPerUser: 10,
   socketPingsPerMinute: 240,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type RouteName, standardOptions } from '@ride/contract';
+import { defaultServiceDetails, type RouteName, standardOptions } from '@ride/contract';
 import { draftApplication } from '@ride/test-kit/applications';
 import { addCard } from '@ride/test-kit/cards';
 import { bookingFor, fixAt, hospital, market, station } from '@ride/test-kit/ride-steps';
@@ -53,6 +53,7 @@ const driverWho =
 /** Who may call each JSON route. It is written apart from the contract's `access`, so that it checks it. */
 export const apiTable: Record<RouteName, Row> = {
   getCity: anyone(),
+  getServiceDetails: anyone(),
   searchPlaces: anyUser(given({ query: 'Markt', ...point })),
   namePoint: anyUser(given(point)),
 
@@ -152,6 +153,10 @@ export const apiTable: Record<RouteName, Row> = {
   }),
   listBalances: operators(undefined, 'completed'),
   recordSettlement: operators(onDriver({ direction: 'paid', amount: 1 }), 'completed'),
+  saveServiceDetails: operators(given({ ...defaultServiceDetails, supportPhone: '030 23125000' })),
+  getFirstRun: operators(),
+  confirmEmergencyNumber: operators(given({ number: '112' })),
+  freeEmail: operators(onDriver()),
   listActions: operators(),
 
   getDemo: anyone(),

@@ -73,6 +73,9 @@ const otherRoutes: Record<string, Row> = {
     return queryOf(/http\S+/.exec(scene.mails.at(-1)!)![0]);
   }),
   'POST /auth/request-password-reset': ownPages(({ rider }) => ({ email: rider.details.email })),
+  'POST /auth/check-reset-link': ownPages(async ({ server, operator }) =>
+    queryOf((await operator.api.issueResetLink({ userId: (await server.rider()).id })).url),
+  ),
   'POST /auth/reset-password': ownPages(async ({ server, operator }) => ({
     ...queryOf((await operator.api.issueResetLink({ userId: (await server.rider()).id })).url),
     newPassword: PASSWORD,
@@ -107,6 +110,10 @@ const otherRoutes: Record<string, Row> = {
   'GET /*': open(() => ({ '*': 'assets/index-1a2b.css' })),
   'GET /app': open(),
   'GET /app/*': open(() => ({ '*': '_expo/static/js/entry-1a2b.js' })),
+  'GET /app/manifest.webmanifest': open(),
+  'GET /help': open(),
+  'GET /terms': open(),
+  'GET /privacy': open(),
   'GET /console': open(),
   'GET /console/*': open(() => ({ '*': 'drivers' })),
   'GET /sign-in': open(),

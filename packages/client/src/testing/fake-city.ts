@@ -7,8 +7,9 @@ export function placeAt(state: FakeState, { lat, lng }: LatLng): FoundPlace {
   return { ...nearest, lat, lng };
 }
 
-export const fakeCity: FakeHandlers<'getCity' | 'searchPlaces' | 'namePoint'> = {
+export const fakeCity: FakeHandlers<'getCity' | 'getServiceDetails' | 'searchPlaces' | 'namePoint'> = {
   getCity: (state) => state.city,
+  getServiceDetails: (state) => ({ ...state.city.service, ...state.legalTexts }),
   searchPlaces: (state, { query }) => ({
     places: state.places.filter(
       ({ name, address }) => query && `${name} ${address}`.toLowerCase().includes(query.toLowerCase()),

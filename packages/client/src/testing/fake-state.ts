@@ -92,6 +92,8 @@ export class FakeState {
     centre: { lat: 53.5574, lng: 13.2603 },
     bounds: [13.12, 53.46, 13.4, 53.64],
     credit: '© OpenStreetMap contributors',
+    fareStep: 1,
+    service: { name: 'Bike Car Ride', supportPhone: '', supportEmail: '', settlingUp: '' },
     demo: false,
     cardsAccepted: true,
   };
@@ -101,6 +103,7 @@ export class FakeState {
     bike: startingFareTable('bike', 'EUR'),
     car: startingFareTable('car', 'EUR'),
   };
+  legalTexts = { terms: '', privacyPolicy: '' };
   places: FoundPlace[] = Object.values(fakePlaces);
   /** When set, every quoted trip has this size. */
   tripSize: TripSize | null = null;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pointSchema } from './basics';
+import { serviceContactSchema } from './service';
 
 const cityInfoSchema = z.object({
   name: z.string(),
@@ -16,7 +17,10 @@ const cityInfoSchema = z.object({
 });
 export type CityInfo = z.infer<typeof cityInfoSchema>;
 
-export const serviceInfoSchema = cityInfoSchema.extend({
+export const serviceInfoSchema = cityInfoSchema.omit({ smallestCoin: true }).extend({
+  /** Fares and fees are rounded down to this many minor units. */
+  fareStep: z.int(),
+  service: serviceContactSchema,
   demo: z.boolean(),
   cardsAccepted: z.boolean(),
 });

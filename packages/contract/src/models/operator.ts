@@ -20,7 +20,10 @@ export const driverRecordSchema = driverProfileSchema.extend({
 });
 export type DriverRecord = z.infer<typeof driverRecordSchema>;
 
-export const userRecordSchema = accountSchema.extend({ blocked: z.boolean() });
+export const userRecordSchema = accountSchema.extend({
+  emailConfirmed: z.boolean(),
+  blocked: z.boolean(),
+});
 export type UserRecord = z.infer<typeof userRecordSchema>;
 
 /** `confirmed` is false until an operator has saved the table. */

@@ -6,6 +6,7 @@ import { operatorPlaceRoutes } from './operator-place-routes';
 import { operatorRoutes } from './operator-routes';
 import { optionRoutes } from './option-routes';
 import { rideRoutes, safetyRoutes } from './ride-routes';
+import { serviceRoutes } from './service-routes';
 
 /** Every JSON route of the API. The server, the client, the fake and the OpenAPI document all read this. */
 export const routes = {
@@ -18,6 +19,7 @@ export const routes = {
   ...operatorRoutes,
   ...operatorPlaceRoutes,
   ...optionRoutes,
+  ...serviceRoutes,
   ...demoRoutes,
 };
 

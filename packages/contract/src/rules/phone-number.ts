@@ -14,6 +14,12 @@ export function toE164(typed: string, defaultCountry: string): string | null {
   return number?.isValid() ? number.number : null;
 }
 
+/** The same, with spaces for reading. */
+export function toInternational(typed: string, defaultCountry: string): string | null {
+  const number = toE164(typed, defaultCountry);
+  return number && (parsePhoneNumberFromString(number)?.formatInternational() ?? number);
+}
+
 /** Each way in which a text writes one E.164 number. */
 export function spellingsOfNumber(phone: string, text: string, defaultCountry: string): string[] {
   // The library's search is slow, and few texts come close.

@@ -22,6 +22,8 @@ export const problems: typeof english = {
     stretch_too_long: 'Kein Abschnitt von höchstens 5 km verbindet diese Punkte. Sperre sie einzeln.',
     too_many_closures: 'Mehr Straßen lassen sich nicht sperren. Gib zuerst eine frei.',
     trip_too_short: 'Abholort und Ziel sind derselbe Ort.',
+    fares_unconfirmed:
+      'Buchen ist noch nicht möglich: Die Preise werden noch festgelegt. Bitte wende dich an den Betreiber.',
     quote_expired: 'Dieser Preis ist abgelaufen. Prüfe vor der Buchung den neuen.',
     too_many_options: 'Mehr Fahrtoptionen sind nicht möglich. Bearbeite eine ausgeschaltete.',
     last_option: 'Das ist die einzige buchbare Option. Schalte zuerst eine andere ein.',
@@ -59,6 +61,7 @@ export const problems: typeof english = {
     too_long: 'Das ist zu lang.',
     invalid: 'Das ist kein gültiger Wert.',
     phone_invalid: 'Gib eine vollständige Telefonnummer mit Vorwahl ein.',
+    email_invalid: 'Gib eine E-Mail-Adresse ein, etwa name@example.com.',
     plate_invalid: 'Gib das Kennzeichen nur mit Buchstaben und Ziffern ein.',
     pin_invalid: 'Gib die 4 Ziffern der PIN ein.',
   },

@@ -21,6 +21,8 @@ export const problems: typeof english = {
     stretch_too_long: 'Ningún tramo de 5 km o menos une esos puntos. Ciérralos uno por uno.',
     too_many_closures: 'No se pueden cerrar más calles. Reabre una primero.',
     trip_too_short: 'La recogida y el destino son el mismo lugar.',
+    fares_unconfirmed:
+      'Aún no se pueden pedir viajes: faltan por fijar las tarifas. Comunícate con el operador.',
     quote_expired: 'Ese precio venció. Revisa el nuevo antes de pedir.',
     too_many_options: 'No caben más opciones de viaje. Edita una que esté apagada.',
     last_option: 'Es la única opción que se puede pedir. Activa otra primero.',
@@ -57,6 +59,7 @@ export const problems: typeof english = {
     too_long: 'Es demasiado largo.',
     invalid: 'Ese valor no es válido.',
     phone_invalid: 'Escribe un teléfono completo, con su código de área.',
+    email_invalid: 'Escribe un correo, como nombre@example.com.',
     plate_invalid: 'Escribe la placa solo con letras y números.',
     pin_invalid: 'Escribe los 4 dígitos del PIN.',
   },

@@ -72,6 +72,12 @@ export async function tourAccounts(tour: Tour, operator: TourUser): Promise<void
   await user.call('signOut', {});
   await operator.call('setUserBlocked', { userId, blocked: true });
   await operator.call('issueResetLink', { userId });
+  await operator.call('freeEmail', { userId });
+
+  const details = await operator.call('getServiceDetails', {});
+  await operator.call('saveServiceDetails', { ...details, terms: 'Be kind. '.repeat(300 * tour.scale) });
+  await operator.call('confirmEmergencyNumber', { number: tour.city.info.emergencyNumber });
+  await operator.call('getFirstRun', {});
 
   const { tables } = await operator.call('listFareTables', {});
   await operator.call('saveFareTable', tables[0]);

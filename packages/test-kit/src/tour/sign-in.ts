@@ -65,6 +65,7 @@ async function signInToConsole(tour: Tour): Promise<void> {
   const { email } = await tour.server.addAccount('operator');
   await postJson(tour, '/auth/request-password-reset', { email });
   const token = (await mailedLink(tour)).searchParams.get('token') ?? '';
+  await postJson(tour, '/auth/check-reset-link', { token });
   await postJson(tour, '/auth/reset-password', { token, newPassword: PASSWORD });
   const { headers } = await postJson(tour, '/auth/sign-in/email', { email, password: PASSWORD }, ': console');
   const cookie = headers.getSetCookie()[0].split(';')[0];

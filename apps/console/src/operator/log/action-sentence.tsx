@@ -33,6 +33,9 @@ const deeds: Partial<Record<string, string>> = {
   'report.reopened': 'reopened a safety report from {person}',
   'settlement.paid': 'recorded {amount} paid to {person}',
   'settlement.received': 'recorded {amount} received from {person}',
+  'user.email_freed': 'freed the email address of {person}',
+  'service.saved': 'saved the service’s details',
+  'service.emergency_number_confirmed': 'confirmed the emergency number',
   'ledger.exported': 'downloaded the ledger',
 };
 

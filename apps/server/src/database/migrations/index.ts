@@ -17,6 +17,7 @@ import { dropoffChangedMigration } from './100-dropoff-changed';
 import { rideOptionsMigration } from './110-ride-options';
 import { placesMigration } from './130-places';
 import { lateTapsMigration } from './150-late-taps';
+import { serviceSettingsMigration } from './170-service-settings';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -38,4 +39,5 @@ export const migrations: Record<string, Migration> = {
   '110-ride-options': rideOptionsMigration,
   '130-places': placesMigration,
   '150-late-taps': lateTapsMigration,
+  '170-service-settings': serviceSettingsMigration,
 };

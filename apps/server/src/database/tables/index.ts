@@ -8,6 +8,7 @@ import type { PaymentTables } from './payments';
 import type { RideOptionTables } from './ride-options';
 import type { RideTables } from './rides';
 import type { SafetyTables } from './safety';
+import type { ServiceTables } from './service';
 import type { SignInTables } from './sign-in';
 import type { TrackingTables } from './tracking';
 
@@ -15,6 +16,7 @@ import type { TrackingTables } from './tracking';
 // prettier-ignore
 export type Tables = SignInTables
   & SharedSecretTables
+  & ServiceTables
   & AccountTables
   & OperatorPlaceTables
   & DriverTables

@@ -18,7 +18,7 @@ export function searchable(name: string): string {
   return name.normalize('NFKD').replace(/\p{M}/gu, '').toUpperCase().toLowerCase();
 }
 
-export type AccountRow = UserRow & { hasApplied: SqlBool };
+export type AccountRow = UserRow & { hasApplied: SqlBool; emailConfirmed: SqlBool };
 
 /** Users who have not been deleted. */
 export function selectAccounts(db: Db): SelectQueryBuilder<Tables, 'users', AccountRow> {
@@ -29,6 +29,14 @@ export function selectAccounts(db: Db): SelectQueryBuilder<Tables, 'users', Acco
       exists(selectFrom('driver_profiles').select('userId').whereRef('userId', '=', 'users.id')).as(
         'hasApplied',
       ),
+    )
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('auth_users')
+          .select('auth_users.id')
+          .whereRef('auth_users.id', '=', 'users.authSubject')
+          .where('emailVerified', '=', true),
+      ).as('emailConfirmed'),
     )
     .where('deletedAt', 'is', null);
 }

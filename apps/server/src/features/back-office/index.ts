@@ -9,6 +9,7 @@ import { readOverview } from './overview';
 import { billDistance, clearAllFlags, endRide, refundRide, waiveBalance } from './ride-actions';
 import { listRides } from './ride-list';
 import { readRideRecord } from './ride-record';
+import { serviceHandlers } from './service-handlers';
 import { userHandlers } from './user-handlers';
 
 function thenShowRide<Input extends { rideId: string }>(
@@ -23,6 +24,7 @@ function thenShowRide<Input extends { rideId: string }>(
 /** The operator's routes that span several features. */
 export const backOfficeFeature: Feature<BackOfficeDeps> = {
   routes: {
+    ...serviceHandlers,
     ...userHandlers,
     getOverview: (ctx) => readOverview(ctx),
     listRides,

@@ -1,16 +1,19 @@
 import { Refusal, type UserRecord } from '@ride/contract';
 import type { Handlers } from '../../core/feature';
 import { transact } from '../../database/transact';
+import { findActiveRide } from '../../shared/ride-queries';
 import { findUsers } from '../accounts/find-users';
+import { changeDetails } from '../accounts/user-words';
 import { type AccountRow, getAccountRow, lockUser, setBlockedAt, toAccount } from '../accounts/users';
 import { logAction } from '../action-log/log-action';
 import { forceOffline } from '../drivers/availability';
 import { takeOffRide } from '../rides/blocked-users';
-import { issueResetLink } from '../sign-in/credentials';
+import { issueResetLink, replaceEmail } from '../sign-in/credentials';
 import type { BackOfficeDeps } from './deps';
 
 const toUserRecord = (row: AccountRow): UserRecord => ({
   ...toAccount(row),
+  emailConfirmed: Boolean(row.emailConfirmed),
   blocked: row.blockedAt !== null,
 });
 
@@ -34,6 +37,25 @@ export const userHandlers: Handlers<BackOfficeDeps> = {
         await logAction(ctx, tx.db, { operatorId: operator.id, action, targetId: userId });
         tx.afterCommit(() => ctx.access.invalidate(userId));
       }
+      return toUserRecord(await getAccountRow(tx.db, userId));
+    }),
+
+  freeEmail: (ctx, { userId }, operator) =>
+    transact(ctx, async (tx) => {
+      const { authSubject, isOperator } = await lockUser(tx.db, userId);
+      if (!authSubject) throw new Refusal('not_found');
+      if (isOperator) throw new Refusal('forbidden', { message: 'An operator’s address can’t be freed.' });
+      if (await findActiveRide(tx.db, userId))
+        throw new Refusal('ride_active', {
+          message: 'This account is on a ride. Try again once it has ended.',
+        });
+      // The account stays usable, since whoever made it may only have mistyped their own address.
+      const email = `${userId}@freed.invalid`;
+      await replaceEmail(tx.db, authSubject, email);
+      await changeDetails(tx.db, userId, { email });
+      await forceOffline(ctx, tx, userId);
+      await logAction(ctx, tx.db, { operatorId: operator.id, action: 'user.email_freed', targetId: userId });
+      tx.afterCommit(() => ctx.access.invalidate(userId));
       return toUserRecord(await getAccountRow(tx.db, userId));
     }),
 

@@ -1,5 +1,5 @@
 import { searchHint } from '@ride/city';
-import { stopAt } from '@ride/contract';
+import { fareStepOf, stopAt } from '@ride/contract';
 import type { Feature } from '../../core/feature';
 import type { CityDeps } from './deps';
 import { assertSameCity } from './same-city';
@@ -11,6 +11,8 @@ export const cityFeature: Feature<CityDeps> = {
       const { name, country, currency, timeZone, emergencyNumber, centre, bounds, credit } = ctx.city.info;
       return {
         ...{ name, country, currency, timeZone, emergencyNumber, centre, bounds, credit },
+        fareStep: fareStepOf(ctx.city.info),
+        service: ctx.service.contact,
         demo: ctx.isDemo,
         cardsAccepted: ctx.acceptsCards,
       };

@@ -19,6 +19,9 @@ function serveMetrics(app: FastifyInstance, ctx: MonitoringDeps, token: string):
     'SOS reports that no operator has closed',
     async () => (await readOverview(ctx)).openSos,
   );
+  metrics.gauge('ride_mail_failing', '1 while mail cannot be sent', async () =>
+    Number(ctx.mail.state === 'failing'),
+  );
   if (!ctx.config.databaseUrl)
     metrics.gauge('ride_disk_free_bytes', 'Room left for the data', () => freeDiskBytes(ctx));
 
@@ -33,7 +36,9 @@ export const monitoringFeature: Feature<MonitoringDeps> = {
     app.get('/health', async (_request, reply) => {
       const problems = await findProblems(ctx);
       reply.header('cache-control', 'no-store').code(problems.length > 0 ? 503 : 200);
-      return { status: problems.length > 0 ? 'failing' : 'ok', problems };
+      // Rides go on without mail, so its failure must not take a server out of a load balancer.
+      const mail = ctx.mail.state === 'off' ? undefined : ctx.mail.state;
+      return { status: problems.length > 0 ? 'failing' : 'ok', problems, mail };
     });
     if (ctx.config.metricsToken) serveMetrics(app, ctx, ctx.config.metricsToken);
   },

@@ -1,3 +1,6 @@
 import type { Core } from '../../core/core';
+import type { ServiceDeps } from '../service/deps';
 
-export type PagesDeps = Pick<Core, 'config' | 'site'>;
+export interface PagesDeps extends ServiceDeps, Pick<Core, 'config' | 'site'> {
+  isDemo: boolean;
+}

@@ -14,7 +14,7 @@ import {
   RESET_LINK_LIFETIME_S,
 } from './credentials';
 import type { SignInDeps } from './deps';
-import { signInMails } from './mails';
+import { noteMail } from './mails';
 import { FOR_APP_HEADER } from './relay';
 
 const HOUR_S = 60 * 60;
@@ -26,7 +26,7 @@ export interface Auth {
 }
 
 export function authOptions(ctx: SignInDeps): BetterAuthOptions {
-  const mails = ctx.mailer ? signInMails(ctx, ctx.mailer) : undefined;
+  const hasMail = ctx.mail.state !== 'off';
   const redirects = appRedirects(ctx);
   return {
     baseURL: ctx.site.origin,
@@ -40,15 +40,17 @@ export function authOptions(ctx: SignInDeps): BetterAuthOptions {
       modelName: 'auth_verifications',
       storeIdentifier: { hash: async (identifier) => hashToken(identifier) },
     },
-    emailVerification: mails && { sendOnSignIn: true, sendVerificationEmail: mails.confirmAddress },
+    emailVerification: hasMail
+      ? { sendOnSignIn: true, sendVerificationEmail: noteMail('confirm') }
+      : undefined,
     emailAndPassword: {
       enabled: true,
       minPasswordLength: PASSWORD_LENGTH.min,
       maxPasswordLength: PASSWORD_LENGTH.max,
-      requireEmailVerification: mails !== undefined,
+      requireEmailVerification: hasMail,
       resetPasswordTokenExpiresIn: RESET_LINK_LIFETIME_S,
-      sendResetPassword: mails?.resetPassword,
-      onExistingUserSignUp: mails?.alreadyRegistered,
+      sendResetPassword: hasMail ? noteMail('reset') : undefined,
+      onExistingUserSignUp: hasMail ? noteMail('registered') : undefined,
       async onPasswordReset({ user }) {
         await endAllSignIns(ctx.db, user.id);
         // Holding the link shows that the address is theirs, or that an operator vouches for them.

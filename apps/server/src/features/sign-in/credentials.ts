@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { domainToASCII } from 'node:url';
 import { hashPassword } from 'better-auth/crypto';
 import type { Db } from '../../database/open-database';
 import { hashToken } from '../../runtime/hash-token';
@@ -12,6 +13,15 @@ export const REFRESH_TOKEN_LIFETIME_S = 90 * 24 * 60 * 60;
 const PURGED_AT_ONCE = 50;
 
 export const isoNow = (offsetS = 0): string => new Date(Date.now() + offsetS * 1000).toISOString();
+
+/** An address as typed or pasted, in the one form that is stored: `müller.de` becomes `xn--mller-kva.de`. */
+export function normaliseEmail(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/[\s\p{Cf}]/gu, '')
+    .toLowerCase()
+    .replace(/(?<=@)[^@]{1,254}$/u, (domain) => (/\P{ASCII}/u.test(domain) ? domainToASCII(domain) : domain));
+}
 
 /** Makes a sign-in for an address that is taken on trust, and returns its subject. */
 export async function ensureSubject(db: Db, email: string): Promise<string> {
@@ -47,6 +57,8 @@ export async function replacePassword(db: Db, subject: string, password: string 
 
 export const resetLink = (origin: string, token: string): string => `${origin}/reset-password?token=${token}`;
 
+const resetIdentifier = (token: string): string => hashToken(`reset-password:${token}`);
+
 /** A link that sets a new password once, as the one in a reset mail does. */
 export async function issueResetLink(db: Db, origin: string, subject: string): Promise<string> {
   const token = randomBytes(24).toString('base64url');
@@ -55,7 +67,7 @@ export async function issueResetLink(db: Db, origin: string, subject: string): P
     .insertInto('auth_verifications')
     .values({
       id: randomUUID(),
-      identifier: hashToken(`reset-password:${token}`),
+      identifier: resetIdentifier(token),
       value: subject,
       expiresAt: isoNow(RESET_LINK_LIFETIME_S),
       createdAt: now,
@@ -63,6 +75,22 @@ export async function issueResetLink(db: Db, origin: string, subject: string): P
     })
     .execute();
   return resetLink(origin, token);
+}
+
+export async function isResetLinkLive(db: Db, token: string): Promise<boolean> {
+  const link = await db
+    .selectFrom('auth_verifications')
+    .select('id')
+    .where('identifier', '=', resetIdentifier(token))
+    .where('expiresAt', '>', isoNow())
+    .executeTakeFirst();
+  return link !== undefined;
+}
+
+/** Gives a sign-in an address that nobody has confirmed, and ends it on every device. */
+export async function replaceEmail(db: Db, subject: string, email: string): Promise<void> {
+  await db.updateTable('auth_users').set({ email, emailVerified: false }).where('id', '=', subject).execute();
+  await endAllSignIns(db, subject);
 }
 
 /** Signs the person out on every device, and voids their reset links. */

@@ -6,6 +6,18 @@ import type { SignInDeps } from './deps';
 
 const MINUTE_MS = 60_000;
 
+/** Up to release 0.2.0, a sign-up had no user until its address was confirmed. */
+async function addUnconfirmedUsers(ctx: SignInDeps): Promise<void> {
+  const subjects = await ctx.db
+    .selectFrom('auth_users')
+    .leftJoin('users', 'users.authSubject', 'auth_users.id')
+    .select('auth_users.id')
+    .where('emailVerified', '=', false)
+    .where('users.id', 'is', null)
+    .execute();
+  for (const { id } of subjects) await ctx.ensureUser(id);
+}
+
 export const signInFeature: Feature<SignInDeps> = {
   http: mountAuthRoutes,
 
@@ -18,6 +30,11 @@ export const signInFeature: Feature<SignInDeps> = {
   },
 
   start(ctx) {
+    if (ctx.mail.state !== 'off') {
+      ctx.clock.spawn(() => addUnconfirmedUsers(ctx));
+      ctx.clock.spawn(() => ctx.mail.checkConnection());
+      ctx.clock.every(5 * MINUTE_MS, () => ctx.mail.checkConnection());
+    }
     startBackgroundJob(ctx.clock, 60 * MINUTE_MS, () => purgeExpiredSignIns(ctx.db));
     // A console session can simply run out, and nothing announces that.
     ctx.clock.every(5 * MINUTE_MS, () => ctx.access.closeIfEnded(ctx.realtime.operatorPeers()));

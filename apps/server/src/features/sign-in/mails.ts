@@ -1,43 +1,63 @@
-import type { Mailer } from '../../runtime/mailer';
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { supportLine } from '@ride/contract';
+import { interpolate, type Language, loadStrings } from '@ride/locales';
+import type { Delivery } from '../../runtime/mailer';
 import { resetLink } from './credentials';
 import type { SignInDeps } from './deps';
 
-type Mail<Extra = unknown> = (request: { user: { email: string } } & Extra) => Promise<void>;
-
-interface SignInMails {
-  confirmAddress: Mail<{ token: string }>;
-  resetPassword: Mail<{ token: string }>;
-  alreadyRegistered: Mail;
+export interface DueMail {
+  kind: 'confirm' | 'reset' | 'registered';
+  to: string;
+  token?: string;
 }
 
-const LINK_NOTE = 'The link works for an hour. If you did not ask for it, ignore this mail.';
+export interface MailReader {
+  language: Language;
+  /** Whether the page that a link opens should lead on to the phone app. */
+  usesPhoneApp: boolean;
+}
 
-export function signInMails(ctx: SignInDeps, mailer: Mailer): SignInMails {
-  // Not awaited, so that the time of a reply doesn't tell whether an address is known.
-  const send = async (to: string, subject: string, ...paragraphs: string[]): Promise<void> =>
-    ctx.clock.spawn(() =>
-      mailer.send({ to, subject: `Bike Car Ride: ${subject}`, text: paragraphs.join('\n\n') }),
-    );
+const currentCall = new AsyncLocalStorage<{ mail?: DueMail }>();
 
-  return {
-    confirmAddress({ user, token }) {
-      const query = new URLSearchParams({ token, callbackURL: '/sign-in?verified=1' });
-      const link = `${ctx.site.origin}/auth/verify-email?${query}`;
-      return send(user.email, 'confirm your address', 'Confirm your address, then sign in:', link, LINK_NOTE);
-    },
-    resetPassword: ({ user, token }) =>
-      send(
-        user.email,
-        'reset your password',
-        'Choose a new password:',
-        resetLink(ctx.site.origin, token),
-        LINK_NOTE,
-      ),
-    alreadyRegistered: ({ user }) =>
-      send(
-        user.email,
-        'you already have an account',
-        'Someone, perhaps you, tried to sign up with this address. Sign in instead, or reset your password on the sign-in page.',
-      ),
+/**
+ * For better-auth's hooks. They only note the mail: it would hide a failure to send,
+ * and a slow mail server would hold its transaction open.
+ */
+export function noteMail(
+  kind: DueMail['kind'],
+): (hook: { user: { email: string }; token?: string }) => Promise<void> {
+  return async ({ user, token }) => {
+    const call = currentCall.getStore();
+    if (call) call.mail = { kind, to: user.email, token };
   };
+}
+
+/** Makes a call to better-auth, and returns the mail that it asked for, unsent. */
+export async function withDueMail(
+  call: () => Promise<Response>,
+): Promise<{ response: Response; mail?: DueMail }> {
+  const noted: { mail?: DueMail } = {};
+  const response = await currentCall.run(noted, call);
+  return { response, ...noted };
+}
+
+function linkOf(origin: string, { kind, token }: DueMail, { usesPhoneApp }: MailReader): string | undefined {
+  if (!token) return undefined;
+  const app = usesPhoneApp ? '&app=phone' : '';
+  if (kind === 'reset') return resetLink(origin, token) + app;
+  return `${origin}/auth/verify-email?${new URLSearchParams({ token, callbackURL: `/sign-in?verified=1${app}` })}`;
+}
+
+export async function sendMail(ctx: SignInDeps, due: DueMail, reader: MailReader): Promise<Delivery> {
+  const { mail, service } = await loadStrings(reader.language);
+  const { name } = ctx.service.contact;
+  const contact = supportLine(ctx.service.contact);
+  const link = linkOf(ctx.site.origin, due, reader);
+  const signature = contact ? `${name}\n${interpolate(service.contact, { contact })}` : name;
+  const paragraphs = [mail[due.kind].text, ...(link ? [link, mail.linkNote] : []), signature];
+  return ctx.mail.send({
+    to: due.to,
+    subject: `${name}: ${mail[due.kind].subject}`,
+    text: paragraphs.join('\n\n'),
+  });
 }

@@ -1,0 +1,4 @@
+.legal-text {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}

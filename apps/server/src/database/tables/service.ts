@@ -1,0 +1,3 @@
+export interface ServiceTables {
+  service_settings: { name: string; value: string };
+}

@@ -1,0 +1,5 @@
+import type { ServiceSettings } from './service-settings';
+
+export interface ServiceDeps {
+  service: ServiceSettings;
+}

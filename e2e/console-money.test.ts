@@ -158,13 +158,13 @@ test('an operator sets fares, settles with a driver and downloads the ledger', a
   await desk.follow('Check the fare tables');
   const bike = page.getByRole('form', { name: 'Bike fares' });
   await bike.getByLabel(/^Base/).fill('1.500');
-  await press(page, 'Confirm bike fares');
+  await press(page, 'Confirm Bike fares');
   await see(page, /could be thousands or decimals/);
   await expectUsable(page, 'fares');
   await bike.getByLabel(/^Base/).fill('1,50');
   await bike.getByLabel(/^Commission/).fill('12,5 %');
   await bike.getByText('€5.75').waitFor();
-  await press(page, 'Confirm bike fares');
+  await press(page, 'Confirm Bike fares');
   await bike.getByText('Saved', { exact: true }).waitFor();
   const { options } = await rider.api.createQuote({ pickup, dropoff });
   expect(options[0]).toMatchObject({ vehicleType: 'bike', fare: { base: 150 } });
@@ -196,7 +196,7 @@ test('an operator sets fares, settles with a driver and downloads the ledger', a
   expect(await downloadLedger()).not.toContain(ride.id);
 
   await desk.expectLogged([
-    'Olga Brandt saved the bike fares. Base €1.50, €0.55 a kilometre, €0.10 a minute, minimum €2.50, cancel fee €1.50, top surge 2×, commission 12.5%',
+    'Olga Brandt saved the Bike fares. Base €1.50, €0.55 a kilometre, €0.10 a minute, minimum €2.50, cancel fee €1.50, top surge 2×, commission 12.5%',
     'Olga Brandt recorded €5.00 received from Jonas Weber. “=1+1”',
     'Olga Brandt recorded €3.00 paid to Jonas Weber.',
     'Olga Brandt downloaded the ledger.',

@@ -54,7 +54,7 @@ test('typed text is lost only after a question, and outlasts its row and the ses
   expect(browsersQuestion).toBe('beforeunload');
 
   await page.context().clearCookies();
-  await press(page, 'Save car fares');
+  await press(page, 'Save Car fares');
   await page.getByRole('dialog', { name: 'Your session has ended' }).waitFor();
   await page.keyboard.press('Escape');
   expect(await page.title()).toContain('Signed out');
@@ -62,7 +62,7 @@ test('typed text is lost only after a question, and outlasts its row and the ses
   await signInToConsole(page);
   await desk.dialog.waitFor({ state: 'hidden' });
   expect(await base.inputValue()).toBe('3,30');
-  await press(page, 'Save car fares');
+  await press(page, 'Save Car fares');
   await see(page, /^Saved$/);
   expect((await operator.api.listFareTables()).tables[1]).toMatchObject({ vehicleType: 'car', base: 330 });
 

@@ -23,7 +23,7 @@ test('local push tells both sides of an offer and of each change, and nothing le
     page.on('request', (request) => origins.add(new URL(request.url()).origin));
   }
   await openApp(riderPage, server, rider);
-  await see(riderPage, 'Drivers are close by');
+  await see(riderPage, /^(Bike|Car) \d+ min/);
   await openAs(driver);
   await see(driverPage, 'You’re online');
   // Without a DSN, even an uncaught error is reported to nobody.

@@ -18,7 +18,7 @@ test('in pesos, the console warns of the starting fares, and a receipt’s amoun
   await press(page, 'Sign in');
   await see(page, 'These figures suit euros. Riders pay them in COP');
   await fill(page, 'Minimum fare (COP)', '25000');
-  await press(page, 'Confirm car fares');
+  await press(page, 'Confirm Car fares');
   await see(page, /^Saved$/);
 
   await scene.finishedRide({ vehicleType: 'car' });

@@ -39,6 +39,7 @@ async function approveDriver(operator: Page, serverUrl: string) {
   await see(operator, 'B072RRE2I55');
   await expectAccessible(operator, 'console-application');
   await press(operator, 'Approve');
+  await press(operator, 'Approve driver');
   await see(operator, 'No applications are waiting');
 }
 
@@ -89,7 +90,7 @@ test('a new driver and a new rider complete a paid and rated ride', async () => 
   // The rider searches, compares and books.
   const rider = await devices.phoneAt(riderStart);
   await signUp(rider, server.url, { name: 'Mara Keller', email: 'mara@example.org', phone: '0151 12340003' });
-  await see(rider, 'Drivers are close by');
+  await see(rider, /^(Bike|Car) \d+ min/);
   await photograph(rider, 'rider-home');
   await press(rider, 'Where to?');
   await fill(rider, 'Drop-off', 'Konzertkirche');

@@ -38,7 +38,7 @@ async function shootWhenShown(page: Page, text: string | RegExp): Promise<void> 
 
 try {
   const rider = await openApp('rider');
-  await shootWhenShown(rider, 'Drivers are close by');
+  await shootWhenShown(rider, /^(Bike|Car) \d+ min/);
   await rider.getByRole('button', { name: /Work/ }).click();
   await shootWhenShown(rider, 'Fare details');
   await rider.getByRole('button', { name: /^Book/ }).click();

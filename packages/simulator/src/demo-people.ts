@@ -50,7 +50,7 @@ async function nameStop(phone: Phone, { lat, lng }: LatLng): Promise<Stop | unde
 export async function bookBeside(rider: SimulatedRider, town: Town, driver: WaitingDriver): Promise<void> {
   const choose: TripPlan['choose'] = (options) =>
     options.find(
-      ({ vehicleType, distanceM }) => vehicleType === driver.vehicleType && distanceM <= LONGEST_TRIP_M,
+      ({ optionId, distanceM }) => driver.optionIds.includes(optionId) && distanceM <= LONGEST_TRIP_M,
     );
   const pickup = await nameStop(rider.phone, pointAround(town, driver, 40, 90));
   for (let tries = 0; pickup && tries < TRIES_PER_TURN; tries++) {

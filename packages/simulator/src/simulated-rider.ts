@@ -60,10 +60,9 @@ export class SimulatedRider {
     const quote = await phone.call('createQuote', { pickup, dropoff });
     const option = quote && choose(quote.options);
     if (!quote || !option) return false;
-    const { vehicleType } = option;
     const ride = await phone.call('bookRide', {
       quoteId: quote.id,
-      vehicleType,
+      optionId: option.optionId,
       payment,
       key: phone.newKey(),
     });

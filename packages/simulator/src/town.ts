@@ -4,6 +4,7 @@ import { type LatLng, shifted, type VehicleType } from '@ride/contract';
 export interface WaitingDriver extends LatLng {
   id: string;
   vehicleType: VehicleType;
+  optionIds: string[];
 }
 
 /** What simulated people learn by standing in the street, which no API tells them. */

@@ -38,13 +38,14 @@ export const payByCard = (rider: TestPerson): Promise<PaymentChoice> => addCard(
 interface BookingOptions {
   payment?: PaymentChoice;
   vehicleType?: VehicleType;
+  optionId?: string;
   pickup?: Stop;
 }
 
 export async function bookingFor(rider: TestPerson, options: BookingOptions = {}) {
-  const { payment = { method: 'cash' }, vehicleType = 'car', pickup = station } = options;
+  const { payment = { method: 'cash' }, vehicleType = 'car', optionId, pickup = station } = options;
   const quote = await rider.api.createQuote({ pickup, dropoff: hospital });
-  return { quoteId: quote.id, vehicleType, payment, key: randomUUID() };
+  return { quoteId: quote.id, vehicleType, optionId, payment, key: randomUUID() };
 }
 
 export async function book(server: TestServer, rider: TestPerson, options: BookingOptions = {}) {

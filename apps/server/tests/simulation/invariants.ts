@@ -32,13 +32,18 @@ export async function watchRules(world) {
   let lastEntryId = 0;
 
   async function checkOneAtATime(db) {
-    const active = await run(db, `select riderId, driverId from rides where status in (${ACTIVE})`);
+    const active = await run(db, `select riderId, driverId, optionId from rides where status in (${ACTIVE})`);
     const offers = await run(db, "select rideId, driverId from ride_offers where response = 'pending'");
     const busy = active.flatMap(({ riderId, driverId }) => (driverId ? [riderId, driverId] : [riderId]));
     expect(
       !hasRepeats([...busy, ...offers.map(({ driverId }) => driverId)]),
       'Someone holds two rides or offers',
     );
+    for (const { driverId, optionId } of active)
+      expect(
+        !driverId || world.allowedOptions.get(driverId).includes(optionId),
+        `${driverId} may not serve ${optionId}`,
+      );
     expect(!hasRepeats(offers.map(({ rideId }) => rideId)), 'A ride has two pending offers');
     return active.length;
   }

@@ -2,6 +2,7 @@ import { shifted } from '@ride/contract';
 import { Phone, SimulatedDriver, SimulatedRider, StraightMovement } from '@ride/simulator';
 import { applicationOf } from '@ride/test-kit/sample-application';
 import { createAccount, enrolDriver, testCards } from '../../src';
+import { extraOptions } from '../../src/demo/ride-options';
 import { enterTestCard } from '../../src/features/payments/local-gateway';
 
 const PHONE_PREFIX = '+49151234';
@@ -94,8 +95,10 @@ export async function addRider(world, number) {
 /** `hearPin` is the rider saying it aloud. */
 export async function addDriver(world, number, hearPin) {
   const phone = await addPhone(world, number, 'driver');
-  const application = applicationOf(number % 2 ? 'bike' : 'car', `B ${number}`);
-  await enrolDriver(world.ctx, world.ctx.db, phone.caller.id, application, { status: 'approved' });
+  const application = applicationOf(number % 3 ? 'car' : 'bike', `B ${number}`);
+  const optionIds = number % 3 ? ['car', number % 2 ? 'comfort' : 'xl'] : ['bike'];
+  world.allowedOptions.set(phone.caller.id, optionIds);
+  await enrolDriver(world.ctx, world.ctx.db, phone.caller.id, application, { status: 'approved', optionIds });
   const now = () => world.time.now();
   let silentUntil = 0;
 
@@ -107,6 +110,8 @@ export async function addDriver(world, number, hearPin) {
       async interrupt() {
         if (world.fault(1)) silentUntil = now() + world.below(100_000);
         if (now() < silentUntil) return true;
+        if (world.fault(1))
+          await phone.call('takeOptions', { optionIds: optionIds.slice(world.below(optionIds.length)) });
         const goesOffline = world.fault(1);
         if (goesOffline) await phone.call('goOffline');
         return goesOffline;
@@ -133,6 +138,10 @@ const OPERATOR_ACTIONS = [
 
 export async function addOperator(world, number, riders) {
   const phone = await addPhone(world, number, 'operator');
+  for (const { option, fares } of extraOptions) {
+    await phone.call('saveRideOption', { ...option, enabled: true });
+    await phone.call('saveOptionFares', { ...fares, optionId: option.optionId });
+  }
   async function takeTurn() {
     const rider = world.pick(riders).phone;
     const rideId = world.chance(50) ? rider.ride?.id : rider.earlierRideId;

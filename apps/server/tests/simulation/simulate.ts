@@ -30,7 +30,7 @@ async function checkClientsAgree(world, phones) {
 /** Books rides under faults, lets things settle, and lists the rules that broke. */
 export async function simulate({ seed, rides, sabotage = {} }) {
   const world = await startFaultyWorld(seed, sabotage);
-  Object.assign(world, { toldPin: new Set(), changedDropoff: new Set() });
+  Object.assign(world, { toldPin: new Set(), changedDropoff: new Set(), allowedOptions: new Map() });
   const riders = [];
   const hearPin = async (rideId) =>
     riders.find(({ phone }) => phone.ride?.id === rideId)?.phone.ride.pin ?? null;
@@ -94,7 +94,20 @@ export async function simulate({ seed, rides, sabotage = {} }) {
   }
 
   const completed = await countRows(world, 'rides', (query) => query.where('status', '=', 'completed'));
-  const result = { seed, rides: await countRows(world, 'rides'), completed, ...tally, broken: world.broken };
+  const options = await world.ctx.db
+    .selectFrom('rides')
+    .select('optionId')
+    .distinct()
+    .where('status', '=', 'completed')
+    .execute();
+  const result = {
+    options: options.length,
+    seed,
+    rides: await countRows(world, 'rides'),
+    completed,
+    ...tally,
+    broken: world.broken,
+  };
   await world.close();
   return result;
 }

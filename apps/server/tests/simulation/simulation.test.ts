@@ -7,9 +7,10 @@ import { simulate } from './simulate';
 const slow = { timeout: 240_000 };
 
 test('no rule breaks under lost messages, gateway faults, restarts and crashes', slow, async () => {
-  const { broken, completed, crashes } = await simulate({ seed: 1, rides: 100 });
+  const { broken, completed, crashes, options } = await simulate({ seed: 1, rides: 100 });
   expect(broken).toEqual([]);
   expect(completed).toBeGreaterThan(40);
+  expect(options).toBe(4);
   expect(crashes).toBeGreaterThan(0);
 });
 

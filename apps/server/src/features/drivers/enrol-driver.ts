@@ -10,14 +10,18 @@ export function enrolDriver(
   db: Db,
   userId: string,
   application: DriverApplication,
-  { status, appliedAt = ctx.clock.now() }: Pick<DriverRow, 'status'> & { appliedAt?: number },
+  {
+    status,
+    optionIds,
+    appliedAt = ctx.clock.now(),
+  }: Pick<DriverRow, 'status'> & { appliedAt?: number; optionIds?: string[] },
 ): Promise<DriverRow> {
   const { vehicleType, make, plate, licenceNo, photos } = application;
   const fields = {
     status,
     vehicleType,
     // What the last vehicle was allowed says nothing of this one.
-    allowedOptions: null,
+    allowedOptions: optionIds?.join(' ') ?? null,
     skippedOptions: null,
     make,
     plate,

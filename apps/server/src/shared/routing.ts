@@ -5,10 +5,14 @@ import {
   type LatLng,
   limits,
   metresBetween,
+  type Stop,
   type VehicleType,
 } from '@ride/contract';
 
 export const WIDEST_RADIUS_M = Math.max(...limits.matchRadiiM);
+const SAME_STOP_M = 1;
+/** Well within the distance at which Arrived asks the driver to confirm. */
+const LONGEST_KEPT_WALK_M = 75;
 
 /** Of these drivers, the one with the shortest drive to a pickup, from the tightest radius that holds one. */
 export function nearestByRoad<Driver extends LatLng>(
@@ -49,4 +53,22 @@ export function routeIfAny(
     if (isRefusal(error, 'outside_city', 'far_from_road', 'no_route')) return null;
     throw error;
   }
+}
+
+/**
+ * A ride keeps the point that the rider gave if that alone leads a driver to where the vehicle stops. Beside a
+ * motorway, behind a house or after a long walk it doesn't, and the ride has the vehicle's point instead.
+ */
+export function stopForDriver(
+  city: City,
+  vehicle: VehicleType,
+  given: Stop,
+  stopPoint: LatLng,
+  at: number,
+): Stop {
+  const leadsThere =
+    metresBetween(given, stopPoint) <= LONGEST_KEPT_WALK_M &&
+    metresBetween(city.route(vehicle, given, stopPoint, { at, fromVehicle: true }).start, stopPoint) <
+      SAME_STOP_M;
+  return leadsThere ? given : { ...given, ...stopPoint };
 }

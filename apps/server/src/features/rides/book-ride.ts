@@ -6,6 +6,7 @@ import { type Placeholders, precompiled } from '../../database/precompiled';
 import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
 import { findActiveRide, findRideOrOffer } from '../../shared/ride-queries';
+import { stopForDriver } from '../../shared/routing';
 import { assertProfileComplete, lockUser } from '../accounts/users';
 import { chosenOption, readQuote } from '../fares/quotes';
 import { announceRide } from './change-ride';
@@ -53,8 +54,8 @@ async function draftRide(
   const { price, label } = chosenOption(ctx, terms, choice);
   const { optionId, vehicleType, rates, surgeBp, commissionBp, distanceM, durationS } = price;
   const estFare = priceTrip(rates, price, surgeBp).total;
-  // The ride keeps the addresses, at the points where the vehicle stops: those are what the driver needs.
-  const route = ctx.city.route(vehicleType, pickup, dropoff);
+  const at = ctx.clock.now();
+  const route = ctx.city.route(vehicleType, pickup, dropoff, { at });
   return {
     id: ctx.random.id(),
     version: 1,
@@ -64,8 +65,8 @@ async function draftRide(
     optionLabel: JSON.stringify(label),
     riderId,
     bookingKey: key,
-    ...pickupColumns({ ...pickup, ...route.start }),
-    ...dropoffColumns({ ...dropoff, ...route.end }),
+    ...pickupColumns(stopForDriver(ctx.city, vehicleType, pickup, route.start, at)),
+    ...dropoffColumns(stopForDriver(ctx.city, vehicleType, dropoff, route.end, at)),
     ...plannedColumns({ distanceM, durationS, polyline: route.polyline() }),
     ...rates,
     currency: ctx.city.info.currency,

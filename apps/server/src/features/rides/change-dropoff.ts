@@ -4,7 +4,6 @@ import {
   isActive,
   joinTrips,
   type LatLng,
-  metresBetween,
   priceTrip,
   Refusal,
   type Stop,
@@ -15,17 +14,15 @@ import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
 import type { RideRow } from '../../database/tables/rides';
 import { transact } from '../../database/transact';
-import { toDrawnTrip } from '../../shared/routing';
+import { stopForDriver, toDrawnTrip } from '../../shared/routing';
 import { assertLongEnough } from '../fares/quotes';
 import { signToken, verifyToken } from '../fares/signed-token';
 import { changeRide } from './change-ride';
 import type { RidesDeps } from './deps';
 import { measureTrip } from './measure-trip';
 import { plannedColumns } from './planned-trip';
-import { assertSide, dropoffColumns, dropoffOf, findRide, lockRide, pickupOf, sideOf } from './ride-rows';
+import { assertSide, dropoffColumns, findRide, lockRide, pickupOf, sideOf } from './ride-rows';
 import { viewRide } from './ride-view';
-
-const SAME_STOP_M = 1;
 
 interface DropoffTerms extends TripSize {
   expiresAt: number;
@@ -74,10 +71,13 @@ export const changeDropoff: Handler<'changeDropoff', RidesDeps> = async (ctx, { 
     assertMayChange(ride, user.id);
     const { dropoff, distanceM, durationS } = verifyToken<DropoffTerms>(ctx, purposeFor(ride), quoteId);
     const { polyline, end } = await wholeTrip(ctx, tx.db, ride, dropoff);
-    const isRepeat = [dropoff, end].some((point) => metresBetween(point, dropoffOf(ride)) < SAME_STOP_M);
+    const stop = stopForDriver(ctx.city, ride.vehicleType, dropoff, end, ctx.clock.now());
+    const isRepeat = [dropoff, stop].some(
+      ({ lat, lng }) => lat === ride.dropoffLat && lng === ride.dropoffLng,
+    );
     if (isRepeat) return ride;
     const patch = {
-      ...dropoffColumns({ ...dropoff, ...end }),
+      ...dropoffColumns(stop),
       ...plannedColumns({ distanceM, durationS, polyline }),
       ...estimateForNewDropoff(ride, { distanceM, durationS }),
       dropoffChanged: true,

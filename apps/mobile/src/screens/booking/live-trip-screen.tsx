@@ -17,6 +17,7 @@ import { SafetyRow } from '@/components/trip/safety-row';
 import { TripHeadline } from '@/components/trip/trip-headline';
 import { TripMap } from '@/components/trip/trip-map';
 import { useMapFrame } from '@/hooks/use-map-frame';
+import { useStopPoints } from '@/hooks/use-stop-points';
 import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useLive } from '@/stores/live';
@@ -33,6 +34,7 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
   const t = useTranslation();
   const ride = useLive((state) => state.ride);
   const frame = useMapFrame();
+  const stops = useStopPoints(ride?.pickup ?? null, ride?.dropoff ?? null, ride?.planned.polyline);
   if (!ride?.driver || !hasDriver(ride.status)) return null;
   const riding = ride.status === 'in_progress';
   return (
@@ -40,8 +42,9 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
       <TripMap
         camera={{ frame: [riding ? ride.dropoff : ride.pickup], key: `${frame.cameraKey} ${riding}` }}
         padding={frame.padding}
-        pickup={riding ? null : ride.pickup}
-        dropoff={riding ? ride.dropoff : null}
+        pickup={riding ? null : stops.pickup}
+        dropoff={riding ? stops.dropoff : null}
+        walks={stops.walks.filter(({ end }) => end === (riding ? 'dropoff' : 'pickup'))}
         tracked={{ vehicleType: ride.vehicleType, source: driverSource }}
         onUserPan={frame.onUserPan}
       />

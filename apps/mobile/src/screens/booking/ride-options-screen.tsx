@@ -1,5 +1,5 @@
 import { findOption, NO_SURGE_BP, type QuotedOption } from '@ride/contract';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Checkout } from '@/components/booking/checkout';
@@ -25,11 +25,12 @@ import { useMapFrame } from '@/hooks/use-map-frame';
 import { useNearby } from '@/hooks/use-nearby';
 import { useQuote } from '@/hooks/use-quote';
 import { useOptionText } from '@/hooks/use-option-text';
+import { useStopPoints } from '@/hooks/use-stop-points';
 import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useOnline } from '@/stores/connectivity';
 import { useTripDraft } from '@/stores/trip-draft';
-import { stopsOfRoute, type Walk } from '@/utils/walks';
+import type { Walk } from '@/utils/walks';
 
 export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): ReactElement {
   const t = useTranslation();
@@ -58,8 +59,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   const nearby = useNearby(pickup ?? city.centre)?.filter(
     (vehicle) => vehicle.vehicleType === option?.vehicleType,
   );
-  const polyline = option?.polyline;
-  const stops = useMemo(() => stopsOfRoute({ pickup, dropoff }, polyline), [pickup, dropoff, polyline]);
+  const stops = useStopPoints(pickup, dropoff, option?.polyline);
   const [closeUpEnd, setCloseUpEnd] = useState<Walk['end'] | null>(null);
   const closeUp = stops.walks.find(({ end }) => end === closeUpEnd);
   const framed = closeUp

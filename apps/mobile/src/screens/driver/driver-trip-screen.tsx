@@ -11,6 +11,7 @@ import { useTripSteps } from '@/components/driver/trip/use-trip-steps';
 import { CityMap } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
 import { space } from '@/constants/theme';
+import { useStopPoints } from '@/hooks/use-stop-points';
 import { useTranslation } from '@/hooks/use-translation';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
@@ -31,6 +32,7 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
   const [recentred, setRecentred] = useState(0);
   const [panned, setPanned] = useState<string>();
   const cameraKey = `${steps.step} ${recentred}`;
+  const stops = useStopPoints(ride.pickup, ride.dropoff, ride.planned.polyline);
   const { carrying } = steps;
   // Until the server has received Start, it has sent no route to the drop-off.
   const planned =
@@ -41,8 +43,8 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
       <CityMap
         camera={{ key: cameraKey, frame: [carrying ? ride.dropoff : ride.pickup] }}
         padding={{ top: top + leaveRoom, bottom: panelHeight }}
-        pickup={carrying ? null : ride.pickup}
-        dropoff={carrying ? ride.dropoff : null}
+        pickup={carrying ? null : stops.pickup}
+        dropoff={carrying ? stops.dropoff : null}
         lines={planned}
         tracked={{ vehicleType: ride.vehicleType, source: ownVehicle }}
         onUserPan={() => setPanned(cameraKey)}

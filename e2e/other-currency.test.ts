@@ -16,7 +16,7 @@ test('in pesos, the console warns of the starting fares, and a receipt’s amoun
   await fill(page, 'Email', details.email);
   await fill(page, 'Password', password);
   await press(page, 'Sign in');
-  await see(page, 'These figures suit euros. Riders pay them in COP');
+  await see(page, 'These figures suit euros. Nobody can book Car');
   await fill(page, 'Minimum fare (COP)', '25000');
   await press(page, 'Confirm Car fares');
   await see(page, /^Saved$/);

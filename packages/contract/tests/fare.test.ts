@@ -1,15 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fareCap, limits, NO_SURGE_BP, priceTrip, shownUnit, splitFare, surgeBpFor } from '../src';
+import { fareCap, limits, NO_SURGE_BP, priceTrip, shownUnit, splitFare, surgeBpFor, tariffOf } from '../src';
 
 const seeded = { seed: 20, numRuns: 500 };
 const rate = fc.oneof(fc.nat(500), fc.nat(limits.amount / 10));
-const rates = fc.record({ base: rate, perKm: rate, perMin: rate, minimum: rate, cancelFee: rate });
+const inCents = (table) => tariffOf(table, 'EUR', 1);
+const rates = fc
+  .record({ base: rate, perKm: rate, perMin: rate, minimum: rate, cancelFee: rate })
+  .map(inCents);
 const trip = fc.record({ distanceM: fc.nat(300_000), durationS: fc.nat(36_000) });
 const surge = fc.integer({ min: NO_SURGE_BP, max: 5 * NO_SURGE_BP });
 
 describe('worked examples', () => {
-  const table = { base: 50, perKm: 20, perMin: 5, minimum: 100, cancelFee: 0 };
+  const table = inCents({ base: 50, perKm: 20, perMin: 5, minimum: 100, cancelFee: 0 });
   const size = (km: number, minutes: number) => ({ distanceM: km * 1000, durationS: minutes * 60 });
 
   test('1 km and 2 min is topped up to 100', () => {
@@ -37,13 +40,15 @@ describe('worked examples', () => {
   });
 
   test('4.89 km at 0.95 shows as 4.65, and a rounding line keeps the total', () => {
-    const car = { base: 200, perKm: 95, perMin: 20, minimum: 450, cancelFee: 300 };
+    const car = inCents({ base: 200, perKm: 95, perMin: 20, minimum: 450, cancelFee: 300 });
     expect(priceTrip(car, { distanceM: 4890, durationS: 602 }, NO_SURGE_BP)).toMatchObject({
       distance: 465,
       time: 201,
       rounding: -1,
       total: 865,
     });
+    const stored = priceTrip({ ...car, fareStep: null }, { distanceM: 4890, durationS: 602 }, NO_SURGE_BP);
+    expect(stored).toMatchObject({ distance: 465, time: 200, rounding: 0, total: 865 });
   });
 
   test('COP 4,249.60 becomes 4,200, in lines of whole pesos', () => {

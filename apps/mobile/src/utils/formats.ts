@@ -34,14 +34,14 @@ const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 
 export function formatsFor(
   { locale, t }: Reader,
-  city: Pick<ServiceInfo, 'name' | 'currency' | 'timeZone'>,
+  city: Pick<ServiceInfo, 'name' | 'currency' | 'fareStep' | 'timeZone'>,
 ): Formats {
   const tenths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
   const exact = new Intl.NumberFormat(locale, { maximumFractionDigits: 4 });
   const inCity = (at: number, options: Intl.DateTimeFormatOptions): string =>
     intlFormat(at, { ...options, timeZone: city.timeZone }, { locale });
   return {
-    money: (minorUnits, currency = city.currency) => formatMoney(minorUnits, currency, locale),
+    money: (minorUnits, currency = city.currency) => formatMoney(minorUnits, currency, locale, city.fareStep),
     decimal: (value) => tenths.format(value),
     exact: (value) => exact.format(value),
     billedDistance: (metres) => `${exact.format(metres / 1000)} km`,

@@ -53,7 +53,9 @@ test('AC8 Complete on a card ride gives a receipt, captures the fare and lets th
   const { final, actual, payment } = await receipt();
   expectWithin3Percent(actual!.distanceM, ride.planned.distanceM);
   expect(actual!.durationS).toBe((ride.completedAt! - ride.startedAt!) / 1000);
-  expect(final).toEqual(priceTrip(ride.rates, actual!, ride.surgeBp, ride.maxFare));
+  expect(final).toEqual(
+    priceTrip({ ...ride.rates, currency: 'EUR', fareStep: 1 }, actual!, ride.surgeBp, ride.maxFare),
+  );
   expect(payment).toMatchObject({ state: 'settled', held: ride.estimate.total, charged: final!.total });
   expect(await flagsOf(server, ride)).toEqual([]);
 

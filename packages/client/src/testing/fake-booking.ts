@@ -8,6 +8,7 @@ import {
   ratesSchema,
   Refusal,
   surgeBpFor,
+  tariffOf,
   timing,
   vehicleTypes,
   type Quote,
@@ -39,7 +40,8 @@ function quoteOption(
     ).length,
   };
   const surgeBp = surgeBpFor(demand.openRequests, demand.idleDrivers, table.surgeCap);
-  const fare = priceTrip(table, trip, surgeBp);
+  const tariff = tariffOf(table, state.city.currency, state.city.fareStep);
+  const fare = priceTrip(tariff, trip, surgeBp);
   const nearest = idleDrivers(state, pickup, optionId)[0]?.position;
   return {
     ...trip,
@@ -48,8 +50,8 @@ function quoteOption(
     fare,
     surgeBp,
     pickupEtaS: nearest ? straightRoad(nearest, pickup).durationS : null,
-    maxFare: fareCap(fare.total),
-    rates: ratesSchema.parse(table),
+    maxFare: fareCap(fare.total, tariff.fareStep),
+    rates: ratesSchema.parse(tariff),
   };
 }
 

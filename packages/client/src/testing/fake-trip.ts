@@ -52,12 +52,20 @@ function collect(state: FakeState, held: FakeRide, amount: number): void {
   }
 }
 
-function termsOf({ rates, currency, surgeBp, estimate, maxFare }: Ride): FareTerms {
-  return { ...rates, currency, surgeBp, maxFare, estFare: estimate.total };
+function termsOf(
+  { city: { fareStep } }: FakeState,
+  { rates, currency, surgeBp, estimate, maxFare }: Ride,
+): FareTerms {
+  return { ...rates, currency, fareStep, surgeBp, maxFare, estFare: estimate.total };
 }
 
-function replanned(ride: Ride, planned: DrawnTrip, { estFare, maxFare }: NewEstimate): Partial<Ride> {
-  return { planned, maxFare, estimate: priceTrip(termsOf(ride), planned, ride.surgeBp, estFare) };
+function replanned(
+  state: FakeState,
+  ride: Ride,
+  planned: DrawnTrip,
+  { estFare, maxFare }: NewEstimate,
+): Partial<Ride> {
+  return { planned, maxFare, estimate: priceTrip(termsOf(state, ride), planned, ride.surgeBp, estFare) };
 }
 
 function restOfTrip(state: FakeState, held: FakeRide): Partial<Ride> {
@@ -66,7 +74,7 @@ function restOfTrip(state: FakeState, held: FakeRide): Partial<Ride> {
   const rest = straightRoad(end, ride.dropoff);
   return {
     pickup: stopAt(placeAt(state, end)),
-    ...replanned(ride, rest, estimateForRest(termsOf(ride), rest)),
+    ...replanned(state, ride, rest, estimateForRest(termsOf(state, ride), rest)),
   };
 }
 
@@ -130,7 +138,7 @@ export const fakeTripSteps: FakeHandlers<
     const change = afterComplete(ride, state.clock.now() - tapAgeMs);
     confirmDistance('dropoff', { position: user.position, stop: ride.dropoff, confirmed });
     held.actual = { ...ride.planned, ...state.drivenSize, trusted: true };
-    held.final = priceTrip(termsOf(ride), held.actual, ride.surgeBp, ride.maxFare);
+    held.final = priceTrip(termsOf(state, ride), held.actual, ride.surgeBp, ride.maxFare);
     collect(state, held, held.final.total + ride.balanceDue);
     state.user(held.riderId).balanceDue -= ride.balanceDue;
     changeRide(state, held, { ...change, finalFare: held.final.total });
@@ -179,7 +187,7 @@ export const fakeTripSteps: FakeHandlers<
     const quote = {
       ...trip,
       dropoff,
-      fare: priceTrip(termsOf(held.ride), trip, held.ride.surgeBp),
+      fare: priceTrip(termsOf(state, held.ride), trip, held.ride.surgeBp),
       id: state.newId('quote'),
       expiresAt: state.clock.now() + timing.quoteMs,
     };
@@ -197,7 +205,7 @@ export const fakeTripSteps: FakeHandlers<
     const planned = { distanceM, durationS, polyline };
     changeRide(state, held, {
       dropoff,
-      ...replanned(ride, planned, estimateForNewDropoff(termsOf(ride), planned)),
+      ...replanned(state, ride, planned, estimateForNewDropoff(termsOf(state, ride), planned)),
     });
     return viewOf(state, held, user.account.id);
   },

@@ -20,14 +20,42 @@ function roundHalfUp(numerator: bigint, denominator: bigint): number {
   return Number((2n * numerator + denominator) / (2n * denominator));
 }
 
-/** Rates, and the step in minor units that their fares are rounded down to. */
-export type Tariff = Rates & { currency?: string; fareStep?: number };
+export interface Tariff extends Rates {
+  currency: string;
+  /** Fares are rounded down to this many minor units. Null on a ride booked before release 0.3.0. */
+  fareStep: number | null;
+}
+
+/** A table in a city's money. The cancel fee is rounded here, so that it is shown as it is charged. */
+export function tariffOf(rates: Rates, currency: string, fareStep: number): Tariff {
+  return { ...rates, currency, fareStep, cancelFee: roundDownTo(fareStep, rates.cancelFee) };
+}
 
 /** max(minimum, base + perKm × km + perMin × min) × surge, rounded once. */
 function formulaFare(rates: Rates, trip: TripSize, surgeBp: number): number {
   const metered = BigInt(rates.base) * PARTS + distanceParts(rates, trip) + timeParts(rates, trip);
   const minimum = BigInt(rates.minimum) * PARTS;
   return roundHalfUp((metered > minimum ? metered : minimum) * BigInt(surgeBp), PARTS * BigInt(NO_SURGE_BP));
+}
+
+/** As release 0.2.0 drew a receipt, which must not change: each line is a step between rounded running totals. */
+function earlierBreakdown(rates: Rates, trip: TripSize, surgeBp: number, cap: number | null): FareBreakdown {
+  const unfloored = { ...rates, minimum: 0 };
+  const withDistance = formulaFare(unfloored, { ...trip, durationS: 0 }, NO_SURGE_BP);
+  const withTime = formulaFare(unfloored, trip, NO_SURGE_BP);
+  const withMinimum = formulaFare(rates, trip, NO_SURGE_BP);
+  const withSurge = formulaFare(rates, trip, surgeBp);
+  const total = Math.min(withSurge, cap ?? withSurge);
+  return {
+    base: rates.base,
+    distance: withDistance - rates.base,
+    time: withTime - withDistance,
+    minimumTopUp: withMinimum - withTime,
+    surge: withSurge - withMinimum,
+    capReduction: total - withSurge,
+    rounding: 0,
+    total,
+  };
 }
 
 /**
@@ -40,7 +68,8 @@ export function priceTrip(
   surgeBp: number,
   cap: number | null = null,
 ): FareBreakdown {
-  const { base, minimum, currency = 'EUR', fareStep = 1 } = tariff;
+  const { base, minimum, currency, fareStep } = tariff;
+  if (fareStep === null) return earlierBreakdown(tariff, trip, surgeBp, cap);
   const uncapped = roundDownTo(fareStep, formulaFare(tariff, trip, surgeBp));
   const total = Math.min(uncapped, roundDownTo(fareStep, cap ?? uncapped));
 
@@ -67,8 +96,8 @@ export function priceTrip(
 }
 
 /** The most that a ride can cost: 1.2 times its estimate, rounded down to the step. */
-export function fareCap(estimate: number, fareStep = 1): number {
-  return roundDownTo(fareStep, Math.floor((estimate * 6) / 5));
+export function fareCap(estimate: number, fareStep: number | null): number {
+  return roundDownTo(fareStep ?? 1, Math.floor((estimate * 6) / 5));
 }
 
 /** The 4 on each side keeps one request in a quiet hour from doubling the price. */

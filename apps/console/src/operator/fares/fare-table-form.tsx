@@ -1,23 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NO_SURGE_BP, priceTrip, splitFare, type FareFigures, type RideOptionRecord } from '@ride/contract';
-import type { ReactElement } from 'react';
+import {
+  isStandardOption,
+  NO_SURGE_BP,
+  priceTrip,
+  splitFare,
+  tariffOf,
+  type FareFigures,
+  type RideOptionRecord,
+} from '@ride/contract';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useCityFormats } from '../city-formats';
 import { Facts } from '../parts/facts';
 import { FormField } from '../parts/form-field';
+import { HeldDialog } from '../parts/held-dialog';
 import { Problem } from '../parts/problem';
 import { useAskBeforeLosing } from '../parts/typed-text';
 import { operatorApi, useChange } from '../server-data';
+import { useFirstRun } from '../service/first-run-list';
 import { optionName } from './ride-options';
+import { questionAbout, SAMPLE_TRIP } from './sample-trip';
 import { asTypedFares, rateLabels, typedFaresSchema } from './typed-fares';
 
-const SAMPLE_TRIP = { distanceM: 5000, durationS: 900 };
-
 function SampleFare({ settings }: { settings: FareFigures }): ReactElement {
-  const { money } = useCityFormats();
-  const { total } = priceTrip(settings, SAMPLE_TRIP, NO_SURGE_BP);
+  const { money, currency, fareStep } = useCityFormats();
+  const tariff = tariffOf(settings, currency, fareStep);
+  const { total } = priceTrip(tariff, SAMPLE_TRIP, NO_SURGE_BP);
   const { payout, commission } = splitFare(total, settings.commissionBp);
-  const surged = priceTrip(settings, SAMPLE_TRIP, Math.round(settings.surgeCap * NO_SURGE_BP));
+  const surged = priceTrip(tariff, SAMPLE_TRIP, Math.round(settings.surgeCap * NO_SURGE_BP));
   return (
     <Facts
       amounts
@@ -26,6 +36,7 @@ function SampleFare({ settings }: { settings: FareFigures }): ReactElement {
         'Driver gets': money(payout),
         Commission: money(commission),
         'At top surge': money(surged.total),
+        'Rounded down to': fareStep > 1 && money(fareStep),
       }}
     />
   );
@@ -47,15 +58,26 @@ export function FareTableForm({ option }: { option: RideOptionRecord }): ReactEl
   const save = useChange((settings: FareFigures) => operatorApi.saveOptionFares({ optionId, ...settings }));
   // What was typed during a save would be replaced by the reply.
   const field = { inputMode: 'decimal', readOnly: save.isPending } as const;
-  const submit = form.handleSubmit((settings) =>
-    save.mutate(settings, { onSuccess: (saved) => form.reset(asTypedFares(saved)) }),
-  );
+  const { fareStep } = useCityFormats();
+  const isSold = useFirstRun().data?.startingFaresApply && isStandardOption(optionId);
+  const [question, setQuestion] = useState<{ text: string; settings: FareFigures } | null>(null);
+
+  function send(settings: FareFigures): void {
+    setQuestion(null);
+    save.mutate(settings, { onSuccess: (saved) => form.reset(asTypedFares(saved)) });
+  }
+  const submit = form.handleSubmit((settings) => {
+    const text = questionAbout(settings, table, fareStep);
+    if (text) setQuestion({ text, settings });
+    else send(settings);
+  });
 
   return (
     <form className="op-stack" aria-label={`${name} fares`} noValidate onSubmit={submit}>
       {!table.confirmed && currency !== 'EUR' && (
         <p className="notice">
-          These figures suit euros. Riders pay them in {currency} until you save your own.
+          These figures suit euros. {isSold ? `Riders pay them in ${currency}` : `Nobody can book ${name}`}{' '}
+          until you confirm your own.
         </p>
       )}
       <div className="op-fields">
@@ -82,6 +104,19 @@ export function FareTableForm({ option }: { option: RideOptionRecord }): ReactEl
           {isDirty ? 'Not saved yet' : save.isSuccess && 'Saved'}
         </span>
       </div>
+      {question && (
+        <HeldDialog title={`Save these ${name} fares?`} onDismiss={() => setQuestion(null)}>
+          <p>{question.text}</p>
+          <div className="op-actions">
+            <button type="button" className="button outline" onClick={() => setQuestion(null)}>
+              Go back
+            </button>
+            <button type="button" className="button danger" onClick={() => send(question.settings)}>
+              Save anyway
+            </button>
+          </div>
+        </HeldDialog>
+      )}
     </form>
   );
 }

@@ -25,6 +25,8 @@ export interface RideRow extends Rates {
   plannedPolyline: string;
 
   currency: string;
+  /** Null on a ride booked before release 0.3.0. */
+  fareStep: number | null;
   surgeBp: number;
   commissionBp: number;
   estFare: number;

@@ -1,6 +1,7 @@
 import {
   type DrawnTrip,
   fareCap,
+  fareStepOf,
   findOption,
   type LatLng,
   limits,
@@ -13,6 +14,7 @@ import {
   type RideOptionRecord,
   type Stop,
   surgeBpFor,
+  tariffOf,
   timing,
   type TripSize,
   type VehicleType,
@@ -34,6 +36,7 @@ interface LockedPrice extends TripSize {
   optionId: string;
   vehicleType: VehicleType;
   rates: Rates;
+  fareStep: number;
   surgeBp: number;
   commissionBp: number;
 }
@@ -86,7 +89,8 @@ function quoteOption(
     .count(pickup, limits.surgeRadiusM, ownRequest(ctx, askerId));
   const idleDrivers = markers.grids.of(optionId).count(pickup, limits.surgeRadiusM, markers.of(askerId));
   const surgeBp = surgeBpFor(openRequests, idleDrivers, fares.surgeCap);
-  const fare = priceTrip(fares, trip, surgeBp);
+  const tariff = tariffOf(fares, fares.currency, fareStepOf(ctx.city.info));
+  const fare = priceTrip(tariff, trip, surgeBp);
   const nearest = nearestByRoad(ctx.city, vehicleType, markersNear(ctx, askerId, pickup, [option]), pickup);
   return {
     distanceM: trip.distanceM,
@@ -94,8 +98,8 @@ function quoteOption(
     polyline: trip.polyline,
     pickupEtaS: nearest?.durationS ?? null,
     fare,
-    maxFare: fareCap(fare.total),
-    rates: ratesOf(fares),
+    maxFare: fareCap(fare.total, tariff.fareStep),
+    rates: ratesOf(tariff),
     surgeBp,
     openRequests,
     idleDrivers,
@@ -112,12 +116,16 @@ export const createQuote: Handler<'createQuote', FaresDeps> = async (ctx, stops,
   const { pickup, dropoff } = stops;
   if (!ctx.city.contains(pickup) || !ctx.city.contains(dropoff)) throw new Refusal('outside_city');
   assertLongEnough(pickup, dropoff);
+  const priced = ctx.rideOptions.offered.filter(
+    ({ fares }) => fares.confirmed || ctx.service.startingFaresApply(fares.currency),
+  );
+  if (priced.length === 0) throw new Refusal('fares_unconfirmed');
   const balanceDue = await ctx.payments.balanceDue(user.id);
   const options: QuotedOption[] = [];
   const prices: LockedPrice[] = [];
   const unroutable: VehicleType[] = [];
   for (const vehicleType of vehicleTypes) {
-    const offered = ctx.rideOptions.offered.filter((option) => option.vehicleType === vehicleType);
+    const offered = priced.filter((option) => option.vehicleType === vehicleType);
     if (offered.length === 0) continue;
     const trip = routeIfAny(ctx.city, vehicleType, pickup, dropoff, { fromVehicle: false });
     if (!trip) {
@@ -134,6 +142,7 @@ export const createQuote: Handler<'createQuote', FaresDeps> = async (ctx, stops,
         distanceM,
         durationS,
         rates,
+        fareStep: fareStepOf(ctx.city.info),
         surgeBp,
         commissionBp: option.fares.commissionBp,
       });

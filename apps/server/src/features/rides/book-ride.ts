@@ -21,6 +21,7 @@ type NullableColumn = { [Name in keyof RideRow]: null extends RideRow[Name] ? Na
 type Search = NewSearch & Pick<RideRow, 'dueAt' | 'offersMade'>;
 type Draft = Omit<RideRow, NullableColumn | keyof Search | 'requestedAt'> & {
   maxFare: number;
+  fareStep: number;
   optionLabel: string;
 };
 
@@ -52,8 +53,9 @@ async function draftRide(
   const terms = readQuote(ctx, quoteId, riderId);
   const { pickup, dropoff, balanceDue } = terms;
   const { price, label } = chosenOption(ctx, terms, choice);
-  const { optionId, vehicleType, rates, surgeBp, commissionBp, distanceM, durationS } = price;
-  const estFare = priceTrip(rates, price, surgeBp).total;
+  const { optionId, vehicleType, rates, fareStep, surgeBp, commissionBp, distanceM, durationS } = price;
+  const { currency } = ctx.city.info;
+  const estFare = priceTrip({ ...rates, currency, fareStep }, price, surgeBp).total;
   const at = ctx.clock.now();
   const route = ctx.city.route(vehicleType, pickup, dropoff, { at });
   return {
@@ -69,11 +71,12 @@ async function draftRide(
     ...dropoffColumns(stopForDriver(ctx.city, vehicleType, dropoff, route.end, at)),
     ...plannedColumns({ distanceM, durationS, polyline: route.polyline() }),
     ...rates,
-    currency: ctx.city.info.currency,
+    currency,
+    fareStep,
     surgeBp,
     commissionBp,
     estFare,
-    maxFare: fareCap(estFare),
+    maxFare: fareCap(estFare, fareStep),
     dropoffChanged: false,
     cancelCharge: 0,
     formerCharge: 0,

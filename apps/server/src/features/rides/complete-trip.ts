@@ -26,7 +26,7 @@ async function complete(
 ): Promise<RideRow> {
   const fare = meteredFare(ride, trip);
   if (!trip.trusted) await raiseFlag(ctx, tx, ride.id, 'poor_track');
-  if (fare > fareCap(ride.estFare)) await raiseFlag(ctx, tx, ride.id, 'over_new_estimate');
+  if (fare > fareCap(ride.estFare, ride.fareStep)) await raiseFlag(ctx, tx, ride.id, 'over_new_estimate');
   const patch = { ...change, finalFare: fare, ...actualColumns(trip) };
   const outcome = { kind: 'completed', fare, at: change.completedAt } as const;
   return endRide(ctx, tx, ride, outcome, patch, { event: change.status, ...by });

@@ -66,6 +66,7 @@ export function formerDriverRow(ride: RideRow): RideRow {
     riderId: ride.riderId,
     requestedAt: ride.requestedAt,
     currency: ride.currency,
+    fareStep: ride.fareStep,
     surgeBp: ride.surgeBp,
     commissionBp: ride.commissionBp,
     paymentMethod: ride.paymentMethod,

@@ -21,7 +21,7 @@ export const recordCash: Handler<'recordCash', RidesDeps> = async (ctx, { rideId
       throw Refusal.ofField('amount', 'invalid');
 
     await ctx.payments.correctCash(tx, ride, amount - booked);
-    if (amount < booked || amount - booked > fareCap(ride.finalFare) - ride.finalFare)
+    if (amount < booked || amount - booked > fareCap(ride.finalFare, ride.fareStep) - ride.finalFare)
       await raiseFlag(ctx, tx, rideId, 'cash_differs');
     return changeRide(ctx, tx, ride, { cashCollected: amount }, { event: 'cash_recorded', actorId: user.id });
   });

@@ -12,6 +12,7 @@ import type { RidesDeps } from './features/rides/deps';
 import type { Access } from './features/sign-in/access';
 import type { SignInDeps } from './features/sign-in/deps';
 import type { TrackingDeps } from './features/tracking/deps';
+import type { TrafficDeps } from './features/traffic/deps';
 
 /** The whole server, for what starts and stops it. Features see only their own `Deps`, and may not import this. */
 // prettier-ignore
@@ -26,6 +27,7 @@ export interface Context extends
   DriversDeps,
   PaymentsDeps,
   TrackingDeps,
+  TrafficDeps,
   FaresDeps,
   RidesDeps {
   access: Access;

@@ -27,6 +27,7 @@ import { LiveRides } from './features/tracking/live-rides';
 import { PingLog } from './features/tracking/ping-log';
 import { PositionLog } from './features/tracking/position-log';
 import { Tracker } from './features/tracking/tracker';
+import { LiveTraffic } from './features/traffic/live-traffic';
 import { Clock, systemTime, type TimeSource } from './runtime/clock';
 import { createLogger } from './runtime/log';
 import { createMailer, type Mailer, MailSender } from './runtime/mailer';
@@ -67,7 +68,9 @@ async function openCore(config: Config, city: City, overrides: Overrides): Promi
 /** A whole server but for its network: handlers can be called on it directly. Every service is made here. */
 export async function createContext(config: Config, city: City, overrides: Overrides = {}): Promise<Context> {
   const configuredGateway = config.paymentGateway ? await loadGateway(config.paymentGateway) : null;
-  const core = await openCore(config, city, overrides);
+  const opened = await openCore(config, city, overrides);
+  const traffic = new LiveTraffic(opened);
+  const core = { ...opened, city: traffic.timing(city) };
   const allFeatures = [...features, ...(overrides.extraFeatures ?? [])];
 
   const signIn = {
@@ -105,6 +108,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
     isDemo: allFeatures.some((feature) => feature.routes?.getDemo),
     acceptsCards: gateway !== null,
     access,
+    traffic,
     operatorPlaces: cacheOperatorPlaces(core),
     gatewayCalls,
     fleetSync,

@@ -18,6 +18,7 @@ import { safetyFeature } from './features/safety';
 import { serviceFeature } from './features/service';
 import { signInFeature } from './features/sign-in';
 import { trackingFeature } from './features/tracking';
+import { trafficFeature } from './features/traffic';
 
 /**
  * Started in this order. A feature may import only those before it: the lint reads this list to hold that.
@@ -38,6 +39,7 @@ export const features: Feature<Context>[] = [
   trackingFeature,
   faresFeature,
   ridesFeature,
+  trafficFeature,
   presenceFeature,
   safetyFeature,
   backOfficeFeature,

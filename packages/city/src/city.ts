@@ -102,7 +102,7 @@ export interface SpeedLearning {
   /** The speeds after one more batch of drives. */
   learnSpeeds(prior: SpeedModel, batch: readonly DriverSample[]): Generator<void, SpeedModel>;
   /** How many times as long as these speeds expect the latest drives took. */
-  slowdownOf(speeds: SpeedModel, recent: readonly DriverSample[]): number;
+  slowdownOf(speeds: SpeedModel, recent: readonly DriverSample[]): Generator<void, number>;
 }
 
 export interface Gazetteer {

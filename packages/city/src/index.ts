@@ -8,7 +8,6 @@ export type { CitySettings } from './settings/city-settings';
 export { writeSpeeds } from './store/learned-speeds';
 export type * from './travel-times/drive';
 export { BATCH_SIZE } from './travel-times/learn-speeds';
-export { liveEtaS, secondsLeft } from './travel-times/live-eta';
 export { SLOWDOWN_WINDOW_MS } from './travel-times/slowdown';
 export { SpeedLearner } from './travel-times/speed-learner';
 export { SpeedModel } from './travel-times/speed-model';

@@ -151,6 +151,7 @@ export const apiTable: Record<RouteName, Row> = {
   setReportStatus: operators(async ({ rider }) => {
     return { ...(await rider.api.sendReport({ ...report, ...key() })), status: 'closed' };
   }),
+  listRideOutcomes: operators(undefined, 'completed'),
   listBalances: operators(undefined, 'completed'),
   recordSettlement: operators(onDriver({ direction: 'paid', amount: 1 }), 'completed'),
   saveServiceDetails: operators(given({ ...defaultServiceDetails, supportPhone: '030 23125000' })),

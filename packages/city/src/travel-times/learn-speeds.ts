@@ -10,7 +10,7 @@ export const BATCH_SIZE = 2000;
 const DAY_MS = 86_400_000;
 /** A batch of sparse trips over years is no reason to forget everything. */
 const MOST_AGEING_DAYS = 60;
-const SAMPLES_PER_STEP = 20;
+export const SAMPLES_PER_STEP = 20;
 
 // Usual relative errors: of a second in a cell, and of a drive of ten minutes.
 const TRACK_SPREAD = 3;

@@ -13,7 +13,7 @@ import type { WeekClock } from './week-clock';
 /** From this many times a working day's midday, an hour counts as busy. */
 const BUSY_FACTOR = 1.1;
 /** The share of the overhead that is still ahead of a vehicle that is under way. */
-const ARRIVAL_SHARE = 0.6;
+const ARRIVAL_SHARE = 0.45;
 const SCHEDULE_STEPS = 24;
 
 export interface TimingBasis {

@@ -1,5 +1,5 @@
 import type { DriverSample } from './drive';
-import { expectation } from './learn-speeds';
+import { expectation, SAMPLES_PER_STEP } from './learn-speeds';
 import { LEAST_DRIVERS } from './robust-fit';
 import type { SpeedModel } from './speed-model';
 import type { WeekClock } from './week-clock';
@@ -21,9 +21,14 @@ function median(values: readonly number[]): number {
  * How many times as long as usual drives take just now, as in rain: the median driver's figure, shrunk by
  * what chance would explain (the non-negative garrote). On an ordinary day it is exactly 1 nearly all the time.
  */
-export function slowdownOf(model: SpeedModel, clock: WeekClock, recent: readonly DriverSample[]): number {
+export function* slowdownOf(
+  model: SpeedModel,
+  clock: WeekClock,
+  recent: readonly DriverSample[],
+): Generator<void, number> {
   const byDriver = new Map<string, number[]>();
-  for (const sample of recent) {
+  for (const [index, sample] of recent.entries()) {
+    if (index % SAMPLES_PER_STEP === 0) yield;
     const lateness = Math.log(sample.durationS / expectation(model, clock, sample).seconds);
     byDriver.set(sample.driver, [...(byDriver.get(sample.driver) ?? []), lateness]);
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { accountSchema } from './account';
-import { amountSchema, idSchema, instantSchema } from './basics';
+import { amountSchema, idSchema, instantSchema, vehicleTypeSchema } from './basics';
 import { driverProfileSchema, driverStatusSchema } from './driver';
 import { fareTableSchema } from './fare';
 import { receiptSchema, tripListItemSchema } from './ride';
@@ -122,3 +122,15 @@ export const operatorActionSchema = z.object({
   note: z.string().nullable(),
 });
 export type OperatorAction = z.infer<typeof operatorActionSchema>;
+
+/** What a completed ride was estimated at, and what came of it. */
+export const rideOutcomeSchema = z.object({
+  rideId: idSchema,
+  vehicleType: vehicleTypeSchema,
+  estimatedS: z.int(),
+  actualS: z.int(),
+  estFare: amountSchema,
+  finalFare: amountSchema,
+  atCap: z.boolean(),
+});
+export type RideOutcome = z.infer<typeof rideOutcomeSchema>;

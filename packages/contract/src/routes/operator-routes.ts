@@ -21,6 +21,7 @@ import {
   rideRecordSchema,
   rideRowSchema,
   userRecordSchema,
+  rideOutcomeSchema,
 } from '../models/operator';
 import { optionIdsSchema } from '../models/ride-option';
 import { safetyReportSchema } from '../models/safety';
@@ -185,6 +186,14 @@ export const operatorRoutes = {
     'Close or reopen a report',
     z.object({ reportId: idSchema, status: reportStatus }),
     safetyReportSchema,
+  ),
+
+  listRideOutcomes: route(
+    'operator',
+    'GET /operator/ride-outcomes',
+    'The estimate and the outcome of the latest completed rides',
+    emptySchema,
+    z.object({ rides: z.array(rideOutcomeSchema) }),
   ),
 
   listBalances: route(

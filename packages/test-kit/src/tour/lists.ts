@@ -120,6 +120,7 @@ async function tourPeopleLists({ history, operator }: SeededHistory): Promise<vo
   const middle = Math.floor(history.drivers / 4);
   const cursor = `${history.span[1] - middle * 60_000}:`;
   await operator.call('listDrivers', { status: 'approved', cursor }, 'deep page');
+  await operator.call('listRideOutcomes', {});
   await operator.call('listBalances', {});
   await operator.call('listBalances', { cursor: `0:${detailsOf('driver', middle).id}` }, 'deep page');
 }

@@ -15,6 +15,7 @@ import { historyMigration } from './091-history';
 import { textOnceClosedMigration } from './092-text-once-closed';
 import { dropoffChangedMigration } from './100-dropoff-changed';
 import { rideOptionsMigration } from './110-ride-options';
+import { trafficMigration } from './120-traffic';
 import { placesMigration } from './130-places';
 import { lateTapsMigration } from './150-late-taps';
 import { serviceSettingsMigration } from './170-service-settings';
@@ -37,6 +38,7 @@ export const migrations: Record<string, Migration> = {
   '092-text-once-closed': textOnceClosedMigration,
   '100-dropoff-changed': dropoffChangedMigration,
   '110-ride-options': rideOptionsMigration,
+  '120-traffic': trafficMigration,
   '130-places': placesMigration,
   '150-late-taps': lateTapsMigration,
   '170-service-settings': serviceSettingsMigration,

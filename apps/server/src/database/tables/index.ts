@@ -11,6 +11,7 @@ import type { SafetyTables } from './safety';
 import type { ServiceTables } from './service';
 import type { SignInTables } from './sign-in';
 import type { TrackingTables } from './tracking';
+import type { TrafficTables } from './traffic';
 
 /** Each file of this folder declares the tables of the feature that it is named after, which alone writes them. */
 // prettier-ignore
@@ -24,6 +25,7 @@ export type Tables = SignInTables
   & RideTables
   
   & TrackingTables
+  & TrafficTables
   & PaymentTables
   & LocalGatewayTables
   & SafetyTables

@@ -48,10 +48,9 @@ function hasChanged(ride: Ride, before: Ride | null): boolean {
 export function startRideAlerts(): () => void {
   void checkNotifications(false);
   const unsubscribe = useLive.subscribe(({ ride, driverProfile }, before) => {
-    if (ride && hasChanged(ride, before.ride)) {
-      alertRideStatus(ride);
+    if (ride && hasChanged(ride, before.ride)) alertRideStatus(ride);
+    if (ride && (hasChanged(ride, before.ride) || ride.cashCollected !== before.ride?.cashCollected))
       void queryClient.invalidateQueries({ queryKey: [rideDataKey] });
-    }
     // Request the notification permission only once the user waits for a driver or an offer.
     const booked = ride?.status === 'requested' && ride.id !== before.ride?.id;
     if (booked || (driverProfile?.online && !before.driverProfile?.online)) void pushService.register();

@@ -61,7 +61,7 @@ export async function enterUserScope(userId: string): Promise<() => void> {
       upgradeLive,
     ),
     await persistStore(useOutbox, `outbox.${userId}`, (state) => state),
-    await persistStore(useSos, `last-sos.${userId}`, ({ delivered }) => ({ delivered })),
+    await persistStore(useSos, `last-sos.${userId}`, ({ deliveredFor }) => ({ deliveredFor })),
     await persistStore(useUnsentFixes, `fixes.${userId}`, (state) =>
       drivenRide(useLive.getState()) ? state : {},
     ),

@@ -7,12 +7,12 @@ import { usePosition } from './position';
 export interface SosState {
   /** The ride whose SOS sheet is open. */
   openFor: string | null;
-  /** The last SOS that the server confirmed. */
-  delivered: { rideId: string; tripUrl: string | null } | null;
+  /** The ride of the last SOS that the server confirmed. */
+  deliveredFor: string | null;
   refusal: Refusal | null;
 }
 
-export const useSos = create<SosState>(() => ({ openFor: null, delivered: null, refusal: null }));
+export const useSos = create<SosState>(() => ({ openFor: null, deliveredFor: null, refusal: null }));
 
 export function openSos(rideId: string): void {
   useSos.setState({ openFor: rideId, refusal: null });

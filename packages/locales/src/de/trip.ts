@@ -89,6 +89,7 @@ export const trip: typeof english = {
     copyByHand: 'Kopiere den Link von Hand',
     on: 'Dein Link ist aktiv',
     stop: 'Teilen beenden',
+    stillOpen: 'Dein Link ist noch offen',
     stopped: 'Der Link gilt nicht mehr',
   },
   call: { action: 'Anrufen' },

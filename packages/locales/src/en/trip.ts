@@ -84,6 +84,7 @@ export const trip = {
     copyByHand: 'Copy the link from the panel',
     on: 'Your link is live',
     stop: 'Stop sharing',
+    stillOpen: 'Your link is still open',
     stopped: 'The link no longer works',
   },
   call: { action: 'Call' },

@@ -3,6 +3,7 @@ import { account } from './account';
 import { alerts } from './alerts';
 import { booking } from './booking';
 import { cards } from './cards';
+import { cash } from './cash';
 import { common } from './common';
 import { driver } from './driver';
 import { mail } from './mail';
@@ -21,6 +22,7 @@ export default {
   alerts,
   booking,
   cards,
+  cash,
   common,
   driver,
   mail,

@@ -88,6 +88,7 @@ export const trip: typeof english = {
     copyByHand: 'Copia el enlace del panel',
     on: 'Tu enlace está activo',
     stop: 'Dejar de compartir',
+    stillOpen: 'Tu enlace sigue abierto',
     stopped: 'El enlace ya no funciona',
   },
   call: { action: 'Llamar' },

@@ -41,7 +41,7 @@ export function FareSections({
   const format = useFormat();
   if (!final || !actual) return null;
   const money = (amount: number): string => format.money(amount, ride.currency);
-  const hasMoreDue = ride.balanceDue > 0 && (ride.viewer === 'rider' || ride.paymentMethod === 'cash');
+  const hasMoreDue = ride.balanceDue !== 0 && (ride.viewer === 'rider' || ride.paymentMethod === 'cash');
   return (
     <>
       <ReceiptSection title={t('trip.receipt.fare')}>
@@ -55,7 +55,10 @@ export function FareSections({
         />
         {hasMoreDue && (
           <>
-            <AmountLine label={t('booking.fare.balanceDue')} amount={money(ride.balanceDue)} />
+            <AmountLine
+              label={t(ride.balanceDue > 0 ? 'booking.fare.balanceDue' : 'cash.credit')}
+              amount={money(ride.balanceDue)}
+            />
             <AmountLine
               strong
               label={t('booking.fare.total')}

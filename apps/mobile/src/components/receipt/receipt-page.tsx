@@ -6,12 +6,15 @@ import { MenuRow } from '@/components/common/menu-row';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
+import { AfterRideSos } from '@/components/safety/after-ride-sos';
+import { SharedLink } from '@/components/trip/shared-link';
 import { useAccount } from '@/hooks/use-account';
 import { useTranslation } from '@/hooks/use-translation';
 import { useActiveRide } from '@/stores/live';
 import { draftFromRide } from '@/stores/trip-draft';
 import { errorMessage } from '@/utils/error-message';
 
+import { CashDifference } from './cash-difference';
 import { FareSections } from './fare-sections';
 import { PaymentSection, PayoutSection } from './money-sections';
 import { RatingCard } from './rating-card';
@@ -46,8 +49,10 @@ export function ReceiptPage({ receipt }: { receipt: Receipt }): ReactElement {
   );
 
   return (
-    <Page title={t('trip.receipt.title')} leave="close" footer={footer}>
+    <Page title={t('trip.receipt.title')} leave="close" action={<AfterRideSos ride={ride} />} footer={footer}>
       <ReceiptSummary receipt={receipt} />
+      <CashDifference ride={ride} />
+      <SharedLink ride={ride} />
       {ride.status === 'completed' && <RatingCard receipt={receipt} control={rating.control} />}
       <PayoutSection receipt={receipt} />
       <FareSections receipt={receipt} />

@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Translate } from '@/locales/i18n';
+import { useUnsentCash } from '@/services/outbox/cash';
 
 /** In characters. A longer amount needs the drawing's room, or it would break between two digits. */
 const SHORT_AMOUNT = 8;
@@ -26,6 +27,7 @@ function outcomeOf({ status, cancelledBy, viewer }: Ride, t: Translate): string 
 
 /** The one amount that matters most to whoever is looking, and what it is. */
 function headlineAmountOf(ride: Ride, t: Translate): { amount: number; note: string } {
+  if (ride.cashCollected !== null) return { amount: ride.cashCollected, note: t('cash.paid') };
   const cash =
     ride.paymentMethod === 'cash' && ride.finalFare !== null ? ride.finalFare + ride.balanceDue : null;
   if (ride.viewer === 'driver') {
@@ -56,7 +58,8 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
   const optionText = useOptionText();
   const format = useFormat();
   const mapAvailable = useMapAvailable();
-  const lead = headlineAmountOf(ride, t);
+  const unsentCash = useUnsentCash(ride.id) ?? null;
+  const lead = headlineAmountOf({ ...ride, cashCollected: ride.cashCollected ?? unsentCash }, t);
   const amount = format.money(lead.amount, ride.currency);
   const path = actual?.polyline
     ? { polyline: actual.polyline }

@@ -43,10 +43,10 @@ function SosSheet({ rideId }: { rideId: string }): ReactElement {
   const [deviceProblem, setDeviceProblem] = useState<string>();
   const { position, ageMs } = useLastPosition(rideId);
   const unsent = useHasUnsentSos(rideId);
-  const delivered = useSos((state) => (state.delivered?.rideId === rideId ? state.delivered : null));
+  const delivered = useSos((state) => state.deliveredFor === rideId);
   const refusal = useSos((state) => state.refusal);
-  const isLinkOpen = useLive(({ ride }) => ride?.id === rideId && ride.shared);
-  const isRaised = hasRaised || unsent || delivered !== null;
+  const url = useLive(({ ride }) => (ride?.id === rideId && ride.shared ? ride.shareUrl : null));
+  const isRaised = hasRaised || unsent || delivered;
   const isStale = ageMs > timing.reachableMs;
 
   function dial(): void {
@@ -57,7 +57,6 @@ function SosSheet({ rideId }: { rideId: string }): ReactElement {
   }
 
   function text(to: string): void {
-    const url = isLinkOpen ? delivered?.tripUrl : null;
     const sentences = [
       t('trip.sos.message'),
       url && t('trip.sos.messageLink', { url }),

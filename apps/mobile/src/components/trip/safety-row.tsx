@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/common/round-button';
-import { toast, toastFailure } from '@/components/common/toasts';
+import { toastFailure } from '@/components/common/toasts';
 import { CallButton } from '@/components/safety/call-button';
 import { SosButton } from '@/components/safety/sos-button';
 import { useTranslation } from '@/hooks/use-translation';
@@ -18,18 +18,11 @@ import { SharedLink } from './shared-link';
 export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
   const t = useTranslation();
   const rideId = ride.id;
-  const refresh = async (): Promise<void> => applyRide(await api.getRide({ rideId }));
   const share = useMutation({
     async mutationFn() {
       const { url } = await api.shareTrip({ rideId });
-      await Promise.all([shareLink(url), refresh()]);
-      return url;
+      await Promise.all([shareLink(url), api.getRide({ rideId }).then(applyRide)]);
     },
-    onError: toastFailure,
-  });
-  const revoke = useMutation({
-    mutationFn: () => api.stopSharing({ rideId }).then(refresh),
-    onSuccess: () => toast(t('trip.share.stopped')),
     onError: toastFailure,
   });
   return (
@@ -51,9 +44,7 @@ export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
           <SosButton rideId={rideId} />
         </View>
       </View>
-      {ride.shared && (
-        <SharedLink url={share.data} stopping={revoke.isPending} onStop={() => revoke.mutate()} />
-      )}
+      <SharedLink ride={ride} />
     </>
   );
 }

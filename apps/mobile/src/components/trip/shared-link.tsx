@@ -1,42 +1,49 @@
+import type { Ride } from '@ride/contract';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { PillButton } from '@/components/common/pill-button';
+import { toast, toastFailure } from '@/components/common/toasts';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
+import { api } from '@/services/api';
+import { resync } from '@/services/live-sync';
+import { queries, queryClient } from '@/services/queries';
 
-interface Props {
-  /** Unknown after a restart, until the trip is shared again. */
-  url: string | undefined;
-  stopping: boolean;
-  onStop: () => void;
-}
-
-/** One row, since it stays for the rest of the ride and takes its height from the map. */
-export function SharedLink({ url, stopping, onStop }: Props): ReactElement {
+/** The open trip link, and the way to revoke it. One row, since it takes its height from the map. */
+export function SharedLink({ ride: { id: rideId, shareUrl, shared } }: { ride: Ride }): ReactElement | null {
   const t = useTranslation();
+  const palette = usePalette();
+  const revoke = useMutation({
+    async mutationFn() {
+      await api.stopSharing({ rideId });
+      await Promise.all([resync(), queryClient.invalidateQueries(queries.receipt(rideId))]);
+    },
+    onSuccess: () => toast(t('trip.share.stopped')),
+    onError: toastFailure,
+  });
+  if (!shareUrl) return null;
   return (
-    <View style={[styles.row, { backgroundColor: usePalette().goldTint }]}>
+    <View style={[styles.row, { backgroundColor: palette.goldTint }]}>
       <Icon name="link-variant" size={20} tone="goldText" />
       <View aria-live="polite" style={styles.words}>
         <AppText kind="small" weight="medium">
-          {t('trip.share.on')}
+          {t(shared ? 'trip.share.on' : 'trip.share.stillOpen')}
         </AppText>
-        {url !== undefined && (
-          <AppText kind="caption" tone="quiet" numberOfLines={1} selectable testID="trip-link">
-            {url}
-          </AppText>
-        )}
+        <AppText kind="caption" tone="quiet" numberOfLines={1} selectable testID="trip-link">
+          {shareUrl}
+        </AppText>
       </View>
       <PillButton
         kind="link"
         size="small"
         label={t('trip.share.stop')}
-        busy={stopping}
-        onPress={onStop}
+        busy={revoke.isPending}
+        onPress={() => revoke.mutate()}
         style={styles.stop}
       />
     </View>

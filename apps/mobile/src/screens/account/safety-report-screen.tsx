@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { limits, reportCategories, reportFormSchema } from '@ride/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
@@ -22,15 +22,20 @@ import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
 import { queries } from '@/services/queries';
+import { useActiveRide } from '@/stores/live';
 import { errorMessage } from '@/utils/error-message';
 
 type ReportForm = z.output<typeof reportFormSchema>;
 
 export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyReport'>): ReactElement {
   const t = useTranslation();
-  const rideId = route.params?.rideId;
-  const ride = useQuery({ ...queries.receipt(rideId ?? ''), enabled: rideId !== undefined }).data?.ride;
-  const title = t(rideId ? 'trip.receipt.report' : 'account.safety.title');
+  // A report that is begun during a ride is about that ride, even if it ends meanwhile.
+  const [rideUnderWay] = useState(useActiveRide());
+  const namedId = route.params?.rideId;
+  const named = useQuery({ ...queries.receipt(namedId ?? ''), enabled: namedId !== undefined }).data?.ride;
+  const ride = namedId ? named : rideUnderWay;
+  const rideId = namedId ?? rideUnderWay?.id;
+  const title = t(namedId ? 'trip.receipt.report' : 'account.safety.title');
   const categories = reportCategories.filter(
     (value) => value !== 'driver_mismatch' || ride?.viewer !== 'driver',
   );

@@ -14,6 +14,7 @@ import { SearchPill } from '@/components/home/search-pill';
 import { WhatsNear } from '@/components/home/whats-near';
 import { useMapAvailable } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
+import { AfterRideSos } from '@/components/safety/after-ride-sos';
 import { useCity, useAccount } from '@/hooks/use-account';
 import { useCurrentLocation, useSteadyPosition } from '@/hooks/use-current-location';
 import { useMapFrame } from '@/hooks/use-map-frame';
@@ -77,6 +78,7 @@ export function RiderHomeScreen(): ReactElement {
           label={t('booking.home.changePickup', { address: pickupText })}
           onPress={() => search('pickup')}
         />
+        <AfterRideSos />
       </MapTopBar>
       <MapPanel
         maxShare={0.8}

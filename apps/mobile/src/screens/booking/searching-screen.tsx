@@ -9,6 +9,7 @@ import { PillButton } from '@/components/common/pill-button';
 import { RouteLine } from '@/components/common/route-line';
 import { CityMap } from '@/components/map/city-map';
 import { BackgroundNotice } from '@/components/trip/background-notice';
+import { SosPill } from '@/components/safety/sos-button';
 import { FareSummary } from '@/components/trip/fare-summary';
 import { NoDriverPanel } from '@/components/trip/no-driver-panel';
 import { PendingCancel } from '@/components/trip/pending-cancel';
@@ -62,7 +63,9 @@ export function SearchingScreen({ navigation }: ScreenProps<'Searching'>): React
         pickup={ride.pickup}
         pulseAt={searching ? ride.pickup : null}
       />
-      <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight} />
+      <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight}>
+        <SosPill rideId={ride.id} />
+      </MapTopBar>
       <Panel key={ride.id} ride={ride} onHeightChange={frame.onPanelHeight} />
     </View>
   );

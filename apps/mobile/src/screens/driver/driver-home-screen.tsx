@@ -12,6 +12,7 @@ import { EarningsPill } from '@/components/driver/home/earnings-pill';
 import { RequestCard } from '@/components/driver/home/request-card';
 import { useMapAvailable } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
+import { AfterRideSos } from '@/components/safety/after-ride-sos';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
 import { useApplicationDraft } from '@/stores/application-draft';
@@ -54,6 +55,9 @@ export function DriverHomeScreen(): ReactElement {
         cameraKey={cameraKey}
       />
       {showsEarnings && <EarningsPill top={top + space.md} />}
+      <View style={[styles.sos, { top: top + space.md + (showsEarnings ? pillRoom : 0) }]}>
+        <AfterRideSos />
+      </View>
       {panel()}
     </View>
   );
@@ -61,4 +65,5 @@ export function DriverHomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
+  sos: { position: 'absolute', right: space.lg },
 });

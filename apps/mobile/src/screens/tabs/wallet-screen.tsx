@@ -61,6 +61,9 @@ function WaysToPay({ wallet }: { wallet: Wallet }): ReactElement {
       {wallet.balanceDue > 0 && (
         <Notice text={t('account.wallet.due', { amount: format.money(wallet.balanceDue) })} />
       )}
+      {wallet.credit > 0 && (
+        <Notice kind="success" text={t('cash.wallet', { amount: format.money(wallet.credit) })} />
+      )}
       <SectionTitle text={t('account.wallet.methods')} />
       {wallet.cards.map((card) => (
         <WalletCard key={card.id} card={card} />

@@ -4,6 +4,7 @@ import { useConnectivity } from '@/stores/connectivity';
 import { isFinalRefusal } from '@/utils/final-refusal';
 
 import { serverNow } from '../server-time';
+import { cashSender } from './cash-sender';
 import { sosSender } from './sos-sender';
 import { isQueued, type OutboxEntry, type Sender, useOutbox } from './store';
 import { tapSender } from './tap-sender';
@@ -19,6 +20,7 @@ const senders: { [Kind in OutboxEntry['kind']]: Sender<OutboxEntry & { kind: Kin
   start: tapSender,
   complete: tapSender,
   cancel: tapSender,
+  cash: cashSender,
   sos: sosSender,
 };
 const senderOf = (entry: OutboxEntry): Sender<OutboxEntry> => senders[entry.kind];

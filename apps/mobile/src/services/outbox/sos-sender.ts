@@ -3,6 +3,8 @@ import { t } from '@/locales/i18n';
 import { freshestPosition, useSos } from '@/stores/sos';
 
 import { api } from '../api';
+import { resync } from '../live-sync';
+import { serverNow } from '../server-time';
 import type { Sender, SosEntry } from './store';
 
 export const sosSender: Sender<SosEntry> = {
@@ -10,8 +12,11 @@ export const sosSender: Sender<SosEntry> = {
   async send({ rideId, key, position: whenRaised }) {
     const known = freshestPosition(rideId, whenRaised);
     const position = known && { lat: known.lat, lng: known.lng };
-    const { tripUrl } = await api.raiseSos({ rideId, key, position });
-    useSos.setState({ delivered: { rideId, tripUrl } });
+    const positionAgeMs = known ? Math.max(0, serverNow() - known.at) : 0;
+    await api.raiseSos({ rideId, key, position, positionAgeMs });
+    useSos.setState({ deliveredFor: rideId });
+    // An SOS opens a trip link, which the text to the contact needs even if the socket is down.
+    void resync();
     if (useSos.getState().openFor !== rideId) toast(t('trip.sos.sent'));
   },
   onRefused({ rideId }, refusal) {

@@ -18,7 +18,9 @@ interface Envelope {
 /** `firstAt` is earlier than `at` for the repeat of a tap that was discarded. */
 export type TapEntry = Envelope & Tap & { firstAt: number };
 export type SosEntry = Envelope & { kind: 'sos'; position: TimedPoint | null };
-export type OutboxEntry = TapEntry | SosEntry;
+/** The cash that the driver was told to collect while Complete waited. */
+export type CashEntry = Envelope & { kind: 'cash'; amount: number };
+export type OutboxEntry = TapEntry | CashEntry | SosEntry;
 
 export type DiscardedTap = TapEntry & { cause: 'expired' | 'refused' };
 

@@ -1,6 +1,9 @@
 import { type Ride, timing } from '@ride/contract';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
+import { HeadlineAmount } from '@/components/common/headline-amount';
 import { Notice } from '@/components/common/notice';
 import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
@@ -24,6 +27,17 @@ export function PaymentNotice({ ride }: { ride: Ride }): ReactElement {
       icon="cash"
       text={t(balanceDue > 0 ? 'driver.trip.cashWithBalance' : 'driver.trip.cash', amounts)}
     />
+  );
+}
+
+export function OfflineCashNotice({ amount, currency }: { amount: number; currency: string }): ReactElement {
+  const t = useTranslation();
+  const money = useFormat().money(amount, currency);
+  return (
+    <View accessible aria-live="polite">
+      <HeadlineAmount amount={money} testID="offline-cash" />
+      <AppText kind="small">{t('driver.trip.cashOffline', { amount: money })}</AppText>
+    </View>
   );
 }
 

@@ -12,7 +12,7 @@ import { DriverCancelSheet } from './cancel-sheet';
 import { NextStop } from './next-stop';
 import { RiderRow } from './rider-row';
 import { StartStep } from './start-step';
-import { ExpiredNotice, PaymentNotice, QueuedNotice } from './trip-notices';
+import { ExpiredNotice, OfflineCashNotice, PaymentNotice, QueuedNotice } from './trip-notices';
 import type { TripSteps } from './use-trip-steps';
 
 const statusAtStep = { arrive: 'matched', start: 'driver_arrived', complete: 'in_progress' } as const;
@@ -28,7 +28,7 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
   const t = useTranslation();
   const locationProblem = useLocationProblem();
   const [cancelling, setCancelling] = useState(false);
-  const { step, carrying, busy, queued, ending, expired } = steps;
+  const { step, carrying, busy, queued, ending, expired, offlineCash } = steps;
   const end = carrying ? 'dropoff' : 'pickup';
   const waitingSince = step === 'start' && !carrying ? (ride.arrivedAt ?? queued[0].firstAt) : null;
 
@@ -61,6 +61,9 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
         header={<NextStop end={end} stop={ride[end]} waitingSince={waitingSince} />}
         footer={
           <>
+            {offlineCash !== undefined && step === 'complete' && (
+              <OfflineCashNotice amount={offlineCash} currency={ride.currency} />
+            )}
             {queued.length > 0 && <QueuedNotice taps={queued} />}
             {expired && <ExpiredNotice tap={expired} />}
             {mainAction()}
@@ -73,7 +76,7 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
         )}
         <Divider />
         <RiderRow ride={ride} mayCancel={!ending && !busy} onCancel={() => setCancelling(true)} />
-        {step === 'complete' && <PaymentNotice ride={ride} />}
+        {step === 'complete' && offlineCash === undefined && <PaymentNotice ride={ride} />}
       </MapPanel>
       {cancelling && (
         <DriverCancelSheet

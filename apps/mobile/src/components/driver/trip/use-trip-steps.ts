@@ -5,6 +5,7 @@ import { askToConfirm, dismissConfirm } from '@/components/common/confirm-dialog
 import { toastFailure } from '@/components/common/toasts';
 import { t } from '@/locales/i18n';
 import { recentFix } from '@/services/driver/fresh-fix';
+import { forgetCash, sendCash, useUnsentCash } from '@/services/outbox/cash';
 import type { DiscardedTap, Tap, TapEntry } from '@/services/outbox/store';
 import { forgetTap, sendTap, useDiscardedTaps, usePendingTaps } from '@/services/outbox/taps';
 
@@ -28,6 +29,8 @@ export interface TripSteps {
   ending: boolean;
   /** A tap that expired in the outbox, and has to be made again. */
   expired: DiscardedTap | undefined;
+  /** What to collect in cash, once Complete has to wait and the final fare can't be known. */
+  offlineCash: number | undefined;
   reachStop: (kind: keyof typeof stops) => Promise<void>;
   /** Resolves to false if the PIN was refused. */
   start: (pin: string) => Promise<boolean>;
@@ -60,6 +63,13 @@ export function useTripSteps(ride: Ride): TripSteps {
   const expired = discarded.filter(({ cause }) => cause === 'expired');
   const step = stepOf(ride, queued);
 
+  const offlineCash = useUnsentCash(ride.id);
+  const needsCashAmount = ride.paymentMethod === 'cash' && has(queued, 'complete');
+  const estimatedCash = ride.estimate.total + ride.balanceDue;
+
+  useEffect(() => {
+    if (needsCashAmount) sendCash(ride.id, estimatedCash);
+  }, [needsCashAmount, ride.id, estimatedCash]);
   // A question about this ride makes no sense once it has ended.
   useEffect(() => dismissConfirm, []);
 
@@ -93,7 +103,10 @@ export function useTripSteps(ride: Ride): TripSteps {
     const refusal = await send({ kind, confirmed });
     if (!isRefusal(refusal, 'far_from_pickup', 'far_from_dropoff')) return;
     if (await confirmFar(kind)) await send({ kind, confirmed: true });
-    else forgetTap(ride.id, kind);
+    else {
+      forgetTap(ride.id, kind);
+      forgetCash(ride.id);
+    }
   }
 
   return {
@@ -103,6 +116,7 @@ export function useTripSteps(ride: Ride): TripSteps {
     queued,
     ending: has(queued, 'cancel') || (step === 'complete' && has(queued, 'complete')),
     expired: expired.find(({ kind }) => kind === 'cancel' || (kind === step && kind !== sending)),
+    offlineCash,
     reachStop,
     start: async (pin) => (await send({ kind: 'start', pin })) === null,
     cancel: async (reason) => void (await send({ kind: 'cancel', reason })),

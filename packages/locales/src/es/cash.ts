@@ -1,0 +1,14 @@
+import type { cash as english } from '../en/cash';
+
+export const cash: typeof english = {
+  over: 'Tu conductor estaba sin conexión y cobró %{collected}. El viaje costó %{total}, así que descontaremos %{difference} de tu próximo viaje.',
+  short:
+    'Tu conductor estaba sin conexión y cobró %{collected}. El viaje costó %{total}, así que sumaremos %{difference} a tu próximo viaje.',
+  driver:
+    'Cobraste %{collected} sin conexión y el viaje costó %{total}. Ajustaremos los %{difference} con el pasajero. Tu ganancia no cambia.',
+  paid: 'Pagado en efectivo',
+  credit: 'Saldo a favor de un viaje anterior',
+  wallet: 'Tienes %{amount} a favor. Se descontará de tu próximo viaje.',
+  notRecorded:
+    'No se pudo registrar el efectivo porque el viaje no se completó. Repórtalo desde el recibo del viaje.',
+};

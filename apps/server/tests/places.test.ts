@@ -1,5 +1,13 @@
 import { limits } from '@ride/contract';
-import { book, hospital, market, refused, startRideServer, station, tapOn } from '@ride/test-kit/ride-steps';
+import {
+  bookingFor,
+  hospital,
+  market,
+  refused,
+  startRideServer,
+  station,
+  tapOn,
+} from '@ride/test-kit/ride-steps';
 import { expect, test } from 'vitest';
 
 const rank = {
@@ -60,7 +68,8 @@ test('a removed recent place and a deleted saved one stay away until the next ri
   const server = await startRideServer();
   const [rider, other] = [await server.rider(), await server.rider()];
   async function rideTo(dropoff, person = rider) {
-    const ride = await book(server, person, { pickup: station, dropoff });
+    const quote = await person.api.createQuote({ pickup: station, dropoff });
+    const ride = await person.api.bookRide({ ...(await bookingFor(person)), quoteId: quote.id });
     await person.api.cancelRide({ ...tapOn(ride), reason: 'other' });
     await server.advance(1000);
   }

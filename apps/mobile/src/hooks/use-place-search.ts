@@ -1,4 +1,4 @@
-import { type FoundPlace, type LatLng, limits } from '@ride/contract';
+import { type FoundPlace, type LatLng, limits, type SearchHint } from '@ride/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
@@ -10,6 +10,8 @@ const pauseMs = 150;
 
 export interface PlaceSearch {
   places: FoundPlace[];
+  /** Why a pasted link is of no use. */
+  hint?: SearchHint;
   /** The server has answered for exactly what is typed. */
   answered: boolean;
   error: Error | null;
@@ -26,15 +28,9 @@ export function usePlaceSearch(typed: string, near?: LatLng | null): PlaceSearch
   }, [wanted]);
 
   const input = { query, ...(near && coarsePoint(near)) };
-  const {
-    data = [],
-    isSuccess,
-    isPlaceholderData,
-    error,
-    refetch,
-  } = useQuery({
+  const { data, isSuccess, isPlaceholderData, error, refetch } = useQuery({
     queryKey: ['place-search', input],
-    queryFn: async ({ signal }) => (await api.searchPlaces(input, { signal })).places,
+    queryFn: ({ signal }) => api.searchPlaces(input, { signal }),
     enabled: query !== '',
     placeholderData: query === '' ? undefined : keepPreviousData,
   });
@@ -43,7 +39,8 @@ export function usePlaceSearch(typed: string, near?: LatLng | null): PlaceSearch
   const stillFits = ({ name, address }: FoundPlace): boolean =>
     wanted !== '' && matchesAllWords(`${name} ${address}`, wanted);
   return {
-    places: answered ? data : data.filter(stillFits),
+    places: (data?.places ?? []).filter((place) => answered || stillFits(place)),
+    hint: answered ? data?.hint?.code : undefined,
     answered,
     error: query === wanted ? error : null,
     retry: () => void refetch(),

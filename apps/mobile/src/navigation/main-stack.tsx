@@ -12,6 +12,7 @@ import { ProfileSetupScreen } from '@/screens/auth/profile-setup-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
 import { ChangeDropoffScreen } from '@/screens/booking/change-dropoff-screen';
 import { LiveTripScreen } from '@/screens/booking/live-trip-screen';
+import { PinPlaceScreen } from '@/screens/booking/pin-place-screen';
 import { ReceiptScreen } from '@/screens/booking/receipt-screen';
 import { RideOptionsScreen } from '@/screens/booking/ride-options-screen';
 import { SearchScreen } from '@/screens/booking/search-screen';
@@ -37,6 +38,7 @@ export function MainStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="SetOnMap" component={SetOnMapScreen} />
+          <Stack.Screen name="PinPlace" component={PinPlaceScreen} />
           <Stack.Screen name="RideOptions" component={RideOptionsScreen} />
           <Stack.Screen name="Searching" component={SearchingScreen} />
           <Stack.Screen name="LiveTrip" component={LiveTripScreen} />

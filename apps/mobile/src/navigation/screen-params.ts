@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Stop } from '@ride/contract';
 
 export type TabParams = Record<'Home' | 'Trips' | 'Wallet' | 'Account', undefined>;
 
@@ -9,11 +10,13 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   Search: { editing?: 'pickup' | 'dropoff' } | undefined;
-  SetOnMap: { editing: 'pickup' | 'dropoff' };
+  /** An `estimate` is an address that the map lacks, whose position the rider is to check. */
+  SetOnMap: { editing: 'pickup' | 'dropoff'; estimate?: Stop };
+  PinPlace: { returnTo: 'AddPlace' | 'ChangeDropoff'; estimate?: Stop };
   RideOptions: undefined;
   Searching: undefined;
   LiveTrip: undefined;
-  ChangeDropoff: undefined;
+  ChangeDropoff: { pinned: Stop } | undefined;
   Receipt: { rideId: string };
 
   DriverApplication: undefined;
@@ -23,7 +26,7 @@ export type StackParams = {
   SafetyReport: { rideId?: string } | undefined;
   EditProfile: undefined;
   SavedPlaces: undefined;
-  AddPlace: undefined;
+  AddPlace: { pinned: Stop } | undefined;
   Display: undefined;
   DataCollected: undefined;
 };

@@ -28,8 +28,13 @@ const CROSSING_FAME = 0.3;
 /** Each name is loosely typed, and that they meet bears both out. */
 const NAME_WEIGHT = 0.7;
 
+interface Split {
+  sides: string[][];
+  cost: number;
+}
+
 /** Each way to cut folded text in two names. A name may hold a joining word itself. */
-function splitsOf(folded: string): { sides: string[][]; cost: number }[] {
+function splitsOf(folded: string): Split[] {
   const text = folded.replace(LEADING_CORNER, '');
   return JOINS.flatMap(([join, cost]) =>
     [...text.matchAll(join)].slice(0, MOST_SPLITS).map(({ index, 0: { length } }) => ({
@@ -38,24 +43,34 @@ function splitsOf(folded: string): { sides: string[][]; cost: number }[] {
     })),
   )
     .filter(({ sides }) => sides.every(({ length }) => length > 0 && length <= MOST_NAME_WORDS))
+    .filter(
+      ({ cost, sides }) => cost === 0 || !sides.some((words) => words.every((word) => /^\d/.test(word))),
+    )
     .slice(0, MOST_SPLITS);
 }
 
+function crossingsOf(context: SearchContext, { sides, cost: joinCost }: Split): Match[] {
+  const firsts = streetsNamed(context, sides[0], false);
+  if (firsts.size === 0) return [];
+  const seconds = streetsNamed(context, sides[1], true);
+  return [...firsts].flatMap(([street, firstCost]) =>
+    context.junctions.of(street).flatMap(({ other, touches, lat, lng }): Match[] => {
+      const secondCost = seconds.get(other);
+      if (secondCost === undefined) return [];
+      const cost =
+        (touches ? COST.crossing : COST.nearMiss) + joinCost + NAME_WEIGHT * (firstCost + secondCost);
+      const name = `${street.name} & ${other.name}`;
+      const rank = cost + context.standing({ lat, lng, fame: CROSSING_FAME });
+      return [{ place: { name, address: street.address, kind: 'street', lat, lng }, cost, rank }];
+    }),
+  );
+}
+
 export function findCrossings(context: SearchContext, folded: string): Match[] {
-  return splitsOf(folded).flatMap(({ sides, cost: joinCost }) => {
-    const firsts = streetsNamed(context, sides[0], false);
-    if (firsts.size === 0) return [];
-    const seconds = streetsNamed(context, sides[1], true);
-    return [...firsts].flatMap(([street, firstCost]) =>
-      context.junctions.of(street).flatMap(({ other, touches, lat, lng }): Match[] => {
-        const secondCost = seconds.get(other);
-        if (secondCost === undefined) return [];
-        const cost =
-          (touches ? COST.crossing : COST.nearMiss) + joinCost + NAME_WEIGHT * (firstCost + secondCost);
-        const name = `${street.name} & ${other.name}`;
-        const rank = cost + context.standing({ lat, lng, fame: CROSSING_FAME });
-        return [{ place: { name, address: street.address, kind: 'street', lat, lng }, cost, rank }];
-      }),
-    );
-  });
+  const matches: Match[] = [];
+  for (const split of splitsOf(folded)) {
+    if (matches.some(({ cost }) => cost <= split.cost + COST.nearMiss)) break;
+    matches.push(...crossingsOf(context, split));
+  }
+  return matches;
 }

@@ -44,7 +44,7 @@ const DETAILS = [
   pattern(`(?:${WHICH_BEFORE} )?${ENTRANCE}(?: ${WHICH_AFTER})?(?: ${ARTICLE}| ${ID})?`),
   // "#305-21 Main St", "3/21 Main St", "#305, 21 Main St" and "21 Main St #305".
   /^(?:# ?\d\w{0,4} ?[-–/, ]|\d\w{0,4} ?[-–/]) ?(?=\d+[a-z]? \d*\p{L})/gu,
-  /(?<=^\d[^#]{4,60})# ?\w{1,5}/gu,
+  /#(?<=^\d[^#]{4,60}#) ?\w{1,5}/gu,
 ];
 const LEADING = pattern(`^(?:${BESIDE}|${AT}) `);
 const LEADING_ARTICLE = pattern(`^${ARTICLE} `);

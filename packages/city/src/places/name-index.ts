@@ -2,15 +2,17 @@ import type { LatLng } from '@ride/contract';
 import type { Entry } from './directory';
 import { fitLabel, STRAY_WORD_COST, type Fit, type TypedWord } from './label-fit';
 import { labelsOf, type Label } from './labels';
-import type { Vocabulary } from './vocabulary';
+import type { Readings, ReadOptions, Vocabulary } from './vocabulary';
 import { isNumber, NUMBER_SIGNS } from './words';
 
 /**
- * The work left to one query, which may be read in many ways, in steps of about a microsecond. It is counted
+ * The work left to one way of reading a query, in steps of about a microsecond. It is counted
  * and not timed, so that a query has the same answer on a busy server.
  */
 export class Budget {
-  private left = 3500;
+  /** What has been worked out for the query already, and costs nothing more. */
+  readonly readings = new Map<string, Readings>();
+  private left = 1600;
 
   get isSpent(): boolean {
     return this.left <= 0;
@@ -31,9 +33,10 @@ export interface FitOptions {
 }
 
 const COMMON_WORD_NAMES = 600;
+const FEW_WORDS = 3;
 /** Names tried, times words typed. */
 const MOST_COMPARISONS = 1500;
-const STEPS = { word: 50, comparison: 0.3, posting: 0.02, ranking: 0.08 };
+const STEPS = { word: 50, term: 0.05, comparison: 0.25, posting: 0.02, ranking: 0.12 };
 
 const mostTried = (wordCount: number): number => Math.ceil(MOST_COMPARISONS / (wordCount + 2));
 
@@ -77,9 +80,9 @@ export class NameIndex {
   fits(words: readonly string[], options: FitOptions): Map<Entry, Fit> {
     const fits = new Map<Entry, Fit>();
     if (options.budget.isSpent) return fits;
-    const typed = this.read(words, options.mayBeUnfinished ?? true);
+    const typed = this.read(words, options);
     const candidates = this.likeliest(this.candidates(typed, options), words.length, options);
-    options.budget.spend(words.length * (STEPS.word + STEPS.comparison * candidates.length));
+    options.budget.spend(STEPS.comparison * words.length * candidates.length);
     for (const label of candidates) {
       const fit = fitLabel(label, typed);
       if (fit && fit.cost < (fits.get(label.entry)?.cost ?? Infinity)) fits.set(label.entry, fit);
@@ -87,8 +90,17 @@ export class NameIndex {
     return fits;
   }
 
-  private read(words: readonly string[], mayBeUnfinished: boolean): TypedWord[] {
+  private read(words: readonly string[], { budget, mayBeUnfinished = true }: FitOptions): TypedWord[] {
     const { vocabulary } = this;
+    const read = (word: string, how: ReadOptions): Readings => {
+      const key = [word, how.isLast, how.typos, how.digitsInName].join();
+      const known = budget.readings.get(key);
+      if (known) return known;
+      if (how.typos) budget.spend(STEPS.word);
+      const readings = vocabulary.read(word, how);
+      budget.readings.set(key, readings);
+      return readings;
+    };
     const last = mayBeUnfinished ? words.length - 1 : -1;
     const values = words.map((word) => vocabulary.numerals.valueOf(word));
     return words.map((text, i) => {
@@ -100,11 +112,11 @@ export class NameIndex {
         isNumber: isNumber(text),
         isNumberSign: NUMBER_SIGNS.has(text),
         isHousePart: /^(\D\d{1,2}|bis|ter)$/.test(text),
-        alone: vocabulary.read(text, { isLast: i === last, typos: true, digitsInName }),
+        alone: read(text, { isLast: i === last, typos: true, digitsInName }),
         // Two numbers in a row stay two numbers.
         withNext:
           next !== undefined && !/\d \d/.test(`${text} ${next}`)
-            ? vocabulary.read(text + next, { isLast: i + 1 === last, typos: false, digitsInName })
+            ? read(text + next, { isLast: i + 1 === last, typos: false, digitsInName })
             : undefined,
       };
     });
@@ -118,6 +130,7 @@ export class NameIndex {
       const terms = readings.map((each) => each.terms());
       let count = 0;
       for (const some of terms) for (const term of some) count += firstPosting[term + 1] - firstPosting[term];
+      budget.spend(STEPS.term * (terms[0].length + 100));
       return { word, readings, terms, count };
     });
     const rarest = Math.min(
@@ -129,7 +142,8 @@ export class NameIndex {
     saved.fill(0);
     for (const { readings, terms, count } of byWord.sort((a, b) => a.count - b.count)) {
       const bringsNames = count <= Math.max(rarest, COMMON_WORD_NAMES);
-      if (!bringsNames && found.length <= mostTried(typed.length)) break;
+      // Among several rarer words, a common one hardly tells names apart.
+      if (!bringsNames && (found.length <= mostTried(typed.length) || typed.length > FEW_WORDS)) break;
       budget.spend(STEPS.posting * count);
       savedByWord.fill(0);
       for (const [i, reading] of readings.entries()) {

@@ -56,10 +56,11 @@ export class PlaceSearch {
     const onGrid = grid ? findGridAddresses(context, grid) : [];
     // Read as plain words, a grid address's numbers would name other streets.
     const isGridOnly = grid !== undefined && (onGrid.length > 0 || isNumberedStreet(grid));
+    const crossingContext = { ...context, budget: new Budget() };
     const byName = (text: string): Match[] =>
       isGridOnly
         ? findNamed(context, text).filter(({ place }) => place.kind !== 'address' && place.kind !== 'street')
-        : [...findNamed(context, text), ...findCrossings(context, text)];
+        : [...findNamed(context, text), ...findCrossings(crossingContext, text)];
     const onMap = [
       ...onGrid,
       ...overPhrasings(phrasings, (text) => [...this.exactAddresses(context, text), ...byName(text)]),

@@ -30,18 +30,28 @@ export const booking: typeof english = {
     recent: 'Zuletzt',
     results: 'Ergebnisse',
     suggested: 'Für die erste Fahrt',
-    start: 'Gib eine Straße, eine Adresse oder den Namen eines Ortes ein.',
+    start: 'Gib eine Adresse, eine Kreuzung oder einen Ort ein oder füge einen Kartenlink ein.',
     nothing: 'Nichts gefunden für „%{query}“',
     nothingHelp: 'Prüfe die Schreibweise oder versuche eine Straße in der Nähe. Wir suchen nur in %{city}.',
     save: '%{name} speichern',
+    removeRecent: '%{name} aus den letzten Orten entfernen',
+    approximate: 'Ungefähr',
+    hint: {
+      short_link:
+        'Dieser Link ist gekürzt, daher sehen wir sein Ziel nicht. Öffne ihn in deiner Karten-App und füge die Koordinaten oder den Plus Code von dort ein.',
+      link_without_place:
+        'Dieser Link enthält keine Position. Füge die Koordinaten oder den Plus Code ein oder gib die Adresse ein.',
+    },
   },
   pin: {
+    check: 'Stimmt die Stelle?',
+    place: 'Ort wählen',
     pickup: 'Abholort wählen',
     dropoff: 'Ziel wählen',
     help: 'Verschiebe die Karte, um die Nadel zu setzen.',
     reset: 'Zurück zum Anfang',
     naming: 'Adresse wird gesucht…',
-    confirm: { pickup: 'Abholort bestätigen', dropoff: 'Ziel bestätigen' },
+    confirm: { place: 'Ort bestätigen', pickup: 'Abholort bestätigen', dropoff: 'Ziel bestätigen' },
   },
   options: {
     title: 'Fahrt wählen',

@@ -28,18 +28,28 @@ export const booking = {
     recent: 'Recent',
     results: 'Results',
     suggested: 'Try a first trip',
-    start: 'Type a street, an address or the name of a place.',
+    start: 'Type an address, a crossing or the name of a place, or paste a map link.',
     nothing: 'Nothing found for “%{query}”',
     nothingHelp: 'Check the spelling, or try a street or a place nearby. We search %{city} only.',
     save: 'Save %{name}',
+    removeRecent: 'Remove %{name} from recent places',
+    approximate: 'Approximate',
+    hint: {
+      short_link:
+        'This link is shortened, so we can’t see where it leads. Open it in your map app, then paste the coordinates or the plus code from there.',
+      link_without_place:
+        'This link holds no position. Paste the coordinates or the plus code, or type the address.',
+    },
   },
   pin: {
+    check: 'Is the pin right?',
+    place: 'Set the place',
     pickup: 'Set the pickup',
     dropoff: 'Set the drop-off',
     help: 'Move the map to place the pin.',
     reset: 'Back to the start',
     naming: 'Finding the address…',
-    confirm: { pickup: 'Confirm pickup', dropoff: 'Confirm drop-off' },
+    confirm: { place: 'Confirm place', pickup: 'Confirm pickup', dropoff: 'Confirm drop-off' },
   },
   options: {
     title: 'Choose a ride',

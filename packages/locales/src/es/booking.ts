@@ -30,18 +30,28 @@ export const booking: typeof english = {
     recent: 'Recientes',
     results: 'Resultados',
     suggested: 'Prueba un primer viaje',
-    start: 'Escribe una calle, una dirección o el nombre de un lugar.',
+    start: 'Escribe una dirección, un cruce o el nombre de un lugar, o pega un enlace de mapa.',
     nothing: 'Sin resultados para «%{query}»',
     nothingHelp: 'Revisa la ortografía o prueba con una calle o un lugar cercano. Solo buscamos en %{city}.',
     save: 'Guardar %{name}',
+    removeRecent: 'Quitar %{name} de los recientes',
+    approximate: 'Aproximada',
+    hint: {
+      short_link:
+        'Este enlace está acortado y no podemos ver a dónde lleva. Ábrelo en tu app de mapas y pega las coordenadas o el plus code que aparecen allí.',
+      link_without_place:
+        'Este enlace no incluye una ubicación. Pega las coordenadas o el plus code, o escribe la dirección.',
+    },
   },
   pin: {
+    check: '¿Es este el punto?',
+    place: 'Fija el lugar',
     pickup: 'Fija la recogida',
     dropoff: 'Fija el destino',
     help: 'Mueve el mapa para poner el marcador.',
     reset: 'Volver al inicio',
     naming: 'Buscando la dirección…',
-    confirm: { pickup: 'Confirmar recogida', dropoff: 'Confirmar destino' },
+    confirm: { place: 'Confirmar lugar', pickup: 'Confirmar recogida', dropoff: 'Confirmar destino' },
   },
   options: {
     title: 'Elige un viaje',

@@ -1,21 +1,28 @@
 import { type FoundPlace, type LatLng, metresBetween, type Stop, stopAt } from '@ride/contract';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
-import type { IconName } from '@/components/common/icon';
+import { Notice } from '@/components/common/notice';
 import { pageContent } from '@/components/common/page';
 import { EmptyState, ErrorState, LoadingState } from '@/components/common/states';
+import { toastFailure } from '@/components/common/toasts';
+import { useMapAvailable } from '@/components/map/city-map';
 import { space } from '@/constants/theme';
 import { useCity } from '@/hooks/use-account';
 import { useFirstTrips } from '@/hooks/use-first-trips';
 import { useKnownPlaces } from '@/hooks/use-known-places';
 import { usePlaceSearch } from '@/hooks/use-place-search';
 import { useTranslation } from '@/hooks/use-translation';
+import { api } from '@/services/api';
+import { refreshPlaces } from '@/services/queries';
 import { toStop, matchesAllWords, splitAddress } from '@/utils/addresses';
 
 import { kindIcons, PlaceRow } from './place-row';
 import { SavePlaceSheet } from './save-place-sheet';
+
+const QUOTED_LENGTH = 60;
 
 interface Props {
   typed: string;
@@ -24,6 +31,8 @@ interface Props {
   /** Offers the demo's first trips while nothing is typed. */
   suggest?: boolean;
   onPick: (stop: Stop) => void;
+  /** Opens the map at an approximate result. */
+  onCheck: (estimate: Stop) => void;
   /** Shown first while nothing is typed. */
   children?: ReactNode;
 }
@@ -41,7 +50,7 @@ function Group({ title, rows }: { title: string; rows: ReactElement[] }): ReactE
 }
 
 /** Saved places, recent ones and search results, narrowed by what is typed. */
-export function PlaceList({ typed, from, suggest = false, onPick, children }: Props): ReactElement {
+export function PlaceList({ typed, from, suggest = false, onPick, onCheck, children }: Props): ReactElement {
   const t = useTranslation();
   const city = useCity();
   const known = useKnownPlaces();
@@ -52,31 +61,37 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
     suggest && query === '' && known.recent.length === 0,
   ).filter((place) => !known.isSaved(place));
   const [saving, setSaving] = useState<Stop | null>(null);
+  const mapAvailable = useMapAvailable();
+  const removal = useMutation({
+    mutationFn: ({ address }: Stop) => api.removeRecentPlace({ address }),
+    onSuccess: refreshPlaces,
+    onError: toastFailure,
+  });
 
   const saved = known.saved.filter(({ label, address }) => matchesAllWords(`${label} ${address}`, query));
   const recent = known.recent.filter(({ address }) => matchesAllWords(address, query));
   const results = search.places;
   const isEmpty = saved.length + recent.length + results.length + suggested.length === 0;
 
-  const row = (
+  const rowProps = (
     stop: Stop,
-    icon: IconName,
-    name: string,
-    detail: string,
-    key: string | number,
-  ): ReactElement => (
+  ): Pick<ComponentProps<typeof PlaceRow>, 'distanceM' | 'onPress' | 'onSave'> => ({
+    distanceM: from ? metresBetween(from, stop) : undefined,
+    onPress: () => onPick(toStop(stop)),
+    onSave: known.isSaved(stop) ? undefined : () => setSaving(stop),
+  });
+  const foundRow = (place: FoundPlace, index: number): ReactElement => (
     <PlaceRow
-      key={key}
-      icon={icon}
-      name={name}
-      detail={detail}
-      distanceM={from ? metresBetween(from, stop) : undefined}
-      onPress={() => onPick(toStop(stop))}
-      onSave={known.isSaved(stop) ? undefined : () => setSaving(stop)}
+      key={index}
+      icon={kindIcons[place.kind]}
+      name={place.name}
+      detail={place.address}
+      approximate={place.approximate}
+      {...rowProps(stopAt(place))}
+      // An estimate is neither booked nor saved before the rider has seen its pin.
+      {...(place.approximate && mapAvailable && { onPress: () => onCheck(stopAt(place)), onSave: undefined })}
     />
   );
-  const foundRow = (place: FoundPlace, index: number): ReactElement =>
-    row(stopAt(place), kindIcons[place.kind], place.name, place.address, index);
 
   function whyEmpty(): ReactElement {
     if (query === '')
@@ -89,7 +104,9 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
     return (
       <EmptyState
         icon="map-search-outline"
-        title={t('booking.search.nothing', { query })}
+        title={t('booking.search.nothing', {
+          query: query.length > QUOTED_LENGTH ? `${query.slice(0, QUOTED_LENGTH)}…` : query,
+        })}
         body={t('booking.search.nothingHelp', { city: city.name })}
       />
     );
@@ -99,21 +116,39 @@ export function PlaceList({ typed, from, suggest = false, onPick, children }: Pr
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageContent}>
         {query === '' && children}
+        {search.hint && <Notice text={t(`booking.search.hint.${search.hint}`)} />}
         <Group
           title={t('booking.search.saved')}
-          rows={saved.map((place) => row(place, 'star-outline', place.label, place.address, place.id))}
+          rows={saved.map((place) => (
+            <PlaceRow
+              key={place.id}
+              icon="star-outline"
+              name={place.label}
+              detail={place.address}
+              {...rowProps(place)}
+            />
+          ))}
         />
         <Group
           title={t('booking.search.recent')}
-          rows={recent.map((stop, index) => {
+          rows={recent.map((stop) => {
             const { name, rest } = splitAddress(stop.address);
-            return row(stop, 'history', name, rest, index);
+            return (
+              <PlaceRow
+                key={stop.address}
+                icon="history"
+                name={name}
+                detail={rest}
+                {...rowProps(stop)}
+                onRemove={() => removal.mutate(stop)}
+              />
+            );
           })}
         />
         <Group title={t('booking.search.suggested')} rows={suggested.map(foundRow)} />
         <Group title={t('booking.search.results')} rows={results.map(foundRow)} />
         {search.error && <ErrorState error={search.error} onRetry={search.retry} />}
-        {isEmpty && !search.error && whyEmpty()}
+        {isEmpty && !search.error && !search.hint && whyEmpty()}
       </ScrollView>
       {saving && <SavePlaceSheet stop={saving} onClose={() => setSaving(null)} />}
     </>

@@ -33,14 +33,43 @@ interface Props {
   name: string;
   detail?: string;
   distanceM?: number;
+  /** The position is an estimate. */
+  approximate?: boolean;
   onPress: () => void;
   onSave?: () => void;
+  onRemove?: () => void;
 }
 
-export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Props): ReactElement {
+function RowAction({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Touchable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.action, pressed && pressedStyle]}
+    >
+      <Icon name={icon} tone="quiet" />
+    </Touchable>
+  );
+}
+
+export function PlaceRow(props: Props): ReactElement {
+  const { icon, name, detail, distanceM, approximate, onPress, onSave, onRemove } = props;
   const t = useTranslation();
   const format = useFormat();
-  const note = [distanceM !== undefined && format.distance(distanceM), detail && format.address(detail)]
+  const note = [
+    approximate && t('booking.search.approximate'),
+    distanceM !== undefined && format.distance(distanceM),
+    detail && format.address(detail),
+  ]
     .filter(Boolean)
     .join(' · ');
   return (
@@ -50,7 +79,7 @@ export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Pro
         onPress={onPress}
         style={({ pressed }) => [styles.main, pressed && pressedStyle]}
       >
-        <IconDisc name={icon} />
+        <IconDisc name={approximate ? 'map-marker-radius-outline' : icon} />
         <View style={styles.words}>
           <AppText weight="medium" numberOfLines={2}>
             {name}
@@ -63,14 +92,10 @@ export function PlaceRow({ icon, name, detail, distanceM, onPress, onSave }: Pro
         </View>
       </Touchable>
       {onSave && (
-        <Touchable
-          role="button"
-          aria-label={t('booking.search.save', { name })}
-          onPress={onSave}
-          style={({ pressed }) => [styles.save, pressed && pressedStyle]}
-        >
-          <Icon name="star-plus-outline" tone="quiet" />
-        </Touchable>
+        <RowAction icon="star-plus-outline" label={t('booking.search.save', { name })} onPress={onSave} />
+      )}
+      {onRemove && (
+        <RowAction icon="close" label={t('booking.search.removeRecent', { name })} onPress={onRemove} />
       )}
     </View>
   );
@@ -88,6 +113,13 @@ export function HereRow({ stop, onPress }: { stop: Stop; onPress: () => void }):
   );
 }
 
+export function MapRow({ onPress }: { onPress: () => void }): ReactElement {
+  const t = useTranslation();
+  return (
+    <PlaceRow icon="map-marker-radius-outline" name={t('booking.search.onMap')} onPress={() => onPress()} />
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
@@ -99,5 +131,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
-  save: { width: touchSize, height: touchSize, alignItems: 'center', justifyContent: 'center' },
+  action: { width: touchSize, height: touchSize, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { limits, metresBetween, placeLabelSchema, stopAt, stopSchema } from '@ride/contract';
+import { limits, metresBetween, placeLabelSchema, type Stop, stopAt, stopSchema } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
 import { Field } from '@/components/common/field';
@@ -13,7 +13,8 @@ import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { toast } from '@/components/common/toasts';
-import { HereRow, kindIcons, PlaceRow } from '@/components/search/place-row';
+import { useMapAvailable } from '@/components/map/city-map';
+import { HereRow, kindIcons, MapRow, PlaceRow } from '@/components/search/place-row';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { usePlaceSearch } from '@/hooks/use-place-search';
 import { useTranslation } from '@/hooks/use-translation';
@@ -25,10 +26,10 @@ import { errorMessage } from '@/utils/error-message';
 
 const formSchema = z.object({ label: placeLabelSchema, stop: stopSchema.nullable().pipe(stopSchema) });
 
-export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactElement {
+export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): ReactElement {
   const t = useTranslation();
   const [typed, setTyped] = useState('');
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { label: '', stop: null },
   });
@@ -40,7 +41,17 @@ export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactEl
     onSuccess: refreshPlaces,
   });
   const failure = save.error ?? search.error;
+  const mapAvailable = useMapAvailable();
+  const pinned = route.params?.pinned;
 
+  function openMap(estimate?: Stop): void {
+    Keyboard.dismiss();
+    navigation.navigate('PinPlace', { returnTo: 'AddPlace', estimate });
+  }
+
+  useEffect(() => {
+    if (pinned) setValue('stop', pinned, { shouldDirty: true, shouldValidate: true });
+  }, [pinned, setValue]);
   useUnsavedChangesGuard((formState.isDirty || typed !== '') && !save.isSuccess);
   useEffect(() => {
     if (!save.isSuccess) return;
@@ -80,9 +91,12 @@ export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactEl
         }}
       />
       {failure && <Notice kind="danger" text={errorMessage(failure, t)} />}
-      {search.answered && search.places.length === 0 && <Notice text={t('account.places.noResults')} />}
+      {search.answered && search.places.length === 0 && (
+        <Notice text={t(search.hint ? `booking.search.hint.${search.hint}` : 'account.places.noResults')} />
+      )}
       <View>
         {here && !stop.value && typed === '' && <HereRow stop={here} onPress={() => stop.onChange(here)} />}
+        {mapAvailable && search.places.length === 0 && <MapRow onPress={openMap} />}
         {search.places.map((place) => (
           <PlaceRow
             key={`${place.name} ${place.lat} ${place.lng}`}
@@ -90,7 +104,8 @@ export function AddPlaceScreen({ navigation }: ScreenProps<'AddPlace'>): ReactEl
             name={place.name}
             detail={place.address}
             distanceM={here ? metresBetween(here, place) : undefined}
-            onPress={() => stop.onChange(stopAt(place))}
+            approximate={place.approximate}
+            onPress={() => (place.approximate && mapAvailable ? openMap : stop.onChange)(stopAt(place))}
           />
         ))}
       </View>

@@ -11,12 +11,21 @@ import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { useActiveRide, useLive } from '@/stores/live';
 
-export function ChangeDropoffScreen({ navigation }: ScreenProps<'ChangeDropoff'>): ReactElement | null {
+export function ChangeDropoffScreen({
+  navigation,
+  route,
+}: ScreenProps<'ChangeDropoff'>): ReactElement | null {
   const t = useTranslation();
   const ride = useActiveRide();
   const [typed, setTyped] = useState('');
   const [picked, setPicked] = useState<Stop | null>(null);
   const [from] = useState(() => useLive.getState().location);
+  const pinned = route.params?.pinned;
+  const [lastPinned, setLastPinned] = useState(pinned);
+  if (pinned && pinned !== lastPinned) {
+    setLastPinned(pinned);
+    setPicked(pinned);
+  }
   if (!ride) return null;
   return (
     <Page title={t('trip.reroute.action')} scroll={false}>
@@ -37,6 +46,10 @@ export function ChangeDropoffScreen({ navigation }: ScreenProps<'ChangeDropoff'>
         onPick={(stop) => {
           Keyboard.dismiss();
           setPicked(stop);
+        }}
+        onCheck={(estimate) => {
+          Keyboard.dismiss();
+          navigation.navigate('PinPlace', { returnTo: 'ChangeDropoff', estimate });
         }}
       />
       {picked && (

@@ -7,7 +7,7 @@ import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { useMapAvailable } from '@/components/map/city-map';
 import { PlaceList } from '@/components/search/place-list';
-import { HereRow, PlaceRow } from '@/components/search/place-row';
+import { HereRow, MapRow } from '@/components/search/place-row';
 import { StopFields } from '@/components/search/stop-fields';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useTranslation } from '@/hooks/use-translation';
@@ -38,10 +38,10 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
     navigation.navigate('RideOptions');
   }
 
-  function openMap(): void {
+  function openMap(estimate?: Stop): void {
     setTyped(null);
     Keyboard.dismiss();
-    navigation.navigate('SetOnMap', { editing });
+    navigation.navigate('SetOnMap', { editing, estimate });
   }
 
   function swap(): void {
@@ -85,13 +85,12 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
         from={editing === 'pickup' ? here.stop : pickup}
         suggest={editing === 'dropoff'}
         onPick={pick}
+        onCheck={openMap}
       >
         {!pickup && <PickupNotice here={here} />}
         <View>
           {editing === 'pickup' && here.stop && <HereRow stop={here.stop} onPress={() => pick(null)} />}
-          {mapAvailable && (
-            <PlaceRow icon="map-marker-radius-outline" name={t('booking.search.onMap')} onPress={openMap} />
-          )}
+          {mapAvailable && <MapRow onPress={openMap} />}
         </View>
       </PlaceList>
     </Page>

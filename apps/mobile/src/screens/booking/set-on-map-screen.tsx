@@ -9,7 +9,7 @@ import type { ScreenProps } from '@/navigation/screen-params';
 import { setTripEnd, useTripDraft } from '@/stores/trip-draft';
 
 export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): ReactElement {
-  const { editing } = route.params;
+  const { editing, estimate } = route.params;
   const other = editing === 'pickup' ? 'dropoff' : 'pickup';
   const t = useTranslation();
   const city = useCity();
@@ -28,8 +28,9 @@ export function SetOnMapScreen({ navigation, route }: ScreenProps<'SetOnMap'>): 
 
   return (
     <PinPicker
-      title={t(`booking.pin.${editing}`)}
-      start={ends[editing] ?? roughPosition ?? ends[other] ?? city.centre}
+      title={t(estimate ? 'booking.pin.check' : `booking.pin.${editing}`)}
+      address={estimate?.address}
+      start={estimate ?? ends[editing] ?? roughPosition ?? ends[other] ?? city.centre}
       end={editing}
       confirmLabel={t(`booking.pin.confirm.${editing}`)}
       onConfirm={confirm}

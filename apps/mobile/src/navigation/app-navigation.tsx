@@ -9,6 +9,7 @@ import { SosSheetHost } from '@/components/safety/sos-sheet';
 import { useDemoPosition } from '@/hooks/use-demo-position';
 import { useDriverSignUp } from '@/hooks/use-driver-sign-up';
 import { usePalette, useScheme } from '@/hooks/use-palette';
+import { useService } from '@/hooks/use-service';
 import { useTranslation } from '@/hooks/use-translation';
 import { loadSession, signOut } from '@/services/session-flow';
 import { useLive } from '@/stores/live';
@@ -53,7 +54,7 @@ function SessionEffects(): null {
 }
 
 function Screens({ stage }: { stage: Stage }): ReactElement {
-  const t = useTranslation();
+  const { name } = useService();
   const palette = usePalette();
   const dark = useScheme() === 'dark';
   const [current, setCurrent] = useState<string>();
@@ -80,7 +81,7 @@ function Screens({ stage }: { stage: Stage }): ReactElement {
         ref={navigationRef}
         theme={theme}
         initialState={initialState}
-        documentTitle={{ formatter: () => t('common.appName') }}
+        documentTitle={{ formatter: () => name }}
         onReady={onScreenChange}
         onStateChange={onScreenChange}
       >

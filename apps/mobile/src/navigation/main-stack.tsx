@@ -2,12 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AddPlaceScreen } from '@/screens/account/add-place-screen';
-import { DataCollectedScreen } from '@/screens/account/data-collected-screen';
 import { DisplayScreen } from '@/screens/account/display-screen';
 import { EarningsScreen } from '@/screens/account/earnings-screen';
 import { EditProfileScreen } from '@/screens/account/edit-profile-screen';
+import { HelpScreen } from '@/screens/account/help-screen';
+import { PrivacyScreen } from '@/screens/account/privacy-screen';
 import { SafetyReportScreen } from '@/screens/account/safety-report-screen';
 import { SavedPlacesScreen } from '@/screens/account/saved-places-screen';
+import { TermsScreen } from '@/screens/account/terms-screen';
 import { ProfileSetupScreen } from '@/screens/auth/profile-setup-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
 import { ChangeDropoffScreen } from '@/screens/booking/change-dropoff-screen';
@@ -52,9 +54,11 @@ export function MainStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
           <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
           <Stack.Screen name="Display" component={DisplayScreen} />
-          <Stack.Screen name="DataCollected" component={DataCollectedScreen} />
         </>
       )}
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -28,7 +28,10 @@ export type StackParams = {
   SavedPlaces: undefined;
   AddPlace: { pinned: Stop } | undefined;
   Display: undefined;
-  DataCollected: undefined;
+
+  Help: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

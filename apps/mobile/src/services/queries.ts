@@ -20,6 +20,7 @@ const paged = {
 export const rideDataKey = 'ride-data';
 
 export const queries = {
+  serviceDetails: queryOptions({ queryKey: ['service-details'], queryFn: () => api.getServiceDetails() }),
   places: queryOptions({ queryKey: [rideDataKey, 'places'], queryFn: () => api.listPlaces() }),
   wallet: queryOptions({ queryKey: [rideDataKey, 'wallet'], queryFn: () => api.getWallet() }),
   trips: infiniteQueryOptions({

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Bike Car Ride',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

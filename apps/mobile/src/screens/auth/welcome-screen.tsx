@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,14 +9,23 @@ import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { columnWidth, space } from '@/constants/theme';
+import { useService } from '@/hooks/use-service';
 import { useTranslation } from '@/hooks/use-translation';
 import { signIn } from '@/services/session-flow';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
+const links = [
+  ['Help', 'service.help'],
+  ['Terms', 'service.terms'],
+  ['Privacy', 'service.privacy'],
+] as const;
+
 export function WelcomeScreen(): ReactElement {
   const t = useTranslation();
   const { width, height } = useWindowDimensions();
+  const { name } = useService();
+  const { navigate } = useNavigation();
   const notice = useSession((state) => state.notice);
   const signingIn = useMutation({
     mutationFn(wantsToDrive: boolean) {
@@ -46,11 +56,23 @@ export function WelcomeScreen(): ReactElement {
           <AppText kind="caption" tone="quiet" centered>
             {t('account.welcome.newHere')}
           </AppText>
+          <View style={styles.links}>
+            {links.map(([screen, label]) => (
+              <PillButton
+                key={screen}
+                kind="link"
+                size="small"
+                label={t(label)}
+                onPress={() => navigate(screen)}
+                style={styles.link}
+              />
+            ))}
+          </View>
         </>
       }
     >
       <AppText kind="heading" weight="semibold" tone="goldText" style={styles.name}>
-        {t('common.appName')}
+        {name}
       </AppText>
       <View style={styles.drawing}>
         <WelcomeDrawing width={Math.min(Math.min(width, columnWidth) - 2 * space.lg, height * 0.42)} />
@@ -66,5 +88,7 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   name: { paddingTop: space.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -space.sm },
+  link: { paddingHorizontal: space.sm },
   drawing: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -152,11 +152,13 @@ export function AccountScreen(): ReactElement {
         label={t('account.display.title')}
         onPress={() => navigate('Display')}
       />
+      <MenuRow icon="help-circle-outline" label={t('service.help')} onPress={() => navigate('Help')} />
       <MenuRow
-        icon="lock-outline"
-        label={t('account.data.title')}
-        onPress={() => navigate('DataCollected')}
+        icon="file-document-outline"
+        label={t('service.termsTitle')}
+        onPress={() => navigate('Terms')}
       />
+      <MenuRow icon="lock-outline" label={t('service.privacyTitle')} onPress={() => navigate('Privacy')} />
       <LeavingRows />
     </Page>
   );

@@ -1,11 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LegalText } from '@/components/account/legal-text';
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { IconDisc } from '@/components/common/icon';
 import { Page } from '@/components/common/page';
+import { SectionTitle } from '@/components/common/section-title';
+import { QueryFallback } from '@/components/common/states';
 import { useTranslation } from '@/hooks/use-translation';
+import { queries } from '@/services/queries';
 
 const kinds = [
   ['location', 'map-marker-outline'],
@@ -16,10 +21,15 @@ const kinds = [
   ['diagnostics', 'bug-outline'],
 ] as const;
 
-export function DataCollectedScreen(): ReactElement {
+/** The operator's policy, if there is one, and then what the app collects in any case. */
+export function PrivacyScreen(): ReactElement {
   const t = useTranslation();
+  const details = useQuery(queries.serviceDetails);
   return (
-    <Page title={t('account.data.title')}>
+    <Page title={t('service.privacyTitle')}>
+      {!details.data && <QueryFallback query={details} />}
+      {details.data?.privacyPolicy ? <LegalText text={details.data.privacyPolicy} /> : null}
+      <SectionTitle text={t('account.data.title')} />
       <AppText tone="quiet">{t('account.data.intro')}</AppText>
       {kinds.map(([kind, icon]) => (
         <Card key={kind} style={styles.card}>

@@ -1,0 +1,12 @@
+import { defaultServiceDetails, type ServiceContact } from '@ride/contract';
+
+import { type SessionState, useSession } from '@/stores/session';
+
+/** The default stands in before the server's first answer, and for a city that release 0.2.0 stored. */
+export function serviceOf({ city }: SessionState): ServiceContact {
+  return city?.service ?? defaultServiceDetails;
+}
+
+export function useService(): ServiceContact {
+  return useSession(serviceOf);
+}

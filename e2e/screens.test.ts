@@ -126,6 +126,20 @@ test('the tabs, and all that is under Account', async () => {
   await check('SavedPlaces', 'Shops');
 });
 
+test('saving a place from the map', async () => {
+  const { rider, page, openAs, check } = await tour({ map: true });
+  await openAs(rider);
+  await press(page, 'Save a place');
+  await fill(page, 'Name', 'Allotment');
+  await check('AddPlace empty', 'Set on map');
+  await press(page, /Set on map/);
+  await check('PinPlace', 'Confirm place');
+  await press(page, 'Confirm place');
+  await press(page, 'Save place');
+  await see(page, 'Place saved');
+  expect((await rider.api.listPlaces()).saved).toMatchObject([{ label: 'Allotment' }]);
+});
+
 test('booking', async () => {
   const { server, rider, driver, page, openAs, check, visit, button, pickMall } = await tour({ map: true });
   await addCard(rider, 'decline');

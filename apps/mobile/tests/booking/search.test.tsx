@@ -104,6 +104,33 @@ test('the place where the rider stands is saved without typing its address', asy
   expect((await rider.api.listPlaces()).saved).toMatchObject([{ label: 'Work', ...stopAt(station) }]);
 });
 
+const estimate = {
+  ...gym,
+  name: 'Parkstraße 99',
+  address: 'Oststadt',
+  kind: 'address',
+  approximate: true,
+} as const;
+
+test('without a map, an estimate still says that it is one, and can be booked', async () => {
+  phone.server.state.places.push(estimate);
+  await openSearch();
+  await type('Drop-off', 'parkstraße 99');
+  await tap(/^Approximate/);
+  expect(quoted().dropoff).toEqual(stopAt(estimate));
+});
+
+test('a shortened link is answered with what to paste instead', async () => {
+  await openSearch();
+  phone.server.interceptNext('searchPlaces', async () => ({
+    places: [],
+    hint: { code: 'short_link', message: '' },
+  }));
+  await type('Drop-off', 'https://maps.app.goo.gl/AbC');
+  expect(screen.getByText(/paste the coordinates or the plus code/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Nothing found/)).toBeNull();
+});
+
 test('without a map, Set on map is not offered', async () => {
   await openSearch();
   expect(screen.getByLabelText('Drop-off')).toBeOnTheScreen();
@@ -122,6 +149,32 @@ describe('Set on map', () => {
     });
     await pass(100);
   }
+
+  test('an estimate leads to the pin, and keeps its number where that is corrected', async () => {
+    phone.server.state.places.push(estimate);
+    await openSearch();
+    await type('Drop-off', 'parkstraße 99');
+    await tap(/^Approximate/);
+    expect(screen.getByText('Is the pin right?')).toBeOnTheScreen();
+    expect(quoted()).toBeUndefined();
+    const pin = { lat: gym.lat + 0.0005, lng: gym.lng };
+    await restMapAt(pin);
+    await tap('Confirm drop-off');
+    expect(quoted().dropoff).toEqual({ address: 'Parkstraße 99, Oststadt', ...pin });
+  });
+
+  test('a saved place is set on the map, and keeps the name that was typed before', async () => {
+    const rider = phone.server.addUser();
+    await launchApp(rider);
+    await tap('Save a place');
+    await type('Name', 'Allotment');
+    await tap('Set on map');
+    const pin = { lat: 53.5504, lng: 13.2533 };
+    await restMapAt(pin);
+    await tap('Confirm place');
+    await tap('Save place');
+    expect(rider.user.places).toMatchObject([{ label: 'Allotment', ...pin }]);
+  });
 
   test('the pin names the address under it, keeps its own point, and is refused outside the city', async () => {
     await openSearch();

@@ -7,6 +7,7 @@ import { backOfficeFeature } from './features/back-office';
 import { cityFeature } from './features/city';
 import { driversFeature } from './features/drivers';
 import { faresFeature } from './features/fares';
+import { messagesFeature } from './features/messages';
 import { monitoringFeature } from './features/monitoring';
 import { operatorPlacesFeature } from './features/operator-places';
 import { pagesFeature } from './features/pages';
@@ -39,6 +40,7 @@ export const features: Feature<Context>[] = [
   trackingFeature,
   faresFeature,
   ridesFeature,
+  messagesFeature,
   trafficFeature,
   presenceFeature,
   safetyFeature,

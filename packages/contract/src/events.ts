@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './models/basics';
 import { driverProfileSchema, type Ping } from './models/driver';
+import { conversationSchema } from './models/message';
 import { driverLocationSchema, liveRouteSchema, offerSchema, rideSchema } from './models/ride';
 import { safetyReportSchema } from './models/safety';
 import type { RefusalBody } from './refusal';
@@ -27,6 +28,8 @@ export const serverEventSchemas = {
   'ride.status': rideSchema,
   /** To both sides. */
   'ride.route': liveRouteSchema,
+  /** To both sides: the messages that were just sent or seen. */
+  'ride.messages': conversationSchema,
   /** To the rider. */
   'driver.location': driverLocationSchema,
   'driver.profile': driverProfileSchema,

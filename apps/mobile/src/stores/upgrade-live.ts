@@ -7,12 +7,21 @@ interface StoredLive {
 
 function upgradeRide(ride: Ride): Ride {
   const { optionId, names, drawing } = standardOptions[ride.vehicleType];
-  const added: Partial<Ride> = { optionId, option: { names, drawing }, shareUrl: null, cashCollected: null };
-  return { ...added, ...ride };
+  const added: Partial<Ride> = {
+    optionId,
+    option: { names, drawing },
+    note: null,
+    messageRevision: 0,
+    shareUrl: null,
+    cashCollected: null,
+  };
+  const addedToDriver: Partial<Ride['driver']> = { colour: null, trips: null };
+  return { ...added, ...ride, driver: ride.driver && { ...addedToDriver, ...ride.driver } };
 }
 
 function upgradeProfile(profile: DriverProfile): DriverProfile {
   const added: Partial<DriverProfile> = {
+    colour: null,
     allowedOptionIds: [profile.vehicleType],
     takenOptionIds: [profile.vehicleType],
   };

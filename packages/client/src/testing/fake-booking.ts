@@ -4,6 +4,7 @@ import {
   limits,
   metresBetween,
   newSearch,
+  noteBody,
   priceTrip,
   ratesSchema,
   Refusal,
@@ -115,6 +116,8 @@ function requestedRide(
     cancelCharge: 0,
     paymentMethod: card ? 'card' : 'cash',
     ...newSearch(now, newPin(state)),
+    note: null,
+    messageRevision: 0,
     shared: false,
     shareUrl: null,
     cashCollected: null,
@@ -155,7 +158,7 @@ export const fakeBooking: FakeHandlers<'listRideOptions' | 'listNearby' | 'creat
     return quote;
   },
 
-  bookRide(state, { quoteId, payment, ...choice }, user) {
+  bookRide(state, { quoteId, payment, note, ...choice }, user) {
     const riderId = user.account.id;
     const quote = state.quotes.get(quoteId);
     if (!user.account.name) throw new Refusal('profile_incomplete');
@@ -172,6 +175,8 @@ export const fakeBooking: FakeHandlers<'listRideOptions' | 'listNearby' | 'creat
       commissionBp: state.fareTables[option.optionId].commissionBp,
       track: [],
       offeredTo: [],
+      answeredBy: new Set(),
+      messages: new Map(),
       offersMade: 0,
       formerViews: new Map(),
       ratings: new Map(),
@@ -187,7 +192,7 @@ export const fakeBooking: FakeHandlers<'listRideOptions' | 'listNearby' | 'creat
       },
     };
     state.rides.set(held.ride.id, held);
-    changeRide(state, held, {});
+    changeRide(state, held, { note: noteBody(note) });
     beginSearch(state, held);
     return viewOf(state, held, riderId);
   },

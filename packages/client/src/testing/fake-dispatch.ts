@@ -11,6 +11,9 @@ import { changeRide, fareShares } from './fake-ride-views';
 import { straightRoad } from './fake-roads';
 import { found, type FakeRide, type FakeState, type FakeUser } from './fake-state';
 
+/** The real server asks a driver again at its next poll. */
+const ASK_AGAIN_MS = 1000;
+
 /** Nearest first. */
 export function idleDrivers(
   state: FakeState,
@@ -43,10 +46,12 @@ export function withdrawOffer(
   reason: ServerEventPayload<'offer.withdrawn'>['reason'],
 ): void {
   if (held.offer) state.emit(held.offer.driverId, 'offer.withdrawn', { offerId: held.offer.card.id, reason });
+  if (held.offer && reason === 'answered') held.answeredBy.add(held.offer.driverId);
+  if (held.offer) state.clock.after(ASK_AGAIN_MS, () => makeOffers(state, true));
   held.offer = null;
 }
 
-export function makeOffers(state: FakeState): void {
+export function makeOffers(state: FakeState, mayAskAgain = false): void {
   for (const held of state.rides.values()) {
     const { status, searchEndsAt, pickup, optionId } = held.ride;
     if (
@@ -55,9 +60,11 @@ export function makeOffers(state: FakeState): void {
       !mayOffer(held.offersMade, searchEndsAt ?? 0, state.clock.now())
     )
       continue;
-    const driver = idleDrivers(state, pickup, optionId).find(
-      ({ account }) => !held.offeredTo.includes(account.id) && !state.offerTo(account.id),
-    );
+    const turnOf = ({ account }: FakeUser): number => held.offeredTo.lastIndexOf(account.id);
+    const [driver] = idleDrivers(state, pickup, optionId)
+      .filter(({ account }) => !held.answeredBy.has(account.id) && !state.offerTo(account.id))
+      .filter((user) => mayAskAgain || turnOf(user) < 0)
+      .sort((a, b) => turnOf(a) - turnOf(b));
     if (driver) sendOffer(state, held, driver);
   }
 }

@@ -3,6 +3,7 @@ import {
   assertMayGoOnline,
   Refusal,
   timing,
+  unservedAreas,
   type DriverProfile,
   type Fix,
 } from '@ride/contract';
@@ -46,6 +47,8 @@ function hear(state: FakeState, user: FakeUser, fixes: Fix[]): void {
 
 export const fakeDriving: FakeHandlers<
   | 'getDriverProfile'
+  | 'setVehicleColour'
+  | 'listUnservedAreas'
   | 'applyToDrive'
   | 'takeOptions'
   | 'goOnline'
@@ -70,6 +73,7 @@ export const fakeDriving: FakeHandlers<
     if (state.activeRideOf(user.account.id)) throw new Refusal('ride_active');
     user.driver = {
       ...application,
+      colour: application.colour ?? null,
       allowedOptionIds: [application.vehicleType],
       takenOptionIds: [application.vehicleType],
       status: 'pending',
@@ -79,6 +83,22 @@ export const fakeDriving: FakeHandlers<
       appliedAt: state.clock.now(),
     };
     return changeDriver(state, user, {});
+  },
+
+  setVehicleColour(state, { colour }, user) {
+    if (!user.driver) throw new Refusal('not_a_driver');
+    return changeDriver(state, user, { colour });
+  },
+
+  listUnservedAreas(state, _, { driver }) {
+    assertMayGoOnline(driver?.status);
+    const unserved = [...state.rides.values()].filter(
+      ({ ride }) =>
+        ride.status === 'no_driver' &&
+        ride.vehicleType === driver?.vehicleType &&
+        ride.requestedAt > state.clock.now() - timing.unservedMs,
+    );
+    return { areas: unservedAreas(unserved.map(({ riderId, ride }) => ({ ...ride.pickup, riderId }))) };
   },
 
   goOnline(state, { fix }, user) {
@@ -92,23 +112,36 @@ export const fakeDriving: FakeHandlers<
     return changeDriver(state, user, { online: false, offlineReason: null });
   },
 
-  sendPing(state, { fixes }, user) {
+  sendPing(state, { fixes, known }, user) {
     hear(state, user, fixes);
     makeOffers(state);
     const { serverTime, offer, ride } = snapshotOf(state, user);
-    return { serverTime, offer, ride, online: user.driver?.online ?? false };
+    const reply = { serverTime, offer, ride, online: user.driver?.online ?? false };
+    const isUnchanged = ride && ride.id === known?.rideId && ride.version === known.version;
+    return isUnchanged ? { ...reply, ride: null, rideUnchanged: true } : reply;
   },
 
   acceptOffer(state, { offerId }, { account, driver }) {
     const held = state.offerTo(account.id);
     if (held?.offer?.card.id !== offerId) throw new Refusal('offer_gone');
     const change = afterAccept(held.ride, state.clock.now(), held.offer.card.toPickup.durationS);
-    const { make, plate, photos } = found(driver);
+    const { make, plate, colour, photos } = found(driver);
+    const trips = state
+      .ridesOf(account.id)
+      .filter(({ driverId, ride }) => driverId === account.id && ride.status === 'completed').length;
     withdrawOffer(state, held, 'answered');
     held.driverId = account.id;
     changeRide(state, held, {
       ...change,
-      driver: { name: account.name ?? '', ratingAvg: account.ratingAvg, photoId: photos.selfie, make, plate },
+      driver: {
+        name: account.name ?? '',
+        ratingAvg: account.ratingAvg,
+        photoId: photos.selfie,
+        make,
+        plate,
+        colour,
+        trips,
+      },
     });
     return viewOf(state, held, account.id);
   },

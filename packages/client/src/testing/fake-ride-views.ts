@@ -17,7 +17,14 @@ export function viewOf(state: FakeState, held: FakeRide, userId: string): Ride {
     return { ...ride, pin: ride.status === 'matched' || ride.status === 'driver_arrived' ? ride.pin : null };
   }
   if (userId !== held.driverId) return found(held.formerViews.get(userId));
-  return { ...ride, viewer: 'driver', pin: null, card: null, payout: fareShares(held).payout };
+  return {
+    ...ride,
+    viewer: 'driver',
+    pin: null,
+    card: null,
+    note: hasDriver(ride.status) ? ride.note : null,
+    payout: fareShares(held).payout,
+  };
 }
 
 /** Changes a ride and tells both sides. */

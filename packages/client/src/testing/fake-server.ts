@@ -20,6 +20,7 @@ import { fakeBooking } from './fake-booking';
 import { fakeCity } from './fake-city';
 import { changeDriver, fakeDriving } from './fake-driving';
 import { fakeHistory } from './fake-history';
+import { fakeMessages } from './fake-messages';
 import { snapshotOf } from './fake-ride-views';
 import { fakeSafety } from './fake-safety';
 import { FakeState, type FakeClock, type FakeUser } from './fake-state';
@@ -39,6 +40,7 @@ const handlers: Partial<Record<RouteName, Handler>> = {
   ...fakeTripSteps,
   ...fakeHistory,
   ...fakeDriving,
+  ...fakeMessages,
   ...fakeSafety,
   signOut: () => ({}),
 };
@@ -126,6 +128,7 @@ export class FakeServer {
       vehicleType: 'car',
       make: 'Toyota Corolla',
       plate: 'NB JW 42',
+      colour: 'silver',
       licenceNo: 'B072RRE2I55',
       photos: { licence: 'photo-a', registration: 'photo-b', selfie: 'photo-c' },
       rejectReason: null,

@@ -3,6 +3,7 @@ import {
   Refusal,
   standardOptions,
   startingFareTable,
+  utcOffsetsOf,
   type Account,
   type DriverLocation,
   type DriverProfile,
@@ -17,6 +18,7 @@ import {
   type Rating,
   type Receipt,
   type Ride,
+  type RideMessage,
   type RideOption,
   type RouteArgs,
   type RouteName,
@@ -53,7 +55,11 @@ export interface FakeRide {
   riderId: string;
   driverId: string | null;
   commissionBp: number;
+  /** The longest ago first. */
   offeredTo: string[];
+  answeredBy: Set<string>;
+  /** By driver. */
+  messages: Map<string, RideMessage[]>;
   offersMade: number;
   offer: { driverId: string; card: Offer } | null;
   /** What each driver who cancelled was left with. */
@@ -81,6 +87,8 @@ export const fakePlaces = {
   gym: { name: 'Sportpark', address: 'Parkstraße 2', kind: 'leisure', lat: 53.5502, lng: 13.2531 },
 } satisfies Record<string, FoundPlace>;
 
+const berlinOffsets = utcOffsetsOf('Europe/Berlin', Date.now());
+
 /** All that the fake knows. Tests may read and change any of it. */
 export class FakeState {
   city: ServiceInfo = {
@@ -88,6 +96,7 @@ export class FakeState {
     country: 'DE',
     currency: 'EUR',
     timeZone: 'Europe/Berlin',
+    utcOffsets: berlinOffsets,
     emergencyNumber: '112',
     centre: { lat: 53.5574, lng: 13.2603 },
     bounds: [13.12, 53.46, 13.4, 53.64],

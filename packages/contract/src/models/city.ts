@@ -21,6 +21,8 @@ export const serviceInfoSchema = cityInfoSchema.omit({ smallestCoin: true }).ext
   /** Fares and fees are rounded down to this many minor units. */
   fareStep: z.int(),
   service: serviceContactSchema,
+  /** Those of `timeZone`, oldest first, for a phone that doesn't know the zone. */
+  utcOffsets: z.array(z.object({ from: z.number(), minutes: z.int() })),
   demo: z.boolean(),
   cardsAccepted: z.boolean(),
 });

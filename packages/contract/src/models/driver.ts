@@ -11,6 +11,22 @@ export type PhotoKind = z.infer<typeof photoKindSchema>;
 
 const photoIdSchema = z.string('required').min(1, 'required').pipe(idSchema);
 
+/** A list, so that each rider reads it in their own language. */
+export const vehicleColours = [
+  'white',
+  'silver',
+  'grey',
+  'black',
+  'blue',
+  'green',
+  'yellow',
+  'orange',
+  'red',
+  'brown',
+] as const;
+export const vehicleColourSchema = z.enum(vehicleColours, 'required');
+export type VehicleColour = z.infer<typeof vehicleColourSchema>;
+
 export const applicationSchema = z.object({
   vehicleType: z.enum(vehicleTypeSchema.options, 'required'),
   /** Make and model. */
@@ -18,6 +34,8 @@ export const applicationSchema = z.object({
   plate: lineSchema(16)
     .toUpperCase()
     .regex(/^(?=.*[\p{L}\p{N}])[\p{L}\p{M}\p{N}\p{Pd} .·:]+$/u, 'plate_invalid'),
+  /** The app asks for it. A client of 0.2.0 sends none. */
+  colour: vehicleColourSchema.optional(),
   licenceNo: lineSchema(40),
   /** Ids from `uploadPhoto`. */
   photos: z.object({ licence: photoIdSchema, registration: photoIdSchema, selfie: photoIdSchema }),
@@ -40,6 +58,7 @@ export const driverProfileSchema = z.object({
   takenOptionIds: z.array(idSchema),
   make: z.string(),
   plate: z.string(),
+  colour: vehicleColourSchema.nullable(),
   licenceNo: z.string(),
   photos: z.object({ licence: idSchema, registration: idSchema, selfie: idSchema }),
   /** Why the application was rejected or the driver suspended. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { modeSchema } from './account';
-import { idSchema, instantSchema, lineSchema } from './basics';
+import { idSchema, instantSchema, lineSchema, paragraphSchema } from './basics';
 
 /** The one-tap phrases, in English. The app shows each in its reader's language. */
 export const phrases = {
@@ -15,6 +15,9 @@ export const phrases = {
 } as const;
 export type Phrase = keyof typeof phrases;
 export const phraseSchema = z.enum(Object.keys(phrases) as [Phrase, ...Phrase[]]);
+
+/** For the driver, at booking. */
+export const noteSchema = paragraphSchema(limits.noteLength);
 
 /** One of the two. */
 export const messageContentSchema = z.object({

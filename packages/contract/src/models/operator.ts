@@ -3,6 +3,7 @@ import { accountSchema } from './account';
 import { amountSchema, idSchema, instantSchema, vehicleTypeSchema } from './basics';
 import { driverProfileSchema, driverStatusSchema } from './driver';
 import { fareTableSchema } from './fare';
+import { rideMessageSchema } from './message';
 import { receiptSchema, tripListItemSchema } from './ride';
 import { rideOptionSchema } from './ride-option';
 
@@ -71,6 +72,8 @@ export const rideRecordSchema = receiptSchema.omit({ rating: true }).extend({
   billable: amountSchema.nullable(),
   riderBalanceDue: amountSchema,
   timeline: z.array(z.object({ at: instantSchema, event: z.string(), detail: z.string().nullable() })),
+  /** With every driver that the ride has had, oldest first. */
+  messages: z.array(rideMessageSchema.extend({ driverName: z.string().nullable() })),
   offers: z.array(
     z.object({
       driverId: idSchema,

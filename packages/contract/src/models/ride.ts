@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { modeSchema } from './account';
 import { amountSchema, idSchema, instantSchema, pointSchema, vehicleTypeSchema } from './basics';
+import { vehicleColourSchema } from './driver';
 import { drawnTripSchema, fareBreakdownSchema, ratesSchema, tripSizeSchema } from './fare';
 import { cardFaceSchema, paymentMethodSchema, paymentSummarySchema } from './payment';
 import { stopSchema } from './place';
@@ -41,6 +42,9 @@ export const rideDriverSchema = personSchema.extend({
   photoId: idSchema.nullable(),
   make: z.string(),
   plate: z.string(),
+  colour: vehicleColourSchema.nullable(),
+  /** Completed before this one. Null on a ride from before 0.3.0. */
+  trips: z.int().nullable(),
 });
 
 /**
@@ -63,6 +67,10 @@ export const rideSchema = z.object({
   planned: drawnTripSchema,
   rider: personSchema,
   driver: rideDriverSchema.nullable(),
+  /** The rider's, for the driver, who sees it from the match until the ride ends. */
+  note: z.string().nullable(),
+  /** Rises when a message is sent or seen, so that a client without a socket knows when to fetch them. */
+  messageRevision: z.int(),
 
   currency: z.string(),
   rates: ratesSchema,

@@ -41,7 +41,7 @@ export const sharedTripSchema = z.object({
   status: rideStatusSchema,
   vehicleType: vehicleTypeSchema,
   riderName: z.string(),
-  driver: rideDriverSchema.omit({ photoId: true }).nullable(),
+  driver: rideDriverSchema.omit({ photoId: true, colour: true, trips: true }).nullable(),
   pickup: stopSchema.nullable(),
   dropoff: stopSchema.nullable(),
   route: liveRouteSchema.omit({ rideId: true }).nullable(),

@@ -1,6 +1,19 @@
 import { z } from 'zod';
-import { cursorSchema, emptySchema, idSchema, instantSchema, pageSchema } from '../models/basics';
-import { applicationSchema, driverProfileSchema, fixSchema, pingSchema } from '../models/driver';
+import {
+  cursorSchema,
+  emptySchema,
+  idSchema,
+  instantSchema,
+  pageSchema,
+  pointSchema,
+} from '../models/basics';
+import {
+  applicationSchema,
+  driverProfileSchema,
+  fixSchema,
+  pingSchema,
+  vehicleColourSchema,
+} from '../models/driver';
 import { earningSchema, earningsSchema } from '../models/payment';
 import { offerSchema, rideSchema } from '../models/ride';
 import { route } from './define';
@@ -13,6 +26,8 @@ const pingReplySchema = z.object({
   online: z.boolean(),
   offer: offerSchema.nullable(),
   ride: rideSchema.nullable(),
+  /** In place of the ride, when it is still the one that the ping named as `known`. */
+  rideUnchanged: z.literal(true).optional(),
 });
 export type PingReply = z.infer<typeof pingReplySchema>;
 
@@ -30,6 +45,20 @@ export const driverRoutes = {
     'Apply, correct an application or change the vehicle',
     applicationSchema,
     driverProfileSchema,
+  ),
+  setVehicleColour: route(
+    'user',
+    'PUT /driver/colour',
+    "Give the vehicle's colour, which needs no new approval",
+    z.object({ colour: vehicleColourSchema }),
+    driverProfileSchema,
+  ),
+  listUnservedAreas: route(
+    'user',
+    'GET /driver/unserved-areas',
+    "Squares of 1 km in which riders lately found no vehicle of an approved driver's type",
+    emptySchema,
+    z.object({ areas: z.array(pointSchema.extend({ riders: z.int() })) }),
   ),
   goOnline: route(
     'user',
@@ -49,7 +78,7 @@ export const driverRoutes = {
     'user',
     'POST /driver/pings',
     'Send positions without a socket',
-    pingSchema,
+    pingSchema.extend({ known: z.object({ rideId: idSchema, version: z.int() }).optional() }),
     pingReplySchema,
   ),
   acceptOffer: route('user', 'POST /offers/:offerId/accept', 'Take a request', offerId, rideSchema),

@@ -15,6 +15,7 @@ import {
 } from '../models/basics';
 import { nearbyVehicleSchema } from '../models/driver';
 import { dropoffQuoteSchema, quoteIdSchema, quoteSchema } from '../models/fare';
+import { noteSchema } from '../models/message';
 import { paymentChoiceSchema } from '../models/payment';
 import { stopSchema } from '../models/place';
 import {
@@ -81,6 +82,7 @@ export const rideRoutes = {
       optionId: idSchema.optional(),
       vehicleType: vehicleTypeSchema.optional(),
       payment: paymentChoiceSchema,
+      note: noteSchema.nullish(),
       key: idempotencyKeySchema,
     }),
     rideSchema,

@@ -3,6 +3,7 @@ import { accountRoutes, cityRoutes, walletRoutes } from './account-routes';
 import { demoRoutes } from './demo-routes';
 import { driverRoutes } from './driver-routes';
 import { operatorPlaceRoutes } from './operator-place-routes';
+import { messageRoutes } from './message-routes';
 import { operatorRoutes } from './operator-routes';
 import { optionRoutes } from './option-routes';
 import { rideRoutes, safetyRoutes } from './ride-routes';
@@ -14,6 +15,7 @@ export const routes = {
   ...accountRoutes,
   ...walletRoutes,
   ...rideRoutes,
+  ...messageRoutes,
   ...safetyRoutes,
   ...driverRoutes,
   ...operatorRoutes,

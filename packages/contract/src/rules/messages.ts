@@ -14,6 +14,11 @@ export function hidePhoneNumbers(text: string): string {
   return text.replace(PHONE_NUMBER, (digits) => (DATE_OR_TIME_SPAN.test(digits) ? digits : HIDDEN));
 }
 
+/** What is stored and shown of a booking's note. */
+export function noteBody(note: string | null | undefined): string | null {
+  return note ? hidePhoneNumbers(note.replace(/\s+/g, ' ')) : null;
+}
+
 /** What is stored and shown of a message. */
 export function messageBody({ text, phrase }: MessageContent): Pick<RideMessage, 'text' | 'phrase'> {
   if (phrase && text) throw Refusal.ofField('text', 'invalid');

@@ -18,6 +18,7 @@ import { rideOptionsMigration } from './110-ride-options';
 import { trafficMigration } from './120-traffic';
 import { placesMigration } from './130-places';
 import { lateTapsMigration } from './150-late-taps';
+import { messagesMigration } from './160-messages';
 import { serviceSettingsMigration } from './170-service-settings';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
@@ -41,5 +42,6 @@ export const migrations: Record<string, Migration> = {
   '120-traffic': trafficMigration,
   '130-places': placesMigration,
   '150-late-taps': lateTapsMigration,
+  '160-messages': messagesMigration,
   '170-service-settings': serviceSettingsMigration,
 };

@@ -1,4 +1,4 @@
-import type { DriverProfile, DriverStatus, PhotoKind, VehicleType } from '@ride/contract';
+import type { DriverProfile, DriverStatus, PhotoKind, VehicleColour, VehicleType } from '@ride/contract';
 import type { Generated, Selectable } from 'kysely';
 
 export interface DriverTables {
@@ -11,6 +11,9 @@ export interface DriverTables {
     /** Those of them that the driver has turned off. */
     skippedOptions: string | null;
     make: string;
+    colour: VehicleColour | null;
+    /** How many they have completed. */
+    trips: Generated<number>;
     plate: string;
     /** The plate as it is compared. */
     plateKey: string;

@@ -4,6 +4,7 @@ import type { SharedSecretTables } from './cluster';
 import type { DriverTables } from './drivers';
 import type { LocalGatewayTables } from './local-gateway';
 import type { OperatorPlaceTables } from './operator-places';
+import type { MessageTables } from './messages';
 import type { PaymentTables } from './payments';
 import type { RideOptionTables } from './ride-options';
 import type { RideTables } from './rides';
@@ -23,7 +24,7 @@ export type Tables = SignInTables
   & DriverTables
   & RideOptionTables
   & RideTables
-  
+  & MessageTables
   & TrackingTables
   & TrafficTables
   & PaymentTables

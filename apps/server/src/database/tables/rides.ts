@@ -1,4 +1,12 @@
-import type { CancelReason, Rates, Ride, RideFlag, RideStatus, VehicleType } from '@ride/contract';
+import type {
+  CancelReason,
+  Rates,
+  Ride,
+  RideFlag,
+  RideStatus,
+  VehicleColour,
+  VehicleType,
+} from '@ride/contract';
 import type { Generated } from 'kysely';
 
 export interface RideRow extends Rates {
@@ -11,6 +19,8 @@ export interface RideRow extends Rates {
   optionLabel: string | null;
   riderId: string;
   bookingKey: string;
+  note: string | null;
+  messageRevision: number;
 
   pickupAddress: string;
   pickupLat: number;
@@ -53,6 +63,8 @@ export interface RideRow extends Rates {
   /** The vehicle and the selfie as they were at the match. */
   driverMake: string | null;
   driverPlate: string | null;
+  driverColour: VehicleColour | null;
+  driverTrips: number | null;
   driverPhotoId: string | null;
   pin: string;
   pinAttemptsLeft: number;

@@ -1,4 +1,5 @@
 import type { RideRecord } from '@ride/contract';
+import { readAllMessages } from '../messages/conversation';
 import { readRideMoney } from '../payments/ride-money';
 import { billableOf } from '../rides/billable';
 import { openFlags } from '../rides/flags';
@@ -28,6 +29,7 @@ export async function readRideRecord(ctx: BackOfficeDeps, rideId: string): Promi
       .where('rideId', '=', rideId)
       .orderBy('id')
       .execute(),
+    messages: await readAllMessages(db, rideId),
     offers: await db
       .selectFrom('ride_offers')
       .innerJoin('users', 'users.id', 'driverId')

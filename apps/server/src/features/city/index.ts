@@ -4,6 +4,7 @@ import type { Feature } from '../../core/feature';
 import type { CityDeps } from './deps';
 import { assertSameCity } from './same-city';
 import { mountTiles } from './tile-route';
+import { cityUtcOffsets } from './utc-offsets';
 
 export const cityFeature: Feature<CityDeps> = {
   routes: {
@@ -13,6 +14,7 @@ export const cityFeature: Feature<CityDeps> = {
         ...{ name, country, currency, timeZone, emergencyNumber, centre, bounds, credit },
         fareStep: fareStepOf(ctx.city.info),
         service: ctx.service.contact,
+        utcOffsets: cityUtcOffsets(timeZone, ctx.clock.now()),
         demo: ctx.isDemo,
         cardsAccepted: ctx.acceptsCards,
       };

@@ -24,6 +24,7 @@ export function enrolDriver(
     allowedOptions: optionIds?.join(' ') ?? null,
     skippedOptions: null,
     make,
+    colour: application.colour ?? null,
     plate,
     plateKey: comparableCode(plate),
     licenceNo,

@@ -5,11 +5,13 @@ import { optionHandlers } from './driver-options';
 import { mountPhotoRoutes } from './photo-routes';
 import { findDriverProfile } from './profiles';
 import { reviewHandlers } from './review-handlers';
+import { setVehicleColour } from './set-colour';
 
 export const driversFeature: Feature<DriversDeps> = {
   routes: {
     getDriverProfile: async (ctx, _input, user) => ({ profile: await findDriverProfile(ctx.db, user.id) }),
     applyToDrive,
+    setVehicleColour,
     ...reviewHandlers,
     ...optionHandlers,
   },

@@ -23,6 +23,7 @@ export function toDriverProfile(row: DriverRow): DriverProfile {
     takenOptionIds: takenOptionsOf(row),
     make: row.make,
     plate: row.plate,
+    colour: row.colour,
     licenceNo: row.licenceNo,
     photos: { licence: row.licencePhotoId, registration: row.registrationPhotoId, selfie: row.selfiePhotoId },
     rejectReason: row.rejectReason,
@@ -43,6 +44,17 @@ export async function findDriver(db: Db, userId: string): Promise<DriverRow | un
 export async function findDriverProfile(db: Db, userId: string): Promise<DriverProfile | null> {
   const row = await findDriver(db, userId);
   return row ? toDriverProfile(row) : null;
+}
+
+const addTrip = precompiled((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
+    .updateTable('driver_profiles')
+    .set((row) => ({ trips: row('trips', '+', 1) }))
+    .where('userId', '=', userId),
+);
+
+export async function countTrip(db: Db, userId: string): Promise<void> {
+  await addTrip(db, { userId });
 }
 
 export async function lockDriver(tx: Tx, userId: string): Promise<DriverRow> {

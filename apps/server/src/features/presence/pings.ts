@@ -67,6 +67,8 @@ export const sendPing: Handler<'sendPing', PresenceDeps> = async (ctx, ping, use
   const { online } = await receivePing(ctx, ping, user);
   const { ride, offer } = await cachedRideOrOffer(ctx, user.id);
   const serverTime = ctx.clock.now();
+  if (ride && ride.id === ping.known?.rideId && ride.version === ping.known.version)
+    return { serverTime, online, ride: null, offer: null, rideUnchanged: true };
   return {
     serverTime,
     online,

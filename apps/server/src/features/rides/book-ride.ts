@@ -1,4 +1,12 @@
-import { fareCap, newSearch, type NewSearch, priceTrip, Refusal, type RouteArgs } from '@ride/contract';
+import {
+  fareCap,
+  newSearch,
+  type NewSearch,
+  noteBody,
+  priceTrip,
+  Refusal,
+  type RouteArgs,
+} from '@ride/contract';
 import type { Insertable } from 'kysely';
 import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
@@ -20,6 +28,7 @@ type Booking = RouteArgs<'bookRide'>;
 type NullableColumn = { [Name in keyof RideRow]: null extends RideRow[Name] ? Name : never }[keyof RideRow];
 type Search = NewSearch & Pick<RideRow, 'dueAt' | 'offersMade'>;
 type Draft = Omit<RideRow, NullableColumn | keyof Search | 'requestedAt'> & {
+  note: string | null;
   maxFare: number;
   fareStep: number;
   optionLabel: string;
@@ -48,7 +57,7 @@ async function findBooked(db: Db, riderId: string, key: string): Promise<RideRow
 async function draftRide(
   ctx: RidesDeps,
   riderId: string,
-  { quoteId, payment, key, ...choice }: Booking,
+  { quoteId, payment, key, note, ...choice }: Booking,
 ): Promise<Draft> {
   const terms = readQuote(ctx, quoteId, riderId);
   const { pickup, dropoff, balanceDue } = terms;
@@ -67,6 +76,8 @@ async function draftRide(
     optionLabel: JSON.stringify(label),
     riderId,
     bookingKey: key,
+    note: noteBody(note),
+    messageRevision: 0,
     ...pickupColumns(stopForDriver(ctx.city, vehicleType, pickup, route.start, at)),
     ...dropoffColumns(stopForDriver(ctx.city, vehicleType, dropoff, route.end, at)),
     ...plannedColumns({ distanceM, durationS, polyline: route.polyline() }),

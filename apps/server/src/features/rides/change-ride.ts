@@ -2,6 +2,7 @@ import { isActive } from '@ride/contract';
 import { type Placeholders, precompiled, precompiledInsert } from '../../database/precompiled';
 import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
+import { countTrip } from '../drivers/profiles';
 import type { RideOutcome } from '../payments/ride-payments';
 import { toLiveRide } from '../tracking/live-rides';
 import type { RidesDeps } from './deps';
@@ -78,8 +79,8 @@ export async function changeRide(
   return changed;
 }
 
-/** The same, for what the rider is not shown: offers coming and going. */
-export async function changeSearch(
+/** The same, with no timeline and no `ride.status`: for offers and messages, which have events of their own. */
+export async function changeQuietly(
   ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
@@ -104,6 +105,7 @@ export async function endRide(
   patch: RidePatch,
   event: RideEvent,
 ): Promise<RideRow> {
+  if (outcome.kind === 'completed' && ride.driverId) await countTrip(tx.db, ride.driverId);
   const { balanceCollected } = await ctx.payments.recordOutcome(tx, ride, outcome);
   return changeRide(ctx, tx, ride, { ...patch, ...notSearching, balanceDue: balanceCollected }, event);
 }

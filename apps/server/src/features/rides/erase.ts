@@ -28,6 +28,7 @@ export async function* eraseRides(ctx: RidesDeps, { userId, identity }: Erasure)
       dropoffAddress: area,
       dropoffLat: coarse('dropoffLat'),
       dropoffLng: coarse('dropoffLng'),
+      note: null,
       plannedPolyline: '',
       actualPolyline: null,
       startLat: null,
@@ -37,7 +38,13 @@ export async function* eraseRides(ctx: RidesDeps, { userId, identity }: Erasure)
       riderShareToken: null,
       driverShareToken: null,
     },
-    driverId: { driverMake: null, driverPlate: null, driverPhotoId: null, driverShareToken: null },
+    driverId: {
+      driverMake: null,
+      driverPlate: null,
+      driverColour: null,
+      driverPhotoId: null,
+      driverShareToken: null,
+    },
   };
   for await (const { role, rideIds } of allRidesOf(ctx.db, userId, RIDES_AT_ONCE)) {
     await transact(ctx, async ({ db }) => {

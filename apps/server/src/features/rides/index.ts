@@ -7,6 +7,7 @@ import type { RidesDeps } from './deps';
 import { acceptOffer, declineOffer } from './dispatch/answer-offer';
 import { eraseRides, refuseDuringRide } from './erase';
 import { listTrips } from './history';
+import { startPurgingNotes } from './purge-notes';
 import { rateRide } from './ratings';
 import { getReceipt } from './receipt';
 import { recordCash } from './record-cash';
@@ -14,6 +15,7 @@ import { findRide, sideOf } from './ride-rows';
 import { viewRide } from './ride-view';
 import { takeSnapshot } from './snapshot';
 import { markArrived, startTrip } from './start-trip';
+import { listUnservedAreas } from './unserved-areas';
 
 export const ridesFeature: Feature<RidesDeps> = {
   routes: {
@@ -35,13 +37,17 @@ export const ridesFeature: Feature<RidesDeps> = {
     rateRide,
     acceptOffer,
     declineOffer,
+    listUnservedAreas,
   },
 
   async connected(ctx, user, emit) {
     emit('snapshot', await takeSnapshot(ctx, user.id));
   },
 
-  start: (ctx) => ctx.dispatcher.start(),
+  async start(ctx) {
+    await ctx.dispatcher.start();
+    startPurgingNotes(ctx);
+  },
   erase: refuseDuringRide,
   eraseTraces: eraseRides,
 };

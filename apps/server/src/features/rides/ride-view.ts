@@ -66,6 +66,8 @@ function driverOf(ride: RideRow, people: People): Ride['driver'] {
     photoId: isActive(ride.status) ? ride.driverPhotoId : null,
     make: ride.driverMake ?? '',
     plate: ride.driverPlate ?? '',
+    colour: ride.driverColour,
+    trips: ride.driverTrips,
   };
 }
 
@@ -81,6 +83,8 @@ export function toRide(ctx: RidesDeps, stored: RideRow, viewer: Viewer, people: 
     planned,
     rider: people.get(ride.riderId) ?? { name: '', ratingAvg: null },
     driver: driverOf(ride, people),
+    note: drives(viewer) && !isActive(ride.status) ? null : ride.note,
+    messageRevision: ride.messageRevision,
     rates: ratesOf(ride),
     surgeBp: ride.surgeBp,
     estimate: priceTrip(ride, planned, ride.surgeBp, ride.estFare),

@@ -20,6 +20,8 @@ const noDriver = {
   driverId: null,
   driverMake: null,
   driverPlate: null,
+  driverColour: null,
+  driverTrips: null,
   driverPhotoId: null,
   driverShareToken: null,
   startLat: null,

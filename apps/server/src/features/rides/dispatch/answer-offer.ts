@@ -40,6 +40,8 @@ export const acceptOffer: Handler<'acceptOffer', RidesDeps> = async (ctx, { offe
       driverId: user.id,
       driverMake: driver.make,
       driverPlate: driver.plate,
+      driverColour: driver.colour,
+      driverTrips: driver.trips,
       driverPhotoId: driver.selfiePhotoId,
     };
     return changeRide(ctx, tx, ride, patch, { event: patch.status, actorId: user.id });

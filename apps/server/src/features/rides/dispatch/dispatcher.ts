@@ -22,8 +22,10 @@ const selectDue = precompiled((db, { now }: Placeholders<{ now: number }>) =>
 type DispatcherDeps = Omit<RidesDeps, 'dispatcher'> & Pick<Core, 'metrics' | 'recovery'>;
 
 interface Search {
-  /** Drivers known to have had this ride. The database has the full list. */
+  /** Drivers known to have had this ride, the longest ago first. The database has the full list. */
   tried: Set<string>;
+  /** Those of them known to have declined or left it, who are never asked again. */
+  answered: Set<string>;
   busy: boolean;
   cancelTimer?: Cancel;
 }
@@ -78,9 +80,12 @@ export class Dispatcher {
   }
 
   private syncSearch(rideId: string, ride: LiveRide | undefined): void {
-    const search = this.searches.get(rideId) ?? { tried: new Set(), busy: false };
+    const search = this.searches.get(rideId) ?? { tried: new Set(), answered: new Set(), busy: false };
     if (ride?.status === 'requested') {
-      if (ride.offeredDriverId) search.tried.add(ride.offeredDriverId);
+      if (ride.offeredDriverId) {
+        search.tried.delete(ride.offeredDriverId);
+        search.tried.add(ride.offeredDriverId);
+      }
       this.searches.set(rideId, search);
     } else {
       search.cancelTimer?.();
@@ -94,24 +99,33 @@ export class Dispatcher {
     );
   }
 
-  private advance(rideId: string): void {
+  private advance(rideId: string, mayAskAgain = false): void {
     const search = this.searches.get(rideId);
     // An offer from a server that is cut off would reach nobody.
     if (search && !search.busy && !this.ctx.recovery.isCutOff)
-      this.ctx.clock.spawn(() => this.offerToNext(rideId, search));
+      this.ctx.clock.spawn(() => this.offerToNext(rideId, search, mayAskAgain));
+  }
+
+  private nearest(ride: LiveRide, isWanted: (driverId: string) => boolean): FleetDriver | undefined {
+    const { city, fleet } = this.ctx;
+    const isEligible = (driver: FleetDriver): boolean => isWanted(driver.id) && this.isFree(driver);
+    const near = fleet.idle.of(ride.optionId).nearest(ride, SHORTLIST, WIDEST_RADIUS_M, isEligible);
+    return nearestByRoad(city, ride.vehicleType, near, ride)?.driver;
   }
 
   /** Reserves its driver before the first await, so rides that are advanced together choose different ones. */
-  private async offerToNext(rideId: string, search: Search): Promise<void> {
+  private async offerToNext(rideId: string, search: Search, mayAskAgain: boolean): Promise<void> {
     const { ctx } = this;
     const passedOver = new Set<string>();
-    const isEligible = (driver: FleetDriver): boolean =>
-      !search.tried.has(driver.id) && !passedOver.has(driver.id) && this.isFree(driver);
     for (;;) {
       const ride = ctx.liveRides.get(rideId);
       if (!ride || !awaitsOffer(ride, ctx.clock.now())) return;
-      const near = ctx.fleet.idle.of(ride.optionId).nearest(ride, SHORTLIST, WIDEST_RADIUS_M, isEligible);
-      const driver = nearestByRoad(ctx.city, ride.vehicleType, near, ride)?.driver;
+      let driver = this.nearest(ride, (id) => !search.tried.has(id) && !passedOver.has(id));
+      // With nobody untried left, those who let it run out, in turn.
+      for (const triedId of mayAskAgain ? search.tried : []) {
+        const mayBeAsked = !search.answered.has(triedId) && !passedOver.has(triedId);
+        if (mayBeAsked) driver ??= this.nearest(ride, (id) => id === triedId);
+      }
       if (!driver) return;
       passedOver.add(driver.id);
       const toPickup = routeIfAny(ctx.city, ride.vehicleType, driver, ride);
@@ -119,12 +133,19 @@ export class Dispatcher {
 
       search.busy = true;
       this.reserved.add(driver.id);
-      const placement = await placeOffer(ctx, rideId, driver.id, toPickup).finally(() => {
+      const placement = await placeOffer(
+        ctx,
+        rideId,
+        driver.id,
+        toPickup,
+        search.tried.has(driver.id),
+      ).finally(() => {
         search.busy = false;
         this.reserved.delete(driver.id);
       });
-      if (placement === 'offered_before') search.tried.add(driver.id);
-      if (placement === 'offered_before' || placement === 'ride_not_waiting') this.findWorkFor(driver.id);
+      if (placement === 'answered_before') search.answered.add(driver.id);
+      if (placement === 'answered_before' || placement === 'offered_before') search.tried.add(driver.id);
+      if (placement !== 'placed' && placement !== 'driver_not_free') this.findWorkFor(driver.id);
       if (search.busy) return;
     }
   }
@@ -135,6 +156,7 @@ export class Dispatcher {
     const due = await selectDue(ctx.db, { now: ctx.clock.now() });
     // One ride that fails must not hold up the others.
     for (const { id } of due) ctx.clock.spawn(() => expireIfDue(ctx, id));
-    for (const rideId of this.searches.keys()) this.advance(rideId);
+    // Only here is a driver asked again, so that a ride which they have not seen gets them first.
+    for (const rideId of this.searches.keys()) this.advance(rideId, true);
   }
 }

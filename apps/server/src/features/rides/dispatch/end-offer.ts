@@ -3,7 +3,7 @@ import { type Placeholders, precompiled } from '../../../database/precompiled';
 import type { OfferRow, RideRow } from '../../../database/tables/rides';
 import { transact, type Tx } from '../../../database/transact';
 import { findRideOrOffer } from '../../../shared/ride-queries';
-import { changeSearch, endRide } from '../change-ride';
+import { changeQuietly, endRide } from '../change-ride';
 import type { RidesDeps } from '../deps';
 import { lockRide } from '../ride-rows';
 
@@ -24,6 +24,7 @@ const recordResponse = precompiled(
       .set({ response, pickupPolyline: '' })
       .where('rideId', '=', rideId)
       .where('driverId', '=', driverId)
+      .where('response', '=', 'pending')
       .returning('id'),
 );
 
@@ -46,7 +47,7 @@ export async function dropOffer(
 ): Promise<RideRow> {
   if (ride.offeredDriverId !== driverId) return ride;
   await closeOffer(ctx, tx, ride, ending);
-  return changeSearch(ctx, tx, ride, { offeredDriverId: null, dueAt: ride.searchEndsAt });
+  return changeQuietly(ctx, tx, ride, { offeredDriverId: null, dueAt: ride.searchEndsAt });
 }
 
 /** For a driver who has stopped working. */

@@ -37,9 +37,16 @@ export async function viewOffer(ctx: RidesDeps, db: Db, offer: OfferRow, ride: R
 
 const selectOffer = precompiled(
   (db, { rideId, driverId }: Placeholders<{ rideId: string; driverId: string | null }>) =>
-    db.selectFrom('ride_offers').selectAll().where('rideId', '=', rideId).where('driverId', '=', driverId),
+    db
+      .selectFrom('ride_offers')
+      .selectAll()
+      .where('rideId', '=', rideId)
+      .where('driverId', '=', driverId)
+      .orderBy('sentAt', 'desc')
+      .orderBy((row) => row('response', '=', 'expired')),
 );
 
+/** The last one, since a driver may be asked again. */
 export async function findOfferRow(
   db: Db,
   rideId: string,

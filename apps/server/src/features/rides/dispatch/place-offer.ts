@@ -6,13 +6,14 @@ import { findRideOrOffer } from '../../../shared/ride-queries';
 import { lockUserRow } from '../../accounts/users';
 import { findDriver, takenOptionsOf } from '../../drivers/profiles';
 import { toLiveRide } from '../../tracking/live-rides';
-import { changeSearch } from '../change-ride';
+import { changeQuietly } from '../change-ride';
 import type { RidesDeps } from '../deps';
 import { lockRide } from '../ride-rows';
 import { findOfferRow, viewOffer } from './offer-view';
 
 /** All but `placed` mean that this server's memory was behind the database. */
-export type Placement = 'placed' | 'ride_not_waiting' | 'offered_before' | 'driver_not_free';
+export type Placement =
+  'placed' | 'ride_not_waiting' | 'offered_before' | 'answered_before' | 'driver_not_free';
 
 const insertOffers = precompiledInsert('ride_offers');
 
@@ -39,6 +40,7 @@ export function placeOffer(
   rideId: string,
   driverId: string,
   toPickup: DrawnTrip,
+  isAskedAgain: boolean,
 ): Promise<Placement> {
   return transact(ctx, async (tx) => {
     const ride = await lockRide(tx, rideId);
@@ -46,7 +48,9 @@ export function placeOffer(
       ctx.liveRides.apply(toLiveRide(ride));
       return 'ride_not_waiting';
     }
-    if (await findOfferRow(tx.db, rideId, driverId)) return 'offered_before';
+    const earlier = await findOfferRow(tx.db, rideId, driverId);
+    if (earlier && earlier.response !== 'expired') return 'answered_before';
+    if (earlier && !isAskedAgain) return 'offered_before';
     if (!(await claimDriver(tx, driverId, ride))) return 'driver_not_free';
 
     const sentAt = ctx.clock.now();
@@ -63,7 +67,7 @@ export function placeOffer(
     };
     await insertOffers(tx.db, [offer]);
     const patch = { offeredDriverId: driverId, offersMade: ride.offersMade + 1, dueAt: offer.expiresAt };
-    await changeSearch(ctx, tx, ride, patch);
+    await changeQuietly(ctx, tx, ride, patch);
     const card = await viewOffer(ctx, tx.db, offer, ride);
     tx.afterCommit(() => ctx.realtime.toUser(driverId, 'offer', { ...card, serverTime: ctx.clock.now() }));
     return 'placed';

@@ -21,7 +21,7 @@ async function readImports(resolveExtensions: string[]): Promise<Metafile['input
     bundle: true,
     format: 'esm',
     packages: 'external',
-    loader: { '.css': 'empty', '.ttf': 'empty' },
+    loader: { '.css': 'empty', '.ttf': 'empty', '.wav': 'empty' },
     resolveExtensions,
     ignoreAnnotations: true,
     metafile: true,

@@ -2,7 +2,7 @@ import { defaultServiceDetails, type ServiceContact } from '@ride/contract';
 
 import { type SessionState, useSession } from '@/stores/session';
 
-/** The default stands in before the server's first answer, and for a city that release 0.2.0 stored. */
+/** The default stands in before the server's first answer. */
 export function serviceOf({ city }: SessionState): ServiceContact {
   return city?.service ?? defaultServiceDetails;
 }

@@ -1,4 +1,4 @@
-import type { Account, ServiceInfo } from '@ride/contract';
+import { type Account, defaultServiceDetails, fareStepOf, type ServiceInfo } from '@ride/contract';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -15,6 +15,11 @@ export interface SessionState {
   notice: 'expired' | 'failed' | null;
 }
 
+/** What a city that release 0.2.0 stored lacks, until the server has answered. */
+function addedSince020(city: ServiceInfo): Partial<ServiceInfo> {
+  return { fareStep: fareStepOf(city), service: defaultServiceDetails };
+}
+
 export const useSession = create<SessionState>()(
   persist(
     (): SessionState => ({ status: 'starting', account: null, city: null, failure: null, notice: null }),
@@ -22,6 +27,10 @@ export const useSession = create<SessionState>()(
       name: 'session',
       storage: createJSONStorage(() => deviceStorage),
       partialize: ({ account, city }) => ({ account, city }),
+      merge: (stored, initial) => {
+        const { account = null, city = null } = (stored ?? {}) as Partial<SessionState>;
+        return { ...initial, account, city: city && { ...addedSince020(city), ...city } };
+      },
       skipHydration: true,
     },
   ),

@@ -46,7 +46,7 @@ export const account: typeof english = {
     remove: '%{card} löschen',
     removeTitle: '%{card} löschen?',
     removeBody: 'Du kannst sie jederzeit wieder hinzufügen.',
-    due: 'Aus einer früheren Fahrt sind %{amount} offen. Vor der Buchung siehst du den Betrag noch einmal.',
+    due: 'Aus einer früheren Fahrt sind %{amount} offen. Du zahlst den Betrag mit der nächsten Fahrt.',
   },
   menu: {
     toDriver: 'Zum Fahrermodus wechseln',

@@ -43,7 +43,7 @@ export const account = {
     remove: 'Delete %{card}',
     removeTitle: 'Delete %{card}?',
     removeBody: 'You can add it again at any time.',
-    due: 'You owe %{amount} from an earlier ride. It is shown again before you book.',
+    due: 'You owe %{amount} from an earlier ride. You pay it with your next one.',
   },
   menu: {
     toDriver: 'Switch to driver mode',

@@ -46,7 +46,7 @@ export const account: typeof english = {
     remove: 'Eliminar %{card}',
     removeTitle: '¿Eliminar %{card}?',
     removeBody: 'Puedes volver a agregarla cuando quieras.',
-    due: 'Debes %{amount} de un viaje anterior. Lo verás de nuevo antes de pedir.',
+    due: 'Debes %{amount} de un viaje anterior. Lo pagas con el próximo.',
   },
   menu: {
     toDriver: 'Cambiar a modo conductor',

@@ -18,6 +18,8 @@ import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
 import { queries } from '@/services/queries';
 
+import { SettlingUp } from './support-contact';
+
 function Total({ total }: { total: Earnings['today'] }): ReactElement {
   const t = useTranslation();
   const format = useFormat();
@@ -80,6 +82,7 @@ export function EarningsSummary(): ReactElement | null {
         <AppText kind="small" tone="quiet">
           {t('account.earnings.balanceNote')}
         </AppText>
+        {balance !== 0 && <SettlingUp />}
       </Card>
       <Card style={styles.week}>
         <View style={styles.row}>

@@ -1,6 +1,7 @@
 import { isActive, type Receipt } from '@ride/contract';
 import type { ReactElement } from 'react';
 
+import { SettlingUp } from '@/components/account/support-contact';
 import { AmountLine } from '@/components/booking/amount-line';
 import { Divider } from '@/components/common/card';
 import { Notice } from '@/components/common/notice';
@@ -53,6 +54,7 @@ export function PayoutSection({ receipt: { ride, commission } }: { receipt: Rece
       />
       <Divider />
       <AmountLine strong label={t('trip.receipt.yourPayout')} amount={money(ride.payout)} />
+      {completed && ride.paymentMethod === 'cash' && commission > 0 && <SettlingUp />}
     </ReceiptSection>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { EarningsRow } from '@/components/account/earnings-row';
 import { AddCardButton, cardName, CardRow, CashRow } from '@/components/account/payment-rows';
+import { SupportLine } from '@/components/account/support-contact';
 import { AppText } from '@/components/common/app-text';
 import { askToConfirm } from '@/components/common/confirm-dialog';
 import { Notice } from '@/components/common/notice';
@@ -59,7 +60,9 @@ function WaysToPay({ wallet }: { wallet: Wallet }): ReactElement {
   return (
     <>
       {wallet.balanceDue > 0 && (
-        <Notice text={t('account.wallet.due', { amount: format.money(wallet.balanceDue) })} />
+        <Notice text={t('account.wallet.due', { amount: format.money(wallet.balanceDue) })}>
+          <SupportLine />
+        </Notice>
       )}
       {wallet.credit > 0 && (
         <Notice kind="success" text={t('cash.wallet', { amount: format.money(wallet.credit) })} />

@@ -2,6 +2,7 @@ import type { DriverProfile } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SupportLine } from '@/components/account/support-contact';
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { Icon } from '@/components/common/icon';
@@ -49,6 +50,7 @@ export function ApplicationStatus({ profile, onChange, onHome }: Props): ReactEl
             {t(`driver.standing.${status}.body`)}
           </AppText>
         </View>
+        {status === 'suspended' && <SupportLine />}
         {tone === 'danger' && rejectReason !== null && (
           <Notice kind="danger" text={t('driver.standing.reason', { reason: rejectReason })} />
         )}

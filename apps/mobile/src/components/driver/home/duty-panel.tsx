@@ -3,6 +3,7 @@ import { type DriverProfile, isStandardOption } from '@ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SupportLine } from '@/components/account/support-contact';
 import { AppText } from '@/components/common/app-text';
 import { MapPanel } from '@/components/common/map-panel';
 import { MenuRow } from '@/components/common/menu-row';
@@ -93,6 +94,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
               <AppText kind="small" tone="quiet">
                 {t(approved ? `driver.home.${situation}.body` : `driver.standing.${status}.body`)}
               </AppText>
+              {status === 'suspended' && <SupportLine />}
             </View>
             {approved && <VehicleSideView vehicleType={profile.vehicleType} width={72} />}
           </View>

@@ -1,18 +1,22 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { type City, searchHint, type CitySettings, importCity, openCity } from '@ride/city';
-import { fareStepOf, formatMoney, type LatLng, Refusal, type VehicleType } from '@ride/contract';
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { fareStepOf, formatMoney, type LatLng, type VehicleType } from '@ride/contract';
+import { Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { loadConfig } from '../config/config';
-import { cityOption } from './city-option';
+import { assertHasDatabase } from '../config/data-folder';
+import { connect } from '../database/connect';
+import { type KnownTraffic, readKnownTraffic, trafficAt } from '../features/traffic/live-traffic';
+import { createLogger } from '../runtime/log';
+import { describeFailure, instant, pings } from './city-lines';
+import { cityOption, vehicleOption } from './city-option';
+import { learnCommand } from './learn-command';
 
 const point = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
-const routeLine = z.object({ from: point, to: point });
+const routeLine = z.object({ from: point, to: point, at: instant.nullish() });
 const searchLine = z.object({ query: z.string(), near: point.optional() });
-// A fix in an impossible place is the matcher's to drop, not a reason to refuse the track.
-const ping = z.object({ t: z.number(), lat: z.number(), lng: z.number(), accuracyM: z.number().nullish() });
-const measureLine = z.object({ pings: z.array(ping) });
+const measureLine = z.object({ pings });
 
 interface CheckOptions {
   city?: string;
@@ -72,20 +76,13 @@ async function runImport(
   }
 }
 
-function describeFailure(error: unknown): string {
-  if (error instanceof Refusal) return error.message;
-  if (error instanceof SyntaxError) return 'This line is not JSON.';
-  if (!(error instanceof z.ZodError)) throw error;
-  const [{ path, message }] = error.issues;
-  return path.length > 0 ? `${path.join('.')}: ${message}` : message;
-}
-
 /** Answers each line of standard input with one line, so that answers pair up with questions. */
 async function answerLines(
   dir: string | undefined,
   answer: (city: City, question: unknown) => object,
 ): Promise<void> {
   const city = await openCity(loadConfig({ cityDir: dir }, { CITY_DIR: process.env.CITY_DIR }).cityDir);
+  for (const notice of city.notices) console.error(notice);
   // A reader such as `head` may leave early.
   process.stdout.once('error', (error: NodeJS.ErrnoException) =>
     process.exit(error.code === 'EPIPE' ? 0 : 1),
@@ -102,10 +99,24 @@ async function answerLines(
   }
 }
 
-function runRoute({ city: dir, vehicle }: CheckOptions): Promise<void> {
+async function learnedByService(dataDir: string): Promise<KnownTraffic> {
+  const config = loadConfig({ dataDir }, process.env);
+  if (!config.databaseUrl) assertHasDatabase(config.dataDir);
+  const db = await connect(config, createLogger('silent'));
+  return readKnownTraffic(db).finally(() => db.destroy());
+}
+
+async function runRoute({ city: dir, vehicle, data }: CheckOptions & { data?: string }): Promise<void> {
+  const known = data === undefined ? undefined : await learnedByService(data);
   return answerLines(dir, (city, question) => {
-    const { from, to } = routeLine.parse(question);
-    const { distanceM, durationS } = city.route(vehicle, from, to);
+    const line = routeLine.parse(question);
+    const at = line.at ?? Date.now();
+    const { distanceM, durationS } = city.route(
+      vehicle,
+      line.from,
+      line.to,
+      known ? trafficAt(known, at) : { at },
+    );
     return { distanceM, durationS };
   });
 }
@@ -122,10 +133,7 @@ function runSearch({ city: dir }: CheckOptions): Promise<void> {
 
 function runMeasure({ city: dir, vehicle }: CheckOptions): Promise<void> {
   return answerLines(dir, (city, question) => {
-    const pings = measureLine
-      .parse(question)
-      .pings.map((each) => ({ ...each, accuracyM: each.accuracyM ?? 0 }));
-    const { distanceM, trusted } = city.measure(vehicle, pings);
+    const { distanceM, trusted } = city.measure(vehicle, measureLine.parse(question).pings);
     return { distanceM, trusted };
   });
 }
@@ -144,20 +152,26 @@ export function cityCommand(): Command {
     .option('--time-zone <zone>', 'such as Europe/Berlin')
     .option('--emergency-number <digits>', 'the number that SOS dials')
     .option('--centre <lat,lng>', 'where the map opens', parseCentre)
-    .option('--traffic-factor <number>', 'multiplies driving times; 1 is free-flowing traffic', (text) =>
-      Number(text.replace(',', '.')),
+    .option(
+      '--traffic-factor <number>',
+      'start from this multiple of free flow, in place of the default times',
+      (text) => Number(text.replace(',', '.')),
     )
     .action(runImport);
+  city.addCommand(learnCommand());
 
   const check = (name: string, description: string): Command =>
     city.command(name).description(description).addOption(cityOption());
-  const vehicle = (): Option => new Option('--vehicle <type>').choices(['car', 'bike']).default('car');
-  check('route', 'answer JSON Lines of {from:{lat,lng},to:{lat,lng}} with {distanceM,durationS}')
-    .addOption(vehicle())
+  check('route', 'answer JSON Lines of {from:{lat,lng},to:{lat,lng},at?} with {distanceM,durationS}')
+    .option(
+      '--data <dir>',
+      'use the speeds that the service with this data folder (or DATABASE_URL) has learned',
+    )
+    .addOption(vehicleOption())
     .action(runRoute);
   check('search', 'answer JSON Lines of {query} with {places:[{name,address,lat,lng}]}').action(runSearch);
   check('measure', 'answer JSON Lines of {pings:[{t,lat,lng,accuracyM}]} with {distanceM,trusted}')
-    .addOption(vehicle())
+    .addOption(vehicleOption())
     .action(runMeasure);
   return city;
 }

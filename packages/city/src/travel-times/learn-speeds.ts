@@ -1,23 +1,24 @@
 import { defaultHourFactor, overheadS } from './default-times';
 import type { DriverSample, DriveSample } from './drive';
 import { LEAST_DRIVERS, RobustFit } from './robust-fit';
+import { DAY_MS, seasonAfter } from './season';
 import type { SpeedModel } from './speed-model';
 import { hourTerms, overheadTerm, paceTerms, routeTerms, termOf } from './terms';
 import type { WeekClock } from './week-clock';
 
 /** Drives are learned this many at a time: enough for most streets to be seen by several drivers. */
-export const BATCH_SIZE = 2000;
-const DAY_MS = 86_400_000;
+export const BATCH_SIZE = 4000;
 /** A batch of sparse trips over years is no reason to forget everything. */
 const MOST_AGEING_DAYS = 60;
 export const SAMPLES_PER_STEP = 20;
+const SHIFT_SAMPLES = 400;
 
 // Usual relative errors: of a second in a cell, and of a drive of ten minutes.
 const TRACK_SPREAD = 3;
-const DRIVE_SPREAD = 0.15;
+const DRIVE_SPREAD = 0.13;
 /** Waits at lights are lopsided and must add up, so cells are fitted nearer their mean, and drives their median. */
 const TRACK_TOLERANCE = 2;
-const DRIVE_TOLERANCE = 0.7;
+const DRIVE_TOLERANCE = 0.5;
 
 /** How long a model expects a drive to take, and the parts of that. */
 export function expectation(
@@ -60,6 +61,22 @@ function observeDrive(fit: RobustFit, model: SpeedModel, clock: WeekClock, sampl
   sample.route.forEach(([cell], i) => fit.attribute(routeTerms(vehicle, cell), cellShares[i]));
 }
 
+/** The logarithm of how many times as long a model expects drives to take as an earlier one did. */
+function* meanShift(
+  before: SpeedModel,
+  after: SpeedModel,
+  clock: WeekClock,
+  samples: readonly DriveSample[],
+): Generator<void, number> {
+  const picked = samples.filter((_, index) => index % Math.ceil(samples.length / SHIFT_SAMPLES) === 0);
+  let sum = 0;
+  for (const [index, sample] of picked.entries()) {
+    if (index % SAMPLES_PER_STEP === 0) yield;
+    sum += Math.log(expectation(after, clock, sample).seconds / expectation(before, clock, sample).seconds);
+  }
+  return sum / picked.length;
+}
+
 /** The model after one more batch of drives, in short steps. */
 export function* learnSpeeds(
   prior: SpeedModel,
@@ -69,7 +86,9 @@ export function* learnSpeeds(
   const byDriver = samples.toSorted((a, b) => Number(a.driver > b.driver) - Number(a.driver < b.driver));
   if (new Set(samples.map(({ driver }) => driver)).size < LEAST_DRIVERS) return prior;
   const times = Float64Array.from(samples, ({ startedAt }) => startedAt).sort();
-  let model = prior.aged(Math.min(MOST_AGEING_DAYS, (times[times.length - 1] - times[0]) / DAY_MS));
+  const lastAt = times[times.length - 1];
+  const days = Math.min(MOST_AGEING_DAYS, (lastAt - times[0]) / DAY_MS);
+  let model = prior.aged(days);
   for (const [observe, tolerance] of [
     [observeTrack, TRACK_TOLERANCE],
     [observeDrive, DRIVE_TOLERANCE],
@@ -81,5 +100,7 @@ export function* learnSpeeds(
     }
     model = yield* fit.solve(model);
   }
-  return model;
+  if (model.size === 0) return prior;
+  const shift = yield* meanShift(prior, model, clock, samples);
+  return model.withSeason(seasonAfter(prior.season, shift, days, lastAt));
 }

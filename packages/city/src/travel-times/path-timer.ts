@@ -6,6 +6,7 @@ import type { Hierarchy } from '../routing/hierarchy';
 import type { Path } from '../routing/path-finder';
 import { defaultHourFactor, overheadS } from './default-times';
 import { RoadCells } from './road-cells';
+import { seasonFactor } from './season';
 import type { SpeedModel } from './speed-model';
 import { hourTerms, overheadTerm, priorVariance, termOf } from './terms';
 import type { WeekClock } from './week-clock';
@@ -135,7 +136,7 @@ export class TravelTimes {
     const levelTerm = termOf('level', vehicle);
     const level = speeds.estimateOf(levelTerm);
     const factors = {
-      level: Math.exp(level.mean),
+      level: Math.exp(level.mean) * seasonFactor(speeds.season, at),
       hour: defaultHourFactor(time) * speeds.factorOf(hourTerms(vehicle, time)) * slowdown,
       overhead: speeds.factorOf([overheadTerm(vehicle, leg)]),
     };

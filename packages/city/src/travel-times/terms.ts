@@ -11,7 +11,7 @@ const SPREADS = {
   trackPeriod: 0.5,
   roadClass: 0.2,
   area: 0.15,
-  flowByPeriod: 0.1,
+  flowByPeriod: 0.2,
   cell: 0.3,
   // From whole drives, against the route that they were quoted, which drivers don't always take.
   level: 0.3,
@@ -20,7 +20,7 @@ const SPREADS = {
   hourOfWeek: 0.02,
   routeClass: 0.1,
   routeArea: 0.1,
-  routeCell: 0.25,
+  routeCell: 0.35,
 };
 type Kind = keyof typeof SPREADS;
 const KIND_SLOTS = 32;

@@ -38,6 +38,7 @@ export const cityFeature: Feature<CityDeps> = {
   async start(ctx) {
     await assertSameCity(ctx);
     const { city } = ctx;
+    for (const notice of city.notices) ctx.log.warn(notice);
     // The indexes open on first use, which would otherwise hold up a rider and everyone's pings.
     city.search(city.info.name);
     city.reverse(city.info.centre);

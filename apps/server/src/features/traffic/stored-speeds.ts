@@ -10,8 +10,8 @@ const untaught: TrafficRow = {
   ...{ speedsVersion: 0, learnedAt: 0, learnedBatch: '', folderHash: '' },
 };
 
-export function readTraffic(db: Db): Promise<TrafficRow> {
-  return db.selectFrom('traffic').selectAll().executeTakeFirstOrThrow();
+export async function readTraffic(db: Db): Promise<TrafficRow> {
+  return (await db.selectFrom('traffic').selectAll().executeTakeFirst()) ?? untaught;
 }
 
 export async function readSpeeds(db: Db, name: SpeedsName): Promise<SpeedModel> {

@@ -5,7 +5,7 @@ import type { GatewayCalls } from './gateway-calls';
 
 export interface PaymentsDeps extends Pick<
   Core,
-  'city' | 'clock' | 'db' | 'log' | 'metrics' | 'random' | 'site'
+  'city' | 'clock' | 'config' | 'db' | 'log' | 'metrics' | 'random' | 'site'
 > {
   /** Null means cash only. */
   gateway: PaymentGateway | null;

@@ -1,4 +1,4 @@
-import { limits, Refusal, type RouteReply, type Wallet } from '@ride/contract';
+import { appLink, limits, Refusal, type RouteReply, type Wallet } from '@ride/contract';
 import { z } from 'zod';
 import type { Db } from '../../database/open-database';
 import { transact, type Tx } from '../../database/transact';
@@ -10,8 +10,6 @@ import { RIDER_WAIT_MS } from './gateway-calls';
 import { balanceOf, lockPayer } from './ledger';
 import { callAfterCommit, isCardBusy } from './operations';
 import { CARD_ADDED_PATH } from './pages/card-added';
-
-const CARD_ADDED_LINK = `org.bikecarride.app:${CARD_ADDED_PATH}`;
 
 export const gatewayCardSchema = z.object({
   ref: z.string().min(1),
@@ -62,7 +60,10 @@ export async function startCardSetup(
 ): Promise<RouteReply<'startCardSetup'>> {
   if ((await cardsOf(ctx.db, userId)).length >= limits.cards) throw new Refusal('too_many_cards');
   const id = ctx.random.id();
-  const returnUrl = returnTo === 'phone' ? CARD_ADDED_LINK : `${ctx.site.origin}${CARD_ADDED_PATH}`;
+  const returnUrl =
+    returnTo === 'phone'
+      ? appLink(CARD_ADDED_PATH, ctx.config.appId)
+      : `${ctx.site.origin}${CARD_ADDED_PATH}`;
   const { setupRef, url } = await callGateway(ctx, gatewaySetupSchema, (gateway) =>
     gateway.startCardSetup({ key: id, returnUrl }),
   );

@@ -24,6 +24,30 @@ describe.each(worlds)('%s', (_, makeWorld) => {
     return { ...scene, here: positions.at(-1) };
   }
 
+  test('carries messages both ways, once each, and tells both sides when they are seen', async () => {
+    const { world, rider, driver, ride, current } = await underWay();
+    const typed = { ...tapOn(ride), text: 'Ring 0171 2345678' };
+    await rider.sendMessage(typed);
+    await rider.sendMessage(typed);
+    const { position } = await driver.sendMessage({ ...tapOn(ride), phrase: 'ok' });
+    await rider.markMessagesSeen({ rideId: ride.id, upTo: position });
+    await world.advance(0);
+    expect(await driver.listMessages({ rideId: ride.id })).toMatchObject({
+      revision: 3,
+      acceptedAt: (await current()).acceptedAt,
+      messages: [
+        { position: 1, from: 'rider', text: 'Ring •••', seenAt: null },
+        { position: 2, from: 'driver', phrase: 'ok', seenAt: expect.any(Number) },
+      ],
+    });
+    expect((await current()).messageRevision).toBe(3);
+    await driver.cancelRide({ ...tapOn(ride), reason: 'vehicle_problem' });
+    expect((await rider.listMessages({ rideId: ride.id })).messages).toEqual([]);
+    await expect(rider.sendMessage({ ...tapOn(ride), text: 'Hello?' })).rejects.toMatchObject(
+      refused('wrong_ride_state'),
+    );
+  });
+
   test('prices the rest of the trip from where its driver cancelled', async () => {
     const { driver, ride, current, here } = await underWay();
     await driver.cancelRide({ ...tapOn(ride), reason: 'vehicle_problem' });

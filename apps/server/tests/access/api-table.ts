@@ -102,12 +102,17 @@ export const apiTable: Record<RouteName, Row> = {
   getSharedTrip: anyone(async ({ rider, rideId }) => {
     return { token: (await rider.api.shareTrip({ rideId })).url.split('/').at(-1) };
   }, 'matched'),
+  sendMessage: bothSides(onRide({ text: 'By the kiosk' }), 'matched'),
+  listMessages: bothSides(onRide(), 'matched'),
+  markMessagesSeen: bothSides(onRide({ upTo: 1 }), 'matched'),
   getCallRoute: bothSides(onRide(), 'matched'),
   raiseSos: bothSides(onRide({ position: point }), 'matched'),
   sendReport: bothSides(onRide(report), 'matched'),
 
   getDriverProfile: anyUser(),
   applyToDrive: anyUser((_scene, caller) => draftApplication(caller)),
+  setVehicleColour: anyDriver(given({ colour: 'red' }), 'idle', 'not_a_driver'),
+  listUnservedAreas: anyDriver(undefined, 'idle', 'not_a_driver'),
   goOnline: anyDriver(given({ fix: fixAt(market) }), 'idle', 'not_a_driver'),
   goOffline: anyDriver(undefined, 'offered', 'not_a_driver'),
   sendPing: rowFor('driver', ...users.filter((user) => user !== 'driver'))(

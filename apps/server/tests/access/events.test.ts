@@ -14,6 +14,7 @@ const receivers: Record<ServerEventName, readonly Role[]> = {
   'offer.withdrawn': ['driver'],
   'ride.status': ['rider', 'driver'],
   'ride.route': ['rider', 'driver'],
+  'ride.messages': ['rider', 'driver'],
   'driver.location': ['rider'],
   'driver.profile': ['driver'],
   'report.raised': ['operator'],
@@ -63,6 +64,7 @@ test('each event of a ride reaches those in the table, and nothing of the ride r
   const ride = await book(server, rider);
   await acceptNext(driver);
   await driver.link!.ping({ fixes: [fixAt(northOfStation(20))] });
+  await driver.api.sendMessage({ ...tapOn(ride), text: `Call me on ${driver.details.phone}` });
   await driver.api.markArrived(tapOn(ride));
   const { pin } = await rider.api.getRide({ rideId: ride.id });
   await driver.api.startTrip({ ...tapOn(ride), pin: pin! });

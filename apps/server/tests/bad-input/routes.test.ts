@@ -18,7 +18,7 @@ afterAll(() => full.close());
 
 /** One success uses up the scene of these, so that the next request would stop at the handler's first check. */
 const MOVES_ON =
-  /\/(arrive|start|complete|cancel|end|accept|decline|waive|bill-distance|dropoff)$|POST \/v1\/rides$|\/blocked$/;
+  /\/(arrive|start|complete|cancel|end|accept|decline|waive|bill-distance|dropoff)$|POST \/v1\/rides$|POST .*\/messages$|\/blocked$/;
 
 const optionalFields = {
   'GET /auth/oauth2/authorize':

@@ -35,6 +35,13 @@ async function rideByCard(tour: Tour, scene: RideScene, operator: TourUser): Pro
   await rider.hears('driver.location', () => driverLink.ping({ fixes: [fixAt(shifted(pickup, 3, 0))] }));
   await rider.call('getSnapshot', {});
   await driver.call('getDemoPin', id);
+  const { position } = await rider.call('sendMessage', {
+    ...scene.tap(),
+    text: 'By the kiosk, in a red jacket',
+  });
+  await driver.call('listMessages', id);
+  await driver.call('markMessagesSeen', { ...id, upTo: position });
+  await rider.hears('ride.messages', () => driver.api.sendMessage({ ...scene.tap(), phrase: 'ok' }));
   await staySafe(tour, scene, operator);
   const { id: quoteId } = await rider.call('quoteDropoff', { ...id, dropoff }, 'trip length*');
   await rider.call('changeDropoff', { ...id, quoteId }, 'trip length*');
@@ -79,6 +86,8 @@ export async function tourRides(tour: Tour, operator: TourUser): Promise<void> {
     await rider.hears('ride.status', () => driver.api.markArrived(scene.tap()));
     await operator.call('endRide', { ...scene.id, outcome: 'cancel', reason: 'Both asked' });
 
+    await driver.call('listUnservedAreas', {});
+    await driver.call('setVehicleColour', { colour: 'red' });
     await driver.hears('driver.profile', () => driver.api.goOffline());
   });
 }

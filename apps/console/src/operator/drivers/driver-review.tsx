@@ -80,7 +80,7 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
         <Facts
           of={{
             Status: humanize(driver.status),
-            Vehicle: `${humanize(driver.vehicleType)} · ${driver.make}`,
+            Vehicle: [humanize(driver.vehicleType), driver.make, driver.colour].filter(Boolean).join(' · '),
             'Ride options': driver.status !== 'pending' && describeOptions(driver, options),
             Plate: <span className="op-plate">{driver.plate}</span>,
             'Licence number': driver.licenceNo,

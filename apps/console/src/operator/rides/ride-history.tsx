@@ -5,6 +5,7 @@ import { humanize } from '../labels';
 import { DataTable } from '../parts/data-table';
 import { Tag } from '../parts/tag';
 import { UserLink } from '../parts/user-link';
+import { RideMessages } from './ride-messages';
 
 /** Those whose code does not read well. */
 const eventLabels: Partial<Record<string, string>> = {
@@ -50,6 +51,7 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
           ),
         }}
       />
+      <RideMessages record={record} />
       <h2>Offers</h2>
       {record.offers.length ? (
         <DataTable

@@ -39,7 +39,9 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
             To: ride.dropoff.address,
             Rider: <UserLink id={record.riderId} name={ride.rider.name} />,
             Driver: driver && <UserLink asDriver id={record.driverId} name={driver.name} />,
-            Vehicle: [optionName(ride.option), driver?.make, driver?.plate].filter(Boolean).join(' · '),
+            Vehicle: [optionName(ride.option), driver?.make, driver?.colour, driver?.plate]
+              .filter(Boolean)
+              .join(' · '),
             Planned: tripLength(ride.planned),
             Driven:
               actual && `${tripLength(actual)}${actual.trusted ? '' : ' (routed, as the GPS was too poor)'}`,

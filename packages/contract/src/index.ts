@@ -21,6 +21,7 @@ export * from './routes/table';
 export * from './rules/coins';
 export * from './rules/fare';
 export * from './rules/geo';
+export * from './rules/live-eta';
 export * from './rules/measured-line';
 export * from './rules/messages';
 export * from './rules/money';

@@ -40,19 +40,24 @@ export function toDrawnTrip(route: Route): DrawnTrip {
 }
 
 /** From a driver's position, which may be anywhere, unless the options say otherwise. Null where there is none. */
-export function routeIfAny(
+export function findRoute(
   city: City,
   vehicle: VehicleType,
   from: LatLng,
   to: LatLng,
   options?: RouteOptions,
-): DrawnTrip | null {
+): Route | null {
   try {
-    return toDrawnTrip(city.route(vehicle, from, to, { fromVehicle: true, ...options }));
+    return city.route(vehicle, from, to, { fromVehicle: true, ...options });
   } catch (error) {
     if (isRefusal(error, 'outside_city', 'far_from_road', 'no_route')) return null;
     throw error;
   }
+}
+
+export function routeIfAny(...query: Parameters<typeof findRoute>): DrawnTrip | null {
+  const route = findRoute(...query);
+  return route && toDrawnTrip(route);
 }
 
 /**

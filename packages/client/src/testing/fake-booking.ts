@@ -51,6 +51,7 @@ function quoteOption(
     fare,
     surgeBp,
     pickupEtaS: nearest ? straightRoad(nearest, pickup).durationS : null,
+    busyHour: false,
     maxFare: fareCap(fare.total, tariff.fareStep),
     rates: ratesSchema.parse(tariff),
   };

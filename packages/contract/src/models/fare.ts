@@ -49,6 +49,8 @@ const quotedOptionSchema = drawnTripSchema.extend({
   ...rideOptionSchema.shape,
   /** The nearest idle driver's drive to the pickup; null when nobody is in reach. */
   pickupEtaS: z.int().nullable(),
+  /** `durationS` allows for heavier traffic than usual. */
+  busyHour: z.boolean(),
   fare: fareBreakdownSchema,
   maxFare: amountSchema,
   rates: ratesSchema,

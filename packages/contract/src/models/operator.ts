@@ -136,4 +136,4 @@ export const rideOutcomeSchema = z.object({
   finalFare: amountSchema,
   atCap: z.boolean(),
 });
-export type RideOutcome = z.infer<typeof rideOutcomeSchema>;
+export type EstimatedRide = z.infer<typeof rideOutcomeSchema>;

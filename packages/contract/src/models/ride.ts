@@ -156,10 +156,22 @@ export const offerSchema = z.object({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
+/** What `liveEtaS` works from, on the server and on the driver's phone. Only `schedule` changes with the route. */
+const legTimingSchema = z.object({
+  beganAt: instantSchema,
+  /** These two add up to the leg's first estimate. */
+  settingOffS: z.int(),
+  drivingS: z.int(),
+  /** The seconds left, at even steps of this route's length. */
+  schedule: z.array(z.int()),
+});
+export type LegTiming = z.infer<typeof legTimingSchema>;
+
 /** The road ahead of the driver. Sent when a leg begins, and again when the driver leaves it. */
 export const liveRouteSchema = drawnTripSchema.extend({
   rideId: idSchema,
   leg: z.enum(['pickup', 'dropoff']),
+  timing: legTimingSchema.optional(),
 });
 export type LiveRoute = z.infer<typeof liveRouteSchema>;
 

@@ -23,7 +23,7 @@ import {
 import type { Core } from '../../core/core';
 import type { Handler } from '../../core/feature';
 import { ratesOf } from '../../shared/rates';
-import { nearestByRoad, routeIfAny } from '../../shared/routing';
+import { findRoute, nearestByRoad } from '../../shared/routing';
 import { toRideOption } from '../ride-options/ride-options';
 import type { LiveRide } from '../tracking/live-rides';
 import type { FaresDeps } from './deps';
@@ -80,7 +80,7 @@ function quoteOption(
   askerId: string,
   option: RideOptionRecord,
   pickup: Stop,
-  trip: DrawnTrip,
+  trip: DrawnTrip & { busyHour: boolean },
 ): QuotedOption {
   const { optionId, vehicleType, fares } = option;
   const { markers } = ctx.fleet;
@@ -96,6 +96,7 @@ function quoteOption(
     distanceM: trip.distanceM,
     durationS: trip.durationS,
     polyline: trip.polyline,
+    busyHour: trip.busyHour,
     pickupEtaS: nearest?.durationS ?? null,
     fare,
     maxFare: fareCap(fare.total, tariff.fareStep),
@@ -127,14 +128,16 @@ export const createQuote: Handler<'createQuote', FaresDeps> = async (ctx, stops,
   for (const vehicleType of vehicleTypes) {
     const offered = priced.filter((option) => option.vehicleType === vehicleType);
     if (offered.length === 0) continue;
-    const trip = routeIfAny(ctx.city, vehicleType, pickup, dropoff, { fromVehicle: false });
-    if (!trip) {
+    const route = findRoute(ctx.city, vehicleType, pickup, dropoff, { fromVehicle: false });
+    if (!route) {
       unroutable.push(vehicleType);
       continue;
     }
+    const { distanceM, durationS, busyHour } = route;
+    const trip = { distanceM, durationS, busyHour, polyline: route.polyline() };
     for (const option of offered) {
       const quoted = quoteOption(ctx, user.id, option, pickup, trip);
-      const { optionId, distanceM, durationS, rates, surgeBp } = quoted;
+      const { optionId, rates, surgeBp } = quoted;
       options.push(quoted);
       prices.push({
         optionId,

@@ -1,6 +1,7 @@
 import { type DrawnTrip, encodeLine, isRefusal, type LatLng, metresBetween } from '@ride/contract';
 import type { Db } from '../../database/open-database';
 import type { RideRow } from '../../database/tables/rides';
+import { inSteps } from '../../runtime/in-steps';
 import { routeIfAny } from '../../shared/routing';
 import { isTooInaccurate } from '../tracking/fleet';
 import { readTrack, type StoredFix } from '../tracking/ping-storage';
@@ -63,11 +64,8 @@ async function matchToRoads(
 ): Promise<Omit<DrivenTrip, 'durationS'>> {
   try {
     const pings = track.map(({ at, lat, lng, accuracyM }) => ({ t: at / 1000, lat, lng, accuracyM }));
-    const steps = ctx.city.measureInSteps(ride.vehicleType, pings);
-    let step = steps.next();
-    // Matching a long trip in one go would hold up everyone's pings.
-    for (; !step.done; step = steps.next()) await ctx.clock.pause(0);
-    if (step.value.trusted) return { ...step.value, end: track[track.length - 1] };
+    const measured = await inSteps(ctx.clock, ctx.city.measureInSteps(ride.vehicleType, pings));
+    if (measured.trusted) return { ...measured, end: track[track.length - 1] };
   } catch (error) {
     if (!isRefusal(error, 'no_route')) throw error;
   }

@@ -22,6 +22,7 @@ const liveColumns = [
   'offersMade',
   'searchEndsAt',
   'acceptedAt',
+  'startedAt',
   'pickupLat',
   'pickupLng',
   'dropoffLat',

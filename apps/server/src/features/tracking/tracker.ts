@@ -1,7 +1,10 @@
+import type { Route } from '@ride/city';
 import {
   type DriverLocation,
   type LatLng,
   legOf,
+  type LegTiming,
+  liveEtaS,
   type LiveRoute,
   MeasuredLine,
   metresBetween,
@@ -9,7 +12,7 @@ import {
 } from '@ride/contract';
 import type { Core } from '../../core/core';
 import { Topic } from '../../runtime/bus';
-import { routeIfAny } from '../../shared/routing';
+import { findRoute, toDrawnTrip } from '../../shared/routing';
 import type { Fleet, FleetDriver } from './fleet';
 import type { LiveRide, LiveRides } from './live-rides';
 
@@ -17,6 +20,7 @@ const OFF_ROUTE_M = 40;
 /** The stretch of the route around the last position that is searched first. */
 const BEHIND_M = 30;
 const AHEAD_M = 200;
+const UNDER_WAY_MS = 30_000;
 
 interface Leg {
   name: LiveRoute['leg'];
@@ -68,14 +72,24 @@ function locationOn({ route, line, alongM }: Leg, rideId: string, driver: FleetD
     lng: driver.lng,
     heading: driver.heading,
     at: driver.at,
-    etaS: route && Math.round(route.durationS * shareLeft),
+    etaS: route?.timing ? liveEtaS(route.timing, 1 - shareLeft, driver.at) : null,
     remainingM: route && Math.round(route.distanceM * shareLeft),
   };
 }
 
+/** A new route carries on the leg's timing, so that a reroute forgets nothing of the drive so far. */
+function timingOf(route: Route, ride: LiveRide, earlier: LegTiming | undefined, now: number): LegTiming {
+  const schedule = route.schedule();
+  if (earlier) return { ...earlier, schedule };
+  // After a restart or a new drop-off, the leg's first route finds the vehicle moving.
+  const isUnderWay = now - (ride.startedAt ?? ride.acceptedAt ?? now) > UNDER_WAY_MS;
+  const settingOffS = isUnderWay ? 0 : Math.max(0, route.durationS - schedule[0]);
+  return { beganAt: now, settingOffS, drivingS: schedule[0], schedule };
+}
+
 const legPlanned = new Topic<PlannedLeg>('leg.planned');
 
-type TrackerDeps = Pick<Core, 'bus' | 'city' | 'realtime'> & { liveRides: LiveRides; fleet: Fleet };
+type TrackerDeps = Pick<Core, 'bus' | 'city' | 'clock' | 'realtime'> & { liveRides: LiveRides; fleet: Fleet };
 
 /** The road ahead of each driver on a ride, and the ETA along it. A restart plans each again. */
 export class Tracker {
@@ -145,9 +159,17 @@ export class Tracker {
     const from = { lat: driver.lat, lng: driver.lng };
     leg.plannedFrom = from;
     leg.isStale = false;
-    const trip = routeIfAny(this.ctx.city, ride.vehicleType, from, leg.target);
-    if (!trip) return;
-    const route = { ...trip, rideId: ride.id, leg: leg.name };
+    const found = findRoute(this.ctx.city, ride.vehicleType, from, leg.target, { leg: leg.name });
+    if (!found) return;
+    const now = this.ctx.clock.now();
+    const timing = timingOf(found, ride, leg.route?.timing, now);
+    const route = {
+      ...toDrawnTrip(found),
+      durationS: liveEtaS(timing, 0, now),
+      timing,
+      rideId: ride.id,
+      leg: leg.name,
+    };
     const planned = { route, from, target: leg.target };
     this.setRoute(planned);
     this.ctx.bus.publish(legPlanned, planned);

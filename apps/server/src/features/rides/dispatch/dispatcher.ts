@@ -128,7 +128,7 @@ export class Dispatcher {
       }
       if (!driver) return;
       passedOver.add(driver.id);
-      const toPickup = routeIfAny(ctx.city, ride.vehicleType, driver, ride);
+      const toPickup = routeIfAny(ctx.city, ride.vehicleType, driver, ride, { leg: 'pickup' });
       if (!toPickup) continue;
 
       search.busy = true;

@@ -25,6 +25,7 @@ import { Fleet } from './features/tracking/fleet';
 import { FleetSync } from './features/tracking/fleet-sync';
 import { LiveRides } from './features/tracking/live-rides';
 import { PingLog } from './features/tracking/ping-log';
+import { readTrack } from './features/tracking/ping-storage';
 import { PositionLog } from './features/tracking/position-log';
 import { Tracker } from './features/tracking/tracker';
 import { LiveTraffic } from './features/traffic/live-traffic';
@@ -117,6 +118,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
     dispatcher: new Dispatcher({ ...core, ...rides }),
 
     // Calls from a feature to later ones.
+    trackOf: (ride, from, to) => readTrack(core.db, ride, from, to),
     snapshotOf: (userId) => takeSnapshot(ctx, userId),
     onDriverOffline(userId) {
       fleetSync.update(userId, { online: false });

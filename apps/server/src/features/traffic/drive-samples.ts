@@ -2,7 +2,6 @@ import type { Drive, DriverSample, DriveSample } from '@ride/city';
 import type { Erasure } from '../../core/erasure';
 import type { Db } from '../../database/open-database';
 import { inSteps } from '../../runtime/in-steps';
-import { readTrack } from '../tracking/ping-storage';
 import type { TrafficDeps } from './deps';
 
 /** Of more drives than this in one turn, the latest are sample enough, and the rest cost nothing. */
@@ -33,7 +32,7 @@ async function sampleDrive(ctx: TrafficDeps, { rideId, event }: EndedDrive): Pro
     leg === 'pickup' ? [ride.acceptedAt, ride.arrivedAt] : [ride.startedAt, ride.completedAt];
   const { riderId, driverId } = ride;
   if (!driverId || from === null || endedAt === null) return;
-  const track = await readTrack(db, ride, from, endedAt);
+  const track = await ctx.trackOf(ride, from, endedAt);
   const pings = track.map(({ at, ...fix }) => ({ ...fix, t: at / 1000 }));
   const sample = await inSteps(
     clock,
@@ -43,7 +42,7 @@ async function sampleDrive(ctx: TrafficDeps, { rideId, event }: EndedDrive): Pro
   const row = { riderId, driverId, endedAt, settled: false, sample: JSON.stringify(sample) };
   const { id } = await db.insertInto('drive_samples').values(row).returning('id').executeTakeFirstOrThrow();
   // An account that was deleted meanwhile has lost its pings, and its erasure may have missed this row.
-  if ((await readTrack(db, ride, from, track[0].at)).length === 0)
+  if ((await ctx.trackOf(ride, from, track[0].at)).length === 0)
     await db.deleteFrom('drive_samples').where('id', '=', id).execute();
 }
 

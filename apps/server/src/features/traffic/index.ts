@@ -5,7 +5,7 @@ import { takeLearningTurn, TURN_MS } from './learning';
 import { listRideOutcomes } from './outcomes';
 import { prepareSpeeds } from './stored-speeds';
 
-/** Learns from finished drives how long drives take. */
+/** Learns from finished drives how long drives take. It starts before any feature that routes. */
 export const trafficFeature: Feature<TrafficDeps> = {
   routes: { listRideOutcomes },
 

@@ -61,7 +61,7 @@ test('the mode is remembered on the next launch and on a new phone, and rider mo
   const newLaunches = [
     () => page.reload(),
     async () => {
-      await page.evaluate(() => sessionStorage.clear());
+      await page.evaluate(() => localStorage.clear());
       await openAs(driver);
     },
   ];
@@ -93,7 +93,7 @@ test('the mode is remembered on the next launch and on a new phone, and rider mo
 test('a 401 is mended by the refresh token, and leads to Welcome when it can’t be', async () => {
   const { server, rider, page, openAs } = await appScene();
   await openAs(rider);
-  const tokens = JSON.parse(await page.evaluate(() => sessionStorage.tokens));
+  const tokens = JSON.parse(await page.evaluate(() => localStorage.tokens));
   await launchWith(page, server.url, { ...tokens, accessToken: 'run-out' });
   await openTab(page, 'Trips');
   await see(page, 'No trips yet');
@@ -101,7 +101,7 @@ test('a 401 is mended by the refresh token, and leads to Welcome when it can’t
   await launchWith(page, server.url, { accessToken: 'run-out', refreshToken: 'run-out' });
   await see(page, 'Your session has ended');
   await see(page, welcome);
-  expect(await page.evaluate(() => sessionStorage.tokens)).toBeUndefined();
+  expect(await page.evaluate(() => localStorage.tokens)).toBeUndefined();
 });
 
 test('a reset link sets a new password, which signs the app out and lets it in again', async () => {
@@ -156,6 +156,6 @@ test('deletion is blocked during a ride, and afterwards leaves nothing of the pe
   await press(page, 'Delete for good');
   await see(page, welcome);
   expect(await tracesLeft()).toEqual([]);
-  const onPhone = () => page.evaluate(() => JSON.stringify({ ...sessionStorage }).toLowerCase());
+  const onPhone = () => page.evaluate(() => JSON.stringify({ ...localStorage }).toLowerCase());
   await expect.poll(() => onPhone().then((kept) => traces.filter((text) => kept.includes(text)))).toEqual([]);
 });

@@ -33,7 +33,7 @@ test('each side rates once, can change it for 24 h, and it feeds the average', a
   const { id: rideId } = await finishedRide();
   async function openReceipt(person) {
     await page.goto(`${server.url}/health`);
-    await page.evaluate(() => sessionStorage.clear());
+    await page.evaluate(() => localStorage.clear());
     await openAs(person);
     await openTab(page, 'Trips');
     await press(page, /Salvador-Allende/);

@@ -84,7 +84,7 @@ test('without leave to use the location', async () => {
   await check('Home of a driver, denied', 'Open settings');
   expect((await driver.api.getDriverProfile()).profile.online).toBe(false);
 
-  await page.evaluate(() => sessionStorage.clear());
+  await page.evaluate(() => localStorage.clear());
   await openAs(rider);
   await check('Home denied', 'tell us where to pick you up');
   await press(page, 'Where to?');
@@ -113,7 +113,9 @@ test('the tabs, and all that is under Account', async () => {
   await visit(/^Edit profile/, 'EditProfile', 'Emergency contact');
   await visit(/^Safety report/, 'SafetyReport', 'What is it about?');
   await visit(/^Appearance/, 'Display', 'Deutsch');
-  await visit(/^Data we collect/, 'DataCollected', 'Identifiers');
+  await visit(/^Help/, 'Help', 'In an emergency');
+  await visit(/^Terms of use/, 'Terms', 'has not published terms');
+  await visit(/^Privacy policy/, 'Privacy', 'Identifiers');
   await visit(/^Delete account/, 'question', 'Delete your account?', 'Close');
   await press(page, /^Saved places/);
   await visit('Rename Gym', 'place-name-sheet', 'Rename Gym', 'Close');

@@ -45,7 +45,12 @@ export async function openDevices(): Promise<Devices> {
   });
 
   async function open(options: BrowserContextOptions): Promise<Page> {
-    const context = await browser.newContext({ locale: 'en-GB', reducedMotion: 'reduce', ...options });
+    const context = await browser.newContext({
+      locale: 'en-GB',
+      reducedMotion: 'reduce',
+      serviceWorkers: 'block',
+      ...options,
+    });
     context.setDefaultTimeout(60_000);
     context.on('weberror', (failure) => crashes.push(failure.error().message));
     return context.newPage();

@@ -32,7 +32,7 @@ export async function signUp(page: Page, serverUrl: string, { name, email, phone
 
 export async function launchWith(page: Page, serverUrl: string, tokens: object): Promise<void> {
   await page.goto(`${serverUrl}/health`);
-  await page.evaluate((text) => sessionStorage.setItem('tokens', text), JSON.stringify(tokens));
+  await page.evaluate((text) => localStorage.setItem('tokens', text), JSON.stringify(tokens));
   await page.goto(`${serverUrl}/app/`);
 }
 
@@ -53,7 +53,7 @@ export async function addPhotos(page: Page): Promise<void> {
 
 /** The API as whoever is signed in on this page, to read what the server holds. */
 export async function apiOf(page: Page): Promise<RideApi> {
-  const { accessToken } = JSON.parse(await page.evaluate(() => sessionStorage.tokens));
+  const { accessToken } = JSON.parse(await page.evaluate(() => localStorage.tokens ?? sessionStorage.tokens));
   return createApi({
     baseUrl: new URL(page.url()).origin,
     credentials: { accessToken: () => accessToken, refresh: async () => null },

@@ -23,6 +23,15 @@ export function screensAndSheets(): string[] {
     .filter((name) => name !== 'Tabs');
 }
 
+/** As when the device's language is changed while the app is open. */
+async function setLanguage(page, tag: string) {
+  await page.evaluate((value) => {
+    Object.defineProperty(navigator, 'languages', { value: [value], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, tag);
+  await page.waitForFunction((code) => document.documentElement.lang === code, tag.slice(0, 2));
+}
+
 /**
  * Runs axe in light and in dark. `name` starts with one of `screensAndSheets`, and `shown` is a text on it or a
  * function that brings it up.
@@ -43,6 +52,11 @@ export async function checkScreen(page, name: string, shown: string | RegExp | (
     await page.setViewportSize(largePhone);
     await photograph(page, `${name} ${colorScheme} large`);
     await page.setViewportSize(smallPhone);
+  }
+  if (process.env.SCREENSHOTS) {
+    await setLanguage(page, 'es-CO');
+    await photograph(page, `${name} es`);
+    await setLanguage(page, 'en-GB');
   }
   checked.add(name.split(' ')[0]);
 }

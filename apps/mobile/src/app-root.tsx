@@ -20,6 +20,7 @@ import { buildSettings } from '@/constants/build-settings';
 import { columnWidth, softShadow } from '@/constants/theme';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { useSystemAppearance } from '@/hooks/use-system-appearance';
+import { useDeviceLanguage } from '@/hooks/use-translation';
 import { AppNavigation } from '@/navigation/app-navigation';
 import { watchAppLifecycle } from '@/services/app-lifecycle';
 import { startCrashReports } from '@/services/crash-reports';
@@ -50,6 +51,7 @@ export function AppRoot(): ReactElement {
   const ready = restored && (fontsLoaded || fontError !== null);
 
   useSystemAppearance();
+  useDeviceLanguage();
   useEffect(() => {
     void restoreSession();
     return watchAppLifecycle();

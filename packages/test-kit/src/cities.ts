@@ -44,7 +44,8 @@ export async function importedCity(name: string): Promise<BenchCity> {
   const pbfFile = cityDataFiles('.osm.pbf').get(name);
   if (!pbfFile) throw new Error(`There is no ${name}.osm.pbf under CITY_DATA.`);
   const dir = join(CACHE_DIR, 'cities', name);
-  await importCityIfStale(pbfFile, dir);
+  // In euros, so that every city can be booked at the starting fares.
+  await importCityIfStale(pbfFile, dir, { currency: 'EUR' });
   return { name, pbfFile, dir, city: await openCity(dir) };
 }
 

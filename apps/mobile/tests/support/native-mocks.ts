@@ -137,6 +137,7 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(async () => ({ type: 'dismiss' })) }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-localization', () => ({
+  useLocales: () => mockPhone.phone.language,
   getLocales() {
     const [languageCode, regionCode = null] = mockPhone.phone.language.split('-');
     return [{ languageCode, regionCode }];

@@ -20,7 +20,7 @@ export const BUNDLED_CITY = 'neubrandenburg';
 export const CACHE_DIR = resolve(import.meta.dirname, '../../../.cache/bench');
 
 /** The files with an ending anywhere under `CITY_DATA`, by the city's name. */
-function cityDataFiles(ending: string): Map<string, string> {
+export function cityDataFiles(ending: string): Map<string, string> {
   const root = process.env.CITY_DATA;
   if (!root) return new Map();
   if (!existsSync(root)) throw new Error(`CITY_DATA names ${root}, which does not exist.`);

@@ -38,12 +38,12 @@ export function OptionChoice({ quote, chosen }: { quote: Quote; chosen: QuotedOp
       {options.map((option) => (
         <View
           key={option.optionId}
-          style={sideBySide && [styles.row, scrolls ? { minWidth: width * cardShare } : styles.fill]}
+          style={sideBySide && [styles.row, scrolls ? { width: width * cardShare } : styles.fill]}
         >
           <OptionCard
             option={option}
             currency={quote.currency}
-            tags={tagsOf(option, options)}
+            tags={tagsOf(option, options).slice(0, scrolls ? 1 : 2)}
             compact={sideBySide}
             selected={option === chosen}
             onPress={() =>

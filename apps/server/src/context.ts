@@ -4,6 +4,7 @@ import type { Core } from './core/core';
 import type { Feature } from './core/feature';
 import type { AccountsDeps } from './features/accounts/deps';
 import type { CityDeps } from './features/city/deps';
+import type { ClosuresDeps } from './features/closures/deps';
 import type { DriversDeps } from './features/drivers/deps';
 import type { FaresDeps } from './features/fares/deps';
 import type { OperatorPlacesDeps } from './features/operator-places/deps';
@@ -24,6 +25,7 @@ export interface Context extends
   SignInDeps,
   AccountsDeps,
   OperatorPlacesDeps,
+  ClosuresDeps,
   DriversDeps,
   PaymentsDeps,
   TrackingDeps,

@@ -7,6 +7,7 @@ import type { Core } from './core/core';
 import type { Feature } from './core/feature';
 import { features } from './feature-list';
 import { ensureUser } from './features/accounts/create-account';
+import { cacheClosures } from './features/closures/cache';
 import { cacheOperatorPlaces } from './features/operator-places/cache';
 import { createPayments } from './features/payments/create-payments';
 import type { PaymentGateway } from './features/payments/gateway';
@@ -111,6 +112,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
     access,
     traffic,
     operatorPlaces: cacheOperatorPlaces(core),
+    closures: cacheClosures(core, () => tracker.replanAll()),
     gatewayCalls,
     fleetSync,
     pingLog: new PingLog({ ...core, liveRides }),

@@ -5,6 +5,7 @@ import { accountsFeature } from './features/accounts';
 import { actionLogFeature } from './features/action-log';
 import { backOfficeFeature } from './features/back-office';
 import { cityFeature } from './features/city';
+import { closuresFeature } from './features/closures';
 import { driversFeature } from './features/drivers';
 import { faresFeature } from './features/fares';
 import { messagesFeature } from './features/messages';
@@ -35,6 +36,7 @@ export const features: Feature<Context>[] = [
   accountsFeature,
   actionLogFeature,
   operatorPlacesFeature,
+  closuresFeature,
   rideOptionsFeature,
   driversFeature,
   paymentsFeature,

@@ -14,6 +14,7 @@ export * from './models/ride-option';
 export * from './models/safety';
 export * from './models/service';
 export * from './refusal';
+export * from './routes/closure-routes';
 export * from './routes/define';
 export * from './routes/driver-routes';
 export * from './routes/ride-routes';

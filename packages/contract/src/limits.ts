@@ -33,6 +33,7 @@ export const limits = {
   /** The furthest that a pickup or drop-off may be from where a vehicle can stop. */
   walkM: 500,
   closureLengthM: 5000,
+  closurePoints: 20,
   closures: 200,
   farFromPickupM: 200,
   farFromDropoffM: 500,

@@ -31,6 +31,7 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
     { path: 'users', label: 'Users' },
     { path: 'fares', label: 'Fares' },
     { path: 'places', label: 'Places' },
+    { path: 'closures', label: 'Closed streets' },
     { path: 'balances', label: 'Balances' },
     { path: 'service', label: 'Service', waiting: firstRun && stepsLeft(firstRun) },
     { path: 'log', label: 'Action log' },

@@ -4,6 +4,7 @@ import { Navigate, Route, Routes } from 'react-router';
 import { cityQuery } from '../common/page-queries';
 import { BalancesPage } from './balances-page';
 import { CityContext } from './city-formats';
+import { ClosuresPage } from './closures/closures-page';
 import { ConsoleFrame } from './console-frame';
 import { DriverPage } from './drivers/driver-page';
 import { DriversPage } from './drivers/drivers-page';
@@ -34,6 +35,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
         <Route path="users" element={<UsersPage />} />
         <Route path="fares" element={<FaresPage />} />
         <Route path="places" element={<PlacesPage />} />
+        <Route path="closures" element={<ClosuresPage />} />
         <Route path="balances" element={<BalancesPage />} />
         <Route path="service" element={<ServicePage />} />
         <Route path="log" element={<ActionLogPage />} />

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountRoutes, cityRoutes, walletRoutes } from './account-routes';
+import { closureRoutes } from './closure-routes';
 import { demoRoutes } from './demo-routes';
 import { driverRoutes } from './driver-routes';
 import { operatorPlaceRoutes } from './operator-place-routes';
@@ -20,6 +21,7 @@ export const routes = {
   ...driverRoutes,
   ...operatorRoutes,
   ...operatorPlaceRoutes,
+  ...closureRoutes,
   ...optionRoutes,
   ...serviceRoutes,
   ...demoRoutes,

@@ -21,6 +21,8 @@ const deeds: Partial<Record<string, string>> = {
   'option.enabled': 'switched {option} on',
   'option.disabled': 'switched {option} off',
   'driver.options_set': 'set the ride options of {person}',
+  'street.closed': 'closed a street',
+  'street.reopened': 'reopened a street',
   'place.saved': 'saved a place',
   'place.deleted': 'deleted a place',
   'ride.refunded': 'refunded {amount} to {person} for {ride}',

@@ -17,6 +17,7 @@ import { dropoffChangedMigration } from './100-dropoff-changed';
 import { rideOptionsMigration } from './110-ride-options';
 import { trafficMigration } from './120-traffic';
 import { placesMigration } from './130-places';
+import { closuresMigration } from './135-closures';
 import { lateTapsMigration } from './150-late-taps';
 import { messagesMigration } from './160-messages';
 import { serviceSettingsMigration } from './170-service-settings';
@@ -41,6 +42,7 @@ export const migrations: Record<string, Migration> = {
   '110-ride-options': rideOptionsMigration,
   '120-traffic': trafficMigration,
   '130-places': placesMigration,
+  '135-closures': closuresMigration,
   '150-late-taps': lateTapsMigration,
   '160-messages': messagesMigration,
   '170-service-settings': serviceSettingsMigration,

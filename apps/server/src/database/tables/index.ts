@@ -1,5 +1,6 @@
 import type { AccountTables } from './accounts';
 import type { ActionLogTables } from './action-log';
+import type { ClosureTables } from './closures';
 import type { SharedSecretTables } from './cluster';
 import type { DriverTables } from './drivers';
 import type { LocalGatewayTables } from './local-gateway';
@@ -21,6 +22,7 @@ export type Tables = SignInTables
   & ServiceTables
   & AccountTables
   & OperatorPlaceTables
+  & ClosureTables
   & DriverTables
   & RideOptionTables
   & RideTables

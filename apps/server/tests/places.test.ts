@@ -43,10 +43,13 @@ test("an operator's place comes first by any name, names its pin, and can be cha
   });
 });
 
-test("an operator's place outside the city is refused", async () => {
+test("an operator's place outside the city or in the lake is refused", async () => {
   const { api } = await (await startRideServer()).operator();
   await expect(api.saveOperatorPlace({ ...rank, lat: 13.26, lng: 53.56 })).rejects.toMatchObject(
     refused('outside_city'),
+  );
+  await expect(api.saveOperatorPlace({ ...rank, lat: 53.512, lng: 13.215 })).rejects.toMatchObject(
+    refused('far_from_road'),
   );
   expect((await api.listOperatorPlaces()).places).toEqual([]);
 });

@@ -188,6 +188,13 @@ describe('houses that the map lacks', () => {
     expect(expectFirst(city, query, query, point).approximate).toBe(true);
   });
 
+  test('a street that is named after a date has no grid', () => {
+    const madrid = new Sketch();
+    road(madrid, 'Calle 14 de Abril', [1000, 1000], [1500, 1000]);
+    house(madrid, 'Calle 14 de Abril', '20', [1100, 1010]);
+    expectFirst(open(madrid), 'Calle 14 de Abril 20-3', 'Calle 14 de Abril 20', at(1100, 1010));
+  });
+
   test('a building within a number is not the number', () => {
     for (const query of ['Тверская 41с1', 'Тверская, д. 41, стр. 1, кв. 5', 'Тверская 41 строение 1'])
       expectFirst(city, query, 'Тверская улица 41 с1', at(7300, 1010));
@@ -302,6 +309,7 @@ describe('in the bundled city', async () => {
   test.each([
     'Lindetalcenter Eingang Süd',
     'gegenüber vom Lindetalcenter',
+    'przy wejściu do Lindetalcenter',
     'geo:0,0?q=Lindetalcenter',
     'Lindetalcenter\nhttps://maps.app.goo.gl/AbCdEf123',
   ])('%s is the mall', (query) => {

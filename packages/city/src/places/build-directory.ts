@@ -43,9 +43,9 @@ export function buildDirectory(map: OsmExtract): Directory {
   const numberFirst =
     streets.filter(({ name }) => NUMBER_FIRST_STREET.test(name)).length > streets.length / 4;
 
-  const addressOf = (site: NamedSite): string => {
+  const addressOf = (site: NamedSite, pickup?: LatLng): string => {
     if (site.kind === 'district') return localities.describe(site, { 'addr:suburb': '' });
-    const street = site.tags['addr:street'] ?? finder.nearest(site, 120)?.street.name;
+    const street = site.tags['addr:street'] ?? finder.nearest(pickup ?? site, 120)?.street.name;
     const number = site.tags['addr:street'] && site.tags['addr:housenumber'];
     const firstLine = street && number ? streetAddress(street, number, numberFirst) : street;
     return [firstLine, localities.postal(site, site.tags)].filter(Boolean).join(', ');
@@ -60,14 +60,15 @@ export function buildDirectory(map: OsmExtract): Directory {
     .flatMap(samePlaces)
     .map((group): Entry => {
       const [{ name, kind, fame, lat, lng }] = group;
-      const address = addressOf(group[0]);
+      const pickup = pickupPoints.of(group);
+      const address = addressOf(group[0], pickup);
       return {
         name,
         kind,
         address,
         lat,
         lng,
-        pickup: pickupPoints.of(group),
+        pickup,
         fame,
         names: namesOf(
           name,

@@ -69,7 +69,7 @@ function crossingsOf(context: SearchContext, { sides, cost: joinCost }: Split): 
 export function findCrossings(context: SearchContext, folded: string): Match[] {
   const matches: Match[] = [];
   for (const split of splitsOf(folded)) {
-    if (matches.some(({ cost }) => cost <= split.cost + COST.nearMiss)) break;
+    if (context.budget.isSpent || matches.some(({ cost }) => cost <= split.cost + COST.nearMiss)) break;
     matches.push(...crossingsOf(context, split));
   }
   return matches;

@@ -31,6 +31,7 @@ const WITHOUT_SIGN = new RegExp(
   `^(\\D{1,20}\\d{1,3}\\D{0,12}?)[ ,]+${PLATE} ?[-–— ] ?(\\d{1,3})(?!\\d) ?${QUARTER}?`,
 );
 const STREET_NUMBER = new RegExp(`^\\D*${NUMBER} ?(?:${QUARTER}|([wo]))?`);
+const ENDS_IN_NUMBER = new RegExp(`\\d\\w*(?: (?:bis|\\w|${QUARTER}))*$`);
 
 const BLOCK_M = 90;
 const MOST_STREETS = 12;
@@ -69,7 +70,7 @@ export function parseGridAddress(typed: string): GridAddress | undefined {
 
 /** Whether the text can be nothing but a grid address, so that no other street may stand in for it. */
 export function isNumberedStreet({ streetWords }: GridAddress): boolean {
-  return axisOf(streetWords) !== undefined;
+  return axisOf(streetWords) !== undefined && ENDS_IN_NUMBER.test(streetWords.join(' '));
 }
 
 type Corner = LatLng & { ordinal: number; touches: boolean };

@@ -23,6 +23,8 @@ export interface Fit {
 }
 
 export const STRAY_WORD_COST = 2.6;
+/** A name that is typed exactly and in full may come with words of any language around it. */
+const MOST_STRAYS_BESIDE_NAME = 3;
 const COST = {
   kindWord: 0.2,
   areaWord: 0.5,
@@ -44,7 +46,8 @@ function cheapest(terms: readonly number[], readings: Readings): number {
 export function fitLabel(label: Label, typed: readonly TypedWord[]): Fit | undefined {
   const { entry, spans } = label;
   const numberWords: string[] = [];
-  const mostStrays = typed.length / 3 + 0.4;
+  const fewStrays = typed.length / 3 + 0.4;
+  const mostStrays = Math.max(fewStrays, Math.min(MOST_STRAYS_BESIDE_NAME, typed.length - label.wordCount));
   let { cost } = label;
   let used = 0;
   let namedByKind = false;
@@ -91,16 +94,24 @@ export function fitLabel(label: Label, typed: readonly TypedWord[]): Fit | undef
     }
   }
 
-  if (used === 0) return namedByKind ? { cost: cost + 0.1, isWhole: false, numberWords } : undefined;
+  if (used === 0)
+    return namedByKind && strays <= fewStrays ? { cost: cost + 0.1, isWhole: false, numberWords } : undefined;
   let covered = 0;
   for (let bits = used; bits; bits >>= 1) covered += bits & 1;
+  const isWhole = covered === label.wordCount;
+  const isBeyondDoubt =
+    isWhole &&
+    cost - strays * STRAY_WORD_COST < COST.kindWord &&
+    entry.name.length >= 8 &&
+    entry.kind !== 'district';
+  if (strays > fewStrays && !isBeyondDoubt) return undefined;
   const startsElsewhere = used & 1 ? 0 : COST.outOfOrder;
   const untyped = COST.untypedWords * (1 - covered / label.wordCount) + startsElsewhere;
   // "Hotel" describes the Hotel am Ring no worse than a hotel with any other name.
   const isKind = typed.length === 1 && entry.kindWords.includes(typed[0].text);
   return {
     cost: cost + (isKind ? Math.min(untyped, COST.kindWord) : untyped),
-    isWhole: covered === label.wordCount,
+    isWhole,
     numberWords,
   };
 }

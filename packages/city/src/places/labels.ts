@@ -52,6 +52,7 @@ function initialsOf({ name, kind, names }: Entry): string[] {
   const initials = [...names.slice(0, 3), wordsOf(name.split(/ [-–] |[,(]/)[0])].map((words) =>
     words.filter((word) => !LEFT_OUT_OF_INITIALS.has(word) && !isNumber(word)).map(([letter]) => letter),
   );
+  initials.push(name.match(/(?<!\S)\p{Lu}/gu)?.flatMap(wordsOf) ?? []);
   return [...new Set(initials.filter(({ length }) => length >= 3).map((letters) => letters.join('')))];
 }
 

@@ -12,7 +12,7 @@ import { isNumber, NUMBER_SIGNS } from './words';
 export class Budget {
   /** What has been worked out for the query already, and costs nothing more. */
   readonly readings = new Map<string, Readings>();
-  private left = 1600;
+  private left = 1200;
 
   get isSpent(): boolean {
     return this.left <= 0;
@@ -33,10 +33,12 @@ export interface FitOptions {
 }
 
 const COMMON_WORD_NAMES = 600;
+/** A word that so many names have does not say which street is meant. */
+const NAMES_NO_STREET = 2000;
 const FEW_WORDS = 3;
 /** Names tried, times words typed. */
 const MOST_COMPARISONS = 1500;
-const STEPS = { word: 50, term: 0.05, comparison: 0.25, posting: 0.02, ranking: 0.12 };
+const STEPS = { word: 50, term: 0.05, comparison: 0.25, posting: 0.02, ranking: 0.15 };
 
 const mostTried = (wordCount: number): number => Math.ceil(MOST_COMPARISONS / (wordCount + 2));
 
@@ -79,7 +81,6 @@ export class NameIndex {
 
   fits(words: readonly string[], options: FitOptions): Map<Entry, Fit> {
     const fits = new Map<Entry, Fit>();
-    if (options.budget.isSpent) return fits;
     const typed = this.read(words, options);
     const candidates = this.likeliest(this.candidates(typed, options), words.length, options);
     options.budget.spend(STEPS.comparison * words.length * candidates.length);
@@ -133,9 +134,13 @@ export class NameIndex {
       budget.spend(STEPS.term * (terms[0].length + 100));
       return { word, readings, terms, count };
     });
+    // Unless only a street's name was typed, a number may be a house's and in no name.
     const rarest = Math.min(
-      ...byWord.filter(({ word, count }) => count > 0 && !word.isNumber).map(({ count }) => count),
+      ...byWord
+        .filter(({ word, count }) => count > 0 && (streetsOnly || !word.isNumber))
+        .map(({ count }) => count),
     );
+    if (streetsOnly && rarest > NAMES_NO_STREET) return [];
 
     const found: number[] = [];
     const { saved, savedByWord, isStreet } = this;
@@ -144,6 +149,7 @@ export class NameIndex {
       const bringsNames = count <= Math.max(rarest, COMMON_WORD_NAMES);
       // Among several rarer words, a common one hardly tells names apart.
       if (!bringsNames && (found.length <= mostTried(typed.length) || typed.length > FEW_WORDS)) break;
+      if (budget.isSpent && count > COMMON_WORD_NAMES && found.length > 0) break;
       budget.spend(STEPS.posting * count);
       savedByWord.fill(0);
       for (const [i, reading] of readings.entries()) {

@@ -20,7 +20,8 @@ function asTyped(numberWords: readonly string[], folded: string): string {
 
 /** Streets, houses and places by name, from folded text. */
 export function findNamed(context: SearchContext, folded: string): Match[] {
-  const { standing, numberFirst } = context;
+  const { standing, numberFirst, budget } = context;
+  if (budget.isSpent) return [];
   const shortlist = [...context.names.fits(typedWords(folded), context)]
     .filter(([entry]) => !context.hidden?.has(entry))
     .map(([entry, fit]) => ({ entry, fit, rank: fit.cost + standing(entry) }))

@@ -13,8 +13,9 @@ export function cacheOperatorPlaces(
     const places = rows
       .map((row) => ({ ...row, otherNames: JSON.parse(row.otherNames) as string[] }))
       .sort((a, b) => a.name.localeCompare(b.name));
-    // The city keeps its index for as long as it is given the same array.
-    if (!isDeepStrictEqual(places, known)) known = places;
-    return known;
+    // The city keeps its index for as long as it is given the same array. Build it now, and not in a rider's search.
+    if (isDeepStrictEqual(places, known)) return known;
+    ctx.city.search('', { operatorPlaces: places });
+    return (known = places);
   });
 }

@@ -10,6 +10,7 @@ export const operatorPlacesFeature: Feature<OperatorPlacesDeps> = {
 
     async saveOperatorPlace(ctx, { placeId: id, ...place }, user) {
       if (!ctx.city.contains(place)) throw new Refusal('outside_city');
+      if (!ctx.city.nearestStop(place)) throw new Refusal('far_from_road');
       const row = { ...place, id, otherNames: JSON.stringify(place.otherNames) };
       await transact(ctx, async ({ db }) => {
         const others = await db.selectFrom('operator_places').select('id').where('id', '!=', id).execute();

@@ -1,4 +1,4 @@
-import { fareCap, metresBetween, priceTrip, timing } from '@ride/contract';
+import { fareCap, metresBetween, priceTrip, tariffOf, timing } from '@ride/contract';
 import { fixAt, hospital, positionsAlong, refused, station, tapOn } from '@ride/test-kit/ride-steps';
 import { describe, expect, test } from 'vitest';
 import { bookIn, worlds } from './contract-worlds';
@@ -55,9 +55,9 @@ describe.each(worlds)('%s', (_, makeWorld) => {
     expect(rest).toMatchObject({ status: 'requested', startedAt: null, dropoff: hospital });
     expect(metresBetween(rest.pickup, here)).toBeLessThan(50);
     expect((ride.planned.distanceM - rest.planned.distanceM) / 1200).toBeCloseTo(1, 1);
-    expect(rest.estimate).toEqual(priceTrip(ride.rates, rest.planned, ride.surgeBp));
+    expect(rest.estimate).toEqual(priceTrip(tariffOf(ride.rates, 'EUR', 1), rest.planned, ride.surgeBp));
     expect(rest.estimate.total).toBeLessThan(ride.estimate.total);
-    expect(rest.maxFare).toBe(fareCap(rest.estimate.total));
+    expect(rest.maxFare).toBe(fareCap(rest.estimate.total, 1));
   });
 
   test('counts what was driven in the estimate for a new drop-off', async () => {

@@ -34,6 +34,8 @@ const onDriver =
   ({ driver }: Scene) => ({ userId: driver.id, ...key(), ...fields });
 const reason = { reason: 'other' };
 const point = { lat: station.lat, lng: station.lng };
+/** Far from every trip of these scenes. */
+const sideStreet = { lat: 53.5536, lng: 13.2946 };
 const rates = { base: 100, perKm: 55, perMin: 10, minimum: 250, cancelFee: 150 };
 
 const place = async ({ rider }: Scene) => ({
@@ -142,6 +144,10 @@ export const apiTable: Record<RouteName, Row> = {
   saveOptionFares: operators(given({ ...rates, optionId: 'bike', surgeCap: 2, commissionBp: 1500 })),
   allowOptions: operators(onDriver({ optionIds: ['car'] })),
   takeOptions: anyDriver(given({ optionIds: ['car'] }), undefined, 'not_a_driver'),
+  listClosures: operators(),
+  findStretch: operators(given({ points: [sideStreet] })),
+  closeStreet: operators(given({ closureId: 'works', points: [sideStreet] })),
+  reopenStreet: operators(given({ closureId: 'works' })),
   listOperatorPlaces: operators(),
   saveOperatorPlace: operators(given({ ...point, placeId: 'rank', name: 'Taxi rank' })),
   deleteOperatorPlace: operators(given({ placeId: 'rank' })),

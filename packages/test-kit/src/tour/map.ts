@@ -14,6 +14,12 @@ export async function tourMap(tour: Tour, user: TourUser): Promise<void> {
   await user.call('searchPlaces', { ...centre, query: 's' }, 'one letter');
   await user.call('searchPlaces', { ...centre, query: 'a b c d e f g h i k l m p s' }, 'many initials');
 
+  const closure = { closureId: 'works', points: [pickup, dropoff].map(({ lat, lng }) => ({ lat, lng })) };
+  await user.call('findStretch', closure);
+  await user.call('closeStreet', { closureId: closure.closureId, points: closure.points.slice(0, 1) });
+  await user.call('listClosures', {});
+  await user.call('reopenStreet', closure);
+
   for (const zoom of [10, 12, 14]) {
     const path = `/v1/tiles/${zoom}/${tileAt(centre.lng, centre.lat, zoom).join('/')}.pbf`;
     await tour.fetch(`getTile: zoom ${zoom}`, path);

@@ -16,7 +16,7 @@ import { useLive } from '@/stores/live';
 import { startPosition, stopPosition } from '@/stores/position';
 import { type SessionState, useSession } from '@/stores/session';
 
-import { followRide, navigationRef, routeOfRide } from './follow-ride';
+import { followMessageTaps, followRide, navigationRef, routeOfRide } from './follow-ride';
 import { MainStack, type Stage } from './main-stack';
 import { StatusBanners } from './status-banners';
 
@@ -43,6 +43,7 @@ function SessionEffects(): null {
   useDemoPosition();
   useDriverSignUp();
   useEffect(() => followRide(), []);
+  useEffect(() => followMessageTaps(), []);
   useEffect(() => {
     void startPosition();
     return () => {

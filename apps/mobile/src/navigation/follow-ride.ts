@@ -2,6 +2,8 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { isActive, type Ride } from '@ride/contract';
 
 import { dismissConfirm } from '@/components/common/confirm-dialog';
+import { notifier } from '@/services/notifier';
+import { matchedRide } from '@/stores/conversation';
 import { useLive } from '@/stores/live';
 
 import type { StackParams } from './screen-params';
@@ -39,5 +41,12 @@ export function followRide(): () => void {
   return useLive.subscribe(({ ride }, before) => {
     if (ride?.id !== before.ride?.id || routeOfRide(ride)?.name !== routeOfRide(before.ride)?.name)
       showRide();
+  });
+}
+
+/** A tap on a message's notification opens the conversation. Returns a function that stops. */
+export function followMessageTaps(): () => void {
+  return notifier.onTap((kind) => {
+    if (kind === 'message' && matchedRide()) navigationRef.navigate('Messages', undefined, { pop: true });
   });
 }

@@ -15,6 +15,7 @@ import { WelcomeScreen } from '@/screens/auth/welcome-screen';
 import { ChangeDropoffScreen } from '@/screens/booking/change-dropoff-screen';
 import { LiveTripScreen } from '@/screens/booking/live-trip-screen';
 import { PinPlaceScreen } from '@/screens/booking/pin-place-screen';
+import { MessagesScreen } from '@/screens/booking/messages-screen';
 import { ReceiptScreen } from '@/screens/booking/receipt-screen';
 import { RideOptionsScreen } from '@/screens/booking/ride-options-screen';
 import { SearchScreen } from '@/screens/booking/search-screen';
@@ -45,6 +46,7 @@ export function MainStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="Searching" component={SearchingScreen} />
           <Stack.Screen name="LiveTrip" component={LiveTripScreen} />
           <Stack.Screen name="ChangeDropoff" component={ChangeDropoffScreen} />
+          <Stack.Screen name="Messages" component={MessagesScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="DriverApplication" component={DriverApplicationScreen} />
           <Stack.Screen name="DriverTrip" component={DriverTripScreen} />

@@ -17,6 +17,7 @@ export type StackParams = {
   Searching: undefined;
   LiveTrip: undefined;
   ChangeDropoff: { pinned: Stop } | undefined;
+  Messages: { insteadOfCall: true } | undefined;
   Receipt: { rideId: string };
 
   DriverApplication: undefined;

@@ -11,6 +11,7 @@ import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
 import { useOnline } from '@/stores/connectivity';
+import { otherName, unreadBy, useConversation } from '@/stores/conversation';
 import { useActiveRide, useLive } from '@/stores/live';
 import { useSession } from '@/stores/session';
 
@@ -30,8 +31,12 @@ export function StatusBanners({ current, children }: Props): ReactElement {
   const online = useOnline();
   const demo = useSession((state) => state.city?.demo ?? false);
   const ride = useActiveRide();
-  const onRideScreen = current === routeOfRide(ride)?.name || current === 'ChangeDropoff';
+  const onRideScreen =
+    current === routeOfRide(ride)?.name || current === 'ChangeDropoff' || current === 'Messages';
   const away = ride !== null && current !== undefined && !onRideScreen;
+  const hasUnread = useConversation((state) => away && unreadBy(ride.viewer, state).length > 0);
+  const backLabel =
+    ride && hasUnread ? t('messages.from', { name: otherName(ride) }) : t('common.backToRide');
   const missedOffer = useLive(({ offer }) => (current === 'Home' ? null : offer));
   const shown = demo || !online || away || missedOffer !== null;
   return (
@@ -64,7 +69,7 @@ export function StatusBanners({ current, children }: Props): ReactElement {
         {away && (
           <Touchable
             role="button"
-            aria-label={`${t('common.backToRide')}: ${t(`common.status.${ride.status}`)}`}
+            aria-label={`${backLabel}: ${t(`common.status.${ride.status}`)}`}
             onPress={showRide}
             style={({ pressed }) => [
               styles.row,
@@ -75,7 +80,7 @@ export function StatusBanners({ current, children }: Props): ReactElement {
           >
             <Icon name={ride.vehicleType === 'bike' ? 'motorbike' : 'car-side'} tone="onGold" />
             <AppText weight="semibold" tone="onGold" style={styles.text}>
-              {t('common.backToRide')}
+              {backLabel}
             </AppText>
             <Icon name="chevron-right" tone="onGold" />
           </Touchable>

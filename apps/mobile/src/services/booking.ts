@@ -19,14 +19,17 @@ export async function placeBooking(order: BookingOrder): Promise<void> {
   const unanswered = useTripDraft.getState().bookingKey;
   const key = unanswered ?? randomUUID();
   useTripDraft.setState({ bookingKey: key });
-  const ride = await api.bookRide({ ...order, key }).catch((error: unknown) => {
-    if (isFinalRefusal(error)) useTripDraft.setState({ bookingKey: null });
-    // The app is behind: a ride was booked on another device.
-    if (isRefusal(error, 'ride_active')) void resync();
-    throw error;
-  });
+  const ride = await api
+    .bookRide({ ...order, key, note: useTripDraft.getState().note })
+    .catch((error: unknown) => {
+      if (isFinalRefusal(error)) useTripDraft.setState({ bookingKey: null });
+      // The app is behind: a ride was booked on another device.
+      if (isRefusal(error, 'ride_active')) void resync();
+      throw error;
+    });
   useTripDraft.setState({ bookingKey: null });
   // The old key's ride has come and gone, so this tap asks for a new one.
   if (unanswered && !isActive(ride.status)) return placeBooking(order);
+  useTripDraft.setState({ note: '' });
   applyRide(ride);
 }

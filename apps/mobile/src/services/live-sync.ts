@@ -1,5 +1,12 @@
 import { type LiveLink, openLiveLink, Unreachable } from '@ride/client';
-import { isActive, isRefusal, type Ping, type PingReply, type Snapshot } from '@ride/contract';
+import {
+  type Conversation,
+  isActive,
+  isRefusal,
+  type Ping,
+  type PingReply,
+  type Snapshot,
+} from '@ride/contract';
 
 import { setOnline } from '@/stores/connectivity';
 import {
@@ -25,6 +32,7 @@ let link: LiveLink | undefined;
 /** The app may have missed an event, and polls until a snapshot arrives. */
 let needsResync = false;
 let polledAt = 0;
+const messageListeners = new Set<(change: Conversation) => void>();
 let revivedAt = 0;
 
 /** Fetches the final state of a ride that the snapshot no longer lists. */
@@ -64,7 +72,8 @@ async function applySnapshot(snapshot: Snapshot): Promise<void> {
 
 /** Applies an HTTP ping's reply, the only source of updates for a driver without a socket. */
 export async function applyPingReply(reply: PingReply): Promise<void> {
-  await applyRideAndOffer(reply);
+  if (reply.rideUnchanged) syncServerTime(reply.serverTime);
+  else await applyRideAndOffer(reply);
   if (reply.online !== useLive.getState().driverProfile?.online) await resync();
 }
 
@@ -78,6 +87,17 @@ export async function resync(): Promise<void> {
   } catch {
     needsResync = true;
   }
+}
+
+/** Has the next poll fetch a snapshot, even with a live socket. */
+export function resyncLater(): void {
+  needsResync = true;
+}
+
+/** Returns a function that stops listening. */
+export function onMessagesEvent(listener: (change: Conversation) => void): () => void {
+  messageListeners.add(listener);
+  return () => messageListeners.delete(listener);
 }
 
 export function isSocketAlive(): boolean {
@@ -126,6 +146,7 @@ export function startLiveSync(): () => void {
     'offer.withdrawn': ({ offerId, reason }) => dropOffer(offerId, reason),
     'ride.status': applyRide,
     'ride.route': applyRoute,
+    'ride.messages': (change) => messageListeners.forEach((listener) => listener(change)),
     'driver.location': applyLocation,
     'driver.profile': applyDriverProfile,
   });

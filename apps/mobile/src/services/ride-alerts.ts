@@ -3,6 +3,7 @@ import type { Ride } from '@ride/contract';
 import { toast } from '@/components/common/toasts';
 import { t, type TranslationKey } from '@/locales/i18n';
 import { useLive } from '@/stores/live';
+import { vehicleName } from '@/utils/vehicle-name';
 
 import { alertUser } from './alert-user';
 import { keepRunning } from './background/keep-running';
@@ -30,7 +31,11 @@ function alertRideStatus(ride: Ride): void {
   const isBadNews =
     status === 'cancelled' || status === 'no_driver' || (status === 'requested' && searchedAgain);
   alertUser(
-    { kind: 'ride', title, body: coming && driver ? `${driver.make} · ${driver.plate}` : undefined },
+    {
+      kind: 'ride',
+      title,
+      body: coming && driver ? `${vehicleName(driver, t)} · ${driver.plate}` : undefined,
+    },
     isBadNews ? 'Warning' : 'Success',
   );
   // Once matched, a rider is led to the receipt, which says so itself.

@@ -2,12 +2,14 @@ import { isActive } from '@ride/contract';
 import type { StoreApi } from 'zustand';
 
 import { useApplicationDraft } from '@/stores/application-draft';
+import { useConversation } from '@/stores/conversation';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 import { useSos } from '@/stores/sos';
 import { useTripDraft } from '@/stores/trip-draft';
 import { upgradeLive } from '@/stores/upgrade-live';
 
+import { startConversationSync } from './conversation-sync';
 import { reportCrash, setCrashReportUser } from './crash-reports';
 import { deviceStorage } from './device-storage';
 import { usePhotoUploads } from './driver/application-photos';
@@ -60,6 +62,7 @@ export async function enterUserScope(userId: string): Promise<() => void> {
         ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },
       upgradeLive,
     ),
+    await persistStore(useConversation, `messages.${userId}`, (state) => state),
     await persistStore(useOutbox, `outbox.${userId}`, (state) => state),
     await persistStore(useSos, `last-sos.${userId}`, ({ deliveredFor }) => ({ deliveredFor })),
     await persistStore(useUnsentFixes, `fixes.${userId}`, (state) =>
@@ -73,7 +76,7 @@ export async function enterUserScope(userId: string): Promise<() => void> {
     })),
   ];
   await importOldQueues(userId).catch(reportCrash);
-  stops.push(startRideAlerts(), startDuty(), startLiveSync(), startOutbox());
+  stops.push(startRideAlerts(), startDuty(), startConversationSync(), startLiveSync(), startOutbox());
   return () => {
     for (const stop of stops.reverse()) stop();
     queryClient.clear();

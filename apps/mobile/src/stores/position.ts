@@ -9,6 +9,7 @@ export interface OwnFix {
   /** Degrees from north, or null while standing still. */
   heading: number | null;
   accuracyM: number | null;
+  speedMps?: number | null;
   /** When it was measured, on the server's clock. */
   at: number;
 }
@@ -39,6 +40,7 @@ export function toOwnFix({ coords, timestamp }: Reading): OwnFix {
     // For "unknown", iOS gives -1, browsers NaN, and Android 0 with no speed.
     heading: heading !== null && (heading > 0 || (heading === 0 && speed)) ? heading : null,
     accuracyM: accuracy !== null && accuracy >= 0 ? accuracy : null,
+    speedMps: speed,
     at: Math.round(serverNow() - Math.max(0, Date.now() - timestamp)),
   };
 }
@@ -85,12 +87,13 @@ export function overridePosition({
   lat,
   lng,
   heading = null,
-}: Pick<OwnFix, 'lat' | 'lng'> & { heading?: number | null }): void {
+  speedMps,
+}: Pick<OwnFix, 'lat' | 'lng' | 'speedMps'> & { heading?: number | null }): void {
   stopPosition();
   usePosition.setState({
     overridden: true,
     permission: 'granted',
     failed: false,
-    fix: { lat, lng, heading, accuracyM: 5, at: serverNow() },
+    fix: { lat, lng, heading, speedMps, accuracyM: 5, at: serverNow() },
   });
 }

@@ -14,6 +14,8 @@ export interface TripDraft {
   optionId: string | null;
   /** Null until the rider picks one; the wallet's default then applies. */
   payment: PaymentChoice | null;
+  /** For the driver of the next booking. */
+  note: string;
   /** The key of a booking whose answer never came. */
   bookingKey: string | null;
 }
@@ -24,6 +26,7 @@ export const useTripDraft = create<TripDraft>(() => ({
   vehicleType: 'bike',
   optionId: null,
   payment: null,
+  note: '',
   bookingKey: null,
 }));
 

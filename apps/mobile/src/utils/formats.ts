@@ -1,4 +1,4 @@
-import { formatMoney, type ServiceInfo } from '@ride/contract';
+import { formatMoney, type ServiceInfo, wallClock } from '@ride/contract';
 import { intlFormat } from 'date-fns/intlFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -34,12 +34,12 @@ const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 
 export function formatsFor(
   { locale, t }: Reader,
-  city: Pick<ServiceInfo, 'name' | 'currency' | 'fareStep' | 'timeZone'>,
+  city: Pick<ServiceInfo, 'name' | 'currency' | 'fareStep' | 'utcOffsets'>,
 ): Formats {
   const tenths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
   const exact = new Intl.NumberFormat(locale, { maximumFractionDigits: 4 });
   const inCity = (at: number, options: Intl.DateTimeFormatOptions): string =>
-    intlFormat(at, { ...options, timeZone: city.timeZone }, { locale });
+    intlFormat(wallClock(at, city.utcOffsets), { ...options, timeZone: 'UTC' }, { locale });
   return {
     money: (minorUnits, currency = city.currency) => formatMoney(minorUnits, currency, locale, city.fareStep),
     decimal: (value) => tenths.format(value),

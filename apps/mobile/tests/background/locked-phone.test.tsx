@@ -34,6 +34,8 @@ describe.each([
     expect(
       await raisedBy(() => driver.api.markArrived({ rideId, key: 'arrive-key', confirmed: true })),
     ).toEqual(['Your driver has arrived']);
+    const message = { rideId, key: 'message-1', phrase: 'where_are_you' };
+    expect(await raisedBy(() => driver.api.sendMessage(message))).toEqual(['Message from Jonas Weber']);
     expect(
       await raisedBy(() => driver.api.startTrip({ rideId, key: 'start-key', pin: ride().pin! })),
     ).toEqual(['Your trip has started']);
@@ -69,6 +71,8 @@ describe.each([
     await unlock();
     await tap('Accept');
     await lock();
+    const message = { rideId, key: 'message-1', text: 'North gate' };
+    expect(await raisedBy(() => rider.api.sendMessage(message))).toEqual(['Message from Mara Keller']);
     expect(await raisedBy(() => rider.api.cancelRide({ rideId, key: 'cancel-key' }))).toEqual([
       'The rider cancelled',
     ]);

@@ -19,6 +19,7 @@ import { useOnline } from '@/stores/connectivity';
 
 import { BookingProblem, isCardFailure } from './booking-problem';
 import { FareSheet } from './fare-sheet';
+import { NoteButton } from './note-button';
 import { PaymentSheet } from './payment-sheet';
 
 interface Props {
@@ -112,13 +113,19 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
         )}
         {/* A failed card comes with its own ways to change the payment. */}
         {!isCardFailure(failure) && (
-          <LinkRow
-            icon={payment.card ? 'credit-card-outline' : 'cash'}
-            text={method}
-            action={t('booking.payment.changeShort')}
-            label={t('booking.payment.change', { method })}
-            onPress={() => setSheet('payment')}
-          />
+          <View style={styles.pair}>
+            <View style={styles.linkText}>
+              {' '}
+              <LinkRow
+                icon={payment.card ? 'credit-card-outline' : 'cash'}
+                text={method}
+                action={t('booking.payment.changeShort')}
+                label={t('booking.payment.change', { method })}
+                onPress={() => setSheet('payment')}
+              />
+            </View>
+            <NoteButton />
+          </View>
         )}
       </View>
       <PillButton
@@ -144,5 +151,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.xs,
   },
+  pair: { flexDirection: 'row', gap: space.lg },
   linkText: { flex: 1 },
 });

@@ -9,6 +9,8 @@ import { Icon, type IconName } from './icon';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
+  /** For a lone field whose purpose is plain, such as a message's. */
+  labelAsPlaceholder?: boolean;
   hint?: string;
   error?: string;
   icon?: IconName;
@@ -18,6 +20,7 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
 
 export function Field({
   label,
+  labelAsPlaceholder,
   hint,
   error,
   icon,
@@ -32,9 +35,11 @@ export function Field({
   const edge = error ? palette.danger : idleBorder;
   return (
     <View style={styles.field}>
-      <AppText kind="small" weight="medium" style={styles.note}>
-        {label}
-      </AppText>
+      {!labelAsPlaceholder && (
+        <AppText kind="small" weight="medium" style={styles.note}>
+          {label}
+        </AppText>
+      )}
       <View
         style={[
           styles.box,
@@ -45,6 +50,7 @@ export function Field({
         {icon && <Icon name={icon} size={20} tone="quiet" />}
         <TextInput
           aria-label={label}
+          placeholder={labelAsPlaceholder ? label : undefined}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.quiet}

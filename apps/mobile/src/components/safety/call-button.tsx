@@ -1,17 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { isRefusal } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import { RoundButton } from '@/components/common/round-button';
-import { toastFailure } from '@/components/common/toasts';
+import { toast, toastFailure } from '@/components/common/toasts';
 import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 
 export function CallButton({ rideId }: { rideId: string }): ReactElement {
   const t = useTranslation();
+  const navigation = useNavigation();
   const call = useMutation({
-    mutationFn: async () => openURL(`tel:${(await api.getCallRoute({ rideId })).number}`),
-    onError: toastFailure,
+    mutationFn: () => api.getCallRoute({ rideId }),
+    // iOS also rejects when its own prompt is dismissed.
+    onSuccess: ({ number }) =>
+      openURL(`tel:${number}`).catch(() => toast(t('trip.sos.noDialler', { number }), 'info')),
+    onError: (error) =>
+      isRefusal(error, 'call_unavailable')
+        ? navigation.navigate('Messages', { insteadOfCall: true })
+        : toastFailure(error),
   });
   return (
     <RoundButton

@@ -8,6 +8,7 @@ import { StarAverage } from '@/components/common/stars';
 import { space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
+import { vehicleName } from '@/utils/vehicle-name';
 
 /** Who is coming, and the plate to look for. */
 export function DriverIdentity({ driver }: { driver: NonNullable<Ride['driver']> }): ReactElement {
@@ -21,7 +22,14 @@ export function DriverIdentity({ driver }: { driver: NonNullable<Ride['driver']>
           <AppText weight="semibold" numberOfLines={2}>
             {driver.name}
           </AppText>
-          <StarAverage rating={driver.ratingAvg} />
+          <View style={styles.record}>
+            <StarAverage rating={driver.ratingAvg} />
+            {Boolean(driver.trips) && (
+              <AppText kind="small" tone="quiet">
+                {t('pickup.trips', { count: driver.trips ?? 0 })}
+              </AppText>
+            )}
+          </View>
         </View>
       </View>
       <View style={styles.vehicle}>
@@ -36,7 +44,7 @@ export function DriverIdentity({ driver }: { driver: NonNullable<Ride['driver']>
           </AppText>
         </View>
         <AppText kind="small" tone="quiet" numberOfLines={2} style={styles.make}>
-          {driver.make}
+          {vehicleName(driver, t)}
         </AppText>
       </View>
     </View>
@@ -47,7 +55,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, alignItems: 'flex-start' },
-  vehicle: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
+  record: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  vehicle: { maxWidth: '48%', alignItems: 'flex-end', gap: 2 },
   plate: { paddingHorizontal: space.sm, paddingVertical: 2, borderWidth: 1.5, borderRadius: 6 },
   plateText: { letterSpacing: 0.5 },
   make: { textAlign: 'right' },

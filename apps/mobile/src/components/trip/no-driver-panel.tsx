@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@ride/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Checkout } from '@/components/booking/checkout';
@@ -10,7 +10,7 @@ import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { useQuote } from '@/hooks/use-quote';
 import { useTranslation } from '@/hooks/use-translation';
-import { draftFromRide } from '@/stores/trip-draft';
+import { draftFromRide, useTripDraft } from '@/stores/trip-draft';
 
 /** Retry is a new booking, so it shows a new quote first. */
 export function NoDriverPanel({
@@ -24,6 +24,12 @@ export function NoDriverPanel({
   const navigation = useNavigation();
   const quoting = useQuote({ pickup: ride.pickup, dropoff: ride.dropoff });
   const option = quoting.data?.options.find(({ optionId }) => optionId === ride.optionId);
+
+  // Retry keeps the note, and a later trip doesn't.
+  useEffect(() => {
+    useTripDraft.setState({ note: ride.note ?? '' });
+    return () => useTripDraft.setState({ note: '' });
+  }, [ride.note]);
 
   function seeOptions(): void {
     draftFromRide(ride);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/common/round-button';
 import { toastFailure } from '@/components/common/toasts';
+import { MessageButton } from '@/components/messages/message-button';
 import { CallButton } from '@/components/safety/call-button';
 import { SosButton } from '@/components/safety/sos-button';
 import { useTranslation } from '@/hooks/use-translation';
@@ -14,7 +15,7 @@ import { applyRide } from '@/stores/live';
 
 import { SharedLink } from './shared-link';
 
-/** Call, Share trip and SOS, and the way to revoke an open link. */
+/** Message, Call, Share trip and SOS, and the way to revoke an open link. */
 export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
   const t = useTranslation();
   const rideId = ride.id;
@@ -28,6 +29,9 @@ export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
   return (
     <>
       <View style={styles.row}>
+        <View style={styles.cell}>
+          <MessageButton ride={ride} />
+        </View>
         <View style={styles.cell}>
           <CallButton rideId={rideId} />
         </View>

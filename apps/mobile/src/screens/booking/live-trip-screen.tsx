@@ -6,8 +6,10 @@ import { MapTopBar } from '@/components/booking/map-top-bar';
 import { StopPill } from '@/components/booking/stop-pill';
 import { Divider } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
+import { Notice } from '@/components/common/notice';
 import type { TrackingSource } from '@/components/map/map-props';
 import { RecentreButton } from '@/components/map/recentre-button';
+import { UnreadMessage } from '@/components/messages/unread-message';
 import { BackgroundNotice } from '@/components/trip/background-notice';
 import { CancelControl } from '@/components/trip/cancel-control';
 import { DriverIdentity } from '@/components/trip/driver-identity';
@@ -62,9 +64,11 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         header={<TripHeadline ride={ride} />}
         footer={<CancelControl ride={ride} />}
       >
+        <UnreadMessage ride={ride} />
         <Divider />
         <DriverIdentity driver={ride.driver} />
         {ride.pin ? <PinBoxes pin={ride.pin} /> : <FareSummary ride={ride} />}
+        {ride.vehicleType === 'bike' && !riding && <Notice icon="racing-helmet" text={t('pickup.helmet')} />}
         <SafetyRow ride={ride} />
         {ride.status === 'matched' && <BackgroundNotice />}
       </MapPanel>

@@ -8,6 +8,7 @@ import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
 import { RouteLine } from '@/components/common/route-line';
 import { CityMap } from '@/components/map/city-map';
+import { RideNote } from '@/components/messages/ride-note';
 import { BackgroundNotice } from '@/components/trip/background-notice';
 import { SosPill } from '@/components/safety/sos-button';
 import { FareSummary } from '@/components/trip/fare-summary';
@@ -44,6 +45,7 @@ function SearchingPanel({
       <RouteLine pickup={ride.pickup.address} dropoff={ride.dropoff.address} />
       <Divider />
       <FareSummary ride={ride} />
+      <RideNote ride={ride} />
       <BackgroundNotice />
     </MapPanel>
   );

@@ -19,7 +19,12 @@ let sentAt = 0;
 let awaiting: 'socket' | 'http' | null = null;
 
 async function overHttp(ping: Ping): Promise<void> {
-  const reply = await api.sendPing(ping);
+  // Naming the ride that we have spares a reply of some 2 kB.
+  const ride = drivenRide(useLive.getState());
+  const reply = await api.sendPing({
+    ...ping,
+    known: ride ? { rideId: ride.id, version: ride.version } : undefined,
+  });
   // Going offline or signing out may have overtaken the reply.
   if (isOnDuty(useLive.getState())) await applyPingReply(reply);
 }

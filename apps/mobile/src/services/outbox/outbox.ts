@@ -5,6 +5,7 @@ import { isFinalRefusal } from '@/utils/final-refusal';
 
 import { serverNow } from '../server-time';
 import { cashSender } from './cash-sender';
+import { messageSender } from './message-sender';
 import { sosSender } from './sos-sender';
 import { isQueued, type OutboxEntry, type Sender, useOutbox } from './store';
 import { tapSender } from './tap-sender';
@@ -22,6 +23,7 @@ const senders: { [Kind in OutboxEntry['kind']]: Sender<OutboxEntry & { kind: Kin
   cancel: tapSender,
   cash: cashSender,
   sos: sosSender,
+  message: messageSender,
 };
 const senderOf = (entry: OutboxEntry): Sender<OutboxEntry> => senders[entry.kind];
 

@@ -1,4 +1,4 @@
-import type { CancelReason, Refusal, TimedPoint } from '@ride/contract';
+import type { CancelReason, MessageContent, Refusal, TimedPoint } from '@ride/contract';
 import { create } from 'zustand';
 
 export type Tap =
@@ -20,7 +20,9 @@ export type TapEntry = Envelope & Tap & { firstAt: number };
 export type SosEntry = Envelope & { kind: 'sos'; position: TimedPoint | null };
 /** The cash that the driver was told to collect while Complete waited. */
 export type CashEntry = Envelope & { kind: 'cash'; amount: number };
-export type OutboxEntry = TapEntry | CashEntry | SosEntry;
+/** `acceptedAt` tells which driver it was written to or by. */
+export type MessageEntry = Envelope & { kind: 'message'; acceptedAt: number | null; content: MessageContent };
+export type OutboxEntry = MessageEntry | TapEntry | CashEntry | SosEntry;
 
 export type DiscardedTap = TapEntry & { cause: 'expired' | 'refused' };
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/app-text';
 import { RoundButton } from '@/components/common/round-button';
 import { StarAverage } from '@/components/common/stars';
 import { Tag } from '@/components/common/tag';
+import { MessageButton } from '@/components/messages/message-button';
 import { CallButton } from '@/components/safety/call-button';
 import { SosButton } from '@/components/safety/sos-button';
 import { space } from '@/constants/theme';
@@ -38,6 +39,7 @@ export function RiderRow({ ride, mayCancel, onCancel }: Props): ReactElement {
         )}
       </View>
       <View style={styles.actions}>
+        <MessageButton ride={ride} />
         <CallButton rideId={ride.id} />
         <SosButton rideId={ride.id} />
         <RoundButton
@@ -54,7 +56,7 @@ export function RiderRow({ ride, mayCancel, onCancel }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  person: { flexGrow: 1, flexBasis: 96 },
+  person: { flexGrow: 99, flexBasis: 120 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
-  actions: { flexDirection: 'row', gap: space.sm },
+  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around', gap: space.sm },
 });

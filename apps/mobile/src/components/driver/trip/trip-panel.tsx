@@ -5,6 +5,8 @@ import { Divider } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
+import { RideNote } from '@/components/messages/ride-note';
+import { UnreadMessage } from '@/components/messages/unread-message';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { LocationNotice, useLocationProblem } from '../location-notice';
@@ -70,6 +72,8 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
           </>
         }
       >
+        <UnreadMessage ride={ride} />
+        {step !== 'complete' && <RideNote ride={ride} />}
         {locationProblem && <LocationNotice locationProblem={locationProblem} />}
         {step === 'complete' && ride.maxFare === null && (
           <Notice icon="map-marker-alert-outline" text={t('driver.trip.dropoffChanged')} />

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Ride } from '@ride/contract';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
+import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { useTranslation } from '@/hooks/use-translation';
+import { otherName, unreadBy, useConversation } from '@/stores/conversation';
+import { messageText } from '@/utils/message-text';
+
+/** The newest unread message, to be read at a glance without leaving the map. */
+export function UnreadMessage({ ride }: { ride: Ride }): ReactElement | null {
+  const t = useTranslation();
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const newest = useConversation((state) => unreadBy(ride.viewer, state).at(-1));
+  if (!newest) return null;
+  const text = messageText(newest, t);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('messages.from', { name: otherName(ride) })}: ${text}`}
+      onPress={() => navigation.navigate('Messages')}
+      style={({ pressed }) => [styles.row, { backgroundColor: palette.gold }, pressed && pressedStyle]}
+    >
+      <Icon name="message-text-outline" size={20} tone="onGold" />
+      <AppText weight="medium" tone="onGold" numberOfLines={2} style={styles.text}>
+        {text}
+      </AppText>
+      <Icon name="chevron-right" size={20} tone="onGold" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: touchSize,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.option,
+  },
+  text: { flex: 1 },
+});

@@ -42,7 +42,7 @@ test('a rider edits their profile and places, and sets the look and language for
   expect((await rider.api.listPlaces()).saved).toEqual([]);
   await press(page, 'Back');
 
-  await press(page, /^Data we collect/);
+  await press(page, /^Privacy policy/);
   for (const kind of ['Location', 'Contact info', 'What you send', 'Identifiers', 'Usage', 'Diagnostics'])
     await see(page, new RegExp(`^${kind}$`));
   await press(page, 'Back');

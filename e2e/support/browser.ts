@@ -22,6 +22,17 @@ function withoutWebGl(): void {
   };
 }
 
+const anyDevice = { locale: 'en-GB', reducedMotion: 'reduce', serviceWorkers: 'block' } as const;
+
+export function phoneOptions({ lat, lng }: LatLng): BrowserContextOptions {
+  return {
+    ...anyDevice,
+    viewport: { width: 390, height: 844 },
+    permissions: ['geolocation'],
+    geolocation: { latitude: lat, longitude: lng, accuracy: 5 },
+  };
+}
+
 export interface Devices {
   /** A phone without a map is much quicker here, where maps are drawn in software. */
   phoneAt: (position: LatLng, options?: BrowserContextOptions & { map?: boolean }) => Promise<Page>;
@@ -45,12 +56,7 @@ export async function openDevices(): Promise<Devices> {
   });
 
   async function open(options: BrowserContextOptions): Promise<Page> {
-    const context = await browser.newContext({
-      locale: 'en-GB',
-      reducedMotion: 'reduce',
-      serviceWorkers: 'block',
-      ...options,
-    });
+    const context = await browser.newContext({ ...anyDevice, ...options });
     context.setDefaultTimeout(60_000);
     context.on('weberror', (failure) => crashes.push(failure.error().message));
     return context.newPage();
@@ -59,13 +65,8 @@ export async function openDevices(): Promise<Devices> {
   return {
     crashes,
     desktop: () => open({ viewport: { width: 1280, height: 800 } }),
-    async phoneAt({ lat, lng }, { map = true, ...options } = {}) {
-      const page = await open({
-        viewport: { width: 390, height: 844 },
-        permissions: ['geolocation'],
-        geolocation: { latitude: lat, longitude: lng, accuracy: 5 },
-        ...options,
-      });
+    async phoneAt(position, { map = true, ...options } = {}) {
+      const page = await open({ ...phoneOptions(position), ...options });
       if (!map) await page.addInitScript(withoutWebGl);
       return page;
     },

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { type Browser, chromium } from 'playwright-core';
+import { type Browser, type BrowserContext, type BrowserContextOptions, chromium } from 'playwright-core';
 
 function findChromium(): string {
   const onPath = (process.env.PATH ?? '')
@@ -11,9 +11,22 @@ function findChromium(): string {
   return found;
 }
 
+const args = ['--disable-background-networking', '--enable-unsafe-swiftshader'];
+
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({
+  return chromium.launch({ executablePath: findChromium(), args });
+}
+
+/** A browser that keeps its storage in a folder, so that it can be closed and started again. */
+export async function launchChromiumProfile(
+  folder: string,
+  options: BrowserContextOptions,
+): Promise<BrowserContext> {
+  const context = await chromium.launchPersistentContext(folder, {
     executablePath: findChromium(),
-    args: ['--disable-background-networking', '--enable-unsafe-swiftshader'],
+    args,
+    ...options,
   });
+  context.setDefaultTimeout(60_000);
+  return context;
 }

@@ -113,6 +113,9 @@ export const booking: typeof english = {
     surgeHelp: 'Im Umkreis von 3 km warten mehr Fahrgäste (%{requests}), als Fahrer frei sind (%{drivers}).',
     noSurgeTitle: 'Kein Zuschlag',
     noSurgeHelp: 'Es gelten die normalen Preise.',
+    busyHourTitle: 'Mehr Verkehr als sonst',
+    busyHourHelp:
+      'Die Zeit oben rechnet mit dichtem Verkehr. Berechnet werden die Minuten, die die Fahrt wirklich dauert.',
     cancelTitle: 'Anfangs kostenlos stornieren',
     cancelHelp:
       'Bis 2 Minuten nach der Zusage eines Fahrers stornierst du kostenlos. Danach kostet es %{amount}.',

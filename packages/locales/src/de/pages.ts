@@ -76,6 +76,8 @@ export const pages: typeof english = {
     app: 'App öffnen',
     appText: 'Eine Fahrt buchen oder dich als Fahrer bewerben.',
     newTabs: 'Alles öffnet sich in einem eigenen Tab. So kannst du Fahrgast und Fahrer derselben Fahrt sein.',
+    runsFast:
+      'Die Fahrzeuge fahren hier etwa viermal so schnell wie im Verkehr, also enden Fahrten früher als geschätzt.',
     simulated:
       'Alles öffnet sich in einem eigenen Tab. Simulierte Fahrer holen dich ab, und simulierte Fahrgäste buchen dich, wenn du fährst.',
     accounts: 'Demo-Konten',

@@ -112,6 +112,9 @@ export const booking = {
       'Within 3 km of your pickup, more people are waiting (%{requests}) than drivers are free (%{drivers}).',
     noSurgeTitle: 'No surge',
     noSurgeHelp: 'These are the normal rates.',
+    busyHourTitle: 'Heavier traffic than usual',
+    busyHourHelp:
+      'The time above allows for a busy hour. Your fare counts the minutes that the trip really takes.',
     cancelTitle: 'Free to cancel at first',
     cancelHelp: 'Cancelling is free until 2 minutes after a driver accepts. After that it costs %{amount}.',
   },

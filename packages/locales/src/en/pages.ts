@@ -74,6 +74,7 @@ export const pages = {
     app: 'Open the app',
     appText: 'Book a ride, or apply to drive.',
     newTabs: 'Each opens in its own tab, so you can be the rider and the driver of one ride.',
+    runsFast: 'Vehicles here drive about four times as fast as traffic, so trips beat their estimates.',
     simulated:
       'Each opens in its own tab. Simulated drivers take your rides, and simulated riders book you when you drive.',
     accounts: 'Demo accounts',

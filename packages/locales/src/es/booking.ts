@@ -114,6 +114,9 @@ export const booking: typeof english = {
       'A menos de 3 km de tu recogida hay más personas esperando (%{requests}) que conductores libres (%{drivers}).',
     noSurgeTitle: 'Sin recargo',
     noSurgeHelp: 'Estas son las tarifas normales.',
+    busyHourTitle: 'Más tráfico de lo habitual',
+    busyHourHelp:
+      'El tiempo de arriba ya cuenta con la hora pico. Se cobran los minutos que de verdad dure el viaje.',
     cancelTitle: 'Al principio cancelas gratis',
     cancelHelp:
       'Cancelar es gratis hasta 2 minutos después de que un conductor acepte. Después cuesta %{amount}.',

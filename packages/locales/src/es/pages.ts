@@ -76,6 +76,8 @@ export const pages: typeof english = {
     app: 'Abrir la app',
     appText: 'Pide un viaje o regístrate para conducir.',
     newTabs: 'Cada uno se abre en su pestaña, así puedes ser pasajero y conductor del mismo viaje.',
+    runsFast:
+      'Aquí los vehículos van unas cuatro veces más rápido que el tráfico, así que los viajes duran menos de lo estimado.',
     simulated:
       'Cada uno se abre en su pestaña. Conductores simulados toman tus viajes, y pasajeros simulados te piden cuando conduces.',
     accounts: 'Cuentas de la demo',

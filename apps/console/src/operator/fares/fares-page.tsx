@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
+import { EstimateAccuracy } from './estimate-accuracy';
 import { AddOptionButton } from './option-buttons';
 import { OptionCard } from './option-card';
 import { rideOptionsQuery } from './ride-options';
@@ -31,6 +32,7 @@ export function FaresPage(): ReactElement {
           </div>
         )}
       </Loaded>
+      <EstimateAccuracy />
     </>
   );
 }

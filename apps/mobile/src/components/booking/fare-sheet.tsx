@@ -64,6 +64,13 @@ export function FareSheet({ quote, option, onClose }: Props): ReactElement {
           />
         )}
       </Card>
+      {option.busyHour && (
+        <Term
+          icon="clock-outline"
+          title={t('booking.fare.busyHourTitle')}
+          body={t('booking.fare.busyHourHelp')}
+        />
+      )}
       <Term
         icon="shield-check-outline"
         title={t('booking.options.cap', { amount: money(option.maxFare) })}

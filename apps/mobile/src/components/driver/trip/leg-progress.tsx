@@ -1,4 +1,4 @@
-import { type LatLng, MeasuredLine, metresBetween } from '@ride/contract';
+import { type LatLng, liveEtaS, MeasuredLine, metresBetween } from '@ride/contract';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/app-text';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useTranslation } from '@/hooks/use-translation';
+import { serverNow } from '@/services/server-time';
 import { useLive } from '@/stores/live';
 import { usePosition } from '@/stores/position';
 
@@ -33,7 +34,10 @@ export function LegProgress({ end, stop }: { end: 'pickup' | 'dropoff'; stop: La
   // A stop can lie off the road, where its route doesn't reach.
   if (leftM < thereM || (fix && metresBetween(fix, stop) < thereM))
     return <Headline text={t(`driver.trip.there.${end}`)} />;
-  const seconds = (route.durationS * leftM) / Math.max(line.lengthM, leftM);
+  const shareLeft = leftM / Math.max(line.lengthM, leftM);
+  const seconds = route.timing
+    ? liveEtaS(route.timing, 1 - shareLeft, serverNow())
+    : route.durationS * shareLeft;
   return (
     <Headline
       text={t('driver.trip.left', { duration: format.duration(seconds), distance: format.distance(leftM) })}

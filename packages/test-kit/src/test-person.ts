@@ -1,4 +1,5 @@
 import { deepStrictEqual } from 'node:assert';
+import { EventEmitter, once } from 'node:events';
 import { createApi, type LiveLink, openLiveLink, type RideApi } from '@ride/client';
 import {
   type RouteName,
@@ -7,7 +8,7 @@ import {
   type ServerEventPayload,
   serverEventSchemas,
 } from '@ride/contract';
-import { expect, vi } from 'vitest';
+import { vi } from 'vitest';
 import type { z } from 'zod';
 
 export const eventually = <T>(check: () => T | Promise<T>) =>
@@ -60,15 +61,17 @@ export class TestPerson {
         this.events.push({ name: name as ServerEventName, payload });
       },
     ]);
+    // Not `eventually`, which works only inside Vitest.
+    const socket = new EventEmitter();
     this.link = openLiveLink(
       {
         baseUrl: this.baseUrl,
         credentials: { accessToken: () => this.token, refresh: async () => null },
         onSignedOut: () => (this.signedOut = true),
       },
-      Object.fromEntries(listeners),
+      { ...Object.fromEntries(listeners), connection: (connected) => connected && socket.emit('connect') },
     );
-    await eventually(() => expect(this.link?.connected).toBe(true));
+    await once(socket, 'connect', { signal: AbortSignal.timeout(15_000) });
     return this;
   }
 

@@ -22,6 +22,7 @@ import { takeSnapshot } from './features/rides/snapshot';
 import { reportMismatch } from './features/safety/reports';
 import { ServiceSettings } from './features/service/service-settings';
 import { Access } from './features/sign-in/access';
+import { rememberDeparture } from './features/standing/departures';
 import { Fleet } from './features/tracking/fleet';
 import { FleetSync } from './features/tracking/fleet-sync';
 import { LiveRides } from './features/tracking/live-rides';
@@ -83,7 +84,8 @@ export async function createContext(config: Config, city: City, overrides: Overr
   const access = new Access({ ...core, ...signIn });
 
   const gateway = configuredGateway ?? overrides.services?.gateway?.(core) ?? null;
-  const money = { gateway, onRefundFailed: returnToRefundQueue };
+  const rideOptions = new RideOptions(core);
+  const money = { gateway, rideOptions, service: signIn.service, onRefundFailed: returnToRefundQueue };
   const gatewayCalls = new GatewayCalls({ ...core, ...money });
   const payments = createPayments({ ...core, ...money, gatewayCalls });
 
@@ -96,7 +98,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
     fleet,
     liveRides,
     payments,
-    rideOptions: new RideOptions(core),
+    rideOptions,
     tracker,
     onDriverMismatch: (tx, rideId, riderId) => reportMismatch(core, tx, rideId, riderId),
   };
@@ -133,6 +135,8 @@ export async function createContext(config: Config, city: City, overrides: Overr
       ctx.dispatcher.findWorkFor(userId);
     },
     async eraseUser(tx, userId) {
+      // First, while the driver's licence is still there.
+      await rememberDeparture(ctx, tx, userId);
       for (const feature of allFeatures) await feature.erase?.(ctx, tx, userId);
     },
     async *eraseTraces(erasure) {

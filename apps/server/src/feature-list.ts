@@ -19,6 +19,7 @@ import { ridesFeature } from './features/rides';
 import { safetyFeature } from './features/safety';
 import { serviceFeature } from './features/service';
 import { signInFeature } from './features/sign-in';
+import { standingFeature } from './features/standing';
 import { trackingFeature } from './features/tracking';
 import { trafficFeature } from './features/traffic';
 
@@ -40,6 +41,7 @@ export const features: Feature<Context>[] = [
   rideOptionsFeature,
   driversFeature,
   paymentsFeature,
+  standingFeature,
   trackingFeature,
   faresFeature,
   ridesFeature,

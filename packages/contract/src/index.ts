@@ -20,6 +20,7 @@ export * from './routes/driver-routes';
 export * from './routes/ride-routes';
 export * from './routes/table';
 export * from './rules/coins';
+export * from './rules/debts';
 export * from './rules/fare';
 export * from './rules/geo';
 export * from './rules/live-eta';

@@ -9,6 +9,10 @@ export const timing = {
   offerMs: 20 * SECOND,
   freeCancelMs: 2 * MINUTE,
   latePickupMs: 5 * MINUTE,
+  /** How long a driver waits at the pickup before they may say that the rider didn't come. */
+  noShowWaitMs: 5 * MINUTE,
+  /** How long after a cash trip its driver may say that it was not paid in full. */
+  unpaidReportMs: DAY,
   pinLockMs: 60 * SECOND,
   idlePingMs: 5 * SECOND,
   tripPingMs: 3 * SECOND,
@@ -39,6 +43,8 @@ export const limits = {
   farFromDropoffM: 500,
   offersPerSearch: 5,
   pinAttempts: 3,
+  /** With this many rides unpaid, a rider can't book. */
+  unpaidRides: 3,
   nameLength: 80,
   labelLength: 40,
   addressLength: 300,

@@ -31,7 +31,8 @@ async function readBooks(db: Db, riderIds?: string[]) {
       .where('declinedFor', 'is', null)
       .$if(Boolean(riderIds), (query) => query.where('cardRef', 'in', operations.select('targetRef')))
       .execute(),
-    rides: await rides.select(['id', 'finalFare', 'cancelCharge', 'formerCharge']).execute(),
+    rides: await rides.select(['id', 'finalFare', 'cancelCharge', 'formerCharge', 'unsharedFee']).execute(),
+    pendingShares: await db.selectFrom('pending_fee_shares').selectAll().where(ofRiders('riderId')).execute(),
   };
 }
 
@@ -44,7 +45,10 @@ export async function findMoneyFaults(
   db: Db,
   { settled, riderIds }: { settled: boolean; riderIds?: string[] },
 ) {
-  const { ledger, balances, claims, earnings, operations, calls, rides } = await readBooks(db, riderIds);
+  const { ledger, balances, claims, earnings, operations, calls, rides, pendingShares } = await readBooks(
+    db,
+    riderIds,
+  );
   const faults: string[] = [];
   const same = (what: string, actual: unknown, expected: unknown) => {
     if (actual !== expected) faults.push(`${what}: ${actual}, not ${expected}`);
@@ -69,6 +73,12 @@ export async function findMoneyFaults(
     ),
   );
   const sharedOut = tally(earnings.map(({ rideId, payout, commission }) => [rideId, payout + commission]));
+  const awaitingPayment = tally(pendingShares.map(({ rideId, fee }) => [rideId, fee]));
+  const correctedDown = tally(
+    ledger.flatMap(({ credit, rideId, amount }) =>
+      credit === 'corrections' ? [[rideId!, amount] as const] : [],
+    ),
+  );
   const balancesOf = (kind: string) => balances.filter(({ account }) => account === kind);
 
   same('Entries that are not whole', ledger.filter(({ amount }) => !Number.isSafeInteger(amount)).length, 0);
@@ -83,10 +93,10 @@ export async function findMoneyFaults(
   if (!riderIds) same('Owed to drivers', sum(balancesOf('driver')), 0 - total('driver'));
   for (const { userId, amount } of riderIds ? [] : balancesOf('driver'))
     same(`Balance of driver ${userId}`, amount, 0 - total(`driver ${userId}`));
-  for (const { id, finalFare, cancelCharge, formerCharge } of rides) {
+  for (const { id, finalFare, cancelCharge, formerCharge, unsharedFee } of rides) {
     const price = (finalFare ?? 0) + cancelCharge + formerCharge;
-    same(`Claimed for ${id}`, claimed(id), price);
-    same(`Shared out for ${id}`, sharedOut(id), price);
+    same(`Claimed for ${id}`, claimed(id), price + correctedDown(id));
+    same(`Shared out for ${id}`, sharedOut(id), price - unsharedFee - awaitingPayment(id));
   }
   for (const { id, state, refunded, amount } of claims)
     atMost(`Refunded of claim ${id}`, refunded, state.startsWith('paid') ? amount : 0);

@@ -116,6 +116,7 @@ export async function startMoneyScene(options: TestOptions = {}) {
     async cancelLate(payment: PaymentChoice, { afterMs = 3 * MINUTE } = {}) {
       const ride = await scene.match(payment);
       await scene.skip(afterMs);
+      await driver.api.sendPing({ fixes: [fixAt(pickup)] });
       const cancelled = await rider.api.cancelRide(tapOn(ride));
       await server.settle();
       return cancelled;

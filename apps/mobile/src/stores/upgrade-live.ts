@@ -14,6 +14,8 @@ function upgradeRide(ride: Ride): Ride {
     messageRevision: 0,
     shareUrl: null,
     cashCollected: null,
+    heldFare: 0,
+    noShow: null,
   };
   const addedToDriver: Partial<Ride['driver']> = { colour: null, trips: null };
   return { ...added, ...ride, driver: ride.driver && { ...addedToDriver, ...ride.driver } };

@@ -122,6 +122,8 @@ function requestedRide(
     shared: false,
     shareUrl: null,
     cashCollected: null,
+    heldFare: 0,
+    noShow: null,
     searchedAgain: false,
     requestedAt: now,
   };

@@ -102,6 +102,7 @@ function sendOffer(state: FakeState, held: FakeRide, { account, position }: Fake
     expiresAt: serverTime + timing.offerMs,
     toPickup: straightRoad(found(position), pickup),
     trip: planned,
+    noShow: held.ride.noShow,
     riderRatingAvg: rider.ratingAvg,
     fare: estimate.total,
     payout: fareShares(held).payout,

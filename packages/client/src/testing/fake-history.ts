@@ -66,6 +66,7 @@ export const fakeHistory: FakeHandlers<
       actual: held.actual,
       payment: ride.viewer === 'rider' ? held.payment : null,
       commission: ride.viewer === 'driver' ? fareShares(held).commission : null,
+      feeReview: [],
       rating: held.ratings.get(user.account.id) ?? null,
     };
   },
@@ -101,6 +102,7 @@ export const fakeHistory: FakeHandlers<
       currency: state.city.currency,
       today: total([today]),
       week: { ...total(dates), days: dates.map((day) => ({ date: day, ...total([day]) })) },
+      debtLimit: state.debtLimit,
       balance: earnings.reduce(
         (sum, { kind, paymentMethod, payout, commission }) =>
           sum + (kind === 'fare' && paymentMethod === 'cash' ? -commission : payout),

@@ -91,6 +91,8 @@ const berlinOffsets = utcOffsetsOf('Europe/Berlin', Date.now());
 
 /** All that the fake knows. Tests may read and change any of it. */
 export class FakeState {
+  /** What a driver may owe before cash requests stop. */
+  debtLimit: number | null = 9200;
   city: ServiceInfo = {
     name: 'Neubrandenburg',
     country: 'DE',

@@ -6,23 +6,24 @@ import {
   afterStart,
   assertCancelReason,
   cancelCost,
+  type CancelReason,
   confirmDistance,
+  type DrawnTrip,
   estimateForNewDropoff,
   estimateForRest,
+  type FareTerms,
   isActive,
   joinTrips,
-  priceTrip,
-  Refusal,
-  stepForDriverCancel,
-  stopAt,
-  timing,
-  type CancelReason,
-  type DrawnTrip,
-  type FareTerms,
   type Mode,
   type NewEstimate,
+  noShowFrom,
+  priceTrip,
+  Refusal,
   type Ride,
+  stepForDriverCancel,
   type Stop,
+  stopAt,
+  timing,
 } from '@ride/contract';
 import { newPin } from './fake-booking';
 import { placeAt } from './fake-city';
@@ -101,6 +102,7 @@ function searchAgain(state: FakeState, held: FakeRide, driverId: string, reason:
     ...(held.ride.status === 'in_progress' && restOfTrip(state, held)),
     driver: null,
     searchedAgain: true,
+    noShow: reason === 'rider_no_show' ? 'unanswered' : null,
   });
   beginSearch(state, held);
 }
@@ -111,6 +113,7 @@ export const fakeTripSteps: FakeHandlers<
   | 'completeTrip'
   | 'recordCash'
   | 'cancelRide'
+  | 'keepRide'
   | 'quoteDropoff'
   | 'changeDropoff'
 > = {
@@ -150,10 +153,10 @@ export const fakeTripSteps: FakeHandlers<
     const held = ownRide(state, rideId, user, 'driver');
     const { finalFare, balanceDue, paymentMethod, cashCollected } = held.ride;
     if (cashCollected === amount) return viewOf(state, held, user.account.id);
-    if (finalFare === null || paymentMethod !== 'cash' || cashCollected !== null)
+    if (finalFare === null || paymentMethod !== 'cash' || (cashCollected !== null && amount > 0))
       throw new Refusal('wrong_ride_state');
     const rider = state.user(held.riderId);
-    const difference = amount - finalFare - balanceDue;
+    const difference = amount - (cashCollected ?? finalFare + balanceDue);
     if (difference < 0) rider.balanceDue -= difference;
     else rider.credit = (rider.credit ?? 0) + difference;
     changeRide(state, held, { cashCollected: amount });
@@ -167,6 +170,8 @@ export const fakeTripSteps: FakeHandlers<
     const ride = viewOf(state, held, userId);
     const by = ride.viewer;
     assertCancelReason(by, reason);
+    if (reason === 'rider_no_show' && now < (noShowFrom(ride) ?? Infinity))
+      throw new Refusal('no_show_too_soon');
     const fee = by === 'rider' ? cancelCost(ride.acceptedAt, ride.rates.cancelFee, now) : 0;
     const change = afterCancel(ride, { by, reason, fee }, now);
     if (by === 'driver' && stepForDriverCancel(ride.searchedAgain) === 'searchAgain') {
@@ -178,6 +183,13 @@ export const fakeTripSteps: FakeHandlers<
       makeOffers(state);
     }
     return viewOf(state, held, userId);
+  },
+
+  keepRide(state, { rideId }, user) {
+    const held = ownRide(state, rideId, user, 'rider');
+    if (!isActive(held.ride.status)) throw new Refusal('ride_ended');
+    if (held.ride.noShow === 'unanswered') changeRide(state, held, { noShow: 'still_wanted' });
+    return viewOf(state, held, user.account.id);
   },
 
   quoteDropoff(state, { rideId, dropoff }, user) {

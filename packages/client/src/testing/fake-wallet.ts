@@ -2,11 +2,16 @@ import { Refusal, savedCardSchema, type Wallet } from '@ride/contract';
 import { found, type FakeHandlers, type FakeUser } from './fake-state';
 
 function walletOf({ cards, balanceDue, credit = 0 }: FakeUser): Wallet {
-  return { cards: cards.map((card) => savedCardSchema.parse(card)), balanceDue, credit };
+  return {
+    cards: cards.map((card) => savedCardSchema.parse(card)),
+    balanceDue,
+    credit,
+    bookingPaused: false,
+  };
 }
 
 export const fakeWallet: FakeHandlers<
-  'getWallet' | 'startCardSetup' | 'finishCardSetup' | 'setDefaultCard' | 'deleteCard'
+  'getWallet' | 'startCardSetup' | 'finishCardSetup' | 'setDefaultCard' | 'deleteCard' | 'payBalance'
 > = {
   getWallet: (_state, _, user) => walletOf(user),
   startCardSetup(state) {
@@ -23,6 +28,11 @@ export const fakeWallet: FakeHandlers<
       user.cards.push({ ...state.nextCard, id, isDefault: user.cards.length === 0 });
     }
     return { ...walletOf(user), addedCardId: state.nextCard && id };
+  },
+  payBalance(_state, { cardId, amount }, user) {
+    if (found(user.cards.find(({ id }) => id === cardId)).declines) throw new Refusal('card_declined');
+    user.balanceDue = Math.max(0, user.balanceDue - amount);
+    return walletOf(user);
   },
   setDefaultCard(_state, { cardId }, user) {
     const chosen = found(user.cards.find(({ id }) => id === cardId));

@@ -35,6 +35,8 @@ export const fareBreakdownSchema = z.object({
   surge: amountSchema,
   capReduction: amountSchema,
   rounding: amountSchema,
+  /** On a receipt: an operator's correction, or a part that waits for their approval. */
+  adjustment: amountSchema.optional(),
   total: amountSchema,
 });
 export type FareBreakdown = z.infer<typeof fareBreakdownSchema>;

@@ -4,7 +4,7 @@ import { amountSchema, idSchema, instantSchema, vehicleTypeSchema } from './basi
 import { driverProfileSchema, driverStatusSchema } from './driver';
 import { fareTableSchema } from './fare';
 import { rideMessageSchema } from './message';
-import { receiptSchema, tripListItemSchema } from './ride';
+import { receiptSchema, refundFlags, tripListItemSchema } from './ride';
 import { rideOptionSchema } from './ride-option';
 
 export const driverRecordSchema = driverProfileSchema.extend({
@@ -48,9 +48,14 @@ const reviewFlags = [
   'far_completion',
   'doubtful_start',
   'cash_differs',
+  'cash_unpaid',
+  'long_detour',
+  'meter_left_on',
+  'shared_phone',
+  'rider_cancels_often',
+  'driver_cancels_often',
+  'returning_user',
 ] as const;
-/** Reasons to give a cancel fee back. */
-export const refundFlags = ['cancelled_offline_in_time', 'driver_late', 'driver_mismatch'] as const;
 export const rideFlagSchema = z.enum([...reviewFlags, ...refundFlags]);
 export type RideFlag = z.infer<typeof rideFlagSchema>;
 
@@ -63,13 +68,15 @@ export const rideRowSchema = tripListItemSchema.omit({ viewer: true }).extend({
 export type RideRow = z.infer<typeof rideRowSchema>;
 
 /** The receipt with both sides' money, and no PIN. */
-export const rideRecordSchema = receiptSchema.omit({ rating: true }).extend({
+export const rideRecordSchema = receiptSchema.omit({ rating: true, feeReview: true }).extend({
   riderId: idSchema,
   driverId: idSchema.nullable(),
   flags: z.array(rideFlagSchema),
   refundable: amountSchema,
   /** What the distance of a trip cancelled after its start would add; null when there is none to bill. */
   billable: amountSchema.nullable(),
+  /** The most that an operator may correct the fare to; null unless the ride was completed and flagged. */
+  correctableUpTo: amountSchema.nullable(),
   riderBalanceDue: amountSchema,
   timeline: z.array(z.object({ at: instantSchema, event: z.string(), detail: z.string().nullable() })),
   /** With every driver that the ride has had, oldest first. */
@@ -137,3 +144,19 @@ export const rideOutcomeSchema = z.object({
   atCap: z.boolean(),
 });
 export type EstimatedRide = z.infer<typeof rideOutcomeSchema>;
+
+/** Another account that seems to be the same person's, and that is blocked, suspended or in debt. */
+export const linkedAccountSchema = z.object({
+  userId: idSchema,
+  matchedBy: z.array(z.enum(['licence', 'email', 'phone'])),
+  deleted: z.boolean(),
+  blocked: z.boolean(),
+  suspended: z.boolean(),
+  /** As a rider and as a driver together. */
+  owes: amountSchema,
+});
+export type LinkedAccount = z.infer<typeof linkedAccountSchema>;
+
+/** What a driver may owe before cash requests stop. Null is no limit, which only free fares lead to. */
+export const debtLimitSchema = z.object({ amount: amountSchema.nullable(), isDefault: z.boolean() });
+export type DebtLimit = z.infer<typeof debtLimitSchema>;

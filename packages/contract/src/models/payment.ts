@@ -11,6 +11,8 @@ export const walletSchema = z.object({
   balanceDue: amountSchema,
   /** Cash paid beyond earlier fares. It comes off the next ride. */
   credit: amountSchema,
+  /** Too many rides are unpaid, and booking waits until the balance is settled. */
+  bookingPaused: z.boolean(),
 });
 export type Wallet = z.infer<typeof walletSchema>;
 
@@ -44,6 +46,8 @@ export const earningsSchema = z.object({
   week: earningsTotalSchema.extend({ days: z.array(earningsTotalSchema.extend({ date: z.string() })) }),
   /** Positive: the operator owes the driver. Negative: the driver owes commission. */
   balance: amountSchema,
+  /** Once the driver owes this much, they get no cash requests. */
+  debtLimit: amountSchema.nullable(),
 });
 export type Earnings = z.infer<typeof earningsSchema>;
 

@@ -36,6 +36,21 @@ export const driverCancelReasons = [
 export const cancelReasonSchema = z.enum([...new Set([...riderCancelReasons, ...driverCancelReasons])]);
 export type CancelReason = z.infer<typeof cancelReasonSchema>;
 
+/** Reasons for an operator to give a cancel fee back. */
+export const refundFlags = [
+  'cancelled_offline_in_time',
+  'driver_late',
+  'driver_mismatch',
+  'driver_no_progress',
+  'driver_silent',
+  'driver_arrived_far',
+  'service_down',
+] as const;
+export type RefundFlag = (typeof refundFlags)[number];
+
+/** An earlier driver said that the rider didn't come, and whether the rider has since said that they want the ride. */
+const noShowSchema = z.enum(['unanswered', 'still_wanted']).nullable();
+
 const personSchema = z.object({ name: z.string(), ratingAvg: z.number().nullable() });
 
 export const rideDriverSchema = personSchema.extend({
@@ -79,6 +94,8 @@ export const rideSchema = z.object({
   /** Null once the rider has changed the drop-off, which lifts the cap. */
   maxFare: amountSchema.nullable(),
   finalFare: amountSchema.nullable(),
+  /** What the trip cost over 1.2 times a new drop-off's estimate. It joins `finalFare` if an operator approves it. */
+  heldFare: amountSchema,
   /** The cancel fee, or the distance that an operator billed, on a cancelled ride. */
   cancelCharge: amountSchema,
   /**
@@ -105,6 +122,7 @@ export const rideSchema = z.object({
 
   /** A driver cancelled, and the ride went back to `requested`. */
   searchedAgain: z.boolean(),
+  noShow: noShowSchema,
   searchEndsAt: instantSchema.nullable(),
   requestedAt: instantSchema,
   acceptedAt: instantSchema.nullable(),
@@ -148,6 +166,7 @@ export const offerSchema = z.object({
   toPickup: drawnTripSchema,
   trip: drawnTripSchema,
   riderRatingAvg: z.number().nullable(),
+  noShow: noShowSchema,
   currency: z.string(),
   fare: amountSchema,
   payout: amountSchema,
@@ -203,6 +222,8 @@ export const receiptSchema = z.object({
   payment: paymentSummarySchema.nullable(),
   /** For the driver only. */
   commission: amountSchema.nullable(),
+  /** For the rider only: why the cancel fee is under review. Empty if it isn't. */
+  feeReview: z.array(z.enum(refundFlags)),
   /** The rating that the viewer gave. */
   rating: ratingSchema.nullable(),
 });

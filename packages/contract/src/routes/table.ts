@@ -3,6 +3,7 @@ import { accountRoutes, cityRoutes, walletRoutes } from './account-routes';
 import { closureRoutes } from './closure-routes';
 import { demoRoutes } from './demo-routes';
 import { driverRoutes } from './driver-routes';
+import { fairPlayRoutes } from './fair-play-routes';
 import { operatorPlaceRoutes } from './operator-place-routes';
 import { messageRoutes } from './message-routes';
 import { operatorRoutes } from './operator-routes';
@@ -22,6 +23,7 @@ export const routes = {
   ...operatorRoutes,
   ...operatorPlaceRoutes,
   ...closureRoutes,
+  ...fairPlayRoutes,
   ...optionRoutes,
   ...serviceRoutes,
   ...demoRoutes,

@@ -55,6 +55,11 @@ export function cancelCost(acceptedAt: number | null, cancelFee: number, now: nu
   return acceptedAt !== null && now - acceptedAt > timing.freeCancelMs ? cancelFee : 0;
 }
 
+/** From when a driver may say that the rider didn't come. Null unless they are waiting at the pickup. */
+export function noShowFrom({ status, arrivedAt }: Pick<Ride, 'status' | 'arrivedAt'>): number | null {
+  return status === 'driver_arrived' && arrivedAt !== null ? arrivedAt + timing.noShowWaitMs : null;
+}
+
 /** An offer must be able to run its full time before the search ends. */
 export function mayOffer(offersMade: number, searchEndsAt: number, now: number): boolean {
   return offersMade < limits.offersPerSearch && now + timing.offerMs <= searchEndsAt;

@@ -31,6 +31,14 @@ export const problems: typeof english = {
     card_declined: 'Deine Karte wurde abgelehnt. Zahle bar oder mit einer anderen Karte.',
     card_unconfirmed:
       'Wir konnten deine Karte nicht bestätigen. Versuche es erneut, oder zahle bar oder mit einer anderen Karte.',
+    card_owes:
+      'Eine Zahlung mit dieser Karte ist fehlgeschlagen. Begleiche den offenen Betrag im Wallet oder zahle anders.',
+    balance_unpaid:
+      'Drei Fahrten sind unbezahlt. Begleiche den offenen Betrag im Wallet, um wieder zu buchen.',
+    payment_pending: 'Eine Zahlung für diese Fahrt ist noch unterwegs. Versuche es gleich noch einmal.',
+    fare_over_cap: 'Das ist mehr als der Höchstpreis, der dem Fahrgast genannt wurde.',
+    unpaid_report_closed: 'Eine unbezahlte Fahrt kannst du nur 24 Stunden lang melden.',
+    no_show_too_soon: 'Warte 5 Minuten am Abholort, bevor du meldest, dass der Fahrgast nicht gekommen ist.',
     card_in_use: 'Auf dieser Karte ist eine Fahrt reserviert. Nach der Abrechnung kannst du sie löschen.',
     too_many_cards: 'Mehr Karten kannst du nicht speichern. Lösche zuerst eine.',
     refund_too_large: 'Das ist mehr, als für diese Fahrt noch erstattet werden kann.',

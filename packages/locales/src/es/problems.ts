@@ -30,6 +30,13 @@ export const problems: typeof english = {
     card_declined: 'Tu tarjeta fue rechazada. Paga en efectivo o con otra tarjeta.',
     card_unconfirmed:
       'No pudimos confirmar tu tarjeta. Inténtalo de nuevo, o paga en efectivo o con otra tarjeta.',
+    card_owes: 'Falló un pago con esta tarjeta. Paga tu saldo pendiente en la Cartera o paga de otra forma.',
+    balance_unpaid:
+      'Tienes tres viajes sin pagar. Paga tu saldo pendiente en la Cartera para volver a reservar.',
+    payment_pending: 'Un pago de este viaje aún está en curso. Inténtalo de nuevo en un momento.',
+    fare_over_cap: 'Eso supera el precio máximo que se le indicó al pasajero.',
+    unpaid_report_closed: 'Un viaje sin pagar solo se puede reportar durante 24 horas.',
+    no_show_too_soon: 'Espera 5 minutos en el punto de recogida antes de indicar que el pasajero no llegó.',
     card_in_use: 'Esta tarjeta tiene una retención por un viaje. Podrás eliminarla cuando se liquide.',
     too_many_cards: 'Ya guardaste el máximo de tarjetas. Elimina una primero.',
     refund_too_large: 'Es más de lo que queda por reembolsar en este viaje.',

@@ -18,6 +18,7 @@ import { rideOptionsMigration } from './110-ride-options';
 import { trafficMigration } from './120-traffic';
 import { placesMigration } from './130-places';
 import { closuresMigration } from './135-closures';
+import { fairPlayMigration } from './140-fair-play';
 import { lateTapsMigration } from './150-late-taps';
 import { messagesMigration } from './160-messages';
 import { serviceSettingsMigration } from './170-service-settings';
@@ -42,6 +43,7 @@ export const migrations: Record<string, Migration> = {
   '110-ride-options': rideOptionsMigration,
   '120-traffic': trafficMigration,
   '130-places': placesMigration,
+  '140-fair-play': fairPlayMigration,
   '135-closures': closuresMigration,
   '150-late-taps': lateTapsMigration,
   '160-messages': messagesMigration,

@@ -12,6 +12,7 @@ import type { RideTables } from './rides';
 import type { SafetyTables } from './safety';
 import type { ServiceTables } from './service';
 import type { SignInTables } from './sign-in';
+import type { StandingTables } from './standing';
 import type { TrackingTables } from './tracking';
 import type { TrafficTables } from './traffic';
 
@@ -30,6 +31,7 @@ export type Tables = SignInTables
   & TrackingTables
   & TrafficTables
   & PaymentTables
+  & StandingTables
   & LocalGatewayTables
   & SafetyTables
   & ActionLogTables;

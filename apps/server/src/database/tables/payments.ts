@@ -90,6 +90,7 @@ export type LedgerAccount =
   | 'commission'
   | 'refunds'
   | 'waived'
+  | 'corrections'
   | 'rider_credit';
 
 interface LedgerTable {
@@ -110,6 +111,8 @@ interface BalancesTable {
   account: 'rider' | 'driver';
   userId: string;
   amount: number;
+  /** Debt from before drivers had a limit, which does not count towards it. */
+  exemptDebt: Generated<number>;
 }
 
 interface EarningsTable {
@@ -124,6 +127,15 @@ interface EarningsTable {
   payout: number;
 }
 
+/** A cancel fee that its driver shares in once the rider has paid it. */
+export interface PendingFeeShare {
+  rideId: string;
+  riderId: string;
+  driverId: string;
+  fee: number;
+  commissionBp: number;
+}
+
 export interface PaymentTables {
   cards: CardsTable;
   card_setups: CardSetupsTable;
@@ -134,6 +146,7 @@ export interface PaymentTables {
   ledger: LedgerTable;
   balances: BalancesTable;
   earnings: EarningsTable;
+  pending_fee_shares: PendingFeeShare;
 }
 
 export type Hold = Selectable<HoldsTable>;

@@ -19,6 +19,8 @@ export interface RideRow extends Rates {
   optionLabel: string | null;
   riderId: string;
   bookingKey: string;
+  /** A keyed hash of the rider's phone number at booking. */
+  phoneHash: string | null;
   note: string | null;
   messageRevision: number;
 
@@ -44,6 +46,10 @@ export interface RideRow extends Rates {
   maxFare: number | null;
   finalFare: number | null;
   cancelCharge: number;
+  /** The part of `cancelCharge` that the driver gets no share of. */
+  unsharedFee: number;
+  /** What the meter showed beyond `finalFare`, until an operator approves or drops it. */
+  heldFare: number;
   /** What the distance of a trip cancelled after its start would add, until an operator bills it. */
   unbilledFare: number | null;
   balanceDue: number;
@@ -96,6 +102,10 @@ export interface RideRow extends Rates {
   /** The fare for what that driver drove, before and after an operator bills it. */
   formerUnbilledFare: number | null;
   formerCharge: number;
+  /** The cap as it was before that driver left mid-trip. It holds for both stretches together. */
+  journeyCap: number | null;
+  /** When the rider, reported as a no-show by that driver, said that they still want the ride. */
+  stillWantedAt: number | null;
 }
 
 export interface RideEventTable {
@@ -146,4 +156,7 @@ export interface RideTables {
   ride_flags: RideFlagRow;
   ride_offers: OfferRow;
   ratings: RatingRow;
+  /** One row: when a server was last known to be serving rides. */
+  heartbeat: { id: number; at: number };
+  outages: { startedAt: number; endedAt: number };
 }

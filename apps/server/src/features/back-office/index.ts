@@ -2,11 +2,19 @@ import type { RideRecord } from '@ride/contract';
 import type { Feature } from '../../core/feature';
 import type { Caller } from '../../runtime/caller';
 import { listBalances, recordSettlement } from './balances';
+import { correctFare } from './correct-fare';
 import type { BackOfficeDeps } from './deps';
 import { eraseNotes } from './erase-notes';
 import { serveLedgerCsv } from './ledger-csv';
 import { readOverview } from './overview';
-import { billDistance, clearAllFlags, endRide, refundRide, waiveBalance } from './ride-actions';
+import {
+  billDistance,
+  clearAllFlags,
+  endRide,
+  recordBalancePaid,
+  refundRide,
+  waiveBalance,
+} from './ride-actions';
 import { listRides } from './ride-list';
 import { readRideRecord } from './ride-record';
 import { serviceHandlers } from './service-handlers';
@@ -31,6 +39,8 @@ export const backOfficeFeature: Feature<BackOfficeDeps> = {
     getRideRecord: (ctx, { rideId }) => readRideRecord(ctx, rideId),
     refundRide: thenShowRide(refundRide),
     waiveBalance: thenShowRide(waiveBalance),
+    recordBalancePaid: thenShowRide(recordBalancePaid),
+    correctFare: thenShowRide(correctFare),
     billDistance: thenShowRide(billDistance),
     endRide: thenShowRide(endRide),
     clearFlags: thenShowRide(clearAllFlags),

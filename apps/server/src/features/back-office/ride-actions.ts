@@ -1,13 +1,15 @@
-import { isActive, rideFlagSchema, type RouteArgs } from '@ride/contract';
-import { transact } from '../../database/transact';
+import { isActive, Refusal, rideFlagSchema, type RouteArgs } from '@ride/contract';
+import type { RideRow } from '../../database/tables/rides';
+import { transact, type Tx } from '../../database/transact';
 import { findActiveRide } from '../../shared/ride-queries';
 import { describeAmount } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
-import { refund, waive } from '../payments/adjustments';
+import { recordPaid, refund, waive } from '../payments/adjustments';
 import { billAfterwards } from '../payments/collect';
+import { balanceOf } from '../payments/ledger';
 import { markBilled } from '../rides/billable';
 import { cancelAsOperator } from '../rides/cancel-ride';
-import { changeRide } from '../rides/change-ride';
+import { changeEndedRide, changeRide, type RideEvent } from '../rides/change-ride';
 import { completeAsOperator } from '../rides/complete-trip';
 import { clearFlags, leaveRefundQueue } from '../rides/flags';
 import { findRide, lockRide } from '../rides/ride-rows';
@@ -28,6 +30,44 @@ export function refundRide(
   });
 }
 
+/** The ride under way that is to collect this rider's balance. */
+async function lockCarrier(tx: Tx, riderId: string): Promise<RideRow | null> {
+  const active = await findActiveRide(tx.db, riderId);
+  return active?.riderId === riderId ? lockRide(tx, active.id) : null;
+}
+
+/** Or its driver would still ask in cash for what is no longer owed. */
+async function lowerCarried(
+  ctx: BackOfficeDeps,
+  tx: Tx,
+  carrier: RideRow | null,
+  event: RideEvent,
+): Promise<void> {
+  if (!carrier || !isActive(carrier.status)) return;
+  const balanceDue = await balanceOf(tx.db, 'rider', carrier.riderId);
+  if (balanceDue < carrier.balanceDue) await changeRide(ctx, tx, carrier, { balanceDue }, event);
+}
+
+export function recordBalancePaid(
+  ctx: BackOfficeDeps,
+  { rideId, amount, paidTo, reason, key }: RouteArgs<'recordBalancePaid'>,
+  operatorId: string,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const ride = await findRide(tx.db, rideId);
+    const driverId = paidTo === 'driver' ? ride.driverId : null;
+    if (paidTo === 'driver' && !driverId) throw Refusal.ofField('paidTo', 'invalid');
+    const carrier = await lockCarrier(tx, ride.riderId);
+    if (
+      !(await recordPaid(ctx, tx, { riderId: ride.riderId, driverId, amount, key, operatorId, note: reason }))
+    )
+      return;
+    await lowerCarried(ctx, tx, carrier, { event: 'balance_paid', actorId: operatorId });
+    const detail = describeAmount(ctx, amount, reason);
+    await logAction(ctx, tx.db, { operatorId, action: 'balance.paid', targetId: rideId, detail });
+  });
+}
+
 export function waiveBalance(
   ctx: BackOfficeDeps,
   { rideId, reason }: RouteArgs<'waiveBalance'>,
@@ -35,13 +75,9 @@ export function waiveBalance(
 ): Promise<void> {
   return transact(ctx, async (tx) => {
     const { riderId } = await findRide(tx.db, rideId);
-    const active = await findActiveRide(tx.db, riderId);
-    const carrier = active?.riderId === riderId ? await lockRide(tx, active.id) : null;
+    const carrier = await lockCarrier(tx, riderId);
     const { amount, rideIds } = await waive(ctx, tx, { riderId, operatorId, note: reason });
-    // Or the driver of the ride under way would still ask for it in cash.
-    if (carrier && isActive(carrier.status) && carrier.balanceDue > 0) {
-      await changeRide(ctx, tx, carrier, { balanceDue: 0 }, { event: 'balance_waived', actorId: operatorId });
-    }
+    await lowerCarried(ctx, tx, carrier, { event: 'balance_waived', actorId: operatorId });
     await leaveRefundQueue(ctx, tx, rideIds);
     const detail = describeAmount(ctx, amount, reason);
     await logAction(ctx, tx.db, { operatorId, action: 'balance.waived', targetId: rideId, detail });
@@ -81,7 +117,9 @@ export function clearAllFlags(
   operatorId: string,
 ): Promise<void> {
   return transact(ctx, async (tx) => {
-    await lockRide(tx, rideId);
+    const ride = await lockRide(tx, rideId);
+    // Off the queue, nobody would ever approve it.
+    if (ride.heldFare > 0) await changeEndedRide(tx, ride, { heldFare: 0 });
     await clearFlags(ctx, tx, [rideId], rideFlagSchema.options);
     await logAction(ctx, tx.db, { operatorId, action: 'ride.flags_cleared', targetId: rideId });
   });

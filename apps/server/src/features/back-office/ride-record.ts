@@ -1,7 +1,7 @@
 import type { RideRecord } from '@ride/contract';
 import { readAllMessages } from '../messages/conversation';
 import { readRideMoney } from '../payments/ride-money';
-import { billableOf } from '../rides/billable';
+import { billableOf, correctableUpTo } from '../rides/billable';
 import { openFlags } from '../rides/flags';
 import { fareFacts } from '../rides/receipt';
 import { findRide } from '../rides/ride-rows';
@@ -22,6 +22,7 @@ export async function readRideRecord(ctx: BackOfficeDeps, rideId: string): Promi
     payments,
     refundable,
     billable: billableOf(ride)?.amount ?? null,
+    correctableUpTo: await correctableUpTo(db, ride),
     riderBalanceDue: await ctx.payments.balanceDue(ride.riderId),
     timeline: await db
       .selectFrom('ride_events')

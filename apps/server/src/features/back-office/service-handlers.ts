@@ -2,7 +2,9 @@ import { Refusal, serviceDetailsSchemaFor } from '@ride/contract';
 import type { Handlers } from '../../core/feature';
 import { transact } from '../../database/transact';
 import { parseInput } from '../../http/parse-input';
+import { describeAmount } from '../action-log/detail';
 import { type Action, logAction } from '../action-log/log-action';
+import { readDebtLimit } from '../payments/debt-limit';
 import { saveSettings, type Settings } from '../service/service-settings';
 import type { BackOfficeDeps } from './deps';
 
@@ -26,6 +28,18 @@ export const serviceHandlers: Handlers<BackOfficeDeps> = {
     const action = { operatorId: operator.id, action: 'service.emergency_number_confirmed' };
     await save(ctx, { confirmedEmergencyNumber: number }, action);
     return {};
+  },
+
+  getDebtLimit: readDebtLimit,
+
+  async saveDebtLimit(ctx, { amount }, operator) {
+    const detail = amount === null ? undefined : describeAmount(ctx, amount);
+    await save(
+      ctx,
+      { driverDebtLimit: String(amount ?? '') },
+      { operatorId: operator.id, action: 'debt_limit.saved', detail },
+    );
+    return readDebtLimit(ctx);
   },
 
   async getFirstRun(ctx) {

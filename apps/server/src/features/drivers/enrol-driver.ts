@@ -1,8 +1,8 @@
-import { createHmac } from 'node:crypto';
 import { comparableCode, type DriverApplication } from '@ride/contract';
 import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
 import type { DriverRow } from '../../database/tables/drivers';
+import { keyedHash } from '../../shared/keyed-hash';
 
 /** Stores an application, in place of any earlier one. The demo and tests store theirs as approved. */
 export function enrolDriver(
@@ -28,9 +28,7 @@ export function enrolDriver(
     plate,
     plateKey: comparableCode(plate),
     licenceNo,
-    licenceHash: createHmac('sha256', ctx.secret)
-      .update(`licence:${comparableCode(licenceNo)}`)
-      .digest('base64url'),
+    licenceHash: keyedHash(ctx, 'licence', comparableCode(licenceNo)),
     licencePhotoId: photos.licence,
     registrationPhotoId: photos.registration,
     selfiePhotoId: photos.selfie,

@@ -84,9 +84,12 @@ function quoteOption(
 ): QuotedOption {
   const { optionId, vehicleType, fares } = option;
   const { markers } = ctx.fleet;
-  const openRequests = ctx.liveRides.requests
-    .of(optionId)
-    .count(pickup, limits.surgeRadiusM, ownRequest(ctx, askerId));
+  const openRequests = ctx.liveRides.requests.count(
+    optionId,
+    pickup,
+    limits.surgeRadiusM,
+    ownRequest(ctx, askerId),
+  );
   const idleDrivers = markers.grids.of(optionId).count(pickup, limits.surgeRadiusM, markers.of(askerId));
   const surgeBp = surgeBpFor(openRequests, idleDrivers, fares.surgeCap);
   const tariff = tariffOf(fares, fares.currency, fareStepOf(ctx.city.info));

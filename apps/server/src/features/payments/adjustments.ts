@@ -4,19 +4,21 @@ import type { Db } from '../../database/open-database';
 import type { Tx } from '../../database/transact';
 import type { Redactor } from '../accounts/mentions';
 import { redactColumn } from '../accounts/redact-column';
-import { addClaims, takeDue } from './claims';
+import { addClaims, type Share, takeDue } from './claims';
+import { shrinkExemptDebt } from './debt-limit';
 import type { PaymentsDeps } from './deps';
+import { shareCollectedFees } from './driver-shares';
 import { lockPayer, post, sumOf } from './ledger';
 import { callAfterCommit } from './operations';
 import { refundableOf } from './ride-money';
 
-interface ByOperator {
+export interface ByOperator {
   operatorId: string;
   note: string | null;
 }
 
 /** False when the same request has been carried out before. */
-async function openAdjustment(
+export async function openAdjustment(
   tx: Tx,
   id: string,
   userId: string,
@@ -73,22 +75,43 @@ export async function refund(
   return true;
 }
 
-/** Writes off all that the rider owes. Returns how much, and the rides that it was owed for. */
+/** Writes off what the rider owes: all of it, unless `only` says less. Returns how much, and for which rides. */
 export async function waive(
   ctx: PaymentsDeps,
   tx: Tx,
-  request: ByOperator & { riderId: string },
+  request: ByOperator & { riderId: string; only?: Share },
 ): Promise<{ amount: number; rideIds: string[] }> {
-  const { riderId } = request;
+  const { riderId, only } = request;
   const adjustmentId = `waiver:${ctx.random.id()}`;
   await openAdjustment(tx, adjustmentId, riderId, request);
-  const shares = await takeDue(tx, riderId, Infinity);
+  const shares = await takeDue(tx, riderId, only?.amount ?? Infinity, only?.rideId);
   if (shares.length === 0) throw new Refusal('nothing_due');
   await addClaims(tx, shares, { riderId, state: 'waived' });
   for (const { rideId, amount } of shares) {
     await post(tx, { at: ctx.clock.now(), rideId, riderId, adjustmentId }, { waiver: amount });
   }
   return { amount: sumOf(shares), rideIds: [...new Set(shares.map(({ rideId }) => rideId))] };
+}
+
+/** Records that a rider paid outside the service: to the operator, or to a ride's driver. False for a repeated key. */
+export async function recordPaid(
+  ctx: PaymentsDeps,
+  tx: Tx,
+  request: ByOperator & { riderId: string; driverId: string | null; amount: number; key: string },
+): Promise<boolean> {
+  const { riderId, driverId } = request;
+  const adjustmentId = `payment:${riderId}:${request.key}`;
+  if (!(await openAdjustment(tx, adjustmentId, riderId, request))) return false;
+  const shares = await takeDue(tx, riderId, request.amount);
+  if (shares.length === 0) throw new Refusal('nothing_due');
+  if (sumOf(shares) < request.amount) throw Refusal.ofField('amount', 'invalid');
+  for (const { rideId, amount } of shares) {
+    await addClaims(tx, [{ rideId, amount }], { riderId, state: 'paid_in_cash', cashRideId: rideId });
+    const amounts = driverId ? { balance_paid_to_driver: amount } : { balance_paid: amount };
+    await post(tx, { at: ctx.clock.now(), rideId, riderId, driverId, adjustmentId }, amounts);
+  }
+  await shareCollectedFees(ctx, tx, riderId);
+  return true;
 }
 
 /** Records money that changed hands outside the service. False for a repeated key. */
@@ -102,6 +125,7 @@ export async function settleWithDriver(
   if (!(await openAdjustment(tx, adjustmentId, driverId, request))) return false;
   const amounts = direction === 'paid' ? { paid_to_driver: amount } : { received_from_driver: amount };
   await post(tx, { at: ctx.clock.now(), driverId, adjustmentId }, amounts);
+  await shrinkExemptDebt(tx.db, driverId);
   return true;
 }
 

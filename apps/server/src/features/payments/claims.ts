@@ -34,12 +34,13 @@ export async function addClaims({ db }: Tx, shares: readonly Share[], terms: Ter
 }
 
 /** Takes up to `amount` off what the rider owes, oldest first, so that nothing else can collect it. */
-export async function takeDue(tx: Tx, riderId: string, amount: number): Promise<Share[]> {
+export async function takeDue(tx: Tx, riderId: string, amount: number, forRideId?: string): Promise<Share[]> {
   if (amount === 0) return [];
   const due = await tx.db
     .deleteFrom('claims')
     .where('riderId', '=', riderId)
     .where('state', '=', 'due')
+    .$if(forRideId !== undefined, (query) => query.where('rideId', '=', forRideId ?? ''))
     .returning(['id', 'rideId', 'amount'])
     .execute();
   const [taken, rest] = splitShares(

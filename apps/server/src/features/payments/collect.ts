@@ -1,48 +1,22 @@
-import { type Earning, splitFare } from '@ride/contract';
-import type { Insertable } from 'kysely';
 import { type Placeholders, precompiled } from '../../database/precompiled';
-import type { PaymentTables } from '../../database/tables/payments';
 import type { Tx } from '../../database/transact';
-import { dayIn } from '../../shared/city-days';
 import { addClaims, type Share, splitShares, takeDue } from './claims';
 import { spendCredit } from './credit';
 import type { PaymentsDeps } from './deps';
+import { bookCancelFee, shareCollectedFees, shareOut, takingsSoFar } from './driver-shares';
 import { lockPayer, post, sumOf } from './ledger';
 import { callAfterCommit, type Intent, intentOnHold } from './operations';
 import type { PayableRide, RideOutcome } from './ride-payments';
 import { release } from './settle-operation';
-
-interface Price {
-  kind: Earning['kind'];
-  amount: number;
-  at: number;
-  /** What the driver's share has already been taken from. The commission is rounded once, on the sum. */
-  billedBefore?: number;
-}
 
 const closeHold = precompiled(
   (db, { rideId, closedAt }: Placeholders<{ rideId: string; closedAt: number }>) =>
     db.updateTable('holds').set({ closedAt }).where('rideId', '=', rideId).returningAll(),
 );
 
-const addEarning = precompiled((db, earning: Placeholders<Insertable<PaymentTables['earnings']>>) =>
-  db
-    .insertInto('earnings')
-    .values(earning)
-    .onConflict((conflict) =>
-      conflict.columns(['rideId', 'driverId']).doUpdateSet((eb) => ({
-        kind: earning.kind,
-        fare: eb('earnings.fare', '+', earning.fare),
-        commission: eb('earnings.commission', '+', earning.commission),
-        payout: eb('earnings.payout', '+', earning.payout),
-      })),
-    ),
-);
-
-function priceOf(outcome: RideOutcome): Price | null {
-  if (outcome.kind === 'completed') return { kind: 'fare', amount: outcome.fare, at: outcome.at };
-  if (outcome.kind === 'no_driver' || outcome.fee === 0) return null;
-  return { kind: 'cancel_fee', amount: outcome.fee, at: outcome.at };
+function priceOf(outcome: RideOutcome): number {
+  if (outcome.kind === 'no_driver') return 0;
+  return outcome.kind === 'completed' ? outcome.fare : outcome.fee;
 }
 
 export async function recordOutcome(
@@ -52,14 +26,15 @@ export async function recordOutcome(
   outcome: RideOutcome,
 ): Promise<{ balanceCollected: number }> {
   const { id: rideId, riderId } = ride;
-  const price = priceOf(outcome);
   const completed = outcome.kind === 'completed';
   await lockPayer(tx, riderId);
   const hold = (await closeHold(tx.db, { rideId, closedAt: ctx.clock.now() })).at(0);
 
   const earlier = completed ? await takeDue(tx, riderId, ride.balanceDue) : [];
-  if (price) await bookEarning(ctx, tx, ride, price, sumOf(earlier));
-  const own = { rideId, amount: price?.amount ?? 0 };
+  const own = { rideId, amount: priceOf(outcome) };
+  if (completed)
+    await bookFare(ctx, tx, ride, { amount: own.amount, at: outcome.at, before: 0 }, sumOf(earlier));
+  if (outcome.kind === 'cancelled') await bookCancelFee(ctx, tx, ride, outcome);
   const owed = completed ? await spendCredit(tx, ride, [own, ...earlier], ctx.clock.now()) : [own];
 
   if (hold?.holdRef) {
@@ -71,6 +46,7 @@ export async function recordOutcome(
     const [shares] = splitShares(owed, Infinity);
     await (completed ? collectCash : leaveDue)(ctx, tx, ride, shares);
   }
+  if (sumOf(earlier) > 0) await shareCollectedFees(ctx, tx, riderId);
   return { balanceCollected: sumOf(owed) - own.amount };
 }
 
@@ -82,33 +58,25 @@ export async function billAfterwards(
   amount: number,
 ): Promise<void> {
   await lockPayer(tx, ride.riderId);
-  const earned = await tx.db
-    .selectFrom('earnings')
-    .select('fare')
-    .where('rideId', '=', ride.id)
-    .where('driverId', '=', ride.driverId)
-    .executeTakeFirst();
-  const price: Price = { kind: 'fare', amount, at: ctx.clock.now(), billedBefore: earned?.fare };
-  await bookEarning(ctx, tx, ride, price, 0);
+  await bookFare(ctx, tx, ride, { amount, at: ctx.clock.now(), before: await takingsSoFar(tx, ride) }, 0);
   await chargeCard(ctx, tx, ride, [{ rideId: ride.id, amount }]);
 }
 
-/** The driver earns their share at once. Whether the rider pays is the operator's risk. */
-async function bookEarning(
+/** The driver earns their share of a fare at once. Whether the rider pays is the operator's risk. */
+async function bookFare(
   ctx: PaymentsDeps,
   tx: Tx,
-  { id: rideId, riderId, driverId, commissionBp }: PayableRide,
-  { kind, amount: fare, at, billedBefore = 0 }: Price,
+  ride: PayableRide,
+  takings: { amount: number; at: number; before: number },
   earlierBalance: number,
 ): Promise<void> {
-  if (!driverId) throw new Error(`Ride ${rideId} has a price and no driver to earn it.`);
-  const commissionOn = (total: number): number => splitFare(total, commissionBp).commission;
-  const commission = commissionOn(billedBefore + fare) - commissionOn(billedBefore);
-  const payout = fare - commission;
-  const facts = { at: ctx.clock.now(), rideId, riderId, driverId };
-  await post(tx, facts, { payout, commission, earlier_balance: earlierBalance });
-  const day = dayIn(ctx.city.info.timeZone, at);
-  await addEarning(tx.db, { rideId, driverId, kind, at, day, fare, commission, payout });
+  const { id: rideId, riderId, driverId } = ride;
+  const shares = await shareOut(ctx, tx, ride, { kind: 'fare', ...takings });
+  await post(
+    tx,
+    { at: ctx.clock.now(), rideId, riderId, driverId },
+    { ...shares, earlier_balance: earlierBalance },
+  );
 }
 
 async function collectByCard(ctx: PaymentsDeps, tx: Tx, shares: Share[], intent: Intent): Promise<void> {

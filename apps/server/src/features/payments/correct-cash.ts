@@ -26,6 +26,12 @@ async function reopenClaims(
   return sumOf(unpaid);
 }
 
+/** Takes back the credit that this ride's cash gave, where it is still unused. */
+async function withdrawCredit({ db }: Tx, rideId: string): Promise<number> {
+  const credit = db.deleteFrom('claims').where('cashRideId', '=', rideId).where('state', '=', 'credit');
+  return sumOf(await credit.returning('amount').execute());
+}
+
 export async function correctCash(
   ctx: PaymentsDeps,
   tx: Tx,
@@ -35,7 +41,11 @@ export async function correctCash(
   const { id: rideId, riderId, driverId } = ride;
   const facts = { at: ctx.clock.now(), rideId, riderId, driverId };
   await lockPayer(tx, riderId);
-  if (difference < 0) await post(tx, facts, { cash_short: await reopenClaims(tx, ride, -difference) });
+  if (difference < 0) {
+    const withdrawn = await withdrawCredit(tx, rideId);
+    const reopened = await reopenClaims(tx, ride, -difference - withdrawn);
+    await post(tx, facts, { credit_withdrawn: withdrawn, cash_short: reopened });
+  }
   if (difference > 0) {
     await addClaims(tx, [{ rideId, amount: difference }], { riderId, state: 'credit', cashRideId: rideId });
     await post(tx, facts, { cash_over: difference });

@@ -2,8 +2,8 @@ import type { Earnings, RouteReply } from '@ride/contract';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import { optionLabelOf } from '../../shared/booked-option';
 import { dayIn, weekOf } from '../../shared/city-days';
+import { readDebt } from './debt-limit';
 import type { PaymentsDeps } from './deps';
-import { balanceOf } from './ledger';
 
 type Total = Earnings['today'];
 
@@ -38,7 +38,7 @@ export async function readEarnings(ctx: PaymentsDeps, driverId: string, date?: s
     currency,
     today: totalOf([today]),
     week: { ...totalOf(dates), days: dates.map((day) => ({ date: day, ...totalOf([day]) })) },
-    balance: await balanceOf(ctx.db, 'driver', driverId),
+    ...(await readDebt(ctx, ctx.db, driverId)),
   };
 }
 

@@ -8,6 +8,7 @@ import { lockPayer } from './ledger';
 import { recordIntent } from './operations';
 import type { CardHold, HoldRequest } from './ride-payments';
 import { release } from './settle-operation';
+import { assertCardOwesNothing } from './unpaid-rides';
 
 /** Long enough for a rider to tap Book again after a lost reply. */
 const ABANDON_MS = 60_000;
@@ -80,6 +81,7 @@ async function findOrOpenHold(
     return { hold: { id, card }, authorisation: await recorded.executeTakeFirstOrThrow() };
   }
 
+  await assertCardOwesNothing(tx.db, riderId, card);
   const id = ctx.random.id();
   await insertHolds(tx.db, [{ id, riderId, bookingKey, cardId, amount, abandonAt }]);
   const intent = { kind: 'authorise', targetRef: providerRef, amount, riderId, cardId, holdId: id } as const;

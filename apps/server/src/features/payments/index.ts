@@ -3,6 +3,7 @@ import type { PaymentsDeps } from './deps';
 import { listEarnings, readEarnings } from './earnings';
 import { abandonHolds } from './holds';
 import { serveCardAddedPage } from './pages/card-added';
+import { payBalance } from './pay-balance';
 import {
   deleteCard,
   erasePayer,
@@ -28,6 +29,10 @@ export const paymentsFeature: Feature<PaymentsDeps> = {
     },
     async deleteCard(ctx, { cardId }, user) {
       await deleteCard(ctx, user.id, cardId);
+      return readWallet(ctx, user.id);
+    },
+    async payBalance(ctx, payment, user) {
+      await payBalance(ctx, user.id, payment);
       return readWallet(ctx, user.id);
     },
     getEarnings: (ctx, { date }, user) => readEarnings(ctx, user.id, date),

@@ -1,4 +1,5 @@
 import type { PaymentSummary } from '@ride/contract';
+import type { Db } from '../../database/open-database';
 import type { Tx } from '../../database/transact';
 
 export interface HoldRequest {
@@ -25,16 +26,20 @@ export interface PayableRide {
 
 export type RideOutcome =
   | { kind: 'completed'; fare: number; at: number }
-  | { kind: 'cancelled'; fee: number; at: number }
+  | { kind: 'cancelled'; fee: number; isShared: boolean; at: number }
   | { kind: 'no_driver' };
 
 /** What the rides feature needs of payments. */
 export interface RidePayments {
   /** What the rider owes from earlier rides. One read by primary key. */
   balanceDue(riderId: string): Promise<number>;
+  /** Refuses with `balance_unpaid` while too many of the rider's rides are unpaid. */
+  assertMayBook(db: Db, riderId: string): Promise<void>;
+  /** False for a driver who has reached the debt limit. */
+  mayTakeCash(db: Db, driverId: string): Promise<boolean>;
   /**
    * Call it outside any transaction. The same request gives the same hold, and one that no ride takes is
-   * voided. Refuses with `card_declined`, `card_unconfirmed`, `cards_unavailable` or `not_found`.
+   * voided. Refuses with `card_declined`, `card_owes`, `card_unconfirmed`, `cards_unavailable` or `not_found`.
    */
   holdCard(request: HoldRequest): Promise<CardHold>;
   /** In the transaction that inserts a card ride, after the insert. */

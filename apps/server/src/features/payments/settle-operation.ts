@@ -2,6 +2,7 @@ import { type Placeholders, precompiled } from '../../database/precompiled';
 import type { Claim, Hold, Operation } from '../../database/tables/payments';
 import { transact, type Tx } from '../../database/transact';
 import type { PaymentsDeps } from './deps';
+import { shareCollectedFees } from './driver-shares';
 import type { GatewayAnswer } from './gateway';
 import { type EntryFacts, lockPayer, post } from './ledger';
 import { callAfterCommit, intentOnHold } from './operations';
@@ -85,6 +86,7 @@ async function bookPayment(ctx: PaymentsDeps, tx: Tx, operation: Operation): Pro
   const paid = state === 'succeeded';
   await settleClaims(tx.db, { riderId, operationId: id, state: paid ? 'paid_by_card' : 'due' });
   await post(tx, factsOf(ctx, operation), paid ? { card_payment: amount } : { unpaid: amount });
+  if (paid) await shareCollectedFees(ctx, tx, riderId);
 }
 
 function factsOf(ctx: PaymentsDeps, { rideId, riderId, adjustmentId }: Operation): EntryFacts {

@@ -10,6 +10,7 @@ import { RIDER_WAIT_MS } from './gateway-calls';
 import { balanceOf, lockPayer } from './ledger';
 import { callAfterCommit, isCardBusy } from './operations';
 import { CARD_ADDED_PATH } from './pages/card-added';
+import { isBookingPaused } from './unpaid-rides';
 
 export const gatewayCardSchema = z.object({
   ref: z.string().min(1),
@@ -36,6 +37,7 @@ export async function readWallet({ db, gateway }: PaymentsDeps, userId: string):
     cards: gateway ? await cardsOf(db, userId) : [],
     balanceDue: await balanceOf(db, 'rider', userId),
     credit: await creditOf(db, userId),
+    bookingPaused: await isBookingPaused(db, userId),
   };
 }
 

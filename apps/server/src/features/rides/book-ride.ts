@@ -13,6 +13,7 @@ import type { Db } from '../../database/open-database';
 import { type Placeholders, precompiled } from '../../database/precompiled';
 import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
+import { keyedHash } from '../../shared/keyed-hash';
 import { findActiveRide, findRideOrOffer } from '../../shared/ride-queries';
 import { stopForDriver } from '../../shared/routing';
 import { assertProfileComplete, lockUser } from '../accounts/users';
@@ -21,6 +22,7 @@ import { announceRide } from './change-ride';
 import type { RidesDeps } from './deps';
 import { dropOffer } from './dispatch/end-offer';
 import { plannedColumns } from './planned-trip';
+import { flagBooking } from './repeat-offences';
 import { dropoffColumns, lockRide, pickupColumns } from './ride-rows';
 import { viewRide } from './ride-view';
 
@@ -90,6 +92,8 @@ async function draftRide(
     maxFare: fareCap(estFare, fareStep),
     dropoffChanged: false,
     cancelCharge: 0,
+    unsharedFee: 0,
+    heldFare: 0,
     formerCharge: 0,
     balanceDue: balanceDue && Math.min(balanceDue, await ctx.payments.balanceDue(riderId)),
     paymentMethod: payment.method,
@@ -107,18 +111,20 @@ async function freeForBooking(ctx: RidesDeps, tx: Tx, userId: string): Promise<v
 }
 
 /** Spares the card a hold for a booking that would be refused anyway. */
-async function assertMayBook(db: Db, riderId: string, key: string): Promise<void> {
+async function assertMayBook(ctx: RidesDeps, riderId: string, key: string): Promise<void> {
+  const { db } = ctx;
   const [profile] = await selectProfile(db, { id: riderId });
   assertProfileComplete(profile);
   const active = await findActiveRide(db, riderId);
   if (active && active.bookingKey !== key) throw new Refusal('ride_active');
+  await ctx.payments.assertMayBook(db, riderId);
 }
 
 async function createRide(ctx: RidesDeps, riderId: string, booking: Booking): Promise<RideRow> {
   const { payment, key: bookingKey } = booking;
   const draft = await draftRide(ctx, riderId, booking);
   const amount = draft.estFare + draft.balanceDue;
-  if (payment.method === 'card') await assertMayBook(ctx.db, riderId, bookingKey);
+  if (payment.method === 'card') await assertMayBook(ctx, riderId, bookingKey);
   const hold =
     payment.method === 'card'
       ? await ctx.payments.holdCard({ riderId, bookingKey, cardId: payment.cardId, amount })
@@ -131,16 +137,19 @@ async function createRide(ctx: RidesDeps, riderId: string, booking: Booking): Pr
     assertProfileComplete(rider);
     const repeated = await findBooked(tx.db, riderId, bookingKey);
     if (repeated) return repeated;
+    await ctx.payments.assertMayBook(tx.db, riderId);
     await freeForBooking(ctx, tx, riderId);
     const now = ctx.clock.now();
     const [ride] = await insertRide(tx.db, {
       ...draft,
       ...searchColumns(newSearch(now, ctx.random.pin())),
       requestedAt: now,
+      phoneHash: rider.phone && keyedHash(ctx, 'phone', rider.phone),
       cardBrand: hold?.card.brand,
       cardLast4: hold?.card.last4,
     });
     if (hold) await ctx.payments.attachHold(tx, hold.id, ride.id);
+    await flagBooking(ctx, tx, ride, rider);
     await announceRide(ctx, tx, ride, null, { event: 'requested', actorId: riderId });
     return ride;
   });

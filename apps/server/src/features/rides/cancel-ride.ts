@@ -3,10 +3,9 @@ import {
   assertCancelReason,
   cancelCost,
   type CancelReason,
+  isActive,
   meteredFare,
-  type RideFlag,
   stepForDriverCancel,
-  timing,
 } from '@ride/contract';
 import type { Handler } from '../../core/feature';
 import type { RideRow } from '../../database/tables/rides';
@@ -15,8 +14,11 @@ import { isBlocked } from '../accounts/users';
 import { endRide, type RideEvent } from './change-ride';
 import type { RidesDeps } from './deps';
 import { closeOffer } from './dispatch/end-offer';
+import { reviewFee, type RiderCancel } from './fee-review';
 import { raiseFlag } from './flags';
 import { actualColumns, type DrivenTrip, measureTrip } from './measure-trip';
+import { assertWaitedAtPickup } from './no-show';
+import { flagRepeatedCancels } from './repeat-offences';
 import { assertSide } from './ride-rows';
 import { searchAgain } from './search-again';
 import { applyTap, type TapScope } from './taps';
@@ -25,6 +27,8 @@ export interface Cancellation {
   by: NonNullable<RideRow['cancelledBy']>;
   reason: CancelReason | null;
   fee: number;
+  /** Whether the driver gets their share of the fee, once it is collected. */
+  isShared?: boolean;
   source: Pick<RideEvent, 'actorId' | 'tapKey'>;
   /** When the driver first tapped, if the cancel waited offline. The trip is measured up to then. */
   tappedAt?: number;
@@ -43,17 +47,18 @@ async function cutShort(
 }
 
 export async function cancel(ctx: RidesDeps, tx: Tx, ride: RideRow, how: Cancellation): Promise<RideRow> {
-  const { by, reason, fee, source } = how;
+  const { by, reason, fee, isShared = false, source } = how;
   const at = ctx.clock.now();
   const change = afterCancel(ride, how, at);
   await closeOffer(ctx, tx, ride, 'cancelled');
   const driven = await cutShort(ctx, tx, ride, how.tappedAt);
   const patch = {
     ...change,
+    unsharedFee: isShared ? 0 : fee,
     ...(driven && { ...actualColumns(driven), unbilledFare: Math.max(0, meteredFare(ride, driven) - fee) }),
   };
   const detail = reason ? `by the ${by}: ${reason}` : `by the ${by}`;
-  return endRide(ctx, tx, ride, { kind: 'cancelled', fee, at }, patch, {
+  return endRide(ctx, tx, ride, { kind: 'cancelled', fee, isShared, at }, patch, {
     event: change.status,
     detail,
     ...source,
@@ -73,29 +78,6 @@ export async function dropDriver(
   return searchAgain(ctx, tx, ride, how, await cutShort(ctx, tx, ride, how.tappedAt));
 }
 
-interface RiderCancel {
-  reason: CancelReason | null;
-  tapAgeMs: number;
-  receivedAt: number;
-}
-
-function refundFlagsFor(
-  ctx: RidesDeps,
-  ride: RideRow,
-  { reason, tapAgeMs, receivedAt }: RiderCancel,
-): RideFlag[] {
-  const flags: RideFlag[] = [];
-  // A driver who is still on the way is late by what they have yet to drive, too.
-  const arrivesAt = ride.arrivedAt ?? receivedAt + (ctx.tracker.whereIs(ride.id).location?.etaS ?? 0) * 1000;
-  // No tap is older than its ride, so such an age counts as the longest that a tap can wait.
-  const ageMs = receivedAt - tapAgeMs < ride.requestedAt ? Math.min(tapAgeMs, timing.tapQueueMs) : tapAgeMs;
-  const wasFreeWhenTapped = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt - ageMs) === 0;
-  if (wasFreeWhenTapped) flags.push('cancelled_offline_in_time');
-  if (arrivesAt - (ride.promisedPickupAt ?? arrivesAt) >= timing.latePickupMs) flags.push('driver_late');
-  if (reason === 'driver_mismatch') flags.push('driver_mismatch');
-  return flags;
-}
-
 async function cancelAsRider(
   ctx: RidesDeps,
   { tx, ride, by: source }: TapScope,
@@ -104,10 +86,16 @@ async function cancelAsRider(
   const { reason, receivedAt } = tap;
   assertCancelReason('rider', reason);
   const fee = cancelCost(ride.acceptedAt, ride.cancelFee, receivedAt);
-  const cancelled = await cancel(ctx, tx, ride, { by: 'rider', reason, fee, source });
-  if (fee > 0) {
-    for (const flag of refundFlagsFor(ctx, ride, tap)) await raiseFlag(ctx, tx, ride.id, flag);
-  }
+  const review = fee > 0 ? await reviewFee(ctx, tx.db, ride, tap) : { flags: [], isShared: false };
+  const cancelled = await cancel(ctx, tx, ride, {
+    by: 'rider',
+    reason,
+    fee,
+    isShared: review.isShared,
+    source,
+  });
+  for (const flag of review.flags) await raiseFlag(ctx, tx, ride.id, flag);
+  await flagRepeatedCancels(ctx, tx, ride, { by: 'rider', reason, fee });
   if (reason === 'driver_mismatch' && ride.driverId) await ctx.onDriverMismatch(tx, ride.id, ride.riderId);
   return cancelled;
 }
@@ -120,8 +108,13 @@ async function cancelAsDriver(
 ): Promise<RideRow> {
   assertSide(side, 'driver');
   assertCancelReason('driver', reason);
-  if (reason === 'rider_no_show') await raiseFlag(ctx, tx, ride.id, 'rider_no_show');
-  return dropDriver(ctx, tx, ride, { by: 'driver', reason, source, tappedAt });
+  if (reason === 'rider_no_show' && isActive(ride.status)) {
+    await assertWaitedAtPickup(ctx, tx.db, ride, tappedAt);
+    await raiseFlag(ctx, tx, ride.id, 'rider_no_show');
+  }
+  const dropped = await dropDriver(ctx, tx, ride, { by: 'driver', reason, source, tappedAt });
+  await flagRepeatedCancels(ctx, tx, ride, { by: 'driver', reason, fee: 0 });
+  return dropped;
 }
 
 export const cancelRide: Handler<'cancelRide', RidesDeps> = async (ctx, tap, user) => {

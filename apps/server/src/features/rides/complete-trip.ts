@@ -1,20 +1,28 @@
-import { afterComplete, fareCap, meteredFare } from '@ride/contract';
+import { afterComplete } from '@ride/contract';
 import type { Handler } from '../../core/feature';
 import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
 import { routeIfAny } from '../../shared/routing';
 import { endRide, type RideEvent } from './change-ride';
 import type { RidesDeps } from './deps';
+import { reviewFare } from './fare-review';
 import { raiseFlag } from './flags';
 import { actualColumns, type DrivenTrip, isRecent, measureTrip, positionAt, startOf } from './measure-trip';
 import { plannedOf } from './planned-trip';
 import { assertSide, dropoffOf } from './ride-rows';
 import { applyTap, checkAtStop } from './taps';
+import { withUnseenEnd } from './unseen-end';
 
-/** For a trip whose end nobody saw: the route to the drop-off, and no more time than that route takes. */
+/** For a trip whose driver has gone silent: the route to the drop-off, and no more time than that route takes. */
 function assumedTrip(ctx: RidesDeps, ride: RideRow, seen: DrivenTrip): DrivenTrip {
   const route = routeIfAny(ctx.city, ride.vehicleType, startOf(ride), dropoffOf(ride)) ?? plannedOf(ride);
-  return { ...route, durationS: Math.min(seen.durationS, route.durationS), trusted: false, end: seen.end };
+  return {
+    ...route,
+    durationS: Math.min(seen.durationS, route.durationS),
+    trusted: false,
+    end: seen.end,
+    stoodS: 0,
+  };
 }
 
 async function complete(
@@ -24,10 +32,9 @@ async function complete(
   { trip, change }: { trip: DrivenTrip; change: ReturnType<typeof afterComplete> },
   by: Omit<RideEvent, 'event'>,
 ): Promise<RideRow> {
-  const fare = meteredFare(ride, trip);
-  if (!trip.trusted) await raiseFlag(ctx, tx, ride.id, 'poor_track');
-  if (fare > fareCap(ride.estFare, ride.fareStep)) await raiseFlag(ctx, tx, ride.id, 'over_new_estimate');
-  const patch = { ...change, finalFare: fare, ...actualColumns(trip) };
+  const { fare, heldFare, flags } = reviewFare(ride, trip);
+  for (const flag of flags) await raiseFlag(ctx, tx, ride.id, flag);
+  const patch = { ...change, finalFare: fare, heldFare, ...actualColumns(trip) };
   const outcome = { kind: 'completed', fare, at: change.completedAt } as const;
   return endRide(ctx, tx, ride, outcome, patch, { event: change.status, ...by });
 }
@@ -42,8 +49,7 @@ export const completeTrip: Handler<'completeTrip', RidesDeps> = async (ctx, tap,
     const position = await positionAt(ctx, tx.db, ride, at);
     await checkAtStop(ctx, scope, 'dropoff', { position, stop: dropoffOf(ride), confirmed: tap.confirmed });
     const seen = await measureTrip(ctx, tx.db, ride, at);
-    const hasNoTrack = seen.end.at === ride.startedAt && !isRecent(seen.end, at);
-    return complete(ctx, tx, ride, { trip: hasNoTrack ? assumedTrip(ctx, ride, seen) : seen, change }, by);
+    return complete(ctx, tx, ride, { trip: withUnseenEnd(ctx, ride, seen, at), change }, by);
   });
 };
 

@@ -9,7 +9,7 @@ import type { Dispatcher } from './dispatch/dispatcher';
 
 export interface RidesDeps extends Pick<
   Core,
-  'city' | 'clock' | 'db' | 'random' | 'realtime' | 'secret' | 'site'
+  'city' | 'clock' | 'db' | 'random' | 'realtime' | 'recovery' | 'secret' | 'site'
 > {
   dispatcher: Dispatcher;
   fleet: Fleet;

@@ -33,6 +33,7 @@ export async function* eraseRides(ctx: RidesDeps, { userId, identity }: Erasure)
       actualPolyline: null,
       startLat: null,
       startLng: null,
+      phoneHash: null,
       cardBrand: null,
       cardLast4: null,
       riderShareToken: null,

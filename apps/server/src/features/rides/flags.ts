@@ -1,4 +1,4 @@
-import { refundFlags, type RideFlag } from '@ride/contract';
+import { type RefundFlag, refundFlags, type RideFlag } from '@ride/contract';
 import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
 import { type Placeholders, precompiled } from '../../database/precompiled';
@@ -37,6 +37,11 @@ export async function openFlags(db: Db, rideIds: string[]): Promise<RideFlagRow[
     .orderBy('flag')
     .execute();
   return flags.filter(({ clearedAt }) => clearedAt === null);
+}
+
+export async function openRefundFlags(db: Db, rideId: string): Promise<RefundFlag[]> {
+  const open = await openFlags(db, [rideId]);
+  return refundFlags.filter((refundFlag) => open.some(({ flag }) => flag === refundFlag));
 }
 
 export async function clearFlags(

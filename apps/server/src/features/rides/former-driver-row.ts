@@ -8,6 +8,11 @@ import { type DropoffColumns, dropoffColumns, dropoffOf, pickupColumns, pickupOf
 const hidden = {
   ...freshPinGuard,
   bookingKey: '',
+  phoneHash: null,
+  heldFare: 0,
+  unsharedFee: 0,
+  journeyCap: null,
+  stillWantedAt: null,
   pin: '',
   note: null,
   messageRevision: 0,

@@ -7,6 +7,8 @@ import type { RidesDeps } from './deps';
 import { acceptOffer, declineOffer } from './dispatch/answer-offer';
 import { eraseRides, refuseDuringRide } from './erase';
 import { listTrips } from './history';
+import { keepRide } from './no-show';
+import { watchForOutages } from './outages';
 import { startPurgingNotes } from './purge-notes';
 import { rateRide } from './ratings';
 import { getReceipt } from './receipt';
@@ -34,6 +36,7 @@ export const ridesFeature: Feature<RidesDeps> = {
     completeTrip,
     recordCash,
     cancelRide,
+    keepRide,
     rateRide,
     acceptOffer,
     declineOffer,
@@ -45,6 +48,7 @@ export const ridesFeature: Feature<RidesDeps> = {
   },
 
   async start(ctx) {
+    await watchForOutages(ctx);
     await ctx.dispatcher.start();
     startPurgingNotes(ctx);
   },

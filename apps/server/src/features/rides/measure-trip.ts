@@ -3,7 +3,7 @@ import type { Db } from '../../database/open-database';
 import type { RideRow } from '../../database/tables/rides';
 import { inSteps } from '../../runtime/in-steps';
 import { routeIfAny } from '../../shared/routing';
-import { isTooInaccurate } from '../tracking/fleet';
+import { isTooInaccurate, ROUGH_FIX_M } from '../tracking/fleet';
 import { readTrack, type StoredFix } from '../tracking/ping-storage';
 import type { RidesDeps } from './deps';
 import { dropoffOf, pickupOf } from './ride-rows';
@@ -13,12 +13,15 @@ const RECENT_MS = 30_000;
 /** A fix's time is worked out on arrival, so it may seem a little later than the tap that followed it. */
 export const TRANSIT_MS = 1000;
 const START_ACCURACY_M = 10;
+const STANDING_WITHIN_M = 75;
 
 export type Position = LatLng & { at: number };
 
 export interface DrivenTrip extends DrawnTrip {
   trusted: boolean;
   end: Position;
+  /** How long the vehicle had been standing where the trip ended. */
+  stoodS: number;
 }
 
 export function isRecent(position: Position, at: number): boolean {
@@ -61,7 +64,7 @@ async function matchToRoads(
   ctx: RidesDeps,
   ride: RideRow,
   track: StoredFix[],
-): Promise<Omit<DrivenTrip, 'durationS'>> {
+): Promise<Omit<DrivenTrip, 'durationS' | 'stoodS'>> {
   try {
     const pings = track.map(({ at, lat, lng, accuracyM }) => ({ t: at / 1000, lat, lng, accuracyM }));
     const measured = await inSteps(ctx.clock, ctx.city.measureInSteps(ride.vehicleType, pings));
@@ -81,14 +84,20 @@ export async function measureTrip(ctx: RidesDeps, db: Db, ride: RideRow, endAt: 
   const startedAt = ride.startedAt ?? endAt;
   const fixes = await readTrack(db, ride, startedAt, endAt + TRANSIT_MS);
   const start = { ...startOf(ride), at: startedAt, accuracyM: START_ACCURACY_M };
-  const track = [start, ...fixes.filter((fix) => ctx.city.contains(fix))];
+  const all = [start, ...fixes.filter((fix) => ctx.city.contains(fix))];
+  // Vague fixes at the end say no more than silence does.
+  const track = all.slice(0, all.findLastIndex((fix) => fix.accuracyM <= ROUGH_FIX_M) + 1);
   const { distanceM, polyline, trusted, end } = await matchToRoads(ctx, ride, track);
   const durationS = Math.round((endAt - startedAt) / 1000);
-  return { distanceM: Math.round(distanceM), durationS, polyline, trusted, end };
+  const isElsewhere = (fix: StoredFix): boolean =>
+    metresBetween(fix, end) > STANDING_WITHIN_M + fix.accuracyM;
+  const stoodFrom = track.at(track.findLastIndex(isElsewhere) + 1)?.at ?? endAt;
+  const stoodS = Math.max(0, Math.round((endAt - stoodFrom) / 1000));
+  return { distanceM: Math.round(distanceM), durationS, polyline, trusted, end, stoodS };
 }
 
 export function actualColumns(
-  trip: Omit<DrivenTrip, 'end'>,
+  trip: DrivenTrip,
 ): Pick<RideRow, 'actualDistanceM' | 'actualDurationS' | 'actualPolyline' | 'actualTrusted'> {
   return {
     actualDistanceM: trip.distanceM,

@@ -1,7 +1,8 @@
-import { priceTrip, type Receipt, splitFare } from '@ride/contract';
+import { priceTrip, type Receipt, splitFare, type TripSize } from '@ride/contract';
 import type { Handler } from '../../core/feature';
 import type { RideRow } from '../../database/tables/rides';
 import type { RidesDeps } from './deps';
+import { openRefundFlags } from './flags';
 import { findRating } from './ratings';
 import { findRide, sideOf } from './ride-rows';
 import { driverTakings, rowFor, viewRide } from './ride-view';
@@ -16,10 +17,17 @@ function actualOf(ride: RideRow): Receipt['actual'] {
   };
 }
 
+function finalOf(ride: RideRow, actual: TripSize): Receipt['final'] {
+  if (ride.finalFare === null) return null;
+  const metered = priceTrip(ride, actual, ride.surgeBp, ride.maxFare);
+  const adjustment = ride.finalFare - metered.total;
+  return adjustment === 0 ? metered : { ...metered, adjustment, total: ride.finalFare };
+}
+
 export function fareFacts(ride: RideRow): Pick<Receipt, 'final' | 'actual' | 'commission'> {
   const actual = actualOf(ride);
   return {
-    final: actual && ride.finalFare !== null ? priceTrip(ride, actual, ride.surgeBp, ride.maxFare) : null,
+    final: actual && finalOf(ride, actual),
     actual,
     commission: splitFare(driverTakings(ride), ride.commissionBp).commission,
   };
@@ -35,6 +43,7 @@ export const getReceipt: Handler<'getReceipt', RidesDeps> = async (ctx, { rideId
     actual,
     payment: side === 'rider' ? await ctx.payments.summary(rideId) : null,
     commission: side === 'rider' ? null : commission,
+    feeReview: side === 'rider' && ride.cancelCharge > 0 ? await openRefundFlags(ctx.db, rideId) : [],
     rating: await findRating(ctx.db, rideId, user.id),
   };
 };

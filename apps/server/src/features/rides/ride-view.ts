@@ -33,7 +33,12 @@ export function rowFor(ride: RideRow, viewer: Viewer): RideRow {
 
 /** What the current driver's share is taken from: expected while the ride runs, then final. */
 export function driverTakings(ride: RideRow): number {
-  return isActive(ride.status) ? ride.estFare : (ride.finalFare ?? ride.cancelCharge);
+  return isActive(ride.status) ? ride.estFare : (ride.finalFare ?? ride.cancelCharge - ride.unsharedFee);
+}
+
+export function noShowOf(ride: RideRow): Ride['noShow'] {
+  if (ride.formerCancelReason !== 'rider_no_show') return null;
+  return ride.stillWantedAt === null ? 'unanswered' : 'still_wanted';
 }
 
 const drives = (viewer: Viewer): boolean => viewer === 'driver' || viewer === 'former_driver';
@@ -89,6 +94,7 @@ export function toRide(ctx: RidesDeps, stored: RideRow, viewer: Viewer, people: 
     surgeBp: ride.surgeBp,
     estimate: priceTrip(ride, planned, ride.surgeBp, ride.estFare),
     maxFare: ride.maxFare,
+    heldFare: ride.heldFare,
     balanceDue: ride.balanceDue,
     cashCollected: ride.cashCollected,
     pin: viewer === 'rider' && awaitsStart ? ride.pin : null,
@@ -99,6 +105,7 @@ export function toRide(ctx: RidesDeps, stored: RideRow, viewer: Viewer, people: 
     pinAttemptsLeft: ride.pinAttemptsLeft,
     pinLockedUntil: ride.pinLockedUntil,
     searchedAgain: ride.formerDriverId !== null,
+    noShow: noShowOf(ride),
     searchEndsAt: ride.searchEndsAt,
     acceptedAt: ride.acceptedAt,
     promisedPickupAt: ride.promisedPickupAt,

@@ -57,6 +57,7 @@ export function searchAgain(
     formerDriverId: ride.driverId,
     formerCancelledAt: now,
     formerCancelReason: reason,
+    journeyCap: driven && ride.maxFare,
     formerUnbilledFare: driven && meteredFare(ride, driven),
   };
   const detail = [reason, driven && `after ${driven.distanceM} m`].filter(Boolean).join(', ') || undefined;

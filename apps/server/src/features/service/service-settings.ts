@@ -8,6 +8,8 @@ export interface Settings extends ServiceDetails {
   confirmedEmergencyNumber?: string;
   /** The currency of a service that had rides before booking waited for confirmed fares. */
   startingFaresKeptIn?: string;
+  /** In minor units. Empty means the default. */
+  driverDebtLimit?: string;
 }
 
 /** What the operator has set about the service, in memory on every server. */

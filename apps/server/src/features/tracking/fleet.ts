@@ -7,7 +7,7 @@ import { type LiveRides, peopleIn } from './live-rides';
 import { Markers } from './markers';
 
 /** A fix rougher than this does not replace a position from the last half minute. */
-const ROUGH_FIX_M = 150;
+export const ROUGH_FIX_M = 150;
 const GOOD_FIX_LASTS_MS = 30_000;
 /** A shorter move is jitter, and says nothing about the heading. */
 const HEADING_MOVE_M = 8;

@@ -5,8 +5,8 @@ import { inBackgroundBatches } from '../../database/batches';
 import { pastCursor } from '../../database/paging';
 import type { RideRow } from '../../database/tables/rides';
 import { Topic } from '../../runtime/bus';
-import { OptionGrids } from '../../shared/option-grids';
 import { rideIsActive } from '../../shared/ride-queries';
+import { OpenRequests } from './open-requests';
 
 const RELOAD_MS = 15_000;
 
@@ -17,6 +17,7 @@ const liveColumns = [
   'vehicleType',
   'optionId',
   'riderId',
+  'phoneHash',
   'driverId',
   'offeredDriverId',
   'offersMade',
@@ -52,7 +53,7 @@ type LiveRidesDeps = Pick<Core, 'bus' | 'city' | 'clock' | 'db' | 'metrics' | 'r
 
 /** This server's copy of the active rides. Changes are applied as they commit, and the database corrects it. */
 export class LiveRides {
-  readonly requests: OptionGrids<LiveRide>;
+  readonly requests: OpenRequests;
   private readonly byId = new Map<string, LiveRide>();
   private readonly byUser = new Map<string, LiveRide>();
   /** So that a late message does not bring one back. */
@@ -60,7 +61,7 @@ export class LiveRides {
   private readonly listeners: Listener[] = [];
 
   constructor(private readonly ctx: LiveRidesDeps) {
-    this.requests = new OptionGrids(ctx.city.info.centre);
+    this.requests = new OpenRequests(ctx.city.info.centre);
   }
 
   async start(): Promise<void> {
@@ -104,13 +105,13 @@ export class LiveRides {
   private replace(rideId: string, ride: LiveRide | undefined): void {
     const before = this.byId.get(rideId);
     if (before) {
-      this.requests.of(before.optionId).remove(before);
+      this.requests.remove(before);
       for (const id of peopleIn(before)) if (this.byUser.get(id) === before) this.byUser.delete(id);
     }
     if (ride) {
       this.byId.set(rideId, ride);
       for (const id of peopleIn(ride)) this.byUser.set(id, ride);
-      if (ride.status === 'requested') this.requests.of(ride.optionId).place(ride);
+      if (ride.status === 'requested') this.requests.add(ride);
     } else {
       this.byId.delete(rideId);
       this.ended.set(rideId, true);

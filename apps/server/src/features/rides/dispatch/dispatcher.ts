@@ -143,8 +143,9 @@ export class Dispatcher {
         search.busy = false;
         this.reserved.delete(driver.id);
       });
-      if (placement === 'answered_before') search.answered.add(driver.id);
-      if (placement === 'answered_before' || placement === 'offered_before') search.tried.add(driver.id);
+      const isFinal = placement === 'answered_before' || placement === 'barred';
+      if (isFinal) search.answered.add(driver.id);
+      if (isFinal || placement === 'offered_before') search.tried.add(driver.id);
       if (placement !== 'placed' && placement !== 'driver_not_free') this.findWorkFor(driver.id);
       if (search.busy) return;
     }

@@ -6,7 +6,7 @@ import type { RidesDeps } from '../deps';
 import { optionLabelOf } from '../../../shared/booked-option';
 import { plannedOf } from '../planned-trip';
 import { dropoffOf, pickupOf } from '../ride-rows';
-import { readPeople } from '../ride-view';
+import { noShowOf, readPeople } from '../ride-view';
 
 export async function viewOffer(ctx: RidesDeps, db: Db, offer: OfferRow, ride: RideRow): Promise<Offer> {
   const people = await readPeople(db, ride);
@@ -27,6 +27,7 @@ export async function viewOffer(ctx: RidesDeps, db: Db, offer: OfferRow, ride: R
     },
     trip: plannedOf(ride),
     riderRatingAvg: people.get(ride.riderId)?.ratingAvg ?? null,
+    noShow: noShowOf(ride),
     currency: ride.currency,
     fare: ride.estFare,
     payout: splitFare(ride.estFare, ride.commissionBp).payout,

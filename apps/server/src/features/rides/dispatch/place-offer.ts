@@ -1,7 +1,9 @@
 import { type DrawnTrip, mayOffer, timing } from '@ride/contract';
 import { precompiledInsert } from '../../../database/precompiled';
+import type { UserRow } from '../../../database/tables/accounts';
 import type { OfferRow, RideRow } from '../../../database/tables/rides';
 import { transact, type Tx } from '../../../database/transact';
+import { keyedHash } from '../../../shared/keyed-hash';
 import { findRideOrOffer } from '../../../shared/ride-queries';
 import { lockUserRow } from '../../accounts/users';
 import { findDriver, takenOptionsOf } from '../../drivers/profiles';
@@ -11,9 +13,9 @@ import type { RidesDeps } from '../deps';
 import { lockRide } from '../ride-rows';
 import { findOfferRow, viewOffer } from './offer-view';
 
-/** All but `placed` mean that this server's memory was behind the database. */
+/** All but `placed` and `barred` mean that this server's memory was behind the database. */
 export type Placement =
-  'placed' | 'ride_not_waiting' | 'offered_before' | 'answered_before' | 'driver_not_free';
+  'placed' | 'barred' | 'ride_not_waiting' | 'offered_before' | 'answered_before' | 'driver_not_free';
 
 const insertOffers = precompiledInsert('ride_offers');
 
@@ -25,14 +27,18 @@ export function awaitsOffer(
   return searchEndsAt !== null && offeredDriverId === null && mayOffer(offersMade, searchEndsAt, now);
 }
 
-/** The lock on the user keeps them from booking, going offline or being offered another ride meanwhile. */
-async function claimDriver({ db }: Tx, driverId: string, ride: RideRow): Promise<boolean> {
-  await lockUserRow(db, driverId);
+async function isFreeFor({ db }: Tx, driverId: string, ride: RideRow): Promise<boolean> {
   const profile = await findDriver(db, driverId);
   const isWorking = profile?.status === 'approved' && profile.online;
   return (
     isWorking && takenOptionsOf(profile).includes(ride.optionId) && !(await findRideOrOffer(db, driverId))
   );
+}
+
+/** Nobody gets the ride of an account with their own phone number, or a cash ride once they owe too much. */
+async function isBarred(ctx: RidesDeps, { db }: Tx, driver: UserRow, ride: RideRow): Promise<boolean> {
+  if (driver.phone && keyedHash(ctx, 'phone', driver.phone) === ride.phoneHash) return true;
+  return ride.paymentMethod === 'cash' && !(await ctx.payments.mayTakeCash(db, driver.id));
 }
 
 export function placeOffer(
@@ -51,7 +57,10 @@ export function placeOffer(
     const earlier = await findOfferRow(tx.db, rideId, driverId);
     if (earlier && earlier.response !== 'expired') return 'answered_before';
     if (earlier && !isAskedAgain) return 'offered_before';
-    if (!(await claimDriver(tx, driverId, ride))) return 'driver_not_free';
+    // The lock keeps them from booking, going offline or being offered another ride meanwhile.
+    const driver = await lockUserRow(tx.db, driverId);
+    if (!driver || !(await isFreeFor(tx, driverId, ride))) return 'driver_not_free';
+    if (await isBarred(ctx, tx, driver, ride)) return 'barred';
 
     const sentAt = ctx.clock.now();
     const offer: OfferRow = {

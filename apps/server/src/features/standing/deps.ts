@@ -1,0 +1,3 @@
+import type { Core } from '../../core/core';
+
+export type StandingDeps = Pick<Core, 'clock' | 'db' | 'secret'>;

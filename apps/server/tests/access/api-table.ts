@@ -93,6 +93,7 @@ export const apiTable: Record<RouteName, Row> = {
     'arrived',
   ),
   completeTrip: itsDriver(onRide({ confirmed: true }), 'started'),
+  recordCash: itsDriver(onRide({ amount: 800 }), 'paid_in_cash'),
   cancelRide: bothSides(onRide(reason), 'matched'),
   rateRide: bothSides(onRide({ stars: 4 }), 'completed'),
 

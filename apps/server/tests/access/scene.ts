@@ -33,7 +33,8 @@ export async function openFullServer(options: TestOptions = {}) {
 export type FullServer = Awaited<ReturnType<typeof openFullServer>>;
 
 /** How far the rider's ride has come. `cut_short` is a cash ride that the rider cancelled, late, on the way. */
-export type Stage = 'idle' | 'offered' | 'matched' | 'arrived' | 'started' | 'completed' | 'cut_short';
+export type Stage =
+  'idle' | 'offered' | 'matched' | 'arrived' | 'started' | 'completed' | 'paid_in_cash' | 'cut_short';
 
 async function playRide({ server }: FullServer, rider, driver, stage: Stage) {
   const payment = stage === 'completed' ? await addCard(rider) : undefined;
@@ -51,7 +52,7 @@ async function playRide({ server }: FullServer, rider, driver, stage: Stage) {
   }
   await server.time.jump(3 * 60_000);
   await driver.api.sendPing({ fixes: [fixAt(hospital)] });
-  if (stage === 'completed') await driver.api.completeTrip(tapOn(ride));
+  if (stage !== 'cut_short') await driver.api.completeTrip(tapOn(ride));
   else await rider.api.cancelRide(tapOn(ride));
   return ride.id;
 }

@@ -63,6 +63,12 @@ export async function tourRides(tour: Tour, operator: TourUser): Promise<void> {
   await RideScene.play(tour, (scene) => rideByCard(tour, scene, operator));
 
   await RideScene.play(tour, async (scene) => {
+    await scene.driver.call('startTrip', await scene.bookAndArrive('cash'));
+    await scene.complete();
+    await scene.driver.call('recordCash', { ...scene.id, amount: scene.ride.estimate.total });
+  });
+
+  await RideScene.play(tour, async (scene) => {
     await scene.cancelOnTheWay();
     await operator.call('billDistance', scene.id);
     await operator.call('waiveBalance', { ...scene.id, reason: 'The wrong driver came' });

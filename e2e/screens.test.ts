@@ -5,6 +5,7 @@ import {
   acceptNext,
   book,
   drive,
+  driverAt,
   fixAt,
   market,
   northOfStation,
@@ -57,6 +58,7 @@ test('signing in, and applying to drive', async () => {
   await choose(page, /^Bike/);
   await fill(page, 'Make and model', 'Honda PCX 125');
   await fill(page, 'Plate', 'NB AS 7');
+  await choose(page, /^Red/);
   await check('DriverApplication vehicle', 'What do you drive?');
   await press(page, 'Next');
   await fill(page, 'Licence number', 'B072RRE2I55');
@@ -189,6 +191,49 @@ test('booking', async () => {
   await check('Searching', 'Finding you a car');
   await server.advance(timing.searchMs);
   await check('Searching no driver', 'No drivers nearby');
+});
+
+test('finding each other', async () => {
+  const { server, rider, driver, page, openAs, check, button, pickMall } = await tour({ map: withPictures });
+  await driver.api.goOffline();
+  for (const unlucky of [rider, await server.rider()])
+    await book(server, unlucky, { pickup: northOfStation(-2000) });
+  await server.advance(timing.searchMs);
+  await openAs(driver);
+  await check('Home of a driver, unserved', /^2 riders found no driver/);
+  await press(page, /^Add your vehicle’s colour/);
+  await choose(page, /^Silver/);
+  await check('add-colour', 'Colour');
+  await press(page, 'Save');
+  await expect.poll(async () => (await driver.api.getDriverProfile()).profile.colour).toBe('silver');
+
+  const biker = await driverAt(server, northOfStation(600), 'bike');
+  await biker.api.setVehicleColour({ colour: 'red' });
+  await page.evaluate(() => localStorage.clear());
+  await openAs(rider);
+  await press(page, 'Where to?');
+  await fill(page, 'Drop-off', 'Lindetalcenter');
+  await pickMall();
+  await press(page, 'Add a note');
+  await fill(page, 'How to find you', 'North gate, red jacket');
+  await check('note-button', 'Note for your driver');
+  await press(page, 'Done');
+  await check('RideOptions with a note', 'Note added');
+  await press(page, /^Book bike/);
+  const ride = await acceptNext(biker);
+  await biker.api.sendMessage({ ...tapOn(ride), phrase: 'on_my_way' });
+  await check('LiveTrip with a message', 'I’m on my way');
+  for (const name of [/^Message, /, 'Call', 'SOS']) await expectWhole(button(name));
+  await press(page, 'Call');
+  await fill(page, 'Your message', 'I’m under the clock, next to the ticket machines');
+  await press(page, 'Send');
+  await check('Messages', /Sent$/);
+
+  await rider.api.sendMessage({ ...tapOn(ride), phrase: 'coming_out' });
+  await biker.api.setMode({ mode: 'driver' });
+  await page.evaluate(() => localStorage.clear());
+  await openAs(biker);
+  await check('DriverTrip with a note', /North gate/);
 });
 
 test('a ride, as its rider', async () => {

@@ -18,6 +18,7 @@ async function applyToDrive(driver: Page) {
   await driver.getByRole('radio', { name: /^Car/ }).click();
   await fill(driver, 'Make and model', 'Toyota Corolla');
   await fill(driver, 'Plate', 'NB JW 42');
+  await driver.getByRole('radio', { name: 'Silver' }).click();
   await press(driver, 'Next');
   await fill(driver, 'Licence number', 'B072RRE2I55');
   await press(driver, 'Next');

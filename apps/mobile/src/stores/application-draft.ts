@@ -1,4 +1,10 @@
-import { type DriverProfile, type PhotoKind, photoKinds, type VehicleType } from '@ride/contract';
+import {
+  type DriverProfile,
+  type PhotoKind,
+  photoKinds,
+  type VehicleColour,
+  type VehicleType,
+} from '@ride/contract';
 import { create } from 'zustand';
 
 export const applicationSteps = ['vehicle', 'licence', 'photos', 'review'] as const;
@@ -6,6 +12,7 @@ export type ApplicationStep = (typeof applicationSteps)[number];
 
 export interface TypedDetails {
   vehicleType?: VehicleType;
+  colour?: VehicleColour;
   make: string;
   plate: string;
   licenceNo: string;
@@ -54,7 +61,7 @@ export function draftFromProfile(profile: DriverProfile): void {
   useApplicationDraft.setState({
     begun: true,
     step: 'review',
-    details: { vehicleType, make, plate, licenceNo },
+    details: { vehicleType, make, plate, licenceNo, colour: profile.colour ?? undefined },
     photos: sentPhotos(profile),
   });
 }

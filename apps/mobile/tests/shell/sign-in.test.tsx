@@ -55,6 +55,18 @@ test('AC1 a fresh install signs in, completes Profile setup and lands on the map
   });
 });
 
+test('"I want to drive" leads through sign-in and the profile to the application', async () => {
+  grants(phone.server.addUser({ name: null, phone: null }));
+  await launchApp();
+  await tap('I want to drive');
+  phone.launchUrl = linkBack();
+  await restartApp();
+  await type('Name', 'Jonas Weber');
+  await type('Phone number', '0151 12345678');
+  await tap('Save and continue');
+  expect(screen.getByText('Apply to drive')).toBeOnTheScreen();
+});
+
 test('a code that arrives twice by deep link after a dismissed prompt is exchanged once, and a wrong state never', async () => {
   grants(phone.server.addUser());
   await launchApp();

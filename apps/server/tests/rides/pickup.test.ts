@@ -66,9 +66,14 @@ test('an approved driver adds a colour and stays approved, and riders see it wit
     online: true,
     colour: 'red',
   });
+  const { profile } = await driver.api.getDriverProfile();
+  expect(await driver.api.applyToDrive({ ...profile!, colour: 'blue' })).toEqual({
+    ...profile,
+    colour: 'blue',
+  });
   const next = await book(server, rider);
   await acceptNext(driver);
-  expect((await rider.api.getRide({ rideId: next.id })).driver).toMatchObject({ colour: 'red', trips: 1 });
+  expect((await rider.api.getRide({ rideId: next.id })).driver).toMatchObject({ colour: 'blue', trips: 1 });
 });
 
 test('drivers see a square in which two riders lately found nobody, and never one rider', async () => {

@@ -4,6 +4,7 @@ import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'r
 
 import { useScheme } from '@/hooks/use-palette';
 
+import { AreaCircle } from './area-circle';
 import { MapCredit } from './map-credit';
 import { MapFallback } from './map-fallback';
 import { MapMarker } from './map-marker';
@@ -50,6 +51,9 @@ function DrawnMap(props: CityMapProps & { onFail(): void }): ReactElement {
         ))}
         {props.walks?.map((walk) => (
           <WalkingLine key={walk.end} walk={walk} ringAt={centrePin ? 'stopPoint' : 'place'} />
+        ))}
+        {props.areas?.map((area) => (
+          <AreaCircle key={`${area.lat} ${area.lng} ${area.riders}`} area={area} />
         ))}
         {nearby && <NearbyMarkers vehicles={nearby} />}
         {ownPosition && (

@@ -1,4 +1,4 @@
-import type { LatLng, NearbyVehicle, VehicleType } from '@ride/contract';
+import type { LatLng, NearbyVehicle, UnservedArea, VehicleType } from '@ride/contract';
 
 import type { Walk } from '@/utils/walks';
 
@@ -49,6 +49,7 @@ export interface CityMapProps {
   lines?: readonly MapLine[];
   walks?: readonly Walk[];
   nearby?: readonly NearbyVehicle[];
+  areas?: readonly UnservedArea[];
   pulseAt?: LatLng | null;
   tracked?: TrackedVehicle | null;
   /** Draws a fixed pin on the centre of the uncovered area, for choosing a point by moving the map. */

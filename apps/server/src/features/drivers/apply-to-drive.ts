@@ -9,6 +9,7 @@ import { announceDriver } from './availability';
 import type { DriversDeps } from './deps';
 import { enrolDriver } from './enrol-driver';
 import { findDriverProfile, toDriverProfile } from './profiles';
+import { setColour } from './set-colour';
 
 async function assertOwnPhotos(db: Db, userId: string, photos: DriverApplication['photos']): Promise<void> {
   const own = await db.selectFrom('photos').select(['id', 'kind']).where('userId', '=', userId).execute();
@@ -20,14 +21,16 @@ async function assertOwnPhotos(db: Db, userId: string, photos: DriverApplication
   }
 }
 
-/** Any change, of the vehicle or of a document, needs a new approval. */
+/** Any change of the vehicle or of a document, but for the colour, needs a new approval. */
 export const applyToDrive: Handler<'applyToDrive', DriversDeps> = (ctx, application, { id: userId }) =>
   transact(ctx, async (tx) => {
     assertProfileComplete(await lockUser(tx.db, userId));
     const earlier = await findDriverProfile(tx.db, userId);
     if (earlier?.status === 'suspended') throw new Refusal('driver_suspended');
-    const isUnchanged = isDeepStrictEqual(earlier, { ...earlier, ...application });
-    if (earlier && earlier.status !== 'rejected' && isUnchanged) return earlier;
+    const { colour, ...checked } = application;
+    const isUnchanged = isDeepStrictEqual(earlier, { ...earlier, ...checked });
+    if (earlier && earlier.status !== 'rejected' && isUnchanged)
+      return colour ? setColour(ctx, tx, userId, colour) : earlier;
     if ((await findActiveRide(tx.db, userId))?.driverId === userId) throw new Refusal('ride_active');
     await assertOwnPhotos(tx.db, userId, application.photos);
 

@@ -1,4 +1,4 @@
-import { photoKinds } from '@ride/contract';
+import { type DriverProfile, photoKinds } from '@ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import type { ApplicationDraft, ApplicationStep, TypedDetails } from '@/stores/a
 import { PhotoPreview } from './photo-preview';
 
 interface Props {
-  details: TypedDetails;
+  details: TypedDetails | DriverProfile;
   photos: ApplicationDraft['photos'];
   /** Given while the application can still be changed. */
   onEdit?: (step: ApplicationStep) => void;
@@ -21,7 +21,7 @@ interface Props {
 
 export function ApplicationSummary({ details, photos, onEdit }: Props): ReactElement {
   const t = useTranslation();
-  const { vehicleType, make, plate, licenceNo } = details;
+  const { vehicleType, make, colour, plate, licenceNo } = details;
   return (
     <Card>
       <Part step="vehicle" onEdit={onEdit}>
@@ -30,7 +30,11 @@ export function ApplicationSummary({ details, photos, onEdit }: Props): ReactEle
           <View style={styles.fill}>
             <AppText weight="medium">{make}</AppText>
             <AppText kind="small" tone="quiet">
-              {[vehicleType && t(`common.vehicle.${vehicleType}`), plate.trim().toUpperCase()]
+              {[
+                vehicleType && t(`common.vehicle.${vehicleType}`),
+                colour && t(`pickup.colour.names.${colour}`),
+                plate.trim().toUpperCase(),
+              ]
                 .filter(Boolean)
                 .join(' · ')}
             </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '@/components/common/form-field';
@@ -8,6 +8,7 @@ import { DocumentDrawing } from '@/components/svg/document-drawing';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
 
+import { ColourPicker } from '../colour-picker';
 import type { DetailsControl } from './use-application-form';
 import { VehiclePicker } from './vehicle-picker';
 
@@ -26,6 +27,7 @@ const codeInput = {
 export function VehicleStep({ control, onDone }: Props): ReactElement {
   const t = useTranslation();
   const vehicleType = useWatch({ control, name: 'vehicleType' });
+  const { field: colour, fieldState } = useController({ control, name: 'colour' });
   return (
     <>
       <VehiclePicker control={control} />
@@ -42,9 +44,10 @@ export function VehicleStep({ control, onDone }: Props): ReactElement {
         name="plate"
         label={t('driver.apply.plate')}
         hint={t('driver.apply.plateHint')}
-        onSubmitEditing={onDone}
+        onSubmitEditing={() => colour.value && onDone()}
         {...codeInput}
       />
+      <ColourPicker value={colour.value} onChange={colour.onChange} isMissing={fieldState.invalid} />
     </>
   );
 }

@@ -14,11 +14,11 @@ import {
 } from '@/stores/application-draft';
 import { applyDriverProfile } from '@/stores/live';
 
-export type Details = Omit<DriverApplication, 'photos'>;
+export type Details = Required<Omit<DriverApplication, 'photos'>>;
 export type DetailsControl = Control<Details>;
 
-const detailsSchema = applicationSchema.omit({ photos: true });
-const fieldsOf = { vehicle: ['vehicleType', 'make', 'plate'], licence: ['licenceNo'] } as const;
+const detailsSchema = applicationSchema.omit({ photos: true }).required({ colour: true });
+const fieldsOf = { vehicle: ['vehicleType', 'make', 'plate', 'colour'], licence: ['licenceNo'] } as const;
 
 export interface ApplicationForm {
   control: DetailsControl;

@@ -19,11 +19,14 @@ import { useLive } from '@/stores/live';
 
 import { LocationNotice, useLocationProblem } from '../location-notice';
 import { statusStyles } from '../status-styles';
+import { AddColour } from './add-colour';
 import { CancelledNotice, useJustCancelled } from './cancelled-notice';
 import { OnlineSwitch } from './online-switch';
 import { ScanningBar } from './scanning-bar';
 import { TakenOptions } from './taken-options';
+import { UnservedNotice } from './unserved-notice';
 import { useOnlineToggle } from './use-online-toggle';
+import { useUnservedAreas } from './use-unserved-areas';
 
 interface Props {
   profile: DriverProfile;
@@ -50,6 +53,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
   const situation = situationOf(online, useOnline(), onTrip);
   const locationProblem = useLocationProblem();
   const notificationsRefused = useNotificationsRefused();
+  const { nearest } = useUnservedAreas();
   const cancelled = useJustCancelled();
   const { onToggle, busy, problem } = useOnlineToggle(profile);
   const approved = status === 'approved';
@@ -76,6 +80,8 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
       <Notice key="silence" icon="signal-off" text={t('driver.home.silenced')} />
     ),
     cancelled && <CancelledNotice key="cancelled" ride={cancelled} />,
+    nearest && <UnservedNotice key="unserved" area={nearest} />,
+    approved && !online && !profile.colour && <AddColour key="colour" />,
     hasOwnOptions && <TakenOptions key="options" profile={profile} />,
   ].filter(Boolean);
 

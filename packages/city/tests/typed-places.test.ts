@@ -25,6 +25,9 @@ describe('a grid as in Colombia', () => {
     road(map, `Calle ${number}`, ...Object.values(carreras).map((x) => [x, y]), [1500, y]);
   for (const [number, x] of Object.entries(carreras))
     road(map, `Carrera ${number}`, ...Object.values(calles).map((y) => [x, y]));
+  road(map, 'Carrera 19', [1000, 1000], [1000, 500], [1000, 400]);
+  road(map, 'Calle 15 Oeste', [1000, 500], [1200, 500]);
+  road(map, 'Calle 16 W', [1000, 400], [1200, 400]);
   house(map, 'Calle 16', '20-30', [1130, 1210]);
   house(map, 'Calle 15A', '20-30', [1130, 1160]);
   const city = open(map);
@@ -44,6 +47,8 @@ describe('a grid as in Colombia', () => {
   test.each([
     ['Kr 20 # 14-40', 'Carrera 20 # 14-40', at(1100, 1040)],
     ['Calle 14 # 20 a - 15', 'Calle 14 # 20A-15', at(1175, 1000)],
+    ['Kr 19 # 15W-20', 'Carrera 19 # 15 W-20', at(1000, 480)],
+    ['Kr 19 # 15-20 oeste', 'Carrera 19 # 15-20 OESTE', at(1000, 480)],
     ['Calle 14 # 22-50', 'Calle 14 # 22-50', at(1350, 1000)],
     ['Calle 14 # 21-10', 'Calle 14 # 21-10', at(1222, 1000)],
     ['Cra 20 con Calle 15', 'Carrera 20 & Calle 15', at(1100, 1100)],

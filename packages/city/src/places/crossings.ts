@@ -7,7 +7,9 @@ const CORNER =
   esquina con, esquina com, esq, cruce, cruce de, cruce con, angolo, angolo con, angolo tra, ang, incrocio, incrocio con,
   incrocio tra, angle, coin, croisement, cruzamento, cruzamento com, угол, на углу, перекрёсток, пересечение`);
 const AND = anyOf('and, at, und, con, y, x, por, e, ed, et, com, и, с, х');
-const STARTS_NAME = anyOf('calle, cl, cll, carrera, cra, kr, avenida, via, viale, corso, rua, rue, triq');
+const STARTS_NAME = anyOf(
+  'calle, cl, cll, carrera, cra, kr, diagonal, transversal, avenida, via, viale, corso, rua, rue, triq',
+);
 const ENDS_NAME = `(?:${anyOf('street, st, road, rd, avenue, ave')}|strasse|str\\.?|weg)`;
 
 const LEADING_CORNER = new RegExp(

@@ -13,15 +13,16 @@ export interface GridAddress {
   number: string;
   cross: number;
   metres: number;
-  /** Sur, Este and so on, which count the other way from the grid's origin. */
+  /** The initial of Sur, Este and so on, which count the other way from the grid's origin. */
   quarter?: string;
 }
 
 // With the slips that maps have: Calee, Carrea, K28.
 const CALLE = /^(?:(?:av\w* )?c[al]*l[le]*|ac|diag\w*|dg) ?(?=\d)/;
 const CARRERA = /^(?:(?:av\w* )?(?:ca?r[rea]*|k[ra]*)|ak|trans\w*|tv|tr) ?(?=\d)/;
-const QUARTER = '(sur|este|norte|oeste)';
-const NUMBER = '(\\d{1,3}) ?([a-h](?![a-z]))? ?(bis(?: [a-h](?![a-z]))?)?';
+// Folding makes "oste" of "oeste".
+const QUARTER = '((?:sur|este|norte|oste|[nsow])(?![a-z]))';
+const NUMBER = '(\\d{1,3}) ?([a-m](?![a-z]))? ?(bis(?: [a-h](?![a-z]))?)?';
 const PLATE = `${NUMBER} ?${QUARTER}?`;
 const SIGN = '(?:#|(?<![a-z])(?:numero|num|nro|no|nr|n)[.°:]*)';
 const WITH_SIGN = new RegExp(
@@ -30,7 +31,7 @@ const WITH_SIGN = new RegExp(
 const WITHOUT_SIGN = new RegExp(
   `^(\\D{1,20}\\d{1,3}\\D{0,12}?)[ ,]+${PLATE} ?[-–— ] ?(\\d{1,3})(?!\\d) ?${QUARTER}?`,
 );
-const STREET_NUMBER = new RegExp(`^\\D*${NUMBER} ?(?:${QUARTER}|([wo]))?`);
+const STREET_NUMBER = new RegExp(`^\\D*${NUMBER} ?${QUARTER}?`);
 const ENDS_IN_NUMBER = new RegExp(`\\d\\w*(?: (?:bis|\\w|${QUARTER}))*$`);
 
 const BLOCK_M = 90;
@@ -39,7 +40,12 @@ const COST = { estimate: 0.3, nearMiss: 0.3, missingCross: 0.5, perBlock: 0.05 }
 
 /** 20 < 20 bis < 20A < 20B < 21. */
 function ordinalOf(digits: string, letter = '', bis = ''): number {
-  return Number(digits) + (letter ? 0.4 + (letter.charCodeAt(0) - 97) * 0.07 : 0) + (bis ? 0.03 : 0);
+  return Number(digits) + (letter ? 0.4 + (letter.charCodeAt(0) - 97) * 0.04 : 0) + (bis ? 0.03 : 0);
+}
+
+/** Oeste is also written O and W. */
+function initialOf(quarter: string | undefined): string | undefined {
+  return quarter?.[0].replace('w', 'o');
 }
 
 function axisOf(words: readonly string[]): RegExp | undefined {
@@ -57,14 +63,17 @@ export function parseGridAddress(typed: string): GridAddress | undefined {
   // "Mühlenstraße Nr. 12" is an ordinary address.
   if (!digits || (!axisOf(streetWords) && (metres === undefined || !WITH_SIGN.test(folded))))
     return undefined;
-  const quarter = quarterBefore ?? quarterAfter;
-  const cross = [digits + (letter ?? ''), bis].filter(Boolean).join(' ');
+  const cross = [digits + (letter ?? ''), bis, quarterBefore].filter(Boolean).join(' ');
   return {
     streetWords,
-    number: [[cross, metres].filter(Boolean).join('-'), quarter].filter(Boolean).join(' ').toUpperCase(),
+    number: [[cross, metres].filter(Boolean).join('-'), quarterAfter]
+      .filter(Boolean)
+      .join(' ')
+      .replace('oste', 'oeste')
+      .toUpperCase(),
     cross: ordinalOf(digits, letter, bis),
     metres: Number(metres ?? 0),
-    quarter,
+    quarter: initialOf(quarterBefore ?? quarterAfter),
   };
 }
 
@@ -82,8 +91,8 @@ function cornersOf(context: SearchContext, street: Entry, quarter?: string): Cor
     const otherAxis = axisOf(other.names[0]);
     const match = otherAxis && otherAxis !== axis && STREET_NUMBER.exec(other.names[0].join(' '));
     if (!match) return [];
-    const [, digits, letter, bis, inFull, west] = match;
-    return [{ lat, lng, touches, ordinal: ordinalOf(digits, letter, bis), quarter: west ? 'oeste' : inFull }];
+    const [, digits, letter, bis, quarter] = match;
+    return [{ lat, lng, touches, ordinal: ordinalOf(digits, letter, bis), quarter: initialOf(quarter) }];
   });
   const inQuarter = corners.filter((corner) => corner.quarter === quarter);
   return inQuarter.length > 0 ? inQuarter : corners;

@@ -60,6 +60,19 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    ignores: ['**/touchable.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXOpeningElement[name.name="Pressable"] > JSXAttribute[name.name="onPress"]',
+          message: 'Use Touchable, which keeps a second tap off the next screen.',
+        },
+      ],
+    },
+  },
   serverModules,
   Object.entries(layers).map(([folder, allowed]) => ({
     files: [`${folder}/src/**/*.{ts,tsx}`],

@@ -1,7 +1,7 @@
 import { isRefusal, type Quote, type QuotedOption } from '@ride/contract';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { cardName } from '@/components/account/payment-rows';
 import { AppText } from '@/components/common/app-text';
@@ -9,6 +9,7 @@ import { Divider } from '@/components/common/card';
 import { Icon, type IconName } from '@/components/common/icon';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, space, touchSize } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePayment } from '@/hooks/use-payment';
@@ -43,7 +44,7 @@ function LinkRow({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -56,7 +57,7 @@ function LinkRow({
       <AppText kind="small" weight="medium" tone="goldText">
         {action}
       </AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,12 +1,13 @@
 import { limits } from '@ride/contract';
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Field } from '@/components/common/field';
 import { Icon } from '@/components/common/icon';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { PillButton } from '@/components/common/pill-button';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, space, touchSize } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
 import { useTripDraft } from '@/stores/trip-draft';
@@ -21,7 +22,7 @@ export function NoteButton(): ReactElement {
   const close = (): void => setIsOpen(false);
   return (
     <>
-      <Pressable
+      <Touchable
         role="button"
         aria-label={label}
         onPress={() => setIsOpen(true)}
@@ -31,7 +32,7 @@ export function NoteButton(): ReactElement {
         <AppText kind="small" weight="medium" tone="goldText" style={styles.label}>
           {label}
         </AppText>
-      </Pressable>
+      </Touchable>
       {isOpen && (
         <ModalSheet
           title={t('messages.note.title')}

@@ -1,10 +1,11 @@
 import { NO_SURGE_BP, type QuotedOption } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { Tag } from '@/components/common/tag';
+import { Touchable } from '@/components/common/touchable';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -44,7 +45,7 @@ export function OptionCard({ option, currency, tags, selected, compact, onPress 
         ];
   const tagLabels = tags.map((tag) => t(`booking.options.${tag}`));
   return (
-    <Pressable
+    <Touchable
       role="radio"
       aria-checked={selected}
       aria-label={[
@@ -111,7 +112,7 @@ export function OptionCard({ option, currency, tags, selected, compact, onPress 
           <Tag label={tagLabels.join(' · ')} tone={tags[0].startsWith('cheap') ? 'success' : 'goldText'} />
         </View>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, space, touchSize } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
@@ -13,7 +14,7 @@ export function WalkRow({ walk, onPress }: { walk: Walk; onPress: () => void }):
   const t = useTranslation();
   const distance = useFormat().distance(walk.distanceM);
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={t(`stops.walk.${walk.end}`, { distance })}
       onPress={onPress}
@@ -23,7 +24,7 @@ export function WalkRow({ walk, onPress }: { walk: Walk; onPress: () => void }):
       <AppText kind="small" weight="medium" style={styles.text}>
         {t(`stops.walk.${walk.end}`, { distance })}
       </AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 

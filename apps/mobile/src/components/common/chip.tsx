@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
 
 interface Props {
   label: string;
@@ -20,7 +21,7 @@ interface Props {
 export function Chip({ label, onPress, icon, selected, role }: Props): ReactElement {
   const palette = usePalette();
   return (
-    <Pressable
+    <Touchable
       role={role ?? (selected === undefined ? 'button' : 'radio')}
       aria-label={label}
       aria-checked={selected}
@@ -43,7 +44,7 @@ export function Chip({ label, onPress, icon, selected, role }: Props): ReactElem
       >
         {label}
       </AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 

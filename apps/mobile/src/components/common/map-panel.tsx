@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { type LayoutChangeEvent, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -7,6 +7,8 @@ import { radius, softShadow, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
+
+import { Touchable } from './touchable';
 
 interface Props {
   /** Always shown; dragging it folds the body away. */
@@ -94,7 +96,7 @@ export function MapPanel({
         <GestureDetector gesture={drag}>
           <View collapsable={false}>
             {children ? (
-              <Pressable
+              <Touchable
                 role="button"
                 aria-label={t(folded ? 'common.panel.expand' : 'common.panel.collapse')}
                 hitSlop={10}
@@ -102,7 +104,7 @@ export function MapPanel({
                 style={styles.handle}
               >
                 <View style={[styles.grip, { backgroundColor: palette.outline }]} />
-              </Pressable>
+              </Touchable>
             ) : (
               <View style={styles.handle} />
             )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { pressedStyle, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -7,6 +7,7 @@ import { useTranslation } from '@/hooks/use-translation';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
+import { Touchable } from './touchable';
 
 interface Props {
   label: string;
@@ -20,7 +21,8 @@ export function StarPicker({ label, value, onChange, disabled }: Props): ReactEl
   return (
     <View role="radiogroup" aria-label={label} style={styles.picker}>
       {[1, 2, 3, 4, 5].map((count) => (
-        <Pressable
+        <Touchable
+          repeatable
           key={count}
           role="radio"
           aria-label={t('common.stars', { count })}
@@ -34,7 +36,7 @@ export function StarPicker({ label, value, onChange, disabled }: Props): ReactEl
             size={40}
             tone={count <= value ? 'gold' : 'outline'}
           />
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );

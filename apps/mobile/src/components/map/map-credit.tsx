@@ -1,8 +1,9 @@
 import { mapCreditUrl } from '@ride/client/map-style';
 import type { ReactElement } from 'react';
-import { Linking, Pressable, StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
@@ -13,7 +14,7 @@ import { CREDIT_INSET } from './map-surface';
 export function MapCredit({ bottom }: { bottom: number }): ReactElement {
   const { card } = usePalette();
   return (
-    <Pressable
+    <Touchable
       role="link"
       onPress={() => void Linking.openURL(mapCreditUrl)}
       style={({ pressed }) => [styles.target, { bottom }, pressed && pressedStyle]}
@@ -26,7 +27,7 @@ export function MapCredit({ bottom }: { bottom: number }): ReactElement {
       >
         {useTranslation()('map.credit')}
       </AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 

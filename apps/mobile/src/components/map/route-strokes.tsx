@@ -1,23 +1,22 @@
 import { decodeLine, type LatLng } from '@ride/contract';
 import { memo, type ReactElement, useMemo } from 'react';
 
-import { usePalette, useScheme } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/use-palette';
 
-import { MapStroke } from './map-stroke';
 import type { MapLine } from './map-props';
+import { MapStroke } from './map-stroke';
 
 const WIDTH = 5;
-const EDGE_COLOUR = { light: '#8F6F33', dark: '#09111C' };
 
 export const RouteStroke = memo(function RouteStroke({
   points,
 }: {
   points: readonly LatLng[];
 }): ReactElement {
-  const { gold } = usePalette();
+  const { gold, routeEdge } = usePalette();
   return (
     <>
-      <MapStroke points={points} colour={EDGE_COLOUR[useScheme()]} width={WIDTH + 2} isEdge />
+      <MapStroke points={points} colour={routeEdge} width={WIDTH + 2} isEdge />
       <MapStroke points={points} colour={gold} width={WIDTH} />
     </>
   );

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, space, touchSize } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
@@ -20,7 +21,7 @@ export function UnreadMessage({ ride }: { ride: Ride }): ReactElement | null {
   if (!newest) return null;
   const text = messageText(newest, t);
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={`${t('messages.from', { name: otherName(ride) })}: ${text}`}
       onPress={() => navigation.navigate('Messages')}
@@ -31,7 +32,7 @@ export function UnreadMessage({ ride }: { ride: Ride }): ReactElement | null {
         {text}
       </AppText>
       <Icon name="chevron-right" size={20} tone="onGold" />
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/common/icon';
 import { RoundButton } from '@/components/common/round-button';
 import { StopMark } from '@/components/common/stop-mark';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, space, touchSize, fontFamilies, typeScale } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
@@ -58,7 +59,7 @@ function StopField({ end, addresses, editing, typed, onEdit, onType }: FieldProp
         style={[styles.input, { color: palette.text }]}
       />
       {active && value !== '' && (
-        <Pressable
+        <Touchable
           role="button"
           aria-label={t('booking.search.clear')}
           onPress={() => {
@@ -68,7 +69,7 @@ function StopField({ end, addresses, editing, typed, onEdit, onType }: FieldProp
           style={({ pressed }) => [styles.clear, pressed && pressedStyle]}
         >
           <Icon name="close-circle" size={20} tone="quiet" />
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

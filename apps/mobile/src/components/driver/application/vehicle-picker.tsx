@@ -1,10 +1,11 @@
 import { standardOptions, vehicleTypes } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
+import { Touchable } from '@/components/common/touchable';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -24,7 +25,7 @@ export function VehiclePicker({ control }: { control: DetailsControl }): ReactEl
     <View style={styles.picker}>
       <View role="radiogroup" aria-label={t('driver.apply.vehicleType')} style={styles.row}>
         {vehicleTypes.map((type) => (
-          <Pressable
+          <Touchable
             key={type}
             role="radio"
             aria-label={t(`common.vehicle.${type}`)}
@@ -46,7 +47,7 @@ export function VehiclePicker({ control }: { control: DetailsControl }): ReactEl
                 <Icon name="check-circle" size={20} tone="goldText" />
               </View>
             )}
-          </Pressable>
+          </Touchable>
         ))}
       </View>
       {error && (

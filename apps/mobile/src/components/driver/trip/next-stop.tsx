@@ -1,11 +1,12 @@
 import type { Stop } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { StopMark } from '@/components/common/stop-mark';
 import { toast } from '@/components/common/toasts';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
@@ -40,7 +41,7 @@ export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
         </View>
       </View>
       {waitingSince === null && (
-        <Pressable
+        <Touchable
           role="button"
           aria-label={t('driver.trip.navigate')}
           onPress={() => openDirections(stop).catch(() => toast(t('driver.trip.navigateFailed'), 'error'))}
@@ -54,7 +55,7 @@ export function NextStop({ end, stop, waitingSince }: Props): ReactElement {
           <AppText kind="caption" weight="semibold" tone="inverse" maxFontSizeMultiplier={1.3}>
             {t('driver.trip.navigate')}
           </AppText>
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

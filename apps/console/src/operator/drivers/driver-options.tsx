@@ -1,7 +1,7 @@
 import type { DriverRecord, RideOptionRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { optionName, useRideOptions } from '../fares/ride-options';
+import { optionName, useOptionRecords } from '../fares/ride-options';
 import { CheckboxesField } from '../parts/choice-fields';
 import type { Question } from '../parts/change-dialog';
 import { DialogButton } from '../parts/dialog-button';
@@ -9,7 +9,7 @@ import { DialogButton } from '../parts/dialog-button';
 const schema = z.object({ optionIds: z.array(z.string()).min(1, 'Tick at least one.') });
 
 export function useOptionsFor({ vehicleType }: DriverRecord): RideOptionRecord[] {
-  return useRideOptions().filter((option) => option.vehicleType === vehicleType);
+  return useOptionRecords().filter((option) => option.vehicleType === vehicleType);
 }
 
 /** Such as "Car, XL (not taking)". */

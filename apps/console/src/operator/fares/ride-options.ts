@@ -8,7 +8,7 @@ export const rideOptionsQuery = queryOptions({
 });
 
 /** Also those that are switched off. Empty until they have loaded. */
-export function useRideOptions(): RideOptionRecord[] {
+export function useOptionRecords(): RideOptionRecord[] {
   return useQuery(rideOptionsQuery).data?.options ?? [];
 }
 

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
 import { humanize } from '../labels';
-import { optionName, useRideOptions } from '../fares/ride-options';
+import { optionName, useOptionRecords } from '../fares/ride-options';
 import { UserLink } from '../parts/user-link';
 
 /** What follows the operator's name. */
@@ -54,7 +54,7 @@ function FaresLine({ fares }: { fares: FareFigures }): ReactElement {
 
 export function ActionSentence({ entry }: { entry: OperatorAction }): ReactElement {
   const { action, person, money, fares, note } = entry;
-  const option = useRideOptions().find(({ optionId }) => optionId === entry.targetId);
+  const option = useOptionRecords().find(({ optionId }) => optionId === entry.targetId);
   const personName = person?.name ?? person?.email;
   const parts: Partial<Record<string, ReactNode>> = {
     '{person}': personName ? <UserLink id={person?.id ?? null} name={personName} /> : 'a deleted account',

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { withinBounds } from '@ride/contract';
 import { CityError } from './city-error';
@@ -12,6 +12,7 @@ import { drivesOnLeft } from './settings/country-facts';
 import { inferSettings } from './settings/infer-settings';
 import { packCityFile } from './store/city-file';
 import { type CityData, DATA_FILE, EXTRACT_FILE, SETTINGS_FILE, writeCityFolder } from './store/city-folder';
+import { SPEEDS_FILE } from './store/learned-speeds';
 import { buildTiles } from './tiles';
 
 export interface ImportReport {
@@ -57,7 +58,9 @@ export async function importCity(
   if (given.centre && !withinBounds(given.centre, extract.bounds)) {
     throw new CityError('The centre is outside the map. Give it as latitude, then longitude.');
   }
-  const chosen = { ...(await earlierSettings(outDir, extract)), ...given };
+  const earlier = await earlierSettings(outDir, extract);
+  const isAnotherCity = existsSync(join(outDir, SETTINGS_FILE)) && !earlier.centre;
+  const chosen = { ...earlier, ...given };
   const settings = inferSettings(extract, pbfFile, chosen);
 
   const data = buildCityData(extract, settings, onProgress);
@@ -67,6 +70,7 @@ export async function importCity(
     [SETTINGS_FILE]: `${JSON.stringify(settings, null, 2)}\n`,
     [DATA_FILE]: packCityFile(data),
   });
+  if (isAnotherCity) await rm(join(outDir, SPEEDS_FILE), { force: true });
 
   const inferred = (Object.keys(settings) as (keyof CitySettings)[]).filter((key) => !(key in chosen));
   return { settings, inferred, roadCount: data.roads.network.firstPoint.length - 1 };

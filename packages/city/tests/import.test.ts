@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fareStepOf } from '@ride/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { bundledMapFile, importCity, openCity, type ImportReport } from '../src';
+import { bundledMapFile, importCity, openCity, SpeedModel, writeSpeeds, type ImportReport } from '../src';
 import { mapBounds } from '../src/osm/map-bounds';
 import { NodePositions } from '../src/osm/node-positions';
 import { checkChoices } from '../src/settings/city-settings';
@@ -69,10 +69,19 @@ test('a missing file is refused', async () => {
   await expect(importCity(join(scratch, 'none.pbf'), cityDir)).rejects.toThrow(/no such file/);
 });
 
-test("a newer map of the same city keeps the operator's settings", async () => {
+test("a newer map of the same city keeps the operator's settings and the learned speeds", async () => {
   const dir = await withSettings({ trafficFactor: 1.4 });
+  await writeSpeeds(dir, SpeedModel.empty);
   const { settings } = await importCity(bundledMapFile, dir, { name: 'Vier Tore' });
+  expect(await readdir(dir)).toContain('speeds.bin.gz');
   expect(settings).toMatchObject({ name: 'Vier Tore', trafficFactor: 1.4, emergencyNumber: '110' });
+});
+
+test("a map of another city keeps none of the folder's speeds", async () => {
+  const dir = await withSettings({ centre: { lat: 41.15, lng: -8.61 } });
+  await writeSpeeds(dir, SpeedModel.empty);
+  await importCity(bundledMapFile, dir);
+  expect(await readdir(dir)).not.toContain('speeds.bin.gz');
 });
 
 test('an edited traffic factor takes effect without an import', async () => {

@@ -93,6 +93,16 @@ describe('fares', () => {
     expect(screen.getByText(/After that it costs €1\.50/)).toBeOnTheScreen();
   });
 
+  test.each([true, false])(
+    'the breakdown says whether the time allows for a busy hour: %s',
+    async (busyHour) => {
+      phone.server.state.busyHour = busyHour;
+      await openOptions();
+      await tap('Fare details');
+      expect(screen.queryAllByText(/allows for a busy hour/)).toHaveLength(Number(busyHour));
+    },
+  );
+
   test('the breakdown gives the distance finely enough to check it against the rate', async () => {
     const rider = returningRider();
     phone.server.state.tripSize = { distanceM: 4843, durationS: 720 };

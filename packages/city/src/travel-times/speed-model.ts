@@ -112,7 +112,7 @@ export class SpeedModel {
     return new SpeedModel(numbers.slice(0, written));
   }
 
-  /** As if one model had seen the trips of both. */
+  /** Roughly as if one model had seen the trips of both. */
   mergedWith(other: SpeedModel): SpeedModel {
     const merged = new Map<Term, Estimate>();
     for (let at = HEADER; at < other.numbers.length; at += ROW) {

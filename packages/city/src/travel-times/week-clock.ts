@@ -9,6 +9,7 @@ export interface TimeOfWeek {
   period: number;
 }
 
+export const PERIODS = [0, 1, 2, 3, 4];
 const QUARTER_HOUR_MS = 15 * 60_000;
 const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const FRIDAY_WEEKENDS = 'AF BD BH DZ EG IL IQ IR JO KW LY MV OM QA SA SD SY YE'.split(' ');

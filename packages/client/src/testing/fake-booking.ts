@@ -51,7 +51,7 @@ function quoteOption(
     fare,
     surgeBp,
     pickupEtaS: nearest ? straightRoad(nearest, pickup).durationS : null,
-    busyHour: false,
+    busyHour: state.busyHour,
     maxFare: fareCap(fare.total, tariff.fareStep),
     rates: ratesSchema.parse(tariff),
   };

@@ -122,6 +122,7 @@ export class FakeState {
   drivenSize: TripSize | null = null;
   /** When set, replaces the counts that surge is worked out from. */
   demand: { openRequests: number; idleDrivers: number } | null = null;
+  busyHour = false;
   maskedNumber: string | null = null;
   /** What the gateway's page does with the next card setup; null is a user who closed it. */
   nextCard: { brand: string; last4: string; declines: boolean } | null = {

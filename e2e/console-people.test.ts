@@ -118,7 +118,7 @@ test('an operator finds, blocks and unblocks a user, and hands out a reset link 
   await expect(rider.api.getAccount()).rejects.toEqual(refusal('account_blocked'));
   await press(page, 'Unblock');
   await page.getByRole('button', { name: 'Block', exact: true }).waitFor();
-  expect(await rider.api.getAccount()).toMatchObject({ id: rider.id });
+  await expect(rider.api.getAccount()).rejects.toEqual(refusal('signed_out'));
 
   await press(page, 'Reset link');
   const link = new URL(await page.getByLabel('Link to copy').inputValue());

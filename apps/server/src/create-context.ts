@@ -8,6 +8,7 @@ import type { Feature } from './core/feature';
 import { features } from './feature-list';
 import { ensureUser } from './features/accounts/create-account';
 import { cacheClosures } from './features/closures/cache';
+import { reviewNewName } from './features/drivers/review-new-name';
 import { cacheOperatorPlaces } from './features/operator-places/cache';
 import { createPayments } from './features/payments/create-payments';
 import type { PaymentGateway } from './features/payments/gateway';
@@ -124,6 +125,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
     // Calls from a feature to later ones.
     trackOf: (ride, from, to) => readTrack(core.db, ride, from, to),
     snapshotOf: (userId) => takeSnapshot(ctx, userId),
+    onRenamed: (tx, userId, oldName) => reviewNewName(ctx, tx, userId, oldName),
     onDriverOffline(userId) {
       fleetSync.update(userId, { online: false });
       return withdrawOfferFrom(ctx, userId);

@@ -102,7 +102,8 @@ test('blocking acts at once on requests, sockets and sign-in, is logged, and can
   expect(await signIn.json()).toMatchObject({ code: 'ACCOUNT_BLOCKED' });
 
   await operator.api.setUserBlocked({ userId: rider.id, blocked: false });
-  expect((await rider.api.getAccount()).id).toBe(rider.id);
+  await expect(rider.api.getAccount()).rejects.toMatchObject({ code: 'signed_out' });
+  expect((await signInSteps(server).submit('sign-in', rider.details.email)).status).toBe(200);
   expect((await operator.api.listActions()).items.slice(0, 2)).toMatchObject([
     { action: 'user.unblocked', targetId: rider.id, operatorEmail: operator.details.email },
     { action: 'user.blocked' },

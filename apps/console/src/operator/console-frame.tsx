@@ -6,6 +6,7 @@ import type { Overview } from './server-data';
 import { stepsLeft, useFirstRun } from './service/first-run-list';
 import { SignOutButton } from './sign-out-button';
 import { useSosWatch } from './sos-watch';
+import { UnsavedSos } from './unsaved-sos';
 
 const COUNT_CEILING = 100;
 
@@ -21,7 +22,7 @@ interface ConsoleFrameProps {
 }
 
 export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFrameProps): ReactElement {
-  const { isLive, isMuted } = useSosWatch(overview.openSos, isSignedIn);
+  const { isLive, isMuted, unsaved, dismiss } = useSosWatch(overview.openSos, isSignedIn);
   const isOnFares = useMatch('/console/fares') !== null;
   const firstRun = useFirstRun().data;
   const sections = [
@@ -57,6 +58,9 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
         <SignOutButton />
       </aside>
       <main className="op-stack">
+        {unsaved.map((report) => (
+          <UnsavedSos key={report.reporterId} report={report} onDismiss={() => dismiss(report)} />
+        ))}
         {overview.openSos > 0 && (
           <p className="op-problem op-sos" role="alert">
             <strong>
@@ -81,7 +85,9 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
             Some fares are not confirmed yet. <Link to="/console/fares">Check the fare tables</Link>
           </p>
         )}
-        <TabAlertContext value={tabAlerts(overview.openSos, isSignedIn)}>{children}</TabAlertContext>
+        <TabAlertContext value={tabAlerts(overview.openSos + unsaved.length, isSignedIn)}>
+          {children}
+        </TabAlertContext>
       </main>
     </div>
   );

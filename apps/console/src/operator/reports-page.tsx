@@ -49,9 +49,10 @@ function ReportEntry({ report, mapShown, onShowMap }: ReportEntryProps): ReactEl
             From: <UserLink id={report.reporterId} name={report.reporterName} />,
             Phone: reporterPhone && <a href={`tel:${reporterPhone}`}>{reporterPhone}</a>,
             Raised: dateTime(report.createdAt),
+            'Sent again': report.repeatedAt !== null && dateTime(report.repeatedAt),
             Position: position && `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`,
             'Position taken': positionAt !== null && (
-              <PositionAge at={positionAt} raisedAt={report.createdAt} />
+              <PositionAge at={positionAt} raisedAt={report.repeatedAt ?? report.createdAt} />
             ),
             Ride: rideId && <Link to={`/console/rides/${rideId}`}>Open the ride</Link>,
           }}

@@ -1,4 +1,5 @@
 import { openLiveLink } from '@ride/client';
+import type { SafetyReport } from '@ride/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useAlarm } from './alarm';
 import { reloadAll } from './server-data';
@@ -7,11 +8,18 @@ interface SosWatch {
   /** False while the link that brings new reports is down. */
   isLive: boolean;
   isMuted: boolean;
+  /** Those that the server could not store, the latest of each person. They last until dismissed, or stored after all. */
+  unsaved: SafetyReport[];
+  dismiss(report: SafetyReport): void;
 }
+
+const without = (reports: SafetyReport[], { reporterId }: SafetyReport): SafetyReport[] =>
+  reports.filter((report) => report.reporterId !== reporterId);
 
 /** Reloads when a report is raised, and on each connect for those missed. Sounds the alarm for a new SOS. */
 export function useSosWatch(openSos: number, isSignedIn: boolean): SosWatch {
-  const { isMuted, raise } = useAlarm(openSos > 0 || !isSignedIn);
+  const [unsaved, setUnsaved] = useState<SafetyReport[]>([]);
+  const { isMuted, raise } = useAlarm(openSos + unsaved.length > 0 || !isSignedIn);
   const [isLive, setIsLive] = useState(true);
 
   useEffect(() => {
@@ -21,9 +29,12 @@ export function useSosWatch(openSos: number, isSignedIn: boolean): SosWatch {
     const link = openLiveLink(
       { baseUrl: location.origin, onSignedOut: refresh },
       {
-        'report.raised': ({ category }) => {
-          if (category === 'sos') raise();
-          refresh();
+        'report.raised': (report) => {
+          if (report.category === 'sos') {
+            setUnsaved((held) => [...without(held, report), ...(report.unsaved ? [report] : [])]);
+            raise();
+          }
+          if (!report.unsaved) refresh();
         },
         snapshot: refresh,
         connection: setIsLive,
@@ -39,5 +50,5 @@ export function useSosWatch(openSos: number, isSignedIn: boolean): SosWatch {
     knownSos.current = openSos;
   }, [openSos, raise]);
 
-  return { isLive, isMuted };
+  return { isLive, isMuted, unsaved, dismiss: (report) => setUnsaved((held) => without(held, report)) };
 }

@@ -16,6 +16,12 @@ import { useFirstRun } from './service/first-run-list';
 
 const roleLabels = { rider: 'Rider', driver: 'Driver', admin: 'Operator' };
 
+const blockEffects = {
+  usual: 'They are signed out, and cannot sign in, book or drive until you unblock them.',
+  onTrip:
+    'A trip is under way. Until it is over, they are still tracked and can send an SOS or end it, and the rider can cancel without a fee. Then they are signed out, and cannot sign in, book or drive until you unblock them.',
+};
+
 function UserActions({ user, hasMail }: { user: UserRecord; hasMail: boolean }): ReactElement {
   const userId = user.id;
   const name = user.name ?? user.email;
@@ -40,7 +46,7 @@ function UserActions({ user, hasMail }: { user: UserRecord; hasMail: boolean }):
           danger
           label="Block"
           title={`Block ${name}?`}
-          effect="They are signed out, and cannot sign in, book or drive until you unblock them."
+          effect={user.onTrip ? blockEffects.onTrip : blockEffects.usual}
           confirm="Block user"
           send={() => operatorApi.setUserBlocked({ userId, blocked: true })}
         />
@@ -70,7 +76,8 @@ export function UsersPage(): ReactElement {
             columns={{
               Name: (user) => (
                 <>
-                  {user.name ?? 'No profile yet'} {user.blocked && <Tag alarming>Blocked</Tag>}
+                  {user.name ?? 'No profile yet'} {user.blocked && <Tag alarming>Blocked</Tag>}{' '}
+                  {user.onTrip && <Tag>On a trip</Tag>}
                   <small>
                     {user.roles.map((role) => roleLabels[role]).join(', ')}
                     {user.ratingAvg !== null && ` · rated ${user.ratingAvg.toFixed(1)}`}

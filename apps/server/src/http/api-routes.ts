@@ -24,7 +24,7 @@ export async function mountApi<Deps extends HttpDeps>(
       method,
       url: path,
       bodyLimit: serverLimits.bodyBytesByRoute[name],
-      onRequest: app.guard(access, requestRates.byRoute[name]),
+      onRequest: app.guard(access, requestRates.byRoute[name], name),
       async handler(request, reply) {
         const startedAt = performance.now();
         const fields = hasBody(method) ? bodyOf(request) : (request.query as object);

@@ -13,6 +13,6 @@ export function callRoute<Name extends RouteName, Deps>(
 ): RouteReply<Name> | Promise<RouteReply<Name>> {
   const handler = handlers[name];
   if (!handler) throw new Refusal('not_found');
-  assertAccess(routes[name].access, user);
+  assertAccess(routes[name].access, user, name);
   return handler(ctx, parseInput(routes[name].input, input) as RouteArgs<Name>, user);
 }

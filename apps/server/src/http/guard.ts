@@ -14,7 +14,7 @@ type RequestCheck = (request: FastifyRequest, reply: FastifyReply) => Promise<vo
 declare module 'fastify' {
   interface FastifyInstance {
     /** An `onRequest` hook that checks access and the rate, and sets `request.user`. */
-    guard(access: RouteAccess, perMinute?: number): RequestCheck;
+    guard(access: RouteAccess, perMinute?: number, routeName?: string): RequestCheck;
   }
   interface FastifyRequest {
     user: Caller;
@@ -64,7 +64,7 @@ export function rateCheck(
 
 export function addGuard(app: FastifyInstance, ctx: HttpDeps): void {
   app.decorateRequest('user');
-  app.decorate('guard', (access: RouteAccess, perMinute?: number): RequestCheck => {
+  app.decorate('guard', (access: RouteAccess, perMinute?: number, routeName?: string): RequestCheck => {
     const checkRate =
       access === 'public'
         ? rateCheck(
@@ -85,7 +85,7 @@ export function addGuard(app: FastifyInstance, ctx: HttpDeps): void {
       } else {
         const token = bearerToken(request.headers);
         request.user = await (token ? ctx.access.byToken(token) : identifyByCookie(ctx, request.headers));
-        assertAccess(access, request.user);
+        assertAccess(access, request.user, routeName);
       }
       if (ctx.config.rateLimits) await checkRate(request, reply);
     };

@@ -9,10 +9,15 @@ interface Timer {
 /** Time that moves only when told to. */
 export class ManualTime implements TimeSource {
   private readonly timers = new Set<Timer>();
+  private setBackMs = 0;
 
   constructor(private current: number) {}
 
   now(): number {
+    return this.current - this.setBackMs;
+  }
+
+  monotonic(): number {
     return this.current;
   }
 
@@ -37,9 +42,10 @@ export class ManualTime implements TimeSource {
     this.current = Math.max(this.current, target);
   }
 
-  /** Moves on as a sleeping machine would: what fell due meanwhile fires once, at the end. */
+  /** Moves on as a sleeping machine would: what fell due meanwhile fires once, at the end. Less than 0 sets its clock back. */
   async jump(ms: number): Promise<void> {
-    this.current += ms;
+    if (ms < 0) this.setBackMs -= ms;
+    else this.current += ms;
     await this.advance(0);
   }
 

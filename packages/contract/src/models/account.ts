@@ -52,3 +52,9 @@ export function profileSchemaFor(country: string): z.ZodType<CleanProfile, Typed
     ),
   });
 }
+
+/** Capitals and spacing make no other name, so a driver may mend them without a new review. */
+export function isSameName(one: string, other: string): boolean {
+  const plain = (name: string): string => name.normalize('NFC').toLowerCase().replace(/\s+/g, '');
+  return plain(one) === plain(other);
+}

@@ -12,6 +12,8 @@ export const driverRecordSchema = driverProfileSchema.extend({
   name: z.string().nullable(),
   email: z.string(),
   phone: z.string().nullable(),
+  /** The name that they were last approved under, while a new one waits for review. */
+  formerName: z.string().nullable(),
   /** Other drivers with the same plate. */
   plateClashes: z.array(
     z.object({ userId: idSchema, name: z.string().nullable(), status: driverStatusSchema }),
@@ -24,6 +26,8 @@ export type DriverRecord = z.infer<typeof driverRecordSchema>;
 export const userRecordSchema = accountSchema.extend({
   emailConfirmed: z.boolean(),
   blocked: z.boolean(),
+  /** Riding or driving on a trip that has started. */
+  onTrip: z.boolean(),
 });
 export type UserRecord = z.infer<typeof userRecordSchema>;
 

@@ -32,6 +32,10 @@ export const safetyReportSchema = z.object({
   positionAt: instantSchema.nullable(),
   status: z.enum(['open', 'closed']),
   createdAt: instantSchema,
+  /** When an open SOS was last sent again. */
+  repeatedAt: instantSchema.nullable(),
+  /** Only in an event: the server could not store this SOS, so no list has it. */
+  unsaved: z.literal(true).optional(),
 });
 export type SafetyReport = z.infer<typeof safetyReportSchema>;
 

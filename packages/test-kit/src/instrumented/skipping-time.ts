@@ -15,6 +15,10 @@ export class SkippingTime implements TimeSource {
     return systemTime.now() + this.skippedMs;
   }
 
+  monotonic(): number {
+    return systemTime.monotonic() + this.skippedMs;
+  }
+
   schedule(delayMs: number, fire: () => Promise<void>): Cancel {
     const timer = { dueAt: this.now() + delayMs, fire };
     this.timers.set(

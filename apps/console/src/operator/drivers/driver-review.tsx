@@ -106,6 +106,11 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
           </span>
         </p>
       ))}
+      {driver.formerName && (
+        <p className="op-problem">
+          They were approved as {driver.formerName}. Check the new name against the licence.
+        </p>
+      )}
       {driver.licenceWasSuspended && (
         <p className="op-problem">This licence number belongs to a suspended driver.</p>
       )}

@@ -19,6 +19,7 @@ import { trafficMigration } from './120-traffic';
 import { placesMigration } from './130-places';
 import { closuresMigration } from './135-closures';
 import { fairPlayMigration } from './140-fair-play';
+import { safetyAndLoadMigration } from './145-safety-and-load';
 import { lateTapsMigration } from './150-late-taps';
 import { messagesMigration } from './160-messages';
 import { serviceSettingsMigration } from './170-service-settings';
@@ -45,6 +46,7 @@ export const migrations: Record<string, Migration> = {
   '130-places': placesMigration,
   '140-fair-play': fairPlayMigration,
   '135-closures': closuresMigration,
+  '145-safety-and-load': safetyAndLoadMigration,
   '150-late-taps': lateTapsMigration,
   '160-messages': messagesMigration,
   '170-service-settings': serviceSettingsMigration,

@@ -23,6 +23,8 @@ export interface DriverTables {
     licencePhotoId: string;
     registrationPhotoId: string;
     selfiePhotoId: string;
+    /** The name that they were last approved under, if it has changed since. */
+    formerName: string | null;
     rejectReason: string | null;
     appliedAt: number;
     online: Generated<boolean>;

@@ -15,6 +15,7 @@ export interface SafetyTables {
     positionAt: number | null;
     status: SafetyReport['status'];
     createdAt: number;
+    repeatedAt: number | null;
     /** Sorts SOS first and then by time, in one index. */
     rank: number;
   };

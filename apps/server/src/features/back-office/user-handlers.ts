@@ -1,5 +1,6 @@
 import { Refusal, type UserRecord } from '@ride/contract';
 import type { Handlers } from '../../core/feature';
+import type { Db } from '../../database/open-database';
 import { transact } from '../../database/transact';
 import { findActiveRide } from '../../shared/ride-queries';
 import { findUsers } from '../accounts/find-users';
@@ -8,36 +9,48 @@ import { type AccountRow, getAccountRow, lockUser, setBlockedAt, toAccount } fro
 import { logAction } from '../action-log/log-action';
 import { forceOffline } from '../drivers/availability';
 import { takeOffRide } from '../rides/blocked-users';
-import { issueResetLink, replaceEmail } from '../sign-in/credentials';
+import { issueResetLink, replaceEmail, signOutEverywhere, voidResetLinks } from '../sign-in/credentials';
 import type { BackOfficeDeps } from './deps';
 
-const toUserRecord = (row: AccountRow): UserRecord => ({
+const toUserRecord = (ctx: BackOfficeDeps, row: AccountRow): UserRecord => ({
   ...toAccount(row),
   emailConfirmed: Boolean(row.emailConfirmed),
   blocked: row.blockedAt !== null,
+  onTrip: ctx.liveRides.of(row.id)?.status === 'in_progress',
 });
+
+/** They outlast the block itself so that a phone can finish its trip, and be told why it is refused. */
+async function endBlockedSignIns(db: Db, userId: string, subject: string): Promise<void> {
+  if ((await findActiveRide(db, userId))?.status === 'in_progress') {
+    throw new Refusal('ride_active', {
+      message: 'Unblocking signs this account out, and it is on a trip. Try again once that has ended.',
+    });
+  }
+  await signOutEverywhere(db, subject);
+}
 
 export const userHandlers: Handlers<BackOfficeDeps> = {
   async listUsers(ctx, { query = '', cursor }) {
     const { items, nextCursor } = await findUsers(ctx, query, cursor);
-    return { items: items.map(toUserRecord), nextCursor };
+    return { items: items.map((row) => toUserRecord(ctx, row)), nextCursor };
   },
 
   setUserBlocked: (ctx, { userId, blocked }, operator) =>
     transact(ctx, async (tx) => {
       if (userId === operator.id) throw new Refusal('forbidden', { message: 'You can’t block yourself.' });
-      const { blockedAt } = await lockUser(tx.db, userId);
+      const { blockedAt, authSubject } = await lockUser(tx.db, userId);
       if (blocked !== (blockedAt !== null)) {
         await setBlockedAt(tx.db, userId, blocked ? ctx.clock.now() : null);
         if (blocked) {
           await forceOffline(ctx, tx, userId);
           await takeOffRide(ctx, tx, userId);
-        }
+          if (authSubject) await voidResetLinks(tx.db, authSubject);
+        } else if (authSubject) await endBlockedSignIns(tx.db, userId, authSubject);
         const action = blocked ? 'user.blocked' : 'user.unblocked';
         await logAction(ctx, tx.db, { operatorId: operator.id, action, targetId: userId });
         tx.afterCommit(() => ctx.access.invalidate(userId));
       }
-      return toUserRecord(await getAccountRow(tx.db, userId));
+      return toUserRecord(ctx, await getAccountRow(tx.db, userId));
     }),
 
   freeEmail: (ctx, { userId }, operator) =>
@@ -56,7 +69,7 @@ export const userHandlers: Handlers<BackOfficeDeps> = {
       await forceOffline(ctx, tx, userId);
       await logAction(ctx, tx.db, { operatorId: operator.id, action: 'user.email_freed', targetId: userId });
       tx.afterCommit(() => ctx.access.invalidate(userId));
-      return toUserRecord(await getAccountRow(tx.db, userId));
+      return toUserRecord(ctx, await getAccountRow(tx.db, userId));
     }),
 
   issueResetLink: (ctx, { userId }, operator) =>

@@ -29,6 +29,7 @@ export async function toDriverRecords(db: Db, drivers: DriverRow[]): Promise<Dri
       ...toDriverProfile(driver),
       userId: driver.userId,
       name: person?.name ?? null,
+      formerName: driver.formerName,
       email: person?.email ?? '',
       phone: person?.phone ?? null,
       plateClashes: others

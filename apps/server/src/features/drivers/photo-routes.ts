@@ -41,7 +41,7 @@ export async function mountPhotoRoutes(app: FastifyInstance, ctx: DriversDeps): 
 
   app.get<{ Params: { photoId: string } }>(
     getPhoto.path,
-    { onRequest: app.guard(getPhoto.access) },
+    { onRequest: app.guard(getPhoto.access, requestRates.perUser, 'getPhoto') },
     async ({ params, user }, reply) => {
       if (!idSchema.safeParse(params.photoId).success) throw Refusal.ofField('photoId', 'invalid');
       const jpeg = await readPhoto(ctx, params.photoId, user);

@@ -49,6 +49,7 @@ async function decide(
       .set({
         status: to,
         rejectReason: reason ?? null,
+        formerName: to === 'approved' ? null : driver.formerName,
         allowedOptions: optionIds && allowedOptionsColumn(ctx, driver, optionIds),
         online: false,
         offlineReason: wentOffline ? 'suspended' : null,

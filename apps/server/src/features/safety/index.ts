@@ -6,7 +6,7 @@ import type { SafetyDeps } from './deps';
 import { clearClosedReports, redactReports } from './erase-reports';
 import { findCallRoute, serveCallHook } from './masked-calls';
 import { listReports, openReport, setReportStatus } from './reports';
-import { locateSos } from './sos-position';
+import { raiseSos } from './sos';
 import { openLink, readSharedTrip, revokeLink } from './trip-links';
 
 export const safetyFeature: Feature<SafetyDeps> = {
@@ -23,22 +23,7 @@ export const safetyFeature: Feature<SafetyDeps> = {
     getSharedTrip: (ctx, { token }) => readSharedTrip(ctx, token),
     getCallRoute: async (ctx, { rideId }, user) => ({ number: await findCallRoute(ctx, rideId, user.id) }),
 
-    // Taken after the ride's end too: an SOS may have waited for the network.
-    raiseSos: (ctx, { rideId, key, position, positionAgeMs }, user) =>
-      transact(ctx, async (tx) => {
-        const ride = await lockRide(tx, rideId);
-        const tripUrl = await openLink(ctx, tx, ride, user.id);
-        const sent = position && { ...position, at: ctx.clock.now() - positionAgeMs };
-        const reportId = await openReport(ctx, tx, {
-          reporterId: user.id,
-          rideId,
-          key: `sos:${key}`,
-          category: 'sos',
-          text: '',
-          position: await locateSos(ctx, tx.db, ride, user.id, sent),
-        });
-        return { reportId, tripUrl };
-      }),
+    raiseSos,
     async sendReport(ctx, { rideId = null, ...report }, user) {
       if (rideId) sideOf(await findRide(ctx.db, rideId), user.id);
       return {

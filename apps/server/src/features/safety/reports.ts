@@ -36,6 +36,7 @@ function toReport(row: Row): SafetyReport {
     positionAt: position && positionAt,
     status,
     createdAt,
+    repeatedAt: row.repeatedAt,
   };
 }
 
@@ -47,7 +48,7 @@ function selectReports(db: Db): SelectQueryBuilder<Tables, 'safety_reports' | 'u
     .select(['name', 'phone']);
 }
 
-async function findReport(db: Db, id: string): Promise<SafetyReport> {
+export async function findReport(db: Db, id: string): Promise<SafetyReport> {
   const row = await selectReports(db)
     .where('safety_reports.id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));

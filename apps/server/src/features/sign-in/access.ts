@@ -8,6 +8,7 @@ import type { Caller } from '../../runtime/caller';
 import { hashToken } from '../../runtime/hash-token';
 import type { Peer } from '../../runtime/realtime';
 import type { Auth } from './better-auth';
+import { isFinishingTrip } from './blocked-on-trip';
 import { isoNow } from './credentials';
 import type { SignInDeps } from './deps';
 
@@ -38,6 +39,8 @@ export class Access implements Authenticator {
   private readonly known = new LRUCache<string, { user: Caller; until: number; version: number }>({
     max: 50_000,
   });
+  /** Blocked users who were let in to finish a trip. */
+  private readonly finishing = new Set<string>();
   private loading?: Promise<Auth>;
 
   constructor(private readonly ctx: AccessDeps) {
@@ -68,7 +71,7 @@ export class Access implements Authenticator {
     if (!grant) throw new Refusal('signed_out');
     const user = await this.callerFor(grant.userId, grant.authorizationCodeId);
     const until = Math.min(new Date(grant.expiresAt).getTime(), Date.now() + CACHE_MS);
-    this.known.set(token, { user, until, version });
+    if (!user.isBlocked) this.known.set(token, { user, until, version });
     return user;
   }
 
@@ -83,6 +86,19 @@ export class Access implements Authenticator {
     for (const peer of peers) if (!(await this.isCurrent(peer.user))) peer.close();
   }
 
+  /** Nothing announces that a blocked user's time after a trip has run out. */
+  async closeFinished(): Promise<void> {
+    const userIds = [...this.finishing];
+    this.finishing.clear();
+    await this.closeIfEnded(userIds.flatMap((userId) => this.ctx.realtime.peersOf(userId)));
+  }
+
+  private async mayFinishTrip(userId: string, blockedAt: number): Promise<boolean> {
+    const may = await isFinishingTrip(this.ctx.db, userId, blockedAt, this.ctx.clock.now());
+    if (may) this.finishing.add(userId);
+    return may;
+  }
+
   private evict(userId: string): void {
     this.changedAt.set(userId, ++this.version);
     this.ctx.clock.spawn(() => this.closeIfEnded(this.ctx.realtime.peersOf(userId)));
@@ -91,18 +107,17 @@ export class Access implements Authenticator {
   private async callerFor(subject: string, signInId: string): Promise<Caller> {
     const [user] = await selectCaller(this.ctx.db, { subject });
     if (!user) throw new Refusal('signed_out');
-    if (user.blockedAt !== null) throw new Refusal('account_blocked');
-    return { id: user.id, isOperator: user.isOperator, signInId };
+    if (user.blockedAt === null) return { id: user.id, isOperator: user.isOperator, signInId };
+    if (!(await this.mayFinishTrip(user.id, user.blockedAt))) throw new Refusal('account_blocked');
+    return { id: user.id, isOperator: false, signInId, isBlocked: true };
   }
 
   private async isCurrent({ id, isOperator, signInId }: Caller): Promise<boolean> {
     const now = isoNow();
     const user = await this.ctx.db
       .selectFrom('users')
-      .select('id')
+      .select(['isOperator', 'blockedAt'])
       .where('id', '=', id)
-      .where('isOperator', '=', isOperator)
-      .where('blockedAt', 'is', null)
       .where(({ or, exists, selectFrom }) =>
         or([
           exists(
@@ -118,6 +133,8 @@ export class Access implements Authenticator {
         ]),
       )
       .executeTakeFirst();
-    return user !== undefined;
+    if (!user) return false;
+    if (user.blockedAt === null) return user.isOperator === isOperator;
+    return !isOperator && this.mayFinishTrip(id, user.blockedAt);
   }
 }

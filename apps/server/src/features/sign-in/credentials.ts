@@ -59,8 +59,9 @@ export const resetLink = (origin: string, token: string): string => `${origin}/r
 
 const resetIdentifier = (token: string): string => hashToken(`reset-password:${token}`);
 
-/** A link that sets a new password once, as the one in a reset mail does. */
+/** A link that sets a new password once, as the one in a reset mail does. It voids earlier ones. */
 export async function issueResetLink(db: Db, origin: string, subject: string): Promise<string> {
+  await voidResetLinks(db, subject);
   const token = randomBytes(24).toString('base64url');
   const now = isoNow();
   await db
@@ -75,6 +76,20 @@ export async function issueResetLink(db: Db, origin: string, subject: string): P
     })
     .execute();
   return resetLink(origin, token);
+}
+
+export async function voidResetLinks(db: Db, subject: string): Promise<void> {
+  await db.deleteFrom('auth_verifications').where('value', '=', subject).execute();
+}
+
+/** For a link that better-auth has made. */
+export async function voidLinksBefore(db: Db, token: string): Promise<void> {
+  const link = db.selectFrom('auth_verifications').where('identifier', '=', resetIdentifier(token));
+  await db
+    .deleteFrom('auth_verifications')
+    .where('value', '=', link.select('value'))
+    .where('createdAt', '<', link.select('createdAt'))
+    .execute();
 }
 
 export async function isResetLinkLive(db: Db, token: string): Promise<boolean> {
@@ -93,12 +108,16 @@ export async function replaceEmail(db: Db, subject: string, email: string): Prom
   await endAllSignIns(db, subject);
 }
 
-/** Signs the person out on every device, and voids their reset links. */
-export async function endAllSignIns(db: Db, subject: string): Promise<void> {
+export async function signOutEverywhere(db: Db, subject: string): Promise<void> {
   for (const table of ['oauthAccessToken', 'oauthRefreshToken', 'auth_sessions'] as const) {
     await db.deleteFrom(table).where('userId', '=', subject).execute();
   }
-  await db.deleteFrom('auth_verifications').where('value', '=', subject).execute();
+}
+
+/** Signs the person out on every device, and voids their reset links. */
+export async function endAllSignIns(db: Db, subject: string): Promise<void> {
+  await signOutEverywhere(db, subject);
+  await voidResetLinks(db, subject);
 }
 
 /** Signs one device out. */

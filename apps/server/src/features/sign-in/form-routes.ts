@@ -7,7 +7,7 @@ import { parseInput } from '../../http/parse-input';
 import { languageOf } from '../../http/reader-language';
 import { isCrossOrigin } from '../../http/same-origin';
 import { requestRates } from '../../http/server-limits';
-import { isResetLinkLive, normaliseEmail } from './credentials';
+import { isResetLinkLive, normaliseEmail, voidLinksBefore } from './credentials';
 import type { SignInDeps } from './deps';
 import { type MailReader, sendMail, withDueMail } from './mails';
 import { callAuth, relay } from './relay';
@@ -108,7 +108,11 @@ export function mountForms(app: FastifyInstance, ctx: SignInDeps): void {
     await ctx.mail.checkConnection();
     const isFailing = ctx.mail.state === 'failing';
     const { response, mail } = await withDueMail(() => callAuth(ctx, path, { json: { email } }));
-    if (mail) ctx.clock.spawn(() => sendMail(ctx, mail, readerOf(request, oauth_query)));
+    ctx.clock.spawn(async () => {
+      if (!mail?.token) return;
+      await voidLinksBefore(ctx.db, mail.token);
+      await sendMail(ctx, mail, readerOf(request, oauth_query));
+    });
     return isFailing ? refuse(reply, 503, 'MAIL_FAILED') : relay(reply, response);
   });
   form('/auth/check-reset-link', [], async (request, reply) => {

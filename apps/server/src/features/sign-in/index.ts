@@ -36,6 +36,7 @@ export const signInFeature: Feature<SignInDeps> = {
       ctx.clock.every(5 * MINUTE_MS, () => ctx.mail.checkConnection());
     }
     startBackgroundJob(ctx.clock, 60 * MINUTE_MS, () => purgeExpiredSignIns(ctx.db));
+    ctx.clock.every(MINUTE_MS, () => ctx.access.closeFinished());
     // A console session can simply run out, and nothing announces that.
     ctx.clock.every(5 * MINUTE_MS, () => ctx.access.closeIfEnded(ctx.realtime.operatorPeers()));
   },

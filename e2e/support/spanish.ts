@@ -32,8 +32,9 @@ export async function seeInSpanish(page: Page, text: string): Promise<void> {
   const shown = await page.evaluate(() => [
     document.title,
     document.body.innerText,
-    ...Array.from(document.querySelectorAll('[aria-label], [placeholder]'), (element) =>
-      ['aria-label', 'placeholder'].map((name) => element.getAttribute(name) ?? '').join(' '),
+    ...Array.from(
+      document.querySelectorAll('[aria-label]:not([aria-hidden=true]), [placeholder]'),
+      (element) => ['aria-label', 'placeholder'].map((name) => element.getAttribute(name) ?? '').join(' '),
     ),
   ]);
   expect

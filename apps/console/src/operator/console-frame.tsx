@@ -82,7 +82,9 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
         )}
         {!overview.faresConfirmed && !isOnFares && (
           <p className="notice">
-            Some fares are not confirmed yet. <Link to="/console/fares">Check the fare tables</Link>
+            Some fares are not confirmed yet
+            {firstRun?.startingFaresApply === false && ', so those rides can’t be booked'}.{' '}
+            <Link to="/console/fares">Check the fare tables</Link>
           </p>
         )}
         <TabAlertContext value={tabAlerts(overview.openSos + unsaved.length, isSignedIn)}>

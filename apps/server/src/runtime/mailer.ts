@@ -42,6 +42,7 @@ export class MailSender {
   private cannotConnect = false;
   /** Only a mail that gets through shows that this is over: a connection may work all along. */
   private isRejected = false;
+  private checking?: Promise<void>;
 
   constructor(
     private readonly mailer: Mailer | null,
@@ -69,7 +70,12 @@ export class MailSender {
     }
   }
 
-  async checkConnection(): Promise<void> {
+  /** Callers at the same time share one connection, so that a flood of requests can't flood the mail server. */
+  checkConnection(): Promise<void> {
+    return (this.checking ??= this.connect().finally(() => (this.checking = undefined)));
+  }
+
+  private async connect(): Promise<void> {
     try {
       await this.mailer?.verify?.();
       this.cannotConnect = false;

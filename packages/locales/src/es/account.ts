@@ -8,7 +8,7 @@ export const account: typeof english = {
       'Al iniciar sesión aceptas que la app use tu ubicación para fijar la recogida, buscar conductores cerca y seguir tu viaje. Durante un viaje, o en línea como conductor, también en segundo plano.',
     signIn: 'Iniciar sesión',
     drive: 'Quiero conducir',
-    newHere: '¿Es tu primera vez? Enseguida puedes crear una cuenta.',
+    newHere: '¿Primera vez? Enseguida creas tu cuenta.',
     expired: 'Tu sesión terminó. Inicia sesión de nuevo.',
     failed: 'No se pudo iniciar sesión. Revisa tu conexión e inténtalo de nuevo.',
   },

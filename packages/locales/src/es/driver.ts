@@ -97,7 +97,7 @@ export const driver: typeof english = {
     goOnline: 'Conectarme',
     goOffline: 'Desconectarme',
     offline: { title: 'No estás en línea', body: 'Conéctate para recibir solicitudes cerca de ti.' },
-    online: { title: 'Estás en línea', body: 'Buscando solicitudes cerca de ti…' },
+    online: { title: 'Estás en línea', body: 'Buscando solicitudes…' },
     reconnecting: { title: 'Sin conexión', body: 'No te llegarán solicitudes hasta que vuelva.' },
     onTrip: { title: 'Estás en un viaje', body: 'Desconéctate ahora para que sea el último.' },
     lastTrip: { title: 'Estás en un viaje', body: 'No recibirás más solicitudes después de este.' },

@@ -20,8 +20,7 @@ export const pages: typeof english = {
     RESET_PASSWORD_DISABLED: 'Pídele al operador del servicio un enlace para crear una contraseña nueva.',
     SIGN_IN_EXPIRED: 'Este inicio de sesión venció. Vuelve a la app y empieza de nuevo.',
     TOO_MANY_ATTEMPTS: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
-    EMAIL_NOT_ASCII:
-      'No podemos usar letras como ñ o á antes de la @. Usa un correo que ahí solo tenga letras de la a a la z.',
+    EMAIL_NOT_ASCII: 'No podemos usar letras como ñ o á antes de la @. Usa un correo que no las tenga.',
     MAIL_FAILED:
       'No pudimos enviar el correo porque nuestro servidor de correo no funciona. Inténtalo en unos minutos o comunícate con el operador.',
     MAIL_REFUSED: 'El envío a esta dirección fue rechazado. Revisa cómo está escrita o usa otra.',

@@ -20,7 +20,7 @@ export const pickup: typeof english = {
     },
   },
   trips: { one: '1 viaje', other: '%{count} viajes' },
-  helmet: 'Usa casco y abróchalo antes de arrancar.',
+  helmet: 'Usa casco y abróchalo.',
   unserved: {
     nearest:
       'En la última hora, %{count} pasajeros no encontraron conductor a unos %{distance} %{direction}.',

@@ -20,7 +20,7 @@ export const trip: typeof english = {
     almostHere: 'Está llegando',
     meetAt: 'Espera en %{place}',
     arrived: 'Tu conductor llegó',
-    waiting: 'Te espera desde hace %{time}',
+    waiting: 'Esperando %{time}',
     riding: 'En camino',
     ridingFor: 'Llegas en %{time}',
     almostThere: 'Ya casi llegas',

@@ -1,4 +1,12 @@
-import { plainMoney, ratesSchema, type FareFigures, type FareTable, type Rates } from '@ride/contract';
+import {
+  defaultFareStep,
+  plainMoney,
+  ratesSchema,
+  shownUnit,
+  type FareFigures,
+  type FareTable,
+  type Rates,
+} from '@ride/contract';
 import { z } from 'zod';
 import { typedAmount, typedDecimal } from '../typed-values';
 
@@ -28,7 +36,8 @@ export function typedFaresSchema(currency: string): z.ZodType<FareFigures, Typed
 }
 
 export function asTypedFares(table: FareTable): TypedFares {
-  const typed = (rate: keyof Rates): string => plainMoney(table[rate], table.currency);
+  const needless = shownUnit(table.currency, defaultFareStep(table.currency)) > 1 ? /\.0+$/ : '';
+  const typed = (rate: keyof Rates): string => plainMoney(table[rate], table.currency).replace(needless, '');
   return {
     base: typed('base'),
     perKm: typed('perKm'),

@@ -21,6 +21,9 @@ const links = [
   ['Privacy', 'service.privacy'],
 ] as const;
 
+/** Below this height the drawing gives way, so that the consent notice stays in view. */
+const shortPhone = 620;
+
 export function WelcomeScreen(): ReactElement {
   const t = useTranslation();
   const { width, height } = useWindowDimensions();
@@ -75,7 +78,11 @@ export function WelcomeScreen(): ReactElement {
         {name}
       </AppText>
       <View style={styles.drawing}>
-        <WelcomeDrawing width={Math.min(Math.min(width, columnWidth) - 2 * space.lg, height * 0.42)} />
+        {height >= shortPhone && (
+          <WelcomeDrawing
+            width={Math.min(Math.min(width, columnWidth) - 2 * space.lg, (height - 440) * 1.2)}
+          />
+        )}
       </View>
       <AppText kind={height < 700 ? 'title' : 'display'} role="heading" maxFontSizeMultiplier={1.4}>
         {t('account.welcome.title')}

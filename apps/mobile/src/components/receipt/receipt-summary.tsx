@@ -27,7 +27,10 @@ function outcomeOf({ status, cancelledBy, viewer }: Ride, t: Translate): string 
 
 /** The one amount that matters most to whoever is looking, and what it is. */
 function headlineAmountOf(ride: Ride, t: Translate): { amount: number; note: string } {
-  if (ride.cashCollected !== null) return { amount: ride.cashCollected, note: t('cash.paid') };
+  if (ride.cashCollected !== null) {
+    const isDue = ride.viewer === 'driver' && ride.cashCollected > 0;
+    return { amount: ride.cashCollected, note: t(isDue ? 'trip.receipt.cashToCollect' : 'cash.paid') };
+  }
   const cash =
     ride.paymentMethod === 'cash' && ride.finalFare !== null ? ride.finalFare + ride.balanceDue : null;
   if (ride.viewer === 'driver') {

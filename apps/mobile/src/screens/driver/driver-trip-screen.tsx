@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@ride/contract';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/common/round-button';
@@ -10,6 +10,7 @@ import { DriverTripPanel } from '@/components/driver/trip/trip-panel';
 import { useTripSteps } from '@/components/driver/trip/use-trip-steps';
 import { CityMap } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
+import { SosPill } from '@/components/safety/sos-button';
 import { space } from '@/constants/theme';
 import { useStopPoints } from '@/hooks/use-stop-points';
 import { useTranslation } from '@/hooks/use-translation';
@@ -17,6 +18,7 @@ import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 
 const leaveRoom = 60;
+const smallPhoneHeight = 740;
 
 export function DriverTripScreen(): ReactElement | null {
   const ride = useLive(drivenRide);
@@ -33,7 +35,10 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
   const [panned, setPanned] = useState<string>();
   const cameraKey = `${steps.step} ${recentred}`;
   const stops = useStopPoints(ride.pickup, ride.dropoff, ride.planned.polyline);
-  const { carrying } = steps;
+  const { carrying, queued, expired } = steps;
+  // On a small phone, the notices of unsent taps push the panel's own SOS out of view.
+  const isPanelCrowded =
+    useWindowDimensions().height < smallPhoneHeight && (queued.length > 0 || expired !== undefined);
   // Until the server has received Start, it has sent no route to the drop-off.
   const planned =
     carrying && ride.status !== 'in_progress' ? [{ polyline: ride.planned.polyline }] : undefined;
@@ -56,6 +61,11 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
         onPress={() => navigation.goBack()}
         style={[styles.leave, { top: top + space.md }]}
       />
+      {isPanelCrowded && (
+        <View style={[styles.sos, { top: top + space.md }]}>
+          <SosPill rideId={ride.id} />
+        </View>
+      )}
       <DriverTripPanel
         ride={ride}
         steps={steps}
@@ -72,5 +82,6 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  sos: { position: 'absolute', right: space.lg },
   leave: { position: 'absolute', left: space.lg },
 });

@@ -2,6 +2,7 @@ import { limits, plainMoney, type DriverBalance } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useCityFormats, type CityFormats } from './city-formats';
+import { DebtLimit } from './debt-limit';
 import { nameOrDeleted } from './labels';
 import { LedgerDownload } from './ledger-download';
 import { DataTable } from './parts/data-table';
@@ -90,6 +91,7 @@ export function BalancesPage(): ReactElement {
           />
         )}
       </PagedList>
+      <DebtLimit />
       <LedgerDownload />
     </>
   );

@@ -17,7 +17,8 @@ const forDriver: Partial<Record<Ride['status'], TranslationKey>> = {
   completed: 'common.news.driverCompleted',
 };
 
-function headline({ viewer, status, searchedAgain, cancelledBy }: Ride): TranslationKey {
+function headline({ viewer, status, searchedAgain, noShow, cancelledBy }: Ride): TranslationKey {
+  if (status === 'requested' && noShow) return 'fairPlay.noShow.alert';
   if (status === 'requested') return searchedAgain ? 'common.news.searchingAgain' : 'common.status.requested';
   if (viewer === 'rider') return `common.news.${status}`;
   if (cancelledBy === 'rider') return 'common.news.riderCancelled';

@@ -6,6 +6,7 @@ import { cards } from './cards';
 import { cash } from './cash';
 import { common } from './common';
 import { driver } from './driver';
+import { fairPlay } from './fair-play';
 import { mail } from './mail';
 import { map } from './map';
 import { messages } from './messages';
@@ -25,6 +26,7 @@ export default {
   cash,
   common,
   driver,
+  fairPlay,
   mail,
   map,
   messages,

@@ -32,9 +32,9 @@ export const problems: typeof english = {
     card_unconfirmed:
       'Wir konnten deine Karte nicht bestätigen. Versuche es erneut, oder zahle bar oder mit einer anderen Karte.',
     card_owes:
-      'Eine Zahlung mit dieser Karte ist fehlgeschlagen. Begleiche den offenen Betrag im Wallet oder zahle anders.',
+      'Eine Zahlung mit dieser Karte ist fehlgeschlagen. Begleiche den offenen Betrag unter „Zahlung“ oder zahle anders.',
     balance_unpaid:
-      'Drei Fahrten sind unbezahlt. Begleiche den offenen Betrag im Wallet, um wieder zu buchen.',
+      'Drei Fahrten sind unbezahlt. Begleiche den offenen Betrag unter „Zahlung“, um wieder zu buchen.',
     payment_pending: 'Eine Zahlung für diese Fahrt ist noch unterwegs. Versuche es gleich noch einmal.',
     fare_over_cap: 'Das ist mehr als der Höchstpreis, der dem Fahrgast genannt wurde.',
     unpaid_report_closed: 'Eine unbezahlte Fahrt kannst du nur 24 Stunden lang melden.',

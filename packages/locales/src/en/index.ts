@@ -5,6 +5,7 @@ import { cards } from './cards';
 import { cash } from './cash';
 import { common } from './common';
 import { driver } from './driver';
+import { fairPlay } from './fair-play';
 import { mail } from './mail';
 import { map } from './map';
 import { messages } from './messages';
@@ -24,6 +25,7 @@ export default {
   cash,
   common,
   driver,
+  fairPlay,
   mail,
   map,
   messages,

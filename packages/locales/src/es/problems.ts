@@ -30,9 +30,8 @@ export const problems: typeof english = {
     card_declined: 'Tu tarjeta fue rechazada. Paga en efectivo o con otra tarjeta.',
     card_unconfirmed:
       'No pudimos confirmar tu tarjeta. Inténtalo de nuevo, o paga en efectivo o con otra tarjeta.',
-    card_owes: 'Falló un pago con esta tarjeta. Paga tu saldo pendiente en la Cartera o paga de otra forma.',
-    balance_unpaid:
-      'Tienes tres viajes sin pagar. Paga tu saldo pendiente en la Cartera para volver a reservar.',
+    card_owes: 'Falló un pago con esta tarjeta. Paga tu saldo pendiente en Pagos o paga de otra forma.',
+    balance_unpaid: 'Tienes tres viajes sin pagar. Paga tu saldo pendiente en Pagos para volver a reservar.',
     payment_pending: 'Un pago de este viaje aún está en curso. Inténtalo de nuevo en un momento.',
     fare_over_cap: 'Eso supera el precio máximo que se le indicó al pasajero.',
     unpaid_report_closed: 'Un viaje sin pagar solo se puede reportar durante 24 horas.',

@@ -6,6 +6,7 @@ import { humanize, nameOrDeleted } from '../labels';
 import { ChangeButton } from '../parts/change-button';
 import { ReasonButton } from '../parts/dialog-button';
 import { Facts } from '../parts/facts';
+import { LinkedAccounts } from '../parts/linked-accounts';
 import { Tag } from '../parts/tag';
 import { accountPath, UserLink } from '../parts/user-link';
 import { operatorApi } from '../server-data';
@@ -114,6 +115,7 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
       {driver.licenceWasSuspended && (
         <p className="op-problem">This licence number belongs to a suspended driver.</p>
       )}
+      <LinkedAccounts userId={driver.userId} />
       <Decisions driver={driver} />
     </article>
   );

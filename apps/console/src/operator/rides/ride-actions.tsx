@@ -7,6 +7,7 @@ import { ConfirmButton, DialogButton, ReasonButton } from '../parts/dialog-butto
 import { FormField } from '../parts/form-field';
 import { operatorApi } from '../server-data';
 import { typedAmount, typedReason } from '../typed-values';
+import { BalancePaidButton, FareActions } from './fare-actions';
 
 /** What a ride left unpaid is collected with a later one, perhaps in another way, and goes back that way. */
 function refundEffect({ ride, payment }: RideRecord): string {
@@ -24,6 +25,7 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
   const rideId = ride.id;
   return (
     <div className="op-actions">
+      <FareActions record={record} />
       {refundable > 0 && (
         <DialogButton
           label="Refund"
@@ -47,6 +49,7 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
           send={(reason) => operatorApi.waiveBalance({ rideId, reason })}
         />
       )}
+      <BalancePaidButton record={record} />
       {billable !== null && (
         <ConfirmButton
           label="Bill distance"

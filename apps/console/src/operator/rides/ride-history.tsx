@@ -15,7 +15,8 @@ const eventLabels: Partial<Record<string, string>> = {
   wrong_pin: 'Wrong PIN entered',
   pin_locked: 'Start locked after three wrong PINs',
   dropoff_changed: 'Drop-off changed',
-  cash_recorded: 'Cash taken offline recorded',
+  cash_recorded: 'Driver recorded the cash taken',
+  still_wanted: 'Rider still wants the ride',
   shared: 'Trip link shared',
   unshared: 'Trip link revoked',
 };

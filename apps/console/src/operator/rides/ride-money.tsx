@@ -24,6 +24,7 @@ export function RideMoney({ record }: { record: RideRecord }): ReactElement {
             [`Surge ${ride.surgeBp / NO_SURGE_BP}×`]: ifAny(fare.surge),
             'Held to the cap': ifAny(fare.capReduction),
             Rounding: ifAny(fare.rounding),
+            [ride.heldFare > 0 ? 'Waiting for your approval' : 'Corrected']: ifAny(fare.adjustment),
             Total: <strong>{money(fare.total)}</strong>,
             Quoted: final && money(ride.estimate.total),
             Cap: ifAny(ride.maxFare),

@@ -6,6 +6,7 @@ import { RouteMap } from '../../common/route-map';
 import { useCityFormats } from '../city-formats';
 import { optionName } from '../fares/ride-options';
 import { Facts } from '../parts/facts';
+import { LinkedAccounts } from '../parts/linked-accounts';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
 import { UserLink } from '../parts/user-link';
@@ -50,6 +51,7 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
             'Ride id': ride.id,
           }}
         />
+        {record.flags.includes('returning_user') && <LinkedAccounts userId={record.riderId} />}
         <RideActions record={record} />
       </div>
 

@@ -12,6 +12,7 @@ import { HeadlineAmount } from '@/components/common/headline-amount';
 import { RoundButton } from '@/components/common/round-button';
 import { SectionTitle } from '@/components/common/section-title';
 import { ErrorState } from '@/components/common/states';
+import { DebtNotice } from '@/components/driver/debt-notice';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
@@ -67,6 +68,7 @@ export function EarningsSummary(): ReactElement | null {
   const standing = balance > 0 ? 'owed' : 'owes';
   return (
     <View style={styles.summary}>
+      <DebtNotice earnings={earnings.data} />
       <Card>
         <View>
           <AppText tone="quiet">{t('account.earnings.today')}</AppText>

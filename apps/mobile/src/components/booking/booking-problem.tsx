@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Unreachable } from '@ride/client';
 import { isRefusal } from '@ride/contract';
 import type { ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { useTripDraft } from '@/stores/trip-draft';
 import { errorMessage } from '@/utils/error-message';
 
 export function isCardFailure(error: unknown): boolean {
-  return isRefusal(error, 'card_declined', 'card_unconfirmed');
+  return isRefusal(error, 'card_declined', 'card_owes', 'card_unconfirmed');
 }
 
 /** Why a booking failed, with the alternatives to a declined card. */
@@ -23,11 +24,20 @@ export function BookingProblem({
   onOtherCard: () => void;
 }): ReactElement {
   const t = useTranslation();
+  const { navigate } = useNavigation();
   if (isRefusal(error, 'quote_expired')) return <Notice text={t('booking.options.renewed')} />;
   if (error instanceof Unreachable) return <Notice kind="danger" text={t('booking.options.unconfirmed')} />;
   return (
     <>
       <Notice kind="danger" text={errorMessage(error, t)} />
+      {isRefusal(error, 'balance_unpaid') && (
+        <PillButton
+          kind="tinted"
+          size="small"
+          label={t('fairPlay.balance.open')}
+          onPress={() => navigate('Tabs', { screen: 'Wallet' }, { pop: true })}
+        />
+      )}
       {isCardFailure(error) && (
         <View style={styles.ways}>
           <PillButton

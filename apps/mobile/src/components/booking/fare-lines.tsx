@@ -14,10 +14,12 @@ interface Props {
   surgeBp: number;
   currency: string;
   totalLabel: string;
+  /** Whether the fare's adjustment is a part that still waits for an operator. */
+  isHeld?: boolean;
 }
 
 /** A fare's lines, which add up to its total. Those that are zero by rule are left out. */
-export function FareLines({ fare, rates, size, surgeBp, currency, totalLabel }: Props): ReactElement {
+export function FareLines({ fare, rates, size, surgeBp, currency, totalLabel, isHeld }: Props): ReactElement {
   const t = useTranslation();
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, currency);
@@ -62,6 +64,12 @@ export function FareLines({ fare, rates, size, surgeBp, currency, totalLabel }: 
       )}
       {Boolean(fare.rounding) && (
         <AmountLine label={t('booking.fare.rounding')} amount={money(fare.rounding)} />
+      )}
+      {fare.adjustment !== undefined && (
+        <AmountLine
+          label={t(isHeld ? 'fairPlay.fare.heldLine' : 'fairPlay.fare.correctedLine')}
+          amount={money(fare.adjustment)}
+        />
       )}
       <Divider />
       <AmountLine strong label={totalLabel} amount={money(fare.total)} />

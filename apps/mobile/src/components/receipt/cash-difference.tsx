@@ -13,6 +13,10 @@ export function CashDifference({ ride }: { ride: Ride }): ReactElement | null {
   if (cashCollected === null || finalFare === null) return null;
   const total = finalFare + balanceDue;
   if (cashCollected === total) return null;
+  if (cashCollected === 0)
+    return (
+      <Notice icon="cash" text={t(`fairPlay.unpaid.${viewer}`, { amount: format.money(total, currency) })} />
+    );
   const toRider = cashCollected > total ? 'cash.over' : 'cash.short';
   const amounts = {
     collected: format.money(cashCollected, currency),

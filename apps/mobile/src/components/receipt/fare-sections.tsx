@@ -47,6 +47,7 @@ export function FareSections({
       <ReceiptSection title={t('trip.receipt.fare')}>
         <FareLines
           fare={final}
+          isHeld={ride.heldFare > 0}
           rates={ride.rates}
           size={actual}
           surgeBp={ride.surgeBp}

@@ -19,6 +19,8 @@ import { FareSections } from './fare-sections';
 import { PaymentSection, PayoutSection } from './money-sections';
 import { RatingCard } from './rating-card';
 import { ReceiptSummary } from './receipt-summary';
+import { ReviewNotices } from './review-notices';
+import { UnpaidButton } from './unpaid-button';
 import { useRatingForm } from './use-rating-form';
 
 export function ReceiptPage({ receipt }: { receipt: Receipt }): ReactElement {
@@ -52,6 +54,8 @@ export function ReceiptPage({ receipt }: { receipt: Receipt }): ReactElement {
     <Page title={t('trip.receipt.title')} leave="close" action={<AfterRideSos ride={ride} />} footer={footer}>
       <ReceiptSummary receipt={receipt} />
       <CashDifference ride={ride} />
+      <ReviewNotices receipt={receipt} />
+      <UnpaidButton ride={ride} />
       <SharedLink ride={ride} />
       {ride.status === 'completed' && <RatingCard receipt={receipt} control={rating.control} />}
       <PayoutSection receipt={receipt} />

@@ -90,6 +90,9 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
         </>
       )}
       {failure && <Notice kind="danger" text={errorMessage(failure, t)} />}
+      <AppText kind="small" tone="quiet">
+        {t('fairPlay.fare.overEstimate')}
+      </AppText>
     </ModalSheet>
   );
 }

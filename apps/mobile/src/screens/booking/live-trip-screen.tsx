@@ -14,6 +14,7 @@ import { BackgroundNotice } from '@/components/trip/background-notice';
 import { CancelControl } from '@/components/trip/cancel-control';
 import { DriverIdentity } from '@/components/trip/driver-identity';
 import { FareSummary } from '@/components/trip/fare-summary';
+import { StillWantedQuestion } from '@/components/trip/no-show-notice';
 import { PinBoxes } from '@/components/trip/pin-boxes';
 import { SafetyRow } from '@/components/trip/safety-row';
 import { TripHeadline } from '@/components/trip/trip-headline';
@@ -64,6 +65,7 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         header={<TripHeadline ride={ride} />}
         footer={<CancelControl ride={ride} />}
       >
+        <StillWantedQuestion ride={ride} />
         <UnreadMessage ride={ride} />
         <Divider />
         <DriverIdentity driver={ride.driver} />

@@ -13,6 +13,7 @@ import { BackgroundNotice } from '@/components/trip/background-notice';
 import { SosPill } from '@/components/safety/sos-button';
 import { FareSummary } from '@/components/trip/fare-summary';
 import { NoDriverPanel } from '@/components/trip/no-driver-panel';
+import { StillWantedQuestion } from '@/components/trip/no-show-notice';
 import { PendingCancel } from '@/components/trip/pending-cancel';
 import { SearchProgress } from '@/components/trip/search-progress';
 import { useCancelRide } from '@/hooks/use-cancel-ride';
@@ -42,6 +43,7 @@ function SearchingPanel({
         )
       }
     >
+      <StillWantedQuestion ride={ride} />
       <RouteLine pickup={ride.pickup.address} dropoff={ride.dropoff.address} />
       <Divider />
       <FareSummary ride={ride} />

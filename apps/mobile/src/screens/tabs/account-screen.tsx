@@ -16,9 +16,11 @@ import { StarAverage } from '@/components/common/stars';
 import { toast, toastFailure } from '@/components/common/toasts';
 import { space } from '@/constants/theme';
 import { useAccount } from '@/hooks/use-account';
+import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
 import { resync } from '@/services/live-sync';
+import { readOpenBalances } from '@/services/open-balances';
 import { closeSession, signOut } from '@/services/session-flow';
 import { useActiveRide, useLive } from '@/stores/live';
 import { applyAccount } from '@/stores/session';
@@ -76,6 +78,7 @@ function ModeRow(): ReactElement {
 
 function LeavingRows(): ReactElement {
   const t = useTranslation();
+  const format = useFormat();
   const inRide = useActiveRide() !== null;
   const leaving = useMutation({ mutationFn: signOut });
   const deletion = useMutation({
@@ -97,7 +100,13 @@ function LeavingRows(): ReactElement {
 
   async function confirmDeletion(): Promise<void> {
     if (inRide) return toastFailure(new Refusal('ride_active'));
-    const question = { title: t('account.menu.deleteTitle'), body: t('account.menu.deleteBody') };
+    const open = await readOpenBalances().catch(toastFailure);
+    if (!open) return;
+    const warnings = (['owes', 'owed'] as const)
+      .filter((side) => open[side] > 0)
+      .map((side) => t(`fairPlay.deletion.${side}`, { amount: format.money(open[side]) }));
+    const body = [...warnings, t('account.menu.deleteBody')].join('\n\n');
+    const question = { title: t('account.menu.deleteTitle'), body };
     if (await askToConfirm({ ...question, confirm: t('account.menu.deleteConfirm'), destructive: true }))
       deletion.mutate();
   }

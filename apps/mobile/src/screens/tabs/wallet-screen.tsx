@@ -2,9 +2,9 @@ import type { SavedCard, Wallet } from '@ride/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { BalanceNotice } from '@/components/account/balance-notice';
 import { EarningsRow } from '@/components/account/earnings-row';
 import { AddCardButton, cardName, CardRow, CashRow } from '@/components/account/payment-rows';
-import { SupportLine } from '@/components/account/support-contact';
 import { AppText } from '@/components/common/app-text';
 import { askToConfirm } from '@/components/common/confirm-dialog';
 import { Notice } from '@/components/common/notice';
@@ -59,11 +59,7 @@ function WaysToPay({ wallet }: { wallet: Wallet }): ReactElement {
   const { cardsAccepted } = useCity();
   return (
     <>
-      {wallet.balanceDue > 0 && (
-        <Notice text={t('account.wallet.due', { amount: format.money(wallet.balanceDue) })}>
-          <SupportLine />
-        </Notice>
-      )}
+      <BalanceNotice wallet={wallet} />
       {wallet.credit > 0 && (
         <Notice kind="success" text={t('cash.wallet', { amount: format.money(wallet.credit) })} />
       )}

@@ -3,7 +3,8 @@ import type { Core } from '../../core/core';
 
 // An entry's `detail` is one line of text. This file writes it and reads it back.
 
-const MOVES_MONEY = /^(ride\.refunded|ride\.distance_billed|balance\.waived|settlement\.\w+)$/;
+const MOVES_MONEY =
+  /^(ride\.refunded|ride\.distance_billed|ride\.fare_corrected|balance\.\w+|debt_limit\.saved|settlement\.\w+)$/;
 const AMOUNT_AND_NOTE = /^([\d.]+) ([A-Z]{3})(?:: (.+))?$/s;
 
 /** Such as `1.50 EUR: Goodwill`. */

@@ -33,12 +33,10 @@ export const serviceHandlers: Handlers<BackOfficeDeps> = {
   getDebtLimit: readDebtLimit,
 
   async saveDebtLimit(ctx, { amount }, operator) {
-    const detail = amount === null ? undefined : describeAmount(ctx, amount);
-    await save(
-      ctx,
-      { driverDebtLimit: String(amount ?? '') },
-      { operatorId: operator.id, action: 'debt_limit.saved', detail },
-    );
+    const action = amount
+      ? { action: 'debt_limit.saved', detail: describeAmount(ctx, amount) }
+      : { action: 'debt_limit.reset' };
+    await save(ctx, { driverDebtLimit: String(amount ?? '') }, { operatorId: operator.id, ...action });
     return readDebtLimit(ctx);
   },
 

@@ -1,5 +1,5 @@
+import { Refusal } from '@ride/contract';
 import type { Feature } from '../../core/feature';
-import { getAccountRow } from '../accounts/users';
 import { findDriver } from '../drivers/profiles';
 import { forgetSettled } from './departures';
 import type { StandingDeps } from './deps';
@@ -11,7 +11,8 @@ const FORGET_EVERY_MS = 3_600_000;
 export const standingFeature: Feature<StandingDeps> = {
   routes: {
     async listLinkedAccounts(ctx, { userId }) {
-      const user = await getAccountRow(ctx.db, userId);
+      const found = ctx.db.selectFrom('users').select(['id', 'email', 'phone']).where('id', '=', userId);
+      const user = await found.executeTakeFirstOrThrow(() => new Refusal('not_found'));
       const licenceHash = (await findDriver(ctx.db, userId))?.licenceHash;
       return { accounts: await findLinkedAccounts(ctx, ctx.db, { ...user, licenceHash }) };
     },

@@ -26,7 +26,7 @@ export function CancelledNotice({ ride }: { ride: Ride }): ReactElement {
     name: ride.rider.name,
   });
   const share = ride.payout
-    ? t('driver.ended.fee', { amount: format.money(ride.payout, ride.currency) })
-    : '';
-  return <Notice icon="close-circle-outline" text={`${who} ${share}`.trim()} />;
+    ? `${t('driver.ended.fee', { amount: format.money(ride.payout, ride.currency) })} ${t('fairPlay.fee.shareLater')}`
+    : ride.cancelCharge > 0 && t('fairPlay.fee.noShare');
+  return <Notice icon="close-circle-outline" text={share ? `${who} ${share}` : who} />;
 }

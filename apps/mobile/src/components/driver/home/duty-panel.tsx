@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type DriverProfile, isStandardOption } from '@ride/contract';
+import { debtLevel, type DriverProfile, isStandardOption } from '@ride/contract';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SupportLine } from '@/components/account/support-contact';
+import { SettlingUp, SupportLine } from '@/components/account/support-contact';
 import { AppText } from '@/components/common/app-text';
 import { MapPanel } from '@/components/common/map-panel';
 import { MenuRow } from '@/components/common/menu-row';
@@ -13,10 +14,12 @@ import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
 import { useNotificationsRefused } from '@/services/push-service';
+import { queries } from '@/services/queries';
 import { useOnline } from '@/stores/connectivity';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
 
+import { DebtNotice } from '../debt-notice';
 import { LocationNotice, useLocationProblem } from '../location-notice';
 import { statusStyles } from '../status-styles';
 import { AddColour } from './add-colour';
@@ -56,6 +59,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
   const { nearest } = useUnservedAreas();
   const cancelled = useJustCancelled();
   const { onToggle, busy, problem } = useOnlineToggle(profile);
+  const earnings = useQuery(queries.earnings()).data;
   const approved = status === 'approved';
   const hasOwnOptions = approved && profile.allowedOptionIds.some((id) => !isStandardOption(id));
 
@@ -78,6 +82,11 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
     online && notificationsRefused && <NotificationsNotice key="notifications" to="driver" />,
     approved && offlineReason === 'silence' && (
       <Notice key="silence" icon="signal-off" text={t('driver.home.silenced')} />
+    ),
+    earnings && debtLevel(earnings) !== 'low' && (
+      <DebtNotice key="debt" earnings={earnings}>
+        <SettlingUp />
+      </DebtNotice>
     ),
     cancelled && <CancelledNotice key="cancelled" ride={cancelled} />,
     nearest && <UnservedNotice key="unserved" area={nearest} />,

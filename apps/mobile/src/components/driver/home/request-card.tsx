@@ -11,6 +11,7 @@ import { PillButton } from '@/components/common/pill-button';
 import { RouteLine } from '@/components/common/route-line';
 import { StarAverage } from '@/components/common/stars';
 import { Tag } from '@/components/common/tag';
+import { NoShowNotice } from '@/components/trip/no-show-notice';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useOptionText } from '@/hooks/use-option-text';
@@ -90,6 +91,7 @@ export function RequestCard({ offer, onHeightChange }: Props): ReactElement {
           </View>
         }
       >
+        <NoShowNotice noShow={offer.noShow} />
         <Divider />
         <RouteLine
           pickup={offer.pickup.address}

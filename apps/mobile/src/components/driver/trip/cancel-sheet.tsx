@@ -1,4 +1,4 @@
-import { type CancelReason, driverCancelReasons, type RideStatus } from '@ride/contract';
+import { type CancelReason, driverCancelReasons, noShowFrom, type RideStatus } from '@ride/contract';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,16 +7,23 @@ import { MenuRow } from '@/components/common/menu-row';
 import { ModalSheet } from '@/components/common/modal-sheet';
 import { PillButton } from '@/components/common/pill-button';
 import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
+
+import { useSecondsLeft } from '../use-seconds-left';
 
 interface Props {
   status: RideStatus;
+  waitingSince: number | null;
   onConfirm: (reason: CancelReason) => void;
   onClose: () => void;
 }
 
-export function DriverCancelSheet({ status, onConfirm, onClose }: Props): ReactElement {
+export function DriverCancelSheet({ status, waitingSince, onConfirm, onClose }: Props): ReactElement {
   const t = useTranslation();
+  const format = useFormat();
+  const waitS = useSecondsLeft(noShowFrom({ status, arrivedAt: waitingSince }));
+  const mustWait = (candidate: CancelReason): boolean => candidate === 'rider_no_show' && waitS > 0;
   const [reason, setReason] = useState<CancelReason>();
   const reasons = driverCancelReasons.filter(
     (candidate) => candidate !== 'rider_no_show' || status === 'driver_arrived',
@@ -45,6 +52,12 @@ export function DriverCancelSheet({ status, onConfirm, onClose }: Props): ReactE
           <MenuRow
             key={candidate}
             label={t(`driver.cancel.reasons.${candidate}`)}
+            detail={
+              mustWait(candidate)
+                ? t('fairPlay.noShow.wait', { time: format.stopwatch(waitS * 1000) })
+                : undefined
+            }
+            disabled={mustWait(candidate)}
             selected={candidate === reason}
             onPress={() => setReason(candidate)}
           />

@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
 import { RideNote } from '@/components/messages/ride-note';
 import { UnreadMessage } from '@/components/messages/unread-message';
+import { NoShowNotice } from '@/components/trip/no-show-notice';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { LocationNotice, useLocationProblem } from '../location-notice';
@@ -74,6 +75,7 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
       >
         <UnreadMessage ride={ride} />
         {step !== 'complete' && <RideNote ride={ride} />}
+        {step === 'arrive' && <NoShowNotice noShow={ride.noShow} />}
         {locationProblem && <LocationNotice locationProblem={locationProblem} />}
         {step === 'complete' && ride.maxFare === null && (
           <Notice icon="map-marker-alert-outline" text={t('driver.trip.dropoffChanged')} />
@@ -85,6 +87,7 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
       {cancelling && (
         <DriverCancelSheet
           status={statusOnceSent}
+          waitingSince={waitingSince}
           onClose={() => setCancelling(false)}
           onConfirm={(reason) => {
             setCancelling(false);

@@ -10,7 +10,9 @@ import {
   station,
   tapOn,
 } from '@ride/test-kit/ride-steps';
+import { redisUrl } from '@ride/test-kit/test-database';
 import { expect, test } from 'vitest';
+import { on, startPair, untilKnown } from './cluster/server-pair';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -91,6 +93,18 @@ test('slow trips raise a quote, which outlasts a restart, a deleted account and 
   await server.advance(2 * MINUTE);
   expect(await samplesIn(server)).toEqual([]);
   expect((await quoteNow(server)).multiple).toBeGreaterThan(1.4);
+}, 120_000);
+
+test.runIf(redisUrl)('two servers learn each trip once, and quote alike', async () => {
+  const { a, b } = await startPair();
+  await (await fleetOf(a, 4)).driveTrips(1.6);
+  await untilKnown([a, b]);
+  await Promise.all([a.settle(), b.settle()]);
+  expect(await samplesIn(a)).toHaveLength(4);
+  const rider = await a.rider();
+  const quote = await quoteOf(a, rider);
+  expect(quote.multiple).toBeGreaterThan(1.4);
+  expect((await quoteOf(b, await on(b, rider))).durationS).toBe(quote.durationS);
 }, 120_000);
 
 test('one driver’s absurd trips change no quote', async () => {

@@ -22,6 +22,7 @@ export const requestRates = {
     searchPlaces: 300,
     createQuote: 120,
     quoteDropoff: 60,
+    changeDropoff: 60,
     bookRide: 30,
     sendPing: 240,
     sendReport: 10,

@@ -9,6 +9,7 @@ const LEAST_NOISE_M = 5;
 const LEAST_SPIKE_M = 30;
 /** How many pings in a row may be skipped. It keeps a track of pure nonsense from taking quadratic time. */
 const LONGEST_BAD_RUN = 200;
+const PINGS_PER_STEP = 100;
 
 export function noiseOf({ accuracyM }: TrackPing): number {
   return accuracyM > LEAST_NOISE_M ? accuracyM : LEAST_NOISE_M;
@@ -28,12 +29,13 @@ function canFollow(earlier: TrackPing, later: TrackPing): boolean {
 }
 
 /** The most pings that one vehicle could have sent. Among equals, the chain that ends first. */
-function longestChain(pings: readonly TrackPing[]): TrackPing[] {
+function* longestChain(pings: readonly TrackPing[]): Generator<void, TrackPing[]> {
   const lengths = new Int32Array(pings.length).fill(1);
   const previous = new Int32Array(pings.length).fill(-1);
   const longestSoFar = new Int32Array(pings.length);
   let end = -1;
   for (let i = 0; i < pings.length; i++) {
+    if (i > 0 && i % PINGS_PER_STEP === 0) yield;
     for (let j = i - 1; j >= Math.max(0, i - LONGEST_BAD_RUN) && longestSoFar[j] >= lengths[i]; j--) {
       if (lengths[j] < lengths[i] || !canFollow(pings[j], pings[i])) continue;
       lengths[i] = lengths[j] + 1;
@@ -57,8 +59,8 @@ function isSpike(before: TrackPing, ping: TrackPing, after: TrackPing): boolean 
 }
 
 /** Drops the fixes that are too vague to use, or that no vehicle could have reached. */
-export function plausiblePings(ordered: readonly TrackPing[]): TrackPing[] {
-  const chain = longestChain(ordered.filter(({ accuracyM }) => !(accuracyM > WORST_ACCURACY_M)));
+export function* plausiblePings(ordered: readonly TrackPing[]): Generator<void, TrackPing[]> {
+  const chain = yield* longestChain(ordered.filter(({ accuracyM }) => !(accuracyM > WORST_ACCURACY_M)));
   return chain.filter(
     (ping, i) => i === 0 || i === chain.length - 1 || !isSpike(chain[i - 1], ping, chain[i + 1]),
   );

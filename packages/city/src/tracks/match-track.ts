@@ -33,8 +33,8 @@ const SLACK_S = 20;
 const OFF_ROAD_COST = 30;
 /** Matches this much worse than the best are not followed. */
 const BEAM = 12;
-/** A few milliseconds of work. */
-const OBSERVATIONS_PER_STEP = 100;
+/** Vague fixes have the most candidates, and this many are about half a millisecond of work. */
+const CANDIDATES_PER_STEP = 40;
 
 const likeliest = (matches: readonly Match[]): Match => matches.reduce((a, b) => (b.cost < a.cost ? b : a));
 
@@ -83,7 +83,7 @@ class TrackMatcher {
     this.hopSearch = new HopSearch(router.network, router.graph);
   }
 
-  advance(observation: Observation, candidates: readonly Candidate[]): void {
+  *advance(observation: Observation, candidates: readonly Candidate[]): Generator<void> {
     const previous = this.latest.length > 0 ? likeliest(this.latest) : undefined;
     const metres = previous ? metresBetween(previous.observation, observation) : 0;
     const cost = previous ? previous.cost + OFF_ROAD_COST : 0;
@@ -97,7 +97,7 @@ class TrackMatcher {
     }));
     if (previous) {
       const starts = withUTurns(this.latest).filter((start) => start.cost <= previous.cost + BEAM);
-      if (metres > GAP_M) this.offerRoutes(starts, matches);
+      if (metres > GAP_M) yield* this.offerRoutes(starts, matches);
       else this.offerHops(starts, matches, candidates, metres);
     }
     matches.forEach((match, i) => (match.cost += candidates[i].cost));
@@ -137,18 +137,20 @@ class TrackMatcher {
     }
   }
 
-  private offerRoutes(starts: readonly Match[], matches: readonly Match[]): void {
+  private *offerRoutes(starts: readonly Match[], matches: readonly Match[]): Generator<void> {
     const { paths } = this.router;
-    const routes = matches.flatMap((match) => {
+    const routes: { start: Match; match: Match; path: Path }[] = [];
+    for (const match of matches) {
+      // Others use the path finder between steps, so a step never ends between aiming and asking.
+      yield;
       paths.aimAt([match.spot]);
-      return starts.flatMap((start) => {
+      for (const start of starts) {
         const path = paths.pathFrom([start.spot]);
         const seconds = match.observation.arrivedAt - start.observation.leftAt;
-        return path && path.milliseconds / 1000 <= MOST_SPEEDUP * seconds + SLACK_S
-          ? [{ start, match, path }]
-          : [];
-      });
-    });
+        if (path && path.milliseconds / 1000 <= MOST_SPEEDUP * seconds + SLACK_S)
+          routes.push({ start, match, path });
+      }
+    }
     const quickest = Math.min(...routes.map(({ path }) => path.milliseconds));
     for (const { start, match, path } of routes) {
       offer(match, start, path, path.metres, ((path.milliseconds - quickest) / 1000) * COST_PER_SECOND);
@@ -159,10 +161,14 @@ class TrackMatcher {
 /** The likeliest drive past the observations, in order. Those far from any road are left out. */
 export function* matchTrack(router: Router, observations: readonly Observation[]): Generator<void, Match[]> {
   const matcher = new TrackMatcher(router);
-  for (const [index, observation] of observations.entries()) {
-    if (index > 0 && index % OBSERVATIONS_PER_STEP === 0) yield;
+  let work = 0;
+  for (const observation of observations) {
     const candidates = candidatesFor(router, observation);
-    if (candidates.length > 0) matcher.advance(observation, candidates);
+    if (candidates.length > 0) yield* matcher.advance(observation, candidates);
+    work += candidates.length + 1;
+    if (work < CANDIDATES_PER_STEP) continue;
+    work = 0;
+    yield;
   }
   return matcher.drive();
 }

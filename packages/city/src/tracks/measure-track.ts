@@ -14,6 +14,7 @@ const MOST_DISTANCE_OFF_ROAD = 0.1;
 const MOST_DISTANCE_UNSEEN = 0.8;
 /** A stretch between two observations that is longer than this was guessed, not seen. */
 const UNSEEN_STRETCH_M = 500;
+const MATCHES_PER_STEP = 100;
 
 const metresOf = (matches: readonly Match[]): number => matches.reduce((sum, { metres }) => sum + metres, 0);
 
@@ -24,11 +25,12 @@ export function linksOfMatch({ paths }: Router, { way }: Match): number[] {
 }
 
 /** Draws each unbroken run of links once, so that fixes which fall behind leave no zigzag. */
-function lineOf(router: Router, drive: readonly Match[]): string {
+function* lineOf(router: Router, drive: readonly Match[]): Generator<void, string> {
   const line = new LineWriter(router.network);
   let links: number[] = [];
   let fromM = 0;
-  for (const match of drive) {
+  for (const [index, match] of drive.entries()) {
+    if (index > 0 && index % MATCHES_PER_STEP === 0) yield;
     const { previous, way, spot } = match;
     if (typeof way !== 'string') {
       links.push(...linksOfMatch(router, match).slice(1));
@@ -45,7 +47,7 @@ export function* trustedMatches(
   router: Router,
   ordered: readonly TrackPing[],
 ): Generator<void, Match[] | undefined> {
-  const plausible = plausiblePings(ordered);
+  const plausible = yield* plausiblePings(ordered);
   if (plausible.length === 0 || plausible.length < ordered.length * (1 - MOST_IMPOSSIBLE_PINGS))
     return undefined;
   const observations = observationsOf(plausible);
@@ -65,9 +67,9 @@ export function* measureTrack(router: Router, pings: readonly TrackPing[]): Gene
   const drive = yield* trustedMatches(router, ordered);
   if (drive) {
     const distanceM = Math.round(Math.max(0, metresOf(drive)));
-    return { distanceM, polyline: lineOf(router, drive), trusted: true };
+    return { distanceM, polyline: yield* lineOf(router, drive), trusted: true };
   }
-  const plausible = plausiblePings(ordered);
+  const plausible = yield* plausiblePings(ordered);
   if (plausible.length === 0) throw new Refusal('no_route');
   const path = router.pathBetweenFixes(plausible[0], plausible[plausible.length - 1]);
   if (!path) throw new Refusal('no_route');

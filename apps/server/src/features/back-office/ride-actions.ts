@@ -12,6 +12,7 @@ import { cancelAsOperator } from '../rides/cancel-ride';
 import { changeEndedRide, changeRide, type RideEvent } from '../rides/change-ride';
 import { completeAsOperator } from '../rides/complete-trip';
 import { clearFlags, leaveRefundQueue } from '../rides/flags';
+import { measureAhead } from '../rides/measure-ahead';
 import { findRide, lockRide } from '../rides/ride-rows';
 import type { BackOfficeDeps } from './deps';
 
@@ -97,15 +98,16 @@ export function billDistance(
   });
 }
 
-export function endRide(
+export async function endRide(
   ctx: BackOfficeDeps,
   { rideId, outcome, reason }: RouteArgs<'endRide'>,
   operatorId: string,
 ): Promise<void> {
   const [end, action] =
     outcome === 'complete' ? [completeAsOperator, 'ride.completed'] : [cancelAsOperator, 'ride.cancelled'];
+  const measured = await measureAhead(ctx, rideId, ctx.clock.now());
   return transact(ctx, async (tx) => {
-    await end(ctx, tx, await lockRide(tx, rideId), operatorId);
+    await end(ctx, tx, await lockRide(tx, rideId), operatorId, measured);
     await clearFlags(ctx, tx, [rideId], ['silent_driver']);
     await logAction(ctx, tx.db, { operatorId, action, targetId: rideId, detail: reason });
   });

@@ -1,12 +1,29 @@
 import { limits, Refusal } from '@ride/contract';
-import sharp from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type Metadata } from 'sharp';
 
 /** Enough to read a licence's small print. */
 const LONGEST_SIDE = 2000;
+/** A decoder holds some thousand rows, however few pixels there are in all. */
+const WIDEST_UPLOAD = 16_384;
+const MOST_BYTES_DECODED = 150e6;
+const MOST_WAITING = 12;
+
+/** Decoding shares Node's four background threads with the hashing of passwords, and takes one of them. */
+const oneAtATime = pLimit(1);
+// No photo is decoded twice, so a cache would only keep their pixels in memory.
+sharp.cache(false);
 
 // Judged by the bytes, whatever the name says, so that no other decoder ever sees an upload.
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const HEIC = /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s;
+
+/** Most photos are shrunk a few rows at a time. An interlaced or progressive one, or a WebP, is held whole. */
+function bytesHeld({ format, width, height, channels, depth, isProgressive }: Metadata): number {
+  if (format === 'webp') return width * height * 4;
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  return isProgressive ? width * height * channels * bytesPerSample : 0;
+}
 
 /** An upright JPEG with no metadata. */
 export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
@@ -17,13 +34,22 @@ export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
   };
   // Phones write harmless oddities, which would fail at the stricter default.
   const photo = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
-  const { width, height } = await photo.metadata().catch(unreadable);
+  const metadata = await photo.metadata().catch(unreadable);
+  const { width, height } = metadata;
   if (width * height > limits.photoPixels) throw new Refusal('photo_too_large');
-  return photo
-    .autoOrient()
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(unreadable);
+  if (Math.max(width, height) > WIDEST_UPLOAD || bytesHeld(metadata) > MOST_BYTES_DECODED) {
+    throw new Refusal('photo_too_large', {
+      message: 'That photo is too large to open in this form. Save it smaller, or as an ordinary JPEG.',
+    });
+  }
+  if (oneAtATime.pendingCount >= MOST_WAITING) throw new Refusal('unavailable');
+  return oneAtATime(() =>
+    photo
+      .autoOrient()
+      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 82 })
+      .toBuffer()
+      .catch(unreadable),
+  );
 }

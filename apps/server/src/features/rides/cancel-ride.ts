@@ -16,10 +16,11 @@ import type { RidesDeps } from './deps';
 import { closeOffer } from './dispatch/end-offer';
 import { reviewFee, type RiderCancel } from './fee-review';
 import { raiseFlag } from './flags';
-import { actualColumns, type DrivenTrip, measureTrip } from './measure-trip';
+import { drivenTrip, measureAhead, type MeasuredAhead } from './measure-ahead';
+import { actualColumns, type DrivenTrip } from './measure-trip';
 import { assertWaitedAtPickup } from './no-show';
 import { flagRepeatedCancels } from './repeat-offences';
-import { assertSide } from './ride-rows';
+import { assertSide, findRide } from './ride-rows';
 import { searchAgain } from './search-again';
 import { applyTap, type TapScope } from './taps';
 
@@ -32,18 +33,19 @@ export interface Cancellation {
   source: Pick<RideEvent, 'actorId' | 'tapKey'>;
   /** When the driver first tapped, if the cancel waited offline. The trip is measured up to then. */
   tappedAt?: number;
+  measured?: MeasuredAhead;
 }
 
-/** Flags a trip that is cut short, and measures what was driven. Null before Start. */
+/** Flags a trip that is cut short, and says what was driven. Null before Start. */
 async function cutShort(
   ctx: RidesDeps,
   tx: Tx,
   ride: RideRow,
-  tappedAt = ctx.clock.now(),
+  { tappedAt = ctx.clock.now(), measured }: Pick<Cancellation, 'tappedAt' | 'measured'>,
 ): Promise<DrivenTrip | null> {
   if (ride.status !== 'in_progress') return null;
   await raiseFlag(ctx, tx, ride.id, 'cancelled_after_start');
-  return measureTrip(ctx, tx.db, ride, Math.max(tappedAt, ride.startedAt ?? tappedAt));
+  return drivenTrip(ctx, tx.db, ride, Math.max(tappedAt, ride.startedAt ?? tappedAt), measured);
 }
 
 export async function cancel(ctx: RidesDeps, tx: Tx, ride: RideRow, how: Cancellation): Promise<RideRow> {
@@ -51,7 +53,7 @@ export async function cancel(ctx: RidesDeps, tx: Tx, ride: RideRow, how: Cancell
   const at = ctx.clock.now();
   const change = afterCancel(ride, how, at);
   await closeOffer(ctx, tx, ride, 'cancelled');
-  const driven = await cutShort(ctx, tx, ride, how.tappedAt);
+  const driven = await cutShort(ctx, tx, ride, how);
   const patch = {
     ...change,
     unsharedFee: isShared ? 0 : fee,
@@ -75,13 +77,14 @@ export async function dropDriver(
   const step = stepForDriverCancel(ride.formerDriverId !== null);
   if (step === 'cancel' || (await isBlocked(tx.db, ride.riderId)))
     return cancel(ctx, tx, ride, { ...how, fee: 0 });
-  return searchAgain(ctx, tx, ride, how, await cutShort(ctx, tx, ride, how.tappedAt));
+  return searchAgain(ctx, tx, ride, how, await cutShort(ctx, tx, ride, how));
 }
 
 async function cancelAsRider(
   ctx: RidesDeps,
   { tx, ride, by: source }: TapScope,
   tap: RiderCancel,
+  measured: MeasuredAhead,
 ): Promise<RideRow> {
   const { reason, receivedAt } = tap;
   assertCancelReason('rider', reason);
@@ -92,6 +95,7 @@ async function cancelAsRider(
     reason,
     fee,
     isShared: review.isShared,
+    measured,
     source,
   });
   for (const flag of review.flags) await raiseFlag(ctx, tx, ride.id, flag);
@@ -105,6 +109,7 @@ async function cancelAsDriver(
   { tx, ride, side, by: source }: TapScope,
   reason: CancelReason | null,
   tappedAt: number,
+  measured: MeasuredAhead,
 ): Promise<RideRow> {
   assertSide(side, 'driver');
   assertCancelReason('driver', reason);
@@ -112,7 +117,7 @@ async function cancelAsDriver(
     await assertWaitedAtPickup(ctx, tx.db, ride, tappedAt);
     await raiseFlag(ctx, tx, ride.id, 'rider_no_show');
   }
-  const dropped = await dropDriver(ctx, tx, ride, { by: 'driver', reason, source, tappedAt });
+  const dropped = await dropDriver(ctx, tx, ride, { by: 'driver', reason, source, tappedAt, measured });
   await flagRepeatedCancels(ctx, tx, ride, { by: 'driver', reason, fee: 0 });
   return dropped;
 }
@@ -120,10 +125,13 @@ async function cancelAsDriver(
 export const cancelRide: Handler<'cancelRide', RidesDeps> = async (ctx, tap, user) => {
   const receivedAt = ctx.clock.now();
   const reason = tap.reason ?? null;
+  const tappedAt = receivedAt - tap.tapAgeMs;
+  const isRider = (await findRide(ctx.db, tap.rideId)).riderId === user.id;
+  const measured = await measureAhead(ctx, tap.rideId, isRider ? receivedAt : tappedAt, user.id);
   return applyTap(ctx, tap, user.id, (scope) =>
     scope.side === 'rider'
-      ? cancelAsRider(ctx, scope, { reason, tapAgeMs: tap.tapAgeMs, receivedAt })
-      : cancelAsDriver(ctx, scope, reason, receivedAt - tap.tapAgeMs),
+      ? cancelAsRider(ctx, scope, { reason, tapAgeMs: tap.tapAgeMs, receivedAt }, measured)
+      : cancelAsDriver(ctx, scope, reason, tappedAt, measured),
   );
 };
 
@@ -133,6 +141,13 @@ export function cancelAsOperator(
   tx: Tx,
   ride: RideRow,
   operatorId: string,
+  measured: MeasuredAhead,
 ): Promise<RideRow> {
-  return cancel(ctx, tx, ride, { by: 'operator', reason: null, fee: 0, source: { actorId: operatorId } });
+  return cancel(ctx, tx, ride, {
+    by: 'operator',
+    reason: null,
+    fee: 0,
+    source: { actorId: operatorId },
+    measured,
+  });
 }

@@ -19,7 +19,7 @@ import { assertLongEnough } from '../fares/quotes';
 import { signToken, verifyToken } from '../fares/signed-token';
 import { changeRide } from './change-ride';
 import type { RidesDeps } from './deps';
-import { measureTrip } from './measure-trip';
+import { drivenTrip, measureAhead, type MeasuredAhead } from './measure-ahead';
 import { plannedColumns } from './planned-trip';
 import { assertSide, dropoffColumns, findRide, lockRide, pickupOf, sideOf } from './ride-rows';
 import { viewRide } from './ride-view';
@@ -43,6 +43,7 @@ async function wholeTrip(
   db: Db,
   ride: RideRow,
   dropoff: Stop,
+  measured: MeasuredAhead,
 ): Promise<DrawnTrip & { end: LatLng }> {
   const at = ctx.clock.now();
   if (ride.status !== 'in_progress') {
@@ -50,7 +51,7 @@ async function wholeTrip(
     const route = ctx.city.route(ride.vehicleType, pickupOf(ride), dropoff, { at });
     return { ...toDrawnTrip(route), end: route.end };
   }
-  const driven = await measureTrip(ctx, db, ride, at);
+  const driven = await drivenTrip(ctx, db, ride, at, measured);
   const ahead = ctx.city.route(ride.vehicleType, driven.end, dropoff, { at, fromVehicle: true });
   return { ...joinTrips(driven, toDrawnTrip(ahead)), end: ahead.end };
 }
@@ -58,7 +59,8 @@ async function wholeTrip(
 export const quoteDropoff: Handler<'quoteDropoff', RidesDeps> = async (ctx, { rideId, dropoff }, user) => {
   const ride = await findRide(ctx.db, rideId);
   assertMayChange(ride, user.id);
-  const { polyline, distanceM, durationS } = await wholeTrip(ctx, ctx.db, ride, dropoff);
+  const measured = await measureAhead(ctx, rideId, ctx.clock.now(), user.id);
+  const { polyline, distanceM, durationS } = await wholeTrip(ctx, ctx.db, ride, dropoff, measured);
   const size = { distanceM, durationS };
   const terms: DropoffTerms = { ...size, dropoff, expiresAt: ctx.clock.now() + timing.quoteMs };
   const id = signToken(ctx, purposeFor(ride), terms);
@@ -66,11 +68,12 @@ export const quoteDropoff: Handler<'quoteDropoff', RidesDeps> = async (ctx, { ri
 };
 
 export const changeDropoff: Handler<'changeDropoff', RidesDeps> = async (ctx, { rideId, quoteId }, user) => {
+  const measured = await measureAhead(ctx, rideId, ctx.clock.now(), user.id);
   const changed = await transact(ctx, async (tx) => {
     const ride = await lockRide(tx, rideId);
     assertMayChange(ride, user.id);
     const { dropoff, distanceM, durationS } = verifyToken<DropoffTerms>(ctx, purposeFor(ride), quoteId);
-    const { polyline, end } = await wholeTrip(ctx, tx.db, ride, dropoff);
+    const { polyline, end } = await wholeTrip(ctx, tx.db, ride, dropoff, measured);
     const stop = stopForDriver(ctx.city, ride.vehicleType, dropoff, end, ctx.clock.now());
     const isRepeat = [dropoff, stop].some(
       ({ lat, lng }) => lat === ride.dropoffLat && lng === ride.dropoffLng,

@@ -7,7 +7,8 @@ import { endRide, type RideEvent } from './change-ride';
 import type { RidesDeps } from './deps';
 import { reviewFare } from './fare-review';
 import { raiseFlag } from './flags';
-import { actualColumns, type DrivenTrip, isRecent, measureTrip, positionAt, startOf } from './measure-trip';
+import { drivenTrip, measureAhead, type MeasuredAhead } from './measure-ahead';
+import { actualColumns, type DrivenTrip, isRecent, positionAt, startOf } from './measure-trip';
 import { plannedOf } from './planned-trip';
 import { assertSide, dropoffOf } from './ride-rows';
 import { applyTap, checkAtStop } from './taps';
@@ -41,6 +42,7 @@ async function complete(
 
 export const completeTrip: Handler<'completeTrip', RidesDeps> = async (ctx, tap, user) => {
   const tappedAt = ctx.clock.now() - tap.tapAgeMs;
+  const measured = await measureAhead(ctx, tap.rideId, tappedAt, user.id);
   return applyTap(ctx, tap, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;
     assertSide(side, 'driver');
@@ -48,7 +50,7 @@ export const completeTrip: Handler<'completeTrip', RidesDeps> = async (ctx, tap,
     const at = change.completedAt;
     const position = await positionAt(ctx, tx.db, ride, at);
     await checkAtStop(ctx, scope, 'dropoff', { position, stop: dropoffOf(ride), confirmed: tap.confirmed });
-    const seen = await measureTrip(ctx, tx.db, ride, at);
+    const seen = await drivenTrip(ctx, tx.db, ride, at, measured);
     return complete(ctx, tx, ride, { trip: withUnseenEnd(ctx, ride, seen, at), change }, by);
   });
 };
@@ -59,10 +61,11 @@ export async function completeAsOperator(
   tx: Tx,
   ride: RideRow,
   operatorId: string,
+  measured: MeasuredAhead,
 ): Promise<RideRow> {
   const at = ctx.clock.now();
   const change = afterComplete(ride, at);
-  const seen = await measureTrip(ctx, tx.db, ride, at);
+  const seen = await drivenTrip(ctx, tx.db, ride, at, measured);
   const trip = isRecent(seen.end, at) ? seen : assumedTrip(ctx, ride, seen);
   return complete(ctx, tx, ride, { trip, change }, { actorId: operatorId, detail: 'by an operator' });
 }

@@ -4,7 +4,7 @@ import type { RideRow } from '../../database/tables/rides';
 import { inSteps } from '../../runtime/in-steps';
 import { routeIfAny } from '../../shared/routing';
 import { isTooInaccurate, ROUGH_FIX_M } from '../tracking/fleet';
-import { readTrack, type StoredFix } from '../tracking/ping-storage';
+import { readLatestFixes, readTrack, type StoredFix } from '../tracking/ping-storage';
 import type { RidesDeps } from './deps';
 import { dropoffOf, pickupOf } from './ride-rows';
 
@@ -14,6 +14,8 @@ const RECENT_MS = 30_000;
 export const TRANSIT_MS = 1000;
 const START_ACCURACY_M = 10;
 const STANDING_WITHIN_M = 75;
+/** Three hours as the app sends them. */
+const MOST_FIXES = 4500;
 
 export type Position = LatLng & { at: number };
 
@@ -40,10 +42,10 @@ export async function positionAt(
   const until = at + TRANSIT_MS;
   const known = latest && latest.at <= until ? latest : null;
   const since = Math.max(ride.acceptedAt ?? at, known ? known.at + 1 : 0);
-  const track = await readTrack(db, ride, since, until);
+  const fixes = await readLatestFixes(db, ride, since, until);
   const isUsable = (fix: StoredFix): boolean =>
     ctx.city.contains(fix) && !(known && isTooInaccurate(fix, fix.at, known));
-  return track.findLast(isUsable) ?? latest;
+  return fixes.find(isUsable) ?? latest;
 }
 
 function nearestTo(stop: LatLng, fixes: StoredFix[]): StoredFix {
@@ -79,10 +81,16 @@ export function startOf(ride: RideRow): LatLng {
   return { lat: ride.startLat ?? ride.pickupLat, lng: ride.startLng ?? ride.pickupLng };
 }
 
-/** What was driven from Start until `endAt`. */
+/** Evenly, and keeping the last. */
+function atMost(count: number, fixes: StoredFix[]): StoredFix[] {
+  const stride = Math.ceil(fixes.length / count);
+  return fixes.filter((_, index) => (fixes.length - 1 - index) % stride === 0);
+}
+
+/** What was driven from Start until `endAt`. It takes many turns, so no lock may be held: see `measureAhead`. */
 export async function measureTrip(ctx: RidesDeps, db: Db, ride: RideRow, endAt: number): Promise<DrivenTrip> {
   const startedAt = ride.startedAt ?? endAt;
-  const fixes = await readTrack(db, ride, startedAt, endAt + TRANSIT_MS);
+  const fixes = atMost(MOST_FIXES, await readTrack(db, ride, startedAt, endAt + TRANSIT_MS));
   const start = { ...startOf(ride), at: startedAt, accuracyM: START_ACCURACY_M };
   const all = [start, ...fixes.filter((fix) => ctx.city.contains(fix))];
   // Vague fixes at the end say no more than silence does.

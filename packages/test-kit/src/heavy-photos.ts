@@ -1,0 +1,24 @@
+import sharp, { type Sharp } from 'sharp';
+
+const plain = (width: number, height: number, channels: 3 | 4 = 4): Sharp =>
+  sharp({ create: { width, height, channels, background: { r: 90, g: 120, b: 150, alpha: 0.5 } } });
+const deep = (side: number): Sharp => plain(side, side).toColourspace('rgb16');
+
+/** Small files that take the most memory to decode: the largest of each kind that is taken, and some that are not. */
+export const heavyPhotos = {
+  taken: {
+    '16-bit PNG, 49 MP': () => deep(7000).png(),
+    '16-bit PNG, 16,384 wide': () => plain(16_384, 3000).toColourspace('rgb16').png(),
+    'interlaced 16-bit PNG, 18 MP': () => deep(4300).png({ progressive: true }),
+    'interlaced PNG, 37 MP': () => plain(6100, 6100).png({ progressive: true }),
+    'turned JPEG, 49 MP': () => plain(7000, 7000, 3).withMetadata({ orientation: 6 }).jpeg(),
+    'progressive JPEG, 25 MP': () =>
+      plain(5000, 5000, 3).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }),
+    'lossless WebP, 37 MP': () => plain(6100, 6100).webp({ lossless: true, effort: 0 }),
+  },
+  refused: {
+    'interlaced 16-bit PNG, 49 MP': () => deep(7000).png({ progressive: true }),
+    'progressive JPEG, 49 MP': () => plain(7000, 7000, 3).jpeg({ progressive: true }),
+    'PNG, a million wide': () => plain(1_000_000, 4).png(),
+  },
+};

@@ -114,8 +114,7 @@ export const booking: typeof english = {
     noSurgeTitle: 'Kein Zuschlag',
     noSurgeHelp: 'Es gelten die normalen Preise.',
     busyHourTitle: 'Mehr Verkehr als sonst',
-    busyHourHelp:
-      'Die Zeit oben rechnet mit dichtem Verkehr. Berechnet werden die Minuten, die die Fahrt wirklich dauert.',
+    busyHourHelp: 'Die Zeit oben rechnet mit dichtem Verkehr.',
     cancelTitle: 'Anfangs kostenlos stornieren',
     cancelHelp:
       'Bis 2 Minuten nach der Zusage eines Fahrers stornierst du kostenlos. Danach kostet es %{amount}.',

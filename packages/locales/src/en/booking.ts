@@ -113,8 +113,7 @@ export const booking = {
     noSurgeTitle: 'No surge',
     noSurgeHelp: 'These are the normal rates.',
     busyHourTitle: 'Heavier traffic than usual',
-    busyHourHelp:
-      'The time above allows for a busy hour. Your fare counts the minutes that the trip really takes.',
+    busyHourHelp: 'The time above allows for a busy hour.',
     cancelTitle: 'Free to cancel at first',
     cancelHelp: 'Cancelling is free until 2 minutes after a driver accepts. After that it costs %{amount}.',
   },

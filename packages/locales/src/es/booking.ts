@@ -115,8 +115,7 @@ export const booking: typeof english = {
     noSurgeTitle: 'Sin recargo',
     noSurgeHelp: 'Estas son las tarifas normales.',
     busyHourTitle: 'Más tráfico de lo habitual',
-    busyHourHelp:
-      'El tiempo de arriba ya cuenta con la hora pico. Se cobran los minutos que de verdad dure el viaje.',
+    busyHourHelp: 'El tiempo de arriba ya cuenta con la hora pico.',
     cancelTitle: 'Al principio cancelas gratis',
     cancelHelp:
       'Cancelar es gratis hasta 2 minutos después de que un conductor acepte. Después cuesta %{amount}.',

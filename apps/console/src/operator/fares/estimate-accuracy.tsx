@@ -30,8 +30,7 @@ function Outcomes({ rides }: { rides: EstimatedRide[] }): ReactElement {
     <>
       <p className="quiet">
         {rides.length === 1 ? 'The only completed ride' : `The latest ${rides.length} completed rides`} with
-        an unchanged route. A dot on the solid line came true. The service learns the city’s pace from its
-        rides.
+        an unchanged route. A dot on the solid line came true.
       </p>
       <dl className="op-accuracy">
         {Object.entries({

@@ -53,7 +53,8 @@ async function wholeTrip(
   }
   const driven = await drivenTrip(ctx, db, ride, at, measured);
   const ahead = ctx.city.route(ride.vehicleType, driven.end, dropoff, { at, fromVehicle: true });
-  return { ...joinTrips(driven, toDrawnTrip(ahead)), end: ahead.end };
+  // The vehicle is under way, so the time to set off is left out.
+  return { ...joinTrips(driven, { ...toDrawnTrip(ahead), durationS: ahead.schedule()[0] }), end: ahead.end };
 }
 
 export const quoteDropoff: Handler<'quoteDropoff', RidesDeps> = async (ctx, { rideId, dropoff }, user) => {

@@ -182,7 +182,7 @@ test('with mail, an address is confirmed before its first sign-in, and a reset l
     code: 'EMAIL_NOT_VERIFIED',
   });
   const confirmed = await fetch(mailing.url + links[0].pathname + links[0].search, { redirect: 'manual' });
-  expect(confirmed.headers.get('location')).toBe('/sign-in?verified=1');
+  expect(confirmed.headers.get('location')).toBe('/sign-in?verified=1&app=phone');
   expect(await (await submit('sign-in', email, 'first password')).json()).toHaveProperty('url');
 
   links.length = 0;

@@ -197,7 +197,7 @@ test('finding each other', async () => {
   const { server, rider, driver, page, openAs, check, button, pickMall } = await tour({ map: withPictures });
   await driver.api.goOffline();
   for (const unlucky of [rider, await server.rider()])
-    await book(server, unlucky, { pickup: northOfStation(-2000) });
+    await book(server, unlucky, { pickup: { ...station, ...northOfStation(-2000) } });
   await server.advance(timing.searchMs);
   await openAs(driver);
   await check('Home of a driver, unserved', /^2 riders found no driver/);

@@ -7,9 +7,9 @@ export const pickup = { address: 'Stargarder Straße 2', lat: 53.5596, lng: 13.2
 const dropoff = { address: 'Marktplatz 1', lat: 53.5572, lng: 13.2608 };
 
 /** Someone who has signed up already. `open` shows them the app on a page. */
-export async function readyRider(server, name = 'Mara Keller') {
+export async function readyRider(server, name = 'Mara Keller', phone = '+4915112340003') {
   const email = `${name.split(' ')[0].toLowerCase()}@example.org`;
-  const { id } = await createAccount(server.ctx, { email, profile: { name, phone: '+4915112340003' } });
+  const { id } = await createAccount(server.ctx, { email, profile: { name, phone } });
   const { accessToken } = await issueTokens(server.ctx, id);
   return {
     id,
@@ -23,7 +23,7 @@ export async function readyRider(server, name = 'Mara Keller') {
 }
 
 export async function readyDriver(server) {
-  const driver = await readyRider(server, 'Jonas Weber');
+  const driver = await readyRider(server, 'Jonas Weber', '+4915112340004');
   const photos = { licence: 'none', registration: 'none', selfie: 'none' };
   const application = {
     vehicleType: 'car',

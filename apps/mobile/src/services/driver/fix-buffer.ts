@@ -10,12 +10,13 @@ const maxFixes = 1200;
 /** What we report when the device doesn't say. */
 const assumedAccuracyM = 50;
 
+/** Phones give heading and accuracy to 15 digits, which would only cost data. */
 export function toWireFix({ lat, lng, heading, accuracyM, at }: OwnFix, now: number): Fix {
   return {
     lat,
     lng,
-    heading: heading === null ? null : heading % 360,
-    accuracyM: Math.min(accuracyM ?? assumedAccuracyM, 1e7),
+    heading: heading === null ? null : Math.round(heading) % 360,
+    accuracyM: Math.min(Math.round((accuracyM ?? assumedAccuracyM) * 10) / 10, 1e7),
     ageMs: Math.min(Math.max(0, now - at), 1e9),
   };
 }

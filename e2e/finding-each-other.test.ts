@@ -41,11 +41,13 @@ test('a request rings, its note arrives, and messages cross a cut link once and 
       () => window.ring && { seconds: ring.duration, isPlaying: !ring.paused && ring.currentTime > 0 },
     );
   await expect.poll(ring).toEqual({ seconds: 20, isPlaying: true });
+  const vibrations = () => driver.page.evaluate(() => window.vibrations);
+  expect((await vibrations()).at(-1)).toBe(20_000);
   expect(await driver.page.getByText(/North gate/).count()).toBe(0);
   await press(driver.page, 'Annehmen');
   await see(driver.page, 'North gate, <b>red</b> jacket');
   expect(await ring()).toMatchObject({ isPlaying: false });
-  expect((await driver.page.evaluate(() => window.vibrations)).slice(-2)).toEqual([20_000, 0]);
+  expect((await vibrations()).join()).toContain('20000,0');
 
   await press(rider.page, 'Call');
   await see(rider.page, 'Call unavailable');

@@ -1,4 +1,4 @@
-import { acceptNext, book, driverAt, startRideServer, station, tapOn } from '@ride/test-kit/ride-steps';
+import { acceptNext, book, fixAt, startRideServer, station, tapOn } from '@ride/test-kit/ride-steps';
 import { openDevices } from './browser';
 import { openApp } from './people';
 
@@ -16,8 +16,8 @@ export async function appScene({
 } = {}) {
   const server = await startRideServer({ startAt, city });
   const rider = await server.rider({ ...mara, ...details });
-  const driver = await driverAt(server, station);
-  await driver.api.saveProfile({ name: 'Jonas Weber', phone: driver.details.phone });
+  const driver = await (await server.driver({ name: 'Jonas Weber' })).connect();
+  await driver.api.goOnline({ fix: fixAt(station) });
   await driver.api.setMode({ mode: 'driver' });
   const devices = await openDevices();
   const page = await devices.phoneAt(station, { map: false, ...phone });

@@ -1,3 +1,4 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AppState } from 'react-native';
 
 import { t } from '@/locales/i18n';
@@ -21,8 +22,11 @@ export function startOfferAlert(): () => void {
     if (offer?.id === before.offer?.id) return;
     silence();
     if (!offer) return dismiss();
-    alertUser({ kind: 'offer', title: t('common.news.offer'), body: offer.pickup.address }, 'Warning');
-    stopRinging = ring();
+    alertUser({ kind: 'offer', title: t('common.news.offer'), body: offer.pickup.address });
+    // A haptic replaces any vibration that is running, so it goes first.
+    void notificationAsync(NotificationFeedbackType.Warning)
+      .catch(() => undefined)
+      .then(() => useLive.getState().offer?.id === offer.id && (stopRinging ??= ring()));
   });
   const appState = AppState.addEventListener('change', (state) => {
     if (state !== 'active' || !useLive.getState().offer) return;

@@ -103,6 +103,8 @@ test('cancelling needs a reason, and leaves the driver online', async () => {
   const { ride } = await driveTo('driver_arrived');
   await tap('Cancel');
   expect(button('Cancel ride')).toBeDisabled();
+  expect(screen.getByText(/^Wait another [45]:\d\d at the pickup$/)).toBeOnTheScreen();
+  await pass(5 * 60_000);
   await tap('Rider didn’t come');
   await tap('Cancel ride');
   expect(callsOf('cancelRide')[0].input).toMatchObject({ reason: 'rider_no_show' });

@@ -75,6 +75,7 @@ export const apiTable: Record<RouteName, Row> = {
   finishCardSetup: itsRider(({ rider }) => rider.api.startCardSetup({ returnTo: 'web' })),
   setDefaultCard: itsRider(card),
   deleteCard: itsRider(card),
+  payBalance: itsRider(async (scene) => ({ ...(await card(scene)), amount: 100 }), 'cut_short'),
 
   getSnapshot: anyUser(undefined, 'matched'),
   listNearby: anyUser(given(point), 'offered'),
@@ -95,6 +96,7 @@ export const apiTable: Record<RouteName, Row> = {
   completeTrip: itsDriver(onRide({ confirmed: true }), 'started'),
   recordCash: itsDriver(onRide({ amount: 800 }), 'paid_in_cash'),
   cancelRide: bothSides(onRide(reason), 'matched'),
+  keepRide: itsRider(onRide(), 'matched'),
   rateRide: bothSides(onRide({ stars: 4 }), 'completed'),
 
   shareTrip: bothSides(onRide(), 'matched'),
@@ -156,6 +158,14 @@ export const apiTable: Record<RouteName, Row> = {
   getRideRecord: operators(onRide(), 'matched'),
   refundRide: operators(onRide({ amount: 1, ...reason }), 'completed'),
   waiveBalance: operators(onRide(reason), 'cut_short'),
+  recordBalancePaid: operators(onRide({ amount: 1, paidTo: 'operator', ...reason }), 'cut_short'),
+  correctFare: operators(
+    async ({ rideId, ride }) => ({ rideId, from: (await ride()).finalFare, fare: 500, ...reason }),
+    'completed',
+  ),
+  getDebtLimit: operators(),
+  saveDebtLimit: operators(given({ amount: 50_000 })),
+  listLinkedAccounts: operators(onDriver()),
   billDistance: operators(onRide(), 'cut_short'),
   endRide: operators(onRide({ outcome: 'complete', ...reason }), 'started'),
   clearFlags: operators(onRide(), 'cut_short'),

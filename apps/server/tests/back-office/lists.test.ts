@@ -22,6 +22,7 @@ test('rides are paged newest first, in queues, and by what an operator types', a
     const ride = await scene.start(cash);
     await scene.skip(10 * MINUTE);
     ended.unshift((await rider.api.cancelRide(tapOn(ride))).id);
+    await scene.operator.api.waiveBalance({ rideId: ride.id, reason: 'So that they can book again' });
   }
   const active = await scene.book(cash);
   const all = [active.id, ...ended];

@@ -172,7 +172,9 @@ describe('billing the distance of a trip that was cut short', () => {
       ride: { cancelCharge: 1000 },
       payment,
     });
-    expect((await scene.driver.api.listEarnings({})).items).toMatchObject([{ fare: 1000, payout: 800 }]);
+    // The driver shares in the fee only once it is collected.
+    const earned = method === 'card' ? { fare: 1000, payout: 800 } : { fare: 700, payout: 560 };
+    expect((await scene.driver.api.listEarnings({})).items).toMatchObject([earned]);
     expect(await actionsOf(scene)).toMatchObject([{ action: 'ride.distance_billed', detail: '7.00 EUR' }]);
     await scene.expectSoundBooks();
   });
@@ -180,9 +182,10 @@ describe('billing the distance of a trip that was cut short', () => {
   test('rounds the commission once, so that the receipt and the earnings agree', async () => {
     const scene = await startMoneyScene();
     await scene.setFares({ cancelFee: 150, commissionBp: 1500 });
-    const { id: rideId } = await scene.start(cash);
+    const { id: rideId } = await scene.start(await addCard(scene.rider));
     await scene.skip(3 * MINUTE);
     await scene.rider.api.cancelRide(tapOn({ id: rideId }));
+    await scene.server.settle();
     await scene.operator.api.billDistance({ rideId });
 
     const { api } = scene.driver;

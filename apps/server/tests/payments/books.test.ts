@@ -9,6 +9,17 @@ import { addCard, cash, faults, MINUTE, type MoneyCall, startMoneyScene, tapOn }
 
 const calls: MoneyCall[] = ['authorise', 'capture', 'void', 'charge', 'refund'];
 
+const expectedRefusals = [
+  'card_declined',
+  'card_unconfirmed',
+  'card_owes',
+  'balance_unpaid',
+  'payment_pending',
+  'refund_too_large',
+  'nothing_due',
+  'wrong_ride_state',
+] as const;
+
 const stepArbitrary = fc.record({
   act: fc.constantFrom(
     'ride',
@@ -64,10 +75,17 @@ test.each([1, 2, 3])(
         if (act === 'no driver') await scene.book(payers[payer]).then(() => scene.skip(2 * MINUTE));
         if (act === 'refund')
           await operator.api.refundRide({ rideId, amount: pick + 1, reason: 'Why not', key: randomUUID() });
+        if (act === 'unpaid')
+          rides.push(await scene.driver.api.recordCash({ rideId: (await scene.ride(cash)).id, amount: 0 }));
+        if (act === 'pay') await rider.api.payBalance({ cardId: good.cardId, amount: pick + 1 });
+        if (act === 'correct') {
+          const { ride, correctableUpTo } = await operator.api.getRideRecord({ rideId });
+          const fare = Math.min(pick * 10, correctableUpTo ?? 0);
+          await operator.api.correctFare({ rideId, fare, from: ride.finalFare ?? 0, reason: 'Why not' });
+        }
         if (act === 'waive') await operator.api.waiveBalance({ rideId, reason: 'Why not' });
       } catch (error) {
-        if (!isRefusal(error, 'card_declined', 'card_unconfirmed', 'refund_too_large', 'nothing_due'))
-          throw error;
+        if (!isRefusal(error, ...expectedRefusals)) throw error;
       }
       await scene.expectSoundBooks({ settled: false });
       if (pick % 2 === 0) for (const call of calls) broken[call] = undefined;

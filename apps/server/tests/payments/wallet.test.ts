@@ -41,7 +41,9 @@ test("a card is saved once, after it was entered on the gateway's page", async (
   await expect((await server.rider()).api.finishCardSetup({ setupId })).rejects.toEqual(refusal('not_found'));
   const wallets = await Promise.all([1, 2, 3].map(() => rider.api.finishCardSetup({ setupId })));
   const card = { id: wallets[0].addedCardId, brand: 'Mastercard', last4: '4444', isDefault: true };
-  expect(wallets).toEqual(Array(3).fill({ addedCardId: card.id, cards: [card], balanceDue: 0 }));
+  expect(wallets).toEqual(
+    Array(3).fill({ addedCardId: card.id, cards: [card], balanceDue: 0, credit: 0, bookingPaused: false }),
+  );
 });
 
 test('the card page takes only test cards, and keeps and logs no other number', async () => {

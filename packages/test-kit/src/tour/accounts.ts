@@ -78,6 +78,8 @@ export async function tourAccounts(tour: Tour, operator: TourUser): Promise<void
   await operator.call('saveServiceDetails', { ...details, terms: 'Be kind. '.repeat(300 * tour.scale) });
   await operator.call('confirmEmergencyNumber', { number: tour.city.info.emergencyNumber });
   await operator.call('getFirstRun', {});
+  await operator.call('getDebtLimit', {});
+  await operator.call('saveDebtLimit', { amount: null });
 
   const { tables } = await operator.call('listFareTables', {});
   await operator.call('saveFareTable', tables[0]);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { shifted, timing } from '@ride/contract';
 import { fixAt } from '../fix-at';
 import { HOOK_TOKEN } from '../instrumented/instrumented-server';
-import { RideScene, tripOf } from './ride-scene';
+import { addCard, RideScene, tripOf } from './ride-scene';
 import type { Tour, TourUser } from './tour';
 
 async function staySafe(tour: Tour, scene: RideScene, operator: TourUser): Promise<void> {
@@ -66,11 +66,26 @@ export async function tourRides(tour: Tour, operator: TourUser): Promise<void> {
     await scene.driver.call('startTrip', await scene.bookAndArrive('cash'));
     await scene.complete();
     await scene.driver.call('recordCash', { ...scene.id, amount: scene.ride.estimate.total });
+    const { finalFare } = await scene.driver.api.recordCash({ ...scene.id, amount: 0 });
+    await operator.call('correctFare', {
+      ...scene.id,
+      from: finalFare ?? 0,
+      fare: 100,
+      reason: 'The track was poor',
+    });
   });
 
   await RideScene.play(tour, async (scene) => {
     await scene.cancelOnTheWay();
     await operator.call('billDistance', scene.id);
+    await scene.rider.call('payBalance', { cardId: await addCard(tour, scene.rider), amount: 1 });
+    await operator.call('recordBalancePaid', {
+      ...scene.tap(),
+      amount: 1,
+      paidTo: 'operator',
+      reason: 'At the office',
+    });
+    await operator.call('listLinkedAccounts', { userId: scene.driver.account.id });
     await operator.call('waiveBalance', { ...scene.id, reason: 'The wrong driver came' });
     await operator.call('clearFlags', scene.id);
   });
@@ -85,6 +100,7 @@ export async function tourRides(tour: Tour, operator: TourUser): Promise<void> {
 
     await driver.api.acceptOffer({ offerId: (await scene.book('cash')).id });
     await driver.call('cancelRide', { ...scene.tap(), reason: 'vehicle_problem' }, 'by the driver');
+    await rider.call('keepRide', scene.id);
     await rider.api.cancelRide(scene.tap());
 
     await driver.api.acceptOffer({ offerId: (await scene.book('cash')).id });

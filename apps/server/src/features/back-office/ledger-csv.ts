@@ -56,7 +56,7 @@ async function* ledgerCsv(
     .leftJoin('users as driver', 'driver.id', 'ledger.driverId')
     .leftJoin('rides', 'rides.id', 'ledger.rideId')
     .selectAll('ledger')
-    .select(['driver.name as driverName', 'operatorId', 'note'])
+    .select(['driver.name as driverName', 'operatorId', 'adjustments.note'])
     .select(['vehicleType', 'optionId', 'optionLabel'])
     .where('at', '<', to ? startOfDay(timeZone, to, 1) : Number.MAX_SAFE_INTEGER)
     .orderBy('at')

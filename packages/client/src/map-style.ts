@@ -6,8 +6,6 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import { type MapColours, mapColours } from './palette';
 
-export { type MapColours, mapColours };
-
 export interface MapStyleOptions {
   /** The server that has the tiles, such as `https://ride.example.org`. */
   origin: string;

@@ -1,4 +1,4 @@
-import { mapColours } from '@ride/client/map-style';
+import { mapColours } from '@ride/client/palette';
 import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { MapColours } from '@ride/client/map-style';
+import type { MapColours } from '@ride/client/palette';
 import type { LatLng } from '@ride/contract';
 import type { Camera, LatLng as Coordinate, MapStyleElement } from 'react-native-maps';
 

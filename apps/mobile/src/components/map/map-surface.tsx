@@ -1,4 +1,4 @@
-import { mapColours } from '@ride/client/map-style';
+import { mapColours } from '@ride/client/palette';
 import { Fragment, type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';

@@ -47,7 +47,7 @@ describe.each(['rider', 'driver'] as const)('a %s who is blocked during a trip',
     const { server, rider, ride } = await blockedOnTrip();
     await server.time.jump(2 * timing.freeCancelMs);
     const shown = rider.received('ride.status').at(-1);
-    expect(cancelCost(shown.acceptedAt, shown.fareTable.cancelFee, server.now())).toBe(0);
+    expect(cancelCost(shown.acceptedAt, shown.rates.cancelFee, server.now())).toBe(0);
     expect(await rider.api.cancelRide(tapOn(ride))).toMatchObject({ status: 'cancelled', cancelCharge: 0 });
   });
 

@@ -1,4 +1,4 @@
-import { profileSchemaFor, Refusal } from '@ride/contract';
+import { isSameName, profileSchemaFor, Refusal } from '@ride/contract';
 import { changeDriver } from './fake-driving';
 import { found, type FakeHandlers, type FakeState, type FakeUser } from './fake-state';
 
@@ -19,9 +19,15 @@ export const fakeAccount: FakeHandlers<
   | 'removeRecentPlace'
 > = {
   getAccount: (_state, _, { account }) => account,
-  saveProfile(state, typed, { account }) {
+  saveProfile(state, typed, user) {
+    const { account, driver } = user;
     const profile = profileSchemaFor(state.city.country).safeParse(typed);
     if (!profile.success) throw Refusal.ofIssues(profile.error.issues);
+    if (driver && driver.status !== 'rejected' && !isSameName(account.name ?? '', profile.data.name)) {
+      if (driver.status === 'suspended') throw new Refusal('driver_suspended');
+      if (state.activeRideOf(account.id)?.driverId === account.id) throw new Refusal('ride_active');
+      changeDriver(state, user, { status: 'pending', online: false, offlineReason: null });
+    }
     return Object.assign(account, profile.data);
   },
   setMode(state, { mode }, user) {

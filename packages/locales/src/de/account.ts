@@ -18,6 +18,8 @@ export const account: typeof english = {
     editTitle: 'Profil bearbeiten',
     name: 'Name',
     phone: 'Telefonnummer',
+    nameReview:
+      'Ein neuer Name wird neu geprüft. Nach dem Speichern kannst du erst wieder fahren, wenn er freigegeben ist.',
     phoneHint: 'Bei ausländischen Nummern mit Ländervorwahl',
     emergency: 'Notfallkontakt (optional)',
     emergencyHint: 'Eine Telefonnummer. SOS bietet an, ihr deine Fahrt zu schicken.',

@@ -16,6 +16,7 @@ export const account = {
     editTitle: 'Edit profile',
     name: 'Name',
     phone: 'Phone number',
+    nameReview: 'A new name needs a new review. Once you save it, you can’t drive until it is approved.',
     phoneHint: 'With its country code if it is from abroad',
     emergency: 'Emergency contact (optional)',
     emergencyHint: 'A phone number. SOS offers to text it your trip.',

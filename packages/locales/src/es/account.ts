@@ -18,6 +18,8 @@ export const account: typeof english = {
     editTitle: 'Editar perfil',
     name: 'Nombre',
     phone: 'Número de teléfono',
+    nameReview:
+      'Un nombre nuevo necesita otra revisión. Si lo guardas, no podrás conducir hasta que se apruebe.',
     phoneHint: 'Con el código de país si es del extranjero',
     emergency: 'Contacto de emergencia (opcional)',
     emergencyHint: 'Un teléfono. Con SOS puedes enviarle tu viaje por mensaje.',

@@ -2,12 +2,15 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import type { InstrumentedServer } from './instrumented-server';
+import type { Usage } from './usage-meter';
 
 export type ServerControls = Pick<InstrumentedServer, keyof InstrumentedServer>;
 
 export interface ForkedServer extends ServerControls {
   /** The longest that the server's event loop has stood still since the last call, in milliseconds. */
   takeStall(): Promise<number>;
+  /** Since the last call. The first one starts the meter. */
+  takeUsage(): Promise<Usage>;
 }
 
 export interface RpcRequest {

@@ -1,8 +1,10 @@
 import { InstrumentedServer } from './instrumented-server';
 import type { RpcResponse, RpcRequest } from './fork-server';
+import { UsageMeter } from './usage-meter';
 
 let lastTurn = performance.now();
 let longestStallMs = 0;
+let meter: UsageMeter | undefined;
 
 function noteTurn(): void {
   const now = performance.now();
@@ -17,6 +19,7 @@ const server = Object.assign(new InstrumentedServer(), {
     longestStallMs = 0;
     return taken;
   },
+  takeUsage: async () => (meter ??= new UsageMeter()).take(),
 });
 
 setInterval(noteTurn, 1);

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type CleanProfile, limits, profileSchemaFor } from '@ride/contract';
+import { type CleanProfile, isSameName, limits, profileSchemaFor } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { AppText } from '@/components/common/app-text';
 import { FormField } from '@/components/common/form-field';
@@ -13,6 +13,7 @@ import { useCity, useAccount } from '@/hooks/use-account';
 import { useTranslation } from '@/hooks/use-translation';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { api } from '@/services/api';
+import { useLive } from '@/stores/live';
 import { applyAccount } from '@/stores/session';
 import { errorMessage } from '@/utils/error-message';
 
@@ -38,6 +39,9 @@ export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement
     onSuccess: applyAccount,
   });
   const submit = handleSubmit((profile) => save.mutate(profile));
+  const isApprovedDriver = useLive((state) => state.driverProfile?.status === 'approved');
+  const typedName = useWatch({ control, name: 'name' });
+  const needsReview = isApprovedDriver && !isSameName(typedName, me.name ?? '');
   const setup = purpose === 'setup';
 
   useUnsavedChangesGuard(formState.isDirty && !save.isSuccess);
@@ -74,6 +78,7 @@ export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('phone')}
       />
+      {needsReview && <Notice kind="info" text={t('account.profile.nameReview')} />}
       <FormField
         control={control}
         name="phone"

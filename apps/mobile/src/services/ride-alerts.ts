@@ -31,11 +31,13 @@ function alertRideStatus(ride: Ride): void {
   const coming = viewer === 'rider' && (status === 'matched' || status === 'driver_arrived');
   const isBadNews =
     status === 'cancelled' || status === 'no_driver' || (status === 'requested' && searchedAgain);
+  const vehicle = coming && driver && `${vehicleName(driver, t)} · ${driver.plate}`;
+  const helmet = vehicle && status === 'driver_arrived' && ride.vehicleType === 'bike' && t('pickup.helmet');
   alertUser(
     {
       kind: 'ride',
       title,
-      body: coming && driver ? `${vehicleName(driver, t)} · ${driver.plate}` : undefined,
+      body: [vehicle, helmet].filter(Boolean).join('\n') || undefined,
     },
     isBadNews ? 'Warning' : 'Success',
   );

@@ -52,12 +52,14 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         onUserPan={frame.onUserPan}
       />
       <MapTopBar onBack={navigation.goBack} onHeightChange={frame.onTopHeight}>
-        <StopPill
-          end="dropoff"
-          address={ride.dropoff.address}
-          label={`${t('trip.reroute.action')}: ${ride.dropoff.address}`}
-          onPress={() => navigation.navigate('ChangeDropoff')}
-        />
+        <UnreadMessage ride={ride}>
+          <StopPill
+            end="dropoff"
+            address={ride.dropoff.address}
+            label={`${t('trip.reroute.action')}: ${ride.dropoff.address}`}
+            onPress={() => navigation.navigate('ChangeDropoff')}
+          />
+        </UnreadMessage>
       </MapTopBar>
       <MapPanel
         onHeightChange={frame.onPanelHeight}
@@ -66,12 +68,11 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         footer={<CancelControl ride={ride} />}
       >
         <StillWantedQuestion ride={ride} />
-        <UnreadMessage ride={ride} />
         <Divider />
         <DriverIdentity driver={ride.driver} />
         {ride.pin ? <PinBoxes pin={ride.pin} /> : <FareSummary ride={ride} />}
-        {ride.vehicleType === 'bike' && !riding && <Notice icon="racing-helmet" text={t('pickup.helmet')} />}
         <SafetyRow ride={ride} />
+        {ride.vehicleType === 'bike' && !riding && <Notice icon="racing-helmet" text={t('pickup.helmet')} />}
         {ride.status === 'matched' && <BackgroundNotice />}
       </MapPanel>
     </View>

@@ -11,6 +11,7 @@ import { useTripSteps } from '@/components/driver/trip/use-trip-steps';
 import { CityMap } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
 import { SosPill } from '@/components/safety/sos-button';
+import { UnreadMessage } from '@/components/messages/unread-message';
 import { space } from '@/constants/theme';
 import { useStopPoints } from '@/hooks/use-stop-points';
 import { useTranslation } from '@/hooks/use-translation';
@@ -66,6 +67,9 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
           <SosPill rideId={ride.id} />
         </View>
       )}
+      <View style={[styles.message, { top: top + space.md }]}>
+        <UnreadMessage ride={ride} />
+      </View>
       <DriverTripPanel
         ride={ride}
         steps={steps}
@@ -83,5 +87,12 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sos: { position: 'absolute', right: space.lg },
+  message: {
+    position: 'absolute',
+    left: space.lg + leaveRoom,
+    right: space.lg,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
   leave: { position: 'absolute', left: space.lg },
 });

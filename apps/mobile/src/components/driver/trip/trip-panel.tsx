@@ -6,7 +6,6 @@ import { MapPanel } from '@/components/common/map-panel';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
 import { RideNote } from '@/components/messages/ride-note';
-import { UnreadMessage } from '@/components/messages/unread-message';
 import { NoShowNotice } from '@/components/trip/no-show-notice';
 import { useTranslation } from '@/hooks/use-translation';
 
@@ -58,7 +57,7 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
     <>
       <MapPanel
         // The PIN's boxes must stay in view above a keypad.
-        maxShare={step === 'start' ? 0.9 : 0.72}
+        maxShare={step === 'start' ? 0.9 : 0.8}
         floating={floating}
         onHeightChange={onHeightChange}
         header={<NextStop end={end} stop={ride[end]} waitingSince={waitingSince} />}
@@ -73,7 +72,6 @@ export function DriverTripPanel({ ride, steps, floating, onHeightChange }: Props
           </>
         }
       >
-        <UnreadMessage ride={ride} />
         {step !== 'complete' && <RideNote ride={ride} />}
         {step === 'arrive' && <NoShowNotice noShow={ride.noShow} />}
         {locationProblem && <LocationNotice locationProblem={locationProblem} />}

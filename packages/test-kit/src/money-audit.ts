@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../../apps/server/src/database/open-database';
+import { readAccounts } from '../../../apps/server/src/features/payments/ride-account';
 
 const sum = (rows: { amount: number }[]) => rows.reduce((total, row) => total + row.amount, 0);
 
@@ -31,7 +32,9 @@ async function readBooks(db: Db, riderIds?: string[]) {
       .where('declinedFor', 'is', null)
       .$if(Boolean(riderIds), (query) => query.where('cardRef', 'in', operations.select('targetRef')))
       .execute(),
-    rides: await rides.select(['id', 'finalFare', 'cancelCharge', 'formerCharge', 'unsharedFee']).execute(),
+    rides: await rides
+      .select(['id', 'finalFare', 'cancelCharge', 'cancelFee', 'formerCharge', 'unsharedFee'])
+      .execute(),
     pendingShares: await db.selectFrom('pending_fee_shares').selectAll().where(ofRiders('riderId')).execute(),
   };
 }
@@ -124,5 +127,15 @@ export async function findMoneyFaults(
   same('Pending calls', pending.size, 0);
   same('Holds left open', atGateway('authorise').filter(({ key }) => !closed.has(key)).length, 0);
   same('Refunded', total('refunds'), refunded);
+
+  let cost = 0;
+  for (let start = 0; start < rides.length; start += 50) {
+    for (const account of await readAccounts(db, rides.slice(start, start + 50))) {
+      same('The charges on a receipt', sum(account.charges), account.total);
+      cost += account.cost;
+    }
+  }
+  const paid = known('capture') + known('charge') + claimed('paid_in_cash') - refunded;
+  same('What the receipts say that rides cost', cost, paid + total('rider'));
   return faults;
 }

@@ -128,6 +128,7 @@ export const apiTable: Record<RouteName, Row> = {
   declineOffer: itsDriver(offer, 'offered', 'nothing'),
   getEarnings: anyUser(undefined, 'completed'),
   listEarnings: anyUser(undefined, 'completed'),
+  listStatement: anyUser(undefined, 'completed'),
 
   getOverview: operators(),
   listDrivers: operators(given({ status: 'approved' })),

@@ -1,4 +1,5 @@
 import { limits, Refusal, timing, tripListItemSchema, type Earning } from '@ride/contract';
+import { accountOf, balanceAfter, cashOf, statementOf } from './fake-money';
 import { fareShares, snapshotOf, viewOf } from './fake-ride-views';
 import { found, type FakeHandlers, type FakeState, type FakeUser } from './fake-state';
 import { ownRide } from './fake-trip';
@@ -47,13 +48,23 @@ function earningsOf(state: FakeState, { account }: FakeUser): Earning[] {
 }
 
 export const fakeHistory: FakeHandlers<
-  'getSnapshot' | 'getRide' | 'listTrips' | 'getReceipt' | 'rateRide' | 'getEarnings' | 'listEarnings'
+  | 'getSnapshot'
+  | 'getRide'
+  | 'listTrips'
+  | 'getReceipt'
+  | 'rateRide'
+  | 'getEarnings'
+  | 'listEarnings'
+  | 'listStatement'
 > = {
   getSnapshot: (state, _, user) => snapshotOf(state, user),
   getRide: (state, { rideId }, user) => viewOf(state, ownRide(state, rideId, user), user.account.id),
   listTrips: (state, { cursor }, { account }) =>
     pageOf(
-      state.ridesOf(account.id).map((held) => tripListItemSchema.parse(viewOf(state, held, account.id))),
+      state.ridesOf(account.id).map((held) => ({
+        ...tripListItemSchema.parse(viewOf(state, held, account.id)),
+        account: held.riderId === account.id ? accountOf(held) : null,
+      })),
       cursor,
     ),
 
@@ -65,6 +76,8 @@ export const fakeHistory: FakeHandlers<
       final: held.final,
       actual: held.actual,
       payment: ride.viewer === 'rider' ? held.payment : null,
+      account: ride.viewer === 'rider' ? accountOf(held) : null,
+      firstPickup: null,
       commission: ride.viewer === 'driver' ? fareShares(held).commission : null,
       feeReview: [],
       rating: held.ratings.get(user.account.id) ?? null,
@@ -92,6 +105,10 @@ export const fakeHistory: FakeHandlers<
         rides: within.filter(({ kind }) => kind === 'fare').length,
       };
     };
+    const work = (dates: string[]): { cash: number; onlineS: number } => ({
+      cash: earnings.reduce((sum, one) => sum + (dates.includes(dayOf(one.at)) ? cashOf(one) : 0), 0),
+      onlineS: user.onlineS ?? 0,
+    });
     const today = dayOf(state.clock.now());
     const asked = new Date(date ?? today);
     const monday = asked.getTime() - ((asked.getUTCDay() + 6) % 7) * DAY_MS;
@@ -100,15 +117,12 @@ export const fakeHistory: FakeHandlers<
     );
     return {
       currency: state.city.currency,
-      today: total([today]),
-      week: { ...total(dates), days: dates.map((day) => ({ date: day, ...total([day]) })) },
+      today: { ...total([today]), ...work([today]) },
+      week: { ...total(dates), ...work(dates), days: dates.map((day) => ({ date: day, ...total([day]) })) },
       debtLimit: state.debtLimit,
-      balance: earnings.reduce(
-        (sum, { kind, paymentMethod, payout, commission }) =>
-          sum + (kind === 'fare' && paymentMethod === 'cash' ? -commission : payout),
-        0,
-      ),
+      balance: balanceAfter(earnings),
     };
   },
   listEarnings: (state, { cursor }, user) => pageOf(earningsOf(state, user), cursor),
+  listStatement: (state, { cursor }, user) => pageOf(statementOf(earningsOf(state, user)), cursor),
 };

@@ -44,6 +44,7 @@ export interface FakeUser {
   cards: (SavedCard & { declines: boolean })[];
   balanceDue: number;
   credit?: number;
+  onlineS?: number;
   driver: DriverProfile | null;
   position: (LatLng & { heading: number; at: number }) | null;
   lastPingAt: number;

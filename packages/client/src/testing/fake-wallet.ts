@@ -23,7 +23,7 @@ export const fakeWallet: FakeHandlers<
     };
   },
   finishCardSetup(state, { setupId }, user) {
-    const id = `card-${setupId}`;
+    const id = user.cards.find(({ last4 }) => last4 === state.nextCard?.last4)?.id ?? `card-${setupId}`;
     if (state.nextCard && !user.cards.some((card) => card.id === id)) {
       user.cards.push({ ...state.nextCard, id, isDefault: user.cards.length === 0 });
     }

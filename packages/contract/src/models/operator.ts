@@ -4,7 +4,7 @@ import { amountSchema, idSchema, instantSchema, vehicleTypeSchema } from './basi
 import { driverProfileSchema, driverStatusSchema } from './driver';
 import { fareTableSchema } from './fare';
 import { rideMessageSchema } from './message';
-import { receiptSchema, refundFlags, tripListItemSchema } from './ride';
+import { receiptSchema, refundFlags, tripSchema } from './ride';
 import { rideOptionSchema } from './ride-option';
 
 export const driverRecordSchema = driverProfileSchema.extend({
@@ -63,7 +63,7 @@ const reviewFlags = [
 export const rideFlagSchema = z.enum([...reviewFlags, ...refundFlags]);
 export type RideFlag = z.infer<typeof rideFlagSchema>;
 
-export const rideRowSchema = tripListItemSchema.omit({ viewer: true }).extend({
+export const rideRowSchema = tripSchema.omit({ viewer: true }).extend({
   riderName: z.string().nullable(),
   driverName: z.string().nullable(),
   /** Those that no operator has cleared. */
@@ -82,6 +82,17 @@ export const rideRecordSchema = receiptSchema.omit({ rating: true, feeReview: tr
   /** The most that an operator may correct the fare to; null unless the ride was completed and flagged. */
   correctableUpTo: amountSchema.nullable(),
   riderBalanceDue: amountSchema,
+  /** Each refund, waiver and payment that an operator recorded, oldest first. */
+  adjustments: z.array(
+    z.object({
+      at: instantSchema,
+      kind: z.enum(['refund', 'waiver', 'payment']),
+      amount: amountSchema,
+      state: z.enum(['pending', 'succeeded', 'failed']),
+      reason: z.string().nullable(),
+      operatorName: z.string().nullable(),
+    }),
+  ),
   timeline: z.array(z.object({ at: instantSchema, event: z.string(), detail: z.string().nullable() })),
   /** With every driver that the ride has had, oldest first. */
   messages: z.array(rideMessageSchema.extend({ driverName: z.string().nullable() })),

@@ -39,11 +39,17 @@ export type PaymentSummary = z.infer<typeof paymentSummarySchema>;
 
 const earningsTotalSchema = z.object({ payout: amountSchema, rides: z.int() });
 
+const workedTotalSchema = earningsTotalSchema.extend({
+  /** What the driver took in cash, riders' earlier balances included. */
+  cash: amountSchema,
+  onlineS: z.int(),
+});
+
 export const earningsSchema = z.object({
   currency: z.string(),
-  today: earningsTotalSchema,
+  today: workedTotalSchema,
   /** Monday to Sunday, in the city's time. Dates are YYYY-MM-DD. */
-  week: earningsTotalSchema.extend({ days: z.array(earningsTotalSchema.extend({ date: z.string() })) }),
+  week: workedTotalSchema.extend({ days: z.array(earningsTotalSchema.extend({ date: z.string() })) }),
   /** Positive: the operator owes the driver. Negative: the driver owes commission. */
   balance: amountSchema,
   /** Once the driver owes this much, they get no cash requests. */

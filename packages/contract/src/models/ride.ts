@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { modeSchema } from './account';
 import { amountSchema, idSchema, instantSchema, pointSchema, vehicleTypeSchema } from './basics';
+import { rideAccountSchema } from './bill';
 import { vehicleColourSchema } from './driver';
 import { drawnTripSchema, fareBreakdownSchema, ratesSchema, tripSizeSchema } from './fare';
 import { cardFaceSchema, paymentMethodSchema, paymentSummarySchema } from './payment';
@@ -153,6 +154,10 @@ export const tripListItemSchema = rideSchema.pick({
 });
 export type TripListItem = z.infer<typeof tripListItemSchema>;
 
+/** `account` is for the rider only. */
+export const tripSchema = tripListItemSchema.extend({ account: rideAccountSchema.nullable() });
+export type Trip = z.infer<typeof tripSchema>;
+
 export const offerSchema = z.object({
   id: idSchema,
   rideId: idSchema,
@@ -220,6 +225,10 @@ export const receiptSchema = z.object({
   actual: tripSizeSchema.extend({ polyline: z.string(), trusted: z.boolean() }).nullable(),
   /** For the rider only. */
   payment: paymentSummarySchema.nullable(),
+  /** For the rider only. */
+  account: rideAccountSchema.nullable(),
+  /** For the rider only: where the trip began, if its first driver left on the way. */
+  firstPickup: stopSchema.nullable(),
   /** For the driver only. */
   commission: amountSchema.nullable(),
   /** For the rider only: why the cancel fee is under review. Empty if it isn't. */

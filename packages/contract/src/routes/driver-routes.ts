@@ -7,6 +7,7 @@ import {
   pageSchema,
   pointSchema,
 } from '../models/basics';
+import { statementRowSchema } from '../models/bill';
 import {
   applicationSchema,
   driverProfileSchema,
@@ -96,5 +97,12 @@ export const driverRoutes = {
     'Each paid ride with its payout',
     cursorSchema,
     pageSchema(earningSchema),
+  ),
+  listStatement: route(
+    'user',
+    'GET /driver/statement',
+    "Every change to the driver's balance, newest first",
+    cursorSchema,
+    pageSchema(statementRowSchema),
   ),
 };

@@ -18,13 +18,7 @@ import { dropoffQuoteSchema, quoteIdSchema, quoteSchema } from '../models/fare';
 import { noteSchema } from '../models/message';
 import { paymentChoiceSchema } from '../models/payment';
 import { stopSchema } from '../models/place';
-import {
-  cancelReasonSchema,
-  ratingSchema,
-  receiptSchema,
-  rideSchema,
-  tripListItemSchema,
-} from '../models/ride';
+import { cancelReasonSchema, ratingSchema, receiptSchema, rideSchema, tripSchema } from '../models/ride';
 import { reportFormSchema, sharedTripSchema } from '../models/safety';
 import { route } from './define';
 
@@ -92,7 +86,7 @@ export const rideRoutes = {
     'GET /rides',
     'Rides taken and driven, newest first',
     cursorSchema,
-    pageSchema(tripListItemSchema),
+    pageSchema(tripSchema),
   ),
   getRide: route('user', 'GET /rides/:rideId', 'One ride', rideId, rideSchema),
   getReceipt: route(

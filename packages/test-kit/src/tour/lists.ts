@@ -81,6 +81,8 @@ async function tourOwnLists({ history, heavyRider, heavyDriver }: SeededHistory)
   });
   await heavyDriver.call('listEarnings', {});
   await readTwice(heavyDriver, 'listEarnings', { cursor }, 'deep page');
+  await heavyDriver.call('listStatement', {});
+  await readTwice(heavyDriver, 'listStatement', { cursor: `${cursor}0_0` }, 'deep page');
 }
 
 async function tourRideLists({ history, operator, heavyRider, heavyDriver }: SeededHistory): Promise<void> {
@@ -88,6 +90,7 @@ async function tourRideLists({ history, operator, heavyRider, heavyDriver }: See
   const { items } = await readTwice(operator, 'listRides', { cursor }, 'all, deep page');
   await operator.call('getRideRecord', { rideId: items[0].id }, 'an old ride');
   await operator.call('listRides', { query: items[1].id }, 'by id');
+  await operator.call('listRides', { query: '3F9A-12C4' }, 'by ride number');
   await operator.call('listRides', { query: heavyRider.account.phone }, 'by phone');
   await readTwice(operator, 'listRides', { queue: 'flagged', cursor }, 'flagged, deep page');
   for (const queue of ['all', 'active', 'flagged', 'refunds'] as const) {

@@ -21,6 +21,7 @@ import { closuresMigration } from './135-closures';
 import { fairPlayMigration } from './140-fair-play';
 import { safetyAndLoadMigration } from './145-safety-and-load';
 import { lateTapsMigration } from './150-late-taps';
+import { statementsMigration } from './155-statements';
 import { messagesMigration } from './160-messages';
 import { serviceSettingsMigration } from './170-service-settings';
 
@@ -48,6 +49,7 @@ export const migrations: Record<string, Migration> = {
   '135-closures': closuresMigration,
   '145-safety-and-load': safetyAndLoadMigration,
   '150-late-taps': lateTapsMigration,
+  '155-statements': statementsMigration,
   '160-messages': messagesMigration,
   '170-service-settings': serviceSettingsMigration,
 };

@@ -16,6 +16,8 @@ interface CardSetupsTable {
   userId: string;
   setupRef: string;
   cardId: string | null;
+  /** When to ask the gateway again whether a card has been entered. */
+  checkAt: number | null;
   createdAt: number;
 }
 

@@ -102,6 +102,10 @@ export interface RideRow extends Rates {
   /** The fare for what that driver drove, before and after an operator bills it. */
   formerUnbilledFare: number | null;
   formerCharge: number;
+  /** Where that driver's stretch began. It ended at what is now the pickup. Not kept before release 0.3.0. */
+  firstPickupAddress: string | null;
+  firstPickupLat: number | null;
+  firstPickupLng: number | null;
   /** The cap as it was before that driver left mid-trip. It holds for both stretches together. */
   journeyCap: number | null;
   /** When the rider, reported as a no-show by that driver, said that they still want the ride. */

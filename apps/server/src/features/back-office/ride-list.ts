@@ -1,10 +1,17 @@
-import { type RideRow as ListedRide, type RouteArgs, type RouteReply, toE164 } from '@ride/contract';
+import {
+  rideIdPrefix,
+  type RideRow as ListedRide,
+  type RouteArgs,
+  type RouteReply,
+  toE164,
+} from '@ride/contract';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Db } from '../../database/open-database';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import type { Tables } from '../../database/tables';
 import type { RideFlagRow } from '../../database/tables/rides';
 import { rideIsActive, rideRoles } from '../../shared/ride-queries';
+import { readAccounts } from '../payments/ride-account';
 import { openFlags } from '../rides/flags';
 import { tripListItem } from '../rides/ride-view';
 import type { BackOfficeDeps } from './deps';
@@ -79,8 +86,18 @@ async function search(
     .limit(USERS_PER_SEARCH)
     .execute();
   const rides = newestRides(ctx.db, queue, cursor);
+  const prefix = rideIdPrefix(text);
+  const numbered = prefix
+    ? await ctx.db
+        .selectFrom('rides')
+        .select('id')
+        .where('id', '>=', prefix)
+        .where('id', '<=', `${prefix}-ffff-ffff-ffff-ffffffffffff`)
+        .limit(ROWS_FOR_PAGE)
+        .execute()
+    : [];
   const reads = [
-    rides.where('id', 'in', [text, lowerCase]),
+    rides.where('id', 'in', [text, lowerCase, ...numbered.map(({ id }) => id)]),
     ...users.flatMap((user) => rideRoles.map((role) => rides.where(role, '=', user.id))),
   ];
   const found = (await Promise.all(reads.map((read) => read.execute()))).flat();
@@ -114,13 +131,13 @@ async function describe(db: Db, ids: string[]): Promise<ListedRide[]> {
     .where('rides.id', 'in', ids)
     .execute();
   const flags = await openFlags(db, ids);
-  return rides
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(({ riderName, driverName, ...ride }) => {
-      const { viewer, ...item } = tripListItem(ride, 'rider');
-      const own = flags.filter(({ rideId }) => rideId === ride.id).map(({ flag }) => flag);
-      return { ...item, riderName, driverName, flags: own };
-    });
+  rides.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const accounts = await readAccounts(db, rides);
+  return rides.map(({ riderName, driverName, ...ride }, index) => {
+    const { viewer, ...item } = tripListItem(ride, 'rider');
+    const own = flags.filter(({ rideId }) => rideId === ride.id).map(({ flag }) => flag);
+    return { ...item, riderName, driverName, flags: own, account: accounts[index] };
+  });
 }
 
 export async function listRides(

@@ -1,5 +1,8 @@
 import type { RideRecord } from '@ride/contract';
+import { firstPickupOf } from '../../shared/first-stretch';
 import { readAllMessages } from '../messages/conversation';
+import { readAccounts } from '../payments/ride-account';
+import { readAdjustments } from '../payments/ride-adjustments';
 import { readRideMoney } from '../payments/ride-money';
 import { billableOf, correctableUpTo } from '../rides/billable';
 import { openFlags } from '../rides/flags';
@@ -20,6 +23,9 @@ export async function readRideRecord(ctx: BackOfficeDeps, rideId: string): Promi
     flags: (await openFlags(db, [rideId])).map(({ flag }) => flag),
     payment: summary,
     payments,
+    account: (await readAccounts(db, [ride]))[0],
+    adjustments: await readAdjustments(db, rideId),
+    firstPickup: firstPickupOf(ride),
     refundable,
     billable: billableOf(ride)?.amount ?? null,
     correctableUpTo: await correctableUpTo(db, ride),

@@ -42,6 +42,6 @@ export const applyToDrive: Handler<'applyToDrive', DriversDeps> = (ctx, applicat
       .where('userId', '=', userId)
       .where('id', 'not in', Object.values(application.photos))
       .execute();
-    announceDriver(ctx, tx, driver, { wentOffline: earlier?.status === 'approved' });
+    await announceDriver(ctx, tx, driver, { wentOffline: earlier?.status === 'approved' });
     return toDriverProfile(driver);
   });

@@ -2,16 +2,18 @@ import type { DriverProfile } from '@ride/contract';
 import type { DriverRow } from '../../database/tables/drivers';
 import type { Tx } from '../../database/transact';
 import type { DriversDeps } from './deps';
+import { recordOnlineTime } from './online-time';
 import { toDriverProfile } from './profiles';
 
-/** After the commit, tells the driver's devices, and dispatch if they may no longer take requests. */
-export function announceDriver(
+/** Follows every change to a driver. After the commit, tells their devices, and dispatch if they went offline. */
+export async function announceDriver(
   ctx: DriversDeps,
   tx: Tx,
   driver: DriverRow,
   { wentOffline }: { wentOffline: boolean },
-): void {
+): Promise<void> {
   const { userId } = driver;
+  await recordOnlineTime(tx.db, driver, ctx.clock.now());
   if (wentOffline) tx.afterCommit(() => ctx.onDriverOffline(userId));
   tx.afterCommit(() => ctx.realtime.toUser(userId, 'driver.profile', toDriverProfile(driver)));
 }
@@ -24,7 +26,7 @@ export async function forceOffline(ctx: DriversDeps, tx: Tx, userId: string): Pr
     .where('userId', '=', userId)
     .returningAll()
     .executeTakeFirst();
-  if (driver) announceDriver(ctx, tx, driver, { wentOffline: true });
+  if (driver) await announceDriver(ctx, tx, driver, { wentOffline: true });
 }
 
 type Availability = Pick<DriverRow, 'online' | 'offlineReason'> &
@@ -39,7 +41,7 @@ export async function setAvailability(
 ): Promise<DriverProfile> {
   await tx.db.updateTable('driver_profiles').set(patch).where('userId', '=', driver.userId).execute();
   const changed = { ...driver, ...patch };
-  announceDriver(ctx, tx, changed, { wentOffline: !patch.online });
+  await announceDriver(ctx, tx, changed, { wentOffline: !patch.online });
   return toDriverProfile(changed);
 }
 

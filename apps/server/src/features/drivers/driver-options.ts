@@ -25,7 +25,7 @@ async function saveOptions(
 ): Promise<DriverRow> {
   await tx.db.updateTable('driver_profiles').set(patch).where('userId', '=', driver.userId).execute();
   const changed = { ...driver, ...patch };
-  announceDriver(ctx, tx, changed, { wentOffline: false });
+  await announceDriver(ctx, tx, changed, { wentOffline: false });
   tx.afterCommit(() => ctx.onDriverOptionsChanged(driver.userId, takenOptionsOf(changed)));
   return changed;
 }

@@ -20,6 +20,7 @@ export const driversFeature: Feature<DriversDeps> = {
 
   async erase(ctx, tx, userId) {
     await tx.db.deleteFrom('photos').where('userId', '=', userId).execute();
+    await tx.db.deleteFrom('online_periods').where('driverId', '=', userId).execute();
     const driver = await tx.db
       .deleteFrom('driver_profiles')
       .where('userId', '=', userId)

@@ -59,7 +59,7 @@ async function decide(
       .executeTakeFirstOrThrow();
     const action = `driver.${decision}`;
     await logAction(ctx, tx.db, { operatorId: operator.id, action, targetId: userId, detail: reason });
-    announceDriver(ctx, tx, changed, { wentOffline });
+    await announceDriver(ctx, tx, changed, { wentOffline });
     return changed;
   }).catch((error: unknown) => {
     throw isUniqueViolation(error) ? new Refusal('plate_taken') : error;

@@ -30,5 +30,5 @@ export async function reviewNewName(
     .where('userId', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow();
-  announceDriver(ctx, tx, changed, { wentOffline: wasApproved });
+  await announceDriver(ctx, tx, changed, { wentOffline: wasApproved });
 }

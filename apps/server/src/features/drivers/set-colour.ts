@@ -14,7 +14,7 @@ export async function setColour(
 ): Promise<DriverProfile> {
   const driver = { ...(await lockDriver(tx, userId)), colour };
   await tx.db.updateTable('driver_profiles').set({ colour }).where('userId', '=', userId).execute();
-  announceDriver(ctx, tx, driver, { wentOffline: false });
+  await announceDriver(ctx, tx, driver, { wentOffline: false });
   return toDriverProfile(driver);
 }
 

@@ -2,7 +2,7 @@ import { deepStrictEqual } from 'node:assert';
 import { z } from 'zod';
 import type { GatewayAnswer, PaymentGateway } from './gateway';
 import { gatewayAnswerSchema } from './gateway-calls';
-import { gatewayCardSchema, gatewaySetupSchema } from './wallet';
+import { gatewayCardSchema, gatewaySetupSchema } from './card-setups';
 
 export interface CheckSetting {
   gateway: PaymentGateway;

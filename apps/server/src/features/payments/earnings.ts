@@ -1,11 +1,26 @@
 import type { Earnings, RouteReply } from '@ride/contract';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
-import { optionLabelOf } from '../../shared/booked-option';
-import { dayIn, weekOf } from '../../shared/city-days';
+import { dayIn, startOfDay, weekOf } from '../../shared/city-days';
+import { onlineSeconds } from '../drivers/online-time';
 import { readDebt } from './debt-limit';
 import type { PaymentsDeps } from './deps';
+import { drivenRide } from './driven-rides';
+import { cashCollected } from './statement';
 
-type Total = Earnings['today'];
+type Total = Pick<Earnings['today'], 'payout' | 'rides'>;
+
+async function readWork(
+  { db, city, clock }: PaymentsDeps,
+  driverId: string,
+  days: string[],
+): Promise<Omit<Earnings['today'], keyof Total>> {
+  const { timeZone } = city.info;
+  const span = { from: startOfDay(timeZone, days[0]), until: startOfDay(timeZone, days[0], days.length) };
+  return {
+    cash: await cashCollected(db, driverId, span),
+    onlineS: await onlineSeconds(db, driverId, span, clock.now()),
+  };
+}
 
 /** A cancel fee adds to the payout, and is not counted as a ride. */
 export async function readEarnings(ctx: PaymentsDeps, driverId: string, date?: string): Promise<Earnings> {
@@ -36,8 +51,12 @@ export async function readEarnings(ctx: PaymentsDeps, driverId: string, date?: s
       );
   return {
     currency,
-    today: totalOf([today]),
-    week: { ...totalOf(dates), days: dates.map((day) => ({ date: day, ...totalOf([day]) })) },
+    today: { ...totalOf([today]), ...(await readWork(ctx, driverId, [today])) },
+    week: {
+      ...totalOf(dates),
+      ...(await readWork(ctx, driverId, dates)),
+      days: dates.map((day) => ({ date: day, ...totalOf([day]) })),
+    },
     ...(await readDebt(ctx, ctx.db, driverId)),
   };
 }
@@ -50,27 +69,21 @@ export async function listEarnings(
   const rows = await ctx.db
     .selectFrom('earnings')
     .innerJoin('rides', 'rides.id', 'earnings.rideId')
-    .select(['rideId', 'kind', 'at', 'fare', 'commission', 'payout'])
-    .select(['vehicleType', 'optionId', 'optionLabel', 'pickupAddress', 'paymentMethod'])
-    .select((eb) =>
-      // As in the ride's own view, a driver who left it doesn't learn a changed drop-off.
-      eb
-        .case()
-        .when(eb('formerDriverId', '=', driverId).and('dropoffChanged', '=', true))
-        .then(eb.ref('pickupAddress'))
-        .else(eb.ref('dropoffAddress'))
-        .end()
-        .as('dropoffAddress'),
-    )
+    .selectAll('rides')
+    .select(['kind', 'at', 'fare', 'commission', 'payout'])
     .where('earnings.driverId', '=', driverId)
     .where(pastCursor(cursor, ['at', 'rideId']))
     .orderBy('at', 'desc')
     .orderBy('rideId', 'desc')
     .limit(ROWS_FOR_PAGE)
     .execute();
-  const earnings = rows.map(({ optionLabel, ...row }) => ({
-    ...row,
-    option: optionLabelOf({ ...row, optionLabel }),
+  const earnings = rows.map(({ kind, at, fare, commission, payout, ...ride }) => ({
+    ...drivenRide(ride, driverId),
+    kind,
+    at,
+    fare,
+    commission,
+    payout,
   }));
   return toPage(earnings, ({ at, rideId }) => [at, rideId]);
 }

@@ -30,8 +30,19 @@ const selectOpenHold = precompiled(
       .select(['id', 'rideId'])
       .where('cardId', '=', cardId)
       .where('closedAt', 'is', null)
-      .where('bookingKey', '=', bookingKey)
+      // One that no ride has taken serves any key, so that tapping Book again never holds the money twice.
+      .where((eb) => eb.or([eb('bookingKey', '=', bookingKey), eb('rideId', 'is', null)]))
       .where('amount', '=', amount),
+);
+
+const closeUnusedHolds = precompiled(
+  (db, { riderId, until, closedAt }: Placeholders<{ riderId: string; until: number; closedAt: number }>) =>
+    db
+      .updateTable('holds')
+      .set({ abandonAt: null, closedAt })
+      .where('abandonAt', '<=', until)
+      .where('riderId', '=', riderId)
+      .returningAll(),
 );
 
 const insertHolds = precompiledInsert('holds');
@@ -76,12 +87,14 @@ async function findOrOpenHold(
   const [earlier] = await selectOpenHold(tx.db, { cardId, bookingKey, amount });
   if (earlier) {
     const { id, rideId } = earlier;
-    if (!rideId) await tx.db.updateTable('holds').set({ abandonAt }).where('id', '=', id).execute();
+    if (!rideId)
+      await tx.db.updateTable('holds').set({ abandonAt, bookingKey }).where('id', '=', id).execute();
     const recorded = tx.db.selectFrom('payment_operations').selectAll().where('holdId', '=', id);
     return { hold: { id, card }, authorisation: await recorded.executeTakeFirstOrThrow() };
   }
 
   await assertCardOwesNothing(tx.db, riderId, card);
+  await dropUnusedHolds(ctx, tx, riderId, Number.MAX_SAFE_INTEGER);
   const id = ctx.random.id();
   await insertHolds(tx.db, [{ id, riderId, bookingKey, cardId, amount, abandonAt }]);
   const intent = { kind: 'authorise', targetRef: providerRef, amount, riderId, cardId, holdId: id } as const;
@@ -94,26 +107,25 @@ export async function attachHold({ db }: Tx, holdId: string, rideId: string): Pr
   await giveCallsToRide(db, { holdId, rideId });
 }
 
-/** Voids holds whose ride never appeared. One still unanswered is voided when its answer comes. */
+/** Voids the locked rider's holds that no ride has taken by `until`. One still unanswered is voided when its answer comes. */
+async function dropUnusedHolds(ctx: PaymentsDeps, tx: Tx, riderId: string, until: number): Promise<void> {
+  const dropped = await closeUnusedHolds(tx.db, { riderId, until, closedAt: ctx.clock.now() });
+  for (const hold of dropped) await release(ctx, tx, hold);
+}
+
+/** Voids holds whose ride never appeared. */
 export async function abandonHolds(ctx: PaymentsDeps): Promise<void> {
   const now = ctx.clock.now();
   const overdue = await ctx.db
     .selectFrom('holds')
-    .select(['id', 'riderId'])
+    .select('riderId')
     .where('abandonAt', '<=', now)
     .limit(ABANDONED_AT_ONCE)
     .execute();
-  for (const { id, riderId } of overdue) {
+  for (const { riderId } of overdue) {
     await transact(ctx, async (tx) => {
       await lockPayer(tx, riderId);
-      const hold = await tx.db
-        .updateTable('holds')
-        .set({ abandonAt: null, closedAt: now })
-        .where('id', '=', id)
-        .where('abandonAt', '<=', now)
-        .returningAll()
-        .executeTakeFirst();
-      if (hold) await release(ctx, tx, hold);
+      await dropUnusedHolds(ctx, tx, riderId, now);
     });
   }
 }

@@ -1,17 +1,12 @@
 import type { Feature } from '../../core/feature';
+import { checkCardSetups, finishCardSetup, startCardSetup } from './card-setups';
 import type { PaymentsDeps } from './deps';
 import { listEarnings, readEarnings } from './earnings';
 import { abandonHolds } from './holds';
 import { serveCardAddedPage } from './pages/card-added';
 import { payBalance } from './pay-balance';
-import {
-  deleteCard,
-  erasePayer,
-  finishCardSetup,
-  readWallet,
-  setDefaultCard,
-  startCardSetup,
-} from './wallet';
+import { listStatement } from './statement';
+import { deleteCard, erasePayer, readWallet, setDefaultCard } from './wallet';
 
 const SWEEP_MS = 5000;
 
@@ -37,6 +32,7 @@ export const paymentsFeature: Feature<PaymentsDeps> = {
     },
     getEarnings: (ctx, { date }, user) => readEarnings(ctx, user.id, date),
     listEarnings: (ctx, { cursor }, user) => listEarnings(ctx, user.id, cursor),
+    listStatement: (ctx, { cursor }, user) => listStatement(ctx.db, user.id, cursor),
   },
 
   http: serveCardAddedPage,
@@ -45,6 +41,7 @@ export const paymentsFeature: Feature<PaymentsDeps> = {
     ctx.clock.every(SWEEP_MS, async () => {
       await abandonHolds(ctx);
       await ctx.gatewayCalls.retryDue();
+      await checkCardSetups(ctx);
     });
     ctx.metrics.gauge(
       'ride_payments_pending',

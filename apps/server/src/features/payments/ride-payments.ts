@@ -38,7 +38,7 @@ export interface RidePayments {
   /** False for a driver who has reached the debt limit. */
   mayTakeCash(db: Db, driverId: string): Promise<boolean>;
   /**
-   * Call it outside any transaction. The same request gives the same hold, and one that no ride takes is
+   * Call it outside any transaction. A rider has one hold at a time, and one that no ride takes is
    * voided. Refuses with `card_declined`, `card_owes`, `card_unconfirmed`, `cards_unavailable` or `not_found`.
    */
   holdCard(request: HoldRequest): Promise<CardHold>;

@@ -1,8 +1,16 @@
 import { freshPinGuard, priceTrip } from '@ride/contract';
 import type { RideRow } from '../../database/tables/rides';
+import { formerStopsOf } from '../../shared/first-stretch';
 import { ratesOf } from '../../shared/rates';
 import { plannedColumns, type PlannedColumns, plannedOf } from './planned-trip';
-import { type DropoffColumns, dropoffColumns, dropoffOf, pickupColumns, pickupOf } from './ride-rows';
+import {
+  type DropoffColumns,
+  dropoffColumns,
+  dropoffOf,
+  type PickupColumns,
+  pickupColumns,
+  pickupOf,
+} from './ride-rows';
 
 /** What stands in for the columns that are about the rider's secrets or the next driver's trip. */
 const hidden = {
@@ -46,19 +54,23 @@ const hidden = {
   actualPolyline: null,
   actualTrusted: null,
   formerUnbilledFare: null,
+  firstPickupAddress: null,
+  firstPickupLat: null,
+  firstPickupLng: null,
 } satisfies Partial<RideRow>;
 
-type Destination = DropoffColumns & PlannedColumns & Pick<RideRow, 'estFare' | 'maxFare'>;
+type Journey = PickupColumns & DropoffColumns & PlannedColumns & Pick<RideRow, 'estFare' | 'maxFare'>;
 
-/** A changed drop-off may be one that this driver was never meant to know, so the trip ends at the pickup. */
-function destinationOf(ride: RideRow): Destination {
-  if (ride.dropoffChanged) {
-    const noTrip = { distanceM: 0, durationS: 0, polyline: '' };
-    const estFare = priceTrip(ride, noTrip, ride.surgeBp).total;
-    return { ...dropoffColumns(pickupOf(ride)), ...plannedColumns(noTrip), estFare, maxFare: null };
-  }
-  const { estFare, maxFare } = ride;
-  return { ...dropoffColumns(dropoffOf(ride)), ...plannedColumns(plannedOf(ride)), estFare, maxFare };
+function journeyOf(ride: RideRow): Journey {
+  const stops = formerStopsOf(ride);
+  const planned = stops ? { distanceM: 0, durationS: 0, polyline: '' } : plannedOf(ride);
+  return {
+    ...pickupColumns(stops?.pickup ?? pickupOf(ride)),
+    ...dropoffColumns(stops?.dropoff ?? dropoffOf(ride)),
+    ...plannedColumns(planned),
+    estFare: stops ? priceTrip(ride, planned, ride.surgeBp).total : ride.estFare,
+    maxFare: stops ? null : ride.maxFare,
+  };
 }
 
 /**
@@ -89,8 +101,7 @@ export function formerDriverRow(ride: RideRow): RideRow {
     cancelledAt: ride.formerCancelledAt,
     cancelReason: ride.formerCancelReason,
     cancelCharge: ride.formerCharge,
-    ...pickupColumns(pickupOf(ride)),
-    ...destinationOf(ride),
+    ...journeyOf(ride),
     ...ratesOf(ride),
     ...hidden,
   };

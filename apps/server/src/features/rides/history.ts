@@ -1,6 +1,8 @@
 import type { Handler } from '../../core/feature';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
+import { firstPickupOf } from '../../shared/first-stretch';
 import { rideRoles } from '../../shared/ride-queries';
+import { readAccounts } from '../payments/ride-account';
 import type { RidesDeps } from './deps';
 import { sideOf } from './ride-rows';
 import { tripListItem } from './ride-view';
@@ -25,5 +27,12 @@ export const listTrips: Handler<'listTrips', RidesDeps> = async (ctx, { cursor }
     .limit(ROWS_FOR_PAGE)
     .execute();
   const { items, nextCursor } = toPage(rows, (ride) => [ride.requestedAt, ride.id]);
-  return { items: items.map((ride) => tripListItem(ride, sideOf(ride, user.id))), nextCursor };
+  const accounts = await readAccounts(ctx.db, items);
+  const trips = items.map((ride, index) => {
+    const side = sideOf(ride, user.id);
+    const trip = tripListItem(ride, side);
+    if (side !== 'rider') return { ...trip, account: null };
+    return { ...trip, pickup: firstPickupOf(ride) ?? trip.pickup, account: accounts[index] };
+  });
+  return { items: trips, nextCursor };
 };

@@ -1,6 +1,8 @@
 import { priceTrip, type Receipt, splitFare, type TripSize } from '@ride/contract';
 import type { Handler } from '../../core/feature';
 import type { RideRow } from '../../database/tables/rides';
+import { firstPickupOf } from '../../shared/first-stretch';
+import { readAccounts } from '../payments/ride-account';
 import type { RidesDeps } from './deps';
 import { openRefundFlags } from './flags';
 import { findRating } from './ratings';
@@ -42,6 +44,8 @@ export const getReceipt: Handler<'getReceipt', RidesDeps> = async (ctx, { rideId
     final,
     actual,
     payment: side === 'rider' ? await ctx.payments.summary(rideId) : null,
+    account: side === 'rider' ? (await readAccounts(ctx.db, [ride]))[0] : null,
+    firstPickup: side === 'rider' ? firstPickupOf(ride) : null,
     commission: side === 'rider' ? null : commission,
     feeReview: side === 'rider' && ride.cancelCharge > 0 ? await openRefundFlags(ctx.db, rideId) : [],
     rating: await findRating(ctx.db, rideId, user.id),

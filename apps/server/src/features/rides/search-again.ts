@@ -33,6 +33,9 @@ function restOfTrip(ctx: RidesDeps, ride: RideRow, { lat, lng }: LatLng): RidePa
   const route = routeIfAny(ctx.city, ride.vehicleType, { lat, lng }, dropoffOf(ride));
   if (!route) return {};
   return {
+    firstPickupAddress: ride.pickupAddress,
+    firstPickupLat: ride.pickupLat,
+    firstPickupLng: ride.pickupLng,
     ...pickupColumns(stopAt(ctx.city.reverse({ lat, lng }))),
     ...plannedColumns(route),
     ...estimateForRest(ride, route),

@@ -47,7 +47,12 @@ describe('a card ride', () => {
     expect(await scene.paymentOf(ride)).toEqual({ ...nothing, held: 1000, charged: 300, released: 700 });
     const { items } = await scene.driver.api.listEarnings({});
     expect(items).toMatchObject([{ kind: 'cancel_fee', fare: 300, commission: 60, payout: 240 }]);
-    expect((await scene.driver.api.getEarnings({})).today).toEqual({ payout: 240, rides: 0 });
+    expect((await scene.driver.api.getEarnings({})).today).toEqual({
+      payout: 240,
+      rides: 0,
+      cash: 0,
+      onlineS: 0,
+    });
     await scene.expectSoundBooks();
   });
 

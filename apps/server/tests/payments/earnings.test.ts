@@ -33,7 +33,7 @@ describe.each([
     await rideEndingAt(scene, '2026-03-04T18:31:00Z');
 
     const { today, week } = await scene.driver.api.getEarnings({});
-    expect(today).toEqual({ payout: 800, rides: 1 });
+    expect(today).toEqual({ payout: 800, rides: 1, cash: 1000, onlineS: 0 });
     expect(week.days.filter(({ rides }) => rides > 0)).toEqual([
       { date: '2026-03-04', payout: 800, rides: 1 },
       { date: '2026-03-05', payout: 800, rides: 1 },
@@ -50,8 +50,8 @@ describe.each([
     const { today, week } = await scene.driver.api.getEarnings({ date: '2026-03-29' });
     expect(week.days.map(({ date }) => date.slice(-2)).join()).toBe('23,24,25,26,27,28,29');
     expect(week.days.map(({ payout }) => payout)).toEqual([800, 0, 0, 0, 0, 0, 1600]);
-    expect(week).toMatchObject({ payout: 2400, rides: 3 });
-    expect(today).toEqual({ payout: 800, rides: 1 });
+    expect(week).toMatchObject({ payout: 2400, rides: 3, cash: 3000 });
+    expect(today).toEqual({ payout: 800, rides: 1, cash: 1000, onlineS: 0 });
   });
 });
 

@@ -14,6 +14,8 @@ async function readWork(
   driverId: string,
   days: string[],
 ): Promise<Omit<Earnings['today'], keyof Total>> {
+  // The week of a typed date may begin before the year 0, which can't be converted.
+  if (days[0] < '1970') return { cash: 0, onlineS: 0 };
   const { timeZone } = city.info;
   const span = { from: startOfDay(timeZone, days[0]), until: startOfDay(timeZone, days[0], days.length) };
   return {

@@ -40,7 +40,7 @@ export async function openDesk() {
   const { server } = scene;
   await server.operator({ ...operatorLogin, name: 'Olga Brandt' });
   await scene.rider.api.saveProfile({ name: 'Mara Keller', phone: scene.rider.details.phone });
-  await scene.driver.api.saveProfile({ name: 'Jonas Weber', phone: scene.driver.details.phone });
+  await server.rename(scene.driver, 'Jonas Weber');
   const devices = await openDevices();
   const page = await devices.desktop();
   await page.request.post(`${server.url}/auth/sign-in/email`, { data: operatorLogin });

@@ -16,6 +16,8 @@ import {
   seededRandom,
   startServer,
 } from '@ride/server';
+import { changeDetails } from '../../../apps/server/src/features/accounts/user-words';
+import { searchable } from '../../../apps/server/src/features/accounts/users';
 import { createTestDatabase, redisUrl } from './test-database';
 import { checkedApi, TestPerson } from './test-person';
 
@@ -146,6 +148,11 @@ export class TestServer {
     const application = { vehicleType, make: 'Skoda Octavia', plate, licenceNo: `L${number}`, photos };
     await enrolDriver(this.ctx, this.ctx.db, person.id, application, { status });
     return person;
+  }
+
+  /** As if they had always had these details. Through the API, a driver's new name needs a review. */
+  async rename(person: TestPerson, name: string, phone = person.details.phone) {
+    await changeDetails(this.ctx.db, person.id, { name, searchName: searchable(name), phone });
   }
 
   /** The same user on another device, or anyone whose token a test has got by itself. */

@@ -169,3 +169,15 @@ test('phone numbers are read as people type them, and a short one is refused bes
   expect(screen.getByText(/Enter a full phone number/)).toBeOnTheScreen();
   expect(person.user.account.phone).toBe('+4915112345678');
 });
+
+test('an approved driver is told, before saving a new name, that it needs a review', async () => {
+  const person = phone.server.addDriver();
+  await launchApp(person);
+  await tap('Account');
+  await tap(/^Edit profile/);
+  expect(screen.queryByText(/needs a new review/)).toBeNull();
+  await type('Name', 'Someone Else');
+  expect(screen.getByText(/needs a new review/)).toBeOnTheScreen();
+  await tap('Save');
+  expect(person.user.driver.status).toBe('pending');
+});

@@ -47,7 +47,7 @@ test('stored entries are read in the currency that they were written in, whateve
 test('a deleted person is named in no operator’s note, and the amounts stay', async () => {
   const scene = await startMoneyScene();
   const { server, operator, driver } = scene;
-  await driver.api.saveProfile({ name: 'Özlem Şahin (Oz)', phone: '+4915123400077' });
+  await server.rename(driver, 'Özlem Şahin (Oz)', '+4915123400077');
   const other = await server.driver();
   const { id: rideId } = await scene.ride(await addCard(scene.rider));
   await operator.api.refundRide({ rideId, amount: 150, reason: 'Özlem got lost', key: randomUUID() });

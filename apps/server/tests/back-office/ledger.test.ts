@@ -56,7 +56,7 @@ test('the CSV has an entry a line, is for operators only, and its export is logg
 
 test('no name or note becomes a formula, wherever a spreadsheet splits the line', async () => {
   const scene = await startMoneyScene();
-  await scene.driver.api.saveProfile({ name: '=1+1', phone: scene.driver.details.phone });
+  await scene.server.rename(scene.driver, '=1+1');
   await scene.ride(cash);
   for (const [index, note] of [
     '@SUM(A1)',

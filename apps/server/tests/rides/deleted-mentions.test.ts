@@ -23,7 +23,7 @@ async function writeElsewhere(server: TestServer, words: string) {
 test('the other side’s comment and reports lose a deleted person’s name, an open report once it is closed', async () => {
   const scene = await startMoneyScene();
   const { server, rider, driver, operator } = scene;
-  await driver.api.saveProfile({ ...driver.details, name: 'Quirin' });
+  await server.rename(driver, 'Quirin');
   const { id: rideId } = await scene.ride(cash);
   const words = 'Quirin drove fast';
   const reports = async (status) => (await operator.api.listReports({ status })).items;

@@ -1,4 +1,4 @@
-import { limits } from '@ride/contract';
+import { limits, MeasuredLine } from '@ride/contract';
 import { tileAt } from '../../../city/src/tiles';
 import { tripOf } from './ride-scene';
 import type { Tour, TourUser } from './tour';
@@ -14,7 +14,9 @@ export async function tourMap(tour: Tour, user: TourUser): Promise<void> {
   await user.call('searchPlaces', { ...centre, query: 's' }, 'one letter');
   await user.call('searchPlaces', { ...centre, query: 'a b c d e f g h i k l m p s' }, 'many initials');
 
-  const closure = { closureId: 'works', points: [pickup, dropoff].map(({ lat, lng }) => ({ lat, lng })) };
+  const line = MeasuredLine.fromPolyline(tour.city.route('car', pickup, dropoff).polyline());
+  const stretchEnd = line.pointAt(Math.min(line.lengthM, 0.8 * limits.closureLengthM));
+  const closure = { closureId: 'works', points: [pickup, stretchEnd].map(({ lat, lng }) => ({ lat, lng })) };
   await user.call('findStretch', closure);
   await user.call('closeStreet', { closureId: closure.closureId, points: closure.points.slice(0, 1) });
   await user.call('listClosures', {});

@@ -7,7 +7,6 @@ const LONGEST_SIDE = 2000;
 /** A decoder holds some thousand rows, however few pixels there are in all. */
 const WIDEST_UPLOAD = 16_384;
 const MOST_BYTES_DECODED = 150e6;
-const MOST_WAITING = 12;
 
 /** Decoding shares Node's four background threads with the hashing of passwords, and takes one of them. */
 const oneAtATime = pLimit(1);
@@ -24,6 +23,8 @@ function bytesHeld({ format, width, height, channels, depth, isProgressive }: Me
   const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
   return isProgressive ? width * height * channels * bytesPerSample : 0;
 }
+
+export const photosWaiting = (): number => oneAtATime.pendingCount;
 
 /** An upright JPEG with no metadata. */
 export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
@@ -42,7 +43,6 @@ export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
       message: 'That photo is too large to open in this form. Save it smaller, or as an ordinary JPEG.',
     });
   }
-  if (oneAtATime.pendingCount >= MOST_WAITING) throw new Refusal('unavailable');
   return oneAtATime(() =>
     photo
       .autoOrient()

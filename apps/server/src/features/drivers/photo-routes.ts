@@ -3,11 +3,14 @@ import { fileRoutes, idSchema, limits, photoKindSchema, Refusal } from '@ride/co
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { requestRates } from '../../http/server-limits';
 import { errorCode } from '../../runtime/error-code';
+import { photosWaiting } from './clean-photo';
 import type { DriversDeps } from './deps';
 import { readPhoto, storePhoto } from './photos';
 
 /** Room for the form around the photo. */
 const FORM_BYTES = 16 * 1024;
+/** Each holds up to 10 MB while it waits to be decoded. */
+const MOST_WAITING = 12;
 
 async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > limits.photoBytes + FORM_BYTES) {
@@ -35,7 +38,9 @@ export async function mountPhotoRoutes(app: FastifyInstance, ctx: DriversDeps): 
     async (request) => {
       const kind = photoKindSchema.safeParse(request.params.kind).data;
       if (!kind) throw Refusal.ofField('kind', 'invalid');
-      return { id: await storePhoto(ctx, request.user.id, kind, await receivePhoto(request)) };
+      const bytes = await receivePhoto(request);
+      if (photosWaiting() >= MOST_WAITING) throw new Refusal('unavailable');
+      return { id: await storePhoto(ctx, request.user.id, kind, bytes) };
     },
   );
 

@@ -14,6 +14,8 @@ export interface Reading {
 }
 
 export interface LocationSource {
+  /** While its user stands still it is silent, and answers a new watch with its last fix and that fix's time. */
+  repeatsWhenStill: boolean;
   permission(prompt: boolean): Promise<LocationPermission>;
   /** Returns a function that stops watching. */
   watch(onReading: (reading: Reading) => void, onFailure: () => void): () => void;
@@ -25,6 +27,7 @@ const options = { accuracy: Location.Accuracy.High, timeInterval: 1000, distance
 let mayShowUserSettingsDialog = true;
 
 export const locationSource: LocationSource = {
+  repeatsWhenStill: false,
   async permission(prompt) {
     const { granted, status, android, ios } = await (prompt
       ? Location.requestForegroundPermissionsAsync()

@@ -15,6 +15,7 @@ function requestBrowserPermission(): Promise<LocationPermission> {
 }
 
 export const locationSource: LocationSource = {
+  repeatsWhenStill: true,
   async permission(prompt) {
     const permission = permissionByState[(await navigator.permissions.query({ name: 'geolocation' })).state];
     return permission === 'unasked' && prompt ? requestBrowserPermission() : permission;

@@ -13,7 +13,6 @@ import {
   SETTINGS_FILE,
   writeCityFolder,
 } from './city-folder';
-import { migrateRoads } from './format-1-roads';
 import { migrateFormat1, NEEDS_FRESH_IMPORT } from './migrate-format-1';
 
 interface LoadedCity {
@@ -38,5 +37,5 @@ export async function loadCityData(dir: string): Promise<LoadedCity> {
   if (format === FORMAT_VERSION) return { data, notices: [] };
   if (format > 1 || existsSync(join(dir, EXTRACT_FILE))) return rebuild(dir);
   const notice = `The city in ${dir} is from an earlier release. Run "city import" again to add: ${NEEDS_FRESH_IMPORT.join('; ')}.`;
-  return { data: migrateFormat1({ ...data, roads: migrateRoads(data.roads) }), notices: [notice] };
+  return { data: migrateFormat1(data), notices: [notice] };
 }

@@ -1,7 +1,8 @@
 import type { CityData } from './city-folder';
+import { type Format1Roads, migrateRoads } from './format-1-roads';
 
 /** What releases 0.1.0 and 0.2.0 stored. They kept no extract, so their folders can't be rebuilt. */
-type Format1 = CityData;
+type Format1 = Omit<CityData, 'roads'> & { roads: Format1Roads };
 
 /** What such a folder lacks, in the operator's words. The server lists these at its start. */
 export const NEEDS_FRESH_IMPORT = [
@@ -12,5 +13,5 @@ export const NEEDS_FRESH_IMPORT = [
 
 /** Fills in what the format lacks, so that the rest of the code sees one format. The folder is not changed. */
 export function migrateFormat1(data: Format1): CityData {
-  return data;
+  return { ...data, roads: migrateRoads(data.roads) };
 }

@@ -20,7 +20,7 @@ export function WalkRow({ walk, onPress }: { walk: Walk; onPress: () => void }):
       onPress={onPress}
       style={({ pressed }) => [styles.walk, pressed && pressedStyle]}
     >
-      <Icon name="map-marker-path" size={18} tone={walk.end === 'pickup' ? 'success' : 'danger'} />
+      <Icon name="walk" size={18} tone={walk.end === 'pickup' ? 'success' : 'danger'} />
       <AppText kind="small" weight="medium" style={styles.text}>
         {t(`stops.walk.${walk.end}`, { distance })}
       </AppText>

@@ -1,3 +1,5 @@
+export * from './cheating-drivers';
+export * from './cheating-riders';
 export * from './phone';
 export * from './road-movement';
 export * from './simulated-driver';

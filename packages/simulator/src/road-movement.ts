@@ -13,7 +13,7 @@ const LONGEST_TURN_MS = 2 * timing.tripPingMs;
 const legKey = (ride: Ride): string =>
   [ride.id, legOf(ride.status), ride.dropoff.lat, ride.dropoff.lng].join();
 
-/** Follows the server's routes, and cruises around the centre without a ride. */
+/** Follows the server's routes, and without a ride cruises around the centre or parks. */
 export class RoadMovement implements Movement {
   private vehicle: Vehicle | null = null;
   private movedAt: number | null = null;
@@ -24,12 +24,17 @@ export class RoadMovement implements Movement {
     private readonly town: Pick<Town, 'centre' | 'now' | 'random'>,
     private readonly vehicleType: VehicleType,
     private readonly rideSpeedMps: number,
+    private readonly whenIdle: 'cruise' | 'park' = 'cruise',
   ) {}
+
+  get odometerM(): number {
+    return this.vehicle?.odometerM ?? 0;
+  }
 
   async move(phone: Phone): Promise<Fix> {
     const vehicle = (this.vehicle ??= await this.findVehicle(phone));
     if (phone.activeRide) await this.joinLeg(vehicle, phone, phone.activeRide);
-    else if (phone.offer) vehicle.park();
+    else if (phone.offer || this.whenIdle === 'park') vehicle.park();
     else await this.cruise(vehicle, phone);
 
     const now = this.town.now();

@@ -20,6 +20,8 @@ export interface DriverBehaviour {
   answer(offer: Offer): 'accept' | 'decline' | 'wait';
   /** True keeps the driver where they are for this turn, with no tap. */
   waits(ride: Ride): boolean;
+  /** Asked at the stop. False puts off Arrived or Complete. */
+  endsLeg(ride: Ride): boolean;
   cancelReason(ride: Ride): CancelReason | null;
   enteredPin(heard: string, ride: Ride): string;
   afterTrip(ride: Ride, phone: Phone): unknown;
@@ -31,6 +33,7 @@ const honestDriver: DriverBehaviour = {
   reportedFixes: (fix) => [fix],
   answer: () => 'accept',
   waits: () => false,
+  endsLeg: () => true,
   cancelReason: () => null,
   enteredPin: (heard) => heard,
   afterTrip: () => undefined,
@@ -86,7 +89,7 @@ export class SimulatedDriver {
     const reason = behaviour.cancelReason(ride);
     if (reason) await phone.tap('cancelRide', ride, { reason });
     else if (ride.status === 'driver_arrived') return this.start(ride);
-    else if (this.movement.isAtStop(ride)) await this.endLeg(ride);
+    else if (this.movement.isAtStop(ride) && behaviour.endsLeg(ride)) await this.endLeg(ride);
     return true;
   }
 

@@ -7,6 +7,7 @@ export class Vehicle {
   private road: MeasuredLine | null = null;
   private alongM = 0;
   private heading = 0;
+  odometerM = 0;
 
   constructor(public position: LatLng) {}
 
@@ -27,7 +28,9 @@ export class Vehicle {
 
   advance(metres: number): void {
     if (!this.road) return;
-    this.alongM = Math.min(this.road.lengthM, this.alongM + metres);
+    const driven = Math.min(metres, this.road.lengthM - this.alongM);
+    this.odometerM += driven;
+    this.alongM = driven < metres ? this.road.lengthM : this.alongM + driven;
     const { lat, lng, heading } = this.road.pointAt(this.alongM);
     this.position = { lat, lng };
     this.heading = heading;

@@ -49,7 +49,7 @@ export async function startDirectServer(city: City): Promise<DirectServer> {
   let users = 0;
 
   async function addRider(): Promise<DirectUser> {
-    const profile = { name: `User ${++users}`, phone: '+493012345678' };
+    const profile = { name: `User ${++users}`, phone: `+49301${String(users).padStart(7, '0')}` };
     const { id } = await createAccount(ctx, { email: `user${users}@example.org`, profile });
     return directUser(ctx, id);
   }

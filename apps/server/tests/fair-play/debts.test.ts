@@ -33,7 +33,7 @@ describe('cancel fees on cash rides', () => {
     expect(await scene.driverBalance()).toBe(0);
 
     const key = randomUUID();
-    for (const _twice of [1, 2]) await recordPaid(scene, rides[2], 450, 'operator', key);
+    for (let times = 0; times < 2; times++) await recordPaid(scene, rides[2], 450, 'operator', key);
     expect([await scene.balanceDue(), await scene.driverBalance()]).toEqual([450, 240]);
     await scene.operator.api.waiveBalance({ rideId: rides[2].id, reason: 'Goodwill' });
     expect(await scene.driverBalance()).toBe(240);
@@ -78,7 +78,7 @@ describe('a cash rider who leaves without paying', () => {
     const scene = await startMoneyScene();
     const ride = await scene.ride(cash);
     expect(await scene.driverBalance()).toBe(-200);
-    for (const _twice of [1, 2]) await scene.driver.api.recordCash({ rideId: ride.id, amount: 0 });
+    for (let times = 0; times < 2; times++) await scene.driver.api.recordCash({ rideId: ride.id, amount: 0 });
     expect([await scene.balanceDue(), await scene.driverBalance()]).toEqual([1000, 800]);
     expect(await flagsOf(scene.server, ride)).toContain('cash_unpaid');
 

@@ -55,6 +55,7 @@ export async function watchRules(world) {
       expect(isLegalChange(fromStatus, toStatus), `${rideId} went from ${fromStatus} to ${toStatus}`);
       if (toStatus === 'in_progress') expect(world.toldPin.has(rideId), `${rideId} started without its PIN`);
       if (isActive(toStatus)) continue;
+      world.witness.ended.add(rideId);
       const { finalFare, estFare, riderId } = await db
         .selectFrom('rides')
         .select(['finalFare', 'estFare', 'riderId'])

@@ -12,9 +12,14 @@ const options = new Command('simulate')
   .parse()
   .opts();
 
-const { seed, rides, completed, restarts, crashes, broken } = await simulate(options);
+const { seed, rides, completed, restarts, crashes, broken, ofCheats, honest, honestFlagged } =
+  await simulate(options);
 console.log(
   `Seed ${seed}: ${rides} rides, ${completed} completed, ${restarts} restarts, ${crashes} crashes, ${broken.length} rules broken`,
 );
+if (honest)
+  console.log(
+    `Cheats had a part in ${ofCheats}. Of the other completed rides, ${honestFlagged} were flagged and ${honest} were not.`,
+  );
 for (const rule of broken.slice(0, 20)) console.error(rule);
 process.exitCode = broken.length > 0 ? 1 : 0;

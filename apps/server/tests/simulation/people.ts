@@ -1,14 +1,18 @@
 import { shifted } from '@ride/contract';
-import { Phone, SimulatedDriver, SimulatedRider, StraightMovement } from '@ride/simulator';
+import { Phone, RoadMovement, SimulatedDriver, SimulatedRider } from '@ride/simulator';
 import { applicationOf } from '@ride/test-kit/sample-application';
 import { createAccount, enrolDriver, testCards } from '../../src';
 import { extraOptions } from '../../src/demo/ride-options';
 import { enterTestCard } from '../../src/features/payments/local-gateway';
 
+export const DEBT_LIMIT = 1000;
 const PHONE_PREFIX = '+49151234';
-const METRES_A_STEP = 150;
+const SPEED_MPS = 16;
+const PATIENCE_MS = 150_000;
+/** With no minimum and a low base, a short trip's fare shows what is done to its distance and time. */
+const KEEN_FARES = { base: 100, minimum: 0 };
 
-const somewhere = (world, near = world.ctx.city.info.centre) => ({
+export const somewhere = (world, near = world.ctx.city.info.centre) => ({
   address: 'Somewhere',
   ...shifted(near, world.below(1200) - 600, world.below(1200) - 600),
 });
@@ -26,8 +30,11 @@ class FaultyPhone extends Phone {
     super();
   }
 
-  call(name, input) {
-    return this.world.call(this, name, input);
+  async call(name, input) {
+    this.world.witness.noteRequest(this, name, input);
+    const reply = await this.world.call(this, name, input);
+    if (name === 'createQuote' || name === 'quoteDropoff') this.lastQuote = reply;
+    return reply;
   }
 
   newKey() {
@@ -56,8 +63,13 @@ class FaultyPhone extends Phone {
   }
 }
 
-async function addPhone(world, number, role) {
-  const profile = { name: `${role} ${number}`, phone: PHONE_PREFIX + String(number).padStart(5, '0') };
+/** `numberOfPhone` is another person's, for an account that shares their phone number. */
+export async function addPhone(world, role, numberOfPhone?) {
+  const number = ++world.peopleMade;
+  const profile = {
+    name: `${role} ${number}`,
+    phone: PHONE_PREFIX + String(numberOfPhone ?? number).padStart(5, '0'),
+  };
   const isOperator = role === 'operator';
   const { id } = await createAccount(world.ctx, {
     email: `${number}@example.org`,
@@ -69,11 +81,15 @@ async function addPhone(world, number, role) {
   return phone;
 }
 
-export async function addRider(world, number) {
-  const phone = await addPhone(world, number, 'rider');
+export async function addCard(world, phone, card) {
   const { setupId, url } = await phone.call('startCardSetup', { returnTo: 'web' });
-  await enterTestCard(world.ctx.db, url.split('/').at(-1), testCards[number % testCards.length]);
-  const { addedCardId: cardId } = await phone.call('finishCardSetup', { setupId });
+  await enterTestCard(world.ctx.db, url.split('/').at(-1), card);
+  return (await phone.call('finishCardSetup', { setupId })).addedCardId;
+}
+
+export async function addRider(world) {
+  const phone = await addPhone(world, 'rider');
+  const cardId = await addCard(world, phone, testCards[phone.number % testCards.length]);
 
   return new SimulatedRider(phone, {
     nextTrip() {
@@ -87,44 +103,55 @@ export async function addRider(world, number) {
       world.changedDropoff.add(id);
       return somewhere(world, pickup);
     },
-    cancels: () => world.fault(2),
-    afterRide: ({ id }) => (phone.earlierRideId = id),
+    cancels: ({ acceptedAt, startedAt }) =>
+      world.fault(1) || (acceptedAt && !startedAt && world.time.now() - acceptedAt > PATIENCE_MS),
+    async afterRide({ id }) {
+      phone.earlierRideId = id;
+      if (world.fault(20)) await phone.call('payBalance', { cardId, amount: 1 + world.below(1000) });
+    },
   });
 }
 
-/** `hearPin` is the rider saying it aloud. */
-export async function addDriver(world, number, hearPin) {
-  const phone = await addPhone(world, number, 'driver');
-  const application = applicationOf(number % 3 ? 'car' : 'bike', `B ${number}`);
-  const optionIds = number % 3 ? ['car', number % 2 ? 'comfort' : 'xl'] : ['bike'];
+/** `cheat` makes the behaviour that a dishonest driver has on top of the usual one. */
+export async function addDriver(world, cheat?) {
+  const phone = await addPhone(world, 'driver');
+  const { number } = phone;
+  const vehicleType = number % 3 || cheat ? 'car' : 'bike';
+  const optionIds = vehicleType === 'car' ? ['car', number % 2 ? 'comfort' : 'xl'] : ['bike'];
   world.allowedOptions.set(phone.caller.id, optionIds);
+  const application = applicationOf(vehicleType, `B ${number}`);
   await enrolDriver(world.ctx, world.ctx.db, phone.caller.id, application, { status: 'approved', optionIds });
+  const movement = world.witness.watch(new RoadMovement(world.town, vehicleType, SPEED_MPS, 'park'));
   const now = () => world.time.now();
   let silentUntil = 0;
+  let unpaidRideId = null;
 
-  return new SimulatedDriver(
-    phone,
-    { now, hearPin },
-    new StraightMovement(somewhere(world), () => METRES_A_STEP),
-    {
-      async interrupt() {
-        if (world.fault(1)) silentUntil = now() + world.below(100_000);
-        if (now() < silentUntil) return true;
-        if (world.fault(1))
-          await phone.call('takeOptions', { optionIds: optionIds.slice(world.below(optionIds.length)) });
-        const goesOffline = world.fault(1);
-        if (goesOffline) await phone.call('goOffline');
-        return goesOffline;
-      },
-      answer: () => (world.chance(15) ? 'decline' : 'accept'),
-      cancelReason: () => (world.fault(1) ? 'vehicle_problem' : null),
-      enteredPin(heard, ride) {
-        if (world.fault(15)) return heard === '0000' ? '1111' : '0000';
-        world.toldPin.add(ride.id);
-        return heard;
-      },
+  const usual = {
+    async interrupt() {
+      if (unpaidRideId && (await phone.call('recordCash', { rideId: unpaidRideId, amount: 0 })))
+        unpaidRideId = null;
+      if (world.fault(1) && world.chance(50)) silentUntil = now() + world.below(100_000);
+      if (now() < silentUntil) return true;
+      if (world.fault(1))
+        await phone.call('takeOptions', { optionIds: optionIds.slice(world.below(optionIds.length)) });
+      const goesOffline = world.fault(1);
+      if (goesOffline) await phone.call('goOffline');
+      return goesOffline;
     },
-  );
+    idlePingMs: 10_000,
+    answer: () => (world.chance(15) ? 'decline' : 'accept'),
+    cancelReason: () => (world.fault(1) && world.chance(50) ? 'vehicle_problem' : null),
+    enteredPin(heard, ride) {
+      if (world.fault(15)) return heard === '0000' ? '1111' : '0000';
+      world.toldPin.add(ride.id);
+      return heard;
+    },
+    afterTrip({ id, paymentMethod }) {
+      if (paymentMethod === 'cash' && world.witness.runsOff(id)) unpaidRideId = id;
+    },
+  };
+  const behaviour = cheat ? { ...usual, idlePingMs: 0, ...cheat(movement, phone) } : usual;
+  return Object.assign(new SimulatedDriver(phone, world.town, movement, behaviour), { vehicle: movement });
 }
 
 const OPERATOR_ACTIONS = [
@@ -134,25 +161,50 @@ const OPERATOR_ACTIONS = [
   'waiveBalance',
   'billDistance',
   'endRide',
+  'recordBalancePaid',
+  'correctFare',
 ];
 
-export async function addOperator(world, number, riders) {
-  const phone = await addPhone(world, number, 'operator');
+export async function addOperator(world, riders) {
+  const phone = await addPhone(world, 'operator');
   for (const { option, fares } of extraOptions) {
     await phone.call('saveRideOption', { ...option, enabled: true });
     await phone.call('saveOptionFares', { ...fares, optionId: option.optionId });
   }
+  for (const { optionId, fares } of (await phone.call('listRideOptionRecords')).options)
+    await phone.call('saveOptionFares', { ...fares, ...KEEN_FARES, optionId });
+  await phone.call('saveDebtLimit', { amount: DEBT_LIMIT });
+
+  async function collectFromDriver() {
+    const owing = (await phone.call('listBalances'))?.items.find(({ balance }) => balance < 0);
+    if (!owing) return;
+    const { userId, balance } = owing;
+    await phone.call('recordSettlement', {
+      userId,
+      direction: 'received',
+      amount: -balance,
+      key: phone.newKey(),
+    });
+  }
+
   async function takeTurn() {
+    if (world.fault(1) && world.chance(10)) await collectFromDriver();
     const rider = world.pick(riders).phone;
     const rideId = world.chance(50) ? rider.ride?.id : rider.earlierRideId;
     if (!rideId || !world.fault(30)) return;
     const outcome = world.pick(['complete', 'cancel']);
     const amount = 1 + world.below(600);
-    await phone.call(world.pick(OPERATOR_ACTIONS), {
+    const action = world.pick(OPERATOR_ACTIONS);
+    const record = await phone.call('getRideRecord', { rideId });
+    if (!record || (action === 'recordBalancePaid' && record.riderBalanceDue === 0)) return;
+    await phone.call(action, {
       rideId,
       reason: 'Simulated',
-      amount,
+      amount: action === 'recordBalancePaid' ? 1 : amount,
       outcome,
+      paidTo: 'operator',
+      fare: amount,
+      from: record.ride.finalFare ?? 0,
       key: phone.newKey(),
     });
   }

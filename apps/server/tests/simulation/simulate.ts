@@ -1,7 +1,10 @@
 import { findMoneyFaults } from '@ride/test-kit/money-audit';
+import { addCheats } from './cheats';
+import { watchFairness } from './fairness';
 import { startFaultyWorld } from './faulty-world';
 import { watchRules } from './invariants';
 import { addDriver, addOperator, addRider } from './people';
+import { Witness } from './witness';
 
 const STEP_MS = 5000;
 /** So that a short run has a crash whatever its seed. */
@@ -30,17 +33,30 @@ async function checkClientsAgree(world, phones) {
 /** Books rides under faults, lets things settle, and lists the rules that broke. */
 export async function simulate({ seed, rides, sabotage = {} }) {
   const world = await startFaultyWorld(seed, sabotage);
-  Object.assign(world, { toldPin: new Set(), changedDropoff: new Set(), allowedOptions: new Map() });
+  Object.assign(world, {
+    toldPin: new Set(),
+    changedDropoff: new Set(),
+    allowedOptions: new Map(),
+    peopleMade: 0,
+  });
+  world.witness = new Witness(world);
+  world.town = {
+    centre: world.ctx.city.info.centre,
+    now: () => world.time.now(),
+    random: () => world.below(1e6) / 1e6,
+    isCheating: () => world.faulty,
+    hearPin: async (rideId) =>
+      [...riders, ...passengers].find(({ phone }) => phone.ride?.id === rideId)?.phone.ride.pin ?? null,
+  };
   const riders = [];
-  const hearPin = async (rideId) =>
-    riders.find(({ phone }) => phone.ride?.id === rideId)?.phone.ride.pin ?? null;
-  let peopleMade = 0;
-  const others = [await addOperator(world, ++peopleMade, riders)];
-  while (riders.length < 12) riders.push(await addRider(world, ++peopleMade));
-  while (others.length < 13) others.push(await addDriver(world, ++peopleMade, hearPin));
-  const people = () => [...riders, ...others];
+  const others = [await addOperator(world, riders)];
+  while (riders.length < 12) riders.push(await addRider(world));
+  while (others.length < 11) others.push(await addDriver(world));
+  const { cheats, passengers } = await addCheats(world);
+  const people = () => [...riders, ...others, ...cheats];
   const phones = () => people().map(({ phone }) => phone);
   const check = await watchRules(world);
+  const fairness = await watchFairness(world, others[0].phone, people);
   await sabotage.database?.(world.ctx.db);
   const tally = { restarts: 0, crashes: 0 };
   let steps = 0;
@@ -54,7 +70,7 @@ export async function simulate({ seed, rides, sabotage = {} }) {
     await phone.resync();
     if (!phone.activeRide) {
       world.disconnect(phone);
-      riders[place] = await addRider(world, ++peopleMade);
+      riders[place] = await addRider(world);
     }
     world.faulty = true;
   }
@@ -70,6 +86,7 @@ export async function simulate({ seed, rides, sabotage = {} }) {
       await world.startAgain(phones());
     }
     await world.step(STEP_MS);
+    await fairness.step();
     return check();
   }
 
@@ -77,6 +94,9 @@ export async function simulate({ seed, rides, sabotage = {} }) {
   while (world.broken.length === 0 && (await countRows(world, 'rides')) < rides) {
     await step(10);
     if (world.chance(NEW_RIDER_PERCENT)) await replaceIdleRider();
+    world.faulty = false;
+    for (const cheat of cheats) await cheat.comeBackIfDue?.();
+    world.faulty = true;
   }
 
   world.faulty = false;
@@ -93,6 +113,7 @@ export async function simulate({ seed, rides, sabotage = {} }) {
     world.broken.push(...(await findMoneyFaults(world.ctx.db, { settled: true })));
   }
 
+  const fairPlay = world.broken.length === 0 ? await fairness.finish() : {};
   const completed = await countRows(world, 'rides', (query) => query.where('status', '=', 'completed'));
   const options = await world.ctx.db
     .selectFrom('rides')
@@ -106,6 +127,7 @@ export async function simulate({ seed, rides, sabotage = {} }) {
     rides: await countRows(world, 'rides'),
     completed,
     ...tally,
+    ...fairPlay,
     broken: world.broken,
   };
   await world.close();

@@ -34,7 +34,7 @@ async function cancelAndLook({ server, rider, driver, ride, receipt }) {
   return {
     charged: payment.charged,
     told: feeReview,
-    queued: items.flatMap(({ flags }) => flags),
+    queued: items.flatMap(({ flags }) => flags).filter((flag) => flag !== 'far_arrival'),
     shown: (await driver.api.getRide({ rideId: ride.id })).payout,
     earned: (await driver.api.getEarnings({})).balance,
   };

@@ -6,12 +6,18 @@ import { simulate } from './simulate';
 
 const slow = { timeout: 240_000 };
 
-test('no rule breaks under lost messages, gateway faults, restarts and crashes', slow, async () => {
-  const { broken, completed, crashes, options } = await simulate({ seed: 1, rides: 100 });
+test('no rule breaks under lost messages, gateway faults, restarts, crashes and cheats', slow, async () => {
+  const { broken, completed, crashes, options, ofCheats, honest, honestFlagged } = await simulate({
+    seed: 1,
+    rides: 150,
+  });
   expect(broken).toEqual([]);
   expect(completed).toBeGreaterThan(40);
   expect(options).toBe(4);
   expect(crashes).toBeGreaterThan(0);
+  expect(ofCheats).toBeGreaterThan(20);
+  // Flagging everything would pass the checks of fair play too.
+  expect(honest).toBeGreaterThan(3 * honestFlagged);
 });
 
 test('a seed replays the same run', slow, async () => {
@@ -25,6 +31,10 @@ function whenRideIs(status, statement) {
   const trigger = `create trigger bug after update of status on rides when new.status = '${status}'`;
   return (db) => sql.raw(`${trigger} begin ${statement}; end`).execute(db);
 }
+
+const trigger = (body) => (db) => sql.raw(`create trigger bug ${body}`).execute(db);
+const whenBooked = (change) =>
+  trigger(`after insert on rides begin update rides set ${change} where id = new.id; end`);
 
 const bugs = {
   'holds two rides or offers': {
@@ -72,6 +82,14 @@ const bugs = {
       }),
     }),
   },
+  'A cheat gained without a flag': {
+    database: trigger('before insert on ride_flags begin select raise(ignore); end'),
+  },
+  'matched with their own second account': { database: whenBooked('phoneHash = null') },
+  'A rider was charged beyond what they were shown': {
+    database: whenBooked('perKm = 3 * perKm, estFare = 3 * estFare, maxFare = 3 * maxFare'),
+  },
+  'An honest driver was underpaid without a flag': { database: whenBooked('perKm = perKm / 2') },
   'A ride never ended': {
     routes: () => ({ completeTrip: () => Promise.reject(new Refusal('wrong_ride_state')) }),
   },

@@ -11,7 +11,7 @@ import type { RideRow } from '../../database/tables/rides';
 import { routeIfAny } from '../../shared/routing';
 import type { RidesDeps } from './deps';
 import { findOfferRow } from './dispatch/offer-view';
-import { positionAt } from './measure-trip';
+import { type Position, positionAt, TRANSIT_MS } from './measure-trip';
 import { wasDownBetween } from './outages';
 import { pickupOf } from './ride-rows';
 
@@ -26,9 +26,19 @@ export interface RiderCancel {
   receivedAt: number;
 }
 
-export async function isAtPickup(ctx: RidesDeps, db: Db, ride: RideRow, at: number): Promise<boolean> {
+/** Null where the track has nothing from then or before. */
+async function seenAt(ctx: RidesDeps, db: Db, ride: RideRow, at: number): Promise<Position | null> {
   const position = await positionAt(ctx, db, ride, at);
-  return position !== null && metresBetween(position, pickupOf(ride)) <= limits.farFromPickupM;
+  return position && position.at <= at + TRANSIT_MS ? position : null;
+}
+
+/** A driver who has sent no fix since the offer is where they were then. */
+export async function isAtPickup(ctx: RidesDeps, db: Db, ride: RideRow, at: number): Promise<boolean> {
+  const position = await seenAt(ctx, db, ride, at);
+  const awayM = position
+    ? metresBetween(position, pickupOf(ride))
+    : (await findOfferRow(db, ride.id, ride.driverId))?.pickupDistanceM;
+  return awayM !== undefined && awayM <= limits.farFromPickupM;
 }
 
 async function isOnTheWay(ctx: RidesDeps, db: Db, ride: RideRow, now: number): Promise<boolean> {
@@ -36,7 +46,7 @@ async function isOnTheWay(ctx: RidesDeps, db: Db, ride: RideRow, now: number): P
   const offer = await findOfferRow(db, ride.id, ride.driverId);
   const left = position && routeIfAny(ctx.city, ride.vehicleType, position, pickupOf(ride));
   if (!position || !offer || !left) return false;
-  const earlier = await positionAt(ctx, db, ride, now - STANDING.ms);
+  const earlier = await seenAt(ctx, db, ride, now - STANDING.ms);
   if (earlier && metresBetween(earlier, position) < STANDING.metres) return false;
   const shareOfTime = Math.min(1, (now - (ride.acceptedAt ?? now)) / (offer.pickupDurationS * 1000));
   return offer.pickupDistanceM - left.distanceM >= offer.pickupDistanceM * shareOfTime * LEAST_PROGRESS;

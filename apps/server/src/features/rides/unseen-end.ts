@@ -5,8 +5,8 @@ import type { RidesDeps } from './deps';
 import { type DrivenTrip, isRecent } from './measure-trip';
 import { dropoffOf } from './ride-rows';
 
-/** A drive on empty roads may take half its usual time. One that claims less did not happen. */
-const LEAST_SHARE_OF_USUAL_TIME = 0.5;
+/** A drive on empty roads may take a third of its usual time. One that claims less did not happen. */
+const LEAST_SHARE_OF_USUAL_TIME = 1 / 3;
 const SAME_PLACE_M = 50;
 
 /** Where the GPS stopped before Complete, adds the route on to the drop-off, if there was time to drive it. */

@@ -42,6 +42,10 @@ export const routeOf = (request: FastifyRequest): string => `${request.method} $
 
 export const addressOf = (request: FastifyRequest): string => normalizeIP(request.ip);
 
+/** The counters' windows end by the machine's clock. One that was set back would hold them open, so it starts new ones. */
+const minutesClockWasSet = (): number =>
+  Math.round((Date.now() - performance.timeOrigin - performance.now()) / 60_000);
+
 /** Counts requests by `keyOf`. In Redis all counters share their keys, so each key starts with `name`. */
 export function rateCheck(
   app: FastifyInstance,
@@ -52,7 +56,7 @@ export function rateCheck(
   const count = app.createRateLimit({
     max: perMinute,
     timeWindow: 60_000,
-    keyGenerator: (request) => `${name} ${keyOf(request)}`,
+    keyGenerator: (request) => `${name} ${minutesClockWasSet()} ${keyOf(request)}`,
   });
   return async (request, reply) => {
     const state = await count(request);

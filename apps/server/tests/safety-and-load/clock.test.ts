@@ -1,6 +1,8 @@
 import { timing } from '@ride/contract';
 import { drive, positionsAlong, rideIn, tapOn } from '@ride/test-kit/ride-steps';
-import { expect, test } from 'vitest';
+import { startTestServer } from '@ride/test-kit/test-server';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { requestRates } from '../../src/http/server-limits';
 import { Clock } from '../../src/runtime/clock';
 import { ManualTime } from '../../src/runtime/manual-time';
 
@@ -34,4 +36,15 @@ test('the time comes back to the machine’s, and follows a step forward or of d
     await time.jump(stepMs);
     expect(clock.now()).toBe(time.now());
   }
+});
+
+test('a minute’s limit of requests does not last as long as the clock was set back', async () => {
+  const { api } = await (await startTestServer({ config: { rateLimits: true } })).rider();
+  const report = (count) => api.sendReport({ category: 'other', text: 'Hello', key: `report-${count}` });
+  for (let count = 0; count < requestRates.byRoute.sendReport; count++) await report(count);
+  await expect(report('over')).rejects.toMatchObject({ status: 429 });
+  const { now } = Date;
+  const setBack = vi.spyOn(Date, 'now').mockImplementation(() => now() - STEP_MS);
+  onTestFinished(() => setBack.mockRestore());
+  await report('later');
 });

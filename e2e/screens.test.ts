@@ -118,7 +118,7 @@ test('the tabs, and all that is under Account', async () => {
   await visit(/^Help/, 'Help', 'In an emergency');
   await visit(/^Terms of use/, 'Terms', 'has not published terms');
   await visit(/^Privacy policy/, 'Privacy', 'Identifiers');
-  await visit(/^Delete account/, 'question', 'Delete your account?', 'Close');
+  await visit(/^Delete account/, 'confirm-dialog', 'Delete your account?', 'Close');
   await press(page, /^Saved places/);
   await visit('Rename Gym', 'place-name-sheet', 'Rename Gym', 'Close');
   await press(page, 'Add a place');

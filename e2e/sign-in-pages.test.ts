@@ -1,6 +1,5 @@
 import { defaultServiceDetails } from '@ride/contract';
-import { station } from '@ride/test-kit/ride-steps';
-import { startTestServer } from '@ride/test-kit/test-server';
+import { acceptNext, book, fixAt, startRideServer, station } from '@ride/test-kit/ride-steps';
 import { expect, test } from 'vitest';
 import { expectAccessible } from './support/accessibility';
 import { fill, openDevices, press } from './support/browser';
@@ -16,7 +15,7 @@ async function scene() {
     if (mail.isDown) throw new Error('Connection refused');
     mail.links.push(/http\S+/.exec(text)![0]);
   }
-  const server = await startTestServer({ mailer: { send } });
+  const server = await startRideServer({ mailer: { send } });
   const { api } = await server.operator();
   const details = {
     name: 'Motos <i>Ya</i>',
@@ -89,4 +88,17 @@ test('the service’s own pages show its texts as text, and an unknown address i
     await page.goto(server.url + path);
     await check(text);
   }
+});
+
+test('a shared trip and the card page are in the reader’s language', async () => {
+  const { server, page, check } = await scene();
+  const rider = await server.rider({ name: 'María Peña' });
+  const driver = await (await server.driver({ name: 'José Niño' })).connect();
+  await driver.api.goOnline({ fix: fixAt(station) });
+  const { id: rideId } = await book(server, rider);
+  await acceptNext(driver);
+  await page.goto((await rider.api.shareTrip({ rideId })).url);
+  await check(es.pages.trip.statuses.matched);
+  await page.goto((await rider.api.startCardSetup({ returnTo: 'web' })).url);
+  await seeInSpanish(page, es.cards.notice);
 });

@@ -87,8 +87,8 @@ export const booking: typeof english = {
     change: 'Pago: %{method}. Cambiar',
     changeShort: 'Cambiar',
     cardHelp: 'Se retiene ahora y se cobra al final',
-    useCash: 'Pagar en efectivo',
-    otherCard: 'Usar otra tarjeta',
+    useCash: 'Usar efectivo',
+    otherCard: 'Otra tarjeta',
   },
   fare: {
     title: { bike: 'Tu tarifa en moto', car: 'Tu tarifa en auto' },

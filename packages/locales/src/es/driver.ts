@@ -138,7 +138,7 @@ export const driver: typeof english = {
     arrive: 'Llegué',
     start: 'Iniciar viaje',
     complete: 'Terminar viaje',
-    cash: 'Cobra unos %{amount} en efectivo al final.',
+    cash: 'Cobra unos %{amount} en efectivo.',
     cashOffline:
       'Cobra %{amount} en efectivo. Ajustaremos con el pasajero cualquier diferencia con la tarifa final.',
     cashWithBalance: 'Cobra unos %{amount} en efectivo, incluidos %{owed} de viajes anteriores.',

@@ -22,7 +22,7 @@ export const messages: typeof english = {
     ok: 'Vale, gracias',
   },
   note: {
-    add: 'Añadir nota',
+    add: 'Nota',
     added: 'Con nota',
     title: 'Nota para tu conductor',
     label: 'Cómo encontrarte',

@@ -4,8 +4,8 @@ export const pickup: typeof english = {
   colour: {
     label: 'Color',
     choose: 'Elige el color más parecido.',
-    add: 'Añade el color de tu vehículo',
-    why: 'Los pasajeros te encuentran antes. No requiere una nueva aprobación.',
+    add: 'Agrega el color',
+    why: 'Te encuentran antes. No requiere aprobación.',
     names: {
       white: 'Blanco',
       silver: 'Plateado',

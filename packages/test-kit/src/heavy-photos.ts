@@ -8,7 +8,8 @@ const deep = (side: number): Sharp => plain(side, side).toColourspace('rgb16');
 export const heavyPhotos = {
   taken: {
     '16-bit PNG, 49 MP': () => deep(7000).png(),
-    '16-bit PNG, 16,384 wide': () => plain(16_384, 3000).toColourspace('rgb16').png(),
+    'PNG, 15,000 wide': () => plain(15_000, 3300).png(),
+    'JPEG, 16,384 wide': () => plain(16_384, 3000, 3).jpeg(),
     'interlaced 16-bit PNG, 18 MP': () => deep(4300).png({ progressive: true }),
     'interlaced PNG, 37 MP': () => plain(6100, 6100).png({ progressive: true }),
     'turned JPEG, 49 MP': () => plain(7000, 7000, 3).withMetadata({ orientation: 6 }).jpeg(),
@@ -19,6 +20,7 @@ export const heavyPhotos = {
   refused: {
     'interlaced 16-bit PNG, 49 MP': () => deep(7000).png({ progressive: true }),
     'progressive JPEG, 49 MP': () => plain(7000, 7000, 3).jpeg({ progressive: true }),
+    '16-bit PNG, 16,384 wide': () => plain(16_384, 3000).toColourspace('rgb16').png(),
     'PNG, a million wide': () => plain(1_000_000, 4).png(),
   },
 };

@@ -60,7 +60,7 @@ export const apiTable: Record<RouteName, Row> = {
   namePoint: anyUser(given(point)),
 
   getAccount: anyUser(),
-  saveProfile: anyUser((_scene, { details }) => ({ name: 'Mia', phone: details.phone })),
+  saveProfile: anyUser((_scene, { details }) => ({ name: details.name, phone: details.phone })),
   setMode: anyUser(given({ mode: 'driver' })),
   signOut: anyUser(),
   deleteAccount: anyUser(),

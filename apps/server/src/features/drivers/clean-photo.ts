@@ -4,8 +4,9 @@ import sharp, { type Metadata } from 'sharp';
 
 /** Enough to read a licence's small print. */
 const LONGEST_SIDE = 2000;
-/** A decoder holds some thousand rows, however few pixels there are in all. */
 const WIDEST_UPLOAD = 16_384;
+/** What shrinking a picture holds at once, as measured. */
+const ROWS_HELD = 2500;
 const MOST_BYTES_DECODED = 150e6;
 
 /** Decoding shares Node's four background threads with the hashing of passwords, and takes one of them. */
@@ -17,11 +18,12 @@ sharp.cache(false);
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const HEIC = /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s;
 
-/** Most photos are shrunk a few rows at a time. An interlaced or progressive one, or a WebP, is held whole. */
+/** Most photos are shrunk a band at a time. An interlaced or progressive one, or a WebP, is held whole. */
 function bytesHeld({ format, width, height, channels, depth, isProgressive }: Metadata): number {
   if (format === 'webp') return width * height * 4;
-  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
-  return isProgressive ? width * height * channels * bytesPerSample : 0;
+  // A progressive JPEG is held as its coefficients, of two bytes each.
+  const bytesPerSample = depth === 'ushort' || (format === 'jpeg' && isProgressive) ? 2 : 1;
+  return width * (isProgressive ? height : Math.min(height, ROWS_HELD)) * channels * bytesPerSample;
 }
 
 export const photosWaiting = (): number => oneAtATime.pendingCount;

@@ -5,9 +5,11 @@ import { type Config, originOf } from './config/config';
 import type { Context } from './context';
 import type { Core } from './core/core';
 import type { Feature } from './core/feature';
+import { transact } from './database/transact';
 import { features } from './feature-list';
 import { ensureUser } from './features/accounts/create-account';
 import { cacheClosures } from './features/closures/cache';
+import { forceOffline } from './features/drivers/availability';
 import { reviewNewName } from './features/drivers/review-new-name';
 import { cacheOperatorPlaces } from './features/operator-places/cache';
 import { createPayments } from './features/payments/create-payments';
@@ -81,6 +83,7 @@ export async function createContext(config: Config, city: City, overrides: Overr
     service: new ServiceSettings(core),
     mail: new MailSender(overrides.mailer ?? createMailer(config), core.log),
     ensureUser: (subject: string) => ensureUser(core, subject),
+    onSignedOut: (userId: string): Promise<void> => transact(ctx, (tx) => forceOffline(ctx, tx, userId)),
   };
   const access = new Access({ ...core, ...signIn });
 

@@ -23,7 +23,12 @@ export const serverEventSchemas = {
   /** On every connect. */
   snapshot: snapshotSchema,
   offer: offerSchema,
-  'offer.withdrawn': z.object({ offerId: idSchema, reason: z.enum(['expired', 'cancelled', 'answered']) }),
+  'offer.withdrawn': z.object({
+    offerId: idSchema,
+    reason: z.enum(['expired', 'cancelled', 'answered']),
+    /** False when an offer is `cancelled` by anyone but its rider. */
+    byRider: z.literal(false).optional(),
+  }),
   /** To both sides. */
   'ride.status': rideSchema,
   /** To both sides. */

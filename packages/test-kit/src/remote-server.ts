@@ -1,14 +1,26 @@
 // A real server in a process of its own, for the app's tests, which run on Jest's fake timers.
 import type { RideApi } from '@ride/client';
 import { isRefusal, type Ping, type RouteName } from '@ride/contract';
-import { withLocalGateway } from '@ride/server';
-import { addCard } from './cards';
+import { createLocalGateway, type PaymentGateway, withLocalGateway } from '@ride/server';
+import { addCard, submitCard } from './cards';
 import { findMoneyFaults } from './money-audit';
 import { type TestOptions, type TestPerson, TestServer } from './test-server';
 
 let server: TestServer | undefined;
 const people = new Map<string, TestPerson>();
 const sockets = new Map<number, TestPerson>();
+let holdRepliesToLose = 0;
+
+function losingReplies(gateway: PaymentGateway): PaymentGateway {
+  return {
+    ...gateway,
+    async authorise(request) {
+      const answer = await gateway.authorise(request);
+      if (holdRepliesToLose-- > 0) throw new Error('Timed out');
+      return answer;
+    },
+  };
+}
 
 const methods = {
   /** Starts again with an empty database. */
@@ -16,7 +28,13 @@ const methods = {
     await server?.close();
     people.clear();
     sockets.clear();
-    server = await TestServer.start(withLocalGateway<TestOptions>({ startAt }));
+    holdRepliesToLose = 0;
+    server = await TestServer.start(
+      withLocalGateway<TestOptions>({
+        startAt,
+        services: { gateway: (ctx) => losingReplies(createLocalGateway(ctx)) },
+      }),
+    );
   },
   async addPerson(role: 'rider' | 'driver' | 'operator') {
     const person = await server![role]();
@@ -36,6 +54,13 @@ const methods = {
   disconnect(socketId: number) {
     sockets.get(socketId)?.disconnect();
     sockets.delete(socketId);
+  },
+  submitCard: async (url: string, number: string) => void (await submitCard(url, number)),
+  /** The gateway grants the next holds, and its answers never arrive. */
+  loseHoldReplies: (count: number) => void (holdRepliesToLose = count),
+  async gatewayCalls() {
+    const calls = await server!.ctx.db.selectFrom('local_gateway_calls').select('kind').execute();
+    return calls.map(({ kind }) => kind);
   },
   findMoneyFaults: () => findMoneyFaults(server!.ctx.db, { settled: true }),
   /** Only lets time pass. */

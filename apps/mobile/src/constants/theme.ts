@@ -19,6 +19,7 @@ export const fontFamilies = {
 } as const;
 
 export const typeScale = {
+  huge: { fontSize: 60, lineHeight: 72, fontFamily: fontFamilies.semibold },
   display: { fontSize: 36, lineHeight: 44, fontFamily: fontFamilies.semibold },
   title: { fontSize: 24, lineHeight: 32, fontFamily: fontFamilies.medium },
   heading: { fontSize: 18, lineHeight: 24, fontFamily: fontFamilies.medium },

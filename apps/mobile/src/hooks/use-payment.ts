@@ -7,12 +7,13 @@ import { useTripDraft } from '@/stores/trip-draft';
 import { useCity } from './use-account';
 
 export interface Payment {
-  choice: PaymentChoice;
+  /** Null while it depends on a wallet that has not loaded. */
+  choice: PaymentChoice | null;
   /** Null for cash. */
   card: SavedCard | null;
   cards: SavedCard[];
-  /** False until the wallet has answered, when the choice may still change by itself. */
-  known: boolean;
+  /** Set when the wallet has failed to load. */
+  reload?: () => void;
 }
 
 /** How the next ride is paid: the rider's pick, or else their default card, or else cash. */
@@ -21,14 +22,11 @@ export function usePayment(): Payment {
   const { cardsAccepted } = useCity();
   const wallet = useQuery(queries.wallet);
   const cards = (cardsAccepted && wallet.data?.cards) || [];
+  const isMissing = cardsAccepted && !wallet.data;
+  const reload = isMissing && wallet.isError ? () => void wallet.refetch() : undefined;
+  if (picked?.method === 'cash') return { choice: picked, card: null, cards, reload };
+  if (isMissing) return { choice: null, card: null, cards, reload };
   const card =
-    picked?.method === 'cash'
-      ? null
-      : (cards.find(({ id }) => id === picked?.cardId) ?? cards.find(({ isDefault }) => isDefault) ?? null);
-  return {
-    choice: card ? { method: 'card', cardId: card.id } : { method: 'cash' },
-    card,
-    cards,
-    known: !wallet.isPending,
-  };
+    cards.find(({ id }) => id === picked?.cardId) ?? cards.find(({ isDefault }) => isDefault) ?? null;
+  return { choice: card ? { method: 'card', cardId: card.id } : { method: 'cash' }, card, cards };
 }

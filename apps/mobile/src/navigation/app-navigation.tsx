@@ -60,7 +60,8 @@ function Screens({ stage }: { stage: Stage }): ReactElement {
   const dark = useScheme() === 'dark';
   const [current, setCurrent] = useState<string>();
   const [initialState] = useState(() => {
-    const route = stage === 'ready' && routeOfRide(useLive.getState().ride);
+    const { ride, dismissedRideId } = useLive.getState();
+    const route = stage === 'ready' && ride?.id !== dismissedRideId && routeOfRide(ride);
     return route ? { index: 1, routes: [{ name: 'Tabs' }, route] } : undefined;
   });
   const theme = useMemo(() => {

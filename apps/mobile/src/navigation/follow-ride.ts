@@ -2,6 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { isActive, type Ride } from '@ride/contract';
 
 import { dismissConfirm } from '@/components/common/confirm-dialog';
+import { unsavedScreens } from '@/hooks/use-unsaved-changes-guard';
 import { notifier } from '@/services/notifier';
 import { matchedRide } from '@/stores/conversation';
 import { useLive } from '@/stores/live';
@@ -24,23 +25,35 @@ export function routeOfRide(ride: Ride | null): RideRoute | null {
   return { name: ride.status === 'requested' || ride.status === 'no_driver' ? 'Searching' : 'LiveTrip' };
 }
 
-/** Resets the stack to the tabs and the current ride's screen. */
-export function showRide(): void {
-  const tabs = navigationRef.getRootState()?.routes[0];
+/** Resets the stack to the tabs and the current ride's screen, under any screens that `keep` picks. */
+function resetToRide(keep: (screen: { key: string; name: string }) => boolean): void {
+  const [tabs, ...open] = navigationRef.getRootState()?.routes ?? [];
   if (tabs?.name !== 'Tabs') return;
   const route = routeOfRide(useLive.getState().ride);
   // The open dialog belongs to a screen that is about to unmount.
   dismissConfirm();
-  // The same key keeps the tabs mounted as they are.
-  const routes = [{ key: tabs.key, name: tabs.name }, ...(route ? [route] : [])];
+  // The same key keeps a screen mounted as it is.
+  const kept = open.filter(keep).map(({ key, name, params }) => ({ key, name, params }));
+  const routes = [{ key: tabs.key, name: tabs.name }, ...(route ? [route] : []), ...kept];
   navigationRef.resetRoot({ index: routes.length - 1, routes });
 }
 
-/** Navigates whenever the ride needs another screen. Returns a function that stops. */
+export function showRide(): void {
+  resetToRide(() => false);
+}
+
+/** For a reply about a ride that the app knew already, which by itself navigates nowhere. */
+export function showRideIfHidden(): void {
+  if (navigationRef.getCurrentRoute()?.name !== routeOfRide(useLive.getState().ride)?.name) showRide();
+}
+
+/** Navigates whenever the ride needs another screen, and leaves a form that is being filled in on top. Returns a function that stops. */
 export function followRide(): () => void {
   return useLive.subscribe(({ ride }, before) => {
     if (ride?.id !== before.ride?.id || routeOfRide(ride)?.name !== routeOfRide(before.ride)?.name)
-      showRide();
+      resetToRide(
+        ({ key, name }) => name === 'SafetyReport' || (name !== 'Receipt' && unsavedScreens.has(key)),
+      );
   });
 }
 

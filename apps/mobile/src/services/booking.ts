@@ -1,4 +1,4 @@
-import { isActive, isRefusal, type PaymentChoice } from '@ride/contract';
+import { isActive, isRefusal, type PaymentChoice, type Ride } from '@ride/contract';
 import { randomUUID } from 'expo-crypto';
 
 import { applyRide } from '@/stores/live';
@@ -15,7 +15,7 @@ export interface BookingOrder {
 }
 
 /** The key is kept on the device until the server has answered, so a lost reply never books twice. */
-export async function placeBooking(order: BookingOrder): Promise<void> {
+export async function placeBooking(order: BookingOrder): Promise<Ride> {
   const unanswered = useTripDraft.getState().bookingKey;
   const key = unanswered ?? randomUUID();
   useTripDraft.setState({ bookingKey: key });
@@ -32,4 +32,5 @@ export async function placeBooking(order: BookingOrder): Promise<void> {
   if (unanswered && !isActive(ride.status)) return placeBooking(order);
   useTripDraft.setState({ note: '' });
   applyRide(ride);
+  return ride;
 }

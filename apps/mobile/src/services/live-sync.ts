@@ -20,6 +20,7 @@ import {
 } from '@/stores/live';
 
 import { api, connection } from './api';
+import { queryClient, rideDataKey } from './queries';
 import { syncServerTime } from './server-time';
 
 const pollMs = 5000;
@@ -52,7 +53,7 @@ async function applyRideAndOffer({ serverTime, ride, offer }: Omit<PingReply, 'o
   syncServerTime(serverTime);
   if (offer) applyOffer(offer);
   else if (current.offer && current.offer.serverTime <= serverTime) {
-    const unanswered = serverTime >= current.offer.expiresAt ? 'expired' : 'cancelled';
+    const unanswered = serverTime >= current.offer.expiresAt ? 'expired' : 'withdrawn';
     dropOffer(current.offer.id, ride ? 'answered' : unanswered);
   }
   if (ride) applyRide(ride);
@@ -143,8 +144,13 @@ export function startLiveSync(): () => void {
     },
     snapshot: (snapshot) => void applySnapshot(snapshot),
     offer: applyOffer,
-    'offer.withdrawn': ({ offerId, reason }) => dropOffer(offerId, reason),
-    'ride.status': applyRide,
+    'offer.withdrawn': ({ offerId, reason, byRider }) =>
+      dropOffer(offerId, byRider === false ? 'withdrawn' : reason),
+    'ride.status'(ride) {
+      applyRide(ride);
+      // An operator may have changed what an ended ride costs.
+      if (!isActive(ride.status)) void queryClient.invalidateQueries({ queryKey: [rideDataKey] });
+    },
     'ride.route': applyRoute,
     'ride.messages': (change) => messageListeners.forEach((listener) => listener(change)),
     'driver.location': applyLocation,

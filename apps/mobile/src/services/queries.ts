@@ -28,9 +28,9 @@ export const queries = {
     queryFn: ({ pageParam }) => api.listTrips({ cursor: pageParam }),
     ...paged,
   }),
-  earningRides: infiniteQueryOptions({
-    queryKey: [rideDataKey, 'earning-rides'],
-    queryFn: ({ pageParam }) => api.listEarnings({ cursor: pageParam }),
+  statement: infiniteQueryOptions({
+    queryKey: [rideDataKey, 'statement'],
+    queryFn: ({ pageParam }) => api.listStatement({ cursor: pageParam }),
     ...paged,
   }),
   earnings: (date?: string) =>

@@ -6,3 +6,7 @@ import { t } from '@/locales/i18n';
 export async function shareLink(url: string): Promise<void> {
   await Share.share({ message: t('trip.share.message', { url }) });
 }
+
+export async function shareReceipt(message: string): Promise<void> {
+  await Share.share({ message });
+}

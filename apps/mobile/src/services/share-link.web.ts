@@ -10,3 +10,12 @@ export async function shareLink(url: string): Promise<void> {
     toast(t('trip.share.copyByHand'), 'info');
   }
 }
+
+export async function shareReceipt(message: string): Promise<void> {
+  try {
+    await navigator.clipboard.writeText(message);
+    toast(t('bill.copied'));
+  } catch {
+    toast(t('bill.notCopied'), 'error');
+  }
+}

@@ -1,10 +1,9 @@
-import { isActive } from '@ride/contract';
 import type { StoreApi } from 'zustand';
 
 import { useApplicationDraft } from '@/stores/application-draft';
 import { useConversation } from '@/stores/conversation';
 import { drivenRide } from '@/stores/duty';
-import { useLive } from '@/stores/live';
+import { unfinishedRide, useLive } from '@/stores/live';
 import { useSos } from '@/stores/sos';
 import { useTripDraft } from '@/stores/trip-draft';
 import { upgradeLive } from '@/stores/upgrade-live';
@@ -58,8 +57,10 @@ export async function enterUserScope(userId: string): Promise<() => void> {
     await persistStore(
       useLive,
       `live.${userId}`,
-      ({ ride, route, location, driverProfile }) =>
-        ride && isActive(ride.status) ? { ride, route, location, driverProfile } : { driverProfile },
+      (live) => {
+        const { ride, route, location, driverProfile } = live;
+        return unfinishedRide(live) ? { ride, route, location, driverProfile } : { driverProfile };
+      },
       upgradeLive,
     ),
     await persistStore(useConversation, `messages.${userId}`, (state) => state),
@@ -69,9 +70,10 @@ export async function enterUserScope(userId: string): Promise<() => void> {
       drivenRide(useLive.getState()) ? state : {},
     ),
     await persistStore(useApplicationDraft, `application.${userId}`, (state) => state),
-    await persistStore(useTripDraft, `trip.${userId}`, ({ vehicleType, optionId, bookingKey }) => ({
+    await persistStore(useTripDraft, `trip.${userId}`, ({ vehicleType, optionId, payment, bookingKey }) => ({
       vehicleType,
       optionId,
+      payment,
       bookingKey,
     })),
   ];

@@ -17,17 +17,20 @@ import { advanceServerTime } from '@/services/server-time';
 export interface LiveState {
   /** The active ride, as rider or driver, or the one that has just ended. */
   ride: Ride | null;
+  /** An ended ride whose last screen the user has left. */
+  dismissedRideId: string | null;
   route: LiveRoute | null;
   location: DriverLocation | null;
   offer: Offer | null;
   /** The offer that closed last, which a late reply must not reopen. */
-  lastClosedOffer: { id: string; reason: 'expired' | 'cancelled' | 'answered' } | null;
+  lastClosedOffer: { id: string; reason: 'expired' | 'cancelled' | 'withdrawn' | 'answered' } | null;
   /** Undefined until the server has said; null for someone who never applied. */
   driverProfile: DriverProfile | null | undefined;
 }
 
 export const useLive = create<LiveState>(() => ({
   ride: null,
+  dismissedRideId: null,
   route: null,
   location: null,
   offer: null,
@@ -39,9 +42,10 @@ export function useActiveRide(): Ride | null {
   return useLive(({ ride }) => (ride && isActive(ride.status) ? ride : null));
 }
 
-/** Applies a ride from any reply or event. An older copy is ignored. */
+/** Applies a ride from any reply or event. An older copy is ignored, and so is news of a ride that is long over. */
 export function applyRide(incoming: Ride): void {
   const current = useLive.getState();
+  if (!isActive(incoming.status) && incoming.id !== current.ride?.id) return;
   const ride = newerRide(current.ride, incoming);
   if (ride !== incoming) return;
   advanceServerTime(ride.serverTime);
@@ -53,6 +57,18 @@ export function applyRide(incoming: Ride): void {
     location: tracked && current.location?.rideId === ride.id ? current.location : null,
   });
   if (current.offer && isActive(ride.status)) dropOffer(current.offer.id, 'answered');
+}
+
+export function dismissRide(rideId: string): void {
+  const { ride } = useLive.getState();
+  if (ride?.id === rideId && !isActive(ride.status)) useLive.setState({ dismissedRideId: rideId });
+}
+
+/** The ride that a restart returns to: an active one, or one that has left the user something to do. */
+export function unfinishedRide({ ride, dismissedRideId }: LiveState): Ride | null {
+  if (!ride || ride.id === dismissedRideId) return null;
+  const isDriversLast = ride.viewer === 'driver' && ride.status === 'completed';
+  return isActive(ride.status) || ride.status === 'no_driver' || isDriversLast ? ride : null;
 }
 
 export function applyRoute(route: LiveRoute): void {

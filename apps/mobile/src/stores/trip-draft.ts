@@ -12,7 +12,7 @@ export interface TripDraft {
   vehicleType: VehicleType;
   /** Null, or one that is no longer offered, means the first option of that vehicle type. */
   optionId: string | null;
-  /** Null until the rider picks one; the wallet's default then applies. */
+  /** The rider's last pick. While it is null the wallet's default applies, and a new default clears it. */
   payment: PaymentChoice | null;
   /** For the driver of the next booking. */
   note: string;

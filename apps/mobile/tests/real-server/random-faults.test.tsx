@@ -84,12 +84,17 @@ test.each(
     await trip.setLink('up');
     await pass(15_000);
 
-    const { ride, final, payment } = await trip.receipt();
+    const { ride, final, payment, account } = await trip.receipt();
     const flags = await trip.flags();
     if (flags.length > 0) flagged++;
     else expect(Math.abs(final!.total - fare) / fare).toBeLessThanOrEqual(0.03);
     const { credit, balanceDue } = await trip.rider.api.getWallet();
     expect(payment!.charged + payment!.paidInCash + balanceDue - credit).toBe(final!.total);
+    expect(account).toMatchObject({
+      total: payment!.charged + payment!.paidInCash + balanceDue,
+      cost: final!.total,
+      owed: balanceDue,
+    });
     if (method === 'cash') expect(euros(payment!.paidInCash)).toBe(cashTaken ?? euros(ride.finalFare));
     expect(trip.findMoneyFaults()).toEqual([]);
     if (process.env.RUNS) process.stdout.write(`fare ${final!.total} of ${fare}, flags: ${flags}\n`);

@@ -107,6 +107,9 @@ export async function startRealServer() {
     /** What the app has tried to send, whether or not it arrived. */
     calls,
     now,
+    submitCard: (url: string, number: string) => ask('submitCard', url, number),
+    loseHoldReplies: (count: number) => ask('loseHoldReplies', count),
+    gatewayCalls: () => ask('gatewayCalls'),
     findMoneyFaults: () => ask('findMoneyFaults'),
     addPerson(role: 'rider' | 'driver' | 'operator') {
       const person = ask('addPerson', role);

@@ -42,7 +42,10 @@ const handlers: Partial<Record<RouteName, Handler>> = {
   ...fakeDriving,
   ...fakeMessages,
   ...fakeSafety,
-  signOut: () => ({}),
+  signOut(state, _, user) {
+    if (user.driver?.online) fakeDriving.goOffline(state, {}, user);
+    return {};
+  },
 };
 
 const systemClock: FakeClock = { now: () => Date.now(), after: (ms, run) => setTimeout(run, ms) };

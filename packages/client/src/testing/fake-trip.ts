@@ -200,6 +200,7 @@ export const fakeTripSteps: FakeHandlers<
       ...trip,
       dropoff,
       fare: priceTrip(termsOf(state, held.ride), trip, held.ride.surgeBp),
+      isCurrent: dropoff.lat === held.ride.dropoff.lat && dropoff.lng === held.ride.dropoff.lng,
       id: state.newId('quote'),
       expiresAt: state.clock.now() + timing.quoteMs,
     };
@@ -213,6 +214,7 @@ export const fakeTripSteps: FakeHandlers<
     const quote = state.dropoffQuotes.get(quoteId);
     if (!isActive(ride.status)) throw new Refusal('ride_ended');
     if (!quote || quote.expiresAt < state.clock.now()) throw new Refusal('quote_expired');
+    if (quote.isCurrent) return viewOf(state, held, user.account.id);
     const { dropoff, distanceM, durationS, polyline } = quote;
     const planned = { distanceM, durationS, polyline };
     changeRide(state, held, {

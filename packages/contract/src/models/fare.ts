@@ -87,5 +87,7 @@ export const dropoffQuoteSchema = drawnTripSchema.extend({
   expiresAt: instantSchema,
   dropoff: stopSchema,
   fare: fareBreakdownSchema,
+  /** The ride goes there already, so confirming would change nothing. */
+  isCurrent: z.boolean(),
 });
 export type DropoffQuote = z.infer<typeof dropoffQuoteSchema>;

@@ -20,6 +20,7 @@ export const account: typeof english = {
     phone: 'Telefonnummer',
     nameReview:
       'Ein neuer Name wird neu geprüft. Nach dem Speichern kannst du erst wieder fahren, wenn er freigegeben ist.',
+    understood: 'Verstanden als %{number}',
     phoneHint: 'Bei ausländischen Nummern mit Ländervorwahl',
     emergency: 'Notfallkontakt (optional)',
     emergencyHint: 'Eine Telefonnummer. SOS bietet an, ihr deine Fahrt zu schicken.',
@@ -42,6 +43,9 @@ export const account: typeof english = {
       'Mit einer Karte zahlst du ohne Bargeld. Der geschätzte Preis wird reserviert und nach der Fahrt abgerechnet.',
     cardName: '%{brand} •••• %{last4}',
     isDefault: 'Standard',
+    already: 'Diese Karte ist schon gespeichert',
+    unconfirmed:
+      'Wir konnten deine Karte noch nicht bestätigen. Wenn du eine eingegeben hast, erscheint sie hier von selbst.',
     makeDefault: 'Tippen, um sie zum Standard zu machen',
     add: 'Karte hinzufügen',
     added: 'Karte hinzugefügt',
@@ -124,13 +128,11 @@ export const account: typeof english = {
     earlier: 'Frühere Woche',
     later: 'Spätere Woche',
     rides: { one: '1 Fahrt', other: '%{count} Fahrten' },
-    list: 'Fahrten',
     owed: 'Du bekommst',
     owes: 'Du schuldest',
     settled: 'Nichts offen',
-    balanceNote: 'Auszahlungen aus Kartenfahrten, abzüglich der Provision auf Barfahrten.',
-    fare: 'Fahrpreis %{amount}',
-    cancelFee: 'Stornogebühr',
+    balanceNote:
+      'Deine Auszahlungen, abzüglich des kassierten Bargelds und der Abrechnungen. Jede Änderung steht unten.',
     emptyTitle: 'Noch keine Fahrten',
     emptyBody: 'Geh auf der Startseite online. Jede abgeschlossene Fahrt steht hier mit ihrer Auszahlung.',
   },

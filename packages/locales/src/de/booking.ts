@@ -76,6 +76,7 @@ export const booking: typeof english = {
     balanceDue: '%{amount} aus einer früheren Fahrt werden mit dieser fällig.',
     priceChanged: 'Der Preis hat sich von %{before} auf %{now} geändert.',
     renewed: 'Der Preis war abgelaufen. Prüfe den neuen und buche dann.',
+    alreadyBooked: 'Deine erste Buchung war schon angekommen. Bezahlt wird mit: %{method}.',
     unconfirmed:
       'Wir konnten deine Buchung nicht bestätigen. Versuche es erneut, sobald du online bist: Du buchst nicht doppelt.',
     book: 'Buchen',
@@ -87,6 +88,8 @@ export const booking: typeof english = {
     change: 'Zahlung: %{method}. Ändern',
     changeShort: 'Ändern',
     cardHelp: 'Jetzt reserviert, am Ende belastet',
+    notLoaded: 'Deine Karten ließen sich nicht laden. Versuch es erneut oder wähle Bargeld.',
+    unknown: 'Zahlung',
     useCash: 'Bar zahlen',
     otherCard: 'Andere Karte',
   },

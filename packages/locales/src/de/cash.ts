@@ -7,7 +7,6 @@ export const cash: typeof english = {
   driver:
     'Du hast offline %{collected} kassiert, die Fahrt kostete %{total}. Die %{difference} rechnen wir mit dem Fahrgast ab. Deine Auszahlung bleibt gleich.',
   paid: 'Bar bezahlt',
-  credit: 'Guthaben aus einer früheren Fahrt',
   wallet: 'Du hast %{amount} Guthaben. Wir ziehen es von deiner nächsten Fahrt ab.',
   notRecorded:
     'Das Bargeld ließ sich nicht verbuchen, weil die Fahrt nicht abgeschlossen wurde. Bitte melde es über den Beleg der Fahrt.',

@@ -42,6 +42,7 @@ export const trip: typeof english = {
     before: 'Bisherige Schätzung',
     after: 'Neue Schätzung',
     whole: 'Ganze Fahrt: %{distance}, %{time}',
+    same: 'Das ist schon dein Ziel, es ändert sich also nichts.',
     liftsCap:
       'Damit entfällt dein Höchstpreis von %{amount}. Du zahlst dann die tatsächlich gefahrene Strecke und Zeit.',
     noCap: 'Du zahlst die tatsächlich gefahrene Strecke und Zeit, ohne Höchstpreis.',
@@ -55,6 +56,9 @@ export const trip: typeof english = {
     underWay: 'Fahrt abbrechen',
     title: 'Fahrt stornieren?',
     freeHelp: 'Du stornierst noch %{time} lang kostenlos. Danach kostet es %{amount}.',
+    whenItArrives:
+      'Deine Stornierung gilt, sobald sie uns erreicht. Kommt sie wegen schlechter Verbindung zu spät, wird die Gebühr berechnet und auf Erstattung geprüft.',
+    feeIfLate: 'Kommt sie zu spät an, werden %{amount} berechnet und auf Erstattung geprüft.',
     alwaysFree: 'Das Stornieren ist kostenlos.',
     noFee: 'Im Moment fällt keine Stornogebühr an.',
     feeByCard:
@@ -124,6 +128,7 @@ export const trip: typeof english = {
     fare: 'Fahrpreis',
     cancelFee: 'Stornogebühr',
     cancelCharge: 'Betrag für die abgebrochene Fahrt',
+    driverGone: 'Der Fahrer hat sein Konto gelöscht.',
     nothingCharged: 'Dir wurde nichts berechnet.',
     nothingEarned: 'Für diese Fahrt gibt es keine Auszahlung.',
     cancelledBy: {
@@ -147,11 +152,7 @@ export const trip: typeof english = {
     },
     payment: 'Zahlung',
     held: 'Auf der Karte reserviert',
-    charged: 'Von der Karte abgebucht',
     released: 'Freigegeben',
-    paidInCash: 'Bar bezahlt',
-    refunded: 'Erstattet',
-    due: 'Noch offen',
     dueHelp: 'Wird mit der nächsten Fahrt fällig',
     pending: 'Die Kartenzahlung wird noch bestätigt.',
     payout: 'Auszahlung',

@@ -74,6 +74,7 @@ export const booking = {
     balanceDue: '%{amount} from an earlier ride is collected with this one.',
     priceChanged: 'The price has changed from %{before} to %{now}.',
     renewed: 'That price had expired. Check the new one, then book.',
+    alreadyBooked: 'Your first booking had gone through. It is paid by %{method}.',
     unconfirmed:
       'We could not confirm your booking. Try again once you are online: you will not be booked twice.',
     book: 'Book',
@@ -85,6 +86,8 @@ export const booking = {
     change: 'Payment: %{method}. Change',
     changeShort: 'Change',
     cardHelp: 'Held now, charged at the end',
+    notLoaded: 'Your cards could not be loaded. Try again, or choose cash.',
+    unknown: 'Payment',
     useCash: 'Pay with cash',
     otherCard: 'Use another card',
   },

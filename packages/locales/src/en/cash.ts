@@ -5,7 +5,6 @@ export const cash = {
   driver:
     'You took %{collected} while offline, and the ride came to %{total}. We settle the %{difference} with the rider. Your payout is the same.',
   paid: 'Paid in cash',
-  credit: 'Credit from an earlier ride',
   wallet: 'You have %{amount} of credit. It comes off your next ride.',
   notRecorded:
     'The cash could not be recorded, because the ride was not completed. Please report it from the ride’s receipt.',

@@ -1,5 +1,6 @@
 import { account } from './account';
 import { alerts } from './alerts';
+import { bill } from './bill';
 import { booking } from './booking';
 import { cards } from './cards';
 import { cash } from './cash';
@@ -20,6 +21,7 @@ import { trip } from './trip';
 export default {
   account,
   alerts,
+  bill,
   booking,
   cards,
   cash,

@@ -40,6 +40,7 @@ export const trip = {
     before: 'Estimate so far',
     after: 'New estimate',
     whole: 'Whole trip: %{distance}, %{time}',
+    same: 'That is already your drop-off, so nothing changes.',
     liftsCap: 'This lifts your cap of %{amount}. You then pay for the distance and time actually driven.',
     noCap: 'You pay for the distance and time actually driven, with no cap.',
     confirm: 'Confirm · about %{amount}',
@@ -52,6 +53,9 @@ export const trip = {
     underWay: 'Cancel trip',
     title: 'Cancel this ride?',
     freeHelp: 'Cancelling is free for another %{time}. After that it costs %{amount}.',
+    whenItArrives:
+      'Your cancel counts once it reaches us. If a poor connection makes it late, the fee is charged and then reviewed for a refund.',
+    feeIfLate: 'If it arrives too late to be free, %{amount} is charged and reviewed for a refund.',
     alwaysFree: 'Cancelling is free.',
     noFee: 'There is no cancel fee at the moment.',
     feeByCard:
@@ -119,6 +123,7 @@ export const trip = {
     fare: 'Fare',
     cancelFee: 'Cancel fee',
     cancelCharge: 'Charge for the cancelled trip',
+    driverGone: 'The driver has deleted their account.',
     nothingCharged: 'You were not charged.',
     nothingEarned: 'There is no payout for this ride.',
     cancelledBy: {
@@ -142,11 +147,7 @@ export const trip = {
     },
     payment: 'Payment',
     held: 'Held on the card',
-    charged: 'Charged to the card',
     released: 'Released',
-    paidInCash: 'Paid in cash',
-    refunded: 'Refunded',
-    due: 'Still due',
     dueHelp: 'Collected with your next ride',
     pending: 'The card payment is still being confirmed.',
     payout: 'Payout',

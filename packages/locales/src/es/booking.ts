@@ -76,6 +76,7 @@ export const booking: typeof english = {
     balanceDue: 'Con este viaje se cobran %{amount} de uno anterior.',
     priceChanged: 'El precio cambió de %{before} a %{now}.',
     renewed: 'Ese precio ya venció. Revisa el nuevo y luego pide.',
+    alreadyBooked: 'Tu primera reserva ya se había hecho. Se paga con %{method}.',
     unconfirmed:
       'No pudimos confirmar tu pedido. Inténtalo de nuevo cuando tengas conexión: no se pedirá dos veces.',
     book: 'Pedir',
@@ -87,6 +88,8 @@ export const booking: typeof english = {
     change: 'Pago: %{method}. Cambiar',
     changeShort: 'Cambiar',
     cardHelp: 'Se retiene ahora y se cobra al final',
+    notLoaded: 'No se pudieron cargar tus tarjetas. Reintenta o elige efectivo.',
+    unknown: 'Pago',
     useCash: 'Usar efectivo',
     otherCard: 'Otra tarjeta',
   },

@@ -7,7 +7,6 @@ export const cash: typeof english = {
   driver:
     'Cobraste %{collected} sin conexión y el viaje costó %{total}. Ajustaremos los %{difference} con el pasajero. Tu ganancia no cambia.',
   paid: 'Pagado en efectivo',
-  credit: 'Saldo a favor de un viaje anterior',
   wallet: 'Tienes %{amount} a favor. Se descontará de tu próximo viaje.',
   notRecorded:
     'No se pudo registrar el efectivo porque el viaje no se completó. Repórtalo desde el recibo del viaje.',

@@ -1,6 +1,7 @@
 // Model-translated from English into Latin American Spanish, and not reviewed by a native speaker.
 import { account } from './account';
 import { alerts } from './alerts';
+import { bill } from './bill';
 import { booking } from './booking';
 import { cards } from './cards';
 import { cash } from './cash';
@@ -21,6 +22,7 @@ import { trip } from './trip';
 export default {
   account,
   alerts,
+  bill,
   booking,
   cards,
   cash,

@@ -42,6 +42,7 @@ export const trip: typeof english = {
     before: 'Estimado actual',
     after: 'Nuevo estimado',
     whole: 'Viaje completo: %{distance}, %{time}',
+    same: 'Ese ya es tu destino, así que nada cambia.',
     liftsCap: 'Esto quita tu tope de %{amount}. Pagarás la distancia y el tiempo reales.',
     noCap: 'Pagas la distancia y el tiempo reales, sin tope.',
     confirm: 'Confirmar · unos %{amount}',
@@ -54,6 +55,9 @@ export const trip: typeof english = {
     underWay: 'Cancelar viaje',
     title: '¿Cancelar este viaje?',
     freeHelp: 'Cancelar es gratis durante %{time} más. Después cuesta %{amount}.',
+    whenItArrives:
+      'Tu cancelación cuenta cuando nos llega. Si se retrasa por mala conexión, se cobra el cargo y se revisa para reembolsarlo.',
+    feeIfLate: 'Si llega tarde, se cobran %{amount} y se revisan para reembolsarlos.',
     alwaysFree: 'Cancelar es gratis.',
     noFee: 'Por ahora no hay cargo por cancelar.',
     feeByCard:
@@ -123,6 +127,7 @@ export const trip: typeof english = {
     fare: 'Tarifa',
     cancelFee: 'Cargo por cancelación',
     cancelCharge: 'Cobro por el viaje cancelado',
+    driverGone: 'El conductor eliminó su cuenta.',
     nothingCharged: 'No se te cobró nada.',
     nothingEarned: 'Este viaje no deja ganancia.',
     cancelledBy: {
@@ -147,11 +152,7 @@ export const trip: typeof english = {
     },
     payment: 'Pago',
     held: 'Retenido en la tarjeta',
-    charged: 'Cobrado a la tarjeta',
     released: 'Liberado',
-    paidInCash: 'Pagado en efectivo',
-    refunded: 'Reembolsado',
-    due: 'Pendiente de pago',
     dueHelp: 'Se cobra con tu próximo viaje',
     pending: 'El pago con tarjeta aún se está confirmando.',
     payout: 'Ganancia',

@@ -1,17 +1,18 @@
 import type { Earnings } from '@ride/contract';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountLine } from '@/components/booking/amount-line';
 import { AppText } from '@/components/common/app-text';
 import { Card, Divider } from '@/components/common/card';
 import { HeadlineAmount } from '@/components/common/headline-amount';
 import { RoundButton } from '@/components/common/round-button';
 import { SectionTitle } from '@/components/common/section-title';
-import { ErrorState } from '@/components/common/states';
+import { ErrorState, QueryFallback } from '@/components/common/states';
 import { DebtNotice } from '@/components/driver/debt-notice';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -25,9 +26,19 @@ function Total({ total }: { total: Earnings['today'] }): ReactElement {
   const t = useTranslation();
   const format = useFormat();
   return (
-    <View style={styles.row}>
-      <HeadlineAmount amount={format.money(total.payout)} maxFontSizeMultiplier={1.4} style={styles.grow} />
-      <AppText tone="quiet">{t('account.earnings.rides', { count: total.rides })}</AppText>
+    <View style={styles.total}>
+      <View style={styles.row}>
+        <HeadlineAmount amount={format.money(total.payout)} maxFontSizeMultiplier={1.4} style={styles.grow} />
+        <AppText tone="quiet">{t('account.earnings.rides', { count: total.rides })}</AppText>
+      </View>
+      <AmountLine quiet label={t('bill.statement.cash')} amount={format.money(total.cash)} />
+      <AmountLine
+        quiet
+        label={t('bill.statement.online')}
+        amount={
+          total.onlineS > 0 ? format.duration(total.onlineS) : t('common.units.minutes', { minutes: 0 })
+        }
+      />
     </View>
   );
 }
@@ -58,7 +69,8 @@ export function EarningsSummary(): ReactElement | null {
   const format = useFormat();
   // A stack of the earlier weeks opened. Empty for the current week, which the server picks.
   const [mondays, setMondays] = useState<string[]>([]);
-  const earnings = useQuery({ ...queries.earnings(mondays.at(-1)), placeholderData: keepPreviousData });
+  const earnings = useQuery(queries.earnings());
+  const chosen = useQuery(queries.earnings(mondays.at(-1)));
   if (!earnings.data)
     return earnings.isError ? <ErrorState error={earnings.error} onRetry={earnings.refetch} /> : null;
 
@@ -109,15 +121,22 @@ export function EarningsSummary(): ReactElement | null {
             disabled={mondays.length === 0}
           />
         </View>
-        <Total total={week} />
-        <Days days={week.days} />
+        {chosen.data ? (
+          <>
+            <Total total={chosen.data.week} />
+            <Days days={chosen.data.week.days} />
+          </>
+        ) : (
+          <QueryFallback query={chosen} />
+        )}
       </Card>
-      <SectionTitle text={t('account.earnings.list')} />
+      <SectionTitle text={t('bill.statement.title')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  total: { gap: space.xs },
   summary: { gap: space.md },
   week: { gap: space.sm, paddingTop: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

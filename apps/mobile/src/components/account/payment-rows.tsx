@@ -31,12 +31,13 @@ export function CashRow(row: RowProps): ReactElement {
 /** Draws nothing where the service takes cash only. */
 export function AddCardButton({ onAdded }: { onAdded?: (cardId: string) => void }): ReactElement | null {
   const t = useTranslation();
-  const { start, busy, error } = useAddCard(onAdded);
+  const { start, busy, error, isUnconfirmed } = useAddCard(onAdded);
   if (!useCity().cardsAccepted) return null;
   return (
     <>
       {/* Not a toast, which the payment picker would cover. */}
       {error && <Notice kind="danger" text={errorMessage(error, t)} />}
+      {isUnconfirmed && <Notice icon="timer-sand" text={t('account.wallet.unconfirmed')} />}
       <PillButton kind="tinted" icon="plus" label={t('account.wallet.add')} busy={busy} onPress={start} />
     </>
   );

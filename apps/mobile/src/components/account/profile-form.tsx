@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type CleanProfile, isSameName, limits, profileSchemaFor } from '@ride/contract';
+import { type CleanProfile, isSameName, limits, profileSchemaFor, toInternational } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -26,14 +26,21 @@ interface Props {
 export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement {
   const t = useTranslation();
   const me = useAccount();
+  const { country } = useCity();
   const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(profileSchemaFor(useCity().country)),
+    resolver: zodResolver(profileSchemaFor(country)),
     defaultValues: {
       name: me.name ?? '',
       phone: me.phone ?? '',
       emergencyContact: me.emergencyContact ?? '',
     },
   });
+  const [phone, emergencyContact] = useWatch({ control, name: ['phone', 'emergencyContact'] }).map(
+    (typed) => {
+      const number = typed && toInternational(typed, country);
+      return number && t('account.profile.understood', { number });
+    },
+  );
   const save = useMutation({
     mutationFn: (profile: CleanProfile) => api.saveProfile(profile),
     onSuccess: applyAccount,
@@ -83,7 +90,7 @@ export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement
         control={control}
         name="phone"
         label={t('account.profile.phone')}
-        hint={t('account.profile.phoneHint')}
+        hint={phone || t('account.profile.phoneHint')}
         icon="phone-outline"
         inputMode="tel"
         autoComplete="tel"
@@ -93,7 +100,7 @@ export function ProfileForm({ purpose, onSaved, children }: Props): ReactElement
         control={control}
         name="emergencyContact"
         label={t('account.profile.emergency')}
-        hint={t('account.profile.emergencyHint')}
+        hint={emergencyContact || t('account.profile.emergencyHint')}
         icon="shield-account-outline"
         inputMode="tel"
         autoComplete="off"

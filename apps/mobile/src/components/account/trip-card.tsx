@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Drawing, VehicleType } from '@ride/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
@@ -23,6 +23,7 @@ interface Props {
   dropoff: string;
   /** The receipt, unless given. */
   onPress?: () => void;
+  children?: ReactNode;
 }
 
 export function TripCard({
@@ -36,6 +37,7 @@ export function TripCard({
   pickup,
   dropoff,
   onPress,
+  children,
 }: Props): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
@@ -62,6 +64,7 @@ export function TripCard({
       </View>
       <Divider />
       <RouteLine pickup={pickup} dropoff={dropoff} />
+      {children}
     </Card>
   );
 }

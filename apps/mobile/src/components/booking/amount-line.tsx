@@ -9,11 +9,15 @@ interface Props {
   note?: string;
   amount: string;
   strong?: boolean;
+  /** For a line that is no part of the sum above it, or one in a list. */
+  quiet?: boolean;
 }
 
 /** One line of a bill. */
-export function AmountLine({ label, note, amount, strong }: Props): ReactElement {
-  const kind = strong ? 'heading' : 'body';
+export function AmountLine({ label, note, amount, strong, quiet }: Props): ReactElement {
+  const plain = quiet ? 'small' : 'body';
+  const kind = strong ? 'heading' : plain;
+  const tone = quiet ? 'quiet' : 'text';
   return (
     <View
       accessible
@@ -22,14 +26,16 @@ export function AmountLine({ label, note, amount, strong }: Props): ReactElement
       style={styles.line}
     >
       <View style={styles.words}>
-        <AppText kind={kind}>{label}</AppText>
+        <AppText kind={kind} tone={tone}>
+          {label}
+        </AppText>
         {note && (
           <AppText kind="small" tone="quiet">
             {note}
           </AppText>
         )}
       </View>
-      <AppText kind={kind} weight={strong ? 'semibold' : 'medium'}>
+      <AppText kind={kind} tone={tone} weight={strong ? 'semibold' : 'medium'}>
         {amount}
       </AppText>
     </View>

@@ -60,6 +60,17 @@ export function BookingProblem({
   );
 }
 
+/** Draws nothing unless the wallet has failed to load. */
+export function WalletProblem({ reload }: { reload?: () => void }): ReactElement | null {
+  const t = useTranslation();
+  if (!reload) return null;
+  return (
+    <Notice kind="danger" text={t('booking.payment.notLoaded')}>
+      <PillButton size="small" label={t('common.retry')} onPress={reload} />
+    </Notice>
+  );
+}
+
 const styles = StyleSheet.create({
   ways: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   way: { flexGrow: 1, paddingHorizontal: space.md },

@@ -1,6 +1,6 @@
 import { isRefusal, type Quote, type QuotedOption } from '@ride/contract';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardName } from '@/components/account/payment-rows';
@@ -9,16 +9,19 @@ import { Divider } from '@/components/common/card';
 import { Icon, type IconName } from '@/components/common/icon';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
+import { toast } from '@/components/common/toasts';
 import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, space, touchSize } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePayment } from '@/hooks/use-payment';
 import { usePriceChange } from '@/hooks/use-price-change';
 import { useTranslation } from '@/hooks/use-translation';
+import { showRideIfHidden } from '@/navigation/follow-ride';
 import { placeBooking } from '@/services/booking';
 import { useOnline } from '@/stores/connectivity';
+import { capText } from '@/utils/ride-account';
 
-import { BookingProblem, isCardFailure } from './booking-problem';
+import { BookingProblem, isCardFailure, WalletProblem } from './booking-problem';
 import { FareSheet } from './fare-sheet';
 import { NoteButton } from './note-button';
 import { PaymentSheet } from './payment-sheet';
@@ -28,6 +31,8 @@ interface Props {
   option: QuotedOption | undefined;
   /** The button's label, from the fare once it is known. */
   label: (fare: string | undefined) => string;
+  /** Called when a problem appears or goes, since it needs room. */
+  onProblem?: (hasProblem: boolean) => void;
 }
 
 function LinkRow({
@@ -62,7 +67,7 @@ function LinkRow({
 }
 
 /** The cap, the payment and the button that books the quote on screen. */
-export function Checkout({ quoting, option, label }: Props): ReactElement {
+export function Checkout({ quoting, option, label, onProblem }: Props): ReactElement {
   const t = useTranslation();
   const format = useFormat();
   const online = useOnline();
@@ -74,6 +79,15 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
   const change = usePriceChange(JSON.stringify([quote?.pickup, quote?.dropoff, option?.optionId]), toPay);
   const booking = useMutation({
     mutationFn: placeBooking,
+    onSuccess({ card }) {
+      showRideIfHidden();
+      // An earlier tap, whose reply was lost, had booked it already.
+      if (card?.last4 !== payment.card?.last4)
+        toast(
+          t('booking.options.alreadyBooked', { method: card ? cardName(card, t) : t('common.cash') }),
+          'info',
+        );
+    },
     onError(error) {
       if (isRefusal(error, 'quote_expired')) void quoting.refetch();
     },
@@ -83,8 +97,13 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
   const failure = samePayment && option ? booking.error : null;
   const outdated = quoting.isError || (quoting.isFetching && isRefusal(failure, 'quote_expired'));
   const shownAsPriceChange = change.before !== undefined && isRefusal(failure, 'quote_expired');
-  const order = quote && option && { quoteId: quote.id, optionId: option.optionId, payment: payment.choice };
-  const method = payment.card ? cardName(payment.card, t) : t('common.cash');
+  const order = quote &&
+    option &&
+    payment.choice && { quoteId: quote.id, optionId: option.optionId, payment: payment.choice };
+  const cardless = t(payment.choice ? 'common.cash' : 'booking.payment.unknown');
+  const method = payment.card ? cardName(payment.card, t) : cardless;
+  const hasProblem = failure !== null || (!payment.choice && payment.reload !== undefined);
+  useEffect(() => onProblem?.(hasProblem), [hasProblem, onProblem]);
 
   return (
     <>
@@ -92,6 +111,7 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
       {failure && !shownAsPriceChange && (
         <BookingProblem error={failure} onOtherCard={() => setSheet('payment')} />
       )}
+      {!payment.choice && <WalletProblem reload={payment.reload} />}
       {change.before !== undefined && toPay !== undefined && (
         <Notice
           icon="swap-vertical"
@@ -104,10 +124,10 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
         </AppText>
       )}
       <View style={styles.links}>
-        {option && (
+        {quote && option && (
           <LinkRow
             icon="shield-check-outline"
-            text={t('booking.options.cap', { amount: money(option.maxFare) })}
+            text={capText(option.maxFare, quote.balanceDue, t, money)}
             action={t('booking.options.details')}
             onPress={() => setSheet('fare')}
           />
@@ -116,9 +136,8 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
         {!isCardFailure(failure) && (
           <View style={styles.pair}>
             <View style={styles.linkText}>
-              {' '}
               <LinkRow
-                icon={payment.card ? 'credit-card-outline' : 'cash'}
+                icon={payment.choice?.method === 'cash' ? 'cash' : 'credit-card-outline'}
                 text={method}
                 action={t('booking.payment.changeShort')}
                 label={t('booking.payment.change', { method })}
@@ -132,7 +151,7 @@ export function Checkout({ quoting, option, label }: Props): ReactElement {
       <PillButton
         label={label(option && money(option.fare.total))}
         busy={booking.isPending}
-        disabled={!order || !online || !payment.known || outdated || change.justChanged}
+        disabled={!order || !online || outdated || change.justChanged}
         onPress={() => order && booking.mutate(order)}
       />
       {sheet === 'fare' && quote && option && (

@@ -10,6 +10,7 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
+import { capText } from '@/utils/ride-account';
 
 import { AmountLine } from './amount-line';
 import { FareLines } from './fare-lines';
@@ -73,7 +74,7 @@ export function FareSheet({ quote, option, onClose }: Props): ReactElement {
       )}
       <Term
         icon="shield-check-outline"
-        title={t('booking.options.cap', { amount: money(option.maxFare) })}
+        title={capText(option.maxFare, quote.balanceDue, t, money)}
         body={t('booking.fare.capHelp')}
       />
       {option.surgeBp > NO_SURGE_BP ? (

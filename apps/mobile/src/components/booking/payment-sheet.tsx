@@ -9,9 +9,11 @@ import { usePayment } from '@/hooks/use-payment';
 import { useTranslation } from '@/hooks/use-translation';
 import { useTripDraft } from '@/stores/trip-draft';
 
+import { WalletProblem } from './booking-problem';
+
 export function PaymentSheet({ onClose }: { onClose: () => void }): ReactElement {
   const t = useTranslation();
-  const { card: chosen, cards } = usePayment();
+  const { choice, card: chosen, cards, reload } = usePayment();
   function choose(payment: PaymentChoice): void {
     useTripDraft.setState({ payment });
     onClose();
@@ -19,6 +21,7 @@ export function PaymentSheet({ onClose }: { onClose: () => void }): ReactElement
   const chooseCard = (cardId: string): void => choose({ method: 'card', cardId });
   return (
     <ModalSheet title={t('booking.payment.title')} onClose={onClose}>
+      <WalletProblem reload={reload} />
       <View role="radiogroup" aria-label={t('booking.payment.title')} style={styles.choices}>
         {cards.map((card) => (
           <CardRow
@@ -29,7 +32,7 @@ export function PaymentSheet({ onClose }: { onClose: () => void }): ReactElement
             onPress={() => chooseCard(card.id)}
           />
         ))}
-        <CashRow selected={chosen === null} onPress={() => choose({ method: 'cash' })} />
+        <CashRow selected={choice?.method === 'cash'} onPress={() => choose({ method: 'cash' })} />
       </View>
       <AddCardButton onAdded={chooseCard} />
     </ModalSheet>

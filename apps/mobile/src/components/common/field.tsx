@@ -6,6 +6,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { useKeepToastsOff } from './toasts';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -31,6 +32,7 @@ export function Field({
 }: FieldProps): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  useKeepToastsOff();
   const idleBorder = focused ? palette.goldText : palette.outline;
   const edge = error ? palette.danger : idleBorder;
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -45,9 +45,20 @@ export const useBannersHeight = create<number>(() => 0);
 /** A page's title on two lines, or what floats at the top of a map. */
 const headerRoom = 80;
 
+const useFieldCount = create<number>(() => 0);
+
+/** For a text field. While there is one, a toast covers the page's title and not what lies below it. */
+export function useKeepToastsOff(): void {
+  useEffect(() => {
+    useFieldCount.setState((count) => count + 1);
+    return () => useFieldCount.setState((count) => count - 1);
+  }, []);
+}
+
 export function ToastHost(): ReactElement {
   const screenTop = Math.max(useSafeAreaInsets().top, useBannersHeight());
-  return <Toast config={config} topOffset={screenTop + headerRoom} />;
+  const hasFields = useFieldCount((count) => count > 0);
+  return <Toast config={config} topOffset={screenTop + (hasFields ? space.xs : headerRoom)} />;
 }
 
 const styles = StyleSheet.create({

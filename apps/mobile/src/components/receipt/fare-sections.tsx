@@ -2,7 +2,6 @@ import type { Receipt, TripSize } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountLine } from '@/components/booking/amount-line';
 import { FareLines } from '@/components/booking/fare-lines';
 import { AppText } from '@/components/common/app-text';
 import { radius, space } from '@/constants/theme';
@@ -33,7 +32,7 @@ function Column({ title, amount, size }: { title: string; amount: string; size: 
 
 /** The final fare line by line, and beside its estimate. */
 export function FareSections({
-  receipt: { ride, final, actual },
+  receipt: { ride, final, actual, account },
 }: {
   receipt: Receipt;
 }): ReactElement | null {
@@ -41,7 +40,7 @@ export function FareSections({
   const format = useFormat();
   if (!final || !actual) return null;
   const money = (amount: number): string => format.money(amount, ride.currency);
-  const hasMoreDue = ride.balanceDue !== 0 && (ride.viewer === 'rider' || ride.paymentMethod === 'cash');
+  const isWholeBill = (account?.total ?? final.total) === final.total;
   return (
     <>
       <ReceiptSection title={t('trip.receipt.fare')}>
@@ -52,21 +51,8 @@ export function FareSections({
           size={actual}
           surgeBp={ride.surgeBp}
           currency={ride.currency}
-          totalLabel={t(hasMoreDue ? 'trip.receipt.fare' : 'booking.fare.total')}
+          totalLabel={t(isWholeBill ? 'booking.fare.total' : 'trip.receipt.fare')}
         />
-        {hasMoreDue && (
-          <>
-            <AmountLine
-              label={t(ride.balanceDue > 0 ? 'booking.fare.balanceDue' : 'cash.credit')}
-              amount={money(ride.balanceDue)}
-            />
-            <AmountLine
-              strong
-              label={t('booking.fare.total')}
-              amount={money(final.total + ride.balanceDue)}
-            />
-          </>
-        )}
       </ReceiptSection>
       <ReceiptSection title={t('trip.receipt.compare')}>
         <View style={styles.columns}>

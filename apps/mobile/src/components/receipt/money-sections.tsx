@@ -7,27 +7,35 @@ import { Divider } from '@/components/common/card';
 import { Notice } from '@/components/common/notice';
 import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
+import { accountLines, type WordedLine } from '@/utils/ride-account';
 
 import { ReceiptSection } from './receipt-section';
 
-const movements = ['held', 'charged', 'released', 'paidInCash', 'refunded', 'due'] as const;
-
-/** What became of the rider's money. */
-export function PaymentSection({ receipt: { ride, payment } }: { receipt: Receipt }): ReactElement | null {
+/** What the rider was charged, and how that was paid. */
+export function PaymentSection({ receipt }: { receipt: Receipt }): ReactElement | null {
   const t = useTranslation();
   const format = useFormat();
-  if (!payment) return null;
-  const moved = movements.filter((movement) => payment[movement] > 0);
-  if (moved.length === 0 && payment.state === 'settled') return null;
+  const { ride, payment, account } = receipt;
+  if (!payment || !account) return null;
+  const money = (amount: number): string => format.money(amount, ride.currency);
+  const { charges, payments } = accountLines(receipt, t, format);
+  const holds = (['held', 'released'] as const).filter((step) => payment[step] > 0);
+  if (charges.length + holds.length === 0 && payment.state === 'settled') return null;
+  const draw = (line: WordedLine): ReactElement => (
+    <AmountLine key={`${line.label} ${line.note}`} {...line} />
+  );
   return (
     <ReceiptSection title={t('trip.receipt.payment')}>
-      {moved.map((movement) => (
-        <AmountLine
-          key={movement}
-          label={t(`trip.receipt.${movement}`)}
-          note={movement === 'due' ? t('trip.receipt.dueHelp') : undefined}
-          amount={format.money(payment[movement], ride.currency)}
-        />
+      {(charges.length > 1 || ride.finalFare === null) && charges.map(draw)}
+      {charges.length > 1 && (
+        <>
+          <AmountLine strong label={t('bill.total')} amount={money(account.total)} />
+          <Divider />
+        </>
+      )}
+      {payments.map(draw)}
+      {holds.map((step) => (
+        <AmountLine key={step} quiet label={t(`trip.receipt.${step}`)} amount={money(payment[step])} />
       ))}
       {payment.state === 'pending' && <Notice icon="timer-sand" text={t('trip.receipt.pending')} />}
     </ReceiptSection>

@@ -9,6 +9,7 @@ import { StarPicker } from '@/components/common/stars';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useTranslation } from '@/hooks/use-translation';
+import { givenName } from '@/utils/given-name';
 
 import type { RatingForm } from './use-rating-form';
 
@@ -24,7 +25,7 @@ export function RatingCard({ receipt: { ride, rating }, control }: Props): React
   const stars = useController({ control, name: 'stars' }).field;
   const comment = useWatch({ control, name: 'comment' }) ?? '';
   const closed = rating !== null && now > rating.editableUntil;
-  const name = (ride.viewer === 'rider' ? ride.driver : ride.rider)?.name.split(' ')[0];
+  const name = givenName((ride.viewer === 'rider' ? ride.driver : ride.rider)?.name ?? '');
   const title = closed || !name ? t('trip.rate.closed') : t('trip.rate.title', { name });
   return (
     <Card>

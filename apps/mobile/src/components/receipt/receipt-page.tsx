@@ -15,11 +15,13 @@ import { draftFromRide } from '@/stores/trip-draft';
 import { errorMessage } from '@/utils/error-message';
 
 import { CashDifference } from './cash-difference';
+import { CashToCollect } from './cash-to-collect';
 import { FareSections } from './fare-sections';
 import { PaymentSection, PayoutSection } from './money-sections';
 import { RatingCard } from './rating-card';
 import { ReceiptSummary } from './receipt-summary';
 import { ReviewNotices } from './review-notices';
+import { ShareReceipt } from './share-receipt';
 import { UnpaidButton } from './unpaid-button';
 import { useRatingForm } from './use-rating-form';
 
@@ -52,6 +54,7 @@ export function ReceiptPage({ receipt }: { receipt: Receipt }): ReactElement {
 
   return (
     <Page title={t('trip.receipt.title')} leave="close" action={<AfterRideSos ride={ride} />} footer={footer}>
+      <CashToCollect rideId={ride.id} />
       <ReceiptSummary receipt={receipt} />
       <CashDifference ride={ride} />
       <ReviewNotices receipt={receipt} />
@@ -61,6 +64,7 @@ export function ReceiptPage({ receipt }: { receipt: Receipt }): ReactElement {
       <PayoutSection receipt={receipt} />
       <FareSections receipt={receipt} />
       <PaymentSection receipt={receipt} />
+      {!isActive(ride.status) && <ShareReceipt receipt={receipt} />}
       {mayBookAgain && <MenuRow icon="repeat" label={t('trip.receipt.again')} onPress={bookAgain} />}
       <MenuRow
         icon="flag-outline"

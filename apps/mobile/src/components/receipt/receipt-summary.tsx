@@ -1,4 +1,4 @@
-import { isActive, type Receipt, type Ride } from '@ride/contract';
+import { isActive, type Receipt, type Ride, rideNumber } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Translate } from '@/locales/i18n';
-import { useUnsentCash } from '@/services/outbox/cash';
+import { accountState, amountOf } from '@/utils/ride-account';
 
 /** In characters. A longer amount needs the drawing's room, or it would break between two digits. */
 const SHORT_AMOUNT = 8;
@@ -25,45 +25,44 @@ function outcomeOf({ status, cancelledBy, viewer }: Ride, t: Translate): string 
   return t(`trip.receipt.cancelledBy.${cancelledBy === viewer ? 'you' : cancelledBy}`);
 }
 
+function howPaid({ ride, account }: Receipt, t: Translate): string {
+  if (ride.finalFare === null) {
+    const [first] = account?.charges ?? [];
+    return first ? t(`bill.charges.${first.kind}`) : t('trip.receipt.nothingCharged');
+  }
+  if (ride.paymentMethod === 'card') return ride.card ? cardName(ride.card, t) : t('common.card');
+  return t(ride.cashCollected === null ? 'trip.receipt.cashToPay' : 'cash.paid');
+}
+
 /** The one amount that matters most to whoever is looking, and what it is. */
-function headlineAmountOf(ride: Ride, t: Translate): { amount: number; note: string } {
-  if (ride.cashCollected !== null) {
-    const isDue = ride.viewer === 'driver' && ride.cashCollected > 0;
-    return { amount: ride.cashCollected, note: t(isDue ? 'trip.receipt.cashToCollect' : 'cash.paid') };
+function headlineOf(
+  receipt: Receipt,
+  t: Translate,
+  money: (amount: number) => string,
+): { amount: string; notes: string[] } {
+  const { ride, account } = receipt;
+  if (!account) {
+    const note = t(ride.payout ? 'trip.receipt.yourPayout' : 'trip.receipt.nothingEarned');
+    return { amount: money(ride.payout ?? 0), notes: [note] };
   }
-  const cash =
-    ride.paymentMethod === 'cash' && ride.finalFare !== null ? ride.finalFare + ride.balanceDue : null;
-  if (ride.viewer === 'driver') {
-    if (cash !== null) return { amount: cash, note: t('trip.receipt.cashToCollect') };
-    return {
-      amount: ride.payout ?? 0,
-      note: t(ride.payout ? 'trip.receipt.yourPayout' : 'trip.receipt.nothingEarned'),
-    };
-  }
-  if (cash !== null) return { amount: cash, note: t('trip.receipt.cashToPay') };
-  if (ride.finalFare !== null)
-    return {
-      amount: ride.finalFare + ride.balanceDue,
-      note: ride.card ? cardName(ride.card, t) : t('common.card'),
-    };
-  if (ride.cancelCharge === 0) return { amount: 0, note: t('trip.receipt.nothingCharged') };
-  return {
-    amount: ride.cancelCharge,
-    note: t(
-      ride.cancelCharge === ride.rates.cancelFee ? 'trip.receipt.cancelFee' : 'trip.receipt.cancelCharge',
-    ),
-  };
+  const earlier = amountOf(account.charges, 'earlier_balance');
+  const state = accountState(account, t, money);
+  const notes = [
+    (state === null || ride.finalFare === null) && howPaid(receipt, t),
+    state,
+    earlier > 0 && t('bill.withBalance', { amount: money(earlier) }),
+  ];
+  return { amount: money(account.total), notes: notes.filter((note) => typeof note === 'string') };
 }
 
 /** The path, the amount and both addresses. */
-export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt }): ReactElement {
+export function ReceiptSummary({ receipt }: { receipt: Receipt }): ReactElement {
+  const { ride, actual, account } = receipt;
   const t = useTranslation();
   const optionText = useOptionText();
   const format = useFormat();
   const mapAvailable = useMapAvailable();
-  const unsentCash = useUnsentCash(ride.id) ?? null;
-  const lead = headlineAmountOf({ ...ride, cashCollected: ride.cashCollected ?? unsentCash }, t);
-  const amount = format.money(lead.amount, ride.currency);
+  const { amount, notes } = headlineOf(receipt, t, (sum) => format.money(sum, ride.currency));
   const path = actual?.polyline
     ? { polyline: actual.polyline }
     : { polyline: ride.planned.polyline, quiet: true };
@@ -91,8 +90,12 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
         {!isActive(ride.status) && (
           <View style={styles.row}>
             <View style={styles.lead}>
-              <HeadlineAmount amount={amount} testID="receipt-total" />
-              <AppText tone="quiet">{lead.note}</AppText>
+              <HeadlineAmount amount={amount} testID={account ? 'receipt-total' : 'receipt-payout'} />
+              {notes.map((note) => (
+                <AppText key={note} tone={account?.owed ? 'danger' : 'quiet'}>
+                  {note}
+                </AppText>
+              ))}
             </View>
             {amount.length <= SHORT_AMOUNT && (
               <VehicleSideView vehicleType={ride.vehicleType} drawing={ride.option.drawing} width={80} />
@@ -109,9 +112,13 @@ export function ReceiptSummary({ receipt: { ride, actual } }: { receipt: Receipt
         />
         {ride.viewer === 'rider' && ride.driver && (
           <AppText kind="small" tone="quiet">
-            {[ride.driver.name, ride.driver.make, ride.driver.plate].join(' · ')}
+            {[ride.driver.name, ride.driver.make, ride.driver.plate].filter(Boolean).join(' · ') ||
+              t('trip.receipt.driverGone')}
           </AppText>
         )}
+        <AppText kind="small" tone="quiet" selectable>
+          {t('bill.number', { number: rideNumber(ride.id) })}
+        </AppText>
       </View>
     </Card>
   );

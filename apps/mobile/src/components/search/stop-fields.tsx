@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '@/components/common/icon';
 import { RoundButton } from '@/components/common/round-button';
 import { StopMark } from '@/components/common/stop-mark';
+import { useKeepToastsOff } from '@/components/common/toasts';
 import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, space, touchSize, fontFamilies, typeScale } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -30,6 +31,7 @@ function StopField({ end, addresses, editing, typed, onEdit, onType }: FieldProp
   const t = useTranslation();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
+  useKeepToastsOff();
   const active = editing === end;
   const onShow = useIsFocused();
   const value = (active ? typed : null) ?? splitAddress(addresses[end] ?? '').name;

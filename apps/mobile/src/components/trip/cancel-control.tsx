@@ -6,6 +6,7 @@ import { useCancelRide } from '@/hooks/use-cancel-ride';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useTranslation } from '@/hooks/use-translation';
+import { usePendingTaps } from '@/services/outbox/taps';
 
 import { PendingCancel } from './pending-cancel';
 import { RiderCancelSheet } from './rider-cancel-sheet';
@@ -20,7 +21,12 @@ export function CancelControl({ ride }: { ride: Ride }): ReactElement {
   const now = useServerNow();
   const [asking, setAsking] = useState(false);
   const { cancel, pending } = useCancelRide(ride.id);
-  if (pending) return <PendingCancel />;
+  const tappedAt = usePendingTaps(ride.id).find(({ kind }) => kind === 'cancel')?.firstAt ?? now;
+  const { cancelFee } = ride.rates;
+  if (pending) {
+    const wasFree = cancelFee > 0 && cancelCost(ride.acceptedAt, cancelFee, tappedAt) === 0;
+    return <PendingCancel feeIfLate={wasFree ? format.money(cancelFee, ride.currency) : undefined} />;
+  }
 
   const cost = cancelCost(ride.acceptedAt, ride.rates.cancelFee, now + travelMs);
   const freeFor = format.stopwatch((ride.acceptedAt ?? now) + timing.freeCancelMs - now - travelMs);

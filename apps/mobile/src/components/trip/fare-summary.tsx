@@ -8,6 +8,7 @@ import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
+import { capText } from '@/utils/ride-account';
 
 /** The booked vehicle, the estimate, the cap and how it is paid. */
 export function FareSummary({ ride }: { ride: Ride }): ReactElement {
@@ -22,7 +23,7 @@ export function FareSummary({ ride }: { ride: Ride }): ReactElement {
         <AppText kind="small" tone="quiet">
           {ride.maxFare === null
             ? t('trip.live.uncapped')
-            : t('booking.options.cap', { amount: format.money(ride.maxFare, ride.currency) })}
+            : capText(ride.maxFare, ride.balanceDue, t, (amount) => format.money(amount, ride.currency))}
         </AppText>
       </View>
       <AppText kind="heading" weight="semibold">

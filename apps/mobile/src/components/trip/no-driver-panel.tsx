@@ -8,6 +8,8 @@ import { QuoteProblem } from '@/components/booking/quote-problem';
 import { AppText } from '@/components/common/app-text';
 import { MapPanel } from '@/components/common/map-panel';
 import { PillButton } from '@/components/common/pill-button';
+import { useDismissOnLeave } from '@/hooks/use-dismiss-on-leave';
+import { usePayment } from '@/hooks/use-payment';
 import { useQuote } from '@/hooks/use-quote';
 import { useTranslation } from '@/hooks/use-translation';
 import { draftFromRide, useTripDraft } from '@/stores/trip-draft';
@@ -30,6 +32,15 @@ export function NoDriverPanel({
     useTripDraft.setState({ note: ride.note ?? '' });
     return () => useTripDraft.setState({ note: '' });
   }, [ride.note]);
+
+  useDismissOnLeave(ride.id);
+
+  // Retry is paid as this ride was, wherever that was chosen.
+  const cardId = usePayment().cards.find(({ last4 }) => last4 === ride.card?.last4)?.id;
+  useEffect(() => {
+    if (ride.paymentMethod === 'cash') useTripDraft.setState({ payment: { method: 'cash' } });
+    else if (cardId) useTripDraft.setState({ payment: { method: 'card', cardId } });
+  }, [ride.paymentMethod, cardId]);
 
   function seeOptions(): void {
     draftFromRide(ride);

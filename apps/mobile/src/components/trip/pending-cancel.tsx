@@ -6,11 +6,12 @@ import { useTranslation } from '@/hooks/use-translation';
 import { useOnline } from '@/stores/connectivity';
 
 /** A cancel that the server has not confirmed. It is shown as pending, never as cancelled. */
-export function PendingCancel(): ReactElement {
+export function PendingCancel({ feeIfLate }: { feeIfLate?: string }): ReactElement {
   const t = useTranslation();
+  const warning = feeIfLate ? ` ${t('trip.cancel.feeIfLate', { amount: feeIfLate })}` : '';
   return useOnline() ? (
     <PillButton kind="danger" size="small" busy label={t('trip.cancel.sending')} />
   ) : (
-    <Notice icon="timer-sand" text={t('trip.cancel.pending')} />
+    <Notice icon="timer-sand" text={t('trip.cancel.pending') + warning} />
   );
 }

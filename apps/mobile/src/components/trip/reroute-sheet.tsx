@@ -48,6 +48,17 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
     },
   });
   const failure = quoting.error ?? change.error;
+  if (quote?.isCurrent)
+    return (
+      <ModalSheet
+        title={t('trip.reroute.action')}
+        onClose={onClose}
+        footer={<PillButton label={t('common.done')} onPress={onDone} />}
+      >
+        <AppText weight="medium">{dropoff.address}</AppText>
+        <Notice text={t('trip.reroute.same')} />
+      </ModalSheet>
+    );
   return (
     <ModalSheet
       title={t('trip.reroute.title')}

@@ -1,5 +1,5 @@
 import { type CancelReason, type Ride, riderCancelReasons } from '@ride/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
@@ -11,6 +11,7 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePriceChange } from '@/hooks/use-price-change';
 import { useTranslation } from '@/hooks/use-translation';
+import { resync } from '@/services/live-sync';
 import { useOnline } from '@/stores/connectivity';
 
 interface Props {
@@ -39,6 +40,9 @@ export function RiderCancelSheet({
   const started = ride.status === 'in_progress';
   const withoutFee = t(started ? 'trip.cancel.confirmUnderWay' : 'trip.cancel.confirmFree');
 
+  // A link that has died says nothing, so this call finds out while the rider reads.
+  useEffect(() => void resync(), []);
+
   function terms(): string {
     if (cost > 0)
       return t(ride.paymentMethod === 'card' ? 'trip.cancel.feeByCard' : 'trip.cancel.feeByCash', { amount });
@@ -65,6 +69,11 @@ export function RiderCancelSheet({
       }
     >
       <AppText>{terms()}</AppText>
+      {cost === 0 && ride.rates.cancelFee > 0 && (
+        <AppText kind="small" tone="quiet">
+          {t('trip.cancel.whenItArrives')}
+        </AppText>
+      )}
       {started && <Notice text={t('trip.cancel.started')} />}
       {cost > 0 && driverIsLate && <Notice text={t('trip.cancel.late')} />}
       {!online && <Notice icon="wifi-off" text={t('trip.cancel.offline')} />}

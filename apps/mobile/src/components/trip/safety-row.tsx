@@ -13,9 +13,7 @@ import { api } from '@/services/api';
 import { shareLink } from '@/services/share-link';
 import { applyRide } from '@/stores/live';
 
-import { SharedLink } from './shared-link';
-
-/** Message, Call, Share trip and SOS, and the way to revoke an open link. */
+/** Message, Call, Share trip and SOS. */
 export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
   const t = useTranslation();
   const rideId = ride.id;
@@ -27,29 +25,26 @@ export function SafetyRow({ ride }: { ride: Ride }): ReactElement {
     onError: toastFailure,
   });
   return (
-    <>
-      <View style={styles.row}>
-        <View style={styles.cell}>
-          <MessageButton ride={ride} />
-        </View>
-        <View style={styles.cell}>
-          <CallButton rideId={rideId} />
-        </View>
-        <View style={styles.cell}>
-          <RoundButton
-            captioned
-            icon="share-variant"
-            label={t('trip.share.action')}
-            disabled={share.isPending}
-            onPress={() => share.mutate()}
-          />
-        </View>
-        <View style={styles.cell}>
-          <SosButton rideId={rideId} />
-        </View>
+    <View style={styles.row}>
+      <View style={styles.cell}>
+        <MessageButton ride={ride} />
       </View>
-      <SharedLink ride={ride} />
-    </>
+      <View style={styles.cell}>
+        <CallButton rideId={rideId} />
+      </View>
+      <View style={styles.cell}>
+        <RoundButton
+          captioned
+          icon="share-variant"
+          label={t('trip.share.action')}
+          disabled={share.isPending}
+          onPress={() => share.mutate()}
+        />
+      </View>
+      <View style={styles.cell}>
+        <SosButton rideId={rideId} />
+      </View>
+    </View>
   );
 }
 

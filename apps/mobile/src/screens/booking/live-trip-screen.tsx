@@ -17,6 +17,7 @@ import { FareSummary } from '@/components/trip/fare-summary';
 import { StillWantedQuestion } from '@/components/trip/no-show-notice';
 import { PinBoxes } from '@/components/trip/pin-boxes';
 import { SafetyRow } from '@/components/trip/safety-row';
+import { SharedLink } from '@/components/trip/shared-link';
 import { TripHeadline } from '@/components/trip/trip-headline';
 import { TripMap } from '@/components/trip/trip-map';
 import { useMapFrame } from '@/hooks/use-map-frame';
@@ -62,16 +63,22 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         </UnreadMessage>
       </MapTopBar>
       <MapPanel
+        maxShare={0.8}
         onHeightChange={frame.onPanelHeight}
         floating={frame.panned && <RecentreButton label={t('trip.live.follow')} onPress={frame.recentre} />}
         header={<TripHeadline ride={ride} />}
-        footer={<CancelControl ride={ride} />}
+        footer={
+          <>
+            <SafetyRow ride={ride} />
+            <CancelControl ride={ride} />
+          </>
+        }
       >
         <StillWantedQuestion ride={ride} />
+        <SharedLink ride={ride} />
         <Divider />
         <DriverIdentity driver={ride.driver} />
         {ride.pin ? <PinBoxes pin={ride.pin} /> : <FareSummary ride={ride} />}
-        <SafetyRow ride={ride} />
         {ride.vehicleType === 'bike' && !riding && <Notice icon="racing-helmet" text={t('pickup.helmet')} />}
         {ride.status === 'matched' && <BackgroundNotice />}
       </MapPanel>

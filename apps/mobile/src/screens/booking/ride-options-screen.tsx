@@ -40,6 +40,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   const frame = useMapFrame();
   // Large text needs the room more than the map does.
   const largeText = useWindowDimensions().fontScale > 1;
+  const [hasProblem, setHasProblem] = useState(false);
   const { pickup: chosenPickup, dropoff, vehicleType, optionId } = useTripDraft();
   const here = useCurrentLocation();
   // Frozen, since a pickup that followed the GPS would keep changing the price.
@@ -136,7 +137,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
         </Card>
       </MapTopBar>
       <MapPanel
-        maxShare={largeText ? 0.85 : 0.68}
+        maxShare={largeText || hasProblem ? 0.85 : 0.68}
         onHeightChange={frame.onPanelHeight}
         floating={
           (frame.panned || closeUp) && (
@@ -151,6 +152,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
         footer={
           <Checkout
             quoting={quoting}
+            onProblem={setHasProblem}
             option={option}
             label={(amount) => (option && amount ? bookLabel(option, amount) : t('booking.options.book'))}
           />

@@ -21,12 +21,13 @@ import { useMapFrame } from '@/hooks/use-map-frame';
 import { useTranslation } from '@/hooks/use-translation';
 import { useActiveRide } from '@/stores/live';
 import { setTripEnd, type TripEnd, useTripDraft } from '@/stores/trip-draft';
+import { givenName } from '@/utils/given-name';
 
 export function RiderHomeScreen(): ReactElement {
   const t = useTranslation();
   const navigation = useNavigation();
   const city = useCity();
-  const [firstName] = (useAccount().name ?? '').split(' ');
+  const firstName = givenName(useAccount().name ?? '');
   const frame = useMapFrame();
   const position = useSteadyPosition();
   const here = useCurrentLocation();

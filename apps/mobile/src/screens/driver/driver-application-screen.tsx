@@ -10,7 +10,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useTranslation } from '@/hooks/use-translation';
 import type { ScreenProps } from '@/navigation/screen-params';
 import { api } from '@/services/api';
-import { recoverPickedPhoto } from '@/services/driver/application-photos';
+import { recoverPickedPhoto, usePhotoUploads } from '@/services/driver/application-photos';
 import { discardDraft, draftFromProfile, useApplicationDraft } from '@/stores/application-draft';
 import { useLive } from '@/stores/live';
 import { applyAccount } from '@/stores/session';
@@ -39,9 +39,10 @@ export function DriverApplicationScreen({ navigation }: ScreenProps<'DriverAppli
     return (
       <ApplicationWizard
         sent={profile}
-        onSent={() => {
+        onFinished={() => {
           setCorrecting(false);
           discardDraft();
+          usePhotoUploads.setState({}, true);
         }}
       />
     );

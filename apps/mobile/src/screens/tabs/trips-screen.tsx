@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isActive, type TripListItem } from '@ride/contract';
+import { isActive, type Trip } from '@ride/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -13,12 +13,21 @@ import { useOptionText } from '@/hooks/use-option-text';
 import { useTranslation } from '@/hooks/use-translation';
 import { showRide } from '@/navigation/follow-ride';
 import { queries } from '@/services/queries';
+import { accountState, amountOf } from '@/utils/ride-account';
 
-function Trip({ trip }: { trip: TripListItem }): ReactElement {
+function TripRow({ trip }: { trip: Trip }): ReactElement {
   const t = useTranslation();
   const optionText = useOptionText();
   const format = useFormat();
-  const amount = trip.finalFare ?? trip.cancelCharge;
+  const { account } = trip;
+  const money = (amount: number): string => format.money(amount, trip.currency);
+  const amount = account?.cost ?? trip.finalFare ?? trip.cancelCharge;
+  function note(): string | undefined {
+    if (!account) return t(trip.finalFare === null ? 'account.trips.charge' : 'trip.receipt.fare');
+    const earlier = amountOf(account.charges, 'earlier_balance');
+    const plus = earlier > 0 ? t('bill.plusBalance', { amount: money(earlier) }) : undefined;
+    return accountState(account, t, money) ?? plus;
+  }
   const drove = trip.viewer === 'driver';
   const how = drove ? t('account.trips.drove') : optionText.name(trip.optionId, trip.option);
   return (
@@ -28,10 +37,8 @@ function Trip({ trip }: { trip: TripListItem }): ReactElement {
       drawing={trip.option.drawing}
       at={trip.requestedAt}
       detail={`${how} · ${t(`common.status.${trip.status}`)}`}
-      amount={amount > 0 ? format.money(amount, trip.currency) : undefined}
-      amountNote={
-        drove ? t(trip.finalFare === null ? 'account.trips.charge' : 'trip.receipt.fare') : undefined
-      }
+      amount={amount > 0 || account?.charges.length ? money(amount) : undefined}
+      amountNote={note()}
       pickup={trip.pickup.address}
       dropoff={trip.dropoff.address}
       onPress={isActive(trip.status) ? showRide : undefined}
@@ -48,7 +55,7 @@ export function TripsScreen(): ReactElement {
       <PagedList
         query={trips}
         keyOf={(trip) => trip.id}
-        draw={(trip) => <Trip trip={trip} />}
+        draw={(trip) => <TripRow trip={trip} />}
         empty={
           <EmptyState
             icon="map-marker-path"

@@ -17,14 +17,15 @@ import { useCity } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
-import { queries, queryClient } from '@/services/queries';
+import { queries } from '@/services/queries';
+import { applyWallet } from '@/services/wallet';
 
 function WalletCard({ card }: { card: SavedCard }): ReactElement {
   const t = useTranslation();
   const named = { card: cardName(card, t) };
   const change = useMutation({
     mutationFn: (route: 'setDefaultCard' | 'deleteCard') => api[route]({ cardId: card.id }),
-    onSuccess: (wallet) => queryClient.setQueryData(queries.wallet.queryKey, wallet),
+    onSuccess: (wallet) => applyWallet(wallet),
     onError: toastFailure,
   });
 

@@ -52,7 +52,7 @@ export async function cancel(ctx: RidesDeps, tx: Tx, ride: RideRow, how: Cancell
   const { by, reason, fee, isShared = false, source } = how;
   const at = ctx.clock.now();
   const change = afterCancel(ride, how, at);
-  await closeOffer(ctx, tx, ride, 'cancelled');
+  await closeOffer(ctx, tx, ride, by === 'rider' ? 'cancelled' : 'withdrawn');
   const driven = await cutShort(ctx, tx, ride, how);
   const patch = {
     ...change,

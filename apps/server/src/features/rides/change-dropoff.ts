@@ -57,15 +57,25 @@ async function wholeTrip(
   return { ...joinTrips(driven, { ...toDrawnTrip(ahead), durationS: ahead.schedule()[0] }), end: ahead.end };
 }
 
+/** The ride keeps either the place or where a vehicle stops for it. */
+function isDropoffOf(ride: RideRow, place: LatLng, stop: LatLng): boolean {
+  return [place, stop].some(({ lat, lng }) => lat === ride.dropoffLat && lng === ride.dropoffLng);
+}
+
 export const quoteDropoff: Handler<'quoteDropoff', RidesDeps> = async (ctx, { rideId, dropoff }, user) => {
   const ride = await findRide(ctx.db, rideId);
   assertMayChange(ride, user.id);
   const measured = await measureAhead(ctx, rideId, ctx.clock.now(), user.id);
-  const { polyline, distanceM, durationS } = await wholeTrip(ctx, ctx.db, ride, dropoff, measured);
+  const { polyline, distanceM, durationS, end } = await wholeTrip(ctx, ctx.db, ride, dropoff, measured);
   const size = { distanceM, durationS };
   const terms: DropoffTerms = { ...size, dropoff, expiresAt: ctx.clock.now() + timing.quoteMs };
   const id = signToken(ctx, purposeFor(ride), terms);
-  return { ...terms, id, polyline, fare: priceTrip(ride, size, ride.surgeBp) };
+  const isCurrent = isDropoffOf(
+    ride,
+    dropoff,
+    stopForDriver(ctx.city, ride.vehicleType, dropoff, end, ctx.clock.now()),
+  );
+  return { ...terms, id, polyline, isCurrent, fare: priceTrip(ride, size, ride.surgeBp) };
 };
 
 export const changeDropoff: Handler<'changeDropoff', RidesDeps> = async (ctx, { rideId, quoteId }, user) => {
@@ -76,10 +86,7 @@ export const changeDropoff: Handler<'changeDropoff', RidesDeps> = async (ctx, { 
     const { dropoff, distanceM, durationS } = verifyToken<DropoffTerms>(ctx, purposeFor(ride), quoteId);
     const { polyline, end } = await wholeTrip(ctx, tx.db, ride, dropoff, measured);
     const stop = stopForDriver(ctx.city, ride.vehicleType, dropoff, end, ctx.clock.now());
-    const isRepeat = [dropoff, stop].some(
-      ({ lat, lng }) => lat === ride.dropoffLat && lng === ride.dropoffLng,
-    );
-    if (isRepeat) return ride;
+    if (isDropoffOf(ride, dropoff, stop)) return ride;
     const patch = {
       ...dropoffColumns(stop),
       ...plannedColumns({ distanceM, durationS, polyline }),

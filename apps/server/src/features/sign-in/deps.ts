@@ -8,6 +8,7 @@ export interface SignInDeps
   extends ServiceDeps, Pick<Core, 'clock' | 'config' | 'db' | 'log' | 'realtime' | 'secret' | 'site'> {
   access: Access;
   mail: MailSender;
+  onSignedOut: (userId: string) => Promise<void>;
   /** The user behind a sign-in, made the first time that it is used. */
   ensureUser: (subject: string) => Promise<UserRow>;
 }

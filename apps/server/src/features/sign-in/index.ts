@@ -23,6 +23,7 @@ export const signInFeature: Feature<SignInDeps> = {
 
   routes: {
     async signOut(ctx, _input, user) {
+      await ctx.onSignedOut(user.id);
       await endSignIn(ctx.db, user.signInId);
       ctx.access.invalidate(user.id);
       return {};

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type DriverProfile, photoKinds } from '@ride/contract';
 import type { ReactElement } from 'react';
 
+import { askToConfirm } from '@/components/common/confirm-dialog';
 import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
@@ -18,14 +19,15 @@ import { goToStep, useApplicationForm } from './use-application-form';
 interface Props {
   /** The application that is being corrected, if one was sent before. */
   sent: DriverProfile | null;
-  onSent: () => void;
+  /** The draft was sent or discarded. */
+  onFinished: () => void;
 }
 
-export function ApplicationWizard({ sent, onSent }: Props): ReactElement {
+export function ApplicationWizard({ sent, onFinished }: Props): ReactElement {
   const t = useTranslation();
   const navigation = useNavigation();
   const { step, details, photos } = useApplicationDraft();
-  const { control, photosChecked, sending, failure, advance } = useApplicationForm(onSent);
+  const { control, photosChecked, sending, failure, advance } = useApplicationForm(onFinished);
   const missingCount = photoKinds.filter((kind) => photos[kind]?.id === undefined).length;
   const position = applicationSteps.indexOf(step);
 
@@ -34,6 +36,12 @@ export function ApplicationWizard({ sent, onSent }: Props): ReactElement {
     if (action.type === 'GO_BACK' || action.type === 'POP') goToStep(applicationSteps[position - 1]);
     else navigation.dispatch(action);
   });
+
+  async function discard(): Promise<void> {
+    const question = { title: t('common.unsaved.title'), body: t('driver.apply.discardBody') };
+    const answers = { confirm: t('common.unsaved.discard'), decline: t('common.unsaved.keep') };
+    if (await askToConfirm({ ...question, ...answers, destructive: true })) onFinished();
+  }
 
   return (
     <Page
@@ -63,6 +71,9 @@ export function ApplicationWizard({ sent, onSent }: Props): ReactElement {
         photoKinds.map((kind) => <PhotoCard key={kind} kind={kind} checked={photosChecked} />)}
       {step === 'review' && <ApplicationSummary details={details} photos={photos} onEdit={goToStep} />}
       {step === 'review' && sent?.status === 'approved' && <Notice text={t('driver.apply.needsApproval')} />}
+      {sent && (
+        <PillButton kind="link" label={t('driver.apply.discard')} disabled={sending} onPress={discard} />
+      )}
     </Page>
   );
 }

@@ -42,7 +42,12 @@ export function PhotoCard({ kind, checked }: { kind: PhotoKind; checked: boolean
         <View style={styles.words}>
           <AppText weight="medium">{name}</AppText>
           {uploading && <UploadBar share={work.share} />}
-          {!uploading && photo?.id !== undefined && (
+          {work?.state === 'failed' && photo?.id !== undefined && (
+            <AppText kind="small" tone="quiet">
+              {t('driver.photo.earlierKept')}
+            </AppText>
+          )}
+          {!uploading && work?.state !== 'failed' && photo?.id !== undefined && (
             <View style={styles.done}>
               <Icon name="check-circle" size={16} tone="success" />
               <AppText kind="small" weight="medium" tone="success">

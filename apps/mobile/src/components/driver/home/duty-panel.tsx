@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { debtLevel, type DriverProfile, isStandardOption } from '@ride/contract';
+import { debtLevel, type DriverProfile, isStandardOption, withinBounds } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,12 +12,14 @@ import { Notice } from '@/components/common/notice';
 import { NotificationsNotice } from '@/components/common/notifications-notice';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { space } from '@/constants/theme';
+import { useCity } from '@/hooks/use-account';
 import { useTranslation } from '@/hooks/use-translation';
 import { useNotificationsRefused } from '@/services/push-service';
 import { queries } from '@/services/queries';
 import { useOnline } from '@/stores/connectivity';
 import { drivenRide } from '@/stores/duty';
 import { useLive } from '@/stores/live';
+import { usePosition } from '@/stores/position';
 
 import { DebtNotice } from '../debt-notice';
 import { LocationNotice, useLocationProblem } from '../location-notice';
@@ -41,10 +43,12 @@ function situationOf(
   online: boolean,
   connected: boolean,
   onTrip: boolean,
-): 'offline' | 'online' | 'reconnecting' | 'onTrip' | 'lastTrip' {
+  isOutside: boolean,
+): 'offline' | 'outside' | 'online' | 'reconnecting' | 'onTrip' | 'lastTrip' {
   if (onTrip) return online ? 'onTrip' : 'lastTrip';
   if (!online) return 'offline';
-  return connected ? 'online' : 'reconnecting';
+  if (!connected) return 'reconnecting';
+  return isOutside ? 'outside' : 'online';
 }
 
 /** Driver Home's panel between requests: the status, any problem and the online switch. */
@@ -53,7 +57,9 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
   const navigation = useNavigation();
   const { status, online, offlineReason, rejectReason } = profile;
   const onTrip = useLive((live) => drivenRide(live) !== null);
-  const situation = situationOf(online, useOnline(), onTrip);
+  const { bounds } = useCity();
+  const isOutside = usePosition(({ fix }) => fix !== null && !withinBounds(fix, bounds));
+  const situation = situationOf(online, useOnline(), onTrip, isOutside);
   const locationProblem = useLocationProblem();
   const notificationsRefused = useNotificationsRefused();
   const { nearest } = useUnservedAreas();

@@ -13,6 +13,7 @@ const endings = {
   declined: { response: 'declined', reason: 'answered' },
   expired: { response: 'expired', reason: 'expired' },
   cancelled: { response: 'expired', reason: 'cancelled' },
+  withdrawn: { response: 'expired', reason: 'cancelled', byRider: false },
 } as const;
 
 type Ending = keyof typeof endings;
@@ -32,9 +33,9 @@ const recordResponse = precompiled(
 export async function closeOffer(ctx: RidesDeps, tx: Tx, ride: RideRow, ending: Ending): Promise<void> {
   const driverId = ride.offeredDriverId;
   if (!driverId) return;
-  const { response, reason } = endings[ending];
+  const { response, ...told } = endings[ending];
   const [{ id: offerId }] = await recordResponse(tx.db, { rideId: ride.id, driverId, response });
-  tx.afterCommit(() => ctx.realtime.toUser(driverId, 'offer.withdrawn', { offerId, reason }));
+  tx.afterCommit(() => ctx.realtime.toUser(driverId, 'offer.withdrawn', { offerId, ...told }));
 }
 
 /** Takes the offer from a driver, if they hold it, so that the search goes on to the next. */
@@ -43,7 +44,7 @@ export async function dropOffer(
   tx: Tx,
   ride: RideRow,
   driverId: string,
-  ending: Exclude<Ending, 'accepted'> = 'cancelled',
+  ending: Exclude<Ending, 'accepted'> = 'withdrawn',
 ): Promise<RideRow> {
   if (ride.offeredDriverId !== driverId) return ride;
   await closeOffer(ctx, tx, ride, ending);

@@ -39,7 +39,8 @@ test('everyone untried comes first, then those who let it run out in turn, and n
   for (const metres of [0, 600, 1800]) drivers.push(await driverAt(server, northOfStation(-metres)));
   const rider = await server.rider();
   const ride = await book(server, rider);
-  await wait(server, timing.offerMs, ...drivers);
+  // A second more, so that no two offers share a time and their order is certain.
+  await wait(server, timing.offerMs + 1000, ...drivers);
   const [, [declinerId]] = await offersOf(server, ride);
   const decliner = drivers.find(({ id }) => id === declinerId);
   await decliner.api.declineOffer({ offerId: (await decliner.next('offer')).id });

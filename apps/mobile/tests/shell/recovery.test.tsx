@@ -93,7 +93,7 @@ test('a change of state gives one haptic, one notification and one announcement'
   stop();
 
   expect(heard.mock.calls).toEqual([
-    [{ kind: 'ride', title: 'Your driver has arrived', body: 'Toyota Corolla · NB JW 42' }],
+    [{ kind: 'ride', title: 'Your driver has arrived', body: 'Silver · Toyota Corolla · NB JW 42' }],
   ]);
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
@@ -114,7 +114,7 @@ test('a rider who missed the search for another driver is told of the new plate'
   stop();
 
   expect(heard.mock.calls).toEqual([
-    [{ kind: 'ride', title: 'Your driver is on the way', body: 'Toyota Corolla · NB XY 7' }],
+    [{ kind: 'ride', title: 'Your driver is on the way', body: 'Silver · Toyota Corolla · NB XY 7' }],
   ]);
 });
 
@@ -148,7 +148,7 @@ describe('taps made offline', () => {
     );
     await restartApp();
     await pass(20_000);
-    expect(pending()).toEqual(['arrive', 'start', 'complete']);
+    expect(pending()).toEqual(['arrive', 'start', 'complete', 'cash']);
 
     phone.server.interceptNext('startTrip', (serve) => {
       serve();
@@ -173,7 +173,7 @@ describe('taps made offline', () => {
     );
     await setNetwork('up');
     await pass(2000);
-    expect([status(), pending()]).toEqual(['driver_arrived', ['complete']]);
+    expect([status(), pending()]).toEqual(['driver_arrived', ['complete', 'cash']]);
     expect(screen.getByText(/“Start” did not go through. That PIN is wrong/)).toBeOnTheScreen();
 
     await meanwhile(() => sendTap(rideId, { kind: 'start', pin }));

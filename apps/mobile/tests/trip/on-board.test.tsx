@@ -12,6 +12,7 @@ test('Call dials the masked number, or says that it is unavailable', async () =>
   await tap('Call');
   expect(screen.getByText(/Call unavailable/)).toBeOnTheScreen();
   expect(Linking.openURL).not.toHaveBeenCalled();
+  await tap('Back');
 
   phone.server.state.maskedNumber = '+493012345678';
   await tap('Call');

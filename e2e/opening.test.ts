@@ -116,6 +116,7 @@ async function applyToDrive(driver: Page) {
   await choose(driver, /^Moto/);
   await fill(driver, apply.make, 'Bajaj Boxer');
   await fill(driver, apply.plate, 'KLM 42F');
+  await choose(driver, 'Rojo');
   await seeInSpanish(driver, apply.steps.vehicle.title);
   await press(driver, apply.next);
   await fill(driver, apply.licenceNo, '1052400123');

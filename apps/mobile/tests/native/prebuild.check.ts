@@ -179,6 +179,7 @@ describe('settings', () => {
 
   test('they reach the app from the environment', () => {
     expect(extraWith({})).toEqual({
+      appId: settings.APP_ID,
       serverUrl: 'https://rides.example.org',
       hasMapsKey: { android: true, ios: true },
       sentryDsn: settings.SENTRY_DSN,

@@ -190,16 +190,24 @@ describe('a fare within the cap is flagged', () => {
     expect(flags).toEqual([[], ['meter_left_on']]);
   });
 
-  test('when the track goes a long way round', async () => {
-    const scene = await rideIn('in_progress');
-    const { server, driver, ride } = scene;
-    const via = shifted(market, -1200, 0);
-    for (const [from, to] of [
-      [ride.pickup, via],
-      [via, ride.dropoff],
-    ])
-      await drive(server, driver, positionsAlong(server.ctx.city.route('car', from, to).polyline(), 50));
-    await complete(scene);
-    expect(await flagsOf(server, ride)).toEqual(['long_detour']);
-  });
+  test.each([false, true])(
+    'when the track goes a long way round (drop-off changed afterwards: %s)',
+    async (changes) => {
+      const scene = await rideIn('in_progress');
+      const { server, driver, ride } = scene;
+      const via = shifted(market, -1200, 0);
+      for (const [from, to] of [
+        [ride.pickup, via],
+        [via, ride.dropoff],
+      ])
+        await drive(server, driver, positionsAlong(server.ctx.city.route('car', from, to).polyline(), 50));
+      if (changes) {
+        const dropoff = { ...hospital, ...shifted(ride.dropoff, 30, 0) };
+        const { id: quoteId } = await scene.rider.api.quoteDropoff({ rideId: ride.id, dropoff });
+        await scene.rider.api.changeDropoff({ rideId: ride.id, quoteId });
+      }
+      await complete(scene);
+      expect(await flagsOf(server, ride)).toEqual(['long_detour']);
+    },
+  );
 });

@@ -37,6 +37,9 @@ function trueFare({ witness }, ride, { untilDropoff }) {
   return priceTrip(tariff, trip, surgeBp).total;
 }
 
+const sizeOf = (ride) =>
+  `${ride.actualDistanceM} m in ${ride.actualDurationS} s billed, ${ride.plannedDistanceM} m planned${ride.dropoffChanged ? ' to a new drop-off' : ''}`;
+
 function overcharge({ witness }, ride) {
   const { maxFare, tariff, balanceDue } = witness.shown.get(ride.bookingKey);
   if (ride.balanceDue > balanceDue) return `a balance of ${ride.balanceDue}, not ${balanceDue}`;
@@ -51,7 +54,9 @@ function overcharge({ witness }, ride) {
 
 function underpayment(world, ride) {
   const due = Math.min(trueFare(world, ride, { untilDropoff: false }), ride.maxFare ?? Infinity);
-  return ride.earnedOn < due * (1 - TOLERANCE) ? `paid on ${ride.earnedOn}, not ${due}` : null;
+  return ride.earnedOn < due * (1 - TOLERANCE)
+    ? `paid on ${ride.earnedOn}, not ${due} (${sizeOf(ride)})`
+    : null;
 }
 
 function gainOfCheat(world, ride) {
@@ -68,7 +73,9 @@ function gainOfCheat(world, ride) {
   if (!cheats.has(ride.driverId)) return null;
   if (ride.cashCollected === 0) return 'cash that they called unpaid';
   const honest = trueFare(world, ride, { untilDropoff: true });
-  return ride.earnedOn > honest * (1 + TOLERANCE) ? `paid on ${ride.earnedOn}, not ${honest}` : null;
+  return ride.earnedOn > honest * (1 + TOLERANCE)
+    ? `paid on ${ride.earnedOn}, not ${honest} (${sizeOf(ride)})`
+    : null;
 }
 
 /** The three checks of fair play. `step` follows each step, and `finish` goes over every ride. */

@@ -19,6 +19,8 @@ import { assertLongEnough } from '../fares/quotes';
 import { signToken, verifyToken } from '../fares/signed-token';
 import { changeRide } from './change-ride';
 import type { RidesDeps } from './deps';
+import { reviewBeforeNewDropoff } from './fare-review';
+import { raiseFlag } from './flags';
 import { drivenTrip, measureAhead, type MeasuredAhead } from './measure-ahead';
 import { plannedColumns } from './planned-trip';
 import { assertSide, dropoffColumns, findRide, lockRide, pickupOf, sideOf } from './ride-rows';

@@ -5,8 +5,10 @@ import type { RidesDeps } from './deps';
 import { type DrivenTrip, isRecent } from './measure-trip';
 import { dropoffOf } from './ride-rows';
 
-/** A drive on empty roads may take a third of its usual time. One that claims less did not happen. */
-const LEAST_SHARE_OF_USUAL_TIME = 1 / 3;
+/** 90 km/h. A drive that would have had to average more did not happen. */
+const TOP_AVERAGE_MPS = 25;
+/** What a vehicle covers while a ping or two are lost. A longer stretch is a guess, and is flagged. */
+const LONGEST_TRUSTED_M = 200;
 const SAME_PLACE_M = 50;
 
 /** Where the GPS stopped before Complete, adds the route on to the drop-off, if there was time to drive it. */
@@ -18,8 +20,9 @@ export function withUnseenEnd(
 ): DrivenTrip {
   const unseenMs = completedAt - seen.end.at;
   if (unseenMs <= timing.tripPingMs || metresBetween(seen.end, dropoffOf(ride)) <= SAME_PLACE_M) return seen;
-  const trusted = seen.trusted && isRecent(seen.end, completedAt);
   const rest = routeIfAny(ctx.city, ride.vehicleType, seen.end, dropoffOf(ride));
-  const wasDriven = rest && unseenMs >= rest.durationS * 1000 * LEAST_SHARE_OF_USUAL_TIME;
-  return { ...seen, ...(wasDriven && { ...joinTrips(seen, { ...rest, durationS: 0 }), stoodS: 0 }), trusted };
+  const trusted = seen.trusted && isRecent(seen.end, completedAt);
+  if (!rest || rest.distanceM > (TOP_AVERAGE_MPS * unseenMs) / 1000) return { ...seen, trusted };
+  const whole = joinTrips(seen, { ...rest, durationS: 0 });
+  return { ...seen, ...whole, stoodS: 0, trusted: trusted && rest.distanceM <= LONGEST_TRUSTED_M };
 }

@@ -62,7 +62,9 @@ test('an operator finds a ride, reads its record and refunds a part once, though
 
   await desk.expectLogged(['Olga Brandt refunded €1.50 to Mara Keller for a ride. “Goodwill”']);
   await desk.follow('a ride');
-  await expect.poll(factOf('Refunded')).toBe('€1.50');
+  await expect.poll(factOf('Rider’s total')).toBe('€8.50');
+  expect(await rowsOf('Adjustments')()).toEqual(['Refund 4 Mar 2026, 11:04 €1.50 Goodwill Olga Brandt']);
+  await expectUsable(page, 'ride-refunded');
   expect(desk.devices.crashes).toEqual([]);
 });
 

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useCityFormats } from '../city-formats';
 import { humanize } from '../labels';
 import { Facts } from '../parts/facts';
+import { accountFacts } from './ride-account';
 
 export function RideMoney({ record }: { record: RideRecord }): ReactElement {
   const { money } = useCityFormats();
-  const { ride, final, payment } = record;
+  const { ride, final, payment, account } = record;
   const isUnderWay = isActive(ride.status);
   const fare = final ?? ride.estimate;
   const ifAny = (amount: number | null | undefined): string | null => (amount ? money(amount) : null);
@@ -40,14 +41,12 @@ export function RideMoney({ record }: { record: RideRecord }): ReactElement {
               ? `${humanize(ride.card.brand)} ending ${ride.card.last4}`
               : humanize(ride.paymentMethod),
             State: payment?.state === 'pending' && 'Waiting for the gateway',
-            'Cancel charge': ifAny(ride.cancelCharge),
-            'Earlier balance': ifAny(ride.balanceDue),
+            ...accountFacts(account?.charges ?? [], money),
+            'Rider’s total': account && !isUnderWay && <strong>{money(account.total)}</strong>,
+            ...accountFacts(account?.payments ?? [], money),
+            'Earlier balance to collect': isUnderWay && ifAny(ride.balanceDue),
             Held: ifAny(payment?.held),
-            Charged: ifAny(payment?.charged),
             Released: ifAny(payment?.released),
-            'Paid in cash': ifAny(payment?.paidInCash),
-            Refunded: ifAny(payment?.refunded),
-            'Not collected': ifAny(payment?.due),
             [isUnderWay ? 'Expected payout' : 'Driver’s payout']: ifAny(ride.payout),
             [isUnderWay ? 'Expected commission' : 'Commission']: ifAny(record.commission),
             'Rider owes in all': ifAny(record.riderBalanceDue),

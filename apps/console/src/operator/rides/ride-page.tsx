@@ -1,4 +1,4 @@
-import type { RideRecord, TripSize } from '@ride/contract';
+import { rideNumber, type RideRecord, type TripSize } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
@@ -13,6 +13,7 @@ import { UserLink } from '../parts/user-link';
 import { operatorApi, operatorQuery } from '../server-data';
 import { humanize } from '../labels';
 import { FlagTags } from './flag-tags';
+import { RideAdjustments } from './ride-account';
 import { RideActions } from './ride-actions';
 import { RideHistory } from './ride-history';
 import { RideMoney } from './ride-money';
@@ -36,7 +37,8 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
         <Facts
           of={{
             Requested: dateTime(ride.requestedAt),
-            From: ride.pickup.address,
+            From: (record.firstPickup ?? ride.pickup).address,
+            'Changed driver at': record.firstPickup && ride.pickup.address,
             To: ride.dropoff.address,
             Rider: <UserLink id={record.riderId} name={ride.rider.name} />,
             Driver: driver && <UserLink asDriver id={record.driverId} name={driver.name} />,
@@ -48,6 +50,7 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
               actual && `${tripLength(actual)}${actual.trusted ? '' : ' (routed, as the GPS was too poor)'}`,
             'Cancelled by': ride.cancelledBy && humanize(ride.cancelledBy),
             Reason: ride.cancelReason && humanize(ride.cancelReason),
+            'Ride number': rideNumber(ride.id),
             'Ride id': ride.id,
           }}
         />
@@ -79,6 +82,7 @@ export function RidePage(): ReactElement {
           <>
             <RideSummary record={record} />
             <RideMoney record={record} />
+            <RideAdjustments record={record} />
             <RideHistory record={record} />
           </>
         )}

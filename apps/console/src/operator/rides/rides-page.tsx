@@ -33,7 +33,7 @@ export function RidesPage({ overview }: { overview: Overview }): ReactElement {
       <PageHead title="Rides">
         <FilterTabs tabs={tabs} />
       </PageHead>
-      <SearchForm label="Ride id, or a person’s email or phone" />
+      <SearchForm label="Ride id or number, or a person’s email or phone" />
       <PagedList
         source={['rides', queue, query]}
         load={(cursor) => operatorApi.listRides({ queue, cursor, query: query || undefined })}
@@ -72,11 +72,15 @@ export function RidesPage({ overview }: { overview: Overview }): ReactElement {
                 </>
               ),
               Charged: (ride) => {
-                const charged = ride.finalFare ?? ride.cancelCharge;
+                const charged = ride.account?.cost;
                 return (
                   <>
                     {isActive(ride.status) ? 'Not yet' : charged ? money(charged) : 'No charge'}
-                    <small>{humanize(ride.paymentMethod)}</small>
+                    <small>
+                      {ride.account?.owed
+                        ? `${money(ride.account.owed)} not collected`
+                        : humanize(ride.paymentMethod)}
+                    </small>
                   </>
                 );
               },

@@ -89,6 +89,10 @@ export const changeDropoff: Handler<'changeDropoff', RidesDeps> = async (ctx, { 
     const { polyline, end } = await wholeTrip(ctx, tx.db, ride, dropoff, measured);
     const stop = stopForDriver(ctx.city, ride.vehicleType, dropoff, end, ctx.clock.now());
     if (isDropoffOf(ride, dropoff, stop)) return ride;
+    if (ride.status === 'in_progress') {
+      const driven = await drivenTrip(ctx, tx.db, ride, ctx.clock.now(), measured);
+      for (const flag of reviewBeforeNewDropoff(ctx, ride, driven)) await raiseFlag(ctx, tx, rideId, flag);
+    }
     const patch = {
       ...dropoffColumns(stop),
       ...plannedColumns({ distanceM, durationS, polyline }),

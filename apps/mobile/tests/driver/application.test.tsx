@@ -173,6 +173,20 @@ test('a failed upload keeps the photo, even over a restart, and can be retried',
   expect(ImagePicker.launchCameraAsync).toHaveBeenCalledTimes(1);
 });
 
+test('a photo that fails is not called uploaded because an earlier one was', async () => {
+  await launchApp(phone.server.addDriver());
+  await tap('Account');
+  await tap(/^Vehicle and documents/);
+  await tap('Change vehicle or documents');
+  await tap('Edit: Photos');
+  jest
+    .mocked(ImagePicker.launchImageLibraryAsync)
+    .mockResolvedValueOnce(picked({ uri: 'file:///undecodable' }));
+  await tap('Choose: Selfie');
+  expect(screen.getByText('Your earlier photo is kept.')).toBeOnTheScreen();
+  expect(screen.getAllByText('Uploaded')).toHaveLength(2);
+});
+
 test('a refused camera says what to do instead', async () => {
   await fillDetails();
   jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false });

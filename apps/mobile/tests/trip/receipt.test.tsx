@@ -60,6 +60,12 @@ test('AC8 a completed card ride shows the receipt, is captured and can be rated'
   expect(screen.queryByTestId('receipt-total')).toBeNull();
 });
 
+test('a line is what its own figures give', async () => {
+  const { complete } = await cardTrip();
+  await complete(4886);
+  expectLines('Distance: €4.64, 4.886 km at €0.95 per km', 'Time: €2.00, 10:00 min at €0.20 per min');
+});
+
 test('a long detour is held to the cap, and the receipt says so', async () => {
   const { complete } = await cardTrip();
   await complete(10_000);

@@ -174,6 +174,15 @@ test('a cancel that races an accept ends the ride free, and the driver is told',
   }
 });
 
+test('an offer that an operator cancels is not blamed on the rider', async () => {
+  const server = await startRideServer();
+  const [driver, rider] = [await driverAt(server, station), await server.rider()];
+  const { id: rideId } = await book(server, rider);
+  await driver.next('offer');
+  await (await server.operator()).api.endRide({ rideId, outcome: 'cancel', reason: 'A prank' });
+  expect(await driver.next('offer.withdrawn')).toMatchObject({ reason: 'cancelled', byRider: false });
+});
+
 test('a driver who is riding gets no offers, and one who is driving can’t book', async () => {
   const { server, driver } = await rideIn('matched');
   await expect(book(server, driver)).rejects.toMatchObject(refused('ride_active'));

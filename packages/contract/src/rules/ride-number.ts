@@ -1,4 +1,4 @@
-/** The start of a ride's id, short enough to read out: `3F9A-12C4`. Two rides in millions may share one. */
+/** The start of a ride's id, short enough to read out: `3F9A-12C4`. It is not unique, so a search may find two. */
 export function rideNumber(rideId: string): string {
   const digits = rideId.replaceAll('-', '').toUpperCase();
   return `${digits.slice(0, 4)}-${digits.slice(4, 8)}`;

@@ -1,12 +1,15 @@
+import { randomBytes } from 'node:crypto';
 import sharp, { type Sharp } from 'sharp';
 
 const plain = (width: number, height: number, channels: 3 | 4 = 4): Sharp =>
   sharp({ create: { width, height, channels, background: { r: 90, g: 120, b: 150, alpha: 0.5 } } });
 const deep = (side: number): Sharp => plain(side, side).toColourspace('rgb16');
 
-/** Small files that take the most memory to decode: the largest of each kind that is taken, and some that are not. */
+/** Files that take the most to receive or decode: the largest of each kind that is taken, and some that are not. */
 export const heavyPhotos = {
   taken: {
+    'PNG, 10 MB': () =>
+      sharp(randomBytes(1850 * 1850 * 3), { raw: { width: 1850, height: 1850, channels: 3 } }).png(),
     '16-bit PNG, 49 MP': () => deep(7000).png(),
     'PNG, 15,000 wide': () => plain(15_000, 3300).png(),
     'JPEG, 16,384 wide': () => plain(16_384, 3000, 3).jpeg(),

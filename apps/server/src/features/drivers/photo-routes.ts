@@ -1,8 +1,7 @@
-import multipart from '@fastify/multipart';
+import multipart, { type MultipartFile } from '@fastify/multipart';
 import { fileRoutes, idSchema, limits, photoKindSchema, Refusal } from '@ride/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { requestRates } from '../../http/server-limits';
-import { errorCode } from '../../runtime/error-code';
 import { photosWaiting } from './clean-photo';
 import type { DriversDeps } from './deps';
 import { readPhoto, storePhoto } from './photos';
@@ -12,18 +11,28 @@ const FORM_BYTES = 16 * 1024;
 /** Each holds up to 10 MB while it waits to be decoded. */
 const MOST_WAITING = 12;
 
-async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
+/** A fast link delivers megabytes in one turn of the event loop, unless the reader takes its time. */
+async function readInSteps({ clock }: DriversDeps, { file }: MultipartFile): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  for await (const chunk of file) {
+    chunks.push(chunk);
+    await clock.giveWay();
+  }
+  return Buffer.concat(chunks);
+}
+
+async function receivePhoto(ctx: DriversDeps, request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > limits.photoBytes + FORM_BYTES) {
     throw new Refusal('photo_too_large');
   }
-  try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') throw new Refusal('photo_too_large');
+  const invalid = (): never => {
     throw Refusal.ofField('photo', 'invalid');
-  }
-  throw Refusal.ofField('photo', 'required');
+  };
+  const part = await request.file({ throwFileSizeLimit: false }).catch(invalid);
+  if (!part) throw Refusal.ofField('photo', 'required');
+  const bytes = await readInSteps(ctx, part).catch(invalid);
+  if (part.file.truncated) throw new Refusal('photo_too_large');
+  return bytes;
 }
 
 export async function mountPhotoRoutes(app: FastifyInstance, ctx: DriversDeps): Promise<void> {
@@ -38,7 +47,7 @@ export async function mountPhotoRoutes(app: FastifyInstance, ctx: DriversDeps): 
     async (request) => {
       const kind = photoKindSchema.safeParse(request.params.kind).data;
       if (!kind) throw Refusal.ofField('kind', 'invalid');
-      const bytes = await receivePhoto(request);
+      const bytes = await receivePhoto(ctx, request);
       if (photosWaiting() >= MOST_WAITING) throw new Refusal('unavailable');
       return { id: await storePhoto(ctx, request.user.id, kind, bytes) };
     },

@@ -197,7 +197,7 @@ test('the docs state the limits that the server has', () => {
     Sockets: [serverLimits.socketsPerUser],
     'Place search': [rate.searchPlaces],
     Pings: [rate.sendPing, serverLimits.socketPingsPerMinute],
-    'Quotes; new drop-off quotes': [rate.createQuote, rate.quoteDropoff],
+    'Quotes; new drop-offs and their quotes': [rate.createQuote, rate.quoteDropoff],
     Bookings: [rate.bookRide],
     'Photo uploads': [rates.photoUploads],
     'Applications; reports; new cards': [rate.applyToDrive, rate.sendReport, rate.startCardSetup],

@@ -136,7 +136,7 @@ test('a new driver and a new rider complete a paid and rated ride', async () => 
   expect(total).toBeLessThanOrEqual(estimate * 1.2);
   const charged = rider.getByLabel(/^Charged to the card/);
   expect(centsIn(await charged.getAttribute('aria-label'))).toBe(total);
-  expect(centsIn(await driver.getByTestId('receipt-total').textContent())).toBeLessThan(total);
+  expect(centsIn(await driver.getByTestId('receipt-payout').textContent())).toBeLessThan(total);
   await photograph(rider, 'rider-receipt');
   await photograph(driver, 'driver-receipt');
   await rider.getByRole('radio', { name: '5 stars' }).click();

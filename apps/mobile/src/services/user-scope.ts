@@ -77,6 +77,7 @@ export async function enterUserScope(userId: string): Promise<() => void> {
       bookingKey,
     })),
   ];
+  if (!unfinishedRide(useLive.getState())) useLive.setState({ ride: null });
   await importOldQueues(userId).catch(reportCrash);
   stops.push(startRideAlerts(), startDuty(), startConversationSync(), startLiveSync(), startOutbox());
   return () => {

@@ -12,7 +12,7 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { advanceServerTime } from '@/services/server-time';
+import { advanceServerTime, serverNow } from '@/services/server-time';
 
 export interface LiveState {
   /** The active ride, as rider or driver, or the one that has just ended. */
@@ -64,11 +64,15 @@ export function dismissRide(rideId: string): void {
   if (ride?.id === rideId && !isActive(ride.status)) useLive.setState({ dismissedRideId: rideId });
 }
 
+/** Later, the rider has found another way. */
+const retryOfferedMs = 30 * 60_000;
+
 /** The ride that a restart returns to: an active one, or one that has left the user something to do. */
 export function unfinishedRide({ ride, dismissedRideId }: LiveState): Ride | null {
   if (!ride || ride.id === dismissedRideId) return null;
   const isDriversLast = ride.viewer === 'driver' && ride.status === 'completed';
-  return isActive(ride.status) || ride.status === 'no_driver' || isDriversLast ? ride : null;
+  const mayRetry = ride.status === 'no_driver' && serverNow() - ride.requestedAt < retryOfferedMs;
+  return isActive(ride.status) || mayRetry || isDriversLast ? ride : null;
 }
 
 export function applyRoute(route: LiveRoute): void {

@@ -88,7 +88,7 @@ describe('fares', () => {
       /^Balance from an earlier ride: €3\.00/,
     ])
       expect(screen.getByLabelText(line)).toBeOnTheScreen();
-    expect(screen.getAllByText('Never more than €3.78')).not.toHaveLength(0);
+    expect(screen.getAllByText('Never more than €6.78 with your balance')).not.toHaveLength(0);
     expect(screen.getByText(/waiting \(5\) than drivers are free \(2\)/)).toBeOnTheScreen();
     expect(screen.getByText(/After that it costs €1\.50/)).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('fares', () => {
     phone.server.state.tripSize = { distanceM: 4843, durationS: 720 };
     await openOptions(rider);
     await tap('Fare details');
-    expect(screen.getByLabelText('Distance: €0.97, 4.84 km at €0.20 per km')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance: €0.97, 4.843 km at €0.20 per km')).toBeOnTheScreen();
   });
 
   test('Book waits while the fares are worked out', async () => {

@@ -109,7 +109,7 @@ test('the cash to collect stays until it is dismissed, also after a restart offl
   await enterPin(trip.ride.pin);
   await trip.driveUntil();
   await tap('Complete trip');
-  const { ride, commission } = await trip.receipt();
+  const { ride, commission } = await trip.driver.api.getReceipt({ rideId: trip.rideId });
   await trip.setLink('cut');
   await restartApp();
   expect(screen.getByText('Cash to collect')).toBeOnTheScreen();

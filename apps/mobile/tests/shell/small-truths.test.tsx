@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { givenName } from '@/utils/given-name';
 
-import { launchApp, meanwhile, moveTo, pass, phone, tap, type } from '../support/app';
+import { launchApp, meanwhile, moveTo, pass, phone, quitApp, restartApp, tap, type } from '../support/app';
 import { matchedRide } from '../support/rides';
 import { riderAt } from '../trip/scenes';
 
@@ -47,6 +47,17 @@ test('a receipt says that its driver is gone', async () => {
   await meanwhile(() => driver.api.completeTrip({ rideId, key: 'complete-key', confirmed: true }));
   await pass(100);
   expect(screen.getByText('The driver has deleted their account.')).toBeOnTheScreen();
+});
+
+test('Retry outlasts a restart, but not the hour', async () => {
+  await riderAt('requested', { driverOnline: false });
+  await pass(121_000);
+  await restartApp();
+  expect(screen.getByText('No drivers nearby')).toBeOnTheScreen();
+  await quitApp();
+  await jest.advanceTimersByTimeAsync(3_600_000);
+  await launchApp();
+  expect(screen.queryByText('No drivers nearby')).toBeNull();
 });
 
 test('a week’s title never stands over another week’s figures', async () => {

@@ -1,5 +1,5 @@
 import { openBundledCity } from '@ride/city';
-import { decimalsOf } from '@ride/contract';
+import { decimalsOf, limits } from '@ride/contract';
 import { addCard, cash, MINUTE, startMoneyScene, tapOn } from '@ride/test-kit/money';
 import { hospital, refused, startRideServer, station } from '@ride/test-kit/ride-steps';
 import fc from 'fast-check';
@@ -19,6 +19,8 @@ test.each(['VND', 'COP', 'KWD'])(
     const scene = await startMoneyScene({ city });
     const { rider, operator } = scene;
     const payers = [cash, await addCard(rider)];
+    // The default limit follows the fares, which jump about here.
+    await operator.api.saveDebtLimit({ amount: limits.amount });
     const property = fc.asyncProperty(
       fc.integer({ min: 1, max: 100_000 }),
       fc.array(fc.nat(4000), { minLength: 4, maxLength: 4 }),

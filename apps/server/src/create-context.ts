@@ -20,7 +20,7 @@ import { RideOptions } from './features/ride-options/ride-options';
 import type { RidesDeps } from './features/rides/deps';
 import { Dispatcher } from './features/rides/dispatch/dispatcher';
 import { withdrawOfferFrom } from './features/rides/dispatch/end-offer';
-import { returnToRefundQueue } from './features/rides/flags';
+import { flagDeclinedRefund } from './features/rides/flags';
 import { takeSnapshot } from './features/rides/snapshot';
 import { reportMismatch } from './features/safety/reports';
 import { ServiceSettings } from './features/service/service-settings';
@@ -89,7 +89,12 @@ export async function createContext(config: Config, city: City, overrides: Overr
 
   const gateway = configuredGateway ?? overrides.services?.gateway?.(core) ?? null;
   const rideOptions = new RideOptions(core);
-  const money = { gateway, rideOptions, service: signIn.service, onRefundFailed: returnToRefundQueue };
+  const money = {
+    gateway,
+    rideOptions,
+    service: signIn.service,
+    onRefundFailed: flagDeclinedRefund.bind(null, core),
+  };
   const gatewayCalls = new GatewayCalls({ ...core, ...money });
   const payments = createPayments({ ...core, ...money, gatewayCalls });
 

@@ -29,6 +29,7 @@ export * from './rules/measured-line';
 export * from './rules/messages';
 export * from './rules/money';
 export * from './rules/phone-number';
+export * from './rules/revisions';
 export * from './rules/ride-number';
 export * from './rules/ride-options';
 export * from './rules/ride-states';

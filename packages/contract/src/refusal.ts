@@ -11,6 +11,8 @@ export const refusals = {
   too_many_requests: [429, 'Too many requests. Please wait a moment.'],
   server_error: [500, 'Something went wrong on our side. Please try again.'],
   unavailable: [503, 'The service is unavailable right now. Please try again shortly.'],
+  changed_meanwhile: [409, 'This has changed since you saw it, so nothing was done. Look at it again.'],
+  key_reused: [409, 'Your first try went through, with the details that it had then. This one did not.'],
 
   profile_incomplete: [409, 'Add your name and phone number first.'],
   too_many_places: [409, 'You have saved as many places as you can. Delete one first.'],

@@ -6,6 +6,7 @@ import { SetupError } from '../config/setup-error';
 import { connect } from '../database/connect';
 import { createAccount } from '../features/accounts/create-account';
 import { setBlockedAt } from '../features/accounts/users';
+import { logAction } from '../features/action-log/log-action';
 import {
   endAllSignIns,
   ensureSubject,
@@ -43,6 +44,7 @@ async function addOperator(
     const stores = { db, clock: new Clock(systemTime, console.error), random: systemRandom };
     const { id } = await createAccount(stores, { email, operator: true });
     await setBlockedAt(db, id, null);
+    await logAction(stores, db, { operatorId: id, action: 'operator.added', targetId: id });
     console.log(`${email} is an operator of the service ${databasePlace(config)}.`);
     if (password !== null) return;
     const link = await issueResetLink(db, originOf(config, config.port), subject);

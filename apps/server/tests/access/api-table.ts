@@ -112,6 +112,7 @@ export const apiTable: Record<RouteName, Row> = {
   markMessagesSeen: bothSides(onRide({ upTo: 1 }), 'matched'),
   getCallRoute: bothSides(onRide(), 'matched'),
   raiseSos: bothSides(onRide({ position: point }), 'matched'),
+  listReportAnswers: anyUser(),
   sendReport: bothSides(onRide(report), 'matched'),
 
   getDriverProfile: anyUser(),
@@ -137,6 +138,7 @@ export const apiTable: Record<RouteName, Row> = {
   rejectDriver: operators(driverWho('pending')),
   suspendDriver: operators(driverWho('approved')),
   reinstateDriver: operators(driverWho('suspended')),
+  reconsiderDriver: operators(driverWho('approved')),
   listUsers: operators(given({ query: 'Number' })),
   setUserBlocked: operators(onDriver({ blocked: true })),
   issueResetLink: operators(onDriver()),
@@ -174,9 +176,20 @@ export const apiTable: Record<RouteName, Row> = {
   setReportStatus: operators(async ({ rider }) => {
     return { ...(await rider.api.sendReport({ ...report, ...key() })), status: 'closed' };
   }),
+  getReport: operators(({ rider }) => rider.api.sendReport({ ...report, ...key() })),
+  answerReport: operators(async ({ rider }) => {
+    return { ...(await rider.api.sendReport({ ...report, ...key() })), answer: 'We have it' };
+  }),
   listRideOutcomes: operators(undefined, 'completed'),
   listBalances: operators(undefined, 'completed'),
   recordSettlement: operators(onDriver({ direction: 'paid', amount: 1 }), 'completed'),
+  listSettlements: operators(onDriver(), 'completed'),
+  reverseSettlement: operators(async ({ driver, operator }) => {
+    const userId = driver.id;
+    await operator.api.recordSettlement({ userId, direction: 'paid', amount: 1, ...key() });
+    const { settlements } = await operator.api.listSettlements({ userId });
+    return { userId, settlementId: settlements[0].id, ...reason };
+  }, 'completed'),
   saveServiceDetails: operators(given({ ...defaultServiceDetails, supportPhone: '030 23125000' })),
   getFirstRun: operators(),
   confirmEmergencyNumber: operators(given({ number: '112' })),

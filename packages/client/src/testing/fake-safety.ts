@@ -13,7 +13,7 @@ function fileReport(
 }
 
 export const fakeSafety: FakeHandlers<
-  'shareTrip' | 'stopSharing' | 'getCallRoute' | 'raiseSos' | 'sendReport'
+  'shareTrip' | 'stopSharing' | 'getCallRoute' | 'raiseSos' | 'sendReport' | 'listReportAnswers'
 > = {
   shareTrip(state, { rideId }, user) {
     const held = ownRide(state, rideId, user);
@@ -39,4 +39,9 @@ export const fakeSafety: FakeHandlers<
   }),
   sendReport: (state, { rideId, category, text }, { account }) =>
     fileReport(state, { rideId, reporterId: account.id, category, text }),
+  listReportAnswers: (state, _input, { account }) => ({
+    answers: state.reports.flatMap(({ reporterId, answer, rideId = null, ...report }) =>
+      answer && reporterId === account.id ? { ...report, rideId, answer, answeredAt: state.clock.now() } : [],
+    ),
+  }),
 };

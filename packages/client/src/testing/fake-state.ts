@@ -1,15 +1,11 @@
 import {
-  isActive,
-  Refusal,
-  standardOptions,
-  startingFareTable,
-  utcOffsetsOf,
   type Account,
   type DriverLocation,
   type DriverProfile,
   type DropoffQuote,
   type FareTable,
   type FoundPlace,
+  isActive,
   type LatLng,
   type LiveRoute,
   type Offer,
@@ -17,18 +13,23 @@ import {
   type Quote,
   type Rating,
   type Receipt,
+  Refusal,
   type Ride,
   type RideMessage,
   type RideOption,
   type RouteArgs,
   type RouteName,
   type RouteReply,
+  type SafetyReport,
   type SavedCard,
   type SavedPlace,
   type ServerEventName,
   type ServerEventPayload,
   type ServiceInfo,
+  standardOptions,
+  startingFareTable,
   type TripSize,
+  utcOffsetsOf,
 } from '@ride/contract';
 
 export interface FakeClock {
@@ -136,8 +137,14 @@ export class FakeState {
   readonly rides = new Map<string, FakeRide>();
   readonly quotes = new Map<string, Quote>();
   readonly dropoffQuotes = new Map<string, DropoffQuote>();
-  readonly reports: { id: string; reporterId: string; category: string; text: string; rideId?: string }[] =
-    [];
+  readonly reports: {
+    id: string;
+    reporterId: string;
+    category: SafetyReport['category'];
+    text: string;
+    rideId?: string;
+    answer?: string;
+  }[] = [];
   private lastId = 0;
 
   constructor(

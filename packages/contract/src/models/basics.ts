@@ -7,8 +7,11 @@ export const instantSchema = z.number();
 /** Minor units of the city's currency. */
 export const amountSchema = z.int();
 export const positiveAmountSchema = z.int().min(1).max(limits.amount);
-/** Chosen by the client. Sending the same key again has no second effect. */
+/** Chosen by the client. Sending the same key again has no second effect, and with other details is refused. */
 export const idempotencyKeySchema = z.string().regex(/^[\w-]{8,64}$/, 'invalid');
+
+/** On an operator's change: the `revisionOf` what they were looking at. */
+export const seen = { seen: idSchema.optional() };
 
 export const pointSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 /** A point in a query string, where numbers arrive as text. */

@@ -56,6 +56,7 @@ const statementLineSchema = z.object({
     'cash_not_received',
     'paid_out',
     'paid_in',
+    'settlement_reversed',
   ]),
   amount: amountSchema,
 });

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { accountSchema } from './account';
-import { amountSchema, idSchema, instantSchema, vehicleTypeSchema } from './basics';
+import { amountSchema, idSchema, instantSchema, pointSchema, vehicleTypeSchema } from './basics';
 import { driverProfileSchema, driverStatusSchema } from './driver';
 import { fareTableSchema } from './fare';
 import { rideMessageSchema } from './message';
 import { receiptSchema, refundFlags, tripSchema } from './ride';
 import { rideOptionSchema } from './ride-option';
+import { safetyReportSchema } from './safety';
 
 export const driverRecordSchema = driverProfileSchema.extend({
   userId: idSchema,
@@ -59,6 +60,7 @@ const reviewFlags = [
   'rider_cancels_often',
   'driver_cancels_often',
   'returning_user',
+  'refund_declined',
 ] as const;
 export const rideFlagSchema = z.enum([...reviewFlags, ...refundFlags]);
 export type RideFlag = z.infer<typeof rideFlagSchema>;
@@ -93,6 +95,9 @@ export const rideRecordSchema = receiptSchema.omit({ rating: true, feeReview: tr
       operatorName: z.string().nullable(),
     }),
   ),
+  /** While the ride has a driver: the latest position, when it was taken, and the way there as an encoded line. */
+  vehicle: pointSchema.extend({ at: instantSchema, trail: z.string() }).nullable(),
+  reports: z.array(safetyReportSchema),
   timeline: z.array(z.object({ at: instantSchema, event: z.string(), detail: z.string().nullable() })),
   /** With every driver that the ride has had, oldest first. */
   messages: z.array(rideMessageSchema.extend({ driverName: z.string().nullable() })),
@@ -124,6 +129,14 @@ export const driverBalanceSchema = z.object({
 });
 export type DriverBalance = z.infer<typeof driverBalanceSchema>;
 
+export const settlementSchema = z.object({
+  id: z.int(),
+  at: instantSchema,
+  direction: z.enum(['paid', 'received']),
+  amount: amountSchema,
+});
+export type Settlement = z.infer<typeof settlementSchema>;
+
 /** What an operator sets in a fare table. */
 export const fareFiguresSchema = fareTableSchema.omit({ vehicleType: true, currency: true });
 export type FareFigures = z.infer<typeof fareFiguresSchema>;
@@ -140,6 +153,9 @@ export const operatorActionSchema = z.object({
   /** The user concerned: the target, a ride's rider, or a report's author. */
   person: z.object({ id: idSchema, name: z.string().nullable(), email: z.string().nullable() }).nullable(),
   rideId: idSchema.nullable(),
+  reportId: idSchema.nullable(),
+  /** What the gateway has not yet given back of a refund, or has declined to. */
+  unpaid: z.object({ pending: amountSchema, declined: amountSchema }).nullable(),
   /** As stored. `money`, `fares` and `note` are its parts. */
   detail: z.string().nullable(),
   money: z.object({ amount: amountSchema, currency: z.string() }).nullable(),

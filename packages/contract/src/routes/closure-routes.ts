@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { emptySchema, idSchema, instantSchema, pointSchema } from '../models/basics';
+import { emptySchema, idSchema, instantSchema, pointSchema, seen } from '../models/basics';
 import { route } from './define';
 
 const stretchSchema = z.object({
@@ -41,14 +41,19 @@ export const closureRoutes = {
     'operator',
     'PUT /operator/closures/:closureId',
     'Close a stretch in both directions, under an id of your choice',
-    z.object({ closureId: idSchema, points, endsAt: z.int().max(LATEST_END).nullable().default(null) }),
+    z.object({
+      ...seen,
+      closureId: idSchema,
+      points,
+      endsAt: z.int().max(LATEST_END).nullable().default(null),
+    }),
     closureSchema,
   ),
   reopenStreet: route(
     'operator',
     'DELETE /operator/closures/:closureId',
     'Reopen a closed street',
-    z.object({ closureId: idSchema }),
+    z.object({ ...seen, closureId: idSchema }),
     emptySchema,
   ),
 };

@@ -7,6 +7,7 @@ import {
   idSchema,
   lineSchema,
   positiveAmountSchema,
+  seen,
 } from '../models/basics';
 import { debtLimitSchema, linkedAccountSchema, rideRecordSchema } from '../models/operator';
 import { walletSchema } from '../models/payment';
@@ -36,7 +37,7 @@ export const fairPlayRoutes = {
     'operator',
     'PUT /operator/rides/:rideId/fare',
     'Set the fare of a flagged ride, or approve its held part. `from` is the fare that the operator saw',
-    rideId.extend({ fare: amountSchema.min(0).max(limits.amount), from: amountSchema, reason }),
+    rideId.extend({ ...seen, fare: amountSchema.min(0).max(limits.amount), from: amountSchema, reason }),
     rideRecordSchema,
   ),
   recordBalancePaid: route(
@@ -44,6 +45,7 @@ export const fairPlayRoutes = {
     'POST /operator/rides/:rideId/balance-payments',
     "Record that this ride's rider paid towards their balance, to the operator or to this ride's driver",
     rideId.extend({
+      ...seen,
       amount: positiveAmountSchema,
       paidTo: z.enum(['operator', 'driver']),
       reason,
@@ -62,7 +64,7 @@ export const fairPlayRoutes = {
     'operator',
     'PUT /operator/debt-limit',
     'Set that limit. Null goes back to the default, which follows the fares',
-    z.object({ amount: positiveAmountSchema.nullable() }),
+    z.object({ ...seen, amount: positiveAmountSchema.nullable() }),
     debtLimitSchema,
   ),
   listLinkedAccounts: route(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emptySchema, idSchema } from '../models/basics';
+import { emptySchema, idSchema, seen } from '../models/basics';
 import { operatorPlaceSchema } from '../models/place';
 import { route } from './define';
 
@@ -15,14 +15,14 @@ export const operatorPlaceRoutes = {
     'operator',
     'PUT /operator/places/:placeId',
     'Add a place under an id of your choice, or change it',
-    operatorPlaceSchema.omit({ id: true }).extend({ placeId: idSchema }),
+    operatorPlaceSchema.omit({ id: true }).extend({ placeId: idSchema }).extend(seen),
     operatorPlaceSchema,
   ),
   deleteOperatorPlace: route(
     'operator',
     'DELETE /operator/places/:placeId',
     "Delete one of the operator's places",
-    z.object({ placeId: idSchema }),
+    z.object({ ...seen, placeId: idSchema }),
     emptySchema,
   ),
 };

@@ -10,6 +10,7 @@ import {
   pageSchema,
   paragraphSchema,
   positiveAmountSchema,
+  seen,
 } from '../models/basics';
 import { driverStatusSchema } from '../models/driver';
 import { fareTableSchema } from '../models/fare';
@@ -18,20 +19,19 @@ import {
   driverRecordSchema,
   fareTableRecordSchema,
   operatorActionSchema,
+  rideOutcomeSchema,
   rideRecordSchema,
   rideRowSchema,
+  settlementSchema,
   userRecordSchema,
-  rideOutcomeSchema,
 } from '../models/operator';
 import { optionIdsSchema } from '../models/ride-option';
-import { safetyReportSchema } from '../models/safety';
 import { route } from './define';
 
 const userId = z.object({ userId: idSchema });
 const rideId = z.object({ rideId: idSchema });
 const reason = lineSchema(limits.commentLength);
 const search = cursorSchema.extend({ query: paragraphSchema(limits.listFilterLength).optional() });
-const reportStatus = safetyReportSchema.shape.status;
 
 export const operatorRoutes = {
   getOverview: route(
@@ -61,28 +61,35 @@ export const operatorRoutes = {
     'operator',
     'POST /operator/drivers/:userId/approve',
     'Approve the application that was sent at `appliedAt`',
-    userId.extend({ appliedAt: instantSchema, optionIds: optionIdsSchema.optional() }),
+    userId.extend({ ...seen, appliedAt: instantSchema, optionIds: optionIdsSchema.optional() }),
     driverRecordSchema,
   ),
   rejectDriver: route(
     'operator',
     'POST /operator/drivers/:userId/reject',
     'Reject an application',
-    userId.extend({ reason }),
+    userId.extend({ ...seen, reason }),
     driverRecordSchema,
   ),
   suspendDriver: route(
     'operator',
     'POST /operator/drivers/:userId/suspend',
     'Suspend a driver',
-    userId.extend({ reason }),
+    userId.extend({ ...seen, reason }),
     driverRecordSchema,
   ),
   reinstateDriver: route(
     'operator',
     'POST /operator/drivers/:userId/reinstate',
     'End a suspension',
-    userId,
+    userId.extend(seen),
+    driverRecordSchema,
+  ),
+  reconsiderDriver: route(
+    'operator',
+    'POST /operator/drivers/:userId/reconsider',
+    'Take back an approval or a rejection, so that the application waits again',
+    userId.extend(seen),
     driverRecordSchema,
   ),
 
@@ -97,7 +104,7 @@ export const operatorRoutes = {
     'operator',
     'PUT /operator/users/:userId/blocked',
     'Block or unblock a user',
-    userId.extend({ blocked: z.boolean() }),
+    userId.extend({ ...seen, blocked: z.boolean() }),
     userRecordSchema,
   ),
   issueResetLink: route(
@@ -119,7 +126,7 @@ export const operatorRoutes = {
     'operator',
     'PUT /operator/fares/:vehicleType',
     "Save and confirm a standard option's fare table",
-    fareTableSchema.omit({ currency: true }),
+    fareTableSchema.omit({ currency: true }).extend(seen),
     fareTableRecordSchema,
   ),
 
@@ -141,51 +148,36 @@ export const operatorRoutes = {
     'operator',
     'POST /operator/rides/:rideId/refunds',
     'Give money back',
-    rideId.extend({ amount: positiveAmountSchema, reason, key: idempotencyKeySchema }),
+    rideId.extend({ ...seen, amount: positiveAmountSchema, reason, key: idempotencyKeySchema }),
     rideRecordSchema,
   ),
   waiveBalance: route(
     'operator',
     'POST /operator/rides/:rideId/waive',
     "Waive the balance due of this ride's rider",
-    rideId.extend({ reason }),
+    rideId.extend({ ...seen, reason }),
     rideRecordSchema,
   ),
   billDistance: route(
     'operator',
     'POST /operator/rides/:rideId/bill-distance',
     'Bill what was driven before a cancel',
-    rideId,
+    rideId.extend(seen),
     rideRecordSchema,
   ),
   endRide: route(
     'operator',
     'POST /operator/rides/:rideId/end',
     'Complete or cancel a stuck ride',
-    rideId.extend({ outcome: z.enum(['complete', 'cancel']), reason }),
+    rideId.extend({ ...seen, outcome: z.enum(['complete', 'cancel']), reason }),
     rideRecordSchema,
   ),
   clearFlags: route(
     'operator',
     'POST /operator/rides/:rideId/clear-flags',
     'Take a ride off the queues',
-    rideId,
+    rideId.extend(seen),
     rideRecordSchema,
-  ),
-
-  listReports: route(
-    'operator',
-    'GET /operator/reports',
-    'Safety reports, SOS first',
-    cursorSchema.extend({ status: reportStatus }),
-    pageSchema(safetyReportSchema),
-  ),
-  setReportStatus: route(
-    'operator',
-    'PUT /operator/reports/:reportId/status',
-    'Close or reopen a report',
-    z.object({ reportId: idSchema, status: reportStatus }),
-    safetyReportSchema,
   ),
 
   listRideOutcomes: route(
@@ -208,6 +200,7 @@ export const operatorRoutes = {
     'POST /operator/balances/:userId/settlements',
     'Record money paid to or received from a driver',
     userId.extend({
+      ...seen,
       direction: z.enum(['paid', 'received']),
       amount: positiveAmountSchema,
       note: paragraphSchema(limits.commentLength).optional(),
@@ -215,12 +208,33 @@ export const operatorRoutes = {
     }),
     driverBalanceSchema,
   ),
+  listSettlements: route(
+    'operator',
+    'GET /operator/balances/:userId/settlements',
+    "A driver's latest settlements that have not been reversed",
+    userId,
+    z.object({ settlements: z.array(settlementSchema) }),
+  ),
+  reverseSettlement: route(
+    'operator',
+    'POST /operator/balances/:userId/reversals',
+    'Take back a settlement that was recorded in error',
+    userId.extend({ ...seen, settlementId: z.int(), reason }),
+    driverBalanceSchema,
+  ),
 
   listActions: route(
     'operator',
     'GET /operator/actions',
-    "The log of operators' actions",
-    cursorSchema,
+    "The log of operators' actions: all, or those of one kind, by one operator or about one thing",
+    cursorSchema.extend({
+      action: z
+        .string()
+        .regex(/^[a-z_.]{1,64}$/, 'invalid')
+        .optional(),
+      operatorId: idSchema.optional(),
+      targetId: idSchema.optional(),
+    }),
     pageSchema(operatorActionSchema),
   ),
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emptySchema, idSchema } from '../models/basics';
+import { emptySchema, idSchema, seen } from '../models/basics';
 import { driverProfileSchema } from '../models/driver';
 import {
   driverRecordSchema,
@@ -37,21 +37,21 @@ export const optionRoutes = {
     'operator',
     'PUT /operator/ride-options/:optionId',
     'Add or change an option. A new one is offered once its fares are saved',
-    rideOptionRecordSchema.omit({ fares: true }),
+    rideOptionRecordSchema.omit({ fares: true }).extend(seen),
     rideOptionRecordSchema,
   ),
   saveOptionFares: route(
     'operator',
     'PUT /operator/ride-options/:optionId/fares',
     "Save and confirm an option's fare table",
-    fareFiguresSchema.extend({ optionId: idSchema }),
+    fareFiguresSchema.extend({ ...seen, optionId: idSchema }),
     fareTableRecordSchema,
   ),
   allowOptions: route(
     'operator',
     'PUT /operator/drivers/:userId/options',
     "Say which options a driver's vehicle may serve",
-    z.object({ userId: idSchema, optionIds: optionIdsSchema }),
+    z.object({ ...seen, userId: idSchema, optionIds: optionIdsSchema }),
     driverRecordSchema,
   ),
 };

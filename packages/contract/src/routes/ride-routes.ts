@@ -181,7 +181,7 @@ export const safetyRoutes = {
     'user',
     'POST /rides/:rideId/sos',
     'Raise an urgent report',
-    rideId.extend({ key: idempotencyKeySchema, position: pointSchema.nullable(), positionAgeMs: ageSchema }),
+    tap.extend({ position: pointSchema.nullable(), positionAgeMs: ageSchema }),
     z.object({ reportId: idSchema, tripUrl: z.string().nullable() }),
   ),
   sendReport: route(

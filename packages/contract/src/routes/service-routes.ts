@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emptySchema, idSchema, lineSchema } from '../models/basics';
+import { emptySchema, idSchema, lineSchema, seen } from '../models/basics';
 import { userRecordSchema } from '../models/operator';
 import { firstRunSchema, serviceDetailsSchema, typedServiceDetailsSchema } from '../models/service';
 import { route } from './define';
@@ -16,7 +16,7 @@ export const serviceRoutes = {
     'operator',
     'PUT /operator/service',
     "Set the service's name, support contact, terms and privacy policy",
-    typedServiceDetailsSchema,
+    typedServiceDetailsSchema.extend(seen),
     serviceDetailsSchema,
   ),
   getFirstRun: route(
@@ -37,7 +37,7 @@ export const serviceRoutes = {
     'operator',
     'POST /operator/users/:userId/free-email',
     'Take its email from an account, so that the owner of the address can sign up',
-    z.object({ userId: idSchema }),
+    z.object({ ...seen, userId: idSchema }),
     userRecordSchema,
   ),
 };

@@ -8,6 +8,7 @@ import { operatorPlaceRoutes } from './operator-place-routes';
 import { messageRoutes } from './message-routes';
 import { operatorRoutes } from './operator-routes';
 import { optionRoutes } from './option-routes';
+import { reportRoutes } from './report-routes';
 import { rideRoutes, safetyRoutes } from './ride-routes';
 import { serviceRoutes } from './service-routes';
 
@@ -19,6 +20,7 @@ export const routes = {
   ...rideRoutes,
   ...messageRoutes,
   ...safetyRoutes,
+  ...reportRoutes,
   ...driverRoutes,
   ...operatorRoutes,
   ...operatorPlaceRoutes,

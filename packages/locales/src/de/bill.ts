@@ -51,6 +51,7 @@ export const bill: typeof english = {
       debt_collected: 'Bar kassierte Schulden des Fahrgasts',
       cash_not_received: 'Nicht erhaltenes Bargeld',
       paid_out: 'An dich gezahlt',
+      settlement_reversed: 'Ausgleich storniert',
       paid_in: 'Von dir gezahlt',
     },
     balance: 'Saldo',

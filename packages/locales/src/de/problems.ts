@@ -45,6 +45,9 @@ export const problems: typeof english = {
     nothing_due: 'Hier ist nichts offen.',
     ride_active: 'Beende oder storniere zuerst deine laufende Fahrt.',
     ride_ended: 'Diese Fahrt ist schon beendet.',
+    changed_meanwhile:
+      'Das hat sich inzwischen geändert, daher ist nichts passiert. Sieh es dir noch einmal an.',
+    key_reused: 'Dein erster Versuch ist mit den damaligen Angaben angekommen. Dieser nicht.',
     wrong_ride_state: 'Dieser Schritt passt nicht zum Stand der Fahrt.',
     offer_gone: 'Diese Anfrage ist nicht mehr verfügbar.',
     wrong_pin: 'Die PIN ist falsch. Frag den Fahrgast noch einmal.',

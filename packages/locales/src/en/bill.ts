@@ -49,6 +49,7 @@ export const bill = {
       debt_collected: 'Rider’s debt that you took in cash',
       cash_not_received: 'Cash you did not get',
       paid_out: 'Paid to you',
+      settlement_reversed: 'Settlement reversed',
       paid_in: 'Paid by you',
     },
     balance: 'Balance',

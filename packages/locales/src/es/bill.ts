@@ -51,6 +51,7 @@ export const bill: typeof english = {
       debt_collected: 'Deuda del pasajero que cobraste',
       cash_not_received: 'Efectivo que no recibiste',
       paid_out: 'Te pagaron',
+      settlement_reversed: 'Liquidación anulada',
       paid_in: 'Pagaste',
     },
     balance: 'Saldo',

@@ -42,6 +42,8 @@ export const problems: typeof english = {
     nothing_due: 'Aquí no hay nada pendiente.',
     ride_active: 'Primero termina o cancela tu viaje actual.',
     ride_ended: 'Este viaje ya terminó.',
+    changed_meanwhile: 'Esto cambió desde que lo viste, así que no se hizo nada. Revísalo de nuevo.',
+    key_reused: 'Tu primer intento se realizó con los datos de entonces. Este no.',
     wrong_ride_state: 'Ese paso no corresponde al estado del viaje.',
     offer_gone: 'Esta solicitud ya no está disponible.',
     wrong_pin: 'El PIN es incorrecto. Pídeselo de nuevo al pasajero.',

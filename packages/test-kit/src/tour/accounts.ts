@@ -39,6 +39,7 @@ async function applyAndReview(tour: Tour, applicant: TourUser, operator: TourUse
   await applicant.call('getDriverProfile', {});
   await operator.call('getDriver', user);
   await operator.call('rejectDriver', { ...user, reason: 'The photo is blurred' });
+  await operator.call('reconsiderDriver', user);
   const { appliedAt } = await applicant.api.applyToDrive(application);
   await operator.call('approveDriver', { ...user, appliedAt });
   await operator.call('allowOptions', { ...user, optionIds: ['bike'] });

@@ -17,6 +17,9 @@ async function staySafe(tour: Tour, scene: RideScene, operator: TourUser): Promi
     body: new URLSearchParams({ from: rider.account.phone, to: number }),
   });
   const { reportId } = await rider.call('raiseSos', { ...scene.tap(), position: null });
+  await operator.call('getReport', { reportId });
+  await operator.call('answerReport', { reportId, answer: 'We have called you.' });
+  await rider.call('listReportAnswers', {});
   await operator.call('setReportStatus', { reportId, status: 'closed' });
   const report = { category: 'other', text: 'The seat belt is broken.' } as const;
   await rider.call('sendReport', { ...scene.tap(), ...report });
@@ -56,6 +59,9 @@ async function rideByCard(tour: Tour, scene: RideScene, operator: TourUser): Pro
     key: randomUUID(),
   } as const;
   await operator.call('recordSettlement', settlement);
+  const { userId } = settlement;
+  const { settlements } = await operator.call('listSettlements', { userId });
+  await operator.call('reverseSettlement', { userId, settlementId: settlements[0].id, reason: 'Mistyped' });
   await rider.call('deleteAccount', {});
 }
 

@@ -17,6 +17,7 @@ const flagLabels: Record<RideFlag, string> = {
   rider_cancels_often: 'Rider keeps cancelling or not showing',
   driver_cancels_often: 'Driver’s rides keep being cancelled',
   returning_user: 'Linked to a blocked or indebted account',
+  refund_declined: 'The gateway declined a refund',
   driver_no_progress: 'Driver was not on the way',
   driver_silent: 'Driver was out of contact',
   driver_arrived_far: 'Driver tapped Arrived far away',

@@ -9,11 +9,11 @@ import type { Sender, SosEntry } from './store';
 
 export const sosSender: Sender<SosEntry> = {
   lane: 'sos',
-  async send({ rideId, key, position: whenRaised }) {
+  async send({ rideId, key, at, position: whenRaised }) {
     const known = freshestPosition(rideId, whenRaised);
     const position = known && { lat: known.lat, lng: known.lng };
     const positionAgeMs = known ? Math.max(0, serverNow() - known.at) : 0;
-    await api.raiseSos({ rideId, key, position, positionAgeMs });
+    await api.raiseSos({ rideId, key, position, positionAgeMs, tapAgeMs: Math.max(0, serverNow() - at) });
     useSos.setState({ deliveredFor: rideId });
     // An SOS opens a trip link, which the text to the contact needs even if the socket is down.
     void resync();

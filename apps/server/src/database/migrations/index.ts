@@ -24,6 +24,7 @@ import { lateTapsMigration } from './150-late-taps';
 import { statementsMigration } from './155-statements';
 import { messagesMigration } from './160-messages';
 import { serviceSettingsMigration } from './170-service-settings';
+import { operatorActionsMigration } from './180-operator-actions';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -52,4 +53,5 @@ export const migrations: Record<string, Migration> = {
   '155-statements': statementsMigration,
   '160-messages': messagesMigration,
   '170-service-settings': serviceSettingsMigration,
+  '180-operator-actions': operatorActionsMigration,
 };

@@ -8,5 +8,7 @@ export interface ActionLogTables {
     action: string;
     targetId: string | null;
     detail: string | null;
+    /** A refund's, whose outcome is looked up when the log is read. */
+    adjustmentId: string | null;
   };
 }

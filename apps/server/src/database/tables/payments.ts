@@ -81,6 +81,7 @@ interface AdjustmentsTable {
   userId: string;
   operatorId: string;
   note: string | null;
+  requestDigest: string | null;
 }
 
 export type LedgerAccount =

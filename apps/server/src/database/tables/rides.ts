@@ -121,6 +121,8 @@ export interface RideEventTable {
   actorId: string | null;
   /** The idempotency key of the tap that caused it. */
   tapKey: string | null;
+  /** Of the tap or the booking, to tell a repeat from another request under the same key. */
+  requestDigest: string | null;
 }
 
 export interface RideFlagRow {

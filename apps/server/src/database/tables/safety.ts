@@ -6,6 +6,11 @@ export interface SafetyTables {
     reporterId: string;
     key: string;
     rideId: string | null;
+    /** The ride's driver and plate when the report was raised. */
+    driverId: string | null;
+    plate: string | null;
+    answer: string | null;
+    answeredAt: number | null;
     category: SafetyReport['category'];
     text: string;
     /** Set while an open report names a deleted person: the same text without them. */

@@ -8,6 +8,7 @@ export interface Action {
   targetId?: string;
   /** What the operator typed, or a line from `detail.ts`. Never a name: those are looked up when the log is read. */
   detail?: string;
+  adjustmentId?: string;
 }
 
 /** Call it in the transaction that makes the change, so that neither exists without the other. */

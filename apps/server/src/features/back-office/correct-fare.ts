@@ -9,6 +9,7 @@ import { changeRide } from '../rides/change-ride';
 import { clearFlags } from '../rides/flags';
 import { lockRide } from '../rides/ride-rows';
 import type { BackOfficeDeps } from './deps';
+import { assertRideSeen } from './ride-record';
 
 /** The doubts that setting the fare answers. */
 const fareFlags: RideFlag[] = [
@@ -23,11 +24,12 @@ const fareFlags: RideFlag[] = [
 /** Also decides on a held part: whatever of it the new fare leaves out is dropped. */
 export function correctFare(
   ctx: BackOfficeDeps,
-  { rideId, fare, from, reason }: RouteArgs<'correctFare'>,
+  { rideId, fare, from, reason, seen }: RouteArgs<'correctFare'>,
   operatorId: string,
 ): Promise<void> {
   return transact(ctx, async (tx) => {
     const ride = await lockRide(tx, rideId);
+    await assertRideSeen(tx, ride, seen);
     const ceiling = await correctableUpTo(tx.db, ride);
     if (ceiling === null)
       throw new Refusal('wrong_ride_state', {

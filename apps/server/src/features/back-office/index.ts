@@ -1,7 +1,7 @@
 import type { RideRecord } from '@ride/contract';
 import type { Feature } from '../../core/feature';
 import type { Caller } from '../../runtime/caller';
-import { listBalances, recordSettlement } from './balances';
+import { listBalances } from './balances';
 import { correctFare } from './correct-fare';
 import type { BackOfficeDeps } from './deps';
 import { eraseNotes } from './erase-notes';
@@ -18,6 +18,7 @@ import {
 import { listRides } from './ride-list';
 import { readRideRecord } from './ride-record';
 import { serviceHandlers } from './service-handlers';
+import { settlementHandlers } from './settlements';
 import { userHandlers } from './user-handlers';
 
 function thenShowRide<Input extends { rideId: string }>(
@@ -33,6 +34,7 @@ function thenShowRide<Input extends { rideId: string }>(
 export const backOfficeFeature: Feature<BackOfficeDeps> = {
   routes: {
     ...serviceHandlers,
+    ...settlementHandlers,
     ...userHandlers,
     getOverview: (ctx) => readOverview(ctx),
     listRides,
@@ -45,7 +47,6 @@ export const backOfficeFeature: Feature<BackOfficeDeps> = {
     endRide: thenShowRide(endRide),
     clearFlags: thenShowRide(clearAllFlags),
     listBalances: (ctx, { cursor }) => listBalances(ctx.db, cursor),
-    recordSettlement: (ctx, input, user) => recordSettlement(ctx, input, user.id),
   },
 
   http: serveLedgerCsv,

@@ -1,15 +1,23 @@
-import { Refusal, serviceDetailsSchemaFor } from '@ride/contract';
+import { assertSeen, Refusal, revisionOf, serviceDetailsSchemaFor } from '@ride/contract';
 import type { Handlers } from '../../core/feature';
+import { lockTable } from '../../database/portable';
 import { transact } from '../../database/transact';
 import { parseInput } from '../../http/parse-input';
 import { describeAmount } from '../action-log/detail';
 import { type Action, logAction } from '../action-log/log-action';
 import { readDebtLimit } from '../payments/debt-limit';
-import { saveSettings, type Settings } from '../service/service-settings';
+import { readSettings, saveSettings, type Settings } from '../service/service-settings';
 import type { BackOfficeDeps } from './deps';
 
-async function save(ctx: BackOfficeDeps, changes: Partial<Settings>, action: Action): Promise<void> {
+async function save(
+  ctx: BackOfficeDeps,
+  changes: Partial<Settings>,
+  action: Action,
+  check?: (current: Settings) => void,
+): Promise<void> {
   await transact(ctx, async ({ db }) => {
+    await lockTable(db, 'service_settings');
+    check?.(await readSettings(db));
     await saveSettings(db, changes);
     await logAction(ctx, db, action);
   });
@@ -17,9 +25,11 @@ async function save(ctx: BackOfficeDeps, changes: Partial<Settings>, action: Act
 }
 
 export const serviceHandlers: Handlers<BackOfficeDeps> = {
-  async saveServiceDetails(ctx, typed, operator) {
+  async saveServiceDetails(ctx, { seen, ...typed }, operator) {
     const details = parseInput(serviceDetailsSchemaFor(ctx.city.info.country), typed);
-    await save(ctx, details, { operatorId: operator.id, action: 'service.saved' });
+    await save(ctx, details, { operatorId: operator.id, action: 'service.saved' }, (current) =>
+      assertSeen(seen, revisionOf.service(current)),
+    );
     return details;
   },
 
@@ -32,11 +42,20 @@ export const serviceHandlers: Handlers<BackOfficeDeps> = {
 
   getDebtLimit: readDebtLimit,
 
-  async saveDebtLimit(ctx, { amount }, operator) {
+  async saveDebtLimit(ctx, { amount, seen }, operator) {
     const action = amount
       ? { action: 'debt_limit.saved', detail: describeAmount(ctx, amount) }
       : { action: 'debt_limit.reset' };
-    await save(ctx, { driverDebtLimit: String(amount ?? '') }, { operatorId: operator.id, ...action });
+    await save(
+      ctx,
+      { driverDebtLimit: String(amount ?? '') },
+      { operatorId: operator.id, ...action },
+      ({ driverDebtLimit }) =>
+        assertSeen(
+          seen,
+          revisionOf.debtLimit({ amount: Number(driverDebtLimit), isDefault: !driverDebtLimit }),
+        ),
+    );
     return readDebtLimit(ctx);
   },
 

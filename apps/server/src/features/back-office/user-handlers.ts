@@ -1,6 +1,7 @@
-import { Refusal, type UserRecord } from '@ride/contract';
+import { assertSeen, Refusal, revisionOf, type UserRecord } from '@ride/contract';
 import type { Handlers } from '../../core/feature';
 import type { Db } from '../../database/open-database';
+import type { UserRow } from '../../database/tables/accounts';
 import { transact } from '../../database/transact';
 import { findActiveRide } from '../../shared/ride-queries';
 import { findUsers } from '../accounts/find-users';
@@ -19,6 +20,12 @@ const toUserRecord = (ctx: BackOfficeDeps, row: AccountRow): UserRecord => ({
   onTrip: ctx.liveRides.of(row.id)?.status === 'in_progress',
 });
 
+async function lockSeenUser(db: Db, userId: string, seen: string | undefined): Promise<UserRow> {
+  const user = await lockUser(db, userId);
+  assertSeen(seen, revisionOf.user({ email: user.email, blocked: user.blockedAt !== null }));
+  return user;
+}
+
 /** They outlast the block itself so that a phone can finish its trip, and be told why it is refused. */
 async function endBlockedSignIns(db: Db, userId: string, subject: string): Promise<void> {
   if ((await findActiveRide(db, userId))?.status === 'in_progress') {
@@ -35,10 +42,10 @@ export const userHandlers: Handlers<BackOfficeDeps> = {
     return { items: items.map((row) => toUserRecord(ctx, row)), nextCursor };
   },
 
-  setUserBlocked: (ctx, { userId, blocked }, operator) =>
+  setUserBlocked: (ctx, { userId, blocked, seen }, operator) =>
     transact(ctx, async (tx) => {
       if (userId === operator.id) throw new Refusal('forbidden', { message: 'You can’t block yourself.' });
-      const { blockedAt, authSubject } = await lockUser(tx.db, userId);
+      const { blockedAt, authSubject } = await lockSeenUser(tx.db, userId, seen);
       if (blocked !== (blockedAt !== null)) {
         await setBlockedAt(tx.db, userId, blocked ? ctx.clock.now() : null);
         if (blocked) {
@@ -53,9 +60,9 @@ export const userHandlers: Handlers<BackOfficeDeps> = {
       return toUserRecord(ctx, await getAccountRow(tx.db, userId));
     }),
 
-  freeEmail: (ctx, { userId }, operator) =>
+  freeEmail: (ctx, { userId, seen }, operator) =>
     transact(ctx, async (tx) => {
-      const { authSubject, isOperator } = await lockUser(tx.db, userId);
+      const { authSubject, isOperator } = await lockSeenUser(tx.db, userId, seen);
       if (!authSubject) throw new Refusal('not_found');
       if (isOperator) throw new Refusal('forbidden', { message: 'An operator’s address can’t be freed.' });
       if (await findActiveRide(tx.db, userId))

@@ -1,5 +1,7 @@
-import { type LatLng, limits, Refusal, type RouteReply } from '@ride/contract';
+import { assertSeen, type LatLng, limits, Refusal, revisionOf, type RouteReply } from '@ride/contract';
 import type { Feature } from '../../core/feature';
+import type { Db } from '../../database/open-database';
+import { lockTable } from '../../database/portable';
 import { transact } from '../../database/transact';
 import { logAction } from '../action-log/log-action';
 import type { ClosuresDeps } from './deps';
@@ -7,6 +9,12 @@ import type { ClosuresDeps } from './deps';
 function findStretch({ city }: ClosuresDeps, points: LatLng[]): RouteReply<'findStretch'> {
   const { names, ...stretch } = city.stretchThrough(points);
   return { ...stretch, name: names.join(', ') };
+}
+
+async function assertClosureSeen(db: Db, id: string, seen: string | undefined): Promise<void> {
+  await lockTable(db, 'street_closures');
+  const row = await db.selectFrom('street_closures').selectAll().where('id', '=', id).executeTakeFirst();
+  assertSeen(seen, revisionOf.closure(row));
 }
 
 /** Streets that an operator has closed, which quotes, stops and routes avoid. */
@@ -18,11 +26,12 @@ export const closuresFeature: Feature<ClosuresDeps> = {
 
     findStretch: (ctx, { points }) => findStretch(ctx, points),
 
-    async closeStreet(ctx, { closureId: id, points, endsAt }, user) {
+    async closeStreet(ctx, { closureId: id, points, endsAt, seen }, user) {
       const closedAt = ctx.clock.now();
       if (endsAt !== null && endsAt <= closedAt) throw Refusal.ofField('endsAt', 'invalid');
       const closure = { ...findStretch(ctx, points), id, closedAt, endsAt };
       await transact(ctx, async ({ db }) => {
+        await assertClosureSeen(db, id, seen);
         await db.deleteFrom('street_closures').where('endsAt', '<=', closedAt).execute();
         const others = await db.selectFrom('street_closures').select('id').where('id', '!=', id).execute();
         if (others.length >= limits.closures) throw new Refusal('too_many_closures');
@@ -38,8 +47,9 @@ export const closuresFeature: Feature<ClosuresDeps> = {
       return closure;
     },
 
-    async reopenStreet(ctx, { closureId: id }, user) {
+    async reopenStreet(ctx, { closureId: id, seen }, user) {
       await transact(ctx, async ({ db }) => {
+        await assertClosureSeen(db, id, seen);
         const closure = await db
           .deleteFrom('street_closures')
           .where('id', '=', id)

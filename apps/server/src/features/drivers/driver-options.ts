@@ -1,7 +1,8 @@
-import { Refusal } from '@ride/contract';
+import { assertSeen, Refusal, revisionOf } from '@ride/contract';
 import type { Handlers } from '../../core/feature';
 import type { DriverRow } from '../../database/tables/drivers';
 import { transact, type Tx } from '../../database/transact';
+import { lockUser } from '../accounts/users';
 import { logAction } from '../action-log/log-action';
 import { announceDriver } from './availability';
 import type { DriversDeps } from './deps';
@@ -31,9 +32,11 @@ async function saveOptions(
 }
 
 export const optionHandlers: Handlers<DriversDeps> = {
-  async allowOptions(ctx, { userId, optionIds }, operator) {
+  async allowOptions(ctx, { userId, optionIds, seen }, operator) {
     const driver = await transact(ctx, async (tx) => {
+      const { name } = await lockUser(tx.db, userId);
       const before = await lockDriver(tx, userId);
+      assertSeen(seen, revisionOf.driver({ ...toDriverProfile(before), name }));
       const allowedOptions = allowedOptionsColumn(ctx, before, optionIds);
       if (allowedOptions === allowedOptionsOf(before).join(' ')) return before;
       await logAction(ctx, tx.db, {

@@ -1,4 +1,4 @@
-import { type DriverRecord, type DriverStatus, Refusal } from '@ride/contract';
+import { assertSeen, type DriverRecord, type DriverStatus, Refusal, revisionOf } from '@ride/contract';
 import type { Core } from '../../core/core';
 import type { Handlers } from '../../core/feature';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
@@ -13,14 +13,15 @@ import { announceDriver } from './availability';
 import type { DriversDeps } from './deps';
 import { allowedOptionsColumn } from './driver-options';
 import { toDriverRecords } from './driver-records';
-import { findDriver } from './profiles';
+import { findDriver, toDriverProfile } from './profiles';
 
 const DECISIONS = {
-  approved: { from: 'pending', to: 'approved' },
-  rejected: { from: 'pending', to: 'rejected' },
-  suspended: { from: 'approved', to: 'suspended' },
-  reinstated: { from: 'suspended', to: 'approved' },
-} as const satisfies Record<string, { from: DriverStatus; to: DriverStatus }>;
+  approved: { from: ['pending'], to: 'approved' },
+  rejected: { from: ['pending'], to: 'rejected' },
+  suspended: { from: ['approved'], to: 'suspended' },
+  reinstated: { from: ['suspended'], to: 'approved' },
+  reconsidered: { from: ['approved', 'rejected'], to: 'pending' },
+} as const satisfies Record<string, { from: DriverStatus[]; to: DriverStatus }>;
 
 /** The same decision twice has no second effect. One made on an outdated view is refused. */
 async function decide(
@@ -28,21 +29,22 @@ async function decide(
   decision: keyof typeof DECISIONS,
   {
     userId,
+    seen,
     reason,
     appliedAt,
     optionIds,
-  }: { userId: string; reason?: string; appliedAt?: number; optionIds?: string[] },
+  }: { userId: string; seen?: string; reason?: string; appliedAt?: number; optionIds?: string[] },
   operator: Caller,
 ): Promise<DriverRecord> {
   const { from, to } = DECISIONS[decision];
-  const wentOffline = to === 'suspended';
   const decided = await transact(ctx, async (tx) => {
-    await lockUser(tx.db, userId);
+    const { name } = await lockUser(tx.db, userId);
     const driver = await findDriver(tx.db, userId);
     if (!driver) throw new Refusal('not_found');
+    assertSeen(seen, revisionOf.driver({ ...toDriverProfile(driver), name }));
     if (appliedAt !== undefined && appliedAt !== driver.appliedAt) throw new Refusal('application_changed');
     if (driver.status === to) return driver;
-    if (driver.status !== from) throw new Refusal('application_changed');
+    if (!from.some((status) => status === driver.status)) throw new Refusal('application_changed');
 
     const changed = await tx.db
       .updateTable('driver_profiles')
@@ -52,14 +54,14 @@ async function decide(
         formerName: to === 'approved' ? null : driver.formerName,
         allowedOptions: optionIds && allowedOptionsColumn(ctx, driver, optionIds),
         online: false,
-        offlineReason: wentOffline ? 'suspended' : null,
+        offlineReason: to === 'suspended' ? 'suspended' : null,
       })
       .where('userId', '=', userId)
       .returningAll()
       .executeTakeFirstOrThrow();
     const action = `driver.${decision}`;
     await logAction(ctx, tx.db, { operatorId: operator.id, action, targetId: userId, detail: reason });
-    await announceDriver(ctx, tx, changed, { wentOffline });
+    await announceDriver(ctx, tx, changed, { wentOffline: driver.status === 'approved' });
     return changed;
   }).catch((error: unknown) => {
     throw isUniqueViolation(error) ? new Refusal('plate_taken') : error;
@@ -94,6 +96,7 @@ export const reviewHandlers: Handlers<DriversDeps> = {
   rejectDriver: (ctx, input, operator) => decide(ctx, 'rejected', input, operator),
   suspendDriver: (ctx, input, operator) => decide(ctx, 'suspended', input, operator),
   reinstateDriver: (ctx, input, operator) => decide(ctx, 'reinstated', input, operator),
+  reconsiderDriver: (ctx, input, operator) => decide(ctx, 'reconsidered', input, operator),
 };
 
 export function redactRejectReasons(ctx: Pick<Core, 'clock' | 'db'>, redact: Redactor): AsyncGenerator<void> {

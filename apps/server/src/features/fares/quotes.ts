@@ -28,7 +28,7 @@ import { toRideOption } from '../ride-options/ride-options';
 import type { LiveRide } from '../tracking/live-rides';
 import type { FaresDeps } from './deps';
 import { markersNear } from './nearby';
-import { signToken, verifyToken } from './signed-token';
+import { openToken, signToken, verifyToken } from './signed-token';
 
 const SHORTEST_TRIP_M = 25;
 
@@ -54,6 +54,12 @@ const purposeFor = (riderId: string): string => `options-quote:${riderId}`;
 
 export function readQuote(ctx: Pick<Core, 'clock' | 'secret'>, quoteId: string, riderId: string): QuoteTerms {
   return verifyToken(ctx, purposeFor(riderId), quoteId);
+}
+
+/** The trip that a quote is for, even once it has expired. */
+export function quotedTrip(ctx: Pick<Core, 'clock' | 'secret'>, quoteId: string, riderId: string): LatLng[] {
+  const { pickup, dropoff } = openToken<QuoteTerms>(ctx, purposeFor(riderId), quoteId);
+  return [pickup, dropoff].map(({ lat, lng }) => ({ lat, lng }));
 }
 
 /** The option that a booking names, at its quoted price. */

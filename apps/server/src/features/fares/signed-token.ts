@@ -16,8 +16,8 @@ export function signToken(ctx: Pick<Core, 'clock' | 'secret'>, purpose: string, 
   return `${body}.${sign(ctx, purpose, body)}`;
 }
 
-/** A token that is altered or someone else's is refused like an old one: the cure is a new quote. */
-export function verifyToken<Terms extends Expiring>(
+/** A token that is altered or someone else's is refused like an expired one: the cure is a new quote. */
+export function openToken<Terms extends Expiring>(
   ctx: Pick<Core, 'clock' | 'secret'>,
   purpose: string,
   token: string,
@@ -26,7 +26,15 @@ export function verifyToken<Terms extends Expiring>(
   const [given, expected] = [Buffer.from(signature), Buffer.from(sign(ctx, purpose, body))];
   if (given.length !== expected.length || !timingSafeEqual(given, expected))
     throw new Refusal('quote_expired');
-  const terms = JSON.parse(Buffer.from(body, 'base64url').toString()) as Terms;
+  return JSON.parse(Buffer.from(body, 'base64url').toString()) as Terms;
+}
+
+export function verifyToken<Terms extends Expiring>(
+  ctx: Pick<Core, 'clock' | 'secret'>,
+  purpose: string,
+  token: string,
+): Terms {
+  const terms = openToken<Terms>(ctx, purpose, token);
   if (ctx.clock.now() > terms.expiresAt) throw new Refusal('quote_expired');
   return terms;
 }

@@ -1,4 +1,11 @@
-import { assertMayMessage, assertMessageRate, hasDriver, messageBody, Refusal } from '@ride/contract';
+import {
+  assertMayMessage,
+  assertMessageRate,
+  assertSameRequest,
+  hasDriver,
+  messageBody,
+  Refusal,
+} from '@ride/contract';
 import type { Handler } from '../../core/feature';
 import type { MessageRow } from '../../database/tables/messages';
 import type { RideRow } from '../../database/tables/rides';
@@ -38,7 +45,10 @@ export const sendMessage: Handler<'sendMessage', MessagesDeps> = (
       .$if(sender === 'driver', (query) => query.where('driverId', '=', user.id))
       .execute();
     const repeated = earlier.find((row) => row.key === key);
-    if (repeated) return toMessage(repeated);
+    if (repeated) {
+      assertSameRequest(repeated.phrase ?? repeated.text, body.phrase ?? body.text);
+      return toMessage(repeated);
+    }
 
     if (side === 'former_driver') throw new Refusal('ride_ended');
     assertMayMessage(ride, acceptedAt);

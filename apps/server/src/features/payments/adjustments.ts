@@ -1,11 +1,10 @@
-import { Refusal } from '@ride/contract';
+import { assertSameRequest, digestOf, Refusal } from '@ride/contract';
 import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
 import type { Tx } from '../../database/transact';
 import type { Redactor } from '../accounts/mentions';
 import { redactColumn } from '../accounts/redact-column';
 import { addClaims, type Share, takeDue } from './claims';
-import { shrinkExemptDebt } from './debt-limit';
 import type { PaymentsDeps } from './deps';
 import { shareCollectedFees } from './driver-shares';
 import { lockPayer, post, sumOf } from './ledger';
@@ -15,24 +14,35 @@ import { refundableOf } from './ride-money';
 export interface ByOperator {
   operatorId: string;
   note: string | null;
+  /** Runs under the payer's lock, before anything changes, unless the request is a repeat. */
+  check?(): Promise<void>;
 }
 
-/** False when the same request has been carried out before. */
+/** False when the same request has been carried out before. `details` are what else it must agree in. */
 export async function openAdjustment(
   tx: Tx,
   id: string,
   userId: string,
-  { operatorId, note }: ByOperator,
+  { operatorId, note, check }: ByOperator,
+  ...details: unknown[]
 ): Promise<boolean> {
   await lockPayer(tx, userId);
-  const opened = await tx.db
-    .insertInto('adjustments')
-    .values({ id, userId, operatorId, note })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
+  const requestDigest = digestOf(note, ...details);
+  const first = await tx.db
+    .selectFrom('adjustments')
+    .select('requestDigest')
+    .where('id', '=', id)
     .executeTakeFirst();
-  return opened !== undefined;
+  if (first) {
+    assertSameRequest(first.requestDigest, requestDigest);
+    return false;
+  }
+  await check?.();
+  await tx.db.insertInto('adjustments').values({ id, userId, operatorId, note, requestDigest }).execute();
+  return true;
 }
+
+export const refundId = (rideId: string, key: string): string => `refund:${rideId}:${key}`;
 
 /**
  * Gives money back the way it came, even if that was with a later ride: to the card, or by the
@@ -44,8 +54,8 @@ export async function refund(
   request: ByOperator & { rideId: string; riderId: string; amount: number; key: string },
 ): Promise<boolean> {
   const { rideId, riderId } = request;
-  const adjustmentId = `refund:${rideId}:${request.key}`;
-  if (!(await openAdjustment(tx, adjustmentId, riderId, request))) return false;
+  const adjustmentId = refundId(rideId, request.key);
+  if (!(await openAdjustment(tx, adjustmentId, riderId, request, request.amount))) return false;
   const claims = await tx.db
     .selectFrom('claims')
     .leftJoin('payment_operations as payment', 'payment.id', 'claims.operationId')
@@ -101,7 +111,7 @@ export async function recordPaid(
 ): Promise<boolean> {
   const { riderId, driverId } = request;
   const adjustmentId = `payment:${riderId}:${request.key}`;
-  if (!(await openAdjustment(tx, adjustmentId, riderId, request))) return false;
+  if (!(await openAdjustment(tx, adjustmentId, riderId, request, request.amount, driverId))) return false;
   const shares = await takeDue(tx, riderId, request.amount);
   if (shares.length === 0) throw new Refusal('nothing_due');
   if (sumOf(shares) < request.amount) throw Refusal.ofField('amount', 'invalid');
@@ -111,21 +121,6 @@ export async function recordPaid(
     await post(tx, { at: ctx.clock.now(), rideId, riderId, driverId, adjustmentId }, amounts);
   }
   await shareCollectedFees(ctx, tx, riderId);
-  return true;
-}
-
-/** Records money that changed hands outside the service. False for a repeated key. */
-export async function settleWithDriver(
-  ctx: PaymentsDeps,
-  tx: Tx,
-  request: ByOperator & { driverId: string; direction: 'paid' | 'received'; amount: number; key: string },
-): Promise<boolean> {
-  const { driverId, direction, amount } = request;
-  const adjustmentId = `settlement:${driverId}:${request.key}`;
-  if (!(await openAdjustment(tx, adjustmentId, driverId, request))) return false;
-  const amounts = direction === 'paid' ? { paid_to_driver: amount } : { received_from_driver: amount };
-  await post(tx, { at: ctx.clock.now(), driverId, adjustmentId }, amounts);
-  await shrinkExemptDebt(tx.db, driverId);
   return true;
 }
 

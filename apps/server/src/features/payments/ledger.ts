@@ -27,6 +27,8 @@ const entryKinds = {
   cash_refund: ['refunds', 'bank'],
   paid_to_driver: ['driver', 'bank'],
   received_from_driver: ['bank', 'driver'],
+  paid_reversed: ['bank', 'driver'],
+  received_reversed: ['driver', 'bank'],
 } as const satisfies Record<string, readonly [LedgerAccount, LedgerAccount]>;
 
 export type Amounts = Partial<Record<keyof typeof entryKinds, number>>;

@@ -31,6 +31,7 @@ function linesOf(entries: Entry[], isCancelFee: boolean): StatementRow['lines'] 
     { kind: 'cash_not_received', amount: total('cash_short', 'credit_withdrawn') },
     { kind: 'paid_out', amount: -total('paid_to_driver') },
     { kind: 'paid_in', amount: total('received_from_driver') },
+    { kind: 'settlement_reversed', amount: total('paid_reversed') - total('received_reversed') },
   ];
   return lines.filter(({ amount }) => amount !== 0);
 }

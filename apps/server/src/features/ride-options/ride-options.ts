@@ -24,7 +24,7 @@ function toOption({
 }
 
 /** Bikes, then cars. Within each the standard option, then the others as they were added. */
-async function readOptions({ city, db }: Deps): Promise<RideOptionRecord[]> {
+export async function readOptions({ city, db }: Pick<Core, 'city' | 'db'>): Promise<RideOptionRecord[]> {
   const { currency } = city.info;
   const rows = await db
     .selectFrom('ride_options')

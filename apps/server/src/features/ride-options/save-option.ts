@@ -1,20 +1,35 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  assertSeen,
   type FareFigures,
   type FareTableRecord,
   limits,
   Refusal,
+  revisionOf,
   type RideOptionRecord,
   type RouteArgs,
   vehicleTypeOfDrawing,
 } from '@ride/contract';
+import type { Db } from '../../database/open-database';
+import { lockTable } from '../../database/portable';
 import { transact } from '../../database/transact';
 import type { Caller } from '../../runtime/caller';
 import { describeFares } from '../action-log/detail';
 import { logAction } from '../action-log/log-action';
 import type { RideOptionsDeps } from './deps';
+import { readOptions } from './ride-options';
 
-type OptionInput = RouteArgs<'saveRideOption'>;
+type OptionInput = Omit<RouteArgs<'saveRideOption'>, 'seen'>;
+
+/** From the database, since this server's memory may be a moment behind another's save. */
+async function lockOption(
+  { city }: RideOptionsDeps,
+  db: Db,
+  id: string,
+): Promise<RideOptionRecord | undefined> {
+  await lockTable(db, 'ride_options');
+  return (await readOptions({ city, db })).find(({ optionId }) => optionId === id);
+}
 
 function getOption({ rideOptions }: RideOptionsDeps, optionId: string): RideOptionRecord {
   const option = rideOptions.find(optionId);
@@ -40,15 +55,16 @@ function actionFor(before: RideOptionRecord | undefined, { enabled }: OptionInpu
 
 export async function saveOption(
   ctx: RideOptionsDeps,
-  option: OptionInput,
+  { seen, ...option }: RouteArgs<'saveRideOption'>,
   operator: Caller,
 ): Promise<RideOptionRecord> {
   const { optionId, names, descriptions } = option;
   assertMaySave(ctx, option);
-  const before = ctx.rideOptions.find(optionId);
-  if (before && isDeepStrictEqual(before, { ...before, ...option })) return before;
   const row = { ...option, names: JSON.stringify(names), descriptions: JSON.stringify(descriptions) };
   await transact(ctx, async ({ db }) => {
+    const before = await lockOption(ctx, db, optionId);
+    assertSeen(seen, revisionOf.option(before));
+    if (before && isDeepStrictEqual(before, { ...before, ...option })) return;
     await db
       .insertInto('ride_options')
       .values({ ...row, createdAt: ctx.clock.now() })
@@ -67,12 +83,13 @@ export async function saveOption(
 export async function saveFares(
   ctx: RideOptionsDeps,
   optionId: string,
-  figures: FareFigures,
+  { seen, ...figures }: FareFigures & { seen?: string },
   operator: Caller,
 ): Promise<FareTableRecord> {
   getOption(ctx, optionId);
   const table = { ...figures, optionId, currency: ctx.city.info.currency };
   await transact(ctx, async ({ db }) => {
+    assertSeen(seen, revisionOf.fares((await lockOption(ctx, db, optionId))?.fares));
     await db
       .insertInto('fare_tables')
       .values(table)

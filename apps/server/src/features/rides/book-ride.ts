@@ -1,4 +1,6 @@
 import {
+  assertSameRequest,
+  digestOf,
   fareCap,
   newSearch,
   type NewSearch,
@@ -17,7 +19,7 @@ import { keyedHash } from '../../shared/keyed-hash';
 import { findActiveRide, findRideOrOffer } from '../../shared/ride-queries';
 import { stopForDriver } from '../../shared/routing';
 import { assertProfileComplete, lockUser } from '../accounts/users';
-import { chosenOption, readQuote } from '../fares/quotes';
+import { chosenOption, quotedTrip, readQuote } from '../fares/quotes';
 import { announceRide } from './change-ride';
 import type { RidesDeps } from './deps';
 import { dropOffer } from './dispatch/end-offer';
@@ -51,8 +53,28 @@ const insertRide = precompiled((db, ride: Placeholders<Insertable<RideRow>>) =>
   db.insertInto('rides').values(ride).returningAll(),
 );
 
-async function findBooked(db: Db, riderId: string, key: string): Promise<RideRow | undefined> {
-  return (await selectBooked(db, { riderId, key })).at(0);
+/** A retry may well bring a renewed quote, so it is the trip that must agree. */
+function bookingDigest(ctx: RidesDeps, riderId: string, booking: Booking): string {
+  const { quoteId, optionId, vehicleType, payment } = booking;
+  return digestOf(quotedTrip(ctx, quoteId, riderId), optionId ?? vehicleType, payment);
+}
+
+async function findBooked(
+  ctx: RidesDeps,
+  db: Db,
+  riderId: string,
+  booking: Booking,
+): Promise<RideRow | undefined> {
+  const ride = (await selectBooked(db, { riderId, key: booking.key })).at(0);
+  if (!ride) return undefined;
+  const request = await db
+    .selectFrom('ride_events')
+    .select('requestDigest')
+    .where('rideId', '=', ride.id)
+    .where('event', '=', 'requested')
+    .executeTakeFirst();
+  if (request?.requestDigest) assertSameRequest(request.requestDigest, bookingDigest(ctx, riderId, booking));
+  return ride;
 }
 
 /** Freezes the quote onto a ride. */
@@ -135,7 +157,7 @@ async function createRide(ctx: RidesDeps, riderId: string, booking: Booking): Pr
     // Their access was checked before the card was, which may have taken seconds.
     if (rider.blockedAt !== null) throw new Refusal('account_blocked');
     assertProfileComplete(rider);
-    const repeated = await findBooked(tx.db, riderId, bookingKey);
+    const repeated = await findBooked(ctx, tx.db, riderId, booking);
     if (repeated) return repeated;
     await ctx.payments.assertMayBook(tx.db, riderId);
     await freeForBooking(ctx, tx, riderId);
@@ -150,13 +172,14 @@ async function createRide(ctx: RidesDeps, riderId: string, booking: Booking): Pr
     });
     if (hold) await ctx.payments.attachHold(tx, hold.id, ride.id);
     await flagBooking(ctx, tx, ride, rider);
-    await announceRide(ctx, tx, ride, null, { event: 'requested', actorId: riderId });
+    const requestDigest = bookingDigest(ctx, riderId, booking);
+    await announceRide(ctx, tx, ride, null, { event: 'requested', actorId: riderId, requestDigest });
     return ride;
   });
 }
 
 /** The same key gives the same ride, even after its quote has expired. */
 export const bookRide: Handler<'bookRide', RidesDeps> = async (ctx, booking, user) => {
-  const ride = (await findBooked(ctx.db, user.id, booking.key)) ?? (await createRide(ctx, user.id, booking));
+  const ride = (await findBooked(ctx, ctx.db, user.id, booking)) ?? (await createRide(ctx, user.id, booking));
   return viewRide(ctx, ride, 'rider');
 };

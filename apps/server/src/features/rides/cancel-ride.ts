@@ -128,7 +128,7 @@ export const cancelRide: Handler<'cancelRide', RidesDeps> = async (ctx, tap, use
   const tappedAt = receivedAt - tap.tapAgeMs;
   const isRider = (await findRide(ctx.db, tap.rideId)).riderId === user.id;
   const measured = await measureAhead(ctx, tap.rideId, isRider ? receivedAt : tappedAt, user.id);
-  return applyTap(ctx, tap, user.id, (scope) =>
+  return applyTap(ctx, { ...tap, asks: ['cancel', reason] }, user.id, (scope) =>
     scope.side === 'rider'
       ? cancelAsRider(ctx, scope, { reason, tapAgeMs: tap.tapAgeMs, receivedAt }, measured)
       : cancelAsDriver(ctx, scope, reason, tappedAt, measured),

@@ -16,6 +16,7 @@ export interface RideEvent {
   detail?: string;
   actorId?: string;
   tapKey?: string;
+  requestDigest?: string;
 }
 
 /** The columns of a ride that is not searching. */

@@ -43,7 +43,7 @@ async function complete(
 export const completeTrip: Handler<'completeTrip', RidesDeps> = async (ctx, tap, user) => {
   const tappedAt = ctx.clock.now() - tap.tapAgeMs;
   const measured = await measureAhead(ctx, tap.rideId, tappedAt, user.id);
-  return applyTap(ctx, tap, user.id, async (scope) => {
+  return applyTap(ctx, { ...tap, asks: ['complete'] }, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;
     assertSide(side, 'driver');
     const change = afterComplete(ride, tappedAt);

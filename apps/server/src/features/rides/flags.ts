@@ -62,9 +62,10 @@ export function leaveRefundQueue(ctx: Pick<Core, 'clock'>, tx: Tx, rideIds: stri
   return clearFlags(ctx, tx, rideIds, refundFlags);
 }
 
-/** After a refund has failed: a ride that was in the refund queue goes back there. */
-export async function returnToRefundQueue({ db }: Tx, rideId: string): Promise<void> {
-  await db
+/** A ride that was in the refund queue also goes back there. */
+export async function flagDeclinedRefund(ctx: Pick<Core, 'clock'>, tx: Tx, rideId: string): Promise<void> {
+  await raiseFlag(ctx, tx, rideId, 'refund_declined');
+  await tx.db
     .updateTable('ride_flags')
     .set({ clearedAt: null })
     .where('rideId', '=', rideId)

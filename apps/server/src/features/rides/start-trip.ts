@@ -10,7 +10,7 @@ import { applyTap, checkAtStop } from './taps';
 
 export const markArrived: Handler<'markArrived', RidesDeps> = async (ctx, tap, user) => {
   const tappedAt = ctx.clock.now() - tap.tapAgeMs;
-  return applyTap(ctx, tap, user.id, async (scope) => {
+  return applyTap(ctx, { ...tap, asks: ['arrive'] }, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;
     assertSide(side, 'driver');
     const change = afterArrive(ride, tappedAt);
@@ -22,7 +22,7 @@ export const markArrived: Handler<'markArrived', RidesDeps> = async (ctx, tap, u
 
 export const startTrip: Handler<'startTrip', RidesDeps> = async (ctx, tap, user) => {
   const tappedAt = ctx.clock.now() - tap.tapAgeMs;
-  return applyTap(ctx, tap, user.id, async ({ tx, ride, side, by }) => {
+  return applyTap(ctx, { ...tap, asks: ['start', tap.pin] }, user.id, async ({ tx, ride, side, by }) => {
     assertSide(side, 'driver');
     const { change, refusal } = afterStart(ride, tap.pin, tappedAt, ctx.clock.now());
     if (refusal !== null) {

@@ -1,4 +1,11 @@
-import { confirmDistance, type LatLng, Refusal, type Ride } from '@ride/contract';
+import {
+  assertSameRequest,
+  confirmDistance,
+  digestOf,
+  type LatLng,
+  Refusal,
+  type Ride,
+} from '@ride/contract';
 import { type Placeholders, precompiled } from '../../database/precompiled';
 import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
@@ -10,6 +17,8 @@ import { viewRide } from './ride-view';
 export interface Tap {
   rideId: string;
   key: string;
+  /** What a repeat must agree in. Its age and `confirmed` rightly change. */
+  asks: unknown[];
 }
 
 export interface TapScope {
@@ -17,38 +26,40 @@ export interface TapScope {
   ride: RideRow;
   side: Side;
   /** Goes into the event that the tap causes, which is how a repeat is known. */
-  by: { actorId: string; tapKey: string };
+  by: { actorId: string; tapKey: string; requestDigest: string };
 }
 
 /** A wrong PIN is both stored and refused. */
 type PinRefusal = 'wrong_pin' | 'pin_locked';
 export type TapResult = RideRow | PinRefusal;
 
-const selectTapped = precompiled((db, tap: Placeholders<TapScope['by'] & { rideId: string }>) =>
+const selectTapped = precompiled((db, tap: Placeholders<Record<'rideId' | 'actorId' | 'tapKey', string>>) =>
   db
     .selectFrom('ride_events')
-    .select('event')
+    .select(['event', 'requestDigest'])
     .where('rideId', '=', tap.rideId)
     .where('actorId', '=', tap.actorId)
     .where('tapKey', '=', tap.tapKey),
 );
 
 async function earlierResult({ tx, ride, by }: TapScope): Promise<TapResult | undefined> {
-  const [earlier] = await selectTapped(tx.db, { rideId: ride.id, ...by });
+  const [earlier] = await selectTapped(tx.db, { rideId: ride.id, actorId: by.actorId, tapKey: by.tapKey });
   if (!earlier) return undefined;
+  assertSameRequest(earlier.requestDigest, by.requestDigest);
   return earlier.event === 'wrong_pin' || earlier.event === 'pin_locked' ? earlier.event : ride;
 }
 
 /** Applies a tap once, with the ride locked. The same key again gets the ride as it is now. */
 export async function applyTap(
   ctx: RidesDeps,
-  { rideId, key }: Tap,
+  { rideId, key, asks }: Tap,
   userId: string,
   apply: (scope: TapScope) => Promise<TapResult>,
 ): Promise<Ride> {
   const result = await transact(ctx, async (tx) => {
     const ride = await lockRide(tx, rideId);
-    const scope = { tx, ride, side: sideOf(ride, userId), by: { actorId: userId, tapKey: key } };
+    const by = { actorId: userId, tapKey: key, requestDigest: digestOf(...asks) };
+    const scope = { tx, ride, side: sideOf(ride, userId), by };
     return (await earlierResult(scope)) ?? apply(scope);
   });
   if (typeof result === 'string') throw new Refusal(result);

@@ -5,7 +5,8 @@ import { findRide, lockRide, sideOf } from '../rides/ride-rows';
 import type { SafetyDeps } from './deps';
 import { clearClosedReports, redactReports } from './erase-reports';
 import { findCallRoute, serveCallHook } from './masked-calls';
-import { listReports, openReport, setReportStatus } from './reports';
+import { findReport, listAnswers, listReports } from './report-view';
+import { answerReport, openReport, setReportStatus } from './reports';
 import { raiseSos } from './sos';
 import { openLink, readSharedTrip, revokeLink } from './trip-links';
 
@@ -34,7 +35,10 @@ export const safetyFeature: Feature<SafetyDeps> = {
     },
 
     listReports: (ctx, { status, cursor }) => listReports(ctx.db, status, cursor),
-    setReportStatus: (ctx, { reportId, status }, user) => setReportStatus(ctx, user.id, reportId, status),
+    getReport: (ctx, { reportId }) => findReport(ctx.db, reportId),
+    setReportStatus,
+    answerReport,
+    listReportAnswers: async (ctx, _input, user) => ({ answers: await listAnswers(ctx.db, user.id) }),
   },
 
   http: serveCallHook,

@@ -1,14 +1,26 @@
-import { Refusal, type RouteReply, type SafetyReport, type TimedPoint } from '@ride/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import {
+  assertSameRequest,
+  assertSeen,
+  digestOf,
+  Refusal,
+  revisionOf,
+  type SafetyReport,
+  type TimedPoint,
+} from '@ride/contract';
 import type { Core } from '../../core/core';
+import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
-import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
-import type { Tables } from '../../database/tables';
+import { lockRows } from '../../database/portable';
+import type { RideRow } from '../../database/tables/rides';
 import type { SafetyTables } from '../../database/tables/safety';
 import { transact, type Tx } from '../../database/transact';
+import { lockUser } from '../accounts/users';
 import { logAction } from '../action-log/log-action';
+import { findDriver } from '../drivers/profiles';
+import { findRide } from '../rides/ride-rows';
 import type { SafetyDeps } from './deps';
 import { eraseOnClosing } from './erase-reports';
+import { findReport } from './report-view';
 
 /** Above any time, so every SOS outranks every other report. */
 export const SOS_RANK = 1e14;
@@ -16,58 +28,42 @@ export const SOS_RANK = 1e14;
 export interface NewReport extends Pick<SafetyReport, 'reporterId' | 'rideId' | 'category' | 'text'> {
   key: string;
   position?: TimedPoint | null;
+  /** When it was raised, if it may have waited for the network since. */
+  tappedAt?: number;
 }
 
 type ReportDeps = Pick<Core, 'clock' | 'random' | 'realtime'>;
 
-type Row = SafetyTables['safety_reports'] & { name: string | null; phone: string | null };
+type Row = SafetyTables['safety_reports'];
 
-function toReport(row: Row): SafetyReport {
-  const { id, rideId, reporterId, category, text, lat, lng, positionAt, status, createdAt } = row;
-  const position = lat === null || lng === null ? null : { lat, lng };
-  const reporter = { reporterId, reporterName: row.name, reporterPhone: row.phone };
-  return {
-    id,
-    rideId,
-    ...reporter,
-    category,
-    text,
-    position,
-    positionAt: position && positionAt,
-    status,
-    createdAt,
-    repeatedAt: row.repeatedAt,
-  };
-}
-
-function selectReports(db: Db): SelectQueryBuilder<Tables, 'safety_reports' | 'users', Row> {
-  return db
-    .selectFrom('safety_reports')
-    .innerJoin('users', 'users.id', 'reporterId')
-    .selectAll('safety_reports')
-    .select(['name', 'phone']);
-}
-
-export async function findReport(db: Db, id: string): Promise<SafetyReport> {
-  const row = await selectReports(db)
-    .where('safety_reports.id', '=', id)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  return toReport(row);
+/** The driver whom a report is from or about, who may have left the ride since. */
+export async function driverAtTheTime(
+  db: Db,
+  ride: Pick<RideRow, 'riderId' | 'driverId' | 'formerDriverId' | 'acceptedAt'>,
+  { reporterId, tappedAt = Infinity }: Pick<NewReport, 'reporterId' | 'tappedAt'>,
+): Promise<Pick<Row, 'driverId' | 'plate'>> {
+  const hadAccepted = ride.driverId !== null && tappedAt >= (ride.acceptedAt ?? 0);
+  const ridersDriver = hadAccepted ? ride.driverId : (ride.formerDriverId ?? ride.driverId);
+  const driverId = reporterId === ride.riderId ? ridersDriver : reporterId;
+  const driver = driverId ? await findDriver(db, driverId) : undefined;
+  return { driverId, plate: driver?.plate ?? null };
 }
 
 /** Returns the report's id. A repeated key gives the first report, and alerts nobody again. */
 export async function openReport(
   ctx: ReportDeps,
   tx: Tx,
-  { position, ...report }: NewReport,
+  { position, tappedAt, ...report }: NewReport,
 ): Promise<string> {
   const createdAt = ctx.clock.now();
   const rank = createdAt + (report.category === 'sos' ? SOS_RANK : 0);
   const newId = ctx.random.id();
-  const { id } = await tx.db
+  const ride = report.rideId ? await findRide(tx.db, report.rideId) : null;
+  const { id, ...stored } = await tx.db
     .insertInto('safety_reports')
     .values({
       ...report,
+      ...(ride && (await driverAtTheTime(tx.db, ride, { ...report, tappedAt }))),
       id: newId,
       lat: position?.lat,
       lng: position?.lng,
@@ -77,8 +73,10 @@ export async function openReport(
       rank,
     })
     .onConflict((conflict) => conflict.columns(['reporterId', 'key']).doUpdateSet({ key: report.key }))
-    .returning('id')
+    .returning(['id', 'rideId', 'category', 'text'])
     .executeTakeFirstOrThrow();
+  const asked = ({ rideId, category, text }: typeof stored): string => digestOf(rideId, category, text);
+  if (report.category !== 'sos') assertSameRequest(asked(stored), asked(report));
   if (id === newId) {
     const raised = await findReport(tx.db, id);
     tx.afterCommit(() => ctx.realtime.toOperators('report.raised', raised));
@@ -102,41 +100,54 @@ export async function reportMismatch(
   });
 }
 
-export async function listReports(
-  db: Db,
-  status: SafetyReport['status'],
-  cursor?: string,
-): Promise<RouteReply<'listReports'>> {
-  const rows = await selectReports(db)
-    .where('status', '=', status)
-    .where(pastCursor(cursor, ['rank', 'safety_reports.id']))
-    .orderBy('rank', 'desc')
-    .orderBy('safety_reports.id', 'desc')
-    .limit(ROWS_FOR_PAGE)
-    .execute();
-  const { items, nextCursor } = toPage(rows, ({ rank, id }) => [rank, id]);
-  return { items: items.map(toReport), nextCursor };
+async function lockSeenReport({ db }: Tx, id: string, seen: string | undefined): Promise<Row> {
+  const report = await db
+    .selectFrom('safety_reports')
+    .selectAll()
+    .where('id', '=', id)
+    .$call(lockRows(db))
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  assertSeen(seen, revisionOf.report(report));
+  return report;
 }
 
-export function setReportStatus(
-  ctx: SafetyDeps,
-  operatorId: string,
-  id: string,
-  status: SafetyReport['status'],
-): Promise<SafetyReport> {
-  return transact(ctx, async (tx) => {
-    const changed = await tx.db
-      .updateTable('safety_reports')
-      .set({ status })
-      .where('id', '=', id)
-      .where('status', '!=', status)
-      .returning('reporterId')
-      .executeTakeFirst();
-    if (changed) {
+export const setReportStatus: Handler<'setReportStatus', SafetyDeps> = (
+  ctx,
+  { reportId: id, status, note, seen },
+  operator,
+) =>
+  transact(ctx, async (tx) => {
+    const report = await lockSeenReport(tx, id, seen);
+    if (report.status !== status) {
+      await tx.db.updateTable('safety_reports').set({ status }).where('id', '=', id).execute();
       const action = status === 'closed' ? 'report.closed' : 'report.reopened';
-      await logAction(ctx, tx.db, { operatorId, action, targetId: id });
-      if (status === 'closed') await eraseOnClosing(tx, id, changed.reporterId);
+      await logAction(ctx, tx.db, {
+        operatorId: operator.id,
+        action,
+        targetId: id,
+        detail: note || undefined,
+      });
+      if (status === 'closed') await eraseOnClosing(tx, report);
     }
     return findReport(tx.db, id);
   });
-}
+
+export const answerReport: Handler<'answerReport', SafetyDeps> = (
+  ctx,
+  { reportId: id, answer, seen },
+  operator,
+) =>
+  transact(ctx, async (tx) => {
+    const report = await lockSeenReport(tx, id, seen);
+    // A deleted account could not read it, and nothing would erase it.
+    await lockUser(tx.db, report.reporterId);
+    if (report.answer !== answer) {
+      await tx.db
+        .updateTable('safety_reports')
+        .set({ answer, answeredAt: ctx.clock.now() })
+        .where('id', '=', id)
+        .execute();
+      await logAction(ctx, tx.db, { operatorId: operator.id, action: 'report.answered', targetId: id });
+    }
+    return findReport(tx.db, id);
+  });

@@ -1,10 +1,11 @@
-import { isRefusal, type RouteArgs, type SafetyReport, sosPosition, type TimedPoint } from '@ride/contract';
+import { isRefusal, type RouteArgs, sosPosition, type TimedPoint } from '@ride/contract';
 import type { Handler } from '../../core/feature';
+import type { RideRow } from '../../database/tables/rides';
 import { transact, type Tx } from '../../database/transact';
-import { getAccountRow } from '../accounts/users';
 import { findRide, lockRide, sideOf } from '../rides/ride-rows';
 import type { SafetyDeps } from './deps';
-import { findReport, openReport } from './reports';
+import { findReport, toReports } from './report-view';
+import { driverAtTheTime, openReport } from './reports';
 import { locateSos } from './sos-position';
 import { openLink } from './trip-links';
 
@@ -13,15 +14,25 @@ const MOST_OPEN = 3;
 /** A repeat that follows sooner is stored, but sounds no new alarm. */
 const ALARM_GAP_MS = 10_000;
 
+const NOBODY = {
+  reporterName: null,
+  reporterPhone: null,
+  emergencyContact: null,
+  reporterRole: null,
+  rider: null,
+  driver: null,
+};
+
 interface Sos {
   reporterId: string;
   rideId: string;
   key: string;
   position: TimedPoint | null;
+  tappedAt: number;
 }
 
 /** Brings an open SOS up to date, and returns its id. Null if this one needs a report of its own. */
-async function repeatSos(ctx: SafetyDeps, tx: Tx, sos: Sos): Promise<string | null> {
+async function repeatSos(ctx: SafetyDeps, tx: Tx, ride: RideRow, sos: Sos): Promise<string | null> {
   const own = tx.db.selectFrom('safety_reports').selectAll().where('reporterId', '=', sos.reporterId);
   const delivered = await own.where('key', '=', sos.key).executeTakeFirst();
   if (delivered) return delivered.id;
@@ -37,8 +48,11 @@ async function repeatSos(ctx: SafetyDeps, tx: Tx, sos: Sos): Promise<string | nu
   const now = ctx.clock.now();
   const { position, key, rideId } = sos;
   const fresher = position && position.at >= (report.positionAt ?? 0) ? position : undefined;
+  // A repeat keeps the driver that the SOS was first about. The ride's record has any later one.
+  const isKnown = report.rideId === rideId && report.driverId !== null;
   await tx.db
     .updateTable('safety_reports')
+    .set(isKnown ? {} : await driverAtTheTime(tx.db, ride, sos))
     .set({ key, rideId, repeatedAt: now, lat: fresher?.lat, lng: fresher?.lng, positionAt: fresher?.at })
     .where('id', '=', report.id)
     .execute();
@@ -57,28 +71,31 @@ async function announceUnsaved(ctx: SafetyDeps, sos: Sos): Promise<void> {
   const isInside = sideOf(ride, reporterId) === 'driver' || ride.startedAt !== null;
   const vehicle = live?.driverId && isInside ? ctx.fleet.get(live.driverId) : undefined;
   const position = sosPosition(sos.position, vehicle ?? null);
-  const reporter = await getAccountRow(ctx.db, reporterId).catch(() => undefined);
-  const report: SafetyReport = {
+  const known = {
     id: ctx.random.id(),
     rideId,
     reporterId,
-    reporterName: reporter?.name ?? null,
-    reporterPhone: reporter?.phone ?? null,
     category: 'sos',
     text: '',
-    position: position && { lat: position.lat, lng: position.lng },
     positionAt: position?.at ?? null,
     status: 'open',
     createdAt: ctx.clock.now(),
     repeatedAt: null,
-    unsaved: true,
-  };
-  ctx.realtime.toOperators('report.raised', report);
+    answer: null,
+    answeredAt: null,
+  } as const;
+  const point = position && { lat: position.lat, lng: position.lng };
+  const [report] = await driverAtTheTime(ctx.db, ride, sos)
+    .then((driver) => toReports(ctx.db, [{ ...known, ...driver, lat: null, lng: null, ...point }]))
+    .catch(() => [{ ...known, ...NOBODY, position: point }]);
+  ctx.realtime.toOperators('report.raised', { ...report, unsaved: true });
 }
 
 function toSos(ctx: SafetyDeps, input: RouteArgs<'raiseSos'>, reporterId: string): Sos {
   const position = input.position && { ...input.position, at: ctx.clock.now() - input.positionAgeMs };
-  return { reporterId, rideId: input.rideId, key: `sos:${input.key}`, position };
+  const { rideId, key, tapAgeMs } = input;
+  // With the ride in it, a key that was used on another ride still raises this SOS.
+  return { reporterId, rideId, key: `sos:${rideId}:${key}`, position, tappedAt: ctx.clock.now() - tapAgeMs };
 }
 
 /** Taken after the ride's end too: an SOS may have waited for the network. */
@@ -90,7 +107,8 @@ export const raiseSos: Handler<'raiseSos', SafetyDeps> = async (ctx, input, user
       const tripUrl = await openLink(ctx, tx, ride, user.id);
       const sos = { ...sent, position: await locateSos(ctx, tx.db, ride, user.id, sent.position) };
       const reportId =
-        (await repeatSos(ctx, tx, sos)) ?? (await openReport(ctx, tx, { ...sos, category: 'sos', text: '' }));
+        (await repeatSos(ctx, tx, ride, sos)) ??
+        (await openReport(ctx, tx, { ...sos, category: 'sos', text: '' }));
       return { reportId, tripUrl };
     });
   } catch (error) {

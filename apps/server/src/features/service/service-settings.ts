@@ -12,16 +12,15 @@ export interface Settings extends ServiceDetails {
   driverDebtLimit?: string;
 }
 
+export async function readSettings(db: Db): Promise<Settings> {
+  const rows = await db.selectFrom('service_settings').selectAll().execute();
+  return { ...defaultServiceDetails, ...Object.fromEntries(rows.map(({ name, value }) => [name, value])) };
+}
+
 /** What the operator has set about the service, in memory on every server. */
 export class ServiceSettings extends SharedCache<Settings> {
   constructor(ctx: SharedCacheDeps & Pick<Core, 'db'>) {
-    super(ctx, 'service', async () => {
-      const rows = await ctx.db.selectFrom('service_settings').selectAll().execute();
-      return {
-        ...defaultServiceDetails,
-        ...Object.fromEntries(rows.map(({ name, value }) => [name, value])),
-      };
-    });
+    super(ctx, 'service', () => readSettings(ctx.db));
   }
 
   get contact(): ServiceContact {

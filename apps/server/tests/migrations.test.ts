@@ -18,3 +18,16 @@ test('a ride of 0.2.0 counts as having a changed drop-off exactly if it had lost
     { id: facts.pastRide.id, dropoffChanged: true },
   ]);
 });
+
+test('what a driver owed under 0.2.0 does not count towards the debt limit', async () => {
+  const { backup, facts } = readFixture('0.2.0');
+  const released = new Sqlite(backup);
+  const debt = `update balances set amount = -5000000 where account = 'driver' and "userId" = ?`;
+  released.prepare(debt).run(facts.people.driving.id);
+  released.close();
+  const db = openSqlite(backup);
+  onTestFinished(() => db.destroy());
+  await migrate(db);
+  const exempt = db.selectFrom('balances').select(['userId', 'exemptDebt']).where('exemptDebt', '>', 0);
+  expect(await exempt.execute()).toContainEqual({ userId: facts.people.driving.id, exemptDebt: 5_000_000 });
+});

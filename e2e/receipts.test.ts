@@ -33,6 +33,7 @@ test('rider and driver can each follow an unpaid ride to the one that collects i
   await press(page, 'Done');
   await press(page, /^Today’s earnings/);
   await checkScreen(page, 'Earnings with cash', 'Time online');
+  await see(page, /You owe\s*€0\.34/);
   await page.getByText('Rider’s debt that you took in cash').scrollIntoViewIfNeeded();
   await checkScreen(page, 'Earnings statement', 'Paid by you');
 
@@ -40,9 +41,9 @@ test('rider and driver can each follow an unpaid ride to the one that collects i
   await openAs(rider);
   await openTab(page, 'Trips');
   await checkScreen(page, 'Trips refunded', 'Paid later');
-  await onTop(page.getByText('€1.50 refunded')).click();
+  await onTop(page.getByText(/^€1.50 refunded/)).click();
   await page.getByText('Given back').scrollIntoViewIfNeeded();
-  await checkScreen(page, 'Receipt refunded', 'Total for this ride');
+  await checkScreen(page, 'Receipt refunded', 'Given back');
   expect((await rider.api.getReceipt({ rideId: unpaid.id })).account.owed).toBe(0);
 });
 

@@ -84,7 +84,7 @@ test('a refund shows in Trips, and in the receipt that is shared', async () => {
   await tap('Share receipt');
   const { message } = share.mock.calls.at(-1)![0];
   expect(message).toContain(`Ride ${rideNumber(rideId)}`);
-  expect(message).toContain(`Refund: -€1.00\nTotal for this ride: ${euros(fare - 100)}`);
+  expect(message).toContain(`Refund: -€1.00\nTotal: ${euros(fare - 100)}`);
 });
 
 test('a free cancel on a link that has died warns of the fee, which is then under review', async () => {

@@ -173,6 +173,7 @@ describe("a driver's statement", () => {
   test('carries the balance from page to page', async () => {
     const scene = await startMoneyScene();
     const { api, id: userId } = scene.driver;
+    await scene.ride(cash);
     for (let count = 0; count < limits.pageSize + 2; count++)
       await scene.operator.api.recordSettlement({
         userId,
@@ -181,7 +182,10 @@ describe("a driver's statement", () => {
         key: `payment-${count}`,
       });
     const second = await api.listStatement({ cursor: (await api.listStatement({})).nextCursor! });
-    expect(second).toMatchObject({ items: [{ balance: 2 }, { balance: 1 }], nextCursor: null });
+    expect(second).toMatchObject({
+      items: [{ balance: -198 }, { balance: -199 }, { balance: -200 }],
+      nextCursor: null,
+    });
   });
 
   test('counts time online up to the last sign of life', async () => {

@@ -69,7 +69,8 @@ export function EarningsSummary(): ReactElement | null {
   const format = useFormat();
   // A stack of the earlier weeks opened. Empty for the current week, which the server picks.
   const [mondays, setMondays] = useState<string[]>([]);
-  const earnings = useQuery(queries.earnings());
+  // Home's copy may be older than the rows below, which must add up to it.
+  const earnings = useQuery({ ...queries.earnings(), refetchOnMount: 'always' });
   const chosen = useQuery(queries.earnings(mondays.at(-1)));
   if (!earnings.data)
     return earnings.isError ? <ErrorState error={earnings.error} onRetry={earnings.refetch} /> : null;

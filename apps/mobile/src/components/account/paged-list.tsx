@@ -6,6 +6,7 @@ import { pageContent } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { QueryFallback } from '@/components/common/states';
 import { useTranslation } from '@/hooks/use-translation';
+import { queryClient, rideDataKey } from '@/services/queries';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -29,7 +30,8 @@ export function PagedList<Item>({ query, keyOf, draw, empty, header }: Props<Ite
       refreshing={pulled}
       onRefresh={() => {
         setPulled(true);
-        void query.refetch().then(() => setPulled(false));
+        // A header may have figures of its own.
+        void queryClient.invalidateQueries({ queryKey: [rideDataKey] }).then(() => setPulled(false));
       }}
       onEndReached={() => query.hasNextPage && !query.isError && loadMore()}
       ListHeaderComponent={header}

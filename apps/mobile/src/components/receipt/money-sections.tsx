@@ -29,7 +29,7 @@ export function PaymentSection({ receipt }: { receipt: Receipt }): ReactElement 
       {(charges.length > 1 || ride.finalFare === null) && charges.map(draw)}
       {charges.length > 1 && (
         <>
-          <AmountLine strong label={t('bill.total')} amount={money(account.total)} />
+          <AmountLine strong label={t('booking.fare.total')} amount={money(account.total)} />
           <Divider />
         </>
       )}

@@ -23,7 +23,7 @@ export function ShareReceipt({ receipt }: { receipt: Receipt }): ReactElement {
   function moneyLines(): WordedLine[] {
     if (account) {
       const { charges, payments } = accountLines(receipt, t, format);
-      return [...charges, { label: t('bill.total'), amount: money(account.total) }, ...payments];
+      return [...charges, { label: t('booking.fare.total'), amount: money(account.total) }, ...payments];
     }
     const [payout, kept] = [ride.payout ?? 0, commission ?? 0];
     return [

@@ -11,7 +11,7 @@ import { queries } from '@/services/queries';
 
 export function EarningsScreen(): ReactElement {
   const t = useTranslation();
-  const statement = useInfiniteQuery(queries.statement);
+  const statement = useInfiniteQuery({ ...queries.statement, refetchOnMount: 'always' });
   return (
     <Page title={t('account.earnings.title')} scroll={false}>
       <PagedList

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isActive, type Trip } from '@ride/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { PagedList } from '@/components/account/paged-list';
 import { TripCard } from '@/components/account/trip-card';
+import { AppText } from '@/components/common/app-text';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { EmptyState } from '@/components/common/states';
@@ -22,12 +23,11 @@ function TripRow({ trip }: { trip: Trip }): ReactElement {
   const { account } = trip;
   const money = (amount: number): string => format.money(amount, trip.currency);
   const amount = account?.cost ?? trip.finalFare ?? trip.cancelCharge;
-  function note(): string | undefined {
-    if (!account) return t(trip.finalFare === null ? 'account.trips.charge' : 'trip.receipt.fare');
-    const earlier = amountOf(account.charges, 'earlier_balance');
-    const plus = earlier > 0 ? t('bill.plusBalance', { amount: money(earlier) }) : undefined;
-    return accountState(account, t, money) ?? plus;
-  }
+  const earlier = account ? amountOf(account.charges, 'earlier_balance') : 0;
+  const notes = [
+    account && accountState(account, t, money),
+    earlier > 0 && t('bill.plusBalance', { amount: money(earlier) }),
+  ].filter(Boolean);
   const drove = trip.viewer === 'driver';
   const how = drove ? t('account.trips.drove') : optionText.name(trip.optionId, trip.option);
   return (
@@ -38,18 +38,27 @@ function TripRow({ trip }: { trip: Trip }): ReactElement {
       at={trip.requestedAt}
       detail={`${how} · ${t(`common.status.${trip.status}`)}`}
       amount={amount > 0 || account?.charges.length ? money(amount) : undefined}
-      amountNote={note()}
+      amountNote={
+        drove ? t(trip.finalFare === null ? 'account.trips.charge' : 'trip.receipt.fare') : undefined
+      }
       pickup={trip.pickup.address}
       dropoff={trip.dropoff.address}
       onPress={isActive(trip.status) ? showRide : undefined}
-    />
+    >
+      {notes.length > 0 && (
+        <AppText kind="small" weight="medium" tone={account?.owed ? 'danger' : 'goldText'}>
+          {notes.join(' · ')}
+        </AppText>
+      )}
+    </TripCard>
   );
 }
 
 export function TripsScreen(): ReactElement {
   const t = useTranslation();
   const navigation = useNavigation();
-  const trips = useInfiniteQuery(queries.trips);
+  // The tab stays mounted, and no event tells of a refund, so coming back to it fetches a stale list again.
+  const trips = useInfiniteQuery({ ...queries.trips, subscribed: useIsFocused() });
   return (
     <Page title={t('common.tabs.Trips')} leave="none" scroll={false}>
       <PagedList

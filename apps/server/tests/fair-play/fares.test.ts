@@ -211,3 +211,12 @@ describe('a fare within the cap is flagged', () => {
     },
   );
 });
+
+test('a trip that an operator completes while its last pings are missing can be corrected', async () => {
+  const scene = await rideIn('in_progress');
+  await drive(scene.server, scene.driver, pathOf(scene).slice(0, 10));
+  await scene.server.advance(10_000);
+  const { api } = await operatorOf(scene);
+  const record = await api.endRide({ rideId: scene.ride.id, outcome: 'complete', reason: 'Both asked' });
+  expect(record).toMatchObject({ flags: ['poor_track'], correctableUpTo: scene.ride.maxFare });
+});

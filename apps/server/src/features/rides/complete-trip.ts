@@ -1,4 +1,4 @@
-import { afterComplete } from '@ride/contract';
+import { afterComplete, timing } from '@ride/contract';
 import type { Handler } from '../../core/feature';
 import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
@@ -8,7 +8,7 @@ import type { RidesDeps } from './deps';
 import { reviewFare } from './fare-review';
 import { raiseFlag } from './flags';
 import { drivenTrip, measureAhead, type MeasuredAhead } from './measure-ahead';
-import { actualColumns, type DrivenTrip, isRecent, positionAt, startOf } from './measure-trip';
+import { actualColumns, type DrivenTrip, isRecent, positionAt, startOf, TRANSIT_MS } from './measure-trip';
 import { plannedOf } from './planned-trip';
 import { assertSide, dropoffOf } from './ride-rows';
 import { applyTap, checkAtStop } from './taps';
@@ -66,6 +66,8 @@ export async function completeAsOperator(
   const at = ctx.clock.now();
   const change = afterComplete(ride, at);
   const seen = await drivenTrip(ctx, tx.db, ride, at, measured);
+  // The vehicle may have gone further since, and the flag lets the fare be corrected.
+  if (at - seen.end.at > timing.tripPingMs + TRANSIT_MS) await raiseFlag(ctx, tx, ride.id, 'poor_track');
   const trip = isRecent(seen.end, at) ? seen : assumedTrip(ctx, ride, seen);
   return complete(ctx, tx, ride, { trip, change }, { actorId: operatorId, detail: 'by an operator' });
 }

@@ -17,7 +17,6 @@ export const bill: typeof english = {
     waiver: 'Erlassen',
     refund: 'Erstattung',
   },
-  total: 'Summe dieser Fahrt',
   payments: {
     card: 'Von der Karte abgebucht',
     cash: 'Bar bezahlt',
@@ -36,7 +35,7 @@ export const bill: typeof english = {
     paidLater: 'Später bezahlt',
   },
   withBalance: 'Enthält %{amount} aus einer früheren Fahrt',
-  plusBalance: '+ %{amount} Restbetrag',
+  plusBalance: '%{amount} aus einer früheren Fahrt kamen hinzu',
   capWithBalance: 'Mit offenem Betrag nie mehr als %{amount}',
   statement: {
     title: 'Fahrten und Abrechnungen',

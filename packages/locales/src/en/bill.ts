@@ -15,7 +15,6 @@ export const bill = {
     waiver: 'Waived',
     refund: 'Refund',
   },
-  total: 'Total for this ride',
   payments: {
     card: 'Charged to the card',
     cash: 'Paid in cash',
@@ -34,7 +33,7 @@ export const bill = {
     paidLater: 'Paid later',
   },
   withBalance: 'Includes %{amount} from an earlier ride',
-  plusBalance: '+ %{amount} balance',
+  plusBalance: '%{amount} from an earlier ride was added',
   capWithBalance: 'Never more than %{amount} with your balance',
   statement: {
     title: 'Rides and settlements',

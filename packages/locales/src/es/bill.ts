@@ -17,7 +17,6 @@ export const bill: typeof english = {
     waiver: 'Condonado',
     refund: 'Reembolso',
   },
-  total: 'Total de este viaje',
   payments: {
     card: 'Cobrado a la tarjeta',
     cash: 'Pagado en efectivo',
@@ -36,7 +35,7 @@ export const bill: typeof english = {
     paidLater: 'Pagado después',
   },
   withBalance: 'Incluye %{amount} de un viaje anterior',
-  plusBalance: '+ %{amount} de saldo',
+  plusBalance: 'Se sumaron %{amount} de un viaje anterior',
   capWithBalance: 'Nunca más de %{amount} con tu saldo',
   statement: {
     title: 'Viajes y liquidaciones',

@@ -97,7 +97,7 @@ export const pages: typeof english = {
       no_driver: 'No se encontró conductor',
     },
     vehicles: { bike: 'Moto', car: 'Auto' },
-    minutesLeft: 'Unos %{minutes} min',
+    minutesLeft: 'Aprox. %{minutes} min',
     pickup: 'Recogida',
     dropoff: 'Destino',
     ended: 'La ubicación ya no se comparte.',

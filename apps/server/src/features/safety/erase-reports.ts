@@ -53,7 +53,7 @@ export async function* redactReports(ctx: SafetyDeps, { userId, identity }: Eras
     ctx.db
       .selectFrom('safety_reports as report')
       .leftJoin('rides', 'rides.id', 'rideId')
-      .select(['report.id', 'text', 'answer', ...rideRoles])
+      .select(['report.id', 'text', 'answer', ...rideRoles.map((role) => `rides.${role}` as const)])
       .where('report.id', '>', last?.id ?? '')
       .orderBy('report.id'),
   );

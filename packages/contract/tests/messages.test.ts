@@ -18,12 +18,18 @@ test.each([
   '+49 (0)171 / 234-56-78',
   '0 1 7 1 2 3 4 5 6 7 8',
   '555-0123',
+  '406 12345',
+  '555 01-23',
   '٠١٠٠١٢٣٤٥٦٧',
   '０９０−１２３４−５６７８',
 ])('%s is hidden', (typed) => expect(hidePhoneNumbers(`ruf ${typed} an`)).toBe('ruf ••• an'));
 
 test.each([
   'Calle 15 # 20-30, apto 1204',
+  'Calle 100 15-30',
+  'estoy en la cra. 17 105 - 45',
+  'Hauptstraße 14 17033 Neubrandenburg',
+  'Woldegker Str. 112 17033, Neubrandenburg',
   'Gate code 123456, flat 12',
   'There 12:30-12:45',
   'Zwischen 12.30 - 12.45',
@@ -31,6 +37,12 @@ test.each([
   'Tengo un billete de 100.000',
   'Plate NB JW 4242',
 ])('%s stays as typed', (typed) => expect(hidePhoneNumbers(typed)).toBe(typed));
+
+test('a phone number stays hidden among an address’s words', () => {
+  expect(hidePhoneNumbers('Calle 310 555-0123')).toBe('Calle •••');
+  expect(hidePhoneNumbers('Cel 310 5550123 María')).toBe('Cel ••• María');
+  expect(hidePhoneNumbers('Hauptstraße 14 0171 2345678 Anna')).toBe('Hauptstraße ••• Anna');
+});
 
 test('an unserved area needs two riders, and does not move with their pickups', () => {
   const point = fc.record({

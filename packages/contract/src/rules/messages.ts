@@ -8,10 +8,24 @@ const HIDDEN = '•••';
 /** Seven digits or more in any script, however spaced. Shape alone decides: a local number is not a valid one. */
 const PHONE_NUMBER = /[+＋(]{0,2}\p{Nd}(?:[\s\p{Pd}\p{Cf}\p{M}./()_·−]{0,3}\p{Nd}){6,}/gu;
 const DATE_OR_TIME_SPAN = /^\(?(\d\d?[./]\d\d?[./]20\d\d|[0-2]?\d\.[0-5]\d ?[-–] ?[0-2]?\d\.[0-5]\d)$/;
+const HOUSE_AND_POSTCODE = /^[1-9]\d{0,2} \d{5,6}$/;
+const GRID_ADDRESS = /^[1-9]\d{0,2} \d{1,3} ?[-–] ?\d{1,3}$/;
+const GRID_STREET = /\b(calle|cll?|carrera|cra?|kra?|avenida|av|diagonal|dg|transversal|tv)\.? $/i;
+
+/** "Hauptstraße 14 17033 Neubrandenburg" or "Calle 100 15-30". The same digits without those words may be a phone's. */
+function isInAddress(before: string, digits: string, after: string): boolean {
+  if (GRID_ADDRESS.test(digits)) return GRID_STREET.test(before);
+  return HOUSE_AND_POSTCODE.test(digits) && /\p{L}\.? $/u.test(before) && /^,? \p{Lu}/u.test(after);
+}
 
 /** Neither side of a ride is ever shown the other's phone number, even one that they typed. */
 export function hidePhoneNumbers(text: string): string {
-  return text.replace(PHONE_NUMBER, (digits) => (DATE_OR_TIME_SPAN.test(digits) ? digits : HIDDEN));
+  return text.replace(PHONE_NUMBER, (digits, start: number) =>
+    DATE_OR_TIME_SPAN.test(digits) ||
+    isInAddress(text.slice(0, start), digits, text.slice(start + digits.length))
+      ? digits
+      : HIDDEN,
+  );
 }
 
 /** What is stored and shown of a booking's note. */

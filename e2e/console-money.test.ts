@@ -185,10 +185,7 @@ test('an operator sets fares, settles with a driver and downloads the ledger', a
   expect(await desk.driverBalance()).toBe(0);
 
   async function downloadLedger() {
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      desk.follow(/^Download the ledger/),
-    ]);
+    const [download] = await Promise.all([page.waitForEvent('download'), desk.follow('Download the CSV')]);
     return readFile(await download.path(), 'utf8');
   }
   const ledger = await downloadLedger();

@@ -14,7 +14,7 @@ test('typed text is lost only after a question, and outlasts its row and the ses
   const reason = page.getByLabel('Reason');
   const asked = page.getByRole('dialog', { name: question });
 
-  await desk.open('drivers?show=approved');
+  await desk.open(`drivers/${driver.id}`);
   await press(page, 'Suspend');
   await page.keyboard.press('Escape');
   await desk.dialog.waitFor({ state: 'hidden' });
@@ -29,7 +29,7 @@ test('typed text is lost only after a question, and outlasts its row and the ses
   // Another operator is quicker, and a new report makes the console reload.
   await operator.api.suspendDriver({ userId: driver.id, reason: 'First' });
   await desk.rider.api.sendReport({ category: 'other', text: 'Hello', key: randomUUID() });
-  await see(page, 'No approved drivers.');
+  await see(page, 'Reinstate');
   expect(await reason.inputValue()).toBe('A long story');
   await press(page, 'Go back');
   await press(page, 'Discard');
@@ -80,7 +80,7 @@ test('typed text is lost only after a question, and outlasts its row and the ses
   await see(page, /^Forgot your password/);
   await expectUsable(page, 'console-sign-in');
   await signInToConsole(page);
-  await page.getByRole('heading', { name: 'Drivers' }).waitFor();
+  await page.getByRole('heading', { name: 'Today' }).waitFor();
   expect(desk.devices.crashes).toEqual([]);
 });
 

@@ -14,7 +14,7 @@ test('an operator rejects, approves, suspends and reinstates a driver', async ()
   const card = page.getByRole('article', { name: 'Samir Haddad' });
   await samir.api.applyToDrive(await draftApplication(samir, { plate: 'nb-te 2' }));
 
-  await open('');
+  await open('drivers');
   await see(page, 'Jonas Weber (approved) has the same plate.');
   const photoWidths = () => card.locator('img').evaluateAll((all) => all.map((img) => img.naturalWidth));
   await expect.poll(photoWidths).toEqual([60, 60, 60]);

@@ -20,6 +20,7 @@ import { safetyFeature } from './features/safety';
 import { serviceFeature } from './features/service';
 import { signInFeature } from './features/sign-in';
 import { standingFeature } from './features/standing';
+import { totalsFeature } from './features/totals';
 import { trackingFeature } from './features/tracking';
 import { trafficFeature } from './features/traffic';
 
@@ -40,6 +41,7 @@ export const features: Feature<Context>[] = [
   closuresFeature,
   rideOptionsFeature,
   driversFeature,
+  totalsFeature,
   paymentsFeature,
   standingFeature,
   trackingFeature,

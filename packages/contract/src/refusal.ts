@@ -62,6 +62,7 @@ export const refusals = {
   awaiting_verification: [403, 'Awaiting verification'],
   application_rejected: [403, 'Your application was not approved. Correct it and apply again.'],
   driver_suspended: [403, 'Your driver account is suspended. Please contact the operator.'],
+  licence_expired: [403, 'Your driving licence has expired. Show the operator your new one.'],
   application_changed: [409, 'This application has changed. Look at it again before you decide.'],
   plate_taken: [409, 'Another approved driver already has this plate.'],
   photo_unreadable: [422, 'We could not read that photo. Use a JPEG, PNG or WebP picture.'],

@@ -5,6 +5,7 @@ import { decodeLine, type LatLng } from '@ride/contract';
 import { type GeoJSONSource, LngLatBounds, Map as MapLibreMap, Marker, NavigationControl } from 'maplibre-gl';
 
 import { messages } from '../locales';
+import { addDots } from './map-dots';
 import type { RouteMapProps } from './route-map';
 
 export interface RouteCanvas {
@@ -39,6 +40,7 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
   });
   const pins = PINS.map((name) => ({ name, marker: createPin(name) }));
   let drawing: RouteMapProps = {};
+  const drawDots = addDots(map);
   let isFramed = false;
   let isFollowing = true;
   let centredOn: LatLng | undefined;
@@ -61,7 +63,10 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
     drawLines('route', [drawing.polyline ?? '']);
     drawLines('closed', drawing.closedStreets ?? []);
 
+    drawDots(drawing.dots ?? []);
+
     const bounds = new LngLatBounds();
+    if (!isFramed) for (const dot of drawing.dots ?? []) bounds.extend(dot);
     for (const point of decodeLine(drawing.polyline ?? '')) bounds.extend(point);
     for (const { name, marker } of pins) {
       const point = drawing[name];

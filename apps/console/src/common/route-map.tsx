@@ -4,6 +4,7 @@ import type { LatLng } from '@ride/contract';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { messages } from '../locales';
+import type { Dot } from './map-dots';
 import type { RouteCanvas } from './route-canvas';
 
 export interface RouteMapProps {
@@ -13,6 +14,8 @@ export interface RouteMapProps {
   position?: LatLng | null;
   /** Encoded lines, drawn in red. */
   closedStreets?: readonly string[];
+  /** Framed when they first show, and then left to move. */
+  dots?: readonly Dot[];
   /** The map jumps here at first, and whenever this is another object. */
   centre?: LatLng;
   /** Lets the user choose points: by a click, or with Enter for the middle of the map. */

@@ -1,4 +1,5 @@
 import { limits, plainMoney, type DriverBalance } from '@ride/contract';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useCityFormats, type CityFormats } from './city-formats';
@@ -9,10 +10,13 @@ import { DataTable } from './parts/data-table';
 import { DialogButton } from './parts/dialog-button';
 import { Facts } from './parts/facts';
 import { FormField } from './parts/form-field';
+import { Figures } from './parts/figures';
+import { FilterTabs, SearchForm, useSearchText, useShownTab } from './parts/filters';
+import { Loaded } from './parts/loaded';
 import { PageHead } from './parts/page-head';
 import { PagedList } from './parts/paged-list';
 import { UserLink } from './parts/user-link';
-import { operatorApi } from './server-data';
+import { operatorApi, operatorQuery } from './server-data';
 import { typedAmount, typedNote } from './typed-values';
 
 function standing({ balance }: DriverBalance, money: CityFormats['money']): string {
@@ -54,24 +58,60 @@ function SettleButton({
   );
 }
 
+const sorts = { owes_most: 'Owe you most', owed_most: 'You owe most' };
+
+function BalanceTotals(): ReactElement {
+  const { money } = useCityFormats();
+  const query = useQuery({
+    ...operatorQuery('balance-totals'),
+    queryFn: () => operatorApi.getBalanceTotals(),
+  });
+  return (
+    <Loaded query={query}>
+      {({ owedByDrivers, owedToDrivers }) => (
+        <Figures
+          of={{
+            'Drivers owe you': money(owedByDrivers),
+            'You owe drivers': money(owedToDrivers),
+            'Net, to you': money(owedByDrivers - owedToDrivers),
+          }}
+        />
+      )}
+    </Loaded>
+  );
+}
+
 export function BalancesPage(): ReactElement {
+  const sort = useShownTab(sorts);
+  const query = useSearchText();
   const { money } = useCityFormats();
   return (
     <>
-      <PageHead title="Driver balances" />
-      <p className="quiet">
-        You owe drivers their share of card rides and of cancel charges. They owe you the commission on cash
-        rides, and any rider’s balance that they collected.
-      </p>
+      <PageHead title="Driver balances">
+        <FilterTabs tabs={sorts} />
+      </PageHead>
+      <section className="card op-stack" aria-label="Totals">
+        <BalanceTotals />
+        <p className="quiet">
+          You owe drivers their share of card rides and of cancel charges. They owe you the commission on cash
+          rides, and any rider’s balance that they collected.
+        </p>
+      </section>
+      <SearchForm label="Name, plate, phone or email" />
       <PagedList
-        source={['balances']}
-        load={(cursor) => operatorApi.listBalances({ cursor })}
-        empty="No balances yet. A driver appears here after their first ride."
+        source={['balances', sort, query]}
+        load={(cursor) => operatorApi.listBalances({ cursor, sort, query: query || undefined })}
+        empty={
+          query
+            ? 'No driver with a balance matches.'
+            : 'No balances yet. A driver appears here after their first ride.'
+        }
       >
         {(drivers) => (
           <DataTable
             label="Driver balances"
             rows={drivers}
+            short={['Balance']}
             rowKey={(driver) => driver.userId}
             columns={{
               Driver: (driver) => (

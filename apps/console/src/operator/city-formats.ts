@@ -1,4 +1,5 @@
 import { formatMoney, type ServiceInfo } from '@ride/contract';
+import { format, parseISO } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 import { createContext, use } from 'react';
 
@@ -16,6 +17,14 @@ export function useCity(): ServiceInfo {
   const city = use(CityContext);
   if (!city) throw new Error('useCity needs a CityContext.');
   return city;
+}
+
+/** A date, given as YYYY-MM-DD. */
+export const formatDay = (day: string): string => format(parseISO(day), 'd MMM yyyy');
+
+/** The city's date, as YYYY-MM-DD. */
+export function useCityDay(): string {
+  return formatInTimeZone(new Date(), useCity().timeZone, 'yyyy-MM-dd');
 }
 
 /** Money in the city's currency and times in its zone, wherever the operator sits. */

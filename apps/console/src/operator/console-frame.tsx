@@ -1,14 +1,14 @@
 import type { ServiceInfo } from '@ride/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { sum } from 'd3-array';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Link, NavLink, useMatch } from 'react-router';
+import { Count } from './parts/count';
 import { TabAlertContext } from './parts/page-head';
 import type { Overview } from './server-data';
 import { stepsLeft, useFirstRun } from './service/first-run-list';
 import { SignOutButton } from './sign-out-button';
 import { useSosWatch } from './sos-watch';
 import { UnsavedSos } from './unsaved-sos';
-
-const COUNT_CEILING = 100;
 
 function tabAlerts(openSos: number, isSignedIn: boolean): string[] {
   return [...(openSos > 0 ? [`🚨 SOS (${openSos})`] : []), ...(isSignedIn ? [] : ['⚠️ Signed out'])];
@@ -25,10 +25,16 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
   const { isLive, isMuted, unsaved, dismiss } = useSosWatch(overview.openSos, isSignedIn);
   const isOnFares = useMatch('/console/fares') !== null;
   const firstRun = useFirstRun().data;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const sections = [
-    { path: 'drivers', label: 'Drivers', waiting: overview.pendingDrivers },
+    { path: 'today', label: 'Today' },
+    { path: 'drivers', label: 'Drivers', waiting: overview.pendingDrivers + overview.expiringLicences },
     { path: 'reports', label: 'Safety', waiting: overview.openReports },
-    { path: 'rides', label: 'Rides', waiting: overview.flaggedRides + overview.feesToRefund },
+    {
+      path: 'rides',
+      label: 'Rides',
+      waiting: overview.flaggedRides + overview.feesToRefund + overview.lowRatings,
+    },
     { path: 'users', label: 'Users' },
     { path: 'fares', label: 'Fares' },
     { path: 'places', label: 'Places' },
@@ -39,15 +45,22 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
   ];
   return (
     <div className="op-frame">
-      <aside className="op-side">
+      <aside className="op-side" data-open={isMenuOpen || undefined}>
         <p className="op-city">
-          <strong>{city.service.name}</strong> Operator console, {city.name}
+          <strong>{city.service.name}</strong> <span>Operator console, {city.name}</span>
         </p>
+        <button
+          type="button"
+          className="button outline op-menu"
+          aria-expanded={isMenuOpen}
+          onClick={() => setIsMenuOpen(!isMenuOpen)}
+        >
+          Menu <Count of={sum(sections, ({ waiting }) => waiting)} />
+        </button>
         <nav aria-label="Console">
           {sections.map(({ path, label, waiting = 0 }) => (
-            <NavLink key={path} to={`/console/${path}`}>
-              {label}{' '}
-              {waiting > 0 && <span className="op-count">{waiting < COUNT_CEILING ? waiting : '99+'}</span>}
+            <NavLink key={path} to={`/console/${path}`} onClick={() => setIsMenuOpen(false)}>
+              {label} <Count of={waiting} />
             </NavLink>
           ))}
         </nav>

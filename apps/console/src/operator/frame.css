@@ -15,7 +15,7 @@
   height: 100dvh;
   flex-direction: column;
   gap: 16px;
-  padding: 28px 16px 20px;
+  padding: 24px 16px 16px;
   overflow-y: auto;
   border-right: 1px solid var(--hairline);
   background: var(--card);
@@ -34,10 +34,14 @@
   display: flex;
   flex: 1;
   flex-direction: column;
-  gap: 2px;
+}
+.op-tabs button {
+  border: 0;
+  background: none;
+  cursor: pointer;
 }
 .op-side nav a,
-.op-tabs a {
+.op-tabs :is(a, button) {
   display: flex;
   min-height: 44px;
   align-items: center;
@@ -51,14 +55,17 @@
   white-space: nowrap;
 }
 .op-side nav a:hover,
-.op-tabs a:hover {
+.op-tabs :is(a, button):hover {
   box-shadow: inset 0 0 0 1px var(--hairline);
 }
 .op-side nav a[aria-current='page'],
-.op-tabs a[aria-current='true'] {
+.op-tabs [aria-current='true'] {
   background: var(--gold-tint);
   box-shadow: inset 0 0 0 1px var(--gold);
   font-weight: 600;
+}
+.op-side .op-menu {
+  display: none;
 }
 .op-count {
   min-width: 24px;
@@ -98,7 +105,7 @@
     gap: 0;
     font-size: 0.875rem;
   }
-  .op-tabs a {
+  .op-tabs :is(a, button) {
     min-width: 44px;
     justify-content: center;
     padding: 0 10px;
@@ -115,25 +122,40 @@
     flex-flow: row wrap;
     align-items: center;
     justify-content: space-between;
-    gap: 8px;
-    padding: 12px 16px;
+    gap: 0 8px;
+    padding: 6px 16px;
     border-right: 0;
     border-bottom: 1px solid var(--hairline);
   }
   .op-city {
+    min-width: 0;
+    flex: 1;
     padding: 0;
   }
+  .op-city strong {
+    overflow: hidden;
+    font-size: 1.125rem;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+  .op-side .op-menu {
+    display: inline-flex;
+  }
   .op-side nav {
+    display: grid;
     flex: 1 0 100%;
-    flex-flow: row wrap;
-    order: 1;
+    grid-template-columns: 1fr 1fr;
+    margin: 8px 0;
   }
   .op-sound {
-    flex-basis: 100%;
-    order: 2;
     text-align: left;
   }
-  .op-zone {
+  .op-side:not([data-open]) .op-sound {
+    flex-basis: 100%;
+  }
+  .op-city span,
+  .op-zone,
+  .op-side:not([data-open]) > :not(.op-city, .op-menu, .op-sound.muted) {
     display: none;
   }
 }

@@ -1,33 +1,29 @@
 import { fileRoutes } from '@ride/contract';
 import { useState, type ReactElement } from 'react';
+import { DayRange, isBackwards } from './parts/day-range';
 
 export function LedgerDownload(): ReactElement {
-  const [from, setFrom] = useState('');
-  const [to, setTo] = useState('');
-  const href = `${fileRoutes.getLedgerCsv.path}?${new URLSearchParams({ from, to })}`;
+  const [days, setDays] = useState({ from: '', to: '' });
+  const query = new URLSearchParams(days);
   return (
     <section className="card op-stack">
       <h2>Ledger</h2>
-      <p className="quiet">Every movement of money, as a spreadsheet. Leave the days empty for all of it.</p>
-      <div className="op-days">
-        <label>
-          First day
-          <input type="date" value={from} max={to} onChange={(event) => setFrom(event.target.value)} />
-        </label>
-        <label>
-          Last day
-          <input type="date" value={to} min={from} onChange={(event) => setTo(event.target.value)} />
-        </label>
-        {from && to && to < from ? (
-          <p className="op-problem" role="alert">
-            The last day is before the first.
-          </p>
-        ) : (
-          <a className="button outline" href={href} download>
-            Download the ledger (CSV)
-          </a>
+      <p className="quiet">
+        Every movement of money. Leave the days empty for all of it. The spreadsheet adds up in any language’s
+        settings, and the CSV is for programs.
+      </p>
+      <DayRange days={days} onChange={setDays}>
+        {!isBackwards(days) && (
+          <>
+            <a className="button outline" href={`${fileRoutes.getLedgerXlsx.path}?${query}`} download>
+              Download the spreadsheet
+            </a>
+            <a className="button outline" href={`${fileRoutes.getLedgerCsv.path}?${query}`} download>
+              Download the CSV
+            </a>
+          </>
         )}
-      </div>
+      </DayRange>
     </section>
   );
 }

@@ -20,6 +20,7 @@ import { RidePage } from './rides/ride-page';
 import { RidesPage } from './rides/rides-page';
 import { useOverview, type Overview } from './server-data';
 import { ServicePage } from './service/service-page';
+import { TodayPage } from './today/today-page';
 import { UsersPage } from './users-page';
 import './operator.css';
 
@@ -27,6 +28,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
   return (
     <DialogHost>
       <Routes>
+        <Route path="today" element={<TodayPage overview={overview} />} />
         <Route path="drivers" element={<DriversPage />} />
         <Route path="drivers/:userId" element={<DriverPage />} />
         <Route path="reports" element={<ReportsPage />} />
@@ -39,7 +41,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
         <Route path="balances" element={<BalancesPage />} />
         <Route path="service" element={<ServicePage />} />
         <Route path="log" element={<ActionLogPage />} />
-        <Route path="*" element={<Navigate to="/console/drivers" replace />} />
+        <Route path="*" element={<Navigate to="/console/today" replace />} />
       </Routes>
     </DialogHost>
   );

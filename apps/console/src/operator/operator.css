@@ -48,6 +48,15 @@
 .op-actions > .op-problem {
   order: 1;
 }
+/* Two days to a line, also on a phone. */
+.op-days > label {
+  min-width: 0;
+  max-width: 12rem;
+  flex: 1 1 8.5rem;
+}
+.op-days input {
+  padding-inline: 14px;
+}
 .op-whole {
   white-space: nowrap;
 }

@@ -62,7 +62,7 @@ export function UsersPage(): ReactElement {
   return (
     <>
       <PageHead title="Users" />
-      <SearchForm label="Name, email, phone or id" />
+      <SearchForm label="Name, email, phone, plate or id" />
       <PagedList
         source={['users', query]}
         load={(cursor) => operatorApi.listUsers({ cursor, query: query || undefined })}

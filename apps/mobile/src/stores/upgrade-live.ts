@@ -24,6 +24,7 @@ function upgradeRide(ride: Ride): Ride {
 function upgradeProfile(profile: DriverProfile): DriverProfile {
   const added: Partial<DriverProfile> = {
     colour: null,
+    licenceExpiresOn: null,
     allowedOptionIds: [profile.vehicleType],
     takenOptionIds: [profile.vehicleType],
   };

@@ -32,6 +32,11 @@ const FILE_SCHEMAS: Record<keyof typeof fileRoutes, FastifySchema & { response: 
   },
   getPhoto: { summary: 'A document photo', response: fileReply('image/jpeg') },
   getTile: { summary: 'A vector map tile', response: fileReply('application/x-protobuf') },
+  getLedgerXlsx: {
+    summary: 'The ledger as a workbook',
+    querystring: ledgerDaysSchema,
+    response: fileReply('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'),
+  },
   getLedgerCsv: {
     summary: 'The ledger, or its entries of some days',
     querystring: ledgerDaysSchema,

@@ -11,6 +11,9 @@ import type { RideRow } from '../database/tables/rides';
 /** Written with literals, or the databases would not match it to their partial indexes. */
 export const rideIsActive = sql<SqlBool>`rides.status in (${sql.join(activeStatuses.map((status) => sql.lit(status)))})`;
 
+/** No driver was found. A rider who cancels a search within 30 s has changed their mind, not given up. An index has these words. */
+export const rideIsUnserved = sql<SqlBool>`(status = 'no_driver' or (status = 'cancelled' and "acceptedAt" is null and "cancelledAt" - "requestedAt" >= 30000))`;
+
 const selectRideOrOffer = precompiled((db, { userId }: Placeholders<{ userId: string }>) => {
   const active = db.selectFrom('rides').selectAll().where(rideIsActive);
   return active

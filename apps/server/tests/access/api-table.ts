@@ -132,6 +132,11 @@ export const apiTable: Record<RouteName, Row> = {
   listStatement: anyUser(undefined, 'completed'),
 
   getOverview: operators(),
+  getToday: operators(given({ from: '2026-03-01', to: '2026-03-31' }), 'matched'),
+  setLicenceExpiry: operators(onDriver({ licenceExpiresOn: '2030-01-31' })),
+  listRideRatings: operators(onRide(), 'completed'),
+  listUserRatings: operators(onDriver(), 'completed'),
+  getBalanceTotals: operators(undefined, 'completed'),
   listDrivers: operators(given({ status: 'approved' })),
   getDriver: operators(onDriver()),
   approveDriver: operators(driverWho('pending')),

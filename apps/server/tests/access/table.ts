@@ -47,6 +47,11 @@ const otherRoutes: Record<string, Row> = {
     stage: 'completed',
     input: () => ({ from: '2026-03-01', to: '2026-03-31' }),
   },
+  'GET /v1/operator/ledger.xlsx': {
+    allowed: ['operator'],
+    stage: 'completed',
+    input: () => ({ from: '2026-03-01', to: '2026-03-31' }),
+  },
   'GET /v1/tiles/:z/:x/:y.pbf': open(() => ({ z: 14, x: 8795, y: 5294 })),
   'GET /v1/openapi.json': open(),
 

@@ -41,7 +41,9 @@ test('the CSV has an entry a line, is for operators only, and its export is logg
 
   const time = `${new Date(ride.completedAt!).toISOString()},2026-03-04`;
   const rest = `EUR,${ride.id},${scene.rider.id},${scene.driver.id},${scene.driver.details.name},,,car,Car`;
-  expect(response.headers.get('content-disposition')).toBe('attachment; filename="ledger-2026-03-04.csv"');
+  expect(response.headers.get('content-disposition')).toBe(
+    'attachment; filename="ledger-until-2026-03-04.csv"',
+  );
   expect(bytes.toString().split('\r\n')).toEqual([
     '\uFEFFentry,time,day,kind,debit,credit,amount,currency,rideId,riderId,driverId,driverName,operatorId,note,optionId,option',
     `1,${time},payout,collecting,driver,8.00,${rest}`,

@@ -61,7 +61,7 @@ test('the overview counts what waits, until it is dealt with', async () => {
   const ride = await scene.cancelLate(cash, { afterMs: 10 * MINUTE });
   await scene.rider.api.raiseSos({ rideId: ride.id, key: 'an-sos-key', position: null });
   await scene.rider.api.sendReport({ category: 'fare', text: 'Too much', key: 'a-report' });
-  const waiting = { pendingDrivers: 1, openReports: 2, openSos: 1 };
+  const waiting = { pendingDrivers: 1, openReports: 2, openSos: 1, lowRatings: 0, expiringLicences: 0 };
   expect(await api.getOverview()).toEqual({
     ...waiting,
     flaggedRides: 1,

@@ -1,6 +1,7 @@
 import {
   afterAccept,
   assertMayGoOnline,
+  licenceState,
   Refusal,
   timing,
   unservedAreas,
@@ -76,6 +77,7 @@ export const fakeDriving: FakeHandlers<
       colour: application.colour ?? null,
       allowedOptionIds: [application.vehicleType],
       takenOptionIds: [application.vehicleType],
+      licenceExpiresOn: user.driver?.licenceExpiresOn ?? null,
       status: 'pending',
       rejectReason: null,
       online: false,
@@ -103,6 +105,9 @@ export const fakeDriving: FakeHandlers<
 
   goOnline(state, { fix }, user) {
     assertMayGoOnline(user.driver?.status);
+    const today = new Date(state.clock.now()).toISOString().slice(0, 10);
+    if (licenceState(user.driver?.licenceExpiresOn ?? null, today) === 'expired')
+      throw new Refusal('licence_expired');
     hear(state, user, [fix]);
     return changeDriver(state, user, { online: true, offlineReason: null });
   },

@@ -133,6 +133,7 @@ export class FakeServer {
       plate: 'NB JW 42',
       colour: 'silver',
       licenceNo: 'B072RRE2I55',
+      licenceExpiresOn: null,
       photos: { licence: 'photo-a', registration: 'photo-b', selfie: 'photo-c' },
       rejectReason: null,
       online: onlineAt !== undefined,

@@ -60,6 +60,8 @@ export const driverProfileSchema = z.object({
   plate: z.string(),
   colour: vehicleColourSchema.nullable(),
   licenceNo: z.string(),
+  /** Its last day, as an operator recorded it. After that the driver can't go online. */
+  licenceExpiresOn: z.iso.date().nullable(),
   photos: z.object({ licence: idSchema, registration: idSchema, selfie: idSchema }),
   /** Why the application was rejected or the driver suspended. */
   rejectReason: z.string().nullable(),

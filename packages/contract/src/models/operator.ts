@@ -6,6 +6,7 @@ import { fareTableSchema } from './fare';
 import { rideMessageSchema } from './message';
 import { receiptSchema, refundFlags, tripSchema } from './ride';
 import { rideOptionSchema } from './ride-option';
+import { ratingRecordSchema } from './today';
 import { safetyReportSchema } from './safety';
 
 export const driverRecordSchema = driverProfileSchema.extend({
@@ -21,6 +22,11 @@ export const driverRecordSchema = driverProfileSchema.extend({
   ),
   /** The licence number is that of a suspended driver, who may have deleted their account. */
   licenceWasSuspended: z.boolean(),
+  blocked: z.boolean(),
+  ratingAvg: z.number().nullable(),
+  trips: z.int(),
+  /** Positive: the operator owes the driver. */
+  balance: amountSchema,
 });
 export type DriverRecord = z.infer<typeof driverRecordSchema>;
 
@@ -60,6 +66,7 @@ const reviewFlags = [
   'rider_cancels_often',
   'driver_cancels_often',
   'returning_user',
+  'low_rating',
   'refund_declined',
 ] as const;
 export const rideFlagSchema = z.enum([...reviewFlags, ...refundFlags]);
@@ -68,6 +75,7 @@ export type RideFlag = z.infer<typeof rideFlagSchema>;
 export const rideRowSchema = tripSchema.omit({ viewer: true }).extend({
   riderName: z.string().nullable(),
   driverName: z.string().nullable(),
+  ratings: z.array(ratingRecordSchema),
   /** Those that no operator has cleared. */
   flags: z.array(rideFlagSchema),
 });

@@ -25,7 +25,9 @@ import {
   settlementSchema,
   userRecordSchema,
 } from '../models/operator';
+import { rideStatusSchema } from '../models/ride';
 import { optionIdsSchema } from '../models/ride-option';
+import { daySchema, overviewSchema } from '../models/today';
 import { route } from './define';
 
 const userId = z.object({ userId: idSchema });
@@ -39,21 +41,14 @@ export const operatorRoutes = {
     'GET /operator/overview',
     'What waits for an operator. Counts stop at 100',
     emptySchema,
-    z.object({
-      pendingDrivers: z.int(),
-      openReports: z.int(),
-      openSos: z.int(),
-      flaggedRides: z.int(),
-      feesToRefund: z.int(),
-      faresConfirmed: z.boolean(),
-    }),
+    overviewSchema,
   ),
 
   listDrivers: route(
     'operator',
     'GET /operator/drivers',
-    'Drivers by status',
-    cursorSchema.extend({ status: driverStatusSchema }),
+    'Drivers by status, approved ones whose licence is `expiring`, or those of any status that `query` finds',
+    search.extend({ status: z.enum([...driverStatusSchema.options, 'expiring']) }),
     pageSchema(driverRecordSchema),
   ),
   getDriver: route('operator', 'GET /operator/drivers/:userId', 'One driver', userId, driverRecordSchema),
@@ -61,7 +56,12 @@ export const operatorRoutes = {
     'operator',
     'POST /operator/drivers/:userId/approve',
     'Approve the application that was sent at `appliedAt`',
-    userId.extend({ ...seen, appliedAt: instantSchema, optionIds: optionIdsSchema.optional() }),
+    userId.extend({
+      ...seen,
+      appliedAt: instantSchema,
+      optionIds: optionIdsSchema.optional(),
+      licenceExpiresOn: daySchema.nullable().optional(),
+    }),
     driverRecordSchema,
   ),
   rejectDriver: route(
@@ -96,7 +96,7 @@ export const operatorRoutes = {
   listUsers: route(
     'operator',
     'GET /operator/users',
-    'Find users by name, email, phone or id',
+    'Find users by name, email, phone, plate or id',
     search,
     pageSchema(userRecordSchema),
   ),
@@ -133,8 +133,14 @@ export const operatorRoutes = {
   listRides: route(
     'operator',
     'GET /operator/rides',
-    "A queue of rides, or those found by ride id, or by a user's id, email or phone",
-    search.extend({ queue: z.enum(['all', 'active', 'flagged', 'refunds']).default('all') }),
+    "A queue of rides, or those found by ride id or number, or by a user's name, email, phone, plate or id",
+    search.extend({
+      queue: z.enum(['all', 'active', 'flagged', 'refunds', 'ratings']).default('all'),
+      status: z.enum([...rideStatusSchema.options, 'unserved']).optional(),
+      /** The first and last day of the request, in the city's time zone. */
+      from: daySchema.optional(),
+      to: daySchema.optional(),
+    }),
     pageSchema(rideRowSchema),
   ),
   getRideRecord: route(
@@ -192,7 +198,7 @@ export const operatorRoutes = {
     'operator',
     'GET /operator/balances',
     'What each driver is owed or owes',
-    cursorSchema,
+    search.extend({ sort: z.enum(['owes_most', 'owed_most']).optional() }),
     pageSchema(driverBalanceSchema),
   ),
   recordSettlement: route(

@@ -11,6 +11,7 @@ import { optionRoutes } from './option-routes';
 import { reportRoutes } from './report-routes';
 import { rideRoutes, safetyRoutes } from './ride-routes';
 import { serviceRoutes } from './service-routes';
+import { todayRoutes } from './today-routes';
 
 /** Every JSON route of the API. The server, the client, the fake and the OpenAPI document all read this. */
 export const routes = {
@@ -28,6 +29,7 @@ export const routes = {
   ...fairPlayRoutes,
   ...optionRoutes,
   ...serviceRoutes,
+  ...todayRoutes,
   ...demoRoutes,
 };
 
@@ -54,4 +56,6 @@ export const fileRoutes = {
   getTile: { access: 'public', method: 'GET', path: '/v1/tiles/:z/:x/:y.pbf' },
   /** Its query is `ledgerDaysSchema`. */
   getLedgerCsv: { access: 'operator', method: 'GET', path: '/v1/operator/ledger.csv' },
+  /** The same as a workbook, whose amounts are numbers in any locale. */
+  getLedgerXlsx: { access: 'operator', method: 'GET', path: '/v1/operator/ledger.xlsx' },
 } as const;

@@ -17,7 +17,8 @@ function ofFields<Shown>(...fields: (keyof Shown)[]): (shown: Shown | undefined)
   return (shown) => digestOf(shown && fields.map((field) => shown[field]));
 }
 
-type Application = 'status' | 'appliedAt' | 'name' | 'make' | 'plate' | 'licenceNo' | 'allowedOptionIds';
+type Application =
+  'status' | 'appliedAt' | 'name' | 'make' | 'plate' | 'licenceNo' | 'licenceExpiresOn' | 'allowedOptionIds';
 
 /** What an operator may still do with a ride. */
 export type RideStanding = Pick<
@@ -37,6 +38,7 @@ export const revisionOf = {
     'make',
     'plate',
     'licenceNo',
+    'licenceExpiresOn',
     'allowedOptionIds',
   ),
   user: ofFields<{ email: string | null; blocked: boolean }>('email', 'blocked'),

@@ -59,6 +59,7 @@ export const problems: typeof english = {
     not_a_driver: 'Bewirb dich zuerst als Fahrer.',
     awaiting_verification: 'Prüfung steht noch aus',
     application_rejected: 'Deine Bewerbung wurde abgelehnt. Korrigiere sie und bewirb dich erneut.',
+    licence_expired: 'Dein Führerschein ist abgelaufen. Zeig dem Betreiber deinen neuen.',
     driver_suspended: 'Dein Fahrerkonto ist gesperrt. Bitte wende dich an den Betreiber.',
     application_changed:
       'Diese Bewerbung hat sich geändert. Sieh sie dir vor der Entscheidung noch einmal an.',

@@ -15,6 +15,10 @@ export const service: typeof english = {
   emergency: 'Ruf im Notfall die %{number} an.',
   settling: 'So rechnen Fahrer ab',
   askToSettle: 'Wende dich zum Abrechnen an den Betreiber.',
+  licenceExpiring:
+    'Bis %{date} gilt dein Führerschein noch. Zeig dem Betreiber deinen neuen, um weiterzufahren.',
+  licenceExpired:
+    'Dein Führerschein ist am %{date} abgelaufen. Du kannst wieder online gehen, sobald der Betreiber deinen neuen gesehen hat.',
   noTerms:
     'Der Betreiber hat keine eigenen Bedingungen veröffentlicht. Preis, Höchstpreis und Stornogebühr siehst du vor jeder Buchung.',
 };

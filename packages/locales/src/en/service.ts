@@ -13,6 +13,10 @@ export const service = {
   emergency: 'In an emergency, call %{number}.',
   settling: 'How drivers settle up',
   askToSettle: 'To settle up, contact the operator.',
+  licenceExpiring:
+    'Your driving licence is valid until %{date}. Show the operator your new one to keep driving.',
+  licenceExpired:
+    'Your driving licence ran out on %{date}. You can go online again once the operator has seen your new one.',
   noTerms:
     'The operator has not published terms of its own. You see each fare, its cap and the cancellation fee before you book.',
 };

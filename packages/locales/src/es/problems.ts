@@ -55,6 +55,7 @@ export const problems: typeof english = {
     not_a_driver: 'Primero regístrate como conductor.',
     awaiting_verification: 'Pendiente de verificación',
     application_rejected: 'Tu solicitud no fue aprobada. Corrígela y envíala de nuevo.',
+    licence_expired: 'Tu licencia de conducir venció. Muéstrale la nueva al operador.',
     driver_suspended: 'Tu cuenta de conductor está suspendida. Comunícate con el operador.',
     application_changed: 'Esta solicitud cambió. Revísala de nuevo antes de decidir.',
     plate_taken: 'Otro conductor aprobado ya tiene esta placa.',

@@ -15,6 +15,10 @@ export const service: typeof english = {
   emergency: 'En una emergencia, llama al %{number}.',
   settling: 'Cómo liquidan los conductores',
   askToSettle: 'Para liquidar, comunícate con el operador.',
+  licenceExpiring:
+    'Tu licencia de conducir vale hasta el %{date}. Muéstrale la nueva al operador para seguir conduciendo.',
+  licenceExpired:
+    'Tu licencia de conducir venció el %{date}. Podrás conectarte cuando el operador haya visto la nueva.',
   noTerms:
     'El operador no ha publicado términos propios. Antes de pedir ves cada tarifa, su tope y el cargo por cancelación.',
 };

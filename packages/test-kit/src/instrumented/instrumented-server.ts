@@ -110,6 +110,7 @@ export class InstrumentedServer {
     const db = url ? openPostgres(url, () => undefined) : openForBulk(databaseFile(this.dataDir));
     const history = await cloneHistory(db, plan, this.time.now()).finally(() => db.destroy());
     await this.start(this.server.port);
+    await this.ctx.clock.idle();
     return history;
   }
 

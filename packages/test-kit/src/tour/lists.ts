@@ -1,4 +1,5 @@
 import {
+  daysAfter,
   driverStatusSchema,
   fileRoutes,
   type RouteInput,
@@ -22,7 +23,7 @@ export interface SeededHistory {
   heavyDriver: TourUser;
 }
 
-/** Plays a few real rides, then has them cloned: of 21, one is cancelled and flagged, and one refunded. */
+/** Plays a few real rides, then has them cloned: of 21, one is cancelled and flagged, and one refunded and rated low. */
 export async function seedHistory(tour: Tour, rides: number, agedPings = 0): Promise<SeededHistory> {
   const operator = await tour.user('operator');
   const completed = (method: 'cash' | 'card'): Promise<RideScene> =>
@@ -33,6 +34,7 @@ export async function seedHistory(tour: Tour, rides: number, agedPings = 0): Pro
     });
   const [cash, card, refunded] = [await completed('cash'), await completed('card'), await completed('cash')];
   await operator.api.refundRide({ ...refunded.tap(), amount: 100, reason: 'A detour' });
+  await refunded.rider.api.rateRide({ ...refunded.id, stars: 1, comment: 'He drove in circles' });
   const cancelled = await RideScene.play(tour, (scene) => scene.cancelOnTheWay().then(() => scene));
 
   const scenes = [cancelled, refunded, ...Array.from({ length: 19 }, (_, turn) => (turn % 2 ? card : cash))];
@@ -93,7 +95,7 @@ async function tourRideLists({ history, operator, heavyRider, heavyDriver }: See
   await operator.call('listRides', { query: '3F9A-12C4' }, 'by ride number');
   await operator.call('listRides', { query: heavyRider.account.phone }, 'by phone');
   await readTwice(operator, 'listRides', { queue: 'flagged', cursor }, 'flagged, deep page');
-  for (const queue of ['all', 'active', 'flagged', 'refunds'] as const) {
+  for (const queue of ['all', 'active', 'flagged', 'refunds', 'ratings'] as const) {
     await operator.call('listRides', { queue }, queue);
     await operator.call('listRides', { queue, query: heavyDriver.account.email }, `${queue}, by email`);
   }
@@ -128,11 +130,40 @@ async function tourPeopleLists({ history, operator }: SeededHistory): Promise<vo
   await operator.call('listBalances', { cursor: `0:${detailsOf('driver', middle).id}` }, 'deep page');
 }
 
+async function tourDaysWork(tour: Tour, { history, operator, heavyDriver }: SeededHistory): Promise<void> {
+  const to = new Date(history.span[1] - 3 * DAY_MS).toISOString().slice(0, 10);
+  const userId = heavyDriver.account.id;
+  await operator.call('getToday', {});
+  await operator.call('getToday', { from: daysAfter(to, -29), to }, '30 days');
+  for (const status of ['completed', 'cancelled', 'unserved', 'no_driver', 'in_progress'] as const)
+    await operator.call('listRides', { status }, status);
+  const { items } = await operator.call(
+    'listRides',
+    { status: 'completed', from: to, to },
+    'completed, one day',
+  );
+  await operator.call('listRides', { queue: 'flagged', from: to, to }, 'flagged, one day');
+  await operator.call('listRides', { query: 'c-0' }, 'by plate');
+  await operator.call('listRideRatings', { rideId: items[0]?.id ?? userId });
+  await operator.call('listUserRatings', { userId });
+  await operator.call('listUsers', { query: 'c-0' }, 'by plate');
+  await operator.call('listUsers', { query: 'Mueller' }, 'by another spelling');
+  await operator.call('setLicenceExpiry', { userId, licenceExpiresOn: daysAfter(to, 20) });
+  await operator.call('listDrivers', { status: 'expiring' }, 'expiring');
+  await operator.call('listDrivers', { status: 'approved', query: 'c-0' }, 'by plate');
+  await operator.call('listBalances', { query: heavyDriver.account.email }, 'by email');
+  for (const sort of ['owes_most', 'owed_most'] as const) await operator.call('listBalances', { sort }, sort);
+  await operator.call('getBalanceTotals', {});
+  const workbook = `${fileRoutes.getLedgerXlsx.path}?from=${to}&to=${to}`;
+  await tour.fetch('getLedgerXlsx: one day', workbook, { headers: operator.headers });
+}
+
 export async function tourLists(tour: Tour, archive: SeededHistory): Promise<void> {
   const { history, operator } = archive;
   await tourOwnLists(archive);
   await tourRideLists(archive);
   await tourPeopleLists(archive);
+  await tourDaysWork(tour, archive);
   await operator.call('getOverview', {});
   for (const status of ['open', 'closed'] as const) await operator.call('listReports', { status }, status);
   await readTwice(

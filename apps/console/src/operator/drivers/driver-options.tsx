@@ -5,8 +5,12 @@ import { optionName, useOptionRecords } from '../fares/ride-options';
 import { CheckboxesField } from '../parts/choice-fields';
 import type { Question } from '../parts/change-dialog';
 import { DialogButton } from '../parts/dialog-button';
+import { ExpiryField, typedExpiry } from './licence';
 
-const schema = z.object({ optionIds: z.array(z.string()).min(1, 'Tick at least one.') });
+const schema = z.object({
+  optionIds: z.array(z.string()).min(1, 'Tick at least one.'),
+  licenceExpiresOn: typedExpiry,
+});
 
 export function useOptionsFor({ vehicleType }: DriverRecord): RideOptionRecord[] {
   return useOptionRecords().filter((option) => option.vehicleType === vehicleType);
@@ -27,10 +31,10 @@ interface Props extends Question {
   label: string;
   primary?: boolean;
   driver: DriverRecord;
-  send(optionIds: string[]): Promise<unknown>;
+  send(optionIds: string[], licenceExpiresOn: string | null): Promise<unknown>;
 }
 
-/** Asks which ride options a driver's vehicle may serve. */
+/** Asks which ride options a driver's vehicle may serve and, of an applicant, when their licence expires. */
 export function DriverOptionsButton({ driver, send, ...question }: Props): ReactElement {
   const choices = useOptionsFor(driver).map((option) => [
     option.optionId,
@@ -40,14 +44,15 @@ export function DriverOptionsButton({ driver, send, ...question }: Props): React
     <DialogButton
       {...question}
       schema={schema}
-      initial={{ optionIds: driver.allowedOptionIds }}
-      send={({ optionIds }) => send(optionIds)}
+      initial={{ optionIds: driver.allowedOptionIds, licenceExpiresOn: driver.licenceExpiresOn ?? '' }}
+      send={({ optionIds, licenceExpiresOn }) => send(optionIds, licenceExpiresOn)}
     >
       <CheckboxesField
         name="optionIds"
         label={`${driver.make} may serve`}
         choices={Object.fromEntries(choices)}
       />
+      {driver.status === 'pending' && <ExpiryField />}
     </DialogButton>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
+import { ReceivedRatings } from '../ratings/received-ratings';
 import { operatorApi, operatorQuery } from '../server-data';
 import { DriverReview } from './driver-review';
 
@@ -16,6 +17,7 @@ export function DriverPage(): ReactElement {
     <>
       <PageHead title="Driver" />
       <Loaded query={query}>{(driver) => <DriverReview driver={driver} />}</Loaded>
+      {query.data && <ReceivedRatings userId={userId} />}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { Tag } from '../parts/tag';
 import { accountPath, UserLink } from '../parts/user-link';
 import { operatorApi } from '../server-data';
 import { describeOptions, DriverOptionsButton, useOptionsFor } from './driver-options';
+import { LicenceButton, LicenceExpiry } from './licence';
 
 function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
   const { userId, appliedAt, status } = driver;
@@ -27,7 +28,9 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
             title={`Approve ${name}?`}
             effect={`They can go online at once, with plate ${driver.plate}.`}
             confirm="Approve driver"
-            send={(optionIds) => operatorApi.approveDriver({ userId, appliedAt, optionIds })}
+            send={(optionIds, licenceExpiresOn) =>
+              operatorApi.approveDriver({ licenceExpiresOn, userId, appliedAt, optionIds })
+            }
           />
           <ReasonButton
             danger
@@ -62,6 +65,7 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
       {status === 'suspended' && (
         <ChangeButton primary label="Reinstate" send={() => operatorApi.reinstateDriver({ userId })} />
       )}
+      {(status === 'approved' || status === 'suspended') && <LicenceButton driver={driver} />}
       {status !== 'pending' && <Link to={`/console/rides?query=${userId}`}>Their rides</Link>}
       <Link to={accountPath(userId)}>Their account</Link>
     </div>
@@ -77,6 +81,7 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
       <div className="op-stack">
         <h2>
           {name} {driver.online && <Tag>Online</Tag>}
+          {driver.blocked && <Tag alarming>Blocked</Tag>}
         </h2>
         <Facts
           of={{
@@ -85,6 +90,10 @@ export function DriverReview({ driver }: { driver: DriverRecord }): ReactElement
             'Ride options': driver.status !== 'pending' && describeOptions(driver, options),
             Plate: <span className="op-plate">{driver.plate}</span>,
             'Licence number': driver.licenceNo,
+            'Licence expiry': driver.status !== 'pending' && <LicenceExpiry on={driver.licenceExpiresOn} />,
+            Trips:
+              driver.trips > 0 &&
+              `${driver.trips}${driver.ratingAvg ? `, rated ${driver.ratingAvg.toFixed(1)}` : ''}`,
             Email: driver.email,
             Phone: driver.phone,
             Applied: dateTime(driver.appliedAt),

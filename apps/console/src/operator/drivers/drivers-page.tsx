@@ -1,41 +1,48 @@
-import type { DriverStatus } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
-import { FilterTabs, useShownTab } from '../parts/filters';
+import { FilterTabs, SearchForm, useSearchText, useShownTab } from '../parts/filters';
 import { PageHead } from '../parts/page-head';
 import { PagedList } from '../parts/paged-list';
 import { operatorApi } from '../server-data';
 import { DriverReview } from './driver-review';
+import { DriversTable } from './drivers-table';
 
-const tabs: Record<DriverStatus, string> = {
+const tabs = {
   pending: 'Pending',
   approved: 'Approved',
+  expiring: 'Licence ending',
   rejected: 'Rejected',
   suspended: 'Suspended',
 };
 
+const emptyTabs = {
+  pending: 'No applications are waiting. New ones appear here when drivers apply in the app.',
+  approved: 'No approved drivers.',
+  expiring: 'No licence has run out, or does within 30 days.',
+  rejected: 'No rejected drivers.',
+  suspended: 'No suspended drivers.',
+};
+
 export function DriversPage(): ReactElement {
   const status = useShownTab(tabs);
+  const query = useSearchText();
   return (
     <>
       <PageHead title="Drivers">
-        <FilterTabs tabs={tabs} />
+        <FilterTabs tabs={tabs} endsSearch />
       </PageHead>
-      {status !== 'pending' && (
-        <p className="quiet">
-          To find one driver, <Link to="/console/users">search the users</Link>.
-        </p>
-      )}
+      <SearchForm label="Name, plate, phone or email" />
       <PagedList
-        source={['drivers', status]}
-        load={(cursor) => operatorApi.listDrivers({ status, cursor })}
-        empty={
-          status === 'pending'
-            ? 'No applications are waiting. New ones appear here when drivers apply in the app.'
-            : `No ${status} drivers.`
-        }
+        source={['drivers', status, query]}
+        load={(cursor) => operatorApi.listDrivers({ status, cursor, query: query || undefined })}
+        empty={query ? 'No driver matches. Try a part of the name, or the whole plate.' : emptyTabs[status]}
       >
-        {(drivers) => drivers.map((driver) => <DriverReview key={driver.userId} driver={driver} />)}
+        {(drivers) =>
+          status === 'pending' && !query ? (
+            drivers.map((driver) => <DriverReview key={driver.userId} driver={driver} />)
+          ) : (
+            <DriversTable drivers={drivers} />
+          )
+        }
       </PagedList>
     </>
   );

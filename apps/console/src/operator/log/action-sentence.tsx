@@ -12,6 +12,7 @@ const deeds: Partial<Record<string, string>> = {
   'driver.rejected': 'rejected the application of {person}',
   'driver.suspended': 'suspended {person} from driving',
   'driver.reinstated': 'reinstated {person} as a driver',
+  'driver.licence_dated': 'recorded the licence expiry of {person}',
   'user.blocked': 'blocked {person}',
   'user.unblocked': 'unblocked {person}',
   'user.reset_link_issued': 'issued a password reset link for {person}',

@@ -8,8 +8,18 @@
   font-size: 0.95rem;
 }
 .op-table :is(th, td) {
-  padding: 12px;
+  padding: 10px 12px;
   text-align: left;
+}
+/* One long word may neither widen the table nor squeeze the other columns. */
+.op-table.stacks td:not(.short, :has(> .op-whole, > .op-actions)) {
+  min-width: 8rem;
+  max-width: 20rem;
+  overflow-wrap: anywhere;
+}
+.op-table td.short {
+  font-variant-numeric: tabular-nums;
+  white-space: nowrap;
 }
 .op-table :is(th, td):first-child {
   padding-left: 24px;
@@ -52,16 +62,32 @@
   }
   .op-table.stacks tbody tr {
     display: grid;
-    grid-template-columns: minmax(0, 1fr);
-    gap: 8px;
+    grid-template-columns: repeat(3, minmax(0, 1fr));
+    gap: 8px 12px;
     padding: 16px;
   }
   .op-table.stacks tbody tr:first-child {
     border-top: 0;
   }
-  .op-table.stacks tbody td {
+  .op .op-table.stacks tbody tr td {
     width: auto;
+    max-width: none;
+    grid-column: 1 / -1;
     padding: 0;
     overflow-wrap: anywhere;
+    white-space: normal;
+  }
+  .op .op-table.stacks tbody tr td.short {
+    grid-column: auto;
+  }
+  .op .op-table.stacks tbody tr td.short:last-child {
+    grid-column: span 2;
+  }
+  /* The first cell names the row, and buttons name themselves. Screen readers have the headings. */
+  .op-table.stacks td:not(:first-child, :empty, :has(> .op-actions))::before {
+    content: attr(data-label) / '';
+    display: block;
+    color: var(--quiet);
+    font-size: 0.75rem;
   }
 }

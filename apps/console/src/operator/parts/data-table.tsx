@@ -7,6 +7,8 @@ interface DataTableProps<Row> {
   rowKey?(row: Row): string;
   /** So few and short cells that a row fits a phone. Other rows stack their cells there. */
   slim?: boolean;
+  /** The headings of columns that hold a word or a figure, which never wraps. */
+  short?: string[];
   /** Each column's heading and cell. */
   columns: Record<string, (row: Row) => ReactNode>;
 }
@@ -16,6 +18,7 @@ export function DataTable<Row>({
   rows,
   rowKey,
   slim = false,
+  short = [],
   columns,
 }: DataTableProps<Row>): ReactElement {
   const cells = Object.entries(columns);
@@ -40,7 +43,13 @@ export function DataTable<Row>({
           {rows.map((row, index) => (
             <tr key={rowKey?.(row) ?? index}>
               {cells.map(([heading, cell]) => (
-                <td key={heading}>{cell(row)}</td>
+                <td
+                  key={heading}
+                  data-label={heading}
+                  className={short.includes(heading) ? 'short' : undefined}
+                >
+                  {cell(row)}
+                </td>
               ))}
             </tr>
           ))}

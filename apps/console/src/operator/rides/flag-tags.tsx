@@ -18,6 +18,7 @@ const flagLabels: Record<RideFlag, string> = {
   driver_cancels_often: 'Driver’s rides keep being cancelled',
   returning_user: 'Linked to a blocked or indebted account',
   refund_declined: 'The gateway declined a refund',
+  low_rating: 'Low rating',
   driver_no_progress: 'Driver was not on the way',
   driver_silent: 'Driver was out of contact',
   driver_arrived_far: 'Driver tapped Arrived far away',

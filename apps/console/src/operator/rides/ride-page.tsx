@@ -10,6 +10,7 @@ import { LinkedAccounts } from '../parts/linked-accounts';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
 import { UserLink } from '../parts/user-link';
+import { RideRatings } from '../ratings/ride-ratings';
 import { operatorApi, operatorQuery } from '../server-data';
 import { humanize } from '../labels';
 import { FlagTags } from './flag-tags';
@@ -81,6 +82,7 @@ export function RidePage(): ReactElement {
         {(record) => (
           <>
             <RideSummary record={record} />
+            {record.ride.status === 'completed' && <RideRatings rideId={rideId} />}
             <RideMoney record={record} />
             <RideAdjustments record={record} />
             <RideHistory record={record} />

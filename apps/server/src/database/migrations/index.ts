@@ -25,6 +25,7 @@ import { statementsMigration } from './155-statements';
 import { messagesMigration } from './160-messages';
 import { serviceSettingsMigration } from './170-service-settings';
 import { operatorActionsMigration } from './180-operator-actions';
+import { daysWorkMigration } from './185-days-work';
 
 /** Run in the order of their names. One that has been released never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -54,4 +55,5 @@ export const migrations: Record<string, Migration> = {
   '160-messages': messagesMigration,
   '170-service-settings': serviceSettingsMigration,
   '180-operator-actions': operatorActionsMigration,
+  '185-days-work': daysWorkMigration,
 };

@@ -20,6 +20,8 @@ export interface DriverTables {
     licenceNo: string;
     /** A keyed hash of the licence number as it is compared. */
     licenceHash: string;
+    /** Its last day, as YYYY-MM-DD. A new application leaves it until an operator records another. */
+    licenceExpiresOn: string | null;
     licencePhotoId: string;
     registrationPhotoId: string;
     selfiePhotoId: string;

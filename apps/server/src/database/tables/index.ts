@@ -13,6 +13,7 @@ import type { SafetyTables } from './safety';
 import type { ServiceTables } from './service';
 import type { SignInTables } from './sign-in';
 import type { StandingTables } from './standing';
+import type { TotalsTables } from './totals';
 import type { TrackingTables } from './tracking';
 import type { TrafficTables } from './traffic';
 
@@ -30,6 +31,7 @@ export type Tables = SignInTables
   & MessageTables
   & TrackingTables
   & TrafficTables
+  & TotalsTables
   & PaymentTables
   & StandingTables
   & LocalGatewayTables

@@ -128,7 +128,7 @@ export interface RideEventTable {
 export interface RideFlagRow {
   rideId: string;
   flag: RideFlag;
-  queue: 'flagged' | 'refunds';
+  queue: 'flagged' | 'refunds' | 'ratings';
   raisedAt: number;
   clearedAt: number | null;
 }

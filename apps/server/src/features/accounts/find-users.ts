@@ -1,4 +1,4 @@
-import { Refusal, toE164 } from '@ride/contract';
+import { comparableCode, Refusal, toE164 } from '@ride/contract';
 import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Core } from '../../core/core';
 import type { Db } from '../../database/open-database';
@@ -16,6 +16,9 @@ const RARE_ENOUGH = 100;
 const LAST_CHARACTER = '\u{10FFFF}';
 
 const isNumber = (word: string): boolean => /^\d+$/.test(word);
+
+const isDriver = (userId: string): RawBuilder<SqlBool> =>
+  sql`exists (select 1 from driver_profiles where driver_profiles."userId" = ${sql.ref(userId)})`;
 
 /** Undefined unless the text is an id, a whole address or a whole phone number. */
 function exactMatch(ctx: Pick<Core, 'city'>, text: string): RawBuilder<SqlBool> | undefined {
@@ -84,11 +87,12 @@ function readPosition(cursor: string, leads: string[]): Position {
 }
 
 /** Walks the index from the rarest typed word, so whole words come before longer ones that start with them. */
-async function byWords(db: Db, words: string[], cursor?: string): Promise<Page> {
+async function byWords(db: Db, words: string[], onlyDrivers: boolean, cursor?: string): Promise<Page> {
   const isPhone = words.every(isNumber);
   const leads = isPhone ? [words.join('').replace(/^0+(?=.)/, '')] : words.filter((word) => !isNumber(word));
   const position = cursor ? readPosition(cursor, leads) : startOf(await rarestOf(db, leads));
   let query = wordsPast(db, position);
+  if (onlyDrivers) query = query.where(isDriver('user_words.userId'));
   for (const word of isPhone ? [] : words) {
     query = query.where('allWords', 'like', isNumber(word) || isUnspaced(word) ? `%${word}%` : `% ${word}%`);
   }
@@ -108,17 +112,27 @@ async function byWords(db: Db, words: string[], cursor?: string): Promise<Page> 
   return { items: users.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)), nextCursor };
 }
 
-/** By id, address or phone; by the starts of words in a name or address; or by part of a phone number. */
+/** By id, address, phone or plate; by the starts of words in a name or address; or by part of a phone number. */
 export async function findUsers(
   ctx: Pick<Core, 'city' | 'db'>,
   query: string,
   cursor?: string,
+  { onlyDrivers = false } = {},
 ): Promise<Page> {
-  if (!query) return newestFirst(ctx.db, sql`true`, cursor);
+  const { db } = ctx;
+  const matching = (match: RawBuilder<SqlBool>): Promise<Page> =>
+    newestFirst(db, onlyDrivers ? sql`${match} and ${isDriver('users.id')}` : match, cursor);
+  if (!query) return matching(sql`true`);
   const match = exactMatch(ctx, query.toLowerCase());
-  const exact = match && (await newestFirst(ctx.db, match, cursor));
+  const exact = match && (await matching(match));
   // Half a phone number or address may look like a whole one.
   if (exact?.items.length) return exact;
+  const byPlate = await matching(
+    sql`id in (select "userId" from driver_profiles where "plateKey" = ${comparableCode(query)})`,
+  );
+  // A plate of letters alone may spell a name, and must not hide those who have it.
+  if (byPlate.items.length > 0 && /\d/.test(query)) return byPlate;
   const words = wordsIn(query);
-  return words.length > 0 ? byWords(ctx.db, words, cursor) : { items: [], nextCursor: null };
+  const named = words.length > 0 ? await byWords(db, words, onlyDrivers, cursor) : undefined;
+  return named?.items.length ? named : byPlate;
 }

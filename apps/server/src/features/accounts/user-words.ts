@@ -5,7 +5,7 @@ import { precompiledInsert } from '../../database/precompiled';
 import type { AccountTables, UserRow } from '../../database/tables/accounts';
 import { searchable } from './users';
 
-type Person = Pick<UserRow, 'id' | 'searchName' | 'email' | 'phone'>;
+type Person = Pick<UserRow, 'id' | 'name' | 'searchName' | 'email' | 'phone'>;
 
 // These keep a row within what an index takes, and a word within what a cursor holds.
 const WORD_LENGTH = 24;
@@ -29,8 +29,14 @@ export function wordsIn(text: string): string[] {
   return searchable(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-function rowsFor({ id: userId, searchName, email, phone }: Person): AccountTables['user_words'][] {
-  const words = [...new Set(wordsIn(`${searchName ?? ''} ${email ?? ''}`))];
+/** Müller and Mueller are one name, so each is also found as the other. */
+function otherSpellings(name: string): string {
+  const text = name.normalize('NFKD').toLowerCase();
+  return `${text.replace(/([aou])\u0308/g, '$1e')} ${text.replace(/([aou])e/g, '$1')}`;
+}
+
+function rowsFor({ id: userId, name, searchName, email, phone }: Person): AccountTables['user_words'][] {
+  const words = [...new Set(wordsIn(`${searchName ?? ''} ${email ?? ''} ${otherSpellings(name ?? '')}`))];
   const digits = wordsIn(phone ?? '').join('');
   const allWords = cut(['', digits, ...words].join(' '), ALL_WORDS_LENGTH);
   const starts = words.flatMap((word) => (isUnspaced(word) ? tailsOf(word) : word)).slice(0, MOST_WORDS);

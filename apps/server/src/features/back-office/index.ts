@@ -1,12 +1,13 @@
 import type { RideRecord } from '@ride/contract';
 import type { Feature } from '../../core/feature';
 import type { Caller } from '../../runtime/caller';
-import { listBalances } from './balances';
+import { listBalances, readBalanceTotals } from './balances';
 import { correctFare } from './correct-fare';
 import type { BackOfficeDeps } from './deps';
 import { eraseNotes } from './erase-notes';
-import { serveLedgerCsv } from './ledger-csv';
+import { serveLedger } from './ledger-routes';
 import { readOverview } from './overview';
+import { listUserRatings, ratingsOfRides } from './ratings';
 import {
   billDistance,
   clearAllFlags,
@@ -19,6 +20,7 @@ import { listRides } from './ride-list';
 import { readRideRecord } from './ride-record';
 import { serviceHandlers } from './service-handlers';
 import { settlementHandlers } from './settlements';
+import { readToday } from './today';
 import { userHandlers } from './user-handlers';
 
 function thenShowRide<Input extends { rideId: string }>(
@@ -37,7 +39,10 @@ export const backOfficeFeature: Feature<BackOfficeDeps> = {
     ...settlementHandlers,
     ...userHandlers,
     getOverview: (ctx) => readOverview(ctx),
+    getToday: readToday,
     listRides,
+    listRideRatings: async (ctx, { rideId }) => ({ ratings: await ratingsOfRides(ctx.db, [rideId]) }),
+    listUserRatings: (ctx, input) => listUserRatings(ctx.db, input),
     getRideRecord: (ctx, { rideId }) => readRideRecord(ctx, rideId),
     refundRide: thenShowRide(refundRide),
     waiveBalance: thenShowRide(waiveBalance),
@@ -46,9 +51,10 @@ export const backOfficeFeature: Feature<BackOfficeDeps> = {
     billDistance: thenShowRide(billDistance),
     endRide: thenShowRide(endRide),
     clearFlags: thenShowRide(clearAllFlags),
-    listBalances: (ctx, { cursor }) => listBalances(ctx.db, cursor),
+    listBalances,
+    getBalanceTotals: (ctx) => readBalanceTotals(ctx.db),
   },
 
-  http: serveLedgerCsv,
+  http: serveLedger,
   eraseTraces: eraseNotes,
 };

@@ -1,4 +1,5 @@
 import type { RouteReply } from '@ride/contract';
+import { expiringLicences } from '../drivers/licences';
 import { SOS_RANK } from '../safety/reports';
 import type { BackOfficeDeps } from './deps';
 import { queuedRides } from './ride-list';
@@ -9,10 +10,10 @@ async function countOf(query: { limit(rows: number): { execute(): Promise<unknow
   return (await query.limit(COUNT_LIMIT).execute()).length;
 }
 
-export async function readOverview({
-  db,
-  rideOptions,
-}: Pick<BackOfficeDeps, 'db' | 'rideOptions'>): Promise<RouteReply<'getOverview'>> {
+export async function readOverview(
+  ctx: Pick<BackOfficeDeps, 'city' | 'clock' | 'db' | 'rideOptions'>,
+): Promise<RouteReply<'getOverview'>> {
+  const { db, rideOptions } = ctx;
   const openReports = db.selectFrom('safety_reports').select('id').where('status', '=', 'open');
   return {
     pendingDrivers: await countOf(
@@ -22,6 +23,8 @@ export async function readOverview({
     openSos: await countOf(openReports.where('rank', '>=', SOS_RANK)),
     flaggedRides: await countOf(queuedRides(db, 'flagged')),
     feesToRefund: await countOf(queuedRides(db, 'refunds')),
+    lowRatings: await countOf(queuedRides(db, 'ratings')),
+    expiringLicences: await countOf(expiringLicences(ctx).select('userId')),
     faresConfirmed: rideOptions.areFaresConfirmed,
   };
 }

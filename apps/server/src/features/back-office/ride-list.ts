@@ -1,20 +1,17 @@
-import {
-  rideIdPrefix,
-  type RideRow as ListedRide,
-  type RouteArgs,
-  type RouteReply,
-  toE164,
-} from '@ride/contract';
+import { rideIdPrefix, type RideRow as ListedRide, type RouteArgs, type RouteReply } from '@ride/contract';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Db } from '../../database/open-database';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import type { Tables } from '../../database/tables';
 import type { RideFlagRow } from '../../database/tables/rides';
 import { rideIsActive, rideRoles } from '../../shared/ride-queries';
+import { findUsers } from '../accounts/find-users';
 import { readAccounts } from '../payments/ride-account';
 import { openFlags } from '../rides/flags';
 import { tripListItem } from '../rides/ride-view';
 import type { BackOfficeDeps } from './deps';
+import { ratingsOfRides } from './ratings';
+import { rideFilter } from './ride-filters';
 
 type Queue = RouteArgs<'listRides'>['queue'];
 
@@ -23,8 +20,6 @@ interface ListEntry {
   id: string;
   rank: number;
 }
-
-const USERS_PER_SEARCH = 10;
 
 /** Each ride once, by the first of its open flags. */
 export function queuedRides(
@@ -74,18 +69,12 @@ function newestRides(db: Db, queue: Queue, cursor?: string): SelectQueryBuilder<
 async function search(
   ctx: BackOfficeDeps,
   text: string,
-  queue: Queue,
-  cursor?: string,
+  rides: SelectQueryBuilder<Tables, 'rides', ListEntry>,
 ): Promise<ListEntry[]> {
-  const phone = toE164(text, ctx.city.info.country);
   const lowerCase = text.toLowerCase();
-  const users = await ctx.db
-    .selectFrom('users')
-    .select('id')
-    .where((eb) => eb.or([eb('id', '=', lowerCase), eb('email', '=', lowerCase), eb('phone', '=', phone)]))
-    .limit(USERS_PER_SEARCH)
-    .execute();
-  const rides = newestRides(ctx.db, queue, cursor);
+  const { items: users } = await findUsers(ctx, text);
+  // A deleted account is found by nothing but its id.
+  const userIds = users.length > 0 ? users.map(({ id }) => id) : [lowerCase];
   const prefix = rideIdPrefix(text);
   const numbered = prefix
     ? await ctx.db
@@ -98,7 +87,7 @@ async function search(
     : [];
   const reads = [
     rides.where('id', 'in', [text, lowerCase, ...numbered.map(({ id }) => id)]),
-    ...users.flatMap((user) => rideRoles.map((role) => rides.where(role, '=', user.id))),
+    ...userIds.flatMap((userId) => rideRoles.map((role) => rides.where(role, '=', userId))),
   ];
   const found = (await Promise.all(reads.map((read) => read.execute()))).flat();
   return [...new Map(found.map((entry) => [entry.id, entry])).values()].sort(
@@ -108,11 +97,19 @@ async function search(
 
 function findEntries(
   ctx: BackOfficeDeps,
-  { query, queue, cursor }: RouteArgs<'listRides'>,
+  { query, queue, cursor, ...filters }: RouteArgs<'listRides'>,
 ): Promise<ListEntry[]> {
-  if (query) return search(ctx, query, queue, cursor);
-  if (queue === 'all' || queue === 'active') return newestRides(ctx.db, queue, cursor).execute();
+  const filter = rideFilter(ctx, filters);
+  const newest = newestRides(ctx.db, queue, cursor);
+  const rides = filter ? newest.where(filter) : newest;
+  if (query) return search(ctx, query, rides);
+  if (queue === 'all' || queue === 'active') return rides.execute();
   return queuedRides(ctx.db, queue)
+    .where(
+      filter
+        ? sql<SqlBool>`exists (select 1 from rides where rides.id = "rideId" and ${filter})`
+        : sql<SqlBool>`true`,
+    )
     .where(pastCursor(cursor, ['raisedAt', 'rideId']))
     .orderBy('raisedAt', 'desc')
     .orderBy('rideId', 'desc')
@@ -131,12 +128,20 @@ async function describe(db: Db, ids: string[]): Promise<ListedRide[]> {
     .where('rides.id', 'in', ids)
     .execute();
   const flags = await openFlags(db, ids);
+  const ratings = await ratingsOfRides(db, ids);
   rides.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   const accounts = await readAccounts(db, rides);
   return rides.map(({ riderName, driverName, ...ride }, index) => {
     const { viewer, ...item } = tripListItem(ride, 'rider');
     const own = flags.filter(({ rideId }) => rideId === ride.id).map(({ flag }) => flag);
-    return { ...item, riderName, driverName, flags: own, account: accounts[index] };
+    return {
+      ...item,
+      riderName,
+      driverName,
+      flags: own,
+      ratings: ratings.filter(({ rideId }) => rideId === ride.id),
+      account: accounts[index],
+    };
   });
 }
 

@@ -30,7 +30,7 @@ export async function forceOffline(ctx: DriversDeps, tx: Tx, userId: string): Pr
 }
 
 type Availability = Pick<DriverRow, 'online' | 'offlineReason'> &
-  Partial<Pick<DriverRow, 'lastLat' | 'lastLng' | 'lastSeenAt'>>;
+  Partial<Pick<DriverRow, 'lastLat' | 'lastLng' | 'lastSeenAt' | 'licenceExpiresOn'>>;
 
 /** Changes a driver whom `tx` has locked. Going offline stops offers, and a ride under way goes on. */
 export async function setAvailability(

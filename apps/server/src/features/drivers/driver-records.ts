@@ -1,6 +1,7 @@
 import type { DriverRecord } from '@ride/contract';
 import type { Db } from '../../database/open-database';
 import type { DriverRow } from '../../database/tables/drivers';
+import { ratingAvg } from '../accounts/users';
 import { toDriverProfile } from './profiles';
 
 /** What an operator needs in order to decide on each driver. */
@@ -13,6 +14,14 @@ export async function toDriverRecords(db: Db, drivers: DriverRow[]): Promise<Dri
     .selectFrom('driver_profiles')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'name', 'email', 'phone', 'status', 'plateKey', 'licenceHash'])
+    .select(['blockedAt', 'ratingSum', 'ratingCount'])
+    .select(({ selectFrom }) =>
+      selectFrom('balances')
+        .select('amount')
+        .where('account', '=', 'driver')
+        .whereRef('balances.userId', '=', 'users.id')
+        .as('balance'),
+    )
     .where((eb) => eb('plateKey', 'in', plates).or('licenceHash', 'in', licences))
     .execute();
   const departed = await db
@@ -32,6 +41,10 @@ export async function toDriverRecords(db: Db, drivers: DriverRow[]): Promise<Dri
       formerName: driver.formerName,
       email: person?.email ?? '',
       phone: person?.phone ?? null,
+      blocked: Boolean(person?.blockedAt),
+      ratingAvg: person ? ratingAvg(person) : null,
+      trips: driver.trips,
+      balance: person?.balance ?? 0,
       plateClashes: others
         .filter(({ plateKey }) => plateKey === driver.plateKey)
         .map(({ userId, name, status }) => ({ userId, name, status })),

@@ -2,21 +2,29 @@ import type { Feature } from '../../core/feature';
 import { applyToDrive } from './apply-to-drive';
 import type { DriversDeps } from './deps';
 import { optionHandlers } from './driver-options';
+import { endExpiredShifts, setLicenceExpiry } from './licences';
+import { listDrivers } from './list-drivers';
 import { mountPhotoRoutes } from './photo-routes';
 import { findDriverProfile } from './profiles';
 import { reviewHandlers } from './review-handlers';
 import { setVehicleColour } from './set-colour';
+
+const LICENCE_CHECK_MS = 60_000;
 
 export const driversFeature: Feature<DriversDeps> = {
   routes: {
     getDriverProfile: async (ctx, _input, user) => ({ profile: await findDriverProfile(ctx.db, user.id) }),
     applyToDrive,
     setVehicleColour,
+    listDrivers,
+    setLicenceExpiry,
     ...reviewHandlers,
     ...optionHandlers,
   },
 
   http: mountPhotoRoutes,
+
+  start: (ctx) => void ctx.clock.every(LICENCE_CHECK_MS, () => endExpiredShifts(ctx)),
 
   async erase(ctx, tx, userId) {
     await tx.db.deleteFrom('photos').where('userId', '=', userId).execute();

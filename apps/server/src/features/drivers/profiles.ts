@@ -25,6 +25,7 @@ export function toDriverProfile(row: DriverRow): DriverProfile {
     plate: row.plate,
     colour: row.colour,
     licenceNo: row.licenceNo,
+    licenceExpiresOn: row.licenceExpiresOn,
     photos: { licence: row.licencePhotoId, registration: row.registrationPhotoId, selfie: row.selfiePhotoId },
     rejectReason: row.rejectReason,
     online: row.online,

@@ -1,7 +1,6 @@
 import { assertSeen, type DriverRecord, type DriverStatus, Refusal, revisionOf } from '@ride/contract';
 import type { Core } from '../../core/core';
 import type { Handlers } from '../../core/feature';
-import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import { isUniqueViolation } from '../../database/portable';
 import { transact } from '../../database/transact';
 import type { Caller } from '../../runtime/caller';
@@ -33,7 +32,15 @@ async function decide(
     reason,
     appliedAt,
     optionIds,
-  }: { userId: string; seen?: string; reason?: string; appliedAt?: number; optionIds?: string[] },
+    licenceExpiresOn,
+  }: {
+    userId: string;
+    seen?: string;
+    reason?: string;
+    appliedAt?: number;
+    optionIds?: string[];
+    licenceExpiresOn?: string | null;
+  },
   operator: Caller,
 ): Promise<DriverRecord> {
   const { from, to } = DECISIONS[decision];
@@ -53,6 +60,7 @@ async function decide(
         rejectReason: reason ?? null,
         formerName: to === 'approved' ? null : driver.formerName,
         allowedOptions: optionIds && allowedOptionsColumn(ctx, driver, optionIds),
+        licenceExpiresOn,
         online: false,
         offlineReason: to === 'suspended' ? 'suspended' : null,
       })
@@ -70,22 +78,6 @@ async function decide(
 }
 
 export const reviewHandlers: Handlers<DriversDeps> = {
-  async listDrivers(ctx, { status, cursor }) {
-    // Those who have waited longest come first.
-    const order = status === 'pending' ? 'asc' : 'desc';
-    const rows = await ctx.db
-      .selectFrom('driver_profiles')
-      .selectAll()
-      .where('status', '=', status)
-      .where(pastCursor(cursor, ['appliedAt', 'userId'], order))
-      .orderBy('appliedAt', order)
-      .orderBy('userId', order)
-      .limit(ROWS_FOR_PAGE)
-      .execute();
-    const { items, nextCursor } = toPage(rows, (row) => [row.appliedAt, row.userId]);
-    return { items: await toDriverRecords(ctx.db, items), nextCursor };
-  },
-
   async getDriver(ctx, { userId }) {
     const driver = await findDriver(ctx.db, userId);
     if (!driver) throw new Refusal('not_found');

@@ -4,7 +4,7 @@ import type { RideOptions } from '../ride-options/ride-options';
 
 export interface MonitoringDeps extends Pick<
   Core,
-  'clock' | 'config' | 'db' | 'log' | 'metrics' | 'recovery'
+  'city' | 'clock' | 'config' | 'db' | 'log' | 'metrics' | 'recovery'
 > {
   mail: MailSender;
   rideOptions: RideOptions;

@@ -3,6 +3,7 @@ import { type Placeholders, precompiled, precompiledInsert } from '../../databas
 import type { LedgerAccount } from '../../database/tables/payments';
 import type { Tx } from '../../database/transact';
 import { lockUserRow } from '../accounts/users';
+import { countMoney } from '../totals/count';
 
 /** Every kind of entry, with the account that it debits and the one that it credits. */
 const entryKinds = {
@@ -81,6 +82,14 @@ export async function post({ db }: Tx, facts: EntryFacts, amounts: Amounts): Pro
     entries.reduce((sum, entry) => (entry[side] === account ? sum + entry.amount : sum), 0);
   await moveBalance(db, 'rider', facts.riderId, total('debit', 'rider') - total('credit', 'rider'));
   await moveBalance(db, 'driver', facts.driverId, total('credit', 'driver') - total('debit', 'driver'));
+
+  const fares =
+    (amounts.payout ?? 0) +
+    (amounts.commission ?? 0) +
+    (amounts.cancel_fee ?? 0) -
+    total('credit', 'corrections');
+  const commission = total('credit', 'commission') - total('debit', 'commission');
+  if (fares !== 0 || commission !== 0) await countMoney(db, { at: facts.at, fares, commission });
 }
 
 async function moveBalance(

@@ -3,6 +3,7 @@ import type { Handler } from '../../core/feature';
 import { transact } from '../../database/transact';
 import { getAccountRow, isBlocked, lockUser, setActiveMode, toAccount } from '../accounts/users';
 import { setAvailability, takeOffline } from '../drivers/availability';
+import { hasExpired } from '../drivers/licences';
 import { findDriver, lockDriver, toDriverProfile } from '../drivers/profiles';
 import { isNullIsland, toPresence } from '../tracking/fleet';
 import type { PresenceDeps } from './deps';
@@ -13,6 +14,7 @@ export const goOnline: Handler<'goOnline', PresenceDeps> = (ctx, { fix }, user) 
     // A block may have landed since the request was let in.
     if (await isBlocked(tx.db, user.id)) throw new Refusal('account_blocked');
     assertMayGoOnline(driver.status);
+    if (hasExpired(ctx, driver)) throw new Refusal('licence_expired');
     if (isNullIsland(fix)) throw Refusal.ofField('fix', 'invalid');
     const now = ctx.clock.now();
     const patch = { online: true, offlineReason: null, lastLat: fix.lat, lastLng: fix.lng, lastSeenAt: now };

@@ -4,6 +4,7 @@ import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
 import { countTrip } from '../drivers/profiles';
 import type { RideOutcome } from '../payments/ride-payments';
+import { countRide } from '../totals/count';
 import { toLiveRide } from '../tracking/live-rides';
 import type { RidesDeps } from './deps';
 import { readPeople, toRide } from './ride-view';
@@ -108,5 +109,13 @@ export async function endRide(
 ): Promise<RideRow> {
   if (outcome.kind === 'completed' && ride.driverId) await countTrip(tx.db, ride.driverId);
   const { balanceCollected } = await ctx.payments.recordOutcome(tx, ride, outcome);
-  return changeRide(ctx, tx, ride, { ...patch, ...notSearching, balanceDue: balanceCollected }, event);
+  const ended = await changeRide(
+    ctx,
+    tx,
+    ride,
+    { ...patch, ...notSearching, balanceDue: balanceCollected },
+    event,
+  );
+  await countRide(tx.db, { rideId: ride.id });
+  return ended;
 }

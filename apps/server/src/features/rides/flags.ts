@@ -17,6 +17,11 @@ const openFlag = precompiled((db, row: Placeholders<RideFlagRow>) =>
     ),
 );
 
+function queueOf(flag: RideFlag): RideFlagRow['queue'] {
+  if (flag === 'low_rating') return 'ratings';
+  return refundFlags.some((refundFlag) => refundFlag === flag) ? 'refunds' : 'flagged';
+}
+
 /** Adds a ride to an operators' queue. A flag that was cleared opens again. */
 export async function raiseFlag(
   ctx: Pick<Core, 'clock'>,
@@ -24,8 +29,7 @@ export async function raiseFlag(
   rideId: string,
   flag: RideFlag,
 ): Promise<void> {
-  const queue = refundFlags.some((refundFlag) => refundFlag === flag) ? 'refunds' : 'flagged';
-  await openFlag(tx.db, { rideId, flag, queue, raisedAt: ctx.clock.now(), clearedAt: null });
+  await openFlag(tx.db, { rideId, flag, queue: queueOf(flag), raisedAt: ctx.clock.now(), clearedAt: null });
 }
 
 export async function openFlags(db: Db, rideIds: string[]): Promise<RideFlagRow[]> {

@@ -1,4 +1,4 @@
-import { type Rating, Refusal, timing } from '@ride/contract';
+import { LOW_RATING_STARS, type Rating, Refusal, timing } from '@ride/contract';
 import type { Handler } from '../../core/feature';
 import type { Db } from '../../database/open-database';
 import { type Placeholders, precompiled } from '../../database/precompiled';
@@ -6,6 +6,7 @@ import type { RatingRow } from '../../database/tables/rides';
 import { transact } from '../../database/transact';
 import { addToRating } from '../accounts/users';
 import type { RidesDeps } from './deps';
+import { raiseFlag } from './flags';
 import { lockRide, sideOf } from './ride-rows';
 
 function toRating({ stars, comment, createdAt }: Pick<RatingRow, 'stars' | 'comment' | 'createdAt'>): Rating {
@@ -58,5 +59,8 @@ export const rateRide: Handler<'rateRide', RidesDeps> = (ctx, { rideId, stars, c
       ...opinion,
     });
     await addToRating(tx.db, { id: toUserId, stars: stars - (earlier?.stars ?? 0), count: earlier ? 0 : 1 });
+    // A rating that is raised later stays in the queue: someone may have leaned on its author.
+    const isNews = earlier?.stars !== stars || earlier.comment !== opinion.comment;
+    if (stars <= LOW_RATING_STARS && isNews) await raiseFlag(ctx, tx, rideId, 'low_rating');
     return toRating(saved);
   });

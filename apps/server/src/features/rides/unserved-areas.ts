@@ -5,23 +5,20 @@ import {
   unservedAreas,
   type VehicleType,
 } from '@ride/contract';
-import { sql, type SqlBool } from 'kysely';
 import type { Handler } from '../../core/feature';
+import { rideIsUnserved } from '../../shared/ride-queries';
 import { findDriver } from '../drivers/profiles';
 import type { RidesDeps } from './deps';
 
-/** A rider who cancels a search sooner has changed their mind, not given up. */
-const GAVE_UP_MS = 30_000;
 const REUSE_MS = 60_000;
 
 async function findAreas({ clock, db }: RidesDeps, vehicleType: VehicleType): Promise<UnservedArea[]> {
-  const gaveUp = sql<SqlBool>`status = 'cancelled' and "acceptedAt" is null and "cancelledAt" - "requestedAt" >= ${GAVE_UP_MS}`;
   const pickups = await db
     .selectFrom('rides')
     .select(['riderId', 'pickupLat as lat', 'pickupLng as lng'])
     .where('requestedAt', '>', clock.now() - timing.unservedMs)
     .where('vehicleType', '=', vehicleType)
-    .where((where) => where.or([where('status', '=', 'no_driver'), where.parens(gaveUp)]))
+    .where(rideIsUnserved)
     .execute();
   return unservedAreas(pickups);
 }

@@ -80,6 +80,10 @@ export class LiveRides {
     return this.byId.get(rideId);
   }
 
+  all(): Iterable<LiveRide> {
+    return this.byId.values();
+  }
+
   /** The ride that a user is taking, driving or being offered. */
   of(userId: string): LiveRide | undefined {
     return this.byUser.get(userId);

@@ -22,6 +22,7 @@ import { useLive } from '@/stores/live';
 import { usePosition } from '@/stores/position';
 
 import { DebtNotice } from '../debt-notice';
+import { LicenceNotice, useLicenceState } from '../licence-notice';
 import { LocationNotice, useLocationProblem } from '../location-notice';
 import { statusStyles } from '../status-styles';
 import { AddColour } from './add-colour';
@@ -55,7 +56,8 @@ function situationOf(
 export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactElement {
   const t = useTranslation();
   const navigation = useNavigation();
-  const { status, online, offlineReason, rejectReason } = profile;
+  const { status, online, offlineReason, rejectReason, licenceExpiresOn } = profile;
+  const licence = useLicenceState(licenceExpiresOn);
   const onTrip = useLive((live) => drivenRide(live) !== null);
   const { bounds } = useCity();
   const isOutside = usePosition(({ fix }) => fix !== null && !withinBounds(fix, bounds));
@@ -83,6 +85,9 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
         danger={status !== 'pending'}
         onPress={() => navigation.navigate('DriverApplication')}
       />
+    ),
+    approved && licenceExpiresOn && licence !== 'valid' && (
+      <LicenceNotice key="licence" expiresOn={licenceExpiresOn} />
     ),
     approved && locationProblem && <LocationNotice key="location" locationProblem={locationProblem} />,
     online && notificationsRefused && <NotificationsNotice key="notifications" to="driver" />,
@@ -127,7 +132,7 @@ export function DutyPanel({ profile, floating, onHeightChange }: Props): ReactEl
           {problem !== null && <Notice kind="danger" text={problem} />}
           <OnlineSwitch
             online={online}
-            ready={approved && locationProblem !== 'denied'}
+            ready={approved && licence !== 'expired' && locationProblem !== 'denied'}
             busy={busy}
             onToggle={onToggle}
           />

@@ -1,0 +1,3 @@
+import type { Core } from '../../core/core';
+
+export type TotalsDeps = Pick<Core, 'city' | 'clock' | 'db'>;

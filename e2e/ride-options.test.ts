@@ -94,4 +94,11 @@ test('with six options, each can be chosen and Book stays in view on a small pho
     await expectWhole(onTop(page.getByRole('button', { name: `Book ${name} · ` })));
   }
   await checkScreen(page, 'RideOptions six last', 'Wheelchair access');
+  for (const viewport of [smallPhone, { width: 390, height: 844 }]) {
+    await press(page, 'Back');
+    await page.setViewportSize(viewport);
+    await press(page, 'Clinic');
+    await checkScreen(page, 'RideOptions six again', /^Book Wheelchair access/);
+    await expectWhole(onTop(page.getByRole('radio', { checked: true })));
+  }
 });

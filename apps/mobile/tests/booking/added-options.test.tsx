@@ -1,5 +1,5 @@
 import { fakePlaces } from '@ride/client/testing';
-import { standardOptions, startingFareTable, stopAt } from '@ride/contract';
+import { standardOptions, startingFareTable, stopAt, timing } from '@ride/contract';
 import { screen } from '@testing-library/react-native';
 
 import { upgradeLive } from '@/stores/upgrade-live';
@@ -51,6 +51,39 @@ test('a driver chooses among the allowed options, and keeps at least one', async
   await pass(100);
   expect(screen.getByText(/^Keep at least one/)).toBeOnTheScreen();
   expect(driver.user.driver.takenOptionIds).toEqual(['van']);
+});
+
+test('an option that is switched off is not swapped for another under the rider’s thumb', async () => {
+  const rider = phone.server.addUser();
+  rider.user.places = [{ id: 'work', label: 'Work', ...stopAt(fakePlaces.mall) }];
+  await launchApp(rider);
+  await tap('Work');
+  await pass(100);
+  await tap(/^Großraum, /);
+  phone.server.state.options.pop();
+  await pass(timing.quoteMs - timing.requestTimeoutMs);
+  expect(screen.getByText('The options on offer have changed, so Car is chosen now.')).toBeOnTheScreen();
+  await tap(/^Book car/);
+  expect(phone.server.state.rides.size).toBe(0);
+  await pass(2000);
+  await tap(/^Book car/);
+  expect(phone.server.state.rides.size).toBe(1);
+});
+
+test('on a slow network a driver’s choices show at once, none is lost, and a paused option is kept', async () => {
+  phone.server.state.options.push({ ...van, optionId: 'pets', names: { en: 'Pets' } });
+  const driver = phone.server.addDriver({ allowedOptionIds: ['car', 'van', 'pets', 'paused'] });
+  await launchApp(driver);
+  await pass(100);
+  phone.server.interceptNext('takeOptions', async (answer) => {
+    await new Promise((resolve) => setTimeout(resolve, 3000));
+    return answer();
+  });
+  await tap('Car');
+  expect(screen.getByRole('checkbox', { name: 'Car' })).not.toBeChecked();
+  await tap('Pets');
+  await pass(4000);
+  expect(driver.user.driver.takenOptionIds).toEqual(['van', 'paused']);
 });
 
 test('a ride and a profile that 0.2.0 kept on the phone get the standard option', () => {

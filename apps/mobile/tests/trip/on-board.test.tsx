@@ -1,3 +1,4 @@
+import { Refusal } from '@ride/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
@@ -95,4 +96,19 @@ test('the drop-off changes only once the rider has seen the new estimate and the
   expect(ride()).toMatchObject({ maxFare: null, dropoff: { address: expect.stringContaining('Klinikum') } });
   expect(screen.getByText('By distance and time')).toBeVisible();
   expect(screen.getByText(euros(ride().estimate.total))).toBeVisible();
+});
+
+test('a new drop-off’s estimate that failed can be asked for again', async () => {
+  await riderAt('in_progress');
+  await tap(/^Change drop-off/);
+  await type('New drop-off', 'klinik');
+  await pass(500);
+  phone.server.interceptNext('quoteDropoff', () => {
+    throw new Refusal('too_many_requests');
+  });
+  await tap(/^Klinikum/);
+  await pass(500);
+  await tap('Try again');
+  await pass(500);
+  expect(screen.getByText('New estimate')).toBeVisible();
 });

@@ -5,6 +5,7 @@ export const options: typeof english = {
   bookFor: 'Pedir %{name} · %{amount}',
   fareTitle: 'Tu tarifa en %{name}',
   searching: 'Buscando tu viaje en %{name}',
+  replaced: 'Las opciones cambiaron, así que ahora tienes %{name}.',
   taken: 'Solicitudes que aceptas',
   keepOne: 'Deja al menos una. Para no recibir solicitudes, desconéctate.',
   noneOffered:

@@ -1,7 +1,7 @@
 import { isRefusal, type Quote, type QuotedOption } from '@ride/contract';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { cardName } from '@/components/account/payment-rows';
 import { AppText } from '@/components/common/app-text';
@@ -13,12 +13,14 @@ import { toast } from '@/components/common/toasts';
 import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, space, touchSize } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useOptionText } from '@/hooks/use-option-text';
 import { usePayment } from '@/hooks/use-payment';
 import { usePriceChange } from '@/hooks/use-price-change';
 import { useTranslation } from '@/hooks/use-translation';
 import { showRideIfHidden } from '@/navigation/follow-ride';
 import { placeBooking } from '@/services/booking';
 import { useOnline } from '@/stores/connectivity';
+import { useTripDraft } from '@/stores/trip-draft';
 import { capText } from '@/utils/ride-account';
 
 import { BookingProblem, isCardFailure, WalletProblem } from './booking-problem';
@@ -44,7 +46,8 @@ function LinkRow({
 }: {
   icon: IconName;
   text: string;
-  action: string;
+  /** A chevron without it. */
+  action?: string;
   label?: string;
   onPress: () => void;
 }): ReactElement {
@@ -59,9 +62,13 @@ function LinkRow({
       <AppText kind="small" weight="medium" style={styles.linkText}>
         {text}
       </AppText>
-      <AppText kind="small" weight="medium" tone="goldText">
-        {action}
-      </AppText>
+      {action ? (
+        <AppText kind="small" weight="medium" tone="goldText">
+          {action}
+        </AppText>
+      ) : (
+        <Icon name="chevron-right" size={20} tone="goldText" />
+      )}
     </Touchable>
   );
 }
@@ -70,13 +77,20 @@ function LinkRow({
 export function Checkout({ quoting, option, label, onProblem }: Props): ReactElement {
   const t = useTranslation();
   const format = useFormat();
+  const optionText = useOptionText();
+  const isNarrow = useWindowDimensions().width < 360;
   const online = useOnline();
   const payment = usePayment();
   const [sheet, setSheet] = useState<'fare' | 'payment' | null>(null);
   const quote = quoting.data;
   const money = (amount: number): string => format.money(amount, quote?.currency);
   const toPay = quote && option && option.fare.total + quote.balanceDue;
-  const change = usePriceChange(JSON.stringify([quote?.pickup, quote?.dropoff, option?.optionId]), toPay);
+  const asked = useTripDraft((draft) => draft.optionId ?? draft.vehicleType);
+  const change = usePriceChange(
+    JSON.stringify([quote?.pickup, quote?.dropoff, asked]),
+    toPay,
+    option?.optionId,
+  );
   const booking = useMutation({
     mutationFn: placeBooking,
     onSuccess({ card }) {
@@ -102,7 +116,8 @@ export function Checkout({ quoting, option, label, onProblem }: Props): ReactEle
     payment.choice && { quoteId: quote.id, optionId: option.optionId, payment: payment.choice };
   const cardless = t(payment.choice ? 'common.cash' : 'booking.payment.unknown');
   const method = payment.card ? cardName(payment.card, t) : cardless;
-  const hasProblem = failure !== null || (!payment.choice && payment.reload !== undefined);
+  const hasProblem =
+    failure !== null || change.before !== undefined || (!payment.choice && payment.reload !== undefined);
   useEffect(() => onProblem?.(hasProblem), [hasProblem, onProblem]);
 
   return (
@@ -112,10 +127,14 @@ export function Checkout({ quoting, option, label, onProblem }: Props): ReactEle
         <BookingProblem error={failure} onOtherCard={() => setSheet('payment')} />
       )}
       {!payment.choice && <WalletProblem reload={payment.reload} />}
-      {change.before !== undefined && toPay !== undefined && (
+      {change.before !== undefined && toPay !== undefined && option && (
         <Notice
           icon="swap-vertical"
-          text={t('booking.options.priceChanged', { before: money(change.before), now: money(toPay) })}
+          text={
+            change.isReplaced
+              ? t('options.replaced', { name: optionText.name(option.optionId, option) })
+              : t('booking.options.priceChanged', { before: money(change.before), now: money(toPay) })
+          }
         />
       )}
       {quote && quote.balanceDue > 0 && (
@@ -139,7 +158,7 @@ export function Checkout({ quoting, option, label, onProblem }: Props): ReactEle
               <LinkRow
                 icon={payment.choice?.method === 'cash' ? 'cash' : 'credit-card-outline'}
                 text={method}
-                action={t('booking.payment.changeShort')}
+                action={isNarrow ? undefined : t('booking.payment.changeShort')}
                 label={t('booking.payment.change', { method })}
                 onPress={() => setSheet('payment')}
               />

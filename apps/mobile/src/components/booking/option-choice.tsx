@@ -1,11 +1,13 @@
 import { vehicleTypes } from '@ride/contract';
 import type { Quote, QuotedOption } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/common/notice';
+import { RevealingScrollView, ScrollTarget } from '@/components/common/revealing-scroll-view';
 import { VehicleSideView } from '@/components/svg/vehicle-side-view';
 import { radius, space } from '@/constants/theme';
+import { useOptionText } from '@/hooks/use-option-text';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
 import { useTripDraft } from '@/stores/trip-draft';
@@ -16,9 +18,11 @@ import { OptionCard } from './option-card';
 const lowScreenHeight = 660;
 /** Of the screen's width, so that a third card peeks in and shows that the row scrolls. */
 const cardShare = 0.4;
+/** A longer name would wrap in such a card, and make the whole row taller. */
+const longName = { letters: 8, cardShare: 0.68 };
 
 /** On a low screen, one card above the other would leave no map once a notice shows. */
-function useSideBySide(): boolean {
+export function useSideBySide(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height < lowScreenHeight && fontScale <= 1.2;
 }
@@ -29,6 +33,9 @@ export function OptionChoice({ quote, chosen }: { quote: Quote; chosen: QuotedOp
   const { options } = quote;
   const sideBySide = useSideBySide() && options.length > 1;
   const scrolls = sideBySide && options.length > 2;
+  const text = useOptionText();
+  const widthOf = (option: QuotedOption): number =>
+    width * (text.name(option.optionId, option).length > longName.letters ? longName.cardShare : cardShare);
   const cards = (
     <View
       role="radiogroup"
@@ -36,9 +43,10 @@ export function OptionChoice({ quote, chosen }: { quote: Quote; chosen: QuotedOp
       style={[styles.cards, sideBySide && styles.row]}
     >
       {options.map((option) => (
-        <View
+        <ScrollTarget
           key={option.optionId}
-          style={sideBySide && [styles.row, scrolls ? { width: width * cardShare } : styles.fill]}
+          active={option === chosen}
+          style={sideBySide && [styles.row, scrolls ? { width: widthOf(option) } : styles.fill]}
         >
           <OptionCard
             option={option}
@@ -50,21 +58,21 @@ export function OptionChoice({ quote, chosen }: { quote: Quote; chosen: QuotedOp
               useTripDraft.setState({ vehicleType: option.vehicleType, optionId: option.optionId })
             }
           />
-        </View>
+        </ScrollTarget>
       ))}
     </View>
   );
   return (
     <>
       {scrolls ? (
-        <ScrollView
+        <RevealingScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.toEdges}
           contentContainerStyle={styles.inset}
         >
           {cards}
-        </ScrollView>
+        </RevealingScrollView>
       ) : (
         cards
       )}

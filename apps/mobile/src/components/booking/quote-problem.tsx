@@ -6,6 +6,11 @@ import { PillButton } from '@/components/common/pill-button';
 import { useTranslation } from '@/hooks/use-translation';
 import { errorMessage } from '@/utils/error-message';
 
+/** Asking again for the same places would not help. */
+export function isAboutPlaces(error: unknown): boolean {
+  return isRefusal(error, 'outside_city', 'far_from_road', 'no_route', 'trip_too_short');
+}
+
 /** Why there are no fares, and what to do about it. */
 export function QuoteProblem({
   error,
@@ -17,7 +22,7 @@ export function QuoteProblem({
   onChangePlaces: () => void;
 }): ReactElement {
   const t = useTranslation();
-  const aboutPlaces = isRefusal(error, 'outside_city', 'far_from_road', 'no_route', 'trip_too_short');
+  const aboutPlaces = isAboutPlaces(error);
   return (
     <>
       <Notice kind="danger" text={errorMessage(error, t)} />

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -8,6 +8,7 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
 
+import { RevealingScrollView } from './revealing-scroll-view';
 import { Touchable } from './touchable';
 
 interface Props {
@@ -117,13 +118,13 @@ export function MapPanel({
             onLayout={({ nativeEvent }) => bodyHeight.set(nativeEvent.layout.height)}
             style={[styles.body, bodyStyle]}
           >
-            <ScrollView
+            <RevealingScrollView
               tabIndex={folded ? -1 : 0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.part}
             >
               {children}
-            </ScrollView>
+            </RevealingScrollView>
           </Animated.View>
         )}
         {Boolean(footer) && <View style={styles.part}>{footer}</View>}

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AmountLine } from '@/components/booking/amount-line';
+import { isAboutPlaces } from '@/components/booking/quote-problem';
 import { AppText } from '@/components/common/app-text';
 import { Card, Divider } from '@/components/common/card';
 import { ModalSheet } from '@/components/common/modal-sheet';
@@ -64,13 +65,21 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
       title={t('trip.reroute.title')}
       onClose={onClose}
       footer={
-        quote && (
+        quoting.isError && !isAboutPlaces(quoting.error) ? (
           <PillButton
-            label={t('trip.reroute.confirm', { amount: money(quote.fare.total) })}
-            busy={change.isPending}
-            disabled={!online || quoting.isFetching}
-            onPress={() => change.mutate(quote.id, { onSuccess: onDone })}
+            label={t('common.retry')}
+            busy={quoting.isFetching}
+            onPress={() => void quoting.refetch()}
           />
+        ) : (
+          quote && (
+            <PillButton
+              label={t('trip.reroute.confirm', { amount: money(quote.fare.total) })}
+              busy={change.isPending}
+              disabled={!online || quoting.isFetching}
+              onPress={() => change.mutate(quote.id, { onSuccess: onDone })}
+            />
+          )
         )
       }
     >

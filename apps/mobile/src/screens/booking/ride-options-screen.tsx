@@ -6,7 +6,7 @@ import { Checkout } from '@/components/booking/checkout';
 import { MapTopBar } from '@/components/booking/map-top-bar';
 import { PickupNotice } from '@/components/booking/pickup-notice';
 import { QuoteProblem } from '@/components/booking/quote-problem';
-import { OptionChoice, OptionChoiceSkeleton } from '@/components/booking/option-choice';
+import { OptionChoice, OptionChoiceSkeleton, useSideBySide } from '@/components/booking/option-choice';
 import { WalkRow } from '@/components/booking/walk-row';
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
@@ -41,6 +41,8 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   // Large text needs the room more than the map does.
   const largeText = useWindowDimensions().fontScale > 1;
   const [hasProblem, setHasProblem] = useState(false);
+  // On a low screen a problem takes the walks' room. Their lines stay on the map.
+  const hidesWalks = useSideBySide() && hasProblem;
   const { pickup: chosenPickup, dropoff, vehicleType, optionId } = useTripDraft();
   const here = useCurrentLocation();
   // Frozen, since a pickup that followed the GPS would keep changing the price.
@@ -158,7 +160,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
           />
         }
       >
-        {stops.walks.length > 0 && (
+        {stops.walks.length > 0 && !hidesWalks && (
           <View style={styles.walks}>
             {stops.walks.map((walk) => (
               <WalkRow key={walk.end} walk={walk} onPress={() => show(walk.end)} />

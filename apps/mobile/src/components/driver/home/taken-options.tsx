@@ -24,15 +24,18 @@ export function TakenOptions({ profile }: { profile: DriverProfile }): ReactElem
   });
   const choose = useMutation({
     mutationFn: (optionIds: string[]) => api.takeOptions({ optionIds }),
+    // One after another, so that the last tap wins on a slow network.
+    scope: { id: 'taken-options' },
     onSuccess: applyDriverProfile,
   });
   const options = offered.data?.options.filter(({ optionId }) => allowedOptionIds.includes(optionId)) ?? [];
-  const taken = options.map(({ optionId }) => optionId).filter((id) => takenOptionIds.includes(id));
+  const taken = choose.isPending && choose.variables.length > 0 ? choose.variables : takenOptionIds;
   if (options.length === 0) return offered.data ? <Notice text={t('options.noneOffered')} /> : null;
 
   function toggle(optionId: string): void {
     const next = taken.includes(optionId) ? taken.filter((id) => id !== optionId) : [...taken, optionId];
-    if (!choose.isPending) choose.mutate(next);
+    // An option that is switched off stays taken for when it is back, but is not the one that must be kept.
+    choose.mutate(options.some((option) => next.includes(option.optionId)) ? next : []);
   }
 
   return (

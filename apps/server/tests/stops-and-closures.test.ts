@@ -2,13 +2,17 @@ import { decodeLine, MeasuredLine, metresBetween } from '@ride/contract';
 import {
   acceptNext,
   book,
+  drive,
   driverAt,
   fixAt,
   hospital,
   market,
+  positionsAlong,
   refused,
+  rideIn,
   startRideServer,
   station,
+  tapOn,
 } from '@ride/test-kit/ride-steps';
 import { describe, expect, test } from 'vitest';
 
@@ -102,6 +106,18 @@ describe('a closed street', () => {
     await driver.api.sendPing({ fixes: [fixAt(hospital)] });
     await server.settle();
     expect(passesAtM()).toBeGreaterThan(3);
+  });
+
+  test('is no pickup for a rider whose driver gave up there', async () => {
+    const { server, driver, ride, current } = await rideIn('in_progress');
+    const driven = positionsAlong(ride.planned.polyline, 60).slice(0, 25);
+    await drive(server, driver, driven);
+    const { api } = await server.operator();
+    await api.closeStreet({ closureId: 'crash', points: [driven[24]] });
+    await driver.api.cancelRide({ ...tapOn(ride), reason: 'vehicle_problem' });
+    const { pickup, planned } = await current();
+    expect(metresBetween(pickup, driven[24])).toBeGreaterThan(5);
+    expect(metresBetween(pickup, decodeLine(planned.polyline)[0])).toBeLessThan(2);
   });
 
   test('needs a street, and an end that is still to come', async () => {

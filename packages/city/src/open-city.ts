@@ -24,11 +24,12 @@ export async function openCity(dir: string): Promise<City> {
   let gazetteer: Gazetteer | undefined;
   let tiles: Tiles | undefined;
   const places = (): Gazetteer => (gazetteer ??= openGazetteer(data.places));
+  const roads = openRoads(data.roads, data.bounds, { ...settings, trafficFactor }, await readSpeeds(dir));
   return {
     info: { ...settings, bounds: data.bounds, credit: CREDIT },
     notices,
-    ...openRoads(data.roads, data.bounds, { ...settings, trafficFactor }, await readSpeeds(dir)),
-    search: (query, options) => places().search(query, options),
+    ...roads,
+    search: (query, options) => places().search(query, options).filter(roads.contains),
     reverse: (point, operatorPlaces) => places().reverse(point, operatorPlaces),
     tile: (z, x, y) => (tiles ??= openTiles(data.tiles)).tile(z, x, y),
   };

@@ -54,6 +54,7 @@ describe('a grid as in Colombia', () => {
     ['Cra 20 con Calle 15', 'Carrera 20 & Calle 15', at(1100, 1100)],
     ['Calle 15 x Carrera 20', 'Calle 15 & Carrera 20', at(1100, 1100)],
     ['calle 15 carrera 20', 'Calle 15 & Carrera 20', at(1100, 1100)],
+    ['Cra 20 entre calles 15 y 16', 'Carrera 20 & Calle 15', at(1100, 1100)],
     ['Calle quince con carrera veinte', 'Calle 15 & Carrera 20', at(1100, 1100)],
   ])('finds %s', (query, name, point) => {
     expectFirst(city, query, name, point);
@@ -97,6 +98,7 @@ describe('a town with English names', () => {
         'corner of 4th & alma st',
         'near W 4th @ Alma',
         'West 4th Ave Alma St',
+        'West 4th Avenue between Alma and Oak',
       ],
     ],
     ['Lions Gate Road & Oak Street', at(2010, 1990), ['Lions Gate at Oak']],
@@ -295,7 +297,7 @@ describe('in the bundled city', async () => {
     const places = city.search(query);
     expect(places).toEqual([city.reverse(places[0])]);
     expect(metresBetween(places[0], mall)).toBeLessThan(12);
-    expect(searchHint(query, city.info.centre)).toBeUndefined();
+    expect(searchHint(query, city)).toBeUndefined();
   });
 
   test.each([
@@ -305,7 +307,7 @@ describe('in the bundled city', async () => {
     ['https://%', 'link_without_place'],
   ])('%s finds nothing, and says what to paste instead', (query, code) => {
     expect(city.search(query)).toEqual([]);
-    expect(searchHint(query, city.info.centre)).toEqual({
+    expect(searchHint(query, city)).toEqual({
       code,
       message: expect.stringMatching(/paste the coordinates/i),
     });
@@ -316,9 +318,25 @@ describe('in the bundled city', async () => {
     'gegenüber vom Lindetalcenter',
     'przy wejściu do Lindetalcenter',
     'geo:0,0?q=Lindetalcenter',
+    'https://www.google.com/maps/dir/Am+Bahnhof+1/Lindetalcenter',
+    'https://www.google.com/maps/dir//Lindetalcenter/@53.56,13.26,14z',
     'Lindetalcenter\nhttps://maps.app.goo.gl/AbCdEf123',
   ])('%s is the mall', (query) => {
     expectFirst(city, query, 'Lindetalcenter', mall, 150);
+  });
+
+  test.each(['48.137, 11.575', 'https://maps.google.com/?q=48.137,11.575'])(
+    '%s is not offered, since it is outside the city',
+    (query) => {
+      expect(city.search(query)).toEqual([]);
+      expect(searchHint(query, city).code).toBe('outside_city');
+    },
+  );
+
+  test('finds a crossing from two names with no word between them, in either order', () => {
+    const [corner] = city.search('Dorfstraße Meierei');
+    expectFirst(city, 'Meierei Dorfstraße', 'Meierei & Dorfstraße', corner);
+    expect(city.search('Große Wollweberstraße').filter(({ name }) => name.includes(' & '))).toEqual([]);
   });
 
   test('finds a crossing', () => {

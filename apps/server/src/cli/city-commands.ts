@@ -127,7 +127,7 @@ function runSearch({ city: dir }: CheckOptions): Promise<void> {
     const places = city
       .search(query, { near })
       .map(({ name, address, lat, lng, approximate }) => ({ name, address, lat, lng, approximate }));
-    return { places, error: places.length > 0 ? undefined : searchHint(query, city.info.centre)?.message };
+    return { places, error: places.length > 0 ? undefined : searchHint(query, city)?.message };
   });
 }
 

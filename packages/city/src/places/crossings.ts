@@ -1,4 +1,5 @@
 import type { Match } from './found-place';
+import { STRAY_WORD_COST } from './label-fit';
 import { streetsNamed, type SearchContext } from './search-context';
 import { anyOf, wordsOf } from './words';
 
@@ -22,6 +23,8 @@ const JOINS: [RegExp, cost: number][] = [
   [new RegExp(` ${AND}(?= )`, 'gu'), 0],
   [new RegExp(`,| [-–] | (?=${STARTS_NAME})|(?<=${ENDS_NAME}) (?=\\p{L})`, 'gu'), 0.6],
 ];
+/** Any space, as in "Meierei Dorfstraße". Only for text that is no one place's name. */
+const BARE_JOIN: (typeof JOINS)[number] = [/ /gu, 0.8];
 const MOST_SPLITS = 3;
 const MOST_NAME_WORDS = 8;
 /** A place that is called "Smith & Jones" comes before the corner of two such streets. */
@@ -36,14 +39,15 @@ interface Split {
 }
 
 /** Each way to cut folded text in two names. A name may hold a joining word itself. */
-function splitsOf(folded: string): Split[] {
+function splitsOf(folded: string, isOneName: boolean): Split[] {
   const text = folded.replace(LEADING_CORNER, '');
-  return JOINS.flatMap(([join, cost]) =>
-    [...text.matchAll(join)].slice(0, MOST_SPLITS).map(({ index, 0: { length } }) => ({
-      sides: [text.slice(0, index), text.slice(index + length)].map(wordsOf),
-      cost,
-    })),
-  )
+  return (isOneName ? JOINS : [...JOINS, BARE_JOIN])
+    .flatMap(([join, cost]) =>
+      [...text.matchAll(join)].slice(0, MOST_SPLITS).map(({ index, 0: { length } }) => ({
+        sides: [text.slice(0, index), text.slice(index + length)].map(wordsOf),
+        cost,
+      })),
+    )
     .filter(({ sides }) => sides.every(({ length }) => length > 0 && length <= MOST_NAME_WORDS))
     .filter(
       ({ cost, sides }) => cost === 0 || !sides.some((words) => words.every((word) => /^\d/.test(word))),
@@ -68,9 +72,11 @@ function crossingsOf(context: SearchContext, { sides, cost: joinCost }: Split): 
   );
 }
 
-export function findCrossings(context: SearchContext, folded: string): Match[] {
+/** `named` is what the same text finds as one name. */
+export function findCrossings(context: SearchContext, folded: string, named: readonly Match[]): Match[] {
+  const isOneName = named.some(({ cost }) => cost < STRAY_WORD_COST);
   const matches: Match[] = [];
-  for (const split of splitsOf(folded)) {
+  for (const split of splitsOf(folded, isOneName)) {
     if (context.budget.isSpent || matches.some(({ cost }) => cost <= split.cost + COST.nearMiss)) break;
     matches.push(...crossingsOf(context, split));
   }

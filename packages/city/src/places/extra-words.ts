@@ -50,6 +50,11 @@ const LEADING = pattern(`^(?:${BESIDE}|${AT}) `);
 const LEADING_ARTICLE = pattern(`^${ARTICLE} `);
 const TRAILING = pattern(` ${BESIDE}.*`);
 
+/** A block, "Carrera 20 entre calles 15 y 16", is found by its first corner. */
+const BETWEEN = pattern(
+  ` ${anyOf('between, zwischen, entre, tra, fra, между')} (?:(?:las )?(calle|carrera)s )?(.{1,40}?) ${anyOf('and, und, y, e, et, и')} .*`,
+);
+
 const tidy = (text: string): string => text.replace(/^[\s,.;:–-]+|[\s,;:–-]+$/g, '');
 
 /** Leaves out a flat, a floor and an entrance. */
@@ -69,6 +74,7 @@ const STEPS: [shorten: (text: string) => string, cost: number][] = [
   [withoutDetails, 0.2],
   [(text) => text.replace(LEADING, ''), 0.3],
   [(text) => text.replace(LEADING_ARTICLE, ''), 0.2],
+  [(text) => text.replace(BETWEEN, ' & $1 $2'), 0.1],
   [(text) => text.replace(TRAILING, ''), 0.6],
   // Whatever else follows an address or a name: "Rosenring 7, ring twice".
   [(text) => /^.*?\p{L}{3}[^,(]*(?:, ?\d+\p{L}?(?= ?[,(]))?/u.exec(text)?.[0] ?? text, 1.5],

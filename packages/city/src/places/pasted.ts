@@ -9,6 +9,7 @@ import {
 } from '@ride/contract';
 import { convert } from 'geo-coordinates-parser';
 import plusCodes from 'pluscodes';
+import type { City } from '../city';
 
 /** A position, or the text to search for and why a link in it was of no use. */
 export type Pasted = { point: LatLng } | { text: string; hint?: SearchHint };
@@ -37,6 +38,8 @@ const LINK_TEXT = new RegExp(
   `(?:${DESTINATION}|/maps/(?:place|search)/(?!\\?)|plus\\.codes/)([^&/@#]+)`,
   'i',
 );
+/** The last of the stops in a link to directions. */
+const LINK_LAST_STOP = /\/maps\/dir\/(?:[^/@?]*\/)+?([^/@?]+)(?:\/?$|\/@|\/data=|\/?\?)/i;
 const LINK_VIEW = new RegExp(`(?:@|map=[\\d.]+/|[?&](?:center|sll|cp|m|map)=)${PAIR}`, 'i');
 
 const DECIMAL = '(-?\\d{1,3}[.,]\\d{3,15})';
@@ -127,7 +130,7 @@ function readLink(link: string, centre: LatLng): Pasted {
   // Twice, for a link inside a link. A stray % is left as it is.
   const url = unescape(unescape(link));
   const pin = LINK_PINS.map((pattern) => pairIn(url, pattern)).find(({ length }) => length > 0);
-  const named = LINK_TEXT.exec(url)?.[1] ?? '';
+  const named = (LINK_TEXT.exec(url) ?? LINK_LAST_STOP.exec(url))?.[1] ?? '';
   const view = pairIn(url, LINK_VIEW);
   const text = named.replaceAll('+', ' ').trim();
   const point =
@@ -151,10 +154,9 @@ export function readPasted(query: string, centre: LatLng): Pasted {
   return point ? { point } : { ...linked, text: linked.text || around };
 }
 
-/** What to paste instead, where a query's link can't be read. */
-export function searchHint(query: string, centre: LatLng): SearchReply['hint'] {
-  const pasted = readPasted(query, centre);
-  return 'hint' in pasted && pasted.hint
-    ? { code: pasted.hint, message: searchHints[pasted.hint] }
-    : undefined;
+/** Why what was pasted leads to no place. */
+export function searchHint(query: string, city: Pick<City, 'info' | 'contains'>): SearchReply['hint'] {
+  const pasted = readPasted(query, city.info.centre);
+  const code = 'point' in pasted ? !city.contains(pasted.point) && 'outside_city' : pasted.hint;
+  return code ? { code, message: searchHints[code] } : undefined;
 }

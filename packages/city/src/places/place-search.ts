@@ -57,10 +57,12 @@ export class PlaceSearch {
     // Read as plain words, a grid address's numbers would name other streets.
     const isGridOnly = grid !== undefined && (onGrid.length > 0 || isNumberedStreet(grid));
     const crossingContext = { ...context, budget: new Budget() };
-    const byName = (text: string): Match[] =>
-      isGridOnly
-        ? findNamed(context, text).filter(({ place }) => place.kind !== 'address' && place.kind !== 'street')
-        : [...findNamed(context, text), ...findCrossings(crossingContext, text)];
+    const byName = (text: string): Match[] => {
+      const named = findNamed(context, text);
+      return isGridOnly
+        ? named.filter(({ place }) => place.kind !== 'address' && place.kind !== 'street')
+        : [...named, ...findCrossings(crossingContext, text, named)];
+    };
     const onMap = [
       ...onGrid,
       ...overPhrasings(phrasings, (text) => [...this.exactAddresses(context, text), ...byName(text)]),

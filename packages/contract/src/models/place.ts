@@ -42,6 +42,7 @@ export const searchHints = {
     'A shortened link does not say where it leads. Open it in your map app, then paste the coordinates or the plus code from there.',
   link_without_place:
     'That link holds no position. Paste the coordinates or the plus code, or type the address.',
+  outside_city: 'That position is outside the service area.',
 } as const;
 export type SearchHint = keyof typeof searchHints;
 

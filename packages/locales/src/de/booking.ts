@@ -39,6 +39,7 @@ export const booking: typeof english = {
     hint: {
       short_link:
         'Dieser Link ist gekürzt, daher sehen wir sein Ziel nicht. Öffne ihn in deiner Karten-App und füge die Koordinaten oder den Plus Code von dort ein.',
+      outside_city: 'Diese Position liegt außerhalb unseres Gebiets.',
       link_without_place:
         'Dieser Link enthält keine Position. Füge die Koordinaten oder den Plus Code ein oder gib die Adresse ein.',
     },

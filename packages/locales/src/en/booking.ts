@@ -37,6 +37,7 @@ export const booking = {
     hint: {
       short_link:
         'This link is shortened, so we can’t see where it leads. Open it in your map app, then paste the coordinates or the plus code from there.',
+      outside_city: 'This position is outside the area that we serve.',
       link_without_place:
         'This link holds no position. Paste the coordinates or the plus code, or type the address.',
     },

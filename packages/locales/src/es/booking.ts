@@ -39,6 +39,7 @@ export const booking: typeof english = {
     hint: {
       short_link:
         'Este enlace está acortado y no podemos ver a dónde lleva. Ábrelo en tu app de mapas y pega las coordenadas o el plus code que aparecen allí.',
+      outside_city: 'Esta ubicación está fuera de nuestra zona de servicio.',
       link_without_place:
         'Este enlace no incluye una ubicación. Pega las coordenadas o el plus code, o escribe la dirección.',
     },

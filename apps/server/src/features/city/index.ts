@@ -23,7 +23,7 @@ export const cityFeature: Feature<CityDeps> = {
     searchPlaces(ctx, { query, lat, lng }) {
       const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
       const places = ctx.city.search(query, { near, operatorPlaces: ctx.operatorPlaces.value });
-      return { places, hint: searchHint(query, ctx.city.info.centre) };
+      return { places, hint: searchHint(query, ctx.city) };
     },
 
     namePoint({ city, clock, operatorPlaces }, point) {

@@ -1,3 +1,4 @@
+import type { Route } from '@ride/city';
 import {
   afterDriverLeaves,
   type CancelReason,
@@ -8,7 +9,7 @@ import {
 } from '@ride/contract';
 import type { RideRow } from '../../database/tables/rides';
 import type { Tx } from '../../database/transact';
-import { routeIfAny } from '../../shared/routing';
+import { findRoute, stopForDriver, toDrawnTrip } from '../../shared/routing';
 import { searchColumns } from './book-ride';
 import { changeRide, type RideEvent, type RidePatch } from './change-ride';
 import type { RidesDeps } from './deps';
@@ -28,15 +29,23 @@ const noDriver = {
   startLng: null,
 } as const;
 
-/** The rest of the trip from where it stopped, at an estimate that is never higher. */
-function restOfTrip(ctx: RidesDeps, ride: RideRow, { lat, lng }: LatLng): RidePatch {
-  const route = routeIfAny(ctx.city, ride.vehicleType, { lat, lng }, dropoffOf(ride));
-  if (!route) return {};
+/** The rest of the trip from the nearest kerb, at an estimate that is never higher. */
+function restOfTrip({ city, clock }: RidesDeps, ride: RideRow, { lat, lng }: LatLng): RidePatch {
+  const { vehicleType } = ride;
+  const at = clock.now();
+  const here = stopAt(city.reverse({ lat, lng }));
+  const routeOn = (fromVehicle: boolean): Route | null =>
+    findRoute(city, vehicleType, here, dropoffOf(ride), { at, fromVehicle });
+  // With no kerb within a walk, the rider is left where the vehicle is.
+  const found = routeOn(false) ?? routeOn(true);
+  if (!found) return {};
+  const route = toDrawnTrip(found);
+  const pickup = stopForDriver(city, vehicleType, here, found.start, at);
   return {
     firstPickupAddress: ride.pickupAddress,
     firstPickupLat: ride.pickupLat,
     firstPickupLng: ride.pickupLng,
-    ...pickupColumns(stopAt(ctx.city.reverse({ lat, lng }))),
+    ...pickupColumns(pickup === here ? here : stopAt(city.reverse(pickup))),
     ...plannedColumns(route),
     ...estimateForRest(ride, route),
   };

@@ -49,8 +49,11 @@ async function upgradeFrom(release: string) {
   return { server, facts, phoneOf };
 }
 
-/** Columns that a migration gave another name. */
-const renamed = { fare_tables: ({ vehicleType, ...row }) => ({ ...row, optionId: vehicleType }) };
+/** Columns that a migration gave another name, or added to. */
+const renamed = {
+  fare_tables: ({ vehicleType, ...row }) => ({ ...row, optionId: vehicleType }),
+  user_words: (row) => ({ ...row, allWords: expect.stringContaining(row.allWords) }),
+};
 
 const connectTo = (dataDir: string) => connect(loadConfig({ dataDir }), createLogger('silent'));
 

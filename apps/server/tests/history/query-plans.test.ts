@@ -8,7 +8,7 @@ import { leftOut, tourEverything } from '@ride/test-kit/tour/whole-tour';
 import { postgresUrl } from '@ride/test-kit/test-database';
 
 const SMALL_TABLES =
-  /^(fare_tables|ride_options|street_closures|erasures|pending_totals|heartbeat|traffic|drive_samples|departed_identifiers|oauthClient|oauthResource|oauthClientResource|oauthConsent|kysely_\w+)$/;
+  /^(fare_tables|ride_options|street_closures|operator_places|service_settings|erasures|pending_totals|heartbeat|traffic|drive_samples|departed_identifiers|oauthClient|oauthResource|oauthClientResource|oauthConsent|kysely_\w+)$/;
 /** From one end of an index, with nothing to pass over, so the scan stops at its limit. */
 const FIRST_ROWS =
   / from "\w+"( where ("deletedAt" is null and )?true( and true)?)?( order by [^?()]+)? limit \?/;

@@ -27,7 +27,7 @@ const jsonLines = (lines) =>
   lines.map((each) => (typeof each === 'string' ? each : JSON.stringify(each))).join('\r\n');
 const run = (args: string[], lines = []) =>
   spawnSync(process.execPath, ['--import', 'tsx', MAIN, 'city', ...args], {
-    input: jsonLines(lines),
+    input: Buffer.isBuffer(lines) ? lines : jsonLines(lines),
     encoding: 'utf8',
   });
 
@@ -90,6 +90,13 @@ test('city route answers as the service would, given its data folder', async () 
   expect(JSON.parse(stdout).durationS / usual.durationS).toBeCloseTo(1.5, 1);
 }, 120_000);
 
+test.each([
+  ['gzipped', gzipSync(jsonLines(slowTrips))],
+  ['as UTF-16', Buffer.from(`\ufeff${jsonLines(slowTrips)}`, 'utf16le')],
+])('trips that are piped in %s are all learned', { timeout: 120_000 }, async (_, bytes) => {
+  expect(run(['learn', '--city', await cityFolder()], bytes).stdout).toMatch(/^Learned from 20 car trips/);
+});
+
 test('a run that fails leaves the folder as it was', async () => {
   const dir = await cityFolder();
   const file = join(dir, 'trips.jsonl.gz');
@@ -108,5 +115,7 @@ test('a run that fails leaves the folder as it was', async () => {
     status: 1,
     stderr: expect.stringContaining('Nothing was learned'),
   });
+  expect(run(['learn', `${file}.missing`, '--city', dir]).stderr).toContain("Can't read the trips");
+  expect(run(['learn', '--city', dir]).stderr).toContain('Usable trips: 0');
   expect(await readdir(dir)).toEqual(before);
 }, 120_000);

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { openBundledCity, SpeedLearner } from '@ride/city';
 import { MeasuredLine, timing } from '@ride/contract';
 import {
@@ -6,12 +7,15 @@ import {
   driverAt,
   fixAt,
   hospital,
+  rideIn,
   startRideServer,
   station,
   tapOn,
 } from '@ride/test-kit/ride-steps';
-import { redisUrl } from '@ride/test-kit/test-database';
+import { scratchFolder } from '@ride/test-kit/scratch-folder';
+import { postgresUrl, redisUrl } from '@ride/test-kit/test-database';
 import { expect, test } from 'vitest';
+import { backUp, restore } from '../src/database/backups';
 import { on, startPair, untilKnown } from './cluster/server-pair';
 
 const MINUTE = 60_000;
@@ -95,17 +99,33 @@ test('slow trips raise a quote, which outlasts a restart, a deleted account and 
   expect((await quoteNow(server)).multiple).toBeGreaterThan(1.4);
 }, 120_000);
 
-test.runIf(redisUrl)('two servers learn each trip once, and quote alike', async () => {
-  const { a, b } = await startPair();
-  await (await fleetOf(a, 4)).driveTrips(1.6);
-  await untilKnown([a, b]);
-  await Promise.all([a.settle(), b.settle()]);
-  expect(await samplesIn(a)).toHaveLength(4);
-  const rider = await a.rider();
-  const quote = await quoteOf(a, rider);
-  expect(quote.multiple).toBeGreaterThan(1.4);
-  expect((await quoteOf(b, await on(b, rider))).durationS).toBe(quote.durationS);
-}, 120_000);
+test.skipIf(postgresUrl)('what was learned comes back from a backup', { timeout: 120_000 }, async () => {
+  const server = await startRideServer();
+  await (await fleetOf(server, 4)).driveTrips(1.6);
+  const learned = await quoteNow(server);
+  expect(learned.multiple).toBeGreaterThan(1.4);
+  const [file, dataDir] = [join(scratchFolder(), 'backup.sqlite'), scratchFolder()];
+  backUp(server.dataDir, file);
+  restore(dataDir, file);
+  const restored = await startRideServer({ startAt: server.now(), config: { dataDir } });
+  expect(restored.ctx.city.route('car', station, hospital).durationS).toBe(learned.durationS);
+});
+
+test.runIf(redisUrl)(
+  'two servers learn each trip once, and quote alike',
+  async () => {
+    const { a, b } = await startPair();
+    await (await fleetOf(a, 4)).driveTrips(1.6);
+    await untilKnown([a, b]);
+    await Promise.all([a.settle(), b.settle()]);
+    expect(await samplesIn(a)).toHaveLength(4);
+    const rider = await a.rider();
+    const quote = await quoteOf(a, rider);
+    expect(quote.multiple).toBeGreaterThan(1.4);
+    expect((await quoteOf(b, await on(b, rider))).durationS).toBe(quote.durationS);
+  },
+  120_000,
+);
 
 test('one driver’s absurd trips change no quote', async () => {
   const server = await startRideServer();
@@ -179,3 +199,9 @@ test('the operator sees each ride’s estimate beside its outcome', async () => 
     },
   ]);
 }, 120_000);
+
+test('a trip that ended far from its drop-off is not counted against the estimates', async () => {
+  const { server, driver, ride } = await rideIn('in_progress');
+  await driver.api.completeTrip({ ...tapOn(ride), confirmed: true });
+  expect((await (await server.operator()).api.listRideOutcomes()).rides).toEqual([]);
+});

@@ -1,6 +1,7 @@
+import { once } from 'node:events';
 import { createReadStream, fstatSync, statSync } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { pipeline, type Readable } from 'node:stream';
+import { pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { CityError, openCity, SpeedLearner, type Unusable, writeSpeeds } from '@ride/city';
 import type { VehicleType } from '@ride/contract';
@@ -40,27 +41,37 @@ function learnLine(learner: SpeedLearner, vehicle: VehicleType, line: string): s
   }
 }
 
+/** Goes by the first bytes, since standard input has no name. Windows PowerShell writes UTF-16. */
+async function decoded(source: Readable): Promise<Readable> {
+  await once(source, 'readable');
+  const start = source.read() as Buffer | null;
+  if (!start) return Readable.from([]);
+  source.unshift(start);
+  const mark = start.toString('hex', 0, 2);
+  // The interface of lines hears of a failure through the last stream.
+  if (mark === '1f8b') return pipeline(source, createGunzip(), () => undefined);
+  return mark === 'fffe' ? source.setEncoding('utf16le') : source;
+}
+
 /** The lines of a file or of standard input, with a bar on standard error. A pipe has no known length. */
 async function* linesWithProgress(file: string | undefined): AsyncGenerator<string> {
-  const source: Readable = file ? createReadStream(file) : process.stdin;
-  const stats = file ? statSync(file) : fstatSync(0);
-  const format = `Learning ${stats.isFile() ? '{bar} {percentage}%, ' : ''}{lines} lines`;
-  const bar = new SingleBar({ format, noTTYOutput: true, notTTYSchedule: 10_000 });
-  // The interface of lines hears of a failure through the last stream.
-  const input = file?.endsWith('.gz') ? pipeline(source, createGunzip(), () => undefined) : source;
-  let [bytes, lines] = [0, 0];
-  const reader = createInterface({ input, crlfDelay: Infinity });
-  source.on('data', (chunk: Buffer) => (bytes += chunk.length));
-  bar.start(stats.size, 0, { lines });
+  const source = file ? createReadStream(file) : process.stdin;
+  let bar: SingleBar | undefined;
+  let lines = 0;
   try {
-    for await (const line of reader) {
+    const input = await decoded(source);
+    const stats = file ? statSync(file) : fstatSync(0);
+    const format = `Learning ${stats.isFile() ? '{bar} {percentage}%, ' : ''}{lines} lines`;
+    bar = new SingleBar({ format, noTTYOutput: true, notTTYSchedule: 10_000 });
+    bar.start(stats.size, 0, { lines });
+    for await (const line of createInterface({ input, crlfDelay: Infinity })) {
       yield line.trim();
-      bar.update(bytes, { lines: figure(++lines) });
+      bar.update(source.bytesRead, { lines: figure(++lines) });
     }
   } catch (cause) {
     throw new CityError(`Can't read the trips: ${(cause as Error).message}. Nothing was learned.`, { cause });
   } finally {
-    bar.stop();
+    bar?.stop();
   }
 }
 

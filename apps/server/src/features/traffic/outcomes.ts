@@ -5,7 +5,7 @@ const RIDES_SHOWN = 500;
 /** Bounds the read where most rides are cancelled. */
 const RIDES_SEARCHED = 2000;
 
-/** A ride whose route changed on the way is left out: its estimate was made again. */
+/** A ride whose route changed on the way, or that ended somewhere else, says nothing of its estimate. */
 export const listRideOutcomes: Handler<'listRideOutcomes', TrafficDeps> = async ({ db }) => {
   const latest = db
     .selectFrom('rides')
@@ -20,6 +20,16 @@ export const listRideOutcomes: Handler<'listRideOutcomes', TrafficDeps> = async 
     .where('status', '=', 'completed')
     .where('dropoffChanged', '=', false)
     .where('formerDriverId', 'is', null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('ride_flags')
+            .select('rideId')
+            .whereRef('rideId', '=', 'latest.id')
+            .where('flag', '=', 'far_completion'),
+        ),
+      ),
+    )
     .orderBy('requestedAt', 'desc')
     .limit(RIDES_SHOWN)
     .execute();

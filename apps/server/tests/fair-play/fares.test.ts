@@ -220,3 +220,14 @@ test('a trip that an operator completes while its last pings are missing can be 
   const record = await api.endRide({ rideId: scene.ride.id, outcome: 'complete', reason: 'Both asked' });
   expect(record).toMatchObject({ flags: ['poor_track'], correctableUpTo: scene.ride.maxFare });
 });
+
+test('standing with the meter on is flagged also when it was just short of the stop and the last ping is lost', async () => {
+  const scene = await rideIn('in_progress');
+  await drive(scene.server, scene.driver, pathOf(scene).slice(0, -4));
+  const standing = pathOf(scene).at(-5);
+  await wait(scene.server, 6 * 60_000, scene.driver);
+  await drive(scene.server, scene.driver, [standing]);
+  await scene.server.advance(10_000);
+  await complete(scene);
+  expect(await flagsOf(scene.server, scene.ride)).toEqual(['meter_left_on']);
+});

@@ -24,5 +24,5 @@ export function withUnseenEnd(
   const trusted = seen.trusted && isRecent(seen.end, completedAt);
   if (!rest || rest.distanceM > (TOP_AVERAGE_MPS * unseenMs) / 1000) return { ...seen, trusted };
   const whole = joinTrips(seen, { ...rest, durationS: 0 });
-  return { ...seen, ...whole, stoodS: 0, trusted: trusted && rest.distanceM <= LONGEST_TRUSTED_M };
+  return { ...seen, ...whole, trusted: trusted && rest.distanceM <= LONGEST_TRUSTED_M };
 }

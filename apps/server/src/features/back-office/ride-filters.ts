@@ -14,7 +14,7 @@ export function requestedOn({ city }: Pick<Core, 'city'>, { from, to }: Filters)
   return to ? sql`${since} and "requestedAt" < ${startOfDay(timeZone, to, 1)}` : sql`${since}`;
 }
 
-/** In the words of the partial index that holds such rides. Completed ones are most rides, and need none. */
+/** In the words of the partial index that holds such rides. */
 function inState(status: NonNullable<Filters['status']>): Condition {
   if (status === 'unserved') return rideIsUnserved;
   const exactly = sql<SqlBool>`status = ${sql.lit(status)}`;

@@ -176,7 +176,10 @@ test('an operator sets fares, settles with a driver and downloads the ledger', a
   expect(await page.getByText('Some fares are not confirmed').count()).toBe(0);
   await expectUsable(page, 'balances');
   await press(page, 'Record receipt');
-  await desk.answer({ 'Amount (EUR)': '5', 'Note (optional)': '=1+1' }, 'Record settlement');
+  await fill(page, 'Amount (EUR)', '5');
+  await fill(page, 'Note (optional)', '=1+1');
+  await press(page, 'Record settlement');
+  await desk.answer({}, 'Record settlement anyway');
   await see(page, 'You owe €3.00');
   await press(page, 'Record payout');
   expect(await desk.factOf('Balance now')()).toBe('You owe €3.00');

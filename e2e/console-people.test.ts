@@ -174,12 +174,13 @@ test('an SOS sounds and takes over the tab’s title on any page, until its repo
   await expectUsable(page, 'safety');
 
   await reports.first().getByRole('button', { name: 'Close report' }).click();
+  await desk.answer({ 'What was done': 'She is safe' }, 'Close it');
   await expect.poll(() => page.title()).toBe('Safety reports · Console');
   await desk.follow('Closed');
   await press(page, 'Reopen');
   await see(page, 'An SOS is open.');
   await desk.expectLogged([
-    'Olga Brandt closed a safety report from Mara Keller.',
+    'Olga Brandt closed a safety report from Mara Keller. “She is safe”',
     'Olga Brandt reopened a safety report from Mara Keller.',
   ]);
   expect(desk.devices.crashes).toEqual([]);

@@ -47,6 +47,9 @@ test('an operator is added and a backup is made while serving, and SIGTERM ends 
   expect((await createApi({ baseUrl, credentials }).listUsers()).items).toMatchObject([
     { email, roles: ['rider', 'admin'] },
   ]);
+  expect((await createApi({ baseUrl, credentials }).listActions({})).items).toMatchObject([
+    { action: 'operator.added', operatorEmail: email },
+  ]);
 
   const file = path.join(folder, 'backup.sqlite');
   expect(await launch('backup', file, ...data).exitCode).toBe(0);

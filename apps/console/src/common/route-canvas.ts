@@ -13,9 +13,9 @@ export interface RouteCanvas {
   close(): void;
 }
 
-const PINS = ['pickup', 'dropoff', 'position'] as const;
+const PINS = ['pickup', 'dropoff', 'position', 'sos'] as const;
 /** Each layer's colour, from the bottom up. */
-const LINE_COLOURS = { closed: '--danger', route: '--gold' };
+const LINE_COLOURS = { closed: '--danger', route: '--gold', trail: '--text' };
 const DISTRICT_ZOOM = 14;
 
 function createPin(name: string): Marker {
@@ -61,6 +61,7 @@ export function openRouteCanvas(container: HTMLElement): RouteCanvas {
 
   function draw(): void {
     drawLines('route', [drawing.polyline ?? '']);
+    drawLines('trail', [drawing.trail ?? '']);
     drawLines('closed', drawing.closedStreets ?? []);
 
     drawDots(drawing.dots ?? []);

@@ -56,6 +56,23 @@
     0 0 0 12px var(--gold-tint);
 }
 
+.route-pin-sos {
+  width: auto;
+  height: auto;
+  padding: 0 6px;
+  border-width: 2px;
+  border-radius: 8px;
+  /* Above the point, so that the vehicle does not hide it. */
+  translate: 0 -26px;
+  background: var(--danger);
+  color: var(--page);
+  font-weight: 700;
+}
+
+.route-pin-sos::after {
+  content: 'SOS';
+}
+
 .route-map .maplibregl-ctrl-attrib {
   color: var(--on-gold);
   background: rgb(255 255 255 / 85%);

@@ -12,6 +12,9 @@ export interface RouteMapProps {
   pickup?: LatLng | null;
   dropoff?: LatLng | null;
   position?: LatLng | null;
+  /** The way that the vehicle took, as an encoded line. */
+  trail?: string;
+  sos?: LatLng | null;
   /** Encoded lines, drawn in red. */
   closedStreets?: readonly string[];
   /** Framed when they first show, and then left to move. */

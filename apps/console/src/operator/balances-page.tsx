@@ -1,15 +1,9 @@
-import { limits, plainMoney, type DriverBalance } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
-import { useCityFormats, type CityFormats } from './city-formats';
+import { useCityFormats } from './city-formats';
 import { DebtLimit } from './debt-limit';
-import { nameOrDeleted } from './labels';
 import { LedgerDownload } from './ledger-download';
 import { DataTable } from './parts/data-table';
-import { DialogButton } from './parts/dialog-button';
-import { Facts } from './parts/facts';
-import { FormField } from './parts/form-field';
 import { Figures } from './parts/figures';
 import { FilterTabs, SearchForm, useSearchText, useShownTab } from './parts/filters';
 import { Loaded } from './parts/loaded';
@@ -17,46 +11,7 @@ import { PageHead } from './parts/page-head';
 import { PagedList } from './parts/paged-list';
 import { UserLink } from './parts/user-link';
 import { operatorApi, operatorQuery } from './server-data';
-import { typedAmount, typedNote } from './typed-values';
-
-function standing({ balance }: DriverBalance, money: CityFormats['money']): string {
-  return balance === 0 ? 'Settled' : `${balance > 0 ? 'You owe' : 'Owes you'} ${money(Math.abs(balance))}`;
-}
-
-function SettleButton({
-  driver,
-  direction,
-}: {
-  driver: DriverBalance;
-  direction: 'paid' | 'received';
-}): ReactElement {
-  const { currency, money } = useCityFormats();
-  const paying = direction === 'paid';
-  const owed = paying ? driver.balance : -driver.balance;
-  return (
-    <DialogButton
-      label={paying ? 'Record payout' : 'Record receipt'}
-      title={`Money ${paying ? 'paid to' : 'received from'} ${nameOrDeleted(driver.name)}`}
-      effect="This moves no money. It records a transfer or cash payment that has already been made."
-      confirm="Record settlement"
-      schema={z.object({ amount: typedAmount(currency, 1, limits.amount), note: typedNote })}
-      initial={{ amount: owed > 0 ? plainMoney(owed, currency) : '', note: '' }}
-      send={({ amount, note }, key) =>
-        operatorApi.recordSettlement({
-          userId: driver.userId,
-          direction,
-          amount,
-          note: note || undefined,
-          key,
-        })
-      }
-    >
-      <Facts amounts of={{ 'Balance now': standing(driver, money) }} />
-      <FormField name="amount" label={`Amount (${currency})`} inputMode="decimal" />
-      <FormField name="note" label="Note (optional)" />
-    </DialogButton>
-  );
-}
+import { SettleButtons, standing } from './settle-buttons';
 
 const sorts = { owes_most: 'Owe you most', owed_most: 'You owe most' };
 
@@ -121,12 +76,7 @@ export function BalancesPage(): ReactElement {
                 </>
               ),
               Balance: (driver) => standing(driver, money),
-              Settle: (driver) => (
-                <div className="op-actions">
-                  <SettleButton driver={driver} direction="paid" />
-                  <SettleButton driver={driver} direction="received" />
-                </div>
-              ),
+              Settle: (driver) => <SettleButtons driver={driver} />,
             }}
           />
         )}

@@ -1,7 +1,7 @@
 import type { ServiceInfo } from '@ride/contract';
 import { sum } from 'd3-array';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Link, NavLink, useMatch } from 'react-router';
+import { Link, NavLink, ScrollRestoration, useMatch } from 'react-router';
 import { Count } from './parts/count';
 import { TabAlertContext } from './parts/page-head';
 import type { Overview } from './server-data';
@@ -10,8 +10,13 @@ import { SignOutButton } from './sign-out-button';
 import { useSosWatch } from './sos-watch';
 import { UnsavedSos } from './unsaved-sos';
 
-function tabAlerts(openSos: number, isSignedIn: boolean): string[] {
-  return [...(openSos > 0 ? [`🚨 SOS (${openSos})`] : []), ...(isSignedIn ? [] : ['⚠️ Signed out'])];
+function tabAlerts(openSos: number, isSignedIn: boolean, isCutOff: boolean): string[] {
+  const alerts = [
+    openSos > 0 && `🚨 SOS (${openSos})`,
+    !isSignedIn && '⚠️ Signed out',
+    isCutOff && '⚠️ No connection',
+  ];
+  return alerts.filter((alert) => alert !== false);
 }
 
 interface ConsoleFrameProps {
@@ -22,7 +27,7 @@ interface ConsoleFrameProps {
 }
 
 export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFrameProps): ReactElement {
-  const { isLive, isMuted, unsaved, dismiss } = useSosWatch(overview.openSos, isSignedIn);
+  const { isCutOff, isMuted, unsaved, dismiss } = useSosWatch(overview.openSos, isSignedIn);
   const isOnFares = useMatch('/console/fares') !== null;
   const firstRun = useFirstRun().data;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -71,22 +76,25 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
         <SignOutButton />
       </aside>
       <main className="op-stack">
-        {unsaved.map((report) => (
-          <UnsavedSos key={report.reporterId} report={report} onDismiss={() => dismiss(report)} />
-        ))}
-        {overview.openSos > 0 && (
-          <p className="op-problem op-sos" role="alert">
-            <strong>
-              {overview.openSos === 1 ? 'An SOS is open.' : `${overview.openSos} SOS alerts are open.`}
-            </strong>
-            <Link to="/console/reports">See who needs help</Link>
-          </p>
-        )}
-        {!isLive && (
-          <p className="notice" role="status">
-            Reconnecting. New safety reports may arrive late.
-          </p>
-        )}
+        <ScrollRestoration />
+        <div className="op-alerts">
+          {unsaved.map((report) => (
+            <UnsavedSos key={report.reporterId} report={report} onDismiss={() => dismiss(report)} />
+          ))}
+          {overview.openSos > 0 && (
+            <p className="op-problem op-sos" role="alert">
+              <strong>
+                {overview.openSos === 1 ? 'An SOS is open.' : `${overview.openSos} SOS alerts are open.`}
+              </strong>
+              <Link to="/console/reports">See who needs help</Link>
+            </p>
+          )}
+          {isCutOff && (
+            <p className="op-problem" role="alert">
+              No connection to the server, so no SOS can reach this console. Reconnecting…
+            </p>
+          )}
+        </div>
         {firstRun?.mail === 'failing' && (
           <p className="op-problem" role="alert">
             Mail is failing, so nobody can confirm an address or reset a password.
@@ -100,7 +108,7 @@ export function ConsoleFrame({ city, overview, isSignedIn, children }: ConsoleFr
             <Link to="/console/fares">Check the fare tables</Link>
           </p>
         )}
-        <TabAlertContext value={tabAlerts(overview.openSos + unsaved.length, isSignedIn)}>
+        <TabAlertContext value={tabAlerts(overview.openSos + unsaved.length, isSignedIn, isCutOff)}>
           {children}
         </TabAlertContext>
       </main>

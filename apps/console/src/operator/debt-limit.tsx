@@ -1,4 +1,4 @@
-import { limits, plainMoney } from '@ride/contract';
+import { limits, plainMoney, revisionOf } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -30,14 +30,21 @@ export function DebtLimit(): ReactElement {
               confirm="Save limit"
               schema={z.object({ amount: typedAmount(currency, 1, limits.amount) })}
               initial={{ amount: amount === null ? '' : plainMoney(amount, currency) }}
-              send={(values) => operatorApi.saveDebtLimit(values)}
+              send={(values) =>
+                operatorApi.saveDebtLimit({ ...values, seen: revisionOf.debtLimit({ amount, isDefault }) })
+              }
             >
               <FormField name="amount" label={`Limit (${currency})`} inputMode="decimal" />
             </DialogButton>
             {!isDefault && (
               <ChangeButton
                 label="Use the default"
-                send={() => operatorApi.saveDebtLimit({ amount: null })}
+                send={() =>
+                  operatorApi.saveDebtLimit({
+                    amount: null,
+                    seen: revisionOf.debtLimit({ amount, isDefault }),
+                  })
+                }
               />
             )}
           </div>

@@ -13,9 +13,11 @@ import { ActionLogPage } from './log/action-log-page';
 import { OperatorSignIn, SessionEnded } from './operator-sign-in';
 import { DialogHost } from './parts/dialog-button';
 import { Loaded } from './parts/loaded';
+import { dropRepeatedClick } from './parts/single-clicks';
 import { TypedTextGuard } from './parts/typed-text';
 import { PlacesPage } from './places/places-page';
 import { ReportsPage } from './reports-page';
+import { ReportPage } from './reports/report-page';
 import { RidePage } from './rides/ride-page';
 import { RidesPage } from './rides/rides-page';
 import { useOverview, type Overview } from './server-data';
@@ -32,6 +34,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
         <Route path="drivers" element={<DriversPage />} />
         <Route path="drivers/:userId" element={<DriverPage />} />
         <Route path="reports" element={<ReportsPage />} />
+        <Route path="reports/:reportId" element={<ReportPage />} />
         <Route path="rides" element={<RidesPage overview={overview} />} />
         <Route path="rides/:rideId" element={<RidePage />} />
         <Route path="users" element={<UsersPage />} />
@@ -71,7 +74,7 @@ function Session({ overview }: { overview: Overview | null }): ReactElement {
 
 export function OperatorConsole(): ReactElement {
   return (
-    <div className="op">
+    <div className="op" onClickCapture={dropRepeatedClick}>
       <Loaded query={useOverview()}>{(overview) => <Session overview={overview} />}</Loaded>
     </div>
   );

@@ -39,9 +39,18 @@ export function reloadAll(): Promise<void> {
   return pageQueries.invalidateQueries({ queryKey: operatorQuery().queryKey });
 }
 
-/** A change on the server. It stays pending until the page shows its result. */
+/** Whether a change was refused because the page was behind. Sending it again can't succeed. */
+export function isOutdated(error: unknown): boolean {
+  return isRefusal(error, 'changed_meanwhile', 'application_changed', 'key_reused');
+}
+
+/** A change on the server. It stays pending until the page shows its result, or what stood in its way. */
 export function useChange<Input = void, Reply = unknown>(
   send: (input: Input) => Promise<Reply>,
 ): UseMutationResult<Reply, Error, Input> {
-  return useMutation({ mutationFn: send, onSuccess: reloadAll });
+  return useMutation({
+    mutationFn: send,
+    onSuccess: reloadAll,
+    onError: (error) => (isOutdated(error) ? reloadAll() : undefined),
+  });
 }

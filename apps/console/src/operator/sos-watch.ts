@@ -5,13 +5,15 @@ import { useAlarm } from './alarm';
 import { reloadAll } from './server-data';
 
 interface SosWatch {
-  /** False while the link that brings new reports is down. */
-  isLive: boolean;
+  /** The link that brings new reports has been down for longer than a reconnect takes. */
+  isCutOff: boolean;
   isMuted: boolean;
   /** Those that the server could not store, the latest of each person. They last until dismissed, or stored after all. */
   unsaved: SafetyReport[];
   dismiss(report: SafetyReport): void;
 }
+
+const RECONNECT_MS = 5000;
 
 const without = (reports: SafetyReport[], { reporterId }: SafetyReport): SafetyReport[] =>
   reports.filter((report) => report.reporterId !== reporterId);
@@ -19,8 +21,21 @@ const without = (reports: SafetyReport[], { reporterId }: SafetyReport): SafetyR
 /** Reloads when a report is raised, and on each connect for those missed. Sounds the alarm for a new SOS. */
 export function useSosWatch(openSos: number, isSignedIn: boolean): SosWatch {
   const [unsaved, setUnsaved] = useState<SafetyReport[]>([]);
-  const { isMuted, raise } = useAlarm(openSos + unsaved.length > 0 || !isSignedIn);
-  const [isLive, setIsLive] = useState(true);
+  const [isLive, setIsLive] = useState(false);
+  const [isCutOff, setIsCutOff] = useState(false);
+  const { isMuted, raise } = useAlarm(openSos + unsaved.length > 0 || !isSignedIn || isCutOff);
+
+  useEffect(() => {
+    if (isLive || !isSignedIn) return;
+    const timer = setTimeout(() => {
+      setIsCutOff(true);
+      raise();
+    }, RECONNECT_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsCutOff(false);
+    };
+  }, [isLive, isSignedIn, raise]);
 
   useEffect(() => {
     // No SOS reaches a console whose session has ended, which is as urgent as one.
@@ -50,5 +65,5 @@ export function useSosWatch(openSos: number, isSignedIn: boolean): SosWatch {
     knownSos.current = openSos;
   }, [openSos, raise]);
 
-  return { isLive, isMuted, unsaved, dismiss: (report) => setUnsaved((held) => without(held, report)) };
+  return { isCutOff, isMuted, unsaved, dismiss: (report) => setUnsaved((held) => without(held, report)) };
 }

@@ -1,4 +1,4 @@
-import type { UserRecord } from '@ride/contract';
+import { revisionOf, type UserRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from './city-formats';
@@ -24,6 +24,7 @@ const blockEffects = {
 
 function UserActions({ user, hasMail }: { user: UserRecord; hasMail: boolean }): ReactElement {
   const userId = user.id;
+  const seen = revisionOf.user(user);
   const name = user.name ?? user.email;
   return (
     <div className="op-actions">
@@ -36,11 +37,14 @@ function UserActions({ user, hasMail }: { user: UserRecord; hasMail: boolean }):
           title={`Free ${user.email}?`}
           effect="Its owner can then sign up with it, and gets a new account. This account is signed out. It keeps its rides and password, under a stand-in address that is shown here."
           confirm="Free address"
-          send={() => operatorApi.freeEmail({ userId })}
+          send={() => operatorApi.freeEmail({ userId, seen })}
         />
       )}
       {user.blocked ? (
-        <ChangeButton label="Unblock" send={() => operatorApi.setUserBlocked({ userId, blocked: false })} />
+        <ChangeButton
+          label="Unblock"
+          send={() => operatorApi.setUserBlocked({ userId, seen, blocked: false })}
+        />
       ) : (
         <ConfirmButton
           danger
@@ -48,7 +52,7 @@ function UserActions({ user, hasMail }: { user: UserRecord; hasMail: boolean }):
           title={`Block ${name}?`}
           effect={user.onTrip ? blockEffects.onTrip : blockEffects.usual}
           confirm="Block user"
-          send={() => operatorApi.setUserBlocked({ userId, blocked: true })}
+          send={() => operatorApi.setUserBlocked({ userId, seen, blocked: true })}
         />
       )}
     </div>

@@ -21,6 +21,11 @@ export const rideDataKey = 'ride-data';
 
 export const queries = {
   serviceDetails: queryOptions({ queryKey: ['service-details'], queryFn: () => api.getServiceDetails() }),
+  reportAnswers: queryOptions({
+    queryKey: ['report-answers'],
+    queryFn: () => api.listReportAnswers(),
+    staleTime: 0,
+  }),
   places: queryOptions({ queryKey: [rideDataKey, 'places'], queryFn: () => api.listPlaces() }),
   wallet: queryOptions({ queryKey: [rideDataKey, 'wallet'], queryFn: () => api.getWallet() }),
   trips: infiniteQueryOptions({

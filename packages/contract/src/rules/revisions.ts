@@ -17,8 +17,16 @@ function ofFields<Shown>(...fields: (keyof Shown)[]): (shown: Shown | undefined)
   return (shown) => digestOf(shown && fields.map((field) => shown[field]));
 }
 
-type Application =
-  'status' | 'appliedAt' | 'name' | 'make' | 'plate' | 'licenceNo' | 'licenceExpiresOn' | 'allowedOptionIds';
+const driverFields = [
+  'status',
+  'appliedAt',
+  'name',
+  'make',
+  'plate',
+  'licenceNo',
+  'licenceExpiresOn',
+  'allowedOptionIds',
+] as const;
 
 /** What an operator may still do with a ride. */
 export type RideStanding = Pick<
@@ -31,16 +39,7 @@ export type RideStanding = Pick<
  * and the server works out its own under the lock. What changes by itself, such as being online, is left out.
  */
 export const revisionOf = {
-  driver: ofFields<Pick<DriverRecord, Application>>(
-    'status',
-    'appliedAt',
-    'name',
-    'make',
-    'plate',
-    'licenceNo',
-    'licenceExpiresOn',
-    'allowedOptionIds',
-  ),
+  driver: ofFields<Pick<DriverRecord, (typeof driverFields)[number]>>(...driverFields),
   user: ofFields<{ email: string | null; blocked: boolean }>('email', 'blocked'),
   option: ofFields<RideOptionRecord>('seats', 'drawing', 'names', 'descriptions', 'enabled'),
   fares: ofFields<FareFigures>('base', 'perKm', 'perMin', 'minimum', 'cancelFee', 'surgeCap', 'commissionBp'),

@@ -154,6 +154,8 @@ export const account: typeof english = {
     text: 'Was ist passiert?',
     send: 'Meldung senden',
     sentTitle: 'Meldung gesendet',
-    sentBody: 'Danke. Das Team des Dienstes kann sie jetzt lesen, die andere Person nicht.',
+    sentBody:
+      'Danke. Das Team des Dienstes kann sie jetzt lesen, die andere Person nicht. Eine Antwort steht dann auf dem Beleg und unter Sicherheitsmeldung.',
+    answer: 'Antwort auf deine Meldung, %{time}',
   },
 };

@@ -149,6 +149,8 @@ export const account = {
     text: 'What happened?',
     send: 'Send report',
     sentTitle: 'Report sent',
-    sentBody: 'Thank you. The service’s staff can now read it. The other person can’t.',
+    sentBody:
+      'Thank you. The service’s staff can now read it. The other person can’t. An answer appears on the receipt and under Safety report.',
+    answer: 'Answer to your report, %{time}',
   },
 };

@@ -154,6 +154,8 @@ export const account: typeof english = {
     text: '¿Qué pasó?',
     send: 'Enviar reporte',
     sentTitle: 'Reporte enviado',
-    sentBody: 'Gracias. El personal del servicio ya puede leerlo. La otra persona no.',
+    sentBody:
+      'Gracias. El personal del servicio ya puede leerlo. La otra persona no. La respuesta aparecerá en el recibo y en Reporte de seguridad.',
+    answer: 'Respuesta a tu reporte, %{time}',
   },
 };

@@ -1,4 +1,11 @@
-import { decodeLine, type LatLng, limits, type RouteReply, type StreetClosure } from '@ride/contract';
+import {
+  decodeLine,
+  type LatLng,
+  limits,
+  revisionOf,
+  type RouteReply,
+  type StreetClosure,
+} from '@ride/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { RouteMap } from '../../common/route-map';
@@ -49,7 +56,12 @@ function ClosureTable({
             <button type="button" className="button outline" onClick={() => show(closure)}>
               Show
             </button>
-            <ChangeButton label="Reopen" send={() => operatorApi.reopenStreet({ closureId: closure.id })} />
+            <ChangeButton
+              label="Reopen"
+              send={() =>
+                operatorApi.reopenStreet({ closureId: closure.id, seen: revisionOf.closure(closure) })
+              }
+            />
           </div>
         ),
       }}

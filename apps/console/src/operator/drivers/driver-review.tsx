@@ -1,10 +1,10 @@
-import { photoKinds, type DriverRecord } from '@ride/contract';
+import { type DriverRecord, photoKinds, revisionOf } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
 import { humanize, nameOrDeleted } from '../labels';
 import { ChangeButton } from '../parts/change-button';
-import { ReasonButton } from '../parts/dialog-button';
+import { ConfirmButton, ReasonButton } from '../parts/dialog-button';
 import { Facts } from '../parts/facts';
 import { LinkedAccounts } from '../parts/linked-accounts';
 import { Tag } from '../parts/tag';
@@ -16,6 +16,7 @@ import { LicenceButton, LicenceExpiry } from './licence';
 function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
   const { userId, appliedAt, status } = driver;
   const name = nameOrDeleted(driver.name);
+  const seen = revisionOf.driver(driver);
   const hasChoice = useOptionsFor(driver).length > 1;
   return (
     <div className="op-actions">
@@ -29,7 +30,7 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
             effect={`They can go online at once, with plate ${driver.plate}.`}
             confirm="Approve driver"
             send={(optionIds, licenceExpiresOn) =>
-              operatorApi.approveDriver({ licenceExpiresOn, userId, appliedAt, optionIds })
+              operatorApi.approveDriver({ licenceExpiresOn, userId, seen, appliedAt, optionIds })
             }
           />
           <ReasonButton
@@ -38,7 +39,7 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
             title={`Reject ${name}?`}
             effect="They see your reason in the app, and can apply again."
             confirm="Reject application"
-            send={(reason) => operatorApi.rejectDriver({ userId, reason })}
+            send={(reason) => operatorApi.rejectDriver({ userId, seen, reason })}
           />
         </>
       )}
@@ -49,7 +50,7 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
           title={`Ride options of ${name}`}
           effect="They choose in the app which of these to take."
           confirm="Save options"
-          send={(optionIds) => operatorApi.allowOptions({ userId, optionIds })}
+          send={(optionIds) => operatorApi.allowOptions({ userId, seen, optionIds })}
         />
       )}
       {status === 'approved' && (
@@ -59,11 +60,20 @@ function Decisions({ driver }: { driver: DriverRecord }): ReactElement {
           title={`Suspend ${name}?`}
           effect="They go offline at once, see your reason, and get no offers until you reinstate them."
           confirm="Suspend driver"
-          send={(reason) => operatorApi.suspendDriver({ userId, reason })}
+          send={(reason) => operatorApi.suspendDriver({ userId, seen, reason })}
+        />
+      )}
+      {(status === 'approved' || status === 'rejected') && (
+        <ConfirmButton
+          label={status === 'approved' ? 'Take back approval' : 'Take back rejection'}
+          title={`Look at ${name} again?`}
+          effect="Their application waits for a decision again, and they can’t go online until then. A ride under way goes on."
+          confirm="Take it back"
+          send={() => operatorApi.reconsiderDriver({ userId, seen })}
         />
       )}
       {status === 'suspended' && (
-        <ChangeButton primary label="Reinstate" send={() => operatorApi.reinstateDriver({ userId })} />
+        <ChangeButton primary label="Reinstate" send={() => operatorApi.reinstateDriver({ userId, seen })} />
       )}
       {(status === 'approved' || status === 'suspended') && <LicenceButton driver={driver} />}
       {status !== 'pending' && <Link to={`/console/rides?query=${userId}`}>Their rides</Link>}

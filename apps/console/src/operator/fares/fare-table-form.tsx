@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  type FareFigures,
   isStandardOption,
   NO_SURGE_BP,
   priceTrip,
+  revisionOf,
+  type RideOptionRecord,
   splitFare,
   tariffOf,
-  type FareFigures,
-  type RideOptionRecord,
 } from '@ride/contract';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -16,8 +17,10 @@ import { FormField } from '../parts/form-field';
 import { HeldDialog } from '../parts/held-dialog';
 import { Problem } from '../parts/problem';
 import { useAskBeforeLosing } from '../parts/typed-text';
-import { operatorApi, useChange } from '../server-data';
+import { useBaseline } from '../parts/use-baseline';
+import { isOutdated, operatorApi, useChange } from '../server-data';
 import { useFirstRun } from '../service/first-run-list';
+import { FaresLine } from './fares-line';
 import { optionName } from './ride-options';
 import { questionAbout, SAMPLE_TRIP } from './sample-trip';
 import { asTypedFares, rateLabels, typedFaresSchema } from './typed-fares';
@@ -55,7 +58,10 @@ export function FareTableForm({ option }: { option: RideOptionRecord }): ReactEl
   const { isDirty } = form.formState;
   useAskBeforeLosing(isDirty);
   const typed = schema.safeParse(useWatch({ control: form.control }));
-  const save = useChange((settings: FareFigures) => operatorApi.saveOptionFares({ optionId, ...settings }));
+  const save = useChange((change: FareFigures & { seen: string }) =>
+    operatorApi.saveOptionFares({ optionId, ...change }),
+  );
+  const [baseline, onSaved] = useBaseline(form, table, save.error, asTypedFares);
   // What was typed during a save would be replaced by the reply.
   const field = { inputMode: 'decimal', readOnly: save.isPending } as const;
   const { fareStep } = useCityFormats();
@@ -64,7 +70,7 @@ export function FareTableForm({ option }: { option: RideOptionRecord }): ReactEl
 
   function send(settings: FareFigures): void {
     setQuestion(null);
-    save.mutate(settings, { onSuccess: (saved) => form.reset(asTypedFares(saved)) });
+    save.mutate({ ...settings, seen: revisionOf.fares(baseline) }, { onSuccess: onSaved });
   }
   const submit = form.handleSubmit((settings) => {
     const text = questionAbout(settings, table, fareStep);
@@ -96,6 +102,12 @@ export function FareTableForm({ option }: { option: RideOptionRecord }): ReactEl
         {typed.success ? <SampleFare settings={typed.data} /> : <p>Correct the figures above to see it.</p>}
       </div>
       <Problem error={save.error} />
+      {isOutdated(save.error) && (
+        <p>
+          Another operator saved these. Only the fields that you edited still differ.{' '}
+          <FaresLine fares={table} />
+        </p>
+      )}
       <div className="op-actions">
         <button className="button" disabled={save.isPending}>
           {table.confirmed ? 'Save' : 'Confirm'} {name} fares

@@ -1,6 +1,7 @@
 import {
   drawingsOf,
   isStandardOption,
+  revisionOf,
   type RideOptionRecord,
   standardOptions,
   type VehicleType,
@@ -56,7 +57,8 @@ export function AddOptionButton(): ReactElement {
 }
 
 export function OptionButtons({ option }: { option: RideOptionRecord }): ReactElement {
-  const { fares: _, ...saved } = option;
+  const { fares: _, ...shown } = option;
+  const saved = { ...shown, seen: revisionOf.option(option) };
   const name = optionName(option);
   const fallback = isStandardOption(option.optionId) ? 'the app’s own words' : 'another';
   return (

@@ -1,9 +1,11 @@
-import { formatMoney, type FareFigures, type OperatorAction } from '@ride/contract';
+import { formatMoney, type OperatorAction } from '@ride/contract';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useCityFormats } from '../city-formats';
+import { FaresLine } from '../fares/fares-line';
 import { humanize } from '../labels';
 import { optionName, useOptionRecords } from '../fares/ride-options';
+import { Tag } from '../parts/tag';
 import { UserLink } from '../parts/user-link';
 
 /** What follows the operator's name. */
@@ -36,8 +38,12 @@ const deeds: Partial<Record<string, string>> = {
   'ride.completed': 'completed {ride} booked by {person}',
   'ride.cancelled': 'cancelled {ride} booked by {person}',
   'ride.flags_cleared': 'cleared the flags of {ride} booked by {person}',
-  'report.closed': 'closed a safety report from {person}',
-  'report.reopened': 'reopened a safety report from {person}',
+  'report.closed': 'closed {report} from {person}',
+  'report.reopened': 'reopened {report} from {person}',
+  'report.answered': 'answered {report} from {person}',
+  'operator.added': 'was made an operator, or let back in, on the command line',
+  'driver.reconsidered': 'took back the decision on the application of {person}',
+  'settlement.reversed': 'reversed a settlement of {amount} with {person}',
   'settlement.paid': 'recorded {amount} paid to {person}',
   'settlement.received': 'recorded {amount} received from {person}',
   'user.email_freed': 'freed the email address of {person}',
@@ -46,37 +52,48 @@ const deeds: Partial<Record<string, string>> = {
   'ledger.exported': 'downloaded the ledger',
 };
 
-function FaresLine({ fares }: { fares: FareFigures }): ReactElement {
-  const { money } = useCityFormats();
-  return (
-    <small>
-      Base {money(fares.base)}, {money(fares.perKm)} a kilometre, {money(fares.perMin)} a minute, minimum{' '}
-      {money(fares.minimum)}, cancel fee {money(fares.cancelFee)}, top surge {fares.surgeCap}×, commission{' '}
-      {fares.commissionBp / 100}%
-    </small>
-  );
+export const actionKinds = Object.keys(deeds).sort();
+
+/** A card refund is only asked for until the gateway has answered. */
+function deedOf({ action, unpaid }: OperatorAction): string {
+  if (unpaid) return 'asked to refund {amount} to {person} for {ride}';
+  return deeds[action] ?? humanize(action).toLowerCase();
 }
 
 export function ActionSentence({ entry }: { entry: OperatorAction }): ReactElement {
-  const { action, person, money, fares, note } = entry;
+  const { person, money, fares, note, unpaid } = entry;
+  const inCity = useCityFormats().money;
   const option = useOptionRecords().find(({ optionId }) => optionId === entry.targetId);
   const personName = person?.name ?? person?.email;
   const parts: Partial<Record<string, ReactNode>> = {
     '{person}': personName ? <UserLink id={person?.id ?? null} name={personName} /> : 'a deleted account',
     '{ride}': <Link to={`/console/rides/${entry.rideId}`}>a ride</Link>,
+    '{report}': <Link to={`/console/reports/${entry.reportId}`}>a safety report</Link>,
     '{amount}': money ? formatMoney(money.amount, money.currency, 'en') : 'an amount',
     '{option}': option ? optionName(option) : entry.targetId,
   };
-  const words = (deeds[action] ?? humanize(action).toLowerCase()).split(/(\{\w+\})/);
+  const words = deedOf(entry).split(/(\{\w+\})/);
   return (
     <>
-      <strong title={entry.operatorEmail}>
-        {entry.operatorName ?? (entry.operatorEmail || 'A former operator')}
-      </strong>{' '}
+      <Link to={`?operatorId=${entry.operatorId}`} title={`Show only ${entry.operatorEmail}`}>
+        <strong>{entry.operatorName ?? (entry.operatorEmail || 'A former operator')}</strong>
+      </Link>{' '}
       {words.map((word, index) => (
         <Fragment key={index}>{parts[word] ?? word}</Fragment>
       ))}
       .{fares && <FaresLine fares={fares} />}
+      {unpaid && unpaid.declined > 0 && (
+        <>
+          {' '}
+          <Tag alarming>The gateway declined {inCity(unpaid.declined)}</Tag>
+        </>
+      )}
+      {unpaid && unpaid.pending > 0 && (
+        <>
+          {' '}
+          <Tag>Waiting for the gateway</Tag>
+        </>
+      )}
       {note && <small className="op-typed">“{note}”</small>}
     </>
   );

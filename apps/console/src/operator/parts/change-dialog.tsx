@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useForm, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { useChange } from '../server-data';
+import { isOutdated, useChange } from '../server-data';
 import { HeldDialog } from './held-dialog';
 import { Problem } from './problem';
 import { DiscardQuestion, useAskBeforeLosing } from './typed-text';
@@ -20,6 +20,8 @@ export interface ChangeRequest<Values> extends Question {
   initial?: FieldValues;
   /** `key` is the same for every try from one dialog, so that a lost reply can't move money twice. */
   send(values: Values, key: string): Promise<unknown>;
+  /** A reason to ask once more before these values are sent. */
+  doubt?(values: Values): string | null;
   children?: ReactNode;
 }
 
@@ -37,11 +39,19 @@ export function ChangeDialog<Values>({
   const form = useForm({ resolver: zodResolver(request.schema), defaultValues: request.initial });
   const { isDirty } = form.formState;
   const change = useChange((values: Values) => request.send(values, key));
+  const [doubt, setDoubt] = useState<string | null>(null);
+  const isBehind = isOutdated(change.error);
   useAskBeforeLosing(isDirty);
+
+  function submit(values: Values): void {
+    const raised = request.doubt?.(values) ?? null;
+    setDoubt(raised);
+    if (!isBehind && (raised === null || raised === doubt)) change.mutate(values, { onSuccess: onClose });
+  }
 
   function leave(): void {
     if (change.isPending) return;
-    if (isDirty) setIsAsking(true);
+    if (isDirty && !isBehind) setIsAsking(true);
     else onClose();
   }
 
@@ -51,18 +61,32 @@ export function ChangeDialog<Values>({
         <form
           className="op-stack"
           noValidate
-          onSubmit={form.handleSubmit((values) => change.mutate(values, { onSuccess: onClose }))}
+          onSubmit={form.handleSubmit(submit)}
+          onChange={() => setDoubt(null)}
         >
           <p>{request.effect}</p>
           <FormProvider {...form}>{request.children}</FormProvider>
+          {doubt && !isBehind && (
+            <p className="op-problem" role="alert">
+              {doubt}
+            </p>
+          )}
           <Problem error={change.error} />
           <div className="op-actions">
-            <button type="button" className="button outline" disabled={change.isPending} onClick={leave}>
-              Go back
-            </button>
-            <button className={request.danger ? 'button danger' : 'button'} disabled={change.isPending}>
-              {request.confirm}
-            </button>
+            {isBehind ? (
+              <button type="button" className="button" onClick={onClose}>
+                Look again
+              </button>
+            ) : (
+              <>
+                <button type="button" className="button outline" disabled={change.isPending} onClick={leave}>
+                  Go back
+                </button>
+                <button className={request.danger ? 'button danger' : 'button'} disabled={change.isPending}>
+                  {doubt ? `${request.confirm} anyway` : request.confirm}
+                </button>
+              </>
+            )}
           </div>
         </form>
       </HeldDialog>

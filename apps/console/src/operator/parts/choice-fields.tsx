@@ -10,7 +10,7 @@ interface ChoiceProps {
 
 export function SelectField({ name, label, choices }: ChoiceProps): ReactElement {
   const id = useId();
-  const { field } = useController({ name });
+  const { field, fieldState } = useController({ name });
   return (
     <div className="op-field">
       <label htmlFor={id}>{label}</label>
@@ -21,6 +21,7 @@ export function SelectField({ name, label, choices }: ChoiceProps): ReactElement
           </option>
         ))}
       </select>
+      {fieldState.error && <p role="alert">{fieldState.error.message}</p>}
     </div>
   );
 }

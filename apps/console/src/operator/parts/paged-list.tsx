@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { operatorQuery } from '../server-data';
 import { Loaded } from './loaded';
+import { type Identified, SteadyRows } from './steady-rows';
 
 interface PagedListProps<Item> {
   /** Everything that `load` depends on. */
@@ -13,19 +14,31 @@ interface PagedListProps<Item> {
 
 const LIST_POLL_MS = 15_000;
 
-export function PagedList<Item>({ source, load, empty, children }: PagedListProps<Item>): ReactElement {
+const allItems = <Item,>({ pages }: { pages: { items: Item[] }[] }): Item[] =>
+  pages.flatMap((page) => page.items);
+
+export function PagedList<Item extends Identified>({
+  source,
+  load,
+  empty,
+  children,
+}: PagedListProps<Item>): ReactElement {
   const list = useInfiniteQuery({
     ...operatorQuery(...source),
     queryFn: ({ pageParam }) => load(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: allItems<Item>,
     refetchInterval: LIST_POLL_MS,
   });
   return (
     <>
       <Loaded query={list}>
-        {(items) => (items.length ? children(items) : <p className="card op-empty">{empty}</p>)}
+        {(loaded) => (
+          <SteadyRows key={source.join()} items={loaded}>
+            {(items) => (items.length ? children(items) : <p className="card op-empty">{empty}</p>)}
+          </SteadyRows>
+        )}
       </Loaded>
       {list.hasNextPage && (
         <button

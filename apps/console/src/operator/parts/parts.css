@@ -19,10 +19,31 @@
   border: 1px solid var(--danger);
   background: color-mix(in srgb, var(--danger) 10%, var(--card));
 }
-.op-sos {
-  position: sticky;
+/* Over the page and not in it, so that one which arrives moves nothing. */
+.op-alerts {
+  position: fixed;
   z-index: 5;
-  top: 8px;
+  right: 16px;
+  bottom: 16px;
+  display: grid;
+  width: min(520px, 100% - 32px);
+  max-height: calc(100dvh - 32px);
+  gap: 8px;
+  overflow-y: auto;
+  border-radius: 16px;
+  box-shadow: 0 4px 24px rgb(0 0 0 / 30%);
+}
+.op-frame > main:has(.op-alerts > *) {
+  padding-bottom: 160px;
+}
+:root:has(.op-alerts > *) {
+  scroll-padding-bottom: 160px;
+}
+.op-old {
+  color: var(--danger);
+  font-weight: 600;
+}
+.op-sos {
   background: var(--danger);
   color: var(--page);
 }

@@ -1,4 +1,4 @@
-import { limits, pointSchema, type OperatorPlace } from '@ride/contract';
+import { limits, type OperatorPlace, pointSchema, revisionOf } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -39,7 +39,12 @@ function PlaceButton({ place }: { place?: OperatorPlace }): ReactElement {
         pin: place ? { lat: place.lat, lng: place.lng } : null,
       }}
       send={({ pin, ...names }, key) =>
-        operatorApi.saveOperatorPlace({ ...names, ...pin, placeId: place?.id ?? key })
+        operatorApi.saveOperatorPlace({
+          ...names,
+          ...pin,
+          placeId: place?.id ?? key,
+          seen: place && revisionOf.place(place),
+        })
       }
     >
       <FormField name="name" label="Name" />
@@ -74,7 +79,9 @@ function PlaceTable({ places }: { places: OperatorPlace[] }): ReactElement {
               effect="Search will no longer offer it. Booked rides and riders’ saved places keep their pins."
               confirm="Delete place"
               danger
-              send={() => operatorApi.deleteOperatorPlace({ placeId: place.id })}
+              send={() =>
+                operatorApi.deleteOperatorPlace({ placeId: place.id, seen: revisionOf.place(place) })
+              }
             />
           </div>
         ),

@@ -1,4 +1,4 @@
-import { plainMoney, type RideRecord } from '@ride/contract';
+import { plainMoney, revisionOf, type RideRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useCityFormats } from '../city-formats';
@@ -9,11 +9,9 @@ import { operatorApi } from '../server-data';
 import { typedAmount, typedReason } from '../typed-values';
 
 /** Approving the part of a fare that was held back, and correcting a flagged one. */
-export function FareActions({
-  record: { ride, correctableUpTo },
-}: {
-  record: RideRecord;
-}): ReactElement | null {
+export function FareActions({ record }: { record: RideRecord }): ReactElement | null {
+  const { ride, correctableUpTo } = record;
+  const seen = revisionOf.ride(record);
   const { money, currency } = useCityFormats();
   const { id: rideId, finalFare: from, heldFare } = ride;
   if (from === null || correctableUpTo === null) return null;
@@ -25,7 +23,7 @@ export function FareActions({
           title={`Charge ${money(heldFare)} more?`}
           effect={`The fare becomes ${money(from + heldFare)}. The rider was shown an estimate of ${money(ride.estimate.total)}. To drop this part instead, clear the flags.`}
           confirm="Charge rider"
-          send={(reason) => operatorApi.correctFare({ rideId, from, fare: from + heldFare, reason })}
+          send={(reason) => operatorApi.correctFare({ rideId, seen, from, fare: from + heldFare, reason })}
         />
       )}
       <DialogButton
@@ -35,7 +33,7 @@ export function FareActions({
         confirm="Set fare"
         schema={z.object({ fare: typedAmount(currency, 0, correctableUpTo), reason: typedReason })}
         initial={{ fare: plainMoney(from, currency), reason: '' }}
-        send={(values) => operatorApi.correctFare({ rideId, from, ...values })}
+        send={(values) => operatorApi.correctFare({ rideId, seen, from, ...values })}
       >
         <FormField
           name="fare"
@@ -65,7 +63,9 @@ export function BalancePaidButton({ record }: { record: RideRecord }): ReactElem
         reason: typedReason,
       })}
       initial={{ amount: plainMoney(riderBalanceDue, currency), paidTo: 'operator', reason: '' }}
-      send={(values, key) => operatorApi.recordBalancePaid({ rideId: ride.id, key, ...values })}
+      send={(values, key) =>
+        operatorApi.recordBalancePaid({ rideId: ride.id, seen: revisionOf.ride(record), key, ...values })
+      }
     >
       <FormField name="amount" label={`Amount (${currency})`} inputMode="decimal" />
       {driverId && (

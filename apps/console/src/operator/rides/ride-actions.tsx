@@ -1,4 +1,4 @@
-import { isActive, plainMoney, type RideRecord } from '@ride/contract';
+import { isActive, plainMoney, revisionOf, type RideRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useCityFormats } from '../city-formats';
@@ -22,7 +22,7 @@ function refundEffect({ ride, payment }: RideRecord): string {
 export function RideActions({ record }: { record: RideRecord }): ReactElement {
   const { money, currency } = useCityFormats();
   const { ride, refundable, billable, riderBalanceDue } = record;
-  const rideId = ride.id;
+  const target = { rideId: ride.id, seen: revisionOf.ride(record) };
   return (
     <div className="op-actions">
       <FareActions record={record} />
@@ -34,7 +34,7 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
           confirm="Refund rider"
           schema={z.object({ amount: typedAmount(currency, 1, refundable), reason: typedReason })}
           initial={{ amount: plainMoney(refundable, currency), reason: '' }}
-          send={(values, key) => operatorApi.refundRide({ rideId, key, ...values })}
+          send={(values, key) => operatorApi.refundRide({ ...target, key, ...values })}
         >
           <FormField name="amount" label={`Amount (${currency})`} inputMode="decimal" />
           <FormField name="reason" label="Reason" />
@@ -46,7 +46,7 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
           title={`Waive ${money(riderBalanceDue)}?`}
           effect="This is all that the rider owes, from this ride and any other. It will not be collected."
           confirm="Waive it"
-          send={(reason) => operatorApi.waiveBalance({ rideId, reason })}
+          send={(reason) => operatorApi.waiveBalance({ ...target, reason })}
         />
       )}
       <BalancePaidButton record={record} />
@@ -56,7 +56,7 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
           title={`Bill ${money(billable)}?`}
           effect="The rider is charged for what was driven before the trip was cancelled."
           confirm="Bill rider"
-          send={() => operatorApi.billDistance({ rideId })}
+          send={() => operatorApi.billDistance(target)}
         />
       )}
       {ride.status === 'in_progress' && (
@@ -65,7 +65,7 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
           title="Complete this ride?"
           effect="It ends now for rider and driver, and the rider is charged the fare."
           confirm="Complete it"
-          send={(reason) => operatorApi.endRide({ rideId, reason, outcome: 'complete' })}
+          send={(reason) => operatorApi.endRide({ ...target, reason, outcome: 'complete' })}
         />
       )}
       {isActive(ride.status) && (
@@ -75,11 +75,11 @@ export function RideActions({ record }: { record: RideRecord }): ReactElement {
           title="Cancel this ride?"
           effect="It ends now for rider and driver, with no fee."
           confirm="Cancel it"
-          send={(reason) => operatorApi.endRide({ rideId, reason, outcome: 'cancel' })}
+          send={(reason) => operatorApi.endRide({ ...target, reason, outcome: 'cancel' })}
         />
       )}
       {record.flags.length > 0 && (
-        <ChangeButton label="Clear flags" send={() => operatorApi.clearFlags({ rideId })} />
+        <ChangeButton label="Clear flags" send={() => operatorApi.clearFlags(target)} />
       )}
     </div>
   );

@@ -18,6 +18,9 @@ const eventLabels: Partial<Record<string, string>> = {
   cash_recorded: 'Driver recorded the cash taken',
   still_wanted: 'Rider still wants the ride',
   shared: 'Trip link shared',
+  sos: 'SOS raised',
+  sos_again: 'SOS sent again',
+  report: 'Report sent',
   unshared: 'Trip link revoked',
 };
 
@@ -29,6 +32,15 @@ const paymentLabels: Record<RideRecord['payments'][number]['kind'], string> = {
   refund: 'Refund',
 };
 
+function withReports({ timeline, reports }: RideRecord): RideRecord['timeline'] {
+  const raised = reports.flatMap(({ category, createdAt, repeatedAt, reporterRole }) => {
+    const detail = `by the ${reporterRole}`;
+    const first = { at: createdAt, event: category === 'sos' ? 'sos' : 'report', detail };
+    return repeatedAt === null ? [first] : [first, { at: repeatedAt, event: 'sos_again', detail }];
+  });
+  return [...timeline, ...raised].sort((a, b) => a.at - b.at);
+}
+
 export function RideHistory({ record }: { record: RideRecord }): ReactElement {
   const { money, clockTime, dateTime } = useCityFormats();
   return (
@@ -37,7 +49,7 @@ export function RideHistory({ record }: { record: RideRecord }): ReactElement {
       <DataTable
         slim
         label="Timeline"
-        rows={record.timeline}
+        rows={withReports(record)}
         columns={{
           Time: ({ at }) => (
             <span className="op-whole" title={dateTime(at)}>

@@ -2,7 +2,6 @@ import { rideNumber, type RideRecord, type TripSize } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
-import { RouteMap } from '../../common/route-map';
 import { useCityFormats } from '../city-formats';
 import { optionName } from '../fares/ride-options';
 import { Facts } from '../parts/facts';
@@ -11,15 +10,14 @@ import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
 import { UserLink } from '../parts/user-link';
 import { RideRatings } from '../ratings/ride-ratings';
-import { operatorApi, operatorQuery } from '../server-data';
 import { humanize } from '../labels';
+import { ReportCard } from '../reports/report-card';
 import { FlagTags } from './flag-tags';
 import { RideAdjustments } from './ride-account';
 import { RideActions } from './ride-actions';
 import { RideHistory } from './ride-history';
+import { RideMap, rideRecordQuery } from './ride-map';
 import { RideMoney } from './ride-money';
-
-const RIDE_POLL_MS = 5000;
 
 function tripLength({ distanceM, durationS }: TripSize): string {
   return `${(distanceM / 1000).toFixed(1)} km, ${Math.round(durationS / 60)} min`;
@@ -59,22 +57,14 @@ function RideSummary({ record }: { record: RideRecord }): ReactElement {
         <RideActions record={record} />
       </div>
 
-      <RouteMap
-        polyline={actual?.polyline || ride.planned.polyline}
-        pickup={ride.pickup}
-        dropoff={ride.dropoff}
-      />
+      <RideMap record={record} sos={record.reports.findLast(({ position }) => position)?.position} />
     </section>
   );
 }
 
 export function RidePage(): ReactElement {
   const { rideId = '' } = useParams();
-  const query = useQuery({
-    ...operatorQuery('ride', rideId),
-    queryFn: () => operatorApi.getRideRecord({ rideId }),
-    refetchInterval: RIDE_POLL_MS,
-  });
+  const query = useQuery(rideRecordQuery(rideId));
   return (
     <>
       <PageHead title="Ride" />
@@ -83,6 +73,9 @@ export function RidePage(): ReactElement {
           <>
             <RideSummary record={record} />
             {record.ride.status === 'completed' && <RideRatings rideId={rideId} />}
+            {record.reports.map((report) => (
+              <ReportCard key={report.id} report={report} />
+            ))}
             <RideMoney record={record} />
             <RideAdjustments record={record} />
             <RideHistory record={record} />

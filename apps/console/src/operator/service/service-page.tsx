@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { serviceDetailsSchemaFor, serviceLimits, type ServiceDetails } from '@ride/contract';
+import { revisionOf, type ServiceDetails, serviceDetailsSchemaFor, serviceLimits } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import { use, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -10,22 +10,25 @@ import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
 import { Problem } from '../parts/problem';
 import { useAskBeforeLosing } from '../parts/typed-text';
-import { operatorApi, operatorQuery, useChange } from '../server-data';
+import { useBaseline } from '../parts/use-baseline';
+import { isOutdated, operatorApi, operatorQuery, useChange } from '../server-data';
 import { FirstRunList, useFirstRun } from './first-run-list';
 
 const upTo = (length: number): string => `Up to ${length.toLocaleString('en')} characters.`;
+const asTyped = (details: ServiceDetails): ServiceDetails => details;
 
 function DetailsForm({ details }: { details: ServiceDetails }): ReactElement {
   const schema = serviceDetailsSchemaFor(use(CityContext)?.country ?? '');
   const form = useForm({ resolver: zodResolver(schema), defaultValues: details, mode: 'onTouched' });
   const { isDirty } = form.formState;
   useAskBeforeLosing(isDirty);
-  const save = useChange((typed: ServiceDetails) => operatorApi.saveServiceDetails(typed));
+  const save = useChange((typed: ServiceDetails & { seen: string }) => operatorApi.saveServiceDetails(typed));
+  const [baseline, startFrom] = useBaseline(form, details, save.error, asTyped);
   // What was typed during a save would be replaced by the reply.
   const field = { readOnly: save.isPending };
 
   function onSaved(saved: ServiceDetails): void {
-    form.reset(saved);
+    startFrom(saved);
     void pageQueries.invalidateQueries(cityQuery);
   }
 
@@ -34,7 +37,9 @@ function DetailsForm({ details }: { details: ServiceDetails }): ReactElement {
       className="card op-stack"
       aria-labelledby="service-details"
       noValidate
-      onSubmit={form.handleSubmit((typed) => save.mutate(typed, { onSuccess: onSaved }))}
+      onSubmit={form.handleSubmit((typed) =>
+        save.mutate({ ...typed, seen: revisionOf.service(baseline) }, { onSuccess: onSaved }),
+      )}
     >
       <h2 id="service-details">Your service</h2>
       <p className="quiet">Anyone can read this, as plain text. Write it in your riders’ language.</p>
@@ -65,6 +70,9 @@ function DetailsForm({ details }: { details: ServiceDetails }): ReactElement {
         />
       </FormProvider>
       <Problem error={save.error} />
+      {isOutdated(save.error) && (
+        <p>The form now has the other operator’s texts, except in the fields that you edited.</p>
+      )}
       <div className="op-actions">
         <button className="button" disabled={save.isPending}>
           Save

@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/notice';
 import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { AfterRideSos } from '@/components/safety/after-ride-sos';
+import { ReportAnswers } from '@/components/safety/report-answers';
 import { SharedLink } from '@/components/trip/shared-link';
 import { useAccount } from '@/hooks/use-account';
 import { useTranslation } from '@/hooks/use-translation';
@@ -56,6 +57,7 @@ export function ReceiptPage({ receipt }: { receipt: Receipt }): ReactElement {
     <Page title={t('trip.receipt.title')} leave="close" action={<AfterRideSos ride={ride} />} footer={footer}>
       <CashToCollect rideId={ride.id} />
       <ReceiptSummary receipt={receipt} />
+      <ReportAnswers rideId={ride.id} />
       <CashDifference ride={ride} />
       <ReviewNotices receipt={receipt} />
       <UnpaidButton ride={ride} />

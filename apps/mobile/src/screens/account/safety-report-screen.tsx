@@ -15,6 +15,7 @@ import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { EmptyState } from '@/components/common/states';
 import { EmergencyNotice } from '@/components/safety/emergency-notice';
+import { ReportAnswers } from '@/components/safety/report-answers';
 import { ReportedRide } from '@/components/safety/reported-ride';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
@@ -80,6 +81,7 @@ export function SafetyReportScreen({ navigation, route }: ScreenProps<'SafetyRep
       }
     >
       <EmergencyNotice />
+      {!ride && <ReportAnswers />}
       <AppText kind="small" weight="medium" style={styles.label}>
         {t('account.safety.category')}
       </AppText>

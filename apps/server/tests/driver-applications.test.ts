@@ -196,7 +196,7 @@ describe('photos', () => {
 
     await rider.api.cancelRide({ rideId: ride.id, key: 'cancel-01' });
     expect(await status(rider, selfie)).toBe(404);
-    expect((await rider.api.listPlaces()).recent).toEqual([dropoff]);
+    expect((await rider.api.listPlaces()).recent).toEqual([ride.dropoff]);
   });
 
   test('unused uploads don’t pile up, and the application’s photo stays', async () => {

@@ -29,7 +29,10 @@ async function cityWhereTripsTake(distanceM: number, durationS: number): Promise
   const city = await openBundledCity();
   return {
     ...city,
-    route: (...args) => ({ polyline: () => city.route(...args).polyline(), distanceM, durationS }),
+    route: (...args) => {
+      const route = city.route(...args);
+      return { ...route, polyline: () => route.polyline(), distanceM, durationS };
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Feature } from '../../core/feature';
 import { startBackgroundJob } from '../../runtime/background-job';
 import { mountAuthRoutes } from './auth-routes';
@@ -8,11 +9,13 @@ const MINUTE_MS = 60_000;
 
 /** Up to release 0.2.0, a sign-up had no user until its address was confirmed. */
 async function addUnconfirmedUsers(ctx: SignInDeps): Promise<void> {
+  // Without mail no address is ever confirmed, and nobody waits for it.
+  if (ctx.mail.state === 'off') return;
   const subjects = await ctx.db
     .selectFrom('auth_users')
     .leftJoin('users', 'users.authSubject', 'auth_users.id')
     .select('auth_users.id')
-    .where('emailVerified', '=', false)
+    .where('emailVerified', '=', sql.lit(false))
     .where('users.id', 'is', null)
     .execute();
   for (const { id } of subjects) await ctx.ensureUser(id);

@@ -61,12 +61,16 @@ describe.each(worlds)('%s', (_, makeWorld) => {
   });
 
   test('counts what was driven in the estimate for a new drop-off', async () => {
-    const { rider, ride, here } = await underWay();
+    const { world, rider, ride, here } = await underWay();
     const { options } = await rider.createQuote({ pickup: { ...station, ...here }, dropoff: station });
     const back = options.find(({ vehicleType }) => vehicleType === 'car');
     const quote = await rider.quoteDropoff({ rideId: ride.id, dropoff: station });
     expect((quote.distanceM - back.distanceM) / 1200).toBeCloseTo(1, 1);
-    expect(quote.durationS - back.durationS).toBe(60);
+    // A fresh trip also takes time to set off, which a vehicle under way does not.
+    expect(quote.durationS - back.durationS).toBeLessThanOrEqual(60);
+    await world.advance(9000);
+    const later = await rider.quoteDropoff({ rideId: ride.id, dropoff: station });
+    expect(later.durationS - quote.durationS).toBe(9);
     expect(await rider.changeDropoff({ rideId: ride.id, quoteId: quote.id })).toMatchObject({
       dropoff: station,
       planned: { distanceM: quote.distanceM },

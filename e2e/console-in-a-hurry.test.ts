@@ -34,11 +34,11 @@ test('an SOS moves nothing under the pointer, is landed on, and is closed alone 
     emergencyContact: '+4915123456789',
   });
   const ride = await desk.start(cash);
-  for (const text of ['A scarf', 'A bag', 'A hat', 'A key']) {
-    await server.advance(5000);
+  for (const [step, text] of ['A scarf', 'A bag', 'A hat', 'A key'].entries()) {
+    await server.advance(20_000);
     await rider.api.sendReport({ ...tapOn(ride), category: 'lost_item', text });
     await driver.api.sendPing({
-      fixes: [fixAt({ lat: pickup.lat + 0.0004 * text.length, lng: pickup.lng })],
+      fixes: [fixAt({ lat: pickup.lat + 0.002 * (step + 1), lng: pickup.lng + 0.001 * step ** 2 })],
     });
   }
   await desk.open('reports');
@@ -58,7 +58,7 @@ test('an SOS moves nothing under the pointer, is landed on, and is closed alone 
   await expect.poll(() => page.evaluate(() => scrollY)).toBe(0);
   await cards
     .first()
-    .getByText(/was here at .*, 40 seconds ago/)
+    .getByText(/was last seen at .*, 40 seconds ago/)
     .waitFor();
   const shown = await cards.first().innerText();
   for (const fact of [

@@ -56,21 +56,25 @@
     0 0 0 12px var(--gold-tint);
 }
 
+/* A ring, so that it still shows with the vehicle on the same spot. */
 .route-pin-sos {
-  width: auto;
-  height: auto;
-  padding: 0 6px;
-  border-width: 2px;
-  border-radius: 8px;
-  /* Above the point, so that the vehicle does not hide it. */
-  translate: 0 -26px;
-  background: var(--danger);
-  color: var(--page);
-  font-weight: 700;
+  width: 48px;
+  height: 48px;
+  border-color: var(--danger);
+  background: color-mix(in srgb, var(--danger) 20%, transparent);
 }
 
 .route-pin-sos::after {
   content: 'SOS';
+  position: absolute;
+  bottom: 100%;
+  left: 50%;
+  padding: 0 6px;
+  border-radius: 8px;
+  translate: -50%;
+  background: var(--danger);
+  color: var(--page);
+  font-weight: 700;
 }
 
 .route-map .maplibregl-ctrl-attrib {

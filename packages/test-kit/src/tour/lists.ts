@@ -173,6 +173,8 @@ export async function tourLists(tour: Tour, archive: SeededHistory): Promise<voi
     'deep page',
   );
   await operator.call('listActions', {});
+  await operator.call('listActions', { action: 'report.closed' }, 'of one kind');
+  await operator.call('listActions', { operatorId: operator.account.id }, 'by one operator');
   await operator.call('listActions', { cursor: `${history.rides / 40}:` }, 'deep page');
 
   const day = new Date(history.span[1] - 3 * DAY_MS).toISOString().slice(0, 10);

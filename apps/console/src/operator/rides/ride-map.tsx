@@ -23,7 +23,7 @@ function VehicleAge({ record: { ride, vehicle } }: { record: RideRecord }): Reac
   const isOld = ride.serverTime - at > timing.reachableMs;
   return (
     <p className={isOld ? 'op-old' : 'quiet'}>
-      {ride.driver?.plate} was here at {clockTime(at)}, {formatDistanceStrict(at, ride.serverTime)} ago.
+      {ride.driver?.plate} was last seen at {clockTime(at)}, {formatDistanceStrict(at, ride.serverTime)} ago.
     </p>
   );
 }

@@ -1,4 +1,4 @@
-import { rideNumber, type RideRecord, type TripSize } from '@ride/contract';
+import { rideNumber, type RideRecord, type SafetyReport, type TripSize } from '@ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
@@ -22,6 +22,9 @@ import { RideMoney } from './ride-money';
 function tripLength({ distanceM, durationS }: TripSize): string {
   return `${(distanceM / 1000).toFixed(1)} km, ${Math.round(durationS / 60)} min`;
 }
+
+const sosFirst = (a: SafetyReport, b: SafetyReport): number =>
+  Number(b.category === 'sos') - Number(a.category === 'sos');
 
 function RideSummary({ record }: { record: RideRecord }): ReactElement {
   const { dateTime } = useCityFormats();
@@ -73,7 +76,7 @@ export function RidePage(): ReactElement {
           <>
             <RideSummary record={record} />
             {record.ride.status === 'completed' && <RideRatings rideId={rideId} />}
-            {record.reports.map((report) => (
+            {record.reports.toSorted(sosFirst).map((report) => (
               <ReportCard key={report.id} report={report} />
             ))}
             <RideMoney record={record} />

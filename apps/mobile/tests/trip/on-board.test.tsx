@@ -1,3 +1,4 @@
+import { Unreachable } from '@ride/client';
 import { Refusal } from '@ride/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
@@ -111,4 +112,21 @@ test('a new drop-off’s estimate that failed can be asked for again', async () 
   await tap('Try again');
   await pass(500);
   expect(screen.getByText('New estimate')).toBeVisible();
+});
+
+test('a new drop-off whose reply was lost is shown as made', async () => {
+  await riderAt('in_progress');
+  await tap(/^Change drop-off/);
+  await type('New drop-off', 'klinik');
+  await pass(500);
+  await tap(/^Klinikum/);
+  await pass(500);
+  phone.server.interceptNext('changeDropoff', async (serve) => {
+    await serve();
+    throw new Unreachable();
+  });
+  await tap(/^Confirm · about/);
+  await pass(5000);
+  expect(screen.getByText(/already/)).toBeVisible();
+  expect(screen.queryByText(/can’t reach/)).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { Unreachable } from '@ride/client';
 import { isRefusal, type Ride, type Stop } from '@ride/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -45,7 +46,8 @@ export function RerouteSheet({ ride, dropoff, onDone, onClose }: Props): ReactEl
       toast(t('trip.reroute.done'));
     },
     onError(error) {
-      if (isRefusal(error, 'quote_expired')) void quoting.refetch();
+      // If only the reply was lost, a new quote says that this is the drop-off already.
+      if (error instanceof Unreachable || isRefusal(error, 'quote_expired')) void quoting.refetch();
     },
   });
   const failure = quoting.error ?? change.error;

@@ -41,8 +41,8 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
   // Large text needs the room more than the map does.
   const largeText = useWindowDimensions().fontScale > 1;
   const [hasProblem, setHasProblem] = useState(false);
-  // On a low screen a problem takes the walks' room. Their lines stay on the map.
-  const hidesWalks = useSideBySide() && hasProblem;
+  // On a low screen a problem takes the room of what the map and the cards show anyway.
+  const isCramped = useSideBySide() && hasProblem;
   const { pickup: chosenPickup, dropoff, vehicleType, optionId } = useTripDraft();
   const here = useCurrentLocation();
   // Frozen, since a pickup that followed the GPS would keep changing the price.
@@ -160,7 +160,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
           />
         }
       >
-        {stops.walks.length > 0 && !hidesWalks && (
+        {stops.walks.length > 0 && !isCramped && (
           <View style={styles.walks}>
             {stops.walks.map((walk) => (
               <WalkRow key={walk.end} walk={walk} onPress={() => show(walk.end)} />
@@ -174,7 +174,7 @@ export function RideOptionsScreen({ navigation }: ScreenProps<'RideOptions'>): R
             text={t('booking.options.surgeShort', { factor: format.exact(option.surgeBp / NO_SURGE_BP) })}
           />
         )}
-        {option?.pickupEtaS === null && (
+        {option?.pickupEtaS === null && !isCramped && (
           <AppText kind="small" tone="quiet">
             {t('booking.options.noDriverHelp', { vehicle: optionText.name(option.optionId, option) })}
           </AppText>

@@ -27,6 +27,7 @@ test.each([
 test.each([
   'Calle 15 # 20-30, apto 1204',
   'Calle 100 15-30',
+  'Calle 15 16-47 150461 Duitama',
   'estoy en la cra. 17 105 - 45',
   'Hauptstraße 14 17033 Neubrandenburg',
   'Woldegker Str. 112 17033, Neubrandenburg',

@@ -9,7 +9,7 @@ const HIDDEN = '•••';
 const PHONE_NUMBER = /[+＋(]{0,2}\p{Nd}(?:[\s\p{Pd}\p{Cf}\p{M}./()_·−]{0,3}\p{Nd}){6,}/gu;
 const DATE_OR_TIME_SPAN = /^\(?(\d\d?[./]\d\d?[./]20\d\d|[0-2]?\d\.[0-5]\d ?[-–] ?[0-2]?\d\.[0-5]\d)$/;
 const HOUSE_AND_POSTCODE = /^[1-9]\d{0,2} \d{5,6}$/;
-const GRID_ADDRESS = /^[1-9]\d{0,2} \d{1,3} ?[-–] ?\d{1,3}$/;
+const GRID_ADDRESS = /^[1-9]\d{0,2} \d{1,3} ?[-–] ?\d{1,3}( \d{3,6})?$/;
 const GRID_STREET = /\b(calle|cll?|carrera|cra?|kra?|avenida|av|diagonal|dg|transversal|tv)\.? $/i;
 
 /** "Hauptstraße 14 17033 Neubrandenburg" or "Calle 100 15-30". The same digits without those words may be a phone's. */

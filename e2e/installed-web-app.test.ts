@@ -98,6 +98,33 @@ test('tabs share one sign-in, its renewal and its end', async () => {
   await see(page, /By signing in you agree/);
 });
 
+test('Back closes a sheet, a screen and a tab in turn, also after a reload, and only then leaves', async () => {
+  const { server, rider, page, openAs } = await appScene();
+  await openAs(rider);
+  await press(page, 'Where to?');
+  await page.reload();
+  await openTab(page, 'Account');
+  await press(page, /^Sign out/);
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await press(page, /Privacy policy/);
+  await page.getByRole('tab', { name: 'Account' }).waitFor({ state: 'hidden' });
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Account', selected: true }).waitFor();
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Home', selected: true }).waitFor();
+  await page.evaluate('history.back()');
+  await page.waitForURL(`${server.url}/health`);
+});
+
+test('a double tap selects no text', async () => {
+  const { rider, page, openAs } = await appScene();
+  await openAs(rider);
+  await onTop(page.getByText(/Mara/)).dblclick();
+  expect(await page.evaluate('String(getSelection())')).toBe('');
+});
+
 test('a tab that release 0.2.0 signed in stays signed in', async () => {
   const { server, rider, page } = await appScene();
   await page.goto(`${server.url}/health`);

@@ -6,6 +6,7 @@ import { Page } from '@/components/common/page';
 import { PillButton } from '@/components/common/pill-button';
 import { ErrorState, LoadingState } from '@/components/common/states';
 import { SosSheetHost } from '@/components/safety/sos-sheet';
+import { useBrowserBack } from '@/hooks/use-browser-back';
 import { useDemoPosition } from '@/hooks/use-demo-position';
 import { useDriverSignUp } from '@/hooks/use-driver-sign-up';
 import { usePalette, useScheme } from '@/hooks/use-palette';
@@ -75,7 +76,14 @@ function Screens({ stage }: { stage: Stage }): ReactElement {
     } = palette;
     return { ...DefaultTheme, dark, colors: { background, card, text, border, primary, notification } };
   }, [palette, dark]);
-  const onScreenChange = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
+  const [stepsBack, setStepsBack] = useState(0);
+  useBrowserBack(stepsBack, navigationRef.goBack);
+  function onScreenChange(): void {
+    setCurrent(navigationRef.getCurrentRoute()?.name);
+    const { index = 0, routes = [] } = navigationRef.getRootState() ?? {};
+    // From any other tab, Back leads to the first.
+    setStepsBack(index + (routes[0]?.state?.index ? 1 : 0));
+  }
 
   return (
     <StatusBanners current={current}>

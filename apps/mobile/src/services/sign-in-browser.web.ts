@@ -11,7 +11,7 @@ export const signInBrowser: SignInBrowser = {
   },
   async consumeLaunchUrl() {
     const { href, searchParams } = new URL(window.location.href);
-    window.history.replaceState(null, '', oauth.webRedirectPath);
+    window.history.replaceState(window.history.state, '', oauth.webRedirectPath);
     return { url: href, demoRole: modeSchema.safeParse(searchParams.get('demo')).data };
   },
   onLink: () => () => undefined,

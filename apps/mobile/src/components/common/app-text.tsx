@@ -24,6 +24,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
+      // As on a phone. In a browser, a double tap or a long press would otherwise select the screen.
+      selectable={false}
       style={[
         typeScale[kind],
         { color: palette[tone] },

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { columnWidth, radius, space } from '@/constants/theme';
+import { useBrowserBack } from '@/hooks/use-browser-back';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
 
@@ -22,6 +23,7 @@ export function ModalSheet({ title, onClose, children, footer }: Props): ReactEl
   const t = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  useBrowserBack(1, onClose);
   return (
     <Modal
       transparent

@@ -34,7 +34,7 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
       style={[styles.pill, { backgroundColor: palette.danger }]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: palette.text }, fill]} />
-      <AppText kind="heading" weight="semibold" tone="inverse" centered selectable={false}>
+      <AppText kind="heading" weight="semibold" tone="inverse" centered>
         {label}
       </AppText>
     </Pressable>

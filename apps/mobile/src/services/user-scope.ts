@@ -8,6 +8,7 @@ import { useSos } from '@/stores/sos';
 import { useTripDraft } from '@/stores/trip-draft';
 import { upgradeLive } from '@/stores/upgrade-live';
 
+import { followUnsentSos } from './background/unsent-sos';
 import { startConversationSync } from './conversation-sync';
 import { reportCrash, setCrashReportUser } from './crash-reports';
 import { deviceStorage } from './device-storage';
@@ -79,7 +80,14 @@ export async function enterUserScope(userId: string): Promise<() => void> {
   ];
   if (!unfinishedRide(useLive.getState())) useLive.setState({ ride: null });
   await importOldQueues(userId).catch(reportCrash);
-  stops.push(startRideAlerts(), startDuty(), startConversationSync(), startLiveSync(), startOutbox());
+  stops.push(
+    startRideAlerts(),
+    startDuty(),
+    startConversationSync(),
+    startLiveSync(),
+    startOutbox(),
+    followUnsentSos(),
+  );
   return () => {
     for (const stop of stops.reverse()) stop();
     queryClient.clear();

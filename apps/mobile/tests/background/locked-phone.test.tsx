@@ -5,7 +5,7 @@ import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { book, callsOf, driveTo, goOnline } from '../driver/scenes';
-import { meanwhile, pass, phone, tap } from '../support/app';
+import { meanwhile, pass, phone, setNetwork, tap, tellNetInfo } from '../support/app';
 import { end, life, live, lock, newNotifications, unlock } from '../support/phone-life';
 import { riderAt } from '../trip/scenes';
 
@@ -133,6 +133,36 @@ describe('a rider who refused location', () => {
     expect(phone.notifications).toMatchObject([
       { title: 'Your driver is due about now', body: expect.stringMatching(/^This is an estimate/) },
     ]);
+  });
+
+  async function holdSos() {
+    await tap('SOS');
+    await pass(1000);
+    fireEvent(screen.getByLabelText('Hold to call 112'), 'longPress');
+    await pass();
+  }
+
+  test('has an SOS that failed at first go out behind the dialler, once', async () => {
+    const { rideId } = await riderAt('in_progress');
+    await setNetwork('down');
+    await holdSos();
+    await lock();
+    await live(20_000);
+    expect([life.state, phone.server.state.reports]).toEqual(['frozen', []]);
+
+    await meanwhile(() => phone.server.setNetwork('up'));
+    if (Platform.OS === 'android') await tellNetInfo(true);
+    await live(2000);
+    expect(phone.server.state.reports).toEqual([expect.objectContaining({ rideId, category: 'sos' })]);
+    await unlock();
+    await pass(5000);
+    expect([phone.server.state.reports.length, phone.files.size]).toEqual([1, 0]);
+  });
+
+  test('leaves nothing with the system when the SOS gets through at once', async () => {
+    await riderAt('in_progress');
+    await holdSos();
+    expect([phone.server.state.reports.length, phone.uploads.size, phone.files.size]).toEqual([1, 0, 0]);
   });
 
   test('is reminded when the search ends, unless they look first', async () => {

@@ -128,6 +128,25 @@ jest.mock('expo-audio', () => ({
   }),
 }));
 
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'cache' },
+  File: function (_folder, name) {
+    const { files, uploads } = mockPhone.phone;
+    return {
+      write: (text) => void files.set(name, text),
+      delete: () => void files.delete(name),
+      upload: (url, { headers, signal }) =>
+        new Promise<void>((resolve) => {
+          const finish = () => (uploads.delete(upload), resolve());
+          const upload = { url, headers, body: files.get(name)!, finish };
+          uploads.add(upload);
+          signal.addEventListener('abort', finish);
+          if (signal.aborted) finish();
+        }),
+    };
+  },
+}));
+
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),

@@ -14,6 +14,8 @@ import { phone, reading } from './phone';
 //         settles (expo-location's LocationTaskConsumer), on iOS once a second whatever the interval
 //         (EXLocationTaskConsumer).
 // frozen  With no location updates nothing runs. The system still shows the notifications that were left with it.
+//         iOS goes on with a background upload. Android spares the app that was just left, which so hears of the
+//         network, though for how long is up to the phone.
 // ended   Only storage, the task's registration and those notifications are left. Android starts the app for each
 //         fix and ends it after the job (expo-task-manager's TaskService). iOS starts nothing without "Always".
 
@@ -73,6 +75,18 @@ function isFixDue() {
   return true;
 }
 
+async function carryUploads() {
+  for (const { url, body, headers, finish } of isAndroid ? [] : phone.uploads) {
+    const accessToken = () => headers.authorization.replace('Bearer ', '');
+    const api = phone.server.createApi({
+      baseUrl: '',
+      credentials: { accessToken, refresh: async () => null },
+    });
+    const [, rideId] = /\/v1\/rides\/([^/]+)\/sos$/.exec(url)!;
+    await meanwhile(() => void api.raiseSos({ rideId, ...JSON.parse(body) }).then(finish, () => undefined));
+  }
+}
+
 /** Lets time pass as the system would spend it. */
 export async function live(ms: number) {
   for (let left = ms; left > 0; left -= 1000) {
@@ -82,6 +96,7 @@ export async function live(ms: number) {
       phone.scheduled.delete(identifier);
       phone.notifications.push(content);
     }
+    await carryUploads();
     if (life.state === 'behind' && !phone.locationTask) life.state = 'frozen';
     if (life.state === 'behind' && isFixDue()) await meanwhile(() => void runJob());
     if (life.state === 'ended' && isAndroid && isFixDue()) {

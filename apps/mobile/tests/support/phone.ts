@@ -24,6 +24,9 @@ function freshPhone() {
     /** Every notification raised, and those that the system holds for later, by identifier. */
     notifications: [] as { title: string; body?: string }[],
     scheduled: new Map<string, { content: { title: string; body?: string }; at: number }>(),
+    /** The app's files by name, and the uploads that the system is carrying for it. */
+    files: new Map<string, string>(),
+    uploads: new Set<{ url: string; body: string; headers: Record<string, string>; finish(): void }>(),
     ringing: false,
     launchUrl: null as string | null,
     listeners: {

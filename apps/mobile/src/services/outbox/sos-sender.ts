@@ -1,3 +1,5 @@
+import type { RouteInput } from '@ride/contract';
+
 import { toast, toastFailure } from '@/components/common/toasts';
 import { t } from '@/locales/i18n';
 import { freshestPosition, useSos } from '@/stores/sos';
@@ -7,13 +9,19 @@ import { resync } from '../live-sync';
 import { serverNow } from '../server-time';
 import type { Sender, SosEntry } from './store';
 
+/** The request for an SOS, were it sent now. */
+export function sosRequest({ rideId, key, at, position: whenRaised }: SosEntry): RouteInput<'raiseSos'> {
+  const known = freshestPosition(rideId, whenRaised);
+  const position = known && { lat: known.lat, lng: known.lng };
+  const positionAgeMs = known ? Math.max(0, serverNow() - known.at) : 0;
+  return { rideId, key, position, positionAgeMs, tapAgeMs: Math.max(0, serverNow() - at) };
+}
+
 export const sosSender: Sender<SosEntry> = {
   lane: 'sos',
-  async send({ rideId, key, at, position: whenRaised }) {
-    const known = freshestPosition(rideId, whenRaised);
-    const position = known && { lat: known.lat, lng: known.lng };
-    const positionAgeMs = known ? Math.max(0, serverNow() - known.at) : 0;
-    await api.raiseSos({ rideId, key, position, positionAgeMs, tapAgeMs: Math.max(0, serverNow() - at) });
+  async send(entry) {
+    const { rideId } = entry;
+    await api.raiseSos(sosRequest(entry));
     useSos.setState({ deliveredFor: rideId });
     // An SOS opens a trip link, which the text to the contact needs even if the socket is down.
     void resync();

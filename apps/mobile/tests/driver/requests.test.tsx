@@ -100,6 +100,20 @@ describe('the request card', () => {
     });
     await tap('Accept');
     expect(button('Arrived')).toBeEnabled();
+    expect(screen.queryByText(/We can’t reach the service/)).toBeNull();
+  });
+
+  test('an Accept that never arrived says so, and can be tapped again', async () => {
+    await goOnline();
+    await book();
+    phone.server.interceptNext('acceptOffer', () => {
+      throw new Unreachable();
+    });
+    await tap('Accept');
+    expect(screen.getByText(/We can’t reach the service/)).toBeOnTheScreen();
+    await pass(1000);
+    await tap('Accept');
+    expect(button('Arrived')).toBeEnabled();
   });
 
   test('offline it cannot be accepted, and still leaves on time', async () => {

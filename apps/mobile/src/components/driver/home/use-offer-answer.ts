@@ -1,3 +1,4 @@
+import { Unreachable } from '@ride/client';
 import { isRefusal, type Offer } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
 
@@ -5,7 +6,8 @@ import { toastFailure } from '@/components/common/toasts';
 import { api } from '@/services/api';
 import { resync } from '@/services/live-sync';
 import { useOnline } from '@/stores/connectivity';
-import { applyRide, dropOffer } from '@/stores/live';
+import { drivenRide } from '@/stores/duty';
+import { applyRide, dropOffer, useLive } from '@/stores/live';
 
 interface OfferAnswer {
   accept: () => void;
@@ -19,11 +21,12 @@ export function useOfferAnswer({ id: offerId }: Offer): OfferAnswer {
   const accepting = useMutation({
     mutationFn: () => api.acceptOffer({ offerId }),
     onSuccess: (ride) => applyRide(ride),
-    onError(error) {
+    async onError(error) {
       if (isRefusal(error, 'offer_gone')) dropOffer(offerId, 'answered');
-      toastFailure(error);
       // It may have gone through, with only the reply lost.
-      void resync();
+      const resynced = resync();
+      if (error instanceof Unreachable) await resynced;
+      if (!drivenRide(useLive.getState())) toastFailure(error);
     },
   });
   function decline(): void {

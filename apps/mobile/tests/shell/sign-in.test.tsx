@@ -67,6 +67,17 @@ test('"I want to drive" leads through sign-in and the profile to the application
   expect(screen.getByText('Apply to drive')).toBeOnTheScreen();
 });
 
+test('"I want to drive" is remembered while the address is confirmed', async () => {
+  grants(phone.server.addUser());
+  await launchApp();
+  await tap('I want to drive');
+  await restartApp();
+  await tap('Sign in');
+  phone.launchUrl = linkBack();
+  await restartApp();
+  expect(screen.getByText('Apply to drive')).toBeOnTheScreen();
+});
+
 test('a code that arrives twice by deep link after a dismissed prompt is exchanged once, and a wrong state never', async () => {
   grants(phone.server.addUser());
   await launchApp();

@@ -32,7 +32,8 @@ export function WelcomeScreen(): ReactElement {
   const notice = useSession((state) => state.notice);
   const signingIn = useMutation({
     mutationFn(wantsToDrive: boolean) {
-      usePreferences.setState({ wantsToDrive });
+      // Someone who confirms their address comes back here, and then presses Sign in.
+      if (wantsToDrive) usePreferences.setState({ wantsToDrive });
       return signIn();
     },
   });

@@ -1,3 +1,4 @@
+import { metresBetween } from '@ride/contract';
 import { create } from 'zustand';
 
 import { type LocationPermission, locationSource, type Reading } from '@/services/location-source';
@@ -45,6 +46,21 @@ export function toOwnFix({ coords, timestamp }: Reading): OwnFix {
   };
 }
 
+/** Long enough for a drive to stand out from the GPS's error. */
+const speedSpanS = { min: 3, max: 15 };
+let speedBase: OwnFix | undefined;
+
+/** A browser may report no speed, and iOS gives -1 for that. It is then measured from an earlier fix. */
+function withSpeed(fix: OwnFix): OwnFix {
+  if ((fix.speedMps ?? -1) >= 0) return fix;
+  const base = speedBase;
+  const seconds = base ? Math.abs(fix.at - base.at) / 1000 : Infinity;
+  if (seconds < speedSpanS.min) return { ...fix, speedMps: base?.speedMps };
+  if (!base || seconds > speedSpanS.max) return (speedBase = fix);
+  const errorM = Math.max(base.accuracyM ?? 0, fix.accuracyM ?? 0);
+  return (speedBase = { ...fix, speedMps: Math.max(0, metresBetween(base, fix) - errorM) / seconds });
+}
+
 function fromDevice(change: Partial<PositionState>): void {
   if (!usePosition.getState().overridden) usePosition.setState(change);
 }
@@ -52,7 +68,8 @@ function fromDevice(change: Partial<PositionState>): void {
 /** Applies a reading from the background task, unless the watcher has delivered it already. */
 export function applyBackgroundReading(reading: Reading): void {
   const fix = toOwnFix(reading);
-  if (fix.at > (usePosition.getState().fix?.at ?? 0) + 100) fromDevice({ fix, failed: false });
+  if (fix.at > (usePosition.getState().fix?.at ?? 0) + 100)
+    fromDevice({ fix: withSpeed(fix), failed: false });
 }
 
 export function stopPosition(): void {
@@ -64,7 +81,7 @@ export function stopPosition(): void {
 export function restartPosition(): void {
   stopPosition();
   stopWatching = locationSource.watch(
-    (reading) => fromDevice({ fix: toOwnFix(reading), failed: false }),
+    (reading) => fromDevice({ fix: withSpeed(toOwnFix(reading)), failed: false }),
     () => fromDevice({ failed: true }),
   );
 }

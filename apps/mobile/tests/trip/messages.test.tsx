@@ -1,6 +1,6 @@
 import { Unreachable } from '@ride/client';
 import { fakePlaces } from '@ride/client/testing';
-import { utcOffsetsOf } from '@ride/contract';
+import { shifted, utcOffsetsOf } from '@ride/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { book, callsOf, driveTo, goOnline, pickup } from '../driver/scenes';
@@ -129,6 +129,26 @@ test('a moving driver has only the phrases, and gets their typed text back on st
   expect(await onServer(rider, rideId)).toMatchObject([{ from: 'driver', phrase: 'on_my_way' }]);
   await moveAt(0);
   expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Half a sent');
+});
+
+test('a driver whose browser reports no speed is moving when their position is, beyond its error', async () => {
+  await driveTo('matched');
+  await open();
+  async function passThrough(metresNorth) {
+    for (const metres of metresNorth) {
+      await pass(1000);
+      const { coords, timestamp } = reading(shifted(pickup, metres, 0));
+      await meanwhile(() =>
+        emit('position', { coords: { ...coords, accuracy: 15, speed: null }, timestamp }),
+      );
+    }
+  }
+  await passThrough([0, 9, -6, 12, 0, -4, 0]);
+  expect(screen.getByLabelText('Your message')).toBeOnTheScreen();
+  await passThrough([10, 20, 30, 40, 50]);
+  expect(screen.queryByLabelText('Your message')).toBeNull();
+  await passThrough([50, 50, 50, 50, 50, 50]);
+  expect(screen.getByLabelText('Your message')).toBeOnTheScreen();
 });
 
 test('without a masked route, Call says so and leads to the messages', async () => {

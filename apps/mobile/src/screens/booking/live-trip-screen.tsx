@@ -6,7 +6,6 @@ import { MapTopBar } from '@/components/booking/map-top-bar';
 import { StopPill } from '@/components/booking/stop-pill';
 import { Divider } from '@/components/common/card';
 import { MapPanel } from '@/components/common/map-panel';
-import { Notice } from '@/components/common/notice';
 import type { TrackingSource } from '@/components/map/map-props';
 import { RecentreButton } from '@/components/map/recentre-button';
 import { UnreadMessage } from '@/components/messages/unread-message';
@@ -14,6 +13,7 @@ import { BackgroundNotice } from '@/components/trip/background-notice';
 import { CancelControl } from '@/components/trip/cancel-control';
 import { DriverIdentity } from '@/components/trip/driver-identity';
 import { FareSummary } from '@/components/trip/fare-summary';
+import { HelmetReminder } from '@/components/trip/helmet-reminder';
 import { StillWantedQuestion } from '@/components/trip/no-show-notice';
 import { PinBoxes } from '@/components/trip/pin-boxes';
 import { SafetyRow } from '@/components/trip/safety-row';
@@ -79,7 +79,7 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>): ReactEl
         <Divider />
         <DriverIdentity driver={ride.driver} />
         {ride.pin ? <PinBoxes pin={ride.pin} /> : <FareSummary ride={ride} />}
-        {ride.vehicleType === 'bike' && !riding && <Notice icon="racing-helmet" text={t('pickup.helmet')} />}
+        {ride.vehicleType === 'bike' && !riding && <HelmetReminder />}
         {ride.status === 'matched' && <BackgroundNotice />}
       </MapPanel>
     </View>

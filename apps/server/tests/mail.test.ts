@@ -66,6 +66,9 @@ test('a mail is delivered in the reader’s language and the service’s name, a
   const [mail] = smtp.inbox;
   expect([smtp.inbox.length, mail.to.text, mail.bcc, mail.html]).toEqual([1, email, undefined, false]);
   expect(mail.subject).toBe('Moto <Ñ> & Co Bcc: x@example.org: Confirma tu correo');
+  expect(mail.from.value).toEqual([
+    { name: 'Moto <Ñ> & Co Bcc: x@example.org', address: 'rides@example.org' },
+  ]);
   expect(mail.text).toContain('Soporte: +49 30 23125000');
   const link = new URL(/http\S+/.exec(mail.text)![0]);
   const confirmed = await fetch(server.url + link.pathname + link.search, { redirect: 'manual' });

@@ -1,8 +1,11 @@
 import type { MailState } from '@ride/contract';
 import { createTransport } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import type { Logger } from './log';
 
 export interface Mail {
+  /** Shown as the sender, unless MAIL_FROM has a name of its own. */
+  senderName: string;
   to: string;
   subject: string;
   text: string;
@@ -23,8 +26,13 @@ export function createMailer({ smtpUrl, mailFrom }: { smtpUrl?: string; mailFrom
   const url = new URL(smtpUrl);
   for (const limit of ['dnsTimeout', 'connectionTimeout', 'greetingTimeout', 'socketTimeout'])
     if (!url.searchParams.has(limit)) url.searchParams.set(limit, String(SMTP_WAIT_MS));
-  const transport = createTransport(url.href, { from: mailFrom });
-  return { send: (mail) => transport.sendMail(mail), verify: () => transport.verify() };
+  const transport = createTransport(url.href);
+  const [{ name, address }] = addressparser(mailFrom, { flatten: true });
+  return {
+    send: ({ senderName, ...mail }) =>
+      transport.sendMail({ ...mail, from: { name: name || senderName, address } }),
+    verify: () => transport.verify(),
+  };
 }
 
 /** `refused` is about the address, and `failed` about the mail server. */

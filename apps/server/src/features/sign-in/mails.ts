@@ -56,6 +56,7 @@ export async function sendMail(ctx: SignInDeps, due: DueMail, reader: MailReader
   const signature = contact ? `${name}\n${interpolate(service.contact, { contact })}` : name;
   const paragraphs = [mail[due.kind].text, ...(link ? [link, mail.linkNote] : []), signature];
   return ctx.mail.send({
+    senderName: name,
     to: due.to,
     subject: `${name}: ${mail[due.kind].subject}`,
     text: paragraphs.join('\n\n'),

@@ -75,6 +75,19 @@ test('a reset leads to the app, and a used link says so before a password is typ
   expect(await page.getByLabel(account.newPassword).count()).toBe(0);
 });
 
+test('a reset whose reply was lost is not called a used link', async () => {
+  const { server, api, page, check } = await scene();
+  await page.goto((await api.issueResetLink({ userId: (await server.rider()).id })).url);
+  await page.route('**/auth/reset-password', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await fill(page, account.newPassword, password);
+  await press(page, account.savePassword);
+  await check(es.pages.unreachable);
+  await press(page, account.savePassword);
+  await check(account.probablySaved);
+});
+
 test('the service’s own pages show its texts as text, and an unknown address is a page', async () => {
   const { server, page, check } = await scene();
   const pages = {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { authCall, AuthRefusal } from '../common/auth-call';
 import { NarrowPage, WaitingPage } from '../common/page-frame';
@@ -9,9 +9,14 @@ import { OpenAppButton } from './open-app-button';
 
 const words = messages.account;
 
+function isUsedLink(error: unknown): boolean {
+  return error instanceof AuthRefusal && error.code === 'INVALID_TOKEN';
+}
+
 export function ResetPasswordPage(): ReactElement {
   const token = new URLSearchParams(location.search).get('token') ?? '';
-  const [isSaved, setIsSaved] = useState(false);
+  const [saved, setSaved] = useState<{ title: string; lead: string }>();
+  const wentUnanswered = useRef(false);
   const link = useQuery({
     queryKey: ['reset-link', token],
     queryFn: () => authCall('/auth/check-reset-link', { token }),
@@ -20,13 +25,20 @@ export function ResetPasswordPage(): ReactElement {
   });
 
   async function save({ password }: TypedCredentials): Promise<void> {
-    await authCall('/auth/reset-password', { token, newPassword: password });
-    setIsSaved(true);
+    try {
+      await authCall('/auth/reset-password', { token, newPassword: password });
+      setSaved({ title: words.passwordSaved, lead: words.whereToSignIn });
+    } catch (error) {
+      // A try whose reply was lost may be what used the link up.
+      if (!(error instanceof AuthRefusal)) wentUnanswered.current = true;
+      if (!wentUnanswered.current || !isUsedLink(error)) throw error;
+      setSaved({ title: words.probablySaved, lead: words.probablySavedLead });
+    }
   }
 
-  if (isSaved) {
+  if (saved) {
     return (
-      <NarrowPage title={words.passwordSaved} lead={words.whereToSignIn}>
+      <NarrowPage {...saved}>
         <OpenAppButton />
         <a className="button plain" href="/console">
           {words.toConsole}
@@ -34,7 +46,7 @@ export function ResetPasswordPage(): ReactElement {
       </NarrowPage>
     );
   }
-  if (link.error instanceof AuthRefusal && link.error.code === 'INVALID_TOKEN') {
+  if (link.error && isUsedLink(link.error)) {
     return (
       <NarrowPage title={words.couldNotStart} lead={`${link.error.message} ${words.newLink}`}>
         <OpenAppButton />

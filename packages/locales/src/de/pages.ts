@@ -57,6 +57,9 @@ export const pages: typeof english = {
     resetTitle: 'Neues Passwort festlegen',
     savePassword: 'Passwort speichern',
     passwordSaved: 'Dein Passwort ist geändert',
+    probablySaved: 'Dein Passwort ist wohl geändert',
+    probablySavedLead:
+      'Die Antwort auf deinen früheren Versuch ging verloren. Melde dich mit dem Passwort daraus an, oder fordere sonst einen neuen Link an.',
     whereToSignIn: 'Zum Mitfahren oder Fahren geh zurück zur App und melde dich dort an.',
     openApp: 'App öffnen',
     newLink: 'Wähle in der App „Anmelden“ und dann „Passwort vergessen?“.',

@@ -55,6 +55,9 @@ export const pages = {
     resetTitle: 'Set a new password',
     savePassword: 'Save password',
     passwordSaved: 'Your password is changed',
+    probablySaved: 'Your password was probably changed',
+    probablySavedLead:
+      'The answer to your earlier try was lost. Sign in with the password from that try, or else ask for a new link.',
     whereToSignIn: 'To ride or drive, go back to the app and sign in there.',
     openApp: 'Open the app',
     newLink: 'In the app, choose “Sign in”, then “Forgot password?”.',

@@ -56,6 +56,9 @@ export const pages: typeof english = {
     resetTitle: 'Crea una contraseña nueva',
     savePassword: 'Guardar contraseña',
     passwordSaved: 'Tu contraseña cambió',
+    probablySaved: 'Parece que tu contraseña cambió',
+    probablySavedLead:
+      'Se perdió la respuesta a tu intento anterior. Inicia sesión con la contraseña de ese intento o, si no funciona, pide un enlace nuevo.',
     whereToSignIn: 'Para viajar o conducir, vuelve a la app e inicia sesión allí.',
     openApp: 'Abrir la app',
     newLink: 'En la app, elige «Iniciar sesión» y luego «¿Olvidaste tu contraseña?».',

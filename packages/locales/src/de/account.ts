@@ -100,7 +100,7 @@ export const account: typeof english = {
     intro: 'All das ist mit deinem Konto verknüpft. Nichts davon dient der Werbung.',
     location: {
       title: 'Standort',
-      body: 'Abholorte, Ziele und gespeicherte Orte. Solange ein Fahrer online ist, seine Position, auch im Hintergrund. Die Spur einer Fahrt bleibt 30 Tage gespeichert.',
+      body: 'Abholorte, Ziele, gespeicherte Orte und die Position bei einem SOS. Solange ein Fahrer online ist, seine Position, auch im Hintergrund. Die Spur einer Fahrt bleibt 30 Tage gespeichert.',
     },
     contact: {
       title: 'Kontaktdaten',

@@ -95,7 +95,7 @@ export const account = {
     intro: 'All of this is linked to your account. None of it is used for advertising.',
     location: {
       title: 'Location',
-      body: 'Pickups, drop-offs and saved places. While a driver is online, their position, also in the background. A trip’s track is kept for 30 days.',
+      body: 'Pickups, drop-offs, saved places and where you are at an SOS. While a driver is online, their position, also in the background. A trip’s track is kept for 30 days.',
     },
     contact: {
       title: 'Contact info',

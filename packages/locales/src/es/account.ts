@@ -99,7 +99,7 @@ export const account: typeof english = {
     intro: 'Todo esto está vinculado a tu cuenta. Nada se usa para publicidad.',
     location: {
       title: 'Ubicación',
-      body: 'Puntos de recogida, destinos y lugares guardados. Mientras un conductor está conectado, su posición, también en segundo plano. El recorrido de un viaje se guarda 30 días.',
+      body: 'Puntos de recogida, destinos, lugares guardados y tu posición al enviar un SOS. Mientras un conductor está conectado, su posición, también en segundo plano. El recorrido de un viaje se guarda 30 días.',
     },
     contact: {
       title: 'Datos de contacto',

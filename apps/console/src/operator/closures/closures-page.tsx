@@ -15,6 +15,7 @@ import { DataTable } from '../parts/data-table';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
 import { Problem } from '../parts/problem';
+import { SteadyRows } from '../parts/steady-rows';
 import { operatorApi, operatorQuery } from '../server-data';
 import { CloseButton } from './close-button';
 
@@ -127,7 +128,11 @@ export function ClosuresPage(): ReactElement {
           </button>
         </div>
       )}
-      <Loaded query={list}>{({ closures }) => <ClosureTable closures={closures} onShow={show} />}</Loaded>
+      <Loaded query={list}>
+        {({ closures }) => (
+          <SteadyRows items={closures}>{(rows) => <ClosureTable closures={rows} onShow={show} />}</SteadyRows>
+        )}
+      </Loaded>
     </>
   );
 }

@@ -71,7 +71,10 @@ export function fitting(schema: Schema): fc.Arbitrary<unknown> {
   if (type === 'boolean') return fc.boolean();
   if (type === 'array') return fc.array(fitting(items as Schema), { maxLength: maxItems, size: 'max' });
   if (type !== 'object') return fc.constant(null);
-  const fields = Object.entries(properties).map(([name, field]) => [name, fitting(field as Schema)]);
+  // A made-up revision would only get the request refused.
+  const fields = Object.entries(properties)
+    .filter(([name]) => name !== 'seen')
+    .map(([name, field]) => [name, fitting(field as Schema)]);
   return fc.record(Object.fromEntries(fields), { requiredKeys: required ?? [], noNullPrototype: true });
 }
 

@@ -18,14 +18,15 @@ test('an operator finds a ride, reads its record and refunds a part once, though
   await expect.poll(rowsOf('Rides')).toHaveLength(limits.pageSize + 1);
   for (const [query, found] of [
     [driver.details.email.toUpperCase(), 1],
-    ['Mara', 0],
+    ['Quarz', 0],
+    ['Jonas', 1],
     [rider.details.phone, limits.pageSize],
     [ride.id, 1],
   ]) {
-    await fill(page, /^Ride id/, query);
+    await fill(page, /^Ride number/, query);
     await press(page, 'Search');
     if (found) await expect.poll(rowsOf('Rides')).toHaveLength(found);
-    else await see(page, /^No ride matches/);
+    else await see(page, /^No ride on this tab matches/);
   }
   await page.getByRole('region', { name: 'Rides' }).getByRole('link').click();
 

@@ -32,22 +32,25 @@ test('an operator rejects, approves, suspends and reinstates a driver', async ()
     rejectReason: 'That is <b>not</b> your plate',
   });
   await follow('Rejected');
+  await follow('Samir Haddad');
   await card.getByText('That is <b>not</b> your plate').waitFor();
 
   await samir.api.applyToDrive(await draftApplication(samir));
-  await follow('Pending');
+  await open('drivers');
   await press(page, 'Approve');
   await press(page, 'Approve driver');
   await see(page, /^No applications are waiting/);
   expect(await profile()).toMatchObject({ status: 'approved' });
 
   await follow('Approved');
+  await follow('Samir Haddad');
   await card.getByRole('button', { name: 'Suspend' }).click();
   await answer({ Reason: 'No insurance' }, 'Suspend driver');
   expect(await profile()).toMatchObject({ status: 'suspended' });
-  await follow('Suspended');
+  await open('drivers?show=suspended');
+  await follow('Samir Haddad');
   await press(page, 'Reinstate');
-  await see(page, 'No suspended drivers.');
+  await card.getByRole('button', { name: 'Suspend' }).waitFor();
   expect(await profile()).toMatchObject({ status: 'approved' });
 
   await expectLogged([
@@ -107,7 +110,7 @@ test('an operator finds, blocks and unblocks a user, and hands out a reset link 
     ['0151 234 00002', 'Jonas Weber'],
     [' kell ', 'Mara Keller'],
   ]) {
-    await fill(page, 'Name, email, phone or id', query);
+    await fill(page, 'Name, email, phone, plate or id', query);
     await press(page, 'Search');
     if (name) await expect.poll(rowsOf('Users')).toEqual([expect.stringContaining(name)]);
     else await see(page, /^Nobody matches/);

@@ -30,7 +30,7 @@ test('an operator hears an SOS that was not stored, blocks the driver on the tri
   expect(await page.getByRole('article').count()).toBe(1);
 
   await desk.open('users');
-  await fill(page, 'Name, email, phone or id', 'Jonas');
+  await fill(page, 'Name, email, phone, plate or id', 'Jonas');
   await press(page, 'Search');
   await expect.poll(desk.rowsOf('Users')).toEqual([expect.stringContaining('On a trip')]);
   await press(page, 'Block');

@@ -31,7 +31,7 @@ function Sections({ overview }: { overview: Overview }): ReactElement {
     <DialogHost>
       <Routes>
         <Route path="today" element={<TodayPage overview={overview} />} />
-        <Route path="drivers" element={<DriversPage />} />
+        <Route path="drivers" element={<DriversPage overview={overview} />} />
         <Route path="drivers/:userId" element={<DriverPage />} />
         <Route path="reports" element={<ReportsPage />} />
         <Route path="reports/:reportId" element={<ReportPage />} />

@@ -55,7 +55,7 @@
   flex: 1 1 8.5rem;
 }
 .op-days input {
-  padding-inline: 14px;
+  padding-inline: 12px 8px;
 }
 .op-whole {
   white-space: nowrap;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { shortCount } from '../parts/count';
 import { FilterTabs, SearchForm, useSearchText, useShownTab } from '../parts/filters';
 import { PageHead } from '../parts/page-head';
 import { PagedList } from '../parts/paged-list';
-import { operatorApi } from '../server-data';
+import { operatorApi, type Overview } from '../server-data';
 import { DriverReview } from './driver-review';
 import { DriversTable } from './drivers-table';
 
@@ -22,13 +23,14 @@ const emptyTabs = {
   suspended: 'No suspended drivers.',
 };
 
-export function DriversPage(): ReactElement {
+export function DriversPage({ overview }: { overview: Overview }): ReactElement {
   const status = useShownTab(tabs);
   const query = useSearchText();
+  const expiring = `${tabs.expiring} (${shortCount(overview.expiringLicences)})`;
   return (
     <>
       <PageHead title="Drivers">
-        <FilterTabs tabs={tabs} endsSearch />
+        <FilterTabs tabs={{ ...tabs, expiring }} endsSearch />
       </PageHead>
       <SearchForm label="Name, plate, phone or email" />
       <PagedList

@@ -1,16 +1,3 @@
-.op-accuracy {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 12px 48px;
-}
-.op-accuracy dt {
-  color: var(--quiet);
-  font-size: 0.875rem;
-}
-.op-accuracy dd {
-  font-size: 1.5rem;
-  font-weight: 600;
-}
 .op-plot {
   max-width: 480px;
   margin: 0;

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { mean, median } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useCityFormats } from '../city-formats';
+import { Figures } from '../parts/figures';
 import { Loaded } from '../parts/loaded';
 import { operatorApi, operatorQuery } from '../server-data';
 import { ScatterPlot } from './scatter-plot';
@@ -32,18 +33,13 @@ function Outcomes({ rides }: { rides: EstimatedRide[] }): ReactElement {
         {rides.length === 1 ? 'The only completed ride' : `The latest ${rides.length} completed rides`} with
         an unchanged route. A dot on the solid line came true.
       </p>
-      <dl className="op-accuracy">
-        {Object.entries({
+      <Figures
+        of={{
           'The median trip, against its estimate': time,
           'Fares within 10% of the estimate': close,
           'Fares at the cap': atCap,
-        }).map(([label, value]) => (
-          <div key={label}>
-            <dt>{label}</dt>
-            <dd>{value}</dd>
-          </div>
-        ))}
-      </dl>
+        }}
+      />
       <div className="op-split">
         <ScatterPlot
           caption="Time, in minutes"

@@ -26,10 +26,12 @@ export function TodayPage({ overview }: { overview: Overview }): ReactElement {
     placeholderData: keepPreviousData,
     refetchInterval: POLL_MS,
   });
+  // Once a service has drivers, the day's work comes first.
+  const stepsList = firstRun && stepsLeft(firstRun) > 0 && <FirstRunList steps={firstRun} />;
   return (
     <>
       <PageHead title="Today" />
-      {firstRun && stepsLeft(firstRun) > 0 && <FirstRunList steps={firstRun} />}
+      {!firstRun?.firstDriver && stepsList}
       <section className="card op-stack" aria-label="Totals">
         <DayRange days={days} onChange={setDays}>
           <div className="op-tabs">
@@ -54,6 +56,7 @@ export function TodayPage({ overview }: { overview: Overview }): ReactElement {
         {query.data ? <CityNow today={query.data} /> : <div />}
         <WaitingList overview={overview} />
       </div>
+      {firstRun?.firstDriver && stepsList}
     </>
   );
 }

@@ -66,7 +66,6 @@ export function BalancesPage(): ReactElement {
           <DataTable
             label="Driver balances"
             rows={drivers}
-            short={['Balance']}
             rowKey={(driver) => driver.userId}
             columns={{
               Driver: (driver) => (

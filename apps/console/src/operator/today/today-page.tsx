@@ -32,6 +32,10 @@ export function TodayPage({ overview }: { overview: Overview }): ReactElement {
     <>
       <PageHead title="Today" />
       {!firstRun?.firstDriver && stepsList}
+      <div className="op-now">
+        {query.data ? <CityNow today={query.data} /> : <div />}
+        <WaitingList overview={overview} />
+      </div>
       <section className="card op-stack" aria-label="Totals">
         <DayRange days={days} onChange={setDays}>
           <div className="op-tabs">
@@ -52,10 +56,6 @@ export function TodayPage({ overview }: { overview: Overview }): ReactElement {
         </DayRange>
         {!isBackwards(days) && <Loaded query={query}>{(today) => <DayTotals today={today} />}</Loaded>}
       </section>
-      <div className="op-now">
-        {query.data ? <CityNow today={query.data} /> : <div />}
-        <WaitingList overview={overview} />
-      </div>
       {firstRun?.firstDriver && stepsList}
     </>
   );

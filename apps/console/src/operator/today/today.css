@@ -43,8 +43,8 @@
 .op-bars figcaption {
   display: flex;
   flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 4px 16px;
+  align-items: baseline;
+  gap: 4px 20px;
   margin-bottom: 8px;
 }
 .op-bars svg {

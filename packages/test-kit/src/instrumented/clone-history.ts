@@ -85,7 +85,9 @@ async function cloneRides(db: Db, models: Sql): Promise<void> {
 
   await clone('rides', 'id', { id: ride });
   const status = sql`case when n % 2 = 0 then 'open' else 'closed' end`;
-  for (const table of RIDE_TABLES) await clone(table, 'rideId', { status });
+  // Or the model's payment would seem to have paid for every clone.
+  const operationId = sql`(select max(id) from payment_operations where "rideId" = c.id)`;
+  for (const table of RIDE_TABLES) await clone(table, 'rideId', { status, operationId });
   await clone('ratings', 'rideId', { fromUserId: sideOf('fromUserId'), toUserId: sideOf('toUserId') });
   await clone('operator_actions', 'targetId');
 }

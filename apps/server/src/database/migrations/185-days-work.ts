@@ -100,7 +100,7 @@ export const daysWorkMigration: Migration = {
       sql`create index drivers_by_expiry on driver_profiles (status, "licenceExpiresOn", "userId")
         where "licenceExpiresOn" is not null`,
       sql`create index ratings_of_user on ratings ("toUserId", "createdAt", "rideId")`,
-      sql`create index drivers_by_balance on balances (amount, "userId") where account = 'driver'`,
+      sql`create index balances_by_amount on balances (account, amount, "userId")`,
       sql`create index rides_completed_by_time on rides ("requestedAt", id) where status = 'completed'`,
       sql`create index rides_cancelled_by_time on rides ("requestedAt", id) where status = 'cancelled'`,
       sql`create index rides_unserved_by_time on rides ("requestedAt", id) where ${unserved}`,

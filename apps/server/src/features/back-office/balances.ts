@@ -1,13 +1,10 @@
 import type { DriverBalance, RouteArgs, RouteReply } from '@ride/contract';
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../database/open-database';
 import { pastCursor, readCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import type { Tables } from '../../database/tables';
 import { findUsers } from '../accounts/find-users';
 import type { BackOfficeDeps } from './deps';
-
-/** A literal, or the databases would not match it to their partial index. */
-const isDriver = sql<SqlBool>`account = 'driver'`;
 
 /** Every driver who has ever earned. */
 function selectBalances(db: Db): SelectQueryBuilder<Tables, 'balances', DriverBalance> {
@@ -16,7 +13,7 @@ function selectBalances(db: Db): SelectQueryBuilder<Tables, 'balances', DriverBa
     .innerJoin('users', 'users.id', 'balances.userId')
     .leftJoin('driver_profiles', 'driver_profiles.userId', 'balances.userId')
     .select(['balances.userId', 'name', 'plate', 'amount as balance'])
-    .where(isDriver)
+    .where('account', '=', 'driver')
     .limit(ROWS_FOR_PAGE);
 }
 
@@ -47,7 +44,7 @@ export async function readBalanceTotals(db: Db): Promise<RouteReply<'getBalanceT
     const { sum } = await db
       .selectFrom('balances')
       .select(({ fn }) => fn.sum<number | null>('amount').as('sum'))
-      .where(isDriver)
+      .where('account', '=', 'driver')
       .where('amount', comparison, 0)
       .executeTakeFirstOrThrow();
     return Math.abs(sum ?? 0);

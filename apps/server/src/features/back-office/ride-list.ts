@@ -4,6 +4,7 @@ import type { Db } from '../../database/open-database';
 import { pastCursor, ROWS_FOR_PAGE, toPage } from '../../database/paging';
 import type { Tables } from '../../database/tables';
 import type { RideFlagRow } from '../../database/tables/rides';
+import { startOfDay } from '../../shared/city-days';
 import { rideIsActive, rideRoles } from '../../shared/ride-queries';
 import { findUsers } from '../accounts/find-users';
 import { readAccounts } from '../payments/ride-account';
@@ -104,7 +105,10 @@ function findEntries(
   const rides = filter ? newest.where(filter) : newest;
   if (query) return search(ctx, query, rides);
   if (queue === 'all' || queue === 'active') return rides.execute();
+  // No flag is older than its ride, so the rest of a long queue need not be read.
+  const since = filters.from ? startOfDay(ctx.city.info.timeZone, filters.from) : 0;
   return queuedRides(ctx.db, queue)
+    .where('raisedAt', '>=', since)
     .where(
       filter
         ? sql<SqlBool>`exists (select 1 from rides where rides.id = "rideId" and ${filter})`

@@ -21,15 +21,16 @@ export async function placeBooking(order: BookingOrder): Promise<Ride> {
   useTripDraft.setState({ bookingKey: key });
   const ride = await api
     .bookRide({ ...order, key, note: useTripDraft.getState().note })
-    .catch((error: unknown) => {
+    .catch(async (error: unknown) => {
+      // The unanswered booking went through, with other details.
+      if (isRefusal(error, 'key_reused')) return (await api.getSnapshot()).ride;
       if (isFinalRefusal(error)) useTripDraft.setState({ bookingKey: null });
-      if (isRefusal(error, 'key_reused')) return null;
       // The app is behind: a ride was booked on another device.
       if (isRefusal(error, 'ride_active')) void resync();
       throw error;
     });
   useTripDraft.setState({ bookingKey: null });
-  // The old key's ride was another one, or has come and gone, so this tap asks for a new one.
+  // The old key's ride has come and gone, so this tap asks for a new one.
   if (!ride || (unanswered && !isActive(ride.status))) return placeBooking(order);
   useTripDraft.setState({ note: '' });
   applyRide(ride);

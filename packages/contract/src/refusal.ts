@@ -49,6 +49,7 @@ export const refusals = {
   ride_active: [409, 'Finish or cancel your current ride first.'],
   ride_ended: [409, 'This ride has already ended.'],
   wrong_ride_state: [409, 'That step does not fit where the ride is now.'],
+  request_delayed: [409, 'That took too long to reach us. Please try again.'],
   offer_gone: [409, 'This request is no longer available.'],
   wrong_pin: [422, 'That PIN is wrong. Ask the rider again.'],
   pin_locked: [423, 'Too many wrong PINs. Start is locked for a minute.'],

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { metresBetween } from '@ride/contract';
 import { screen } from '@testing-library/react-native';
 
+import { syncServerTime } from '@/services/server-time';
+
 import { launchApp, meanwhile, pass, phone, quitApp, restartApp, tap } from '../support/app';
-import { enterPin, euros, matchedRide, uncutFare, wrongFor } from './scenes';
+import { enterPin, euros, matchedRide, stepMs, uncutFare, wrongFor } from './scenes';
 
 let fare: number;
 beforeEach(async () => void (fare ??= await uncutFare()));
@@ -184,4 +186,36 @@ describe('cash that is collected offline', () => {
     expect(await trip.flags()).toEqual(['cash_differs']);
     expect(trip.findMoneyFaults()).toEqual([]);
   });
+});
+
+test('a Complete that the network delivers 90 s late, 1 km on, bills nothing of that', async () => {
+  const trip = await atTheDropoff();
+  // The last fix goes out first, or Complete would wait for it.
+  await pass(stepMs);
+  await trip.setLink('hanging');
+  await tap('Complete trip');
+  await trip.driveBackFor(90_000);
+  const { input } = trip.calls.find(({ name }) => name === 'completeTrip');
+  await expect(trip.driver.api.completeTrip(input)).rejects.toMatchObject({ code: 'request_delayed' });
+  await trip.setLink('up');
+  await expectUncutFare(trip);
+});
+
+test('a free cancel that arrives after the rider was told that it was not sent costs nothing', async () => {
+  const trip = await matchedRide('rider');
+  await trip.setLink('hanging');
+  await tap(/^Cancel · /);
+  await tap('Cancel ride for free');
+  await trip.stand(150_000);
+  const { input } = trip.calls.find(({ name }) => name === 'cancelRide');
+  await expect(trip.rider.api.cancelRide(input)).rejects.toMatchObject({ code: 'request_delayed' });
+  expect(await trip.rider.api.getRide(trip.key())).toMatchObject({ status: 'matched', cancelCharge: 0 });
+});
+
+test('a tap goes through from a phone whose idea of the time is a minute behind', async () => {
+  const trip = await matchedRide('driver');
+  syncServerTime(trip.now() - 60_000);
+  await tap('Arrived');
+  expect(trip.calls.filter(({ name }) => name === 'markArrived')).toHaveLength(2);
+  expect((await trip.rider.api.getRide(trip.key())).status).toBe('driver_arrived');
 });

@@ -33,8 +33,10 @@ const ageSchema = z
 
 /** `tapAgeMs` is the age of the first tap, also when it was discarded or refused and is now repeated. */
 const tap = rideId.extend({ key: idempotencyKeySchema, tapAgeMs: ageSchema });
+/** `sentAt` is when this request left, by the server's clock as the sender knows it. */
+const step = tap.extend({ sentAt: z.number().optional() });
 /** `confirmed` is the driver's answer to being far from the stop. */
-const tapAtStop = tap.extend({ confirmed: z.boolean().default(false) });
+const tapAtStop = step.extend({ confirmed: z.boolean().default(false) });
 
 export const ratingFormSchema = z.object({
   stars: z.int('required').min(1, 'required').max(5),
@@ -121,7 +123,7 @@ export const rideRoutes = {
     'user',
     'POST /rides/:rideId/start',
     "Start the trip with the rider's PIN",
-    tap.extend({ pin: z.string('pin_invalid').regex(/^\d{4}$/, 'pin_invalid') }),
+    step.extend({ pin: z.string('pin_invalid').regex(/^\d{4}$/, 'pin_invalid') }),
     rideSchema,
   ),
   completeTrip: route(
@@ -142,7 +144,7 @@ export const rideRoutes = {
     'user',
     'POST /rides/:rideId/cancel',
     'Cancel. A driver must give a reason',
-    tap.extend({ reason: cancelReasonSchema.optional() }),
+    step.extend({ reason: cancelReasonSchema.optional() }),
     rideSchema,
   ),
   rateRide: route(

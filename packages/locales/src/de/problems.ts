@@ -49,6 +49,7 @@ export const problems: typeof english = {
       'Das hat sich inzwischen geändert, daher ist nichts passiert. Sieh es dir noch einmal an.',
     key_reused: 'Dein erster Versuch ist mit den damaligen Angaben angekommen. Dieser nicht.',
     wrong_ride_state: 'Dieser Schritt passt nicht zum Stand der Fahrt.',
+    request_delayed: 'Das hat uns zu spät erreicht. Bitte versuch es noch einmal.',
     offer_gone: 'Diese Anfrage ist nicht mehr verfügbar.',
     wrong_pin: 'Die PIN ist falsch. Frag den Fahrgast noch einmal.',
     pin_locked: 'Zu viele falsche PINs. Der Start ist für eine Minute gesperrt.',

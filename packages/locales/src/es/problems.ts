@@ -45,6 +45,7 @@ export const problems: typeof english = {
     changed_meanwhile: 'Esto cambió desde que lo viste, así que no se hizo nada. Revísalo de nuevo.',
     key_reused: 'Tu primer intento se realizó con los datos de entonces. Este no.',
     wrong_ride_state: 'Ese paso no corresponde al estado del viaje.',
+    request_delayed: 'Tardó demasiado en llegarnos. Inténtalo de nuevo.',
     offer_gone: 'Esta solicitud ya no está disponible.',
     wrong_pin: 'El PIN es incorrecto. Pídeselo de nuevo al pasajero.',
     pin_locked: 'Demasiados PIN incorrectos. El inicio queda bloqueado un minuto.',

@@ -17,8 +17,9 @@ const tooEarly: Partial<Record<TapEntry['kind'], RideStatus[]>> = {
   complete: ['matched', 'driver_arrived'],
 };
 
-function call(tap: TapEntry): Promise<Ride> {
-  const sent = { rideId: tap.rideId, key: tap.key, tapAgeMs: Math.max(0, serverNow() - tap.firstAt) };
+function call(tap: TapEntry, sentAt?: number): Promise<Ride> {
+  const tapAgeMs = Math.max(0, serverNow() - tap.firstAt);
+  const sent = { rideId: tap.rideId, key: tap.key, tapAgeMs, sentAt };
   switch (tap.kind) {
     case 'arrive':
       return api.markArrived({ ...sent, confirmed: tap.confirmed });
@@ -52,7 +53,11 @@ export const tapSender: Sender<TapEntry> = {
   },
   async send(tap) {
     await flushFixes();
-    const ride = await call(tap);
+    const ride = await call(tap, serverNow()).catch((error: unknown) => {
+      // An answer came in time, so the request was not delayed: our clock is behind.
+      if (isRefusal(error, 'request_delayed')) return call(tap);
+      throw error;
+    });
     if (isQueued(tap)) applyRide(ride);
   },
   async onRefused(tap, refusal, isAwaited) {

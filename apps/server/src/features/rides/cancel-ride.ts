@@ -22,7 +22,7 @@ import { assertWaitedAtPickup } from './no-show';
 import { flagRepeatedCancels } from './repeat-offences';
 import { assertSide, findRide } from './ride-rows';
 import { searchAgain } from './search-again';
-import { applyTap, type TapScope } from './taps';
+import { applyTap, type TapScope, timeOfTap } from './taps';
 
 export interface Cancellation {
   by: NonNullable<RideRow['cancelledBy']>;
@@ -125,7 +125,7 @@ async function cancelAsDriver(
 export const cancelRide: Handler<'cancelRide', RidesDeps> = async (ctx, tap, user) => {
   const receivedAt = ctx.clock.now();
   const reason = tap.reason ?? null;
-  const tappedAt = receivedAt - tap.tapAgeMs;
+  const tappedAt = timeOfTap(tap, receivedAt);
   const isRider = (await findRide(ctx.db, tap.rideId)).riderId === user.id;
   const measured = await measureAhead(ctx, tap.rideId, isRider ? receivedAt : tappedAt, user.id);
   return applyTap(ctx, { ...tap, asks: ['cancel', reason] }, user.id, (scope) =>

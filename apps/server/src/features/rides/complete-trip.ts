@@ -11,7 +11,7 @@ import { drivenTrip, measureAhead, type MeasuredAhead } from './measure-ahead';
 import { actualColumns, type DrivenTrip, isRecent, positionAt, startOf, TRANSIT_MS } from './measure-trip';
 import { plannedOf } from './planned-trip';
 import { assertSide, dropoffOf } from './ride-rows';
-import { applyTap, checkAtStop } from './taps';
+import { applyTap, checkAtStop, timeOfTap } from './taps';
 import { withUnseenEnd } from './unseen-end';
 
 /** For a trip whose driver has gone silent: the route to the drop-off, and no more time than that route takes. */
@@ -41,7 +41,7 @@ async function complete(
 }
 
 export const completeTrip: Handler<'completeTrip', RidesDeps> = async (ctx, tap, user) => {
-  const tappedAt = ctx.clock.now() - tap.tapAgeMs;
+  const tappedAt = timeOfTap(tap, ctx.clock.now());
   const measured = await measureAhead(ctx, tap.rideId, tappedAt, user.id);
   return applyTap(ctx, { ...tap, asks: ['complete'] }, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;

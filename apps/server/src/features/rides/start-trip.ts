@@ -6,10 +6,10 @@ import type { RidesDeps } from './deps';
 import { raiseFlag } from './flags';
 import { positionAt } from './measure-trip';
 import { assertSide, pickupOf } from './ride-rows';
-import { applyTap, checkAtStop } from './taps';
+import { applyTap, checkAtStop, timeOfTap } from './taps';
 
 export const markArrived: Handler<'markArrived', RidesDeps> = async (ctx, tap, user) => {
-  const tappedAt = ctx.clock.now() - tap.tapAgeMs;
+  const tappedAt = timeOfTap(tap, ctx.clock.now());
   return applyTap(ctx, { ...tap, asks: ['arrive'] }, user.id, async (scope) => {
     const { tx, ride, side, by } = scope;
     assertSide(side, 'driver');
@@ -21,7 +21,7 @@ export const markArrived: Handler<'markArrived', RidesDeps> = async (ctx, tap, u
 };
 
 export const startTrip: Handler<'startTrip', RidesDeps> = async (ctx, tap, user) => {
-  const tappedAt = ctx.clock.now() - tap.tapAgeMs;
+  const tappedAt = timeOfTap(tap, ctx.clock.now());
   return applyTap(ctx, { ...tap, asks: ['start', tap.pin] }, user.id, async ({ tx, ride, side, by }) => {
     assertSide(side, 'driver');
     const { change, refusal } = afterStart(ride, tap.pin, tappedAt, ctx.clock.now());

@@ -5,6 +5,7 @@ import {
   type LatLng,
   Refusal,
   type Ride,
+  timing,
 } from '@ride/contract';
 import { type Placeholders, precompiled } from '../../database/precompiled';
 import type { RideRow } from '../../database/tables/rides';
@@ -47,6 +48,15 @@ async function earlierResult({ tx, ride, by }: TapScope): Promise<TapResult | un
   if (!earlier) return undefined;
   assertSameRequest(earlier.requestDigest, by.requestDigest);
   return earlier.event === 'wrong_pin' || earlier.event === 'pin_locked' ? earlier.event : ride;
+}
+
+/**
+ * When a tap was made. A request that the network held up past its sender's timeout is refused: its age would be
+ * short by the delay, and the sender has since repeated it or said that it was not sent.
+ */
+export function timeOfTap({ tapAgeMs, sentAt }: { tapAgeMs: number; sentAt?: number }, now: number): number {
+  if (sentAt !== undefined && now - sentAt > timing.requestTimeoutMs) throw new Refusal('request_delayed');
+  return now - tapAgeMs;
 }
 
 /** Applies a tap once, with the ride locked. The same key again gets the ride as it is now. */

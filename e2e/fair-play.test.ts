@@ -12,7 +12,7 @@ import {
   wait,
 } from '@ride/test-kit/ride-steps';
 import { appScene } from './support/app-scene';
-import { openTab, press, see } from './support/browser';
+import { onTop, openTab, press, see } from './support/browser';
 import { expectUsable, openDesk } from './support/console-desk';
 import { checkScreen, smallPhone } from './support/screen-check';
 
@@ -86,6 +86,37 @@ test('a driver is warned of their debt and of a no-show, must wait, and reports 
   await press(page, 'Report as unpaid');
   await checkScreen(page, 'Receipt unpaid', /You reported this ride as unpaid/);
   expect((await rider.api.getWallet()).balanceDue).toBe(450);
+});
+
+test('a driver who is blocked during a trip reopens the app, sends an SOS, ends the trip, and is then told', async () => {
+  const { server, page, rider, driver, openAs, matchedRide } = await appScene({ phone });
+  // Chromium would ask which app dials, and take no input until it is answered.
+  await page.addInitScript(() =>
+    navigation.addEventListener(
+      'navigate',
+      (e) => e.destination.url.startsWith('tel:') && e.preventDefault(),
+    ),
+  );
+  const ride = await matchedRide();
+  await driver.api.markArrived(tapOn(ride));
+  await driver.api.startTrip({ ...tapOn(ride), pin: ride.pin });
+  await openAs(driver);
+  await server.advance(1000);
+  await (await server.operator()).api.setUserBlocked({ userId: driver.id, blocked: true });
+  await server.advance(1000);
+  await page.reload();
+  for (const name of ['SOS', 'I can’t hold the button', 'Call 112 now']) await press(page, name);
+  await see(page, 'The operator has your report');
+  for (const name of ['Close', 'Complete trip', 'End trip here']) await press(page, name);
+  await see(page, 'Cash to collect');
+  expect((await rider.api.getRide({ rideId: ride.id })).status).toBe('completed');
+
+  await press(page, 'Done');
+  const sos = await onTop(page.getByRole('button', { name: 'SOS' })).boundingBox();
+  const card = await onTop(page.getByTestId('tracked-vehicle')).boundingBox();
+  expect(sos.y + sos.height).toBeLessThan(card.y);
+  await server.advance(30 * MINUTE);
+  await checkScreen(page, 'Welcome when blocked', 'This account is blocked');
 });
 
 test('an operator approves and corrects a fare, records a payment, sets the debt limit and sees who is back', async () => {

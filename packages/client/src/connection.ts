@@ -12,7 +12,7 @@ export interface ConnectionOptions {
   baseUrl: string;
   /** Left out by pages that the server serves, which have a cookie. */
   credentials?: Credentials;
-  onSignedOut?(): void;
+  onSignedOut?(isBlocked?: boolean): void;
 }
 
 export function bearerHeader(token: string | null): Record<string, string> {

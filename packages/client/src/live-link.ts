@@ -88,7 +88,7 @@ export function openLiveLink(options: ConnectionOptions, listeners: LiveListener
       code === 'account_blocked' ||
       (code === 'signed_out' && !(await credentials?.refresh(token).catch(() => true)));
     if (!sessionOver) connectLater();
-    else if (!closed) onSignedOut?.();
+    else if (!closed) onSignedOut?.(code === 'account_blocked');
   });
   for (const [name, listener] of Object.entries(events)) socket.on(name as keyof ServerEvents, listener);
   void connect();

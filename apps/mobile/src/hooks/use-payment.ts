@@ -12,6 +12,8 @@ export interface Payment {
   /** Null for cash. */
   card: SavedCard | null;
   cards: SavedCard[];
+  /** Comes off the next ride, however that is paid. */
+  credit: number;
   /** Set when the wallet has failed to load. */
   reload?: () => void;
 }
@@ -22,11 +24,12 @@ export function usePayment(): Payment {
   const { cardsAccepted } = useCity();
   const wallet = useQuery(queries.wallet);
   const cards = (cardsAccepted && wallet.data?.cards) || [];
+  const credit = wallet.data?.credit ?? 0;
   const isMissing = cardsAccepted && !wallet.data;
   const reload = isMissing && wallet.isError ? () => void wallet.refetch() : undefined;
-  if (picked?.method === 'cash') return { choice: picked, card: null, cards, reload };
-  if (isMissing) return { choice: null, card: null, cards, reload };
+  if (picked?.method === 'cash') return { choice: picked, card: null, cards, credit, reload };
+  if (isMissing) return { choice: null, card: null, cards, credit, reload };
   const card =
     cards.find(({ id }) => id === picked?.cardId) ?? cards.find(({ isDefault }) => isDefault) ?? null;
-  return { choice: card ? { method: 'card', cardId: card.id } : { method: 'cash' }, card, cards };
+  return { choice: card ? { method: 'card', cardId: card.id } : { method: 'cash' }, card, cards, credit };
 }

@@ -12,7 +12,7 @@ type AnyCall = (input: object, options?: CallOptions) => Promise<unknown>;
 export const connection: ConnectionOptions = {
   baseUrl: serverAddress,
   credentials,
-  onSignedOut: () => endSession('expired'),
+  onSignedOut: (isBlocked) => endSession(isBlocked ? 'blocked' : 'expired'),
 };
 
 // Each session has its own client, to tell a signed-out user's late replies from the next user's.

@@ -1,7 +1,6 @@
 import { isRefusal } from '@ride/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { toastFailure } from '@/components/common/toasts';
 import { applyLanguage } from '@/locales/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { endSession, onSessionEnd, useSession } from '@/stores/session';
@@ -36,10 +35,8 @@ export async function loadSession(): Promise<void> {
     if (isSignedIn() && useSession.getState().account === known)
       useSession.setState({ account, failure: null });
   } catch (failure) {
-    if (isRefusal(failure, 'account_blocked')) {
-      toastFailure(failure);
-      endSession();
-    } else if (isSignedIn()) useSession.setState({ failure });
+    if (isRefusal(failure, 'account_blocked')) endSession('blocked');
+    else if (isSignedIn()) useSession.setState({ failure });
   }
 }
 

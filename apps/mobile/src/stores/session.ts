@@ -12,7 +12,7 @@ export interface SessionState {
   /** Why the account or the city could not be fetched. */
   failure: unknown;
   /** The notice shown on Welcome. */
-  notice: 'expired' | 'failed' | null;
+  notice: 'expired' | 'blocked' | 'failed' | null;
 }
 
 /** What a city that release 0.2.0 stored lacks, until the server has answered. */

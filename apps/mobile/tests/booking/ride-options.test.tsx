@@ -74,6 +74,11 @@ describe('fares', () => {
     expect(screen.getByText('Never more than €10.98')).toBeOnTheScreen();
   });
 
+  test('credit from an earlier ride shows before booking', async () => {
+    await openOptions(returningRider({ credit: 91 }));
+    expect(screen.getByText('Your €0.91 of credit is used for this ride.')).toBeOnTheScreen();
+  });
+
   test('the breakdown shows every line, the surge and its reason, the cap, the fee and a balance due', async () => {
     phone.server.state.demand = { openRequests: 5, idleDrivers: 2 };
     await openOptions(returningRider({ balanceDue: 300 }));

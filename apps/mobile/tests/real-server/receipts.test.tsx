@@ -167,3 +167,29 @@ test('a driver who signs out is offline', async () => {
   await pass(1000);
   expect(await online()).toBe(false);
 });
+
+test('what an operator adds to a cash fare goes to the rider’s balance, not to the cash to collect', async () => {
+  const trip = await matchedRide('driver', 'cash');
+  const from = await finish(trip, trip.rideId);
+  await meanwhile(() =>
+    trip.operator.api.correctFare({ rideId: trip.rideId, from, fare: from + 200, reason: 'Waited' }),
+  );
+  await pass(3000);
+  expect(line(`Fare: ${euros(from + 200)}`)).toBeOnTheScreen();
+  expect(total()).toHaveTextContent(euros(from));
+  expect((await trip.rider.api.getWallet()).balanceDue).toBe(200);
+});
+
+test('Trips says where cash beyond the fare went, and which ride used it', async () => {
+  const trip = await matchedRide('rider', 'cash');
+  const fare = await finish(trip, trip.rideId);
+  await meanwhile(() => trip.driver.api.recordCash({ rideId: trip.rideId, amount: fare + 91 }));
+  await tap('Done');
+  const next = await meanwhile(() => trip.book({ method: 'cash' }));
+  await finish(trip, next.id);
+  await tap('Done');
+  await tap('Trips');
+  await pass(1000);
+  expect(screen.getByText('€0.91 more was kept as credit')).toBeOnTheScreen();
+  expect(screen.getByText('€0.91 paid from your credit')).toBeOnTheScreen();
+});

@@ -231,6 +231,8 @@ export const receiptSchema = z.object({
   firstPickup: stopSchema.nullable(),
   /** For the driver only. */
   commission: amountSchema.nullable(),
+  /** For the driver of a completed cash ride: the cash that is booked. A later correction of the fare leaves it. */
+  cashBooked: amountSchema.optional(),
   /** For the rider only: why the cancel fee is under review. Empty if it isn't. */
   feeReview: z.array(z.enum(refundFlags)),
   /** The rating that the viewer gave. */

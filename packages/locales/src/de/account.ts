@@ -10,6 +10,7 @@ export const account: typeof english = {
     drive: 'Ich möchte Fahrer werden',
     newHere: 'Neu hier? Auf der nächsten Seite kannst du ein Konto anlegen.',
     expired: 'Deine Sitzung ist abgelaufen. Bitte melde dich neu an.',
+    blocked: 'Dieses Konto ist gesperrt. Bitte wende dich an den Betreiber.',
     failed: 'Die Anmeldung hat nicht geklappt. Prüfe deine Verbindung und versuche es erneut.',
   },
   profile: {

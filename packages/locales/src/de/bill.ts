@@ -36,6 +36,8 @@ export const bill: typeof english = {
   },
   withBalance: 'Enthält %{amount} aus einer früheren Fahrt',
   plusBalance: '%{amount} aus einer früheren Fahrt kamen hinzu',
+  creditGiven: '%{amount} zu viel, als Guthaben verbucht',
+  creditUsed: '%{amount} mit deinem Guthaben bezahlt',
   capWithBalance: 'Mit offenem Betrag nie mehr als %{amount}',
   statement: {
     title: 'Fahrten und Abrechnungen',

@@ -8,6 +8,7 @@ export const cash: typeof english = {
     'Du hast offline %{collected} kassiert, die Fahrt kostete %{total}. Die %{difference} rechnen wir mit dem Fahrgast ab. Deine Auszahlung bleibt gleich.',
   paid: 'Bar bezahlt',
   wallet: 'Du hast %{amount} Guthaben. Wir ziehen es von deiner nächsten Fahrt ab.',
+  checkout: 'Dein Guthaben von %{amount} wird verrechnet.',
   notRecorded:
     'Das Bargeld ließ sich nicht verbuchen, weil die Fahrt nicht abgeschlossen wurde. Bitte melde es über den Beleg der Fahrt.',
 };

@@ -43,7 +43,7 @@ export const fairPlay: typeof english = {
     driver:
       'Du hast diese Fahrt als unbezahlt gemeldet. Deine Auszahlung steht in deinem Saldo, und du schuldest dafür nichts.',
     rider:
-      'Dein Fahrer hat gemeldet, dass %{amount} nicht bezahlt wurden. Der Betrag ist nun offen. Falls du bezahlt hast, melde unten ein Problem.',
+      'Dein Fahrer hat gemeldet, dass diese Fahrt nicht bezahlt wurde. Dir wurden %{amount} als offen gebucht. Falls du bezahlt hast, melde unten ein Problem.',
   },
   balance: {
     paused: 'Für unbezahlte Fahrten sind %{amount} offen. Sobald das beglichen ist, kannst du wieder buchen.',

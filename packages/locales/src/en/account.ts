@@ -8,6 +8,7 @@ export const account = {
     drive: 'I want to drive',
     newHere: 'New here? You can create an account next.',
     expired: 'Your session has ended. Please sign in again.',
+    blocked: 'This account is blocked. Please contact the operator.',
     failed: 'Signing in did not work. Check your connection and try again.',
   },
   profile: {

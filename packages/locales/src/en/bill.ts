@@ -34,6 +34,8 @@ export const bill = {
   },
   withBalance: 'Includes %{amount} from an earlier ride',
   plusBalance: '%{amount} from an earlier ride was added',
+  creditGiven: '%{amount} more was kept as credit',
+  creditUsed: '%{amount} paid from your credit',
   capWithBalance: 'Never more than %{amount} with your balance',
   statement: {
     title: 'Rides and settlements',

@@ -38,7 +38,7 @@ export const fairPlay = {
     confirm: 'Report as unpaid',
     driver: 'You reported this ride as unpaid. Your payout is in your balance, and you owe nothing for it.',
     rider:
-      'Your driver reported that %{amount} was not paid, so it went to your balance. If you did pay, report an issue below.',
+      'Your driver reported that this ride was not paid, so %{amount} went to your balance. If you did pay, report an issue below.',
   },
   balance: {
     paused: 'You owe %{amount} for unpaid rides. You can book again once it is settled.',

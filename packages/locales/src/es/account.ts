@@ -10,6 +10,7 @@ export const account: typeof english = {
     drive: 'Quiero conducir',
     newHere: '¿Primera vez? Enseguida creas tu cuenta.',
     expired: 'Tu sesión terminó. Inicia sesión de nuevo.',
+    blocked: 'Esta cuenta está bloqueada. Comunícate con el operador.',
     failed: 'No se pudo iniciar sesión. Revisa tu conexión e inténtalo de nuevo.',
   },
   profile: {

@@ -36,6 +36,8 @@ export const bill: typeof english = {
   },
   withBalance: 'Incluye %{amount} de un viaje anterior',
   plusBalance: 'Se sumaron %{amount} de un viaje anterior',
+  creditGiven: '%{amount} de más quedaron a tu favor',
+  creditUsed: '%{amount} pagados con tu saldo a favor',
   capWithBalance: 'Nunca más de %{amount} con tu saldo',
   statement: {
     title: 'Viajes y liquidaciones',

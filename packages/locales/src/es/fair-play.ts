@@ -40,7 +40,7 @@ export const fairPlay: typeof english = {
     confirm: 'Reportar como no pagado',
     driver: 'Reportaste este viaje como no pagado. Tu pago está en tu saldo y no debes nada por él.',
     rider:
-      'Tu conductor reportó que no se pagaron %{amount}, así que pasaron a tu saldo pendiente. Si sí pagaste, reporta un problema abajo.',
+      'Tu conductor reportó que este viaje no se pagó, así que %{amount} pasaron a tu saldo pendiente. Si sí pagaste, reporta un problema abajo.',
   },
   balance: {
     paused: 'Debes %{amount} de viajes sin pagar. Podrás reservar de nuevo cuando lo pagues.',

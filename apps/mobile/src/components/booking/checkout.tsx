@@ -142,6 +142,11 @@ export function Checkout({ quoting, option, label, onProblem }: Props): ReactEle
           {t('booking.options.balanceDue', { amount: money(quote.balanceDue) })}
         </AppText>
       )}
+      {quote && payment.credit > 0 && (
+        <AppText kind="small" weight="medium" tone="goldText">
+          {t('cash.checkout', { amount: money(payment.credit) })}
+        </AppText>
+      )}
       <View style={styles.links}>
         {quote && option && (
           <LinkRow

@@ -11,8 +11,14 @@ import { useTranslation } from '@/hooks/use-translation';
 import { useUnsentCash } from '@/services/outbox/cash';
 import { useLive } from '@/stores/live';
 
+interface Props {
+  rideId: string;
+  /** From the receipt. What an operator adds to the fare is on the rider's balance, and must not be taken too. */
+  booked?: number;
+}
+
 /** Leads the driver's last screen. It is read from the phone, so it is there offline and after a restart. */
-export function CashToCollect({ rideId }: { rideId: string }): ReactElement | null {
+export function CashToCollect({ rideId, booked }: Props): ReactElement | null {
   const t = useTranslation();
   const format = useFormat();
   const palette = usePalette();
@@ -30,7 +36,7 @@ export function CashToCollect({ rideId }: { rideId: string }): ReactElement | nu
       <HeadlineAmount
         huge
         tone="onGold"
-        amount={money(taken ?? ride.finalFare + ride.balanceDue)}
+        amount={money(taken ?? booked ?? ride.finalFare + ride.balanceDue)}
         testID="receipt-total"
       />
       {taken === null && ride.balanceDue !== 0 && (

@@ -55,7 +55,7 @@ export function ReceiptPage({ receipt }: { receipt: Receipt }): ReactElement {
 
   return (
     <Page title={t('trip.receipt.title')} leave="close" action={<AfterRideSos ride={ride} />} footer={footer}>
-      <CashToCollect rideId={ride.id} />
+      <CashToCollect rideId={ride.id} booked={receipt.cashBooked} />
       <ReceiptSummary receipt={receipt} />
       <ReportAnswers rideId={ride.id} />
       <CashDifference ride={ride} />

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MapTopBar } from '@/components/booking/map-top-bar';
 import { MapPanel } from '@/components/common/map-panel';
 import { LoadingState } from '@/components/common/states';
 import { ApplyPrompt } from '@/components/driver/home/apply-prompt';
@@ -13,20 +13,17 @@ import { RequestCard } from '@/components/driver/home/request-card';
 import { useMapAvailable } from '@/components/map/city-map';
 import { RecentreButton } from '@/components/map/recentre-button';
 import { AfterRideSos } from '@/components/safety/after-ride-sos';
-import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/use-translation';
 import { useApplicationDraft } from '@/stores/application-draft';
 import { useLive } from '@/stores/live';
 
-const pillRoom = 64;
-
 export function DriverHomeScreen(): ReactElement {
   const t = useTranslation();
   const navigation = useNavigation();
-  const { top } = useSafeAreaInsets();
   const hasMap = useMapAvailable();
   const profile = useLive((live) => live.driverProfile);
   const offer = useLive((live) => live.offer);
+  const [barHeight, setBarHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const [cameraKey, setCameraKey] = useState(0);
   const showsEarnings = !offer && (profile?.status === 'approved' || profile?.status === 'suspended');
@@ -51,13 +48,13 @@ export function DriverHomeScreen(): ReactElement {
       <DutyMap
         vehicleType={profile?.vehicleType}
         offer={offer}
-        padding={{ top: top + (showsEarnings ? pillRoom : 0), bottom: panelHeight }}
+        padding={{ top: barHeight, bottom: panelHeight }}
         cameraKey={cameraKey}
       />
-      {showsEarnings && <EarningsPill top={top + space.md} />}
-      <View style={[styles.sos, { top: top + space.md + (showsEarnings ? pillRoom : 0) }]}>
+      <MapTopBar onHeightChange={setBarHeight}>
+        <View style={styles.earnings}>{showsEarnings && <EarningsPill />}</View>
         <AfterRideSos />
-      </View>
+      </MapTopBar>
       {panel()}
     </View>
   );
@@ -65,5 +62,5 @@ export function DriverHomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  sos: { position: 'absolute', right: space.lg },
+  earnings: { flex: 1, pointerEvents: 'box-none' },
 });

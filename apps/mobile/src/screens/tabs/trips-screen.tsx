@@ -23,10 +23,14 @@ function TripRow({ trip }: { trip: Trip }): ReactElement {
   const { account } = trip;
   const money = (amount: number): string => format.money(amount, trip.currency);
   const amount = account?.cost ?? trip.finalFare ?? trip.cancelCharge;
-  const earlier = account ? amountOf(account.charges, 'earlier_balance') : 0;
+  const charges = account?.charges ?? [];
+  const earlier = amountOf(charges, 'earlier_balance');
+  const [given, used] = [amountOf(charges, 'credit_given'), -amountOf(charges, 'credit_used')];
   const notes = [
     account && accountState(account, t, money),
     earlier > 0 && t('bill.plusBalance', { amount: money(earlier) }),
+    given > 0 && t('bill.creditGiven', { amount: money(given) }),
+    used > 0 && t('bill.creditUsed', { amount: money(used) }),
   ].filter(Boolean);
   const drove = trip.viewer === 'driver';
   const how = drove ? t('account.trips.drove') : optionText.name(trip.optionId, trip.option);
@@ -37,7 +41,7 @@ function TripRow({ trip }: { trip: Trip }): ReactElement {
       drawing={trip.option.drawing}
       at={trip.requestedAt}
       detail={`${how} · ${t(`common.status.${trip.status}`)}`}
-      amount={amount > 0 || account?.charges.length ? money(amount) : undefined}
+      amount={amount > 0 || charges.length > 0 ? money(amount) : undefined}
       amountNote={
         drove ? t(trip.finalFare === null ? 'account.trips.charge' : 'trip.receipt.fare') : undefined
       }

@@ -39,6 +39,7 @@ export const getReceipt: Handler<'getReceipt', RidesDeps> = async (ctx, { rideId
   const ride = await findRide(ctx.db, rideId);
   const side = sideOf(ride, user.id);
   const { final, actual, commission } = fareFacts(rowFor(ride, side));
+  const tookCash = side === 'driver' && ride.paymentMethod === 'cash' && ride.finalFare !== null;
   return {
     ride: await viewRide(ctx, ride, side),
     final,
@@ -47,6 +48,7 @@ export const getReceipt: Handler<'getReceipt', RidesDeps> = async (ctx, { rideId
     account: side === 'rider' ? (await readAccounts(ctx.db, [ride]))[0] : null,
     firstPickup: side === 'rider' ? firstPickupOf(ride) : null,
     commission: side === 'rider' ? null : commission,
+    cashBooked: tookCash ? (await ctx.payments.summary(rideId)).paidInCash : undefined,
     feeReview: side === 'rider' && ride.cancelCharge > 0 ? await openRefundFlags(ctx.db, rideId) : [],
     rating: await findRating(ctx.db, rideId, user.id),
   };

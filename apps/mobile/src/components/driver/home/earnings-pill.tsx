@@ -15,7 +15,7 @@ import { queries } from '@/services/queries';
 /** Rides invalidate the total. Polling only resets it at midnight. */
 const refreshMs = 5 * 60_000;
 
-export function EarningsPill({ top }: { top: number }): ReactElement {
+export function EarningsPill(): ReactElement {
   const t = useTranslation();
   const format = useFormat();
   const palette = usePalette();
@@ -30,7 +30,7 @@ export function EarningsPill({ top }: { top: number }): ReactElement {
       role="button"
       aria-label={today ? t('driver.home.earnings', today) : t('driver.home.earningsUnknown')}
       onPress={() => navigation.navigate('Earnings')}
-      style={({ pressed }) => [styles.pill, { top, backgroundColor: palette.card }, pressed && pressedStyle]}
+      style={({ pressed }) => [styles.pill, { backgroundColor: palette.card }, pressed && pressedStyle]}
     >
       <AppText kind="heading" weight="semibold" maxFontSizeMultiplier={1.4}>
         {today?.amount ?? t('driver.home.earningsUnknown')}
@@ -54,15 +54,14 @@ export function EarningsPill({ top }: { top: number }): ReactElement {
 const styles = StyleSheet.create({
   pill: {
     ...softShadow,
-    position: 'absolute',
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     minHeight: 48,
-    maxWidth: '92%',
-    paddingLeft: space.xl,
-    paddingRight: space.md,
+    maxWidth: '100%',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
     borderRadius: radius.pill,
   },
   detail: { flexShrink: 1 },

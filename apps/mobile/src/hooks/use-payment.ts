@@ -14,6 +14,8 @@ export interface Payment {
   cards: SavedCard[];
   /** Comes off the next ride, however that is paid. */
   credit: number;
+  /** Booking waits until the balance is settled. */
+  isPaused: boolean;
   /** Set when the wallet has failed to load. */
   reload?: () => void;
 }
@@ -24,12 +26,17 @@ export function usePayment(): Payment {
   const { cardsAccepted } = useCity();
   const wallet = useQuery(queries.wallet);
   const cards = (cardsAccepted && wallet.data?.cards) || [];
-  const credit = wallet.data?.credit ?? 0;
+  const standing = { credit: wallet.data?.credit ?? 0, isPaused: wallet.data?.bookingPaused ?? false };
   const isMissing = cardsAccepted && !wallet.data;
   const reload = isMissing && wallet.isError ? () => void wallet.refetch() : undefined;
-  if (picked?.method === 'cash') return { choice: picked, card: null, cards, credit, reload };
-  if (isMissing) return { choice: null, card: null, cards, credit, reload };
+  if (picked?.method === 'cash') return { choice: picked, card: null, cards, ...standing, reload };
+  if (isMissing) return { choice: null, card: null, cards, ...standing, reload };
   const card =
     cards.find(({ id }) => id === picked?.cardId) ?? cards.find(({ isDefault }) => isDefault) ?? null;
-  return { choice: card ? { method: 'card', cardId: card.id } : { method: 'cash' }, card, cards, credit };
+  return {
+    choice: card ? { method: 'card', cardId: card.id } : { method: 'cash' },
+    card,
+    cards,
+    ...standing,
+  };
 }

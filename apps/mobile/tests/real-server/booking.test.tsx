@@ -162,3 +162,31 @@ describe('a card', () => {
     expect(screen.getAllByText('Visa •••• 4242')).toHaveLength(1);
   });
 });
+
+test('after three unpaid rides the rider is told before booking, and the Wallet says how to settle', async () => {
+  const { rider, addPerson } = await riderOnHome({ cards: 0 });
+  const driver = addPerson('driver');
+  await meanwhile(async () => {
+    await driver.api.goOnline({ fix: { ...station, heading: null, accuracyM: 5, ageMs: 0 } });
+    for (let count = 0; count < 3; count++) {
+      const quote = await rider.api.createQuote({ pickup: station, dropoff: hospital });
+      const payment = { method: 'cash' } as const;
+      await rider.api.bookRide({ quoteId: quote.id, vehicleType: 'car', payment, key: randomUUID() });
+      const { id } = await driver.api.acceptOffer({ offerId: (await driver.api.getSnapshot()).offer!.id });
+      const key = () => ({ rideId: id, key: randomUUID(), confirmed: true });
+      await driver.api.markArrived(key());
+      await driver.api.startTrip({ ...key(), pin: (await rider.api.getRide(key())).pin! });
+      await driver.api.completeTrip(key());
+      await driver.api.recordCash({ rideId: id, amount: 0 });
+    }
+  });
+  await restartApp();
+  await pass(1000);
+  if (screen.queryByText('Done')) await tap('Done');
+  await openOptions();
+  expect(screen.queryByText(/is collected with this one/)).toBeNull();
+  await tap('Settle balance');
+  await pass(1000);
+  expect(screen.getByText(/^You owe €13\.50/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Add a card to pay it here/)).toBeOnTheScreen();
+});

@@ -80,7 +80,9 @@ test('a PIN that is mistyped offline shows as unchecked, and its correction 90 s
   await trip.setLink('up');
   await trip.driveFor(3000);
   expect(screen.getByText('Wrong PIN. 2 tries left.')).toBeVisible();
+  expect(screen.getByText(/did not go through/)).toBeOnTheScreen();
   await enterPin(trip.ride.pin);
+  expect(screen.queryByText(/did not go through/)).toBeNull();
   await trip.driveUntil();
   await tap('Complete trip');
   await expectUncutFare(trip);

@@ -47,6 +47,7 @@ export const fairPlay: typeof english = {
   },
   balance: {
     paused: 'Für unbezahlte Fahrten sind %{amount} offen. Sobald das beglichen ist, kannst du wieder buchen.',
+    addCard: 'Füge eine Karte hinzu, um hier zu zahlen, oder wende dich an den Betreiber.',
     pay: 'Jetzt bezahlen',
     payTitle: '%{amount} jetzt bezahlen?',
     payBody: 'Der Betrag wird von deiner Standardkarte abgebucht: %{card}.',

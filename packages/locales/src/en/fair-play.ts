@@ -42,6 +42,7 @@ export const fairPlay = {
   },
   balance: {
     paused: 'You owe %{amount} for unpaid rides. You can book again once it is settled.',
+    addCard: 'Add a card to pay it here, or contact the operator.',
     pay: 'Pay now',
     payTitle: 'Pay %{amount} now?',
     payBody: 'It is charged to your default card, %{card}.',

@@ -44,6 +44,7 @@ export const fairPlay: typeof english = {
   },
   balance: {
     paused: 'Debes %{amount} de viajes sin pagar. Podrás reservar de nuevo cuando lo pagues.',
+    addCard: 'Agrega una tarjeta para pagar aquí o comunícate con el operador.',
     pay: 'Pagar ahora',
     payTitle: '¿Pagar %{amount} ahora?',
     payBody: 'Se cobra a tu tarjeta predeterminada: %{card}.',

@@ -2,10 +2,12 @@ import type { Wallet } from '@ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/common/app-text';
 import { askToConfirm } from '@/components/common/confirm-dialog';
 import { Notice } from '@/components/common/notice';
 import { PillButton } from '@/components/common/pill-button';
 import { toast, toastFailure } from '@/components/common/toasts';
+import { useCity } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useTranslation } from '@/hooks/use-translation';
 import { api } from '@/services/api';
@@ -22,6 +24,7 @@ export function BalanceNotice({
 }): ReactElement | null {
   const t = useTranslation();
   const amount = useFormat().money(balanceDue);
+  const { cardsAccepted } = useCity();
   const card = cards.find(({ isDefault }) => isDefault);
   const payment = useMutation({
     mutationFn: (cardId: string) => api.payBalance({ cardId, amount: balanceDue }),
@@ -49,6 +52,11 @@ export function BalanceNotice({
           busy={payment.isPending}
           onPress={() => pay(card)}
         />
+      )}
+      {!card && bookingPaused && (
+        <AppText kind="small">
+          {t(cardsAccepted ? 'fairPlay.balance.addCard' : 'service.askToSettle')}
+        </AppText>
       )}
       <SupportLine />
     </Notice>

@@ -1,4 +1,4 @@
-import { isRefusal, type Quote, type QuotedOption } from '@ride/contract';
+import { isRefusal, type Quote, type QuotedOption, Refusal } from '@ride/contract';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -108,7 +108,8 @@ export function Checkout({ quoting, option, label, onProblem }: Props): ReactEle
   });
   // A booking error clears when the payment method changes. A quote error takes precedence.
   const samePayment = JSON.stringify(booking.variables?.payment) === JSON.stringify(payment.choice);
-  const failure = samePayment && option ? booking.error : null;
+  const pause = payment.isPaused ? new Refusal('balance_unpaid') : null;
+  const failure = (samePayment && option ? booking.error : null) ?? pause;
   const outdated = quoting.isError || (quoting.isFetching && isRefusal(failure, 'quote_expired'));
   const shownAsPriceChange = change.before !== undefined && isRefusal(failure, 'quote_expired');
   const order = quote &&
@@ -137,7 +138,7 @@ export function Checkout({ quoting, option, label, onProblem }: Props): ReactEle
           }
         />
       )}
-      {quote && quote.balanceDue > 0 && (
+      {quote && quote.balanceDue > 0 && !isRefusal(failure, 'balance_unpaid') && (
         <AppText kind="small" weight="medium" tone="goldText">
           {t('booking.options.balanceDue', { amount: money(quote.balanceDue) })}
         </AppText>

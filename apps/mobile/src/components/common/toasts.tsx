@@ -20,6 +20,10 @@ export function toast(text: string, kind: Kind = 'success'): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function toastFailure(error: unknown): void {
   toast(errorMessage(error, t), 'error');
 }

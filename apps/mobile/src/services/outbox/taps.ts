@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
 
+import { hideToast } from '@/components/common/toasts';
+
 import { serverNow } from '../server-time';
 import { enqueue, type Outcome } from './outbox';
 import { type DiscardedTap, type OutboxEntry, type Tap, type TapEntry, useOutbox } from './store';
@@ -32,9 +34,11 @@ export async function sendTap(rideId: string, tap: Tap): Promise<Outcome> {
   const isSame = (other: OutboxEntry): boolean => other.rideId === rideId && other.kind === tap.kind;
   if (entries.some(isSame)) return { state: 'queued' };
   const at = serverNow();
-  const firstAt = discarded.find(isSame)?.firstAt ?? at;
+  const first = discarded.find(isSame);
+  // It says that the first tap failed, and would be read as the answer to this one.
+  if (first) hideToast();
   forgetTap(rideId, tap.kind);
   // Whoever goes on with the ride no longer wants to cancel it.
   forgetTap(rideId, 'cancel');
-  return enqueue({ ...tap, rideId, key: randomUUID(), at, firstAt });
+  return enqueue({ ...tap, rideId, key: randomUUID(), at, firstAt: first?.firstAt ?? at });
 }

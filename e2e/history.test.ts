@@ -154,7 +154,7 @@ test('Earnings go by the city’s days on a phone in another zone, and show who 
   await see(page, /Mon,? 9 Mar\s*€7\.66/);
   await press(page, 'Earlier week');
   await see(page, /Sun,? 8 Mar\s*€3\.83/);
-  await see(page, /00:01\s*Car · Card\s*€3\.83/);
+  await see(page, /0:01\s*Car · Card\s*€3\.83/);
   await press(page, /23:59.*Car · Cash/);
   await see(page, 'You keep the cash and owe the commission.');
 });

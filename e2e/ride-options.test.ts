@@ -61,7 +61,7 @@ test('an operator adds a six-seat option for one driver, who alone is asked for 
   await press(driverPage, 'Done');
   await openTab(driverPage, 'Account');
   await press(driverPage, /^Earnings/);
-  await checkScreen(driverPage, 'Earnings added-option', /^Van · Fare/);
+  await checkScreen(driverPage, 'Earnings added-option', /^Van · Cash$/);
   expect(devices.crashes).toEqual([]);
 });
 

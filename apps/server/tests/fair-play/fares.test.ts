@@ -190,6 +190,16 @@ describe('a fare within the cap is flagged', () => {
     expect(flags).toEqual([[], ['meter_left_on']]);
   });
 
+  test('when the track reaches the drop-off, steps back to stand, and returns', async () => {
+    const scene = await rideIn('in_progress');
+    const path = pathOf(scene);
+    await drive(scene.server, scene.driver, [...path, ...path.slice(-4).toReversed()]);
+    await wait(scene.server, 6 * 60_000, scene.driver);
+    await drive(scene.server, scene.driver, path.slice(-4));
+    await complete(scene);
+    expect(await flagsOf(scene.server, scene.ride)).toEqual(['meter_left_on']);
+  });
+
   test.each([false, true])(
     'when the track goes a long way round (drop-off changed afterwards: %s)',
     async (changes) => {

@@ -12,6 +12,7 @@ import { testCards } from '../../src';
 import { addCard, addDriver, addPhone, somewhere } from './people';
 
 const FLOOD_ACCOUNTS = 5;
+const PATIENCE_MS = 15 * 60_000;
 const failingCard = testCards.find(({ kind }) => kind === 'failed_capture');
 const car = (options) => options.find(({ optionId }) => optionId === 'car');
 
@@ -63,7 +64,12 @@ function addDebtor(world) {
       const payment = world.chance(50) ? { method: 'card', cardId } : undefined;
       return world.chance(20) ? tripFrom(world, somewhere(world), payment) : null;
     };
-    return debtor(world.town, trip, () => (person.wantsToLeave = true));
+    return {
+      ...debtor(world.town, trip, () => (person.wantsToLeave = true)),
+      // Or they and a staller would keep each other waiting for the whole run.
+      cancels: ({ startedAt, acceptedAt }) =>
+        !startedAt && world.time.now() - (acceptedAt ?? Infinity) > PATIENCE_MS,
+    };
   });
 }
 

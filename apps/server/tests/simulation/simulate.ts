@@ -108,6 +108,8 @@ export async function simulate({ seed, rides, sabotage = {} }) {
     if (active > 0 && steps > STEPS_TO_END_RIDES) world.broken.push('A ride never ended');
     if (active + (await pending()) + (await openHolds()) === 0) break;
   }
+  // The driver of the last ride may have yet to say that it was not paid.
+  if (world.broken.length === 0) await step(100);
   if (world.broken.length === 0) {
     await checkClientsAgree(world, phones());
     world.broken.push(...(await findMoneyFaults(world.ctx.db, { settled: true })));

@@ -14,6 +14,9 @@ const RECENT_MS = 30_000;
 export const TRANSIT_MS = 1000;
 const START_ACCURACY_M = 10;
 const STANDING_WITHIN_M = 75;
+const REACHED_WITHIN_M = 20;
+/** Fewer can't show which way a short trip went round. */
+const FEWEST_FIXES = 6;
 /** Three hours as the app sends them. */
 const MOST_FIXES = 4500;
 
@@ -22,7 +25,7 @@ export type Position = LatLng & { at: number };
 export interface DrivenTrip extends DrawnTrip {
   trusted: boolean;
   end: Position;
-  /** How long the vehicle had been standing where the trip ended. */
+  /** How long before the trip ended the vehicle had reached that place. */
   stoodS: number;
 }
 
@@ -87,6 +90,13 @@ function atMost(count: number, fixes: StoredFix[]): StoredFix[] {
   return fixes.filter((_, index) => (fixes.length - 1 - index) % stride === 0);
 }
 
+/** The start of the last stay at `end`, or an earlier visit: leaving and coming back keeps the meter on too. */
+function reachedAt(end: LatLng, track: StoredFix[]): number | undefined {
+  const stayFrom =
+    track.findLastIndex((fix) => metresBetween(fix, end) > STANDING_WITHIN_M + fix.accuracyM) + 1;
+  return track.find((fix, index) => index >= stayFrom || metresBetween(fix, end) <= REACHED_WITHIN_M)?.at;
+}
+
 /** What was driven from Start until `endAt`. It takes many turns, so no lock may be held: see `measureAhead`. */
 export async function measureTrip(ctx: RidesDeps, db: Db, ride: RideRow, endAt: number): Promise<DrivenTrip> {
   const startedAt = ride.startedAt ?? endAt;
@@ -97,11 +107,19 @@ export async function measureTrip(ctx: RidesDeps, db: Db, ride: RideRow, endAt: 
   const track = all.slice(0, all.findLastIndex((fix) => fix.accuracyM <= ROUGH_FIX_M) + 1);
   const { distanceM, polyline, trusted, end } = await matchToRoads(ctx, ride, track);
   const durationS = Math.round((endAt - startedAt) / 1000);
-  const isElsewhere = (fix: StoredFix): boolean =>
-    metresBetween(fix, end) > STANDING_WITHIN_M + fix.accuracyM;
-  const stoodFrom = track.at(track.findLastIndex(isElsewhere) + 1)?.at ?? endAt;
-  const stoodS = Math.max(0, Math.round((endAt - stoodFrom) / 1000));
-  return { distanceM: Math.round(distanceM), durationS, polyline, trusted, end, stoodS };
+  const stoodS = Math.max(0, Math.round((endAt - (reachedAt(end, track) ?? endAt)) / 1000));
+  const mayCutCorner =
+    track.length < FEWEST_FIXES &&
+    metresBetween(end, dropoffOf(ride)) <= STANDING_WITHIN_M &&
+    distanceM < ride.plannedDistanceM * 0.8;
+  return {
+    distanceM: Math.round(distanceM),
+    durationS,
+    polyline,
+    trusted: trusted && !mayCutCorner,
+    end,
+    stoodS,
+  };
 }
 
 export function actualColumns(

@@ -28,22 +28,6 @@ export function toastFailure(error: unknown): void {
   toast(errorMessage(error, t), 'error');
 }
 
-function Bubble({ kind, text }: { kind: Kind; text?: string }): ReactElement {
-  const backgroundColor = usePalette()[kind === 'error' ? 'danger' : 'text'];
-  return (
-    <View role="alert" style={[styles.bubble, { backgroundColor }]}>
-      <Icon name={icons[kind]} size={20} tone="inverse" />
-      <AppText kind="small" weight="medium" tone="inverse" style={styles.text}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
-
-const draw: ToastConfig[string] = ({ type, text1, isVisible }) =>
-  isVisible && <Bubble kind={type as Kind} text={text1} />;
-const config: ToastConfig = { success: draw, info: draw, error: draw };
-
 /** The height of the banners that push the screen down, the status bar included. */
 export const useBannersHeight = create<number>(() => 0);
 /** A page's title on two lines, or what floats at the top of a map. */
@@ -59,10 +43,27 @@ export function useKeepToastsOff(): void {
   }, []);
 }
 
-export function ToastHost(): ReactElement {
+function Bubble({ kind, text }: { kind: Kind; text?: string }): ReactElement {
+  const backgroundColor = usePalette()[kind === 'error' ? 'danger' : 'text'];
+  // Not the library's `topOffset`, which stays as it was when the toast appeared, while screens change under it.
   const screenTop = Math.max(useSafeAreaInsets().top, useBannersHeight());
-  const hasFields = useFieldCount((count) => count > 0);
-  return <Toast config={config} topOffset={screenTop + (hasFields ? space.xs : headerRoom)} />;
+  const marginTop = screenTop + (useFieldCount((count) => count > 0) ? space.xs : headerRoom);
+  return (
+    <View role="alert" style={[styles.bubble, { backgroundColor, marginTop }]}>
+      <Icon name={icons[kind]} size={20} tone="inverse" />
+      <AppText kind="small" weight="medium" tone="inverse" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const draw: ToastConfig[string] = ({ type, text1, isVisible }) =>
+  isVisible && <Bubble kind={type as Kind} text={text1} />;
+const config: ToastConfig = { success: draw, info: draw, error: draw };
+
+export function ToastHost(): ReactElement {
+  return <Toast config={config} topOffset={0} />;
 }
 
 const styles = StyleSheet.create({

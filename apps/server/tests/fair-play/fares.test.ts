@@ -222,6 +222,24 @@ describe('a fare within the cap is flagged', () => {
   );
 });
 
+test('a trip that comes out well short of its route is flagged only if its track has gaps', async () => {
+  const flags = [];
+  for (const gapMs of [0, 10_000]) {
+    const scene = await rideIn('in_progress');
+    const path = pathOf(scene);
+    await scene.server.ctx.db
+      .updateTable('rides')
+      .set({ plannedDistanceM: 2 * scene.ride.planned.distanceM })
+      .execute();
+    await drive(scene.server, scene.driver, path.slice(0, 10));
+    await scene.server.advance(gapMs);
+    await drive(scene.server, scene.driver, path.slice(10));
+    await complete(scene);
+    flags.push(await flagsOf(scene.server, scene.ride));
+  }
+  expect(flags).toEqual([[], ['poor_track']]);
+});
+
 test('a trip that an operator completes while its last pings are missing can be corrected', async () => {
   const scene = await rideIn('in_progress');
   await drive(scene.server, scene.driver, pathOf(scene).slice(0, 10));

@@ -23,6 +23,7 @@ function assumedTrip(ctx: RidesDeps, ride: RideRow, seen: DrivenTrip): DrivenTri
     trusted: false,
     end: seen.end,
     stoodS: 0,
+    hasGaps: true,
   };
 }
 

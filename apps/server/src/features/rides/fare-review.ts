@@ -25,6 +25,13 @@ function paddingFlags(ride: RideRow, trip: MeteredTrip, fare: number): RideFlag[
   return [isMostlyDistance ? 'long_detour' : 'meter_left_on'];
 }
 
+/** A gap is bridged the shortest way, which can cut off a loop of the route that the driver did drive. */
+function mayFallShort(ride: RideRow, trip: DrivenTrip, fare: number): boolean {
+  if (!trip.hasGaps || metresBetween(trip.end, dropoffOf(ride)) > limits.farFromDropoffM) return false;
+  const onRoute = meteredFare(ride, { distanceM: ride.plannedDistanceM, durationS: trip.durationS });
+  return fare < onRoute * (1 - MOST_PADDING);
+}
+
 /** A new drop-off's estimate takes in what has been driven, so that is judged first, against the old route. */
 export function reviewBeforeNewDropoff(ctx: RidesDeps, ride: RideRow, driven: DrivenTrip): RideFlag[] {
   const rest = routeIfAny(ctx.city, ride.vehicleType, driven.end, dropoffOf(ride));
@@ -42,7 +49,7 @@ export function reviewFare(
   const metered = meteredFare(ride, trip);
   const fare = Math.min(metered, ride.maxFare ?? fareCap(ride.estFare, ride.fareStep));
   const flags = paddingFlags(ride, trip, fare);
-  if (!trip.trusted) flags.push('poor_track');
+  if (!trip.trusted || mayFallShort(ride, trip, fare)) flags.push('poor_track');
   if (metered > fare) flags.push('over_new_estimate');
   return { fare, heldFare: metered - fare, flags };
 }

@@ -1,4 +1,4 @@
-import { type DrawnTrip, encodeLine, isRefusal, type LatLng, metresBetween } from '@ride/contract';
+import { type DrawnTrip, encodeLine, isRefusal, type LatLng, metresBetween, timing } from '@ride/contract';
 import type { Db } from '../../database/open-database';
 import type { RideRow } from '../../database/tables/rides';
 import { inSteps } from '../../runtime/in-steps';
@@ -15,8 +15,7 @@ export const TRANSIT_MS = 1000;
 const START_ACCURACY_M = 10;
 const STANDING_WITHIN_M = 75;
 const REACHED_WITHIN_M = 20;
-/** Fewer can't show which way a short trip went round. */
-const FEWEST_FIXES = 6;
+const GAP_MS = 3 * timing.tripPingMs;
 /** Three hours as the app sends them. */
 const MOST_FIXES = 4500;
 
@@ -27,6 +26,8 @@ export interface DrivenTrip extends DrawnTrip {
   end: Position;
   /** How long before the trip ended the vehicle had reached that place. */
   stoodS: number;
+  /** Some pings are missing, and the way between the others is a guess. */
+  hasGaps: boolean;
 }
 
 export function isRecent(position: Position, at: number): boolean {
@@ -69,7 +70,7 @@ async function matchToRoads(
   ctx: RidesDeps,
   ride: RideRow,
   track: StoredFix[],
-): Promise<Omit<DrivenTrip, 'durationS' | 'stoodS'>> {
+): Promise<Omit<DrivenTrip, 'durationS' | 'stoodS' | 'hasGaps'>> {
   try {
     const pings = track.map(({ at, lat, lng, accuracyM }) => ({ t: at / 1000, lat, lng, accuracyM }));
     const measured = await inSteps(ctx.clock, ctx.city.measureInSteps(ride.vehicleType, pings));
@@ -108,18 +109,8 @@ export async function measureTrip(ctx: RidesDeps, db: Db, ride: RideRow, endAt: 
   const { distanceM, polyline, trusted, end } = await matchToRoads(ctx, ride, track);
   const durationS = Math.round((endAt - startedAt) / 1000);
   const stoodS = Math.max(0, Math.round((endAt - (reachedAt(end, track) ?? endAt)) / 1000));
-  const mayCutCorner =
-    track.length < FEWEST_FIXES &&
-    metresBetween(end, dropoffOf(ride)) <= STANDING_WITHIN_M &&
-    distanceM < ride.plannedDistanceM * 0.8;
-  return {
-    distanceM: Math.round(distanceM),
-    durationS,
-    polyline,
-    trusted: trusted && !mayCutCorner,
-    end,
-    stoodS,
-  };
+  const hasGaps = track.some((fix, index) => (track[index + 1]?.at ?? endAt) - fix.at > GAP_MS);
+  return { distanceM: Math.round(distanceM), durationS, polyline, trusted, end, stoodS, hasGaps };
 }
 
 export function actualColumns(

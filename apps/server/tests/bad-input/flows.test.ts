@@ -39,7 +39,8 @@ test(
       pings: fc.array(extreme('sendPing'), { maxLength: 3 }),
       track: fc.array(inCity),
       dropoff: inCity,
-      taps: extreme('completeTrip'),
+      // One that was sent long ago is rightly refused, which would end the ride here.
+      taps: extreme('completeTrip').map(({ sentAt: _, ...tap }) => tap),
       rating: extreme('rateRide'),
       refund: extreme('refundRide'),
       byCard: fc.boolean(),

@@ -128,8 +128,6 @@ export async function addDriver(world, cheat?) {
 
   const usual = {
     async interrupt() {
-      if (unpaidRideId && (await phone.call('recordCash', { rideId: unpaidRideId, amount: 0 })))
-        unpaidRideId = null;
       if (world.fault(1) && world.chance(50)) silentUntil = now() + world.below(100_000);
       if (now() < silentUntil) return true;
       if (world.fault(1))
@@ -151,7 +149,14 @@ export async function addDriver(world, cheat?) {
     },
   };
   const behaviour = cheat ? { ...usual, idlePingMs: 0, ...cheat(movement, phone) } : usual;
-  return Object.assign(new SimulatedDriver(phone, world.town, movement, behaviour), { vehicle: movement });
+  // A cheat with tricks of their own still says when a rider has not paid.
+  async function interrupt() {
+    if (unpaidRideId && (await phone.call('recordCash', { rideId: unpaidRideId, amount: 0 })))
+      unpaidRideId = null;
+    return behaviour.interrupt(phone);
+  }
+  const driver = new SimulatedDriver(phone, world.town, movement, { ...behaviour, interrupt });
+  return Object.assign(driver, { vehicle: movement });
 }
 
 const OPERATOR_ACTIONS = [

@@ -1,8 +1,9 @@
 import { type VehicleColour, vehicleColours } from '@ride/contract';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
+import { Touchable } from '@/components/common/touchable';
 import { pressedStyle, radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslation } from '@/hooks/use-translation';
@@ -37,7 +38,7 @@ export function ColourPicker({ value, onChange, isMissing }: Props): ReactElemen
       </AppText>
       <View role="radiogroup" aria-label={t('pickup.colour.label')} style={styles.grid}>
         {vehicleColours.map((colour) => (
-          <Pressable
+          <Touchable
             key={colour}
             role="radio"
             aria-label={t(`pickup.colour.names.${colour}`)}
@@ -55,7 +56,7 @@ export function ColourPicker({ value, onChange, isMissing }: Props): ReactElemen
             <AppText kind="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t(`pickup.colour.names.${colour}`)}
             </AppText>
-          </Pressable>
+          </Touchable>
         ))}
       </View>
       {isMissing && (

@@ -13,8 +13,5 @@ export const serviceSettingsMigration: Migration = {
       select 'startingFaresKeptIn', currency from rides order by "requestedAt" desc limit 1`.execute(db);
     // Null on stored rides, whose receipts must not change.
     await db.schema.alterTable('rides').addColumn('fareStep', 'bigint').execute();
-    await sql`create index auth_users_unconfirmed on auth_users (id) where "emailVerified" = false`.execute(
-      db,
-    );
   },
 };

@@ -24,6 +24,7 @@ import { lateTapsMigration } from './150-late-taps';
 import { statementsMigration } from './155-statements';
 import { messagesMigration } from './160-messages';
 import { serviceSettingsMigration } from './170-service-settings';
+import { unconfirmedSignUpsMigration } from './171-unconfirmed-sign-ups';
 import { operatorActionsMigration } from './180-operator-actions';
 import { daysWorkMigration } from './185-days-work';
 
@@ -54,6 +55,7 @@ export const migrations: Record<string, Migration> = {
   '155-statements': statementsMigration,
   '160-messages': messagesMigration,
   '170-service-settings': serviceSettingsMigration,
+  '171-unconfirmed-sign-ups': unconfirmedSignUpsMigration,
   '180-operator-actions': operatorActionsMigration,
   '185-days-work': daysWorkMigration,
 };

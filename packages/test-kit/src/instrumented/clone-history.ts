@@ -2,6 +2,7 @@ import { timing } from '@ride/contract';
 import Sqlite from 'better-sqlite3';
 import { Kysely, type RawBuilder, sql, SqliteDialect } from 'kysely';
 import { countHistory } from '../../../../apps/server/src/database/migrations/185-days-work';
+import type { Tables } from '../../../../apps/server/src/database/tables';
 import { type Db, engineOf } from '../../../../apps/server/src/database/open-database';
 import { clonePeople, personIdIn } from './clone-people';
 import { cloneRows, numberedId, numbers } from './clone-rows';
@@ -147,7 +148,7 @@ export async function cloneHistory(db: Db, plan: HistoryPlan, now: number): Prom
     await cloneRides(trx, sql.join(plan.models.map((id) => sql.lit(id))));
     await clonePings(trx, plan, history, now);
     for (const table of ['pending_totals', 'day_totals'] as const) await trx.deleteFrom(table).execute();
-    await countHistory(trx);
+    await countHistory<Tables>(trx);
   });
   // Or the disk would still be catching up, and PostgreSQL would have no statistics, when the timing begins.
   const settling =

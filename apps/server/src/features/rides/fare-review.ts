@@ -49,7 +49,7 @@ export function reviewFare(
   const metered = meteredFare(ride, trip);
   const fare = Math.min(metered, ride.maxFare ?? fareCap(ride.estFare, ride.fareStep));
   const flags = paddingFlags(ride, trip, fare);
-  if (!trip.trusted || mayFallShort(ride, trip, fare)) flags.push('poor_track');
+  if (!trip.trusted || mayFallShort(ride, trip, metered)) flags.push('poor_track');
   if (metered > fare) flags.push('over_new_estimate');
   return { fare, heldFare: metered - fare, flags };
 }

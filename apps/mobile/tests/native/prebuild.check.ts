@@ -186,7 +186,11 @@ describe('settings', () => {
     });
     expect(
       extraWith({ SERVER_URL: 'http://192.168.1.20:4000', GOOGLE_MAPS_IOS_API_KEY: ' ', SENTRY_DSN: '' }),
-    ).toEqual({ serverUrl: 'http://192.168.1.20:4000', hasMapsKey: { android: true, ios: false } });
+    ).toEqual({
+      appId: settings.APP_ID,
+      serverUrl: 'http://192.168.1.20:4000',
+      hasMapsKey: { android: true, ios: false },
+    });
   });
 
   test('the one Maps key of 0.2.0 serves a platform that has none of its own', () => {

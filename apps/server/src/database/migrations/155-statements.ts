@@ -1,5 +1,5 @@
 import { type Kysely, type Migration, sql } from 'kysely';
-import { notNull, userReference } from './helpers';
+import { countingKey, notNull, userReference } from './helpers';
 
 export const statementsMigration: Migration = {
   async up(db: Kysely<unknown>) {
@@ -10,6 +10,7 @@ export const statementsMigration: Migration = {
     await db.schema.alterTable('card_setups').addColumn('checkAt', 'bigint').execute();
     await db.schema
       .createTable('online_periods')
+      .$call(countingKey(db, 'id'))
       .addColumn('driverId', 'text', userReference)
       .addColumn('startedAt', 'bigint', notNull)
       .addColumn('endedAt', 'bigint')

@@ -35,7 +35,7 @@ export interface DriverTables {
     lastLng: number | null;
     lastSeenAt: number | null;
   };
-  online_periods: { driverId: string; startedAt: number; endedAt: number | null };
+  online_periods: { id: Generated<number>; driverId: string; startedAt: number; endedAt: number | null };
   photos: { id: string; userId: string; kind: PhotoKind; jpeg: Buffer; createdAt: number };
   /** All that stays of a suspended driver who deleted their account. */
   suspended_licences: { licenceHash: string };

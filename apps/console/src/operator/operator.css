@@ -34,6 +34,13 @@
   grid-template-columns: repeat(auto-fit, minmax(min(360px, 100%), 1fr));
   gap: 16px;
 }
+/* Cards side by side share their rows, so the forms line up under descriptions of any length. */
+.op-option {
+  display: grid;
+  grid-row: span 3;
+  grid-template: subgrid / minmax(0, 1fr);
+  align-items: start;
+}
 .op-actions {
   display: flex;
   flex-wrap: wrap;

@@ -104,8 +104,8 @@ export function FareTableForm({ option }: { option: RideOptionRecord }): ReactEl
       <Problem error={save.error} />
       {isOutdated(save.error) && (
         <p>
-          Another operator saved these. Only the fields that you edited still differ.{' '}
-          <FaresLine fares={table} />
+          Another operator, or an earlier try of yours, saved these. Only the fields that you edited still
+          differ. <FaresLine fares={table} />
         </p>
       )}
       <div className="op-actions">

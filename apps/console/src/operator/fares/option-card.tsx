@@ -14,16 +14,14 @@ export function OptionCard({ option }: { option: RideOptionRecord }): ReactEleme
     inLanguage(descriptions, 'en'),
   ];
   return (
-    <section className="card op-stack" aria-label={optionName(option)}>
+    <section className="card op-option" aria-label={optionName(option)}>
       <header className="op-head">
-        <div>
-          <h2>
-            {optionName(option)} {!enabled && <Tag>Off</Tag>} {!fares.confirmed && <Tag>Not confirmed</Tag>}
-          </h2>
-          <p className="quiet">{facts.filter(Boolean).join(' · ')}</p>
-        </div>
+        <h2>
+          {optionName(option)} {!enabled && <Tag>Off</Tag>} {!fares.confirmed && <Tag>Not confirmed</Tag>}
+        </h2>
         <OptionButtons option={option} />
       </header>
+      <p className="quiet op-typed">{facts.filter(Boolean).join(' · ')}</p>
       <FareTableForm option={option} />
     </section>
   );

@@ -8,6 +8,7 @@ import { ConfirmButton, DialogButton } from '../parts/dialog-button';
 import { FormField } from '../parts/form-field';
 import { Loaded } from '../parts/loaded';
 import { PageHead } from '../parts/page-head';
+import { SteadyRows } from '../parts/steady-rows';
 import { operatorApi, operatorQuery } from '../server-data';
 import { PinField } from './pin-field';
 import './places.css';
@@ -101,7 +102,9 @@ export function PlacesPage(): ReactElement {
         Give an airport or a station its real pickup point, or add a place that the map lacks or that people
         call by another name.
       </p>
-      <Loaded query={list}>{({ places }) => <PlaceTable places={places} />}</Loaded>
+      <Loaded query={list}>
+        {({ places }) => <SteadyRows items={places}>{(shown) => <PlaceTable places={shown} />}</SteadyRows>}
+      </Loaded>
     </>
   );
 }

@@ -3,6 +3,7 @@ import './today.css';
 import { daysAfter } from '@ride/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useCityDay } from '../city-formats';
 import { DayRange, isBackwards } from '../parts/day-range';
 import { useFilters } from '../parts/filters';
 import { Loaded } from '../parts/loaded';
@@ -19,9 +20,12 @@ const spans = { Today: 1, '7 days': 7, '30 days': 30 };
 export function TodayPage({ overview }: { overview: Overview }): ReactElement {
   const firstRun = useFirstRun().data;
   const [days, setDays] = useFilters('from', 'to');
+  // An empty last day means today, which a first day in the future would come after.
+  const isAhead = days.from > useCityDay();
+  const to = days.to || (isAhead ? days.from : undefined);
   const query = useQuery({
-    ...operatorQuery('today', days.from, days.to),
-    queryFn: () => operatorApi.getToday({ from: days.from || undefined, to: days.to || undefined }),
+    ...operatorQuery('today', days.from, to ?? ''),
+    queryFn: () => operatorApi.getToday({ from: days.from || undefined, to }),
     enabled: !isBackwards(days),
     placeholderData: keepPreviousData,
     refetchInterval: POLL_MS,

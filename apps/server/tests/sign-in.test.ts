@@ -188,7 +188,7 @@ test('with mail, an address is confirmed before its first sign-in, and a reset l
   links.length = 0;
   expect((await post('/auth/request-password-reset', { email: 'unknown@example.org' })).status).toBe(200);
   await post('/auth/request-password-reset', { email });
-  expect(links).toHaveLength(1);
+  await expect.poll(() => links, { timeout: 10_000 }).toHaveLength(1);
   await post('/auth/reset-password', { token: links[0].searchParams.get('token'), newPassword: PASSWORD });
   expect(await getCode(email)).toBeTruthy();
 });

@@ -1,7 +1,7 @@
 import type { DriverRecord, RideOptionRecord } from '@ride/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { optionName, useOptionRecords } from '../fares/ride-options';
+import { optionName, seatsLabel, useOptionRecords } from '../fares/ride-options';
 import { CheckboxesField } from '../parts/choice-fields';
 import type { Question } from '../parts/change-dialog';
 import { DialogButton } from '../parts/dialog-button';
@@ -38,7 +38,7 @@ interface Props extends Question {
 export function DriverOptionsButton({ driver, send, ...question }: Props): ReactElement {
   const choices = useOptionsFor(driver).map((option) => [
     option.optionId,
-    `${optionName(option)} (${option.seats === 1 ? '1 seat' : `${option.seats} seats`})`,
+    `${optionName(option)} (${seatsLabel(option.seats)})`,
   ]);
   return (
     <DialogButton

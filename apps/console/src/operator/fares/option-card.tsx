@@ -4,15 +4,11 @@ import { humanize } from '../labels';
 import { Tag } from '../parts/tag';
 import { FareTableForm } from './fare-table-form';
 import { OptionButtons } from './option-buttons';
-import { optionName } from './ride-options';
+import { optionName, seatsLabel } from './ride-options';
 
 export function OptionCard({ option }: { option: RideOptionRecord }): ReactElement {
   const { vehicleType, seats, descriptions, enabled, fares } = option;
-  const facts = [
-    humanize(vehicleType),
-    seats === 1 ? '1 seat' : `${seats} seats`,
-    inLanguage(descriptions, 'en'),
-  ];
+  const facts = [humanize(vehicleType), seatsLabel(seats), inLanguage(descriptions, 'en')];
   return (
     <section className="card op-option" aria-label={optionName(option)}>
       <header className="op-head">

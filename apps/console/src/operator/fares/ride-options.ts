@@ -15,3 +15,7 @@ export function useOptionRecords(): RideOptionRecord[] {
 export function optionName({ names }: Pick<OptionLabel, 'names'>): string {
   return inLanguage(names, 'en');
 }
+
+export function seatsLabel(seats: number): string {
+  return seats === 1 ? '1 seat' : `${seats} seats`;
+}

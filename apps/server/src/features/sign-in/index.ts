@@ -9,8 +9,6 @@ const MINUTE_MS = 60_000;
 
 /** Up to release 0.2.0, a sign-up had no user until its address was confirmed. */
 async function addUnconfirmedUsers(ctx: SignInDeps): Promise<void> {
-  // Without mail no address is ever confirmed, and nobody waits for it.
-  if (ctx.mail.state === 'off') return;
   const subjects = await ctx.db
     .selectFrom('auth_users')
     .leftJoin('users', 'users.authSubject', 'auth_users.id')
